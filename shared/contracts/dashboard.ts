@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { day, decimal, instant } from './answers';
+import { clientQuery } from './fields';
+import { route } from './route';
+
+const count = z.number();
+
+export const dashboard = z.object({
+  hasHoldings: z.boolean(),
+  netWorthInr: decimal,
+  assetsInr: decimal,
+  liabilitiesInr: decimal.describe('What is owed, as an amount above zero'),
+  assetsByType: z
+    .array(
+      z.object({
+        type: z.enum(['mutual_fund', 'insurance', 'forex', 'real_estate']),
+        valueInr: decimal,
+        sharePct: decimal,
+      }),
+    )
+    .describe('Largest first, without the types that are worth nothing'),
+  netWorthIncomplete: z.boolean().describe('A forex holding has no rate yet, and is left out'),
+  ratesAsOf: instant.nullable().describe('When the oldest FX rate in use was entered'),
+
+  hasFunds: z.boolean(),
+  mutualFundValueInr: decimal,
+  totalInvestedInr: decimal,
+  totalGainInr: decimal,
+  absoluteReturnPct: decimal.nullable(),
+  navDate: day.nullable(),
+  navStale: z.boolean(),
+  valueTrend: z.array(z.object({ date: day, valueInr: decimal })).describe("The funds' value over the past year"),
+
+  pendingRecommendations: count,
+  openTodos: count,
+  actions: z.object({ not_started: count, in_progress: count, done: count, failed: count }),
+  nextSession: z
+    .object({
+      id: z.string(),
+      number: count,
+      startsAt: instant,
+      durationMin: count,
+      mode: z.enum(['in_person', 'video', 'phone']),
+      status: z.enum(['requested', 'scheduled']),
+    })
+    .nullable()
+    .describe('The next scheduled session or, failing that, the next requested one'),
+  latestReport: z.object({ id: z.string(), title: z.string(), periodEnd: day, publishedAt: instant }).nullable(),
+});
+export type Dashboard = z.infer<typeof dashboard>;
+
+export const dashboardRoutes = {
+  get: route({
+    method: 'GET',
+    path: '/me/dashboard',
+    summary: "A client's net worth, funds and what waits for them",
+    roles: ['client', 'advisor'],
+    query: clientQuery,
+    response: dashboard,
+  }),
+};

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { listOf } from './answers';
+import { clientQuery, dateUpToToday, idParams, oneOf, pageQuery, text } from './fields';
+import { realizedGains, valuedTransaction } from './gains';
+import { benchmarkComparison, benchmarkScheme, fundPerformance, portfolioPerformance, RANGES } from './performance';
+import { route } from './route';
+
+export * from './gains';
+export * from './performance';
+
+const roles = ['client', 'advisor'] as const;
+const asOfQuery = clientQuery.extend({ asOf: dateUpToToday.optional() });
+const rangeQuery = asOfQuery.extend({ range: oneOf(RANGES).default('All') });
+const gainsQuery = asOfQuery.extend({
+  financialYear: z
+    .string()
+    .regex(/^\d{4}-\d{2}$/, 'Enter a financial year, such as 2026-27.')
+    .optional(),
+});
+
+const benchmarkSetting = z.object({ scheme: benchmarkScheme.nullable() });
+export type BenchmarkSetting = z.infer<typeof benchmarkSetting>;
+
+export const portfolioRoutes = {
+  performance: route({
+    method: 'GET',
+    path: '/portfolio/performance',
+    summary: "The figures and chart of a client's funds together",
+    roles,
+    query: rangeQuery,
+    response: portfolioPerformance,
+  }),
+  fundPerformance: route({
+    method: 'GET',
+    path: '/funds/:id/performance',
+    summary: 'The figures and chart of one fund',
+    roles,
+    params: idParams,
+    query: rangeQuery,
+    response: fundPerformance,
+  }),
+  fundTransactions: route({
+    method: 'GET',
+    path: '/funds/:id/transactions',
+    summary: "A fund's transactions with running units and gains, newest first",
+    roles,
+    params: idParams,
+    query: asOfQuery.extend(pageQuery.shape),
+    response: listOf(valuedTransaction).extend({ total: z.number() }),
+  }),
+  benchmark: route({
+    method: 'GET',
+    path: '/portfolio/benchmark',
+    summary: "The portfolio beside the same cash flows in the firm's benchmark",
+    roles,
+    query: rangeQuery,
+    response: benchmarkComparison,
+  }),
+  gains: route({
+    method: 'GET',
+    path: '/portfolio/gains',
+    summary: 'Realized gains and dividends by financial year',
+    roles,
+    query: gainsQuery,
+    response: realizedGains,
+  }),
+  gainsCsv: route({
+    method: 'GET',
+    path: '/portfolio/gains.csv',
+    summary: 'Realized gains and dividends as a spreadsheet',
+    roles,
+    query: gainsQuery,
+    response: 'text/csv',
+  }),
+  benchmarkSetting: route({
+    method: 'GET',
+    path: '/benchmark',
+    summary: 'The scheme that the firm compares portfolios with',
+    roles: ['client', 'advisor', 'admin'],
+    response: benchmarkSetting,
+  }),
+  setBenchmark: route({
+    method: 'PUT',
+    path: '/benchmark',
+    summary: "Pick the firm's benchmark from the stored schemes, or clear it",
+    roles: ['advisor', 'admin'],
+    body: z.object({ schemeCode: text(1, 20).nullable() }),
+    response: benchmarkSetting,
+  }),
+};
