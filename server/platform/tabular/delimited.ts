@@ -1,0 +1,76 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import Papa from 'papaparse';
+import { HEADER_SEARCH_ROWS, headersIn, isComplete, type Layout, noHeader } from './header';
+import type { Source } from './rows';
+import { UnreadableFile } from './unreadable';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SLICE_LENGTH = 32 * 1024;
+const MAX_LINE_LENGTH = 4 * SLICE_LENGTH;
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new UnreadableFile('This file is not UTF-8 text. Save it as “CSV UTF-8” or as .xlsx, and upload that.');
+  }
+}
+
+/** Gives way between slices, so that other requests are answered while a large file is read. */
+async function* slicesOf(text: string): AsyncGenerator<string> {
+  for (let start = 0; start < text.length; start += SLICE_LENGTH) {
+    yield text.slice(start, start + SLICE_LENGTH);
+    await setImmediate();
+  }
+}
+
+const lineBreaksIn = (cells: readonly string[]): number =>
+  cells.reduce((count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count), 0);
+
+function eachRecord(text: string, delimiter: string, take: (cells: string[], line: number) => void): Promise<void> {
+  const slices = Readable.from(slicesOf(text), { highWaterMark: 1 });
+  let line = 1;
+  let unfinishedLength = 0;
+  return new Promise<void>((resolve, reject) => {
+    Papa.parse<string[]>(slices, {
+      delimiter,
+      newline: '\n',
+      chunk({ data, errors }) {
+        unfinishedLength = data.length === 0 ? unfinishedLength + SLICE_LENGTH : 0;
+        // An error past the last record is in a line that the slice cut short, and that line is read again.
+        const misquoted = errors.find(({ type, row = 0 }) => type === 'Quotes' && row < data.length)?.row;
+        for (const cells of data.slice(0, misquoted)) {
+          take(cells, line);
+          line += 1 + lineBreaksIn(cells);
+        }
+        if (misquoted !== undefined || unfinishedLength > MAX_LINE_LENGTH) {
+          throw new UnreadableFile(`Line ${line} has a quotation mark (") that is not closed, or is far too long.`);
+        }
+      },
+      complete: () => resolve(),
+      error: reject,
+    });
+  }).finally(() => slices.destroy());
+}
+
+/** The table in a text file. Its separator is the one that makes a header of some line. */
+export function openDelimited<C extends string>(bytes: Uint8Array, layout: Layout<C>): Source<C> {
+  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  if (!/\S/.test(text))
+    throw new UnreadableFile(`This file is empty. Download it again, or upload ${layout.expected}.`);
+  if (/^\s*<[!?a-z]/i.test(text)) {
+    throw new UnreadableFile(
+      `This is an HTML web page, such as a failed download leaves. Download it again, or upload ${layout.expected}.`,
+    );
+  }
+
+  const start = text.slice(0, SLICE_LENGTH);
+  const tried = DELIMITERS.flatMap((delimiter) => {
+    const { data } = Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROWS });
+    return headersIn(data, layout).map((header) => ({ ...header, delimiter }));
+  });
+  const header = tried.find(isComplete);
+  if (!header) throw noHeader(tried, layout);
+  return { header, cellsCanShift: true, eachRecord: (take) => eachRecord(text, header.delimiter, take) };
+}
