@@ -1,0 +1,113 @@
+/** Changes of face value, whether the ledger records them, the NAVs show them, or both. */
+import { sum, type Units } from '@shared/decimal';
+import { FACE_VALUE_GAP_DAYS, faceValuePower, indexOn, type NavHistory, type NavJump } from './navs';
+import type { LedgerRow } from './rows';
+
+/** How far a registrar may date its rows from the NAVs' jump, for both to be the one change. */
+const SAME_CHANGE_DAYS = 45;
+
+/** Prices are multiplied by `times ÷ over`, and units by the inverse. */
+export interface FaceValueChange {
+  /** The day on which units are restated. */
+  day: number;
+  /** The first day whose NAV is for the new units. */
+  navDay: number;
+  times: bigint;
+  over: bigint;
+  /** The last NAV for the old units, where the NAVs show the change. */
+  oldPrice: number | null;
+  /** The rows that record it, if any. */
+  legs: readonly LedgerRow[];
+}
+
+export const factorOf = ({ times, over }: FaceValueChange): number => Number(times) / Number(over);
+
+export const unitsOfKind = (legs: readonly LedgerRow[], kind: 'buy' | 'sell'): Units =>
+  sum(legs.filter((leg) => leg.kind === kind).map((leg) => leg.units));
+
+/** Whether a price lies nearer to `oldPrice × factor` than to `oldPrice`. */
+export function isNewPrice(price: number, oldPrice: number, factor: number): boolean {
+  return Math.abs(Math.log(price / oldPrice / factor)) < Math.abs(Math.log(price / oldPrice));
+}
+
+/** Groups the transfers, of rows in date order, that leave a holding only to come back as other units. */
+export function recordedChanges(rows: readonly LedgerRow[]): LedgerRow[][] {
+  const transfers = rows.filter((row) => row.origin === 'transfer' && row.kind !== 'dividend');
+  const leaving = new Set(transfers.filter((row) => row.kind === 'sell').map((row) => row.linkId));
+  const arriving = new Set(transfers.filter((row) => row.kind === 'buy').map((row) => row.linkId));
+  const isDeclared = ({ cause, linkId }: LedgerRow): boolean =>
+    cause === 'face_value' || (linkId !== null && leaving.has(linkId) && arriving.has(linkId));
+
+  const groups: LedgerRow[][] = [];
+  for (const row of transfers) {
+    if (!isDeclared(row) && (row.cause !== null || row.linkId !== null)) continue;
+    const group = groups.at(-1);
+    if (group && row.day - group[0]!.day <= (isDeclared(row) ? FACE_VALUE_GAP_DAYS : 0)) group.push(row);
+    else groups.push([row]);
+  }
+  return groups.filter((legs) => {
+    const ratio = Number(unitsOfKind(legs, 'sell')) / Number(unitsOfKind(legs, 'buy'));
+    return ratio > 0 && ratio < Infinity && (legs.some(isDeclared) || faceValuePower(ratio) !== 0);
+  });
+}
+
+function shownByNavs({ day, power, previousPrice }: NavJump): FaceValueChange {
+  const scale = 10n ** BigInt(Math.abs(power));
+  const [times, over] = power > 0 ? [scale, 1n] : [1n, scale];
+  return { day, navDay: day, times, over, oldPrice: previousPrice, legs: [] };
+}
+
+function impliedChange(jump: NavJump, rows: readonly LedgerRow[]): FaceValueChange {
+  const firstInNewUnits = rows.find(
+    ({ day, nav }) =>
+      day > jump.previousDay &&
+      day < jump.day &&
+      nav > 0n &&
+      isNewPrice(Number(nav), jump.previousPrice, 10 ** jump.power),
+  );
+  return { ...shownByNavs(jump), day: firstInNewUnits?.day ?? jump.day };
+}
+
+function recordedOnly(legs: LedgerRow[], { days, prices }: NavHistory): FaceValueChange {
+  const { day } = legs[0]!;
+  const change = {
+    day,
+    navDay: day,
+    times: unitsOfKind(legs, 'sell'),
+    over: unitsOfKind(legs, 'buy'),
+    oldPrice: null,
+    legs,
+  };
+  const index = indexOn(days, day);
+  const closedInOldUnits =
+    days[index] === day &&
+    day - (days[index - 1] ?? -Infinity) <= FACE_VALUE_GAP_DAYS &&
+    !isNewPrice(prices[index]!, prices[index - 1]!, factorOf(change));
+  return closedInOldUnits ? { ...change, navDay: day + 1 } : change;
+}
+
+/** Every change once, in date order. */
+export function faceValueChanges(
+  recorded: LedgerRow[][],
+  otherRows: readonly LedgerRow[],
+  navs: NavHistory,
+): FaceValueChange[] {
+  const unrecorded = new Set(navs.jumps);
+  const changes = recorded.map((legs) => {
+    const change = recordedOnly(legs, navs);
+    const power = faceValuePower(factorOf(change));
+    const jump = [...unrecorded].find((it) => it.power === power && Math.abs(it.day - change.day) <= SAME_CHANGE_DAYS);
+    if (!jump) return change;
+    unrecorded.delete(jump);
+    return { ...shownByNavs(jump), day: change.day, legs };
+  });
+  for (const jump of unrecorded) changes.push(impliedChange(jump, otherRows));
+  return changes.sort((a, b) => a.day - b.day);
+}
+
+/** Whether a row counts in the units that stand after a change. On the day itself, its NAV tells. */
+export function followsChange(row: LedgerRow, change: FaceValueChange): boolean {
+  if (row.day !== change.day) return row.day > change.day;
+  if (row.nav > 0n && change.oldPrice !== null) return isNewPrice(Number(row.nav), change.oldPrice, factorOf(change));
+  return row.seq > (change.legs[0]?.seq ?? -Infinity);
+}

@@ -1,0 +1,80 @@
+import { type IsoDate, toDayNumber } from '@shared/dates';
+import { toPrice } from '@shared/decimal';
+
+/** A NAV older than this is stale, and gives way to a transaction's own. */
+export const FRESH_NAV_DAYS = 7;
+export const FACE_VALUE_GAP_DAYS = 10;
+const FACE_VALUE_TOLERANCE = 0.2;
+const FACE_VALUE_POWERS = [1, 2, 3, -1, -2, -3];
+
+/** Two consecutive NAVs that show a change of face value: prices grow by 10^power on `day`. */
+export interface NavJump {
+  previousDay: number;
+  previousPrice: number;
+  day: number;
+  power: number;
+}
+
+/** NAVs in date order. Each price is a whole number of 10⁻⁸ rupees, which a double holds exactly. */
+export interface NavHistory {
+  days: Int32Array;
+  prices: Float64Array;
+  jumps: readonly NavJump[];
+}
+
+/** The power of ten that a ratio of prices lies close to, or 0 for an ordinary move. */
+export function faceValuePower(ratio: number): number {
+  if (ratio > 0.2 && ratio < 5) return 0;
+  // The slack keeps a ratio of exactly 8 or 12 inside, whichever way the division rounded.
+  return FACE_VALUE_POWERS.find((power) => Math.abs(ratio / 10 ** power - 1) <= FACE_VALUE_TOLERANCE + 1e-12) ?? 0;
+}
+
+export function navHistory(days: Int32Array, prices: Float64Array): NavHistory {
+  const jumps: NavJump[] = [];
+  for (let index = 1; index < days.length; index++) {
+    const previousDay = days[index - 1]!;
+    const previousPrice = prices[index - 1]!;
+    const day = days[index]!;
+    const power = day - previousDay > FACE_VALUE_GAP_DAYS ? 0 : faceValuePower(prices[index]! / previousPrice);
+    if (power !== 0) jumps.push({ previousDay, previousPrice, day, power });
+  }
+  return { days, prices, jumps };
+}
+
+export const NO_NAVS = navHistory(new Int32Array(), new Float64Array());
+
+/** Adds prices by day number. One for a day that the history has already replaces it. */
+export function withPrices(history: NavHistory, added: ReadonlyMap<number, number>): NavHistory {
+  if (added.size === 0) return history;
+  const kept = history.days.filter((day) => !added.has(day));
+  const days = new Int32Array(kept.length + added.size);
+  days.set(kept);
+  days.set([...added.keys()], kept.length);
+  days.sort();
+  let index = 0;
+  const prices = Float64Array.from(days, (day) => {
+    while (history.days[index]! < day) index++;
+    return added.get(day) ?? history.prices[index]!;
+  });
+  return navHistory(days, prices);
+}
+
+export function toNavHistory(points: readonly { date: IsoDate; nav: string }[], onto = NO_NAVS): NavHistory {
+  return withPrices(onto, new Map(points.map(({ date, nav }) => [toDayNumber(date), Number(toPrice(nav))])));
+}
+
+/** The index of the last of the ascending `days` that is on or before `day`, or -1. */
+export function indexOn(days: ArrayLike<number>, day: number): number {
+  let low = 0;
+  let high = days.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (days[middle]! <= day) low = middle + 1;
+    else high = middle;
+  }
+  return low - 1;
+}
+
+export function hasFreshNav({ days }: Pick<NavHistory, 'days'>, day: number): boolean {
+  return day - (days[indexOn(days, day)] ?? -Infinity) <= FRESH_NAV_DAYS;
+}

@@ -1,0 +1,61 @@
+/** The NAVs that value one holding: the real ones, and its transactions' own where those are missing. */
+import { divide, type Price } from '@shared/decimal';
+import type { FaceValueChange } from './face-value';
+import { hasFreshNav, indexOn, type NavHistory, withPrices } from './navs';
+import type { LedgerRow } from './rows';
+
+/** Prices for the units as the ledger counts them on each day. */
+export interface Quotes {
+  days: Int32Array;
+  prices: Float64Array;
+  /** The day that each price is from. Earlier than its place only where a price was carried over a change. */
+  quotedOn: Int32Array;
+  changes: readonly FaceValueChange[];
+}
+
+/** Adds the NAV of each row that has no real point on its day or in the week before. */
+export function withStandIns(navs: NavHistory, rows: readonly LedgerRow[]): NavHistory {
+  const standIns = new Map<number, number>();
+  for (const { day, nav } of rows) if (nav > 0n && !hasFreshNav(navs, day)) standIns.set(day, Number(nav));
+  return withPrices(navs, standIns);
+}
+
+/** Converts the prices of the days on which the ledger and the NAVs disagree about what a unit is. */
+function alignedWith(quotes: Quotes, { day, navDay, times, over }: FaceValueChange): Quotes {
+  const index = indexOn(quotes.days, day);
+  const needsCarry = index >= 0 && quotes.days[index] !== day;
+  if (day === navDay && !needsCarry) return quotes;
+
+  const [days, prices, quotedOn] = [[...quotes.days], [...quotes.prices], [...quotes.quotedOn]];
+  if (needsCarry) {
+    days.splice(index + 1, 0, day);
+    prices.splice(index + 1, 0, prices[index]!);
+    quotedOn.splice(index + 1, 0, quotedOn[index]!);
+  }
+  const converted = Float64Array.from(prices, (price, at) => {
+    const inNewUnits = days[at]! >= day;
+    if (inNewUnits === quotedOn[at]! >= navDay) return price;
+    return Number(inNewUnits ? divide(BigInt(price) * times, over) : divide(BigInt(price) * over, times));
+  });
+  return { ...quotes, days: Int32Array.from(days), prices: converted, quotedOn: Int32Array.from(quotedOn) };
+}
+
+export function quotesOf({ days, prices }: NavHistory, changes: readonly FaceValueChange[]): Quotes {
+  return changes.reduce(alignedWith, { days, prices, quotedOn: days, changes });
+}
+
+export function priceOn({ days, prices }: Quotes, day: number): Price | null {
+  const price = prices[indexOn(days, day)];
+  return price === undefined ? null : BigInt(price);
+}
+
+export const navDayOn = ({ days, quotedOn }: Quotes, day: number): number | null =>
+  quotedOn[indexOn(days, day)] ?? null;
+
+/** A price of one day, for the units as they stand on a later one. */
+export function restated(price: Price, { changes }: Quotes, from: number, to: number): Price {
+  return changes.reduce(
+    (result, { day, times, over }) => (day > from && day <= to ? divide(result * times, over) : result),
+    price,
+  );
+}

@@ -1,0 +1,56 @@
+import { type IsoDate, toDayNumber } from '@shared/dates';
+import { type Paise, type Price, toPaise, toPrice, toUnits, type Units } from '@shared/decimal';
+import type { TransactionCause, TransactionKind, TransactionOrigin } from '@shared/ledger';
+import type { NavHistory } from './navs';
+
+/** A transaction as it is stored. */
+export interface StoredRow {
+  id: string;
+  /** The order in which rows were entered. */
+  seq: number;
+  date: IsoDate;
+  kind: TransactionKind;
+  origin: TransactionOrigin;
+  cause: TransactionCause | null;
+  units: string;
+  nav: string;
+  amountInr: string;
+  /** Shared by the two legs of a switch, a reinvestment or a transfer. */
+  linkId: string | null;
+  reversedOn: IsoDate | null;
+}
+
+export interface LedgerRow extends Omit<StoredRow, 'units' | 'nav' | 'amountInr'> {
+  /** The day number on which the row takes effect. */
+  day: number;
+  units: Units;
+  nav: Price;
+  amount: Paise;
+}
+
+/** One holding's rows, in any order, and the NAVs of its scheme or its own. */
+export interface FundLedger {
+  rows: readonly LedgerRow[];
+  navs: NavHistory;
+}
+
+export function toLedgerRow(stored: StoredRow): LedgerRow {
+  return {
+    id: stored.id,
+    seq: stored.seq,
+    date: stored.date,
+    day: toDayNumber(stored.date),
+    kind: stored.kind,
+    origin: stored.origin,
+    cause: stored.cause,
+    units: toUnits(stored.units),
+    nav: toPrice(stored.nav),
+    amount: toPaise(stored.amountInr),
+    linkId: stored.linkId,
+    reversedOn: stored.reversedOn,
+  };
+}
+
+export const isCounted = (row: LedgerRow): boolean => row.reversedOn === null;
+
+export const byDayEntered = (a: LedgerRow, b: LedgerRow): number => a.day - b.day || a.seq - b.seq;

@@ -1,0 +1,117 @@
+/** Puts one holding's rows in the order in which they apply, and counts its units. */
+import { fromDayNumber, type IsoDate } from '@shared/dates';
+import { divide, type Units } from '@shared/decimal';
+import { type FaceValueChange, faceValueChanges, followsChange, recordedChanges, unitsOfKind } from './face-value';
+import { priceOn, type Quotes, quotesOf, withStandIns } from './quotes';
+import { byDayEntered, type FundLedger, isCounted, type LedgerRow } from './rows';
+
+export interface UnitStep {
+  row: LedgerRow;
+  /** Held after the row. */
+  units: Units;
+  /** The change of face value that the row is a leg of. One without legs of its own has implied rows. */
+  change: FaceValueChange | null;
+}
+
+export interface Oversell {
+  rowId: string;
+  date: IsoDate;
+  held: Units;
+  shortBy: Units;
+}
+
+export interface UnitReplay {
+  /** The counted rows. A sale of more than is held leaves 0. */
+  steps: UnitStep[];
+  closingUnits: Units;
+  /** In date order. A ledger may be stored only if there are none. */
+  oversells: Oversell[];
+  quotes: Quotes;
+}
+
+const unitsAdded = ({ kind, units }: LedgerRow): Units => (kind === 'buy' ? units : kind === 'sell' ? -units : 0n);
+
+function apply(replay: UnitReplay, row: LedgerRow, change: FaceValueChange | null): void {
+  const held = replay.closingUnits;
+  const units = held + unitsAdded(row);
+  if (units < 0n) replay.oversells.push({ rowId: row.id, date: row.date, held, shortBy: -units });
+  replay.closingUnits = units < 0n ? 0n : units;
+  replay.steps.push({ row, units: replay.closingUnits, change });
+}
+
+function inWorkingOrder(dayRows: LedgerRow[], opening: Units): LedgerRow[] {
+  let units = opening;
+  if (dayRows.length === 1 || dayRows.every((row) => (units += unitsAdded(row)) >= 0n)) return dayRows;
+  return [...dayRows.filter((row) => row.kind === 'buy'), ...dayRows.filter((row) => row.kind !== 'buy')];
+}
+
+function applyRows(replay: UnitReplay, rows: readonly LedgerRow[]): void {
+  for (let from = 0, to = 1; from < rows.length; from = to++) {
+    while (rows[to]?.day === rows[from]!.day) to++;
+    for (const row of inWorkingOrder(rows.slice(from, to), replay.closingUnits)) apply(replay, row, null);
+  }
+}
+
+function impliedLegs({ day, times, over }: FaceValueChange, held: Units, quotes: Quotes): LedgerRow[] {
+  if (held === 0n) return [];
+  const date = fromDayNumber(day);
+  const leg = { seq: 0, date, day, origin: 'transfer', cause: 'face_value', amount: 0n, reversedOn: null } as const;
+  const linkId = `face-value-${date}`;
+  return [
+    { ...leg, id: `${linkId}-out`, linkId, kind: 'sell', units: held, nav: priceOn(quotes, day - 1) ?? 0n },
+    {
+      ...leg,
+      id: `${linkId}-in`,
+      linkId,
+      kind: 'buy',
+      units: divide(held * over, times),
+      nav: priceOn(quotes, day) ?? 0n,
+    },
+  ];
+}
+
+function applyChange(replay: UnitReplay, change: FaceValueChange): void {
+  const legs = change.legs.length > 0 ? change.legs : impliedLegs(change, replay.closingUnits, replay.quotes);
+  const leftOver = replay.closingUnits - unitsOfKind(legs, 'sell');
+  const applyLegs = (kind: 'buy' | 'sell'): void => {
+    for (const leg of legs)
+      if (leg.kind === kind) apply(replay, { ...leg, day: change.day, cause: 'face_value' }, change);
+  };
+  applyLegs('sell');
+  // Units that the rows leave out, such as a purchase entered later, change all the same.
+  if (leftOver > 0n) replay.closingUnits = divide(leftOver * change.over, change.times);
+  applyLegs('buy');
+}
+
+export function replayUnits({ rows: allRows, navs }: FundLedger): UnitReplay {
+  const counted = allRows.filter(isCounted).sort(byDayEntered);
+  const recorded = recordedChanges(counted);
+  const legs = new Set(recorded.flat());
+  let rows = legs.size === 0 ? counted : counted.filter((row) => !legs.has(row));
+
+  const priced = withStandIns(
+    navs,
+    legs.size === 0 ? counted : counted.filter((row) => row.kind === 'buy' || !legs.has(row)),
+  );
+  // A transfer's NAV may be only its cost per unit, which says nothing about face value.
+  const traded =
+    priced === navs
+      ? navs
+      : withStandIns(
+          navs,
+          rows.filter((row) => row.origin !== 'transfer'),
+        );
+  const changes = faceValueChanges(recorded, rows, traded);
+
+  const replay: UnitReplay = { steps: [], closingUnits: 0n, oversells: [], quotes: quotesOf(priced, changes) };
+  for (const change of changes) {
+    applyRows(
+      replay,
+      rows.filter((row) => !followsChange(row, change)),
+    );
+    applyChange(replay, change);
+    rows = rows.filter((row) => followsChange(row, change));
+  }
+  applyRows(replay, rows);
+  return replay;
+}
