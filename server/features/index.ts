@@ -1,0 +1,47 @@
+import type { Endpoint } from '../http/endpoint';
+import { actionEndpoints } from './actions/routes';
+import { articleEndpoints } from './articles/routes';
+import { auditEndpoints } from './audit/routes';
+import type { SigningKey } from './auth/access-tokens';
+import { authEndpoints } from './auth/routes';
+import { backupEndpoints } from './backups/routes';
+import { contactEndpoints } from './contacts/routes';
+import { dashboardEndpoints } from './dashboard/routes';
+import { fxEndpoints } from './fx/routes';
+import { holdingEndpoints } from './holdings/routes';
+import { ledgerEndpoints } from './ledger/routes';
+import { navEndpoints } from './navs/routes';
+import { portfolioEndpoints } from './portfolio/routes';
+import { recommendationEndpoints } from './recommendations/routes';
+import { reportEndpoints } from './reports/routes';
+import { serviceRequestEndpoints } from './service-requests/routes';
+import { sessionEndpoints } from './sessions/routes';
+import { sipEndpoints } from './sips/routes';
+import { statementEndpoints } from './statements/routes';
+import { systemEndpoints } from './system/routes';
+import { todoEndpoints } from './todos/routes';
+import { userEndpoints } from './users/routes';
+
+export const allEndpoints = (key: SigningKey): Endpoint[] => [
+  ...authEndpoints(key),
+  ...systemEndpoints,
+  ...userEndpoints,
+  ...navEndpoints,
+  ...statementEndpoints,
+  ...holdingEndpoints,
+  ...ledgerEndpoints,
+  ...sipEndpoints,
+  ...fxEndpoints,
+  ...portfolioEndpoints,
+  ...dashboardEndpoints,
+  ...recommendationEndpoints,
+  ...actionEndpoints,
+  ...sessionEndpoints,
+  ...reportEndpoints,
+  ...serviceRequestEndpoints,
+  ...articleEndpoints,
+  ...contactEndpoints,
+  ...auditEndpoints,
+  ...backupEndpoints,
+  ...todoEndpoints,
+];

@@ -1,0 +1,59 @@
+import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { List } from '@shared/contracts/answers';
+import { id, text } from '@shared/contracts/fields';
+import type { Account, User } from '@shared/contracts/users';
+import type { Role } from '@shared/roles';
+import { type Caller, profileInScope } from '../../access/scope';
+import { found } from '../../http/errors';
+import { type PageRequest, paging } from '../../http/paging';
+import type { Db } from '../../platform/db';
+import { contains } from '../../platform/db/sql';
+import { clientProfiles, users } from './tables';
+
+const advisors = alias(users, 'advisors');
+const sortName = sql<string>`lower(${users.name})`;
+
+const { passwordHash, ...openColumns } = getTableColumns(users);
+const { userId, ...profileColumns } = getTableColumns(clientProfiles);
+const userColumns = { ...openColumns, hasPassword: sql<boolean>`${passwordHash} is not null` };
+
+function selectAccounts(db: Db, where: SQL | undefined) {
+  return db
+    .select({ ...userColumns, ...profileColumns, advisorName: advisors.name, sortName })
+    .from(users)
+    .leftJoin(clientProfiles, eq(userId, users.id))
+    .leftJoin(advisors, eq(advisors.id, clientProfiles.advisorId))
+    .where(where);
+}
+
+const clientInScope = (caller: Caller): SQL | undefined => and(eq(users.role, 'client'), profileInScope(caller));
+
+export async function getUser(db: Db, id: string): Promise<User> {
+  return found(await db.select(userColumns).from(users).where(eq(users.id, id)));
+}
+
+export async function getAccount(db: Db, id: string): Promise<Account> {
+  return found(await selectAccounts(db, eq(users.id, id)));
+}
+
+export async function getClient(db: Db, caller: Caller, id: string): Promise<Account> {
+  return found(await selectAccounts(db, and(eq(users.id, id), clientInScope(caller))));
+}
+
+export function listStaff(db: Db, role: Role | undefined): Promise<Account[]> {
+  return selectAccounts(db, role ? eq(users.role, role) : ne(users.role, 'client')).orderBy(sortName);
+}
+
+export async function listClients(db: Db, caller: Caller, query: PageRequest & { q?: string }): Promise<List<Account>> {
+  const page = paging<{ sortName: string; id: string }>(query, 'asc', [
+    [sortName, text(1, 400), (row) => row.sortName],
+    [users.id, id, (row) => row.id],
+  ]);
+  const matching = query.q ? contains(users.name, query.q) : undefined;
+  return page.toList(
+    await selectAccounts(db, and(clientInScope(caller), matching, page.after))
+      .orderBy(...page.orderBy)
+      .limit(page.limit),
+  );
+}

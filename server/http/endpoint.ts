@@ -1,0 +1,56 @@
+import type { Readable } from 'node:stream';
+import type { ParsedRequestOf, ResponseOf, Route } from '@shared/contracts/route';
+import type { Caller } from '../access/scope';
+import type { Config } from '../platform/config';
+import type { Db } from '../platform/db';
+
+export interface UploadedFile {
+  name: string;
+  content: Buffer;
+}
+
+export interface FileAnswer {
+  name: string;
+  content: Buffer | string | Readable;
+}
+
+/** An answer that is already JSON text, as a cache keeps it. */
+export class ReadyJson {
+  constructor(readonly text: string) {}
+}
+
+export type Answer<R extends Route> = R['response'] extends string ? FileAnswer : ResponseOf<R> | ReadyJson;
+
+export type Call<R extends Route> = ParsedRequestOf<R> & {
+  db: Db;
+  caller: R['roles'] extends 'public' ? undefined : Caller;
+  file: R['upload'] extends object ? UploadedFile : undefined;
+  config: Config;
+  /** The app's address, for links in mail. */
+  appUrl: string;
+  /** The caller's network address. */
+  ip: string;
+};
+
+/** Runs the write as one transaction, and only once for an `Idempotency-Key`. */
+export type Commit<R extends Route> = (write: (db: Db) => Promise<Answer<R>>) => Promise<Answer<R>>;
+
+export interface Endpoint {
+  route: Route;
+  handle(call: never, commit: never): Promise<unknown>;
+}
+
+/** For a route with slow work, such as reading a file or hashing a password, to do before it commits its write. */
+export function stagedEndpoint<R extends Route>(
+  route: R,
+  handle: (call: Call<R>, commit: Commit<R>) => Promise<Answer<R>>,
+): Endpoint {
+  return { route, handle };
+}
+
+/** Serves a route. For anything but a GET, `db` is a transaction: the whole handler is stored, or none of it. */
+export function endpoint<R extends Route>(route: R, handle: (call: Call<R>) => Promise<Answer<R>>): Endpoint {
+  return stagedEndpoint(route, (call, commit) =>
+    route.method === 'GET' ? handle(call) : commit((db) => handle({ ...call, db })),
+  );
+}

@@ -1,0 +1,27 @@
+/** A refusal that the caller can read. Throwing one inside a write rolls the write back. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+    readonly fields?: Record<string, string>,
+  ) {
+    super(message);
+  }
+}
+
+export const unauthorized = (message = 'Please sign in again.'): HttpError => new HttpError(401, message);
+export const forbidden = (message = 'Your role cannot do this.'): HttpError => new HttpError(403, message);
+export const notFound = (): HttpError => new HttpError(404, 'Not found.');
+export const conflict = (message: string): HttpError => new HttpError(409, message);
+
+/** A 422. With one field at fault, its message is the error's. */
+export function invalid(fields: Record<string, string>, message?: string): HttpError {
+  const [first, ...others] = Object.values(fields);
+  return new HttpError(422, message ?? (first && others.length === 0 ? first : 'Some fields need correcting.'), fields);
+}
+
+/** The row that a scoped query found. A record outside the scope looks the same as one that does not exist. */
+export function found<Row>([row]: Row[]): Row {
+  if (row === undefined) throw notFound();
+  return row;
+}

@@ -1,0 +1,32 @@
+import { createHash } from 'node:crypto';
+import { and, eq, lt } from 'drizzle-orm';
+import { DAY_MS } from '@shared/dates';
+import type { Db } from '../platform/db';
+import { inMilliseconds, lock } from '../platform/db/sql';
+import { idempotencyKeys } from './tables';
+
+const KEPT_MS = 7 * DAY_MS;
+
+/** Runs `write` unless this key already has, and gives the first answer either way. Both are in one transaction. */
+export async function once(
+  db: Db,
+  request: { userId: string; url: string; key: string },
+  write: () => Promise<string>,
+): Promise<string> {
+  const { userId } = request;
+  const key = createHash('sha256').update(`${request.url} ${request.key}`).digest('base64url');
+  await lock(db, `idempotency ${userId} ${key}`);
+  const [earlier] = await db
+    .select({ answer: idempotencyKeys.answer })
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key)));
+  if (earlier) return earlier.answer;
+
+  const answer = await write();
+  await db.insert(idempotencyKeys).values({ userId, key, answer });
+  return answer;
+}
+
+export async function forgetOldKeys(db: Db): Promise<void> {
+  await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, inMilliseconds(-KEPT_MS)));
+}

@@ -1,0 +1,67 @@
+import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { MEGABYTE } from '@shared/contracts/fields';
+import type { Route } from '@shared/contracts/route';
+import type { UploadedFile } from './endpoint';
+import { HttpError, invalid, notFound } from './errors';
+
+const MAX_REPORTED_FIELDS = 50;
+/** Room for the multipart boundaries and text fields around a file at its limit. */
+const FORM_OVERHEAD_BYTES = 256 * 1024;
+
+export interface Input {
+  params: unknown;
+  query: unknown;
+  body: unknown;
+  file: UploadedFile | undefined;
+}
+
+function check(schema: z.ZodType | undefined, value: unknown): unknown {
+  const result = schema?.safeParse(value ?? {});
+  if (!result?.error) return result?.data;
+  const fields = new Map<string, string>();
+  for (const { path, message } of result.error.issues.slice(0, MAX_REPORTED_FIELDS)) {
+    const field = path.join('.') || 'body';
+    if (!fields.has(field)) fields.set(field, message);
+  }
+  throw invalid(Object.fromEntries(fields));
+}
+
+async function readForm(request: FastifyRequest, maxBytes: number): Promise<{ body: object; file: UploadedFile }> {
+  const tooLarge = new HttpError(413, `The file is over the limit of ${maxBytes / MEGABYTE} MB.`);
+  if (Number(request.headers['content-length']) > maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge;
+
+  const fields = new Map<string, unknown>();
+  let file: UploadedFile | undefined;
+  const limits = { fileSize: maxBytes, files: 1, fields: 20, fieldSize: FORM_OVERHEAD_BYTES };
+  try {
+    for await (const part of request.isMultipart() ? request.parts({ limits }) : []) {
+      if (part.type === 'field') {
+        fields.set(part.fieldname, part.value);
+        continue;
+      }
+      file = { name: part.filename, content: await part.toBuffer() };
+      // One byte over the limit can arrive cut short with no error.
+      if (part.file.truncated) throw tooLarge;
+    }
+  } catch (error) {
+    if (error === tooLarge || (error as { code?: string }).code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge;
+    throw invalid({ file: 'The upload could not be read. Send one file and try again.' });
+  }
+  if (!file) throw invalid({ file: 'Choose a file.' });
+  return { body: Object.fromEntries(fields), file };
+}
+
+/** Reads a request by its contract. */
+export async function readInput(route: Route, request: FastifyRequest): Promise<Input> {
+  const params = route.params?.safeParse(request.params);
+  if (params?.error) throw notFound();
+  const query = check(route.query, request.query);
+  const { body, file } = route.upload
+    ? await readForm(request, route.upload.maxBytes)
+    : { body: request.body, file: undefined };
+  const checked = check(route.body, body);
+  if (route.method === 'PATCH' && Object.keys(checked ?? {}).length === 0)
+    throw invalid({ body: 'Name a field to change.' });
+  return { params: params?.data, query, body: checked, file };
+}
