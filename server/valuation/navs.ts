@@ -75,6 +75,6 @@ export function indexOn(days: ArrayLike<number>, day: number): number {
   return low - 1;
 }
 
-export function hasFreshNav({ days }: Pick<NavHistory, 'days'>, day: number): boolean {
+export function hasFreshNav({ days }: NavHistory, day: number): boolean {
   return day - (days[indexOn(days, day)] ?? -Infinity) <= FRESH_NAV_DAYS;
 }

@@ -1,0 +1,34 @@
+import type { AllocationSlice, FundSummary } from '@shared/contracts/portfolio';
+import { fromPaise, type Paise, percentOf, sum, toPaise } from '@shared/decimal';
+
+const UNCLASSIFIED = 'Unclassified';
+
+export const largestFirst = (a: Paise, b: Paise): number => Number(b - a);
+
+/** Parts above zero, largest first, each with its share of their total. */
+export function withShares<Part extends { value: Paise }>(
+  parts: readonly Part[],
+): (Omit<Part, 'value'> & { valueInr: string; sharePct: string })[] {
+  const worthSomething = parts.filter(({ value }) => value > 0n).sort((a, b) => largestFirst(a.value, b.value));
+  const total = sum(worthSomething.map(({ value }) => value));
+  return worthSomething.map(({ value, ...part }) => ({
+    ...part,
+    valueInr: fromPaise(value),
+    sharePct: percentOf(value, total)!,
+  }));
+}
+
+export function allocationBy(
+  funds: readonly FundSummary[],
+  heading: 'assetClass' | 'category' | 'fundHouse',
+): AllocationSlice[] {
+  const groups = new Map<string, { label: string; value: Paise; fundIds: string[] }>();
+  for (const fund of funds) {
+    const value = toPaise(fund.currentValueInr);
+    if (value === 0n) continue;
+    const label = fund[heading] ?? UNCLASSIFIED;
+    const group = groups.get(label) ?? { label, value: 0n, fundIds: [] };
+    groups.set(label, { label, value: group.value + value, fundIds: [...group.fundIds, fund.id] });
+  }
+  return withShares([...groups.values()]);
+}

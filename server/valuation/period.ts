@@ -1,0 +1,52 @@
+/** The valuation date, and the ranges that end on it. */
+import type { Range } from '@shared/contracts/portfolio';
+import { addMonths, fromDayNumber, type IsoDate, toDayNumber } from '@shared/dates';
+import type { Account } from './accounts';
+import { indexOn } from './navs';
+import { latestNavDay, latestOf } from './position';
+
+const MONTHS_BACK = { '1M': 1, '6M': 6, '1Y': 12 } as const;
+
+export interface Moment {
+  today: IsoDate;
+  /** A valuation date that the caller names. */
+  asOf?: IsoDate;
+}
+
+export interface ValuationDate {
+  day: number;
+  /** The day from which a NAV's age is counted: the named date, or today. */
+  judgedOn: number;
+}
+
+export interface Period {
+  start: number;
+  end: number;
+  /** The close that gains are measured from: the start's, or the one before the first transaction. */
+  opening: number;
+}
+
+export function valuationDate(accounts: readonly Account[], { today, asOf }: Moment): ValuationDate {
+  const judgedOn = toDayNumber(asOf ?? today);
+  if (asOf) return { day: judgedOn, judgedOn };
+  const lastRows = accounts.map(({ days }) => days[indexOn(days, judgedOn)]);
+  return { day: latestOf([latestNavDay(accounts, judgedOn), ...lastRows]) ?? judgedOn, judgedOn };
+}
+
+export function firstDay(accounts: readonly Account[], end: number): number | null {
+  const first = accounts.reduce((earliest, { days }) => Math.min(earliest, days[0] ?? Infinity), Infinity);
+  return first <= end ? first : null;
+}
+
+export const monthsBefore = (day: number, months: number): number =>
+  toDayNumber(addMonths(fromDayNumber(day), -months));
+
+/** Null where nothing has happened by `end`. */
+export function periodOf(accounts: readonly Account[], range: Range, end: number): Period | null {
+  const first = firstDay(accounts, end);
+  if (first === null) return null;
+  const start = range === 'All' ? -Infinity : monthsBefore(end, MONTHS_BACK[range]);
+  return start < first ? { start: first, end, opening: first - 1 } : { start, end, opening: start };
+}
+
+export const dateOrNull = (day: number | null | undefined): IsoDate | null => (day == null ? null : fromDayNumber(day));

@@ -1,0 +1,77 @@
+/** The yearly rate, Actual/365, at which dated cash flows are worth nothing. */
+
+export interface CashFlows {
+  days: ArrayLike<number>;
+  amounts: ArrayLike<number>;
+}
+
+// The search is over ln(1 + rate), where a loss of 99.999% is as easy to find as a gain of 10%.
+const FIRST_STEP = 0.25;
+const SEARCH_LIMIT = 64;
+const GROWTH = 1.5;
+const PRECISION = 1e-11;
+
+interface Sample {
+  at: number;
+  worth: number;
+  slope: number;
+}
+
+function sampler({ days, amounts }: CashFlows): (at: number) => Sample {
+  let [first, last] = [Infinity, -Infinity];
+  for (let index = 0; index < days.length; index++) {
+    first = Math.min(first, days[index]!);
+    last = Math.max(last, days[index]!);
+  }
+  return (at) => {
+    // Valuing on whichever end keeps every exponent below zero cannot overflow, and moves no root.
+    const origin = at >= 0 ? first : last;
+    let worth = 0;
+    let slope = 0;
+    for (let index = 0; index < days.length; index++) {
+      const years = (origin - days[index]!) / 365;
+      const term = amounts[index]! * Math.exp(at * years);
+      worth += term;
+      slope += term * years;
+    }
+    return { at, worth, slope };
+  };
+}
+
+/** Newton's method, with a bisection whenever it would leave the bracket or is slow to narrow it. */
+function refine(sample: (at: number) => Sample, near: Sample, far: Sample): number {
+  let [sameSide, otherSide] = [near.at, far.at];
+  let latest = Math.abs(near.worth / near.slope) < Math.abs(far.worth / far.slope) ? near : far;
+  let step = Infinity;
+  while (latest.worth !== 0 && step > PRECISION) {
+    const newton = latest.at - latest.worth / latest.slope;
+    const isSound = (newton - sameSide) * (newton - otherSide) <= 0 && Math.abs(newton - latest.at) < step / 2;
+    const next = isSound ? newton : (sameSide + otherSide) / 2;
+    step = Math.abs(next - latest.at);
+    if (step <= PRECISION) return next;
+    latest = sample(next);
+    if (latest.worth > 0 === near.worth > 0) sameSide = next;
+    else otherSide = next;
+  }
+  return latest.at;
+}
+
+/** Null where no rate exists. Of several, it takes the one nearest to zero on the side of the overall gain or loss. */
+export function xirr(flows: CashFlows): number | null {
+  const { amounts } = flows;
+  const some = (test: (amount: number) => boolean): boolean => Array.prototype.some.call(amounts, test);
+  if (!some((amount) => amount > 0) || !some((amount) => amount < 0)) return null;
+
+  const sample = sampler(flows);
+  const zero = sample(0);
+  if (zero.worth === 0) return 0;
+  for (const direction of zero.worth > 0 ? [1, -1] : [-1, 1]) {
+    let near = zero;
+    for (let reach = FIRST_STEP; reach <= SEARCH_LIMIT; reach *= GROWTH) {
+      const far = sample(direction * reach);
+      if (far.worth > 0 !== near.worth > 0 && far.worth !== 0) return Math.expm1(refine(sample, near, far));
+      near = far;
+    }
+  }
+  return null;
+}
