@@ -72,6 +72,7 @@ CREATE TABLE "schemes" (
 	"fund_house" text,
 	"asset_class" text,
 	"category" text,
+	"described_on" date,
 	"revision" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint

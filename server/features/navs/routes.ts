@@ -1,3 +1,30 @@
-import type { Endpoint } from '../../http/endpoint';
+import { eq } from 'drizzle-orm';
+import { navRoutes } from '@shared/contracts/navs';
+import { endpoint, stagedEndpoint } from '../../http/endpoint';
+import { found } from '../../http/errors';
+import { wholeList } from '../../http/paging';
+import { readNavFile } from './nav-file';
+import { schemesWhere, schemeTotals, searchSchemes, staleSchemes } from './queries';
+import { importNavs } from './service';
+import { schemes } from './tables';
 
-export const navEndpoints: Endpoint[] = [];
+export const navEndpoints = [
+  stagedEndpoint(navRoutes.import, async ({ caller, query, file }, commit) => {
+    const navFile = await readNavFile(file.content);
+    return commit(async (db) => ({
+      ...(await importNavs(db, navFile, query.schemeCode)),
+      staleSchemes: await staleSchemes(db, caller),
+    }));
+  }),
+
+  endpoint(navRoutes.status, async ({ db, caller }) => ({
+    ...(await schemeTotals(db)),
+    staleSchemes: await staleSchemes(db, caller),
+  })),
+
+  endpoint(navRoutes.searchSchemes, async ({ db, query }) => wholeList(await searchSchemes(db, query.q ?? ''))),
+
+  endpoint(navRoutes.scheme, async ({ db, params, query }) =>
+    found(await schemesWhere(db, eq(schemes.code, params.schemeCode), query.date)),
+  ),
+];

@@ -12,6 +12,8 @@ export const schemes = pgTable(
     fundHouse: text(),
     assetClass: text(),
     category: text(),
+    /** The date of the newest file that described it. */
+    describedOn: date(),
     /** Changes whenever the scheme's NAVs do. */
     revision: uuid().notNull().defaultRandom(),
   },

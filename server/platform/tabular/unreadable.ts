@@ -1,7 +1,12 @@
 import { groupDigits } from '@shared/format';
+import { HttpError } from '../../http/errors';
 
 /** A file that cannot be used at all. The message tells its uploader what to do. */
-export class UnreadableFile extends Error {}
+export class UnreadableFile extends HttpError {
+  constructor(message: string) {
+    super(422, message, { file: message });
+  }
+}
 
 /** A cell that does not hold what its column should. */
 export class UnreadableCell extends Error {}

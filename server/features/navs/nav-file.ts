@@ -1,0 +1,121 @@
+/** Reads AMFI's daily and history reports in each of their layouts, and a single scheme's `date,nav` rows. */
+import { WHOLE_DIGITS } from '@shared/contracts/fields';
+import type { IsoDate } from '@shared/dates';
+import { fromPrice, PRICE_PLACES } from '@shared/decimal';
+import {
+  type Layout,
+  quote,
+  readCell,
+  readCode,
+  readDate,
+  readIsin,
+  readNumber,
+  readTable,
+  type Row,
+  SHIFTED_ROW,
+  UnreadableCell,
+  UnreadableFile,
+} from '../../platform/tabular';
+import { categoryWordsOf, classify, fundHouseOf } from './categories';
+import type { SchemeFacts } from './store';
+
+const TITLES = {
+  code: ['Scheme Code', 'AMFI Code'],
+  name: ['Scheme Name'],
+  fullName: ['NAV Name'],
+  plan: ['Plan'],
+  option: ['Option'],
+  isin: ['ISIN Div Payout/ISIN Growth', 'ISIN Growth', 'ISIN'],
+  reinvestIsin: ['ISIN Div Reinvestment', 'ISIN Reinvest'],
+  nav: ['NAV', 'Net Asset Value', 'NAV Value'],
+  date: ['Date', 'NAV Date'],
+  units: ['Units'],
+} as const;
+type Column = keyof typeof TITLES;
+
+const LAYOUT: Layout<Column> = {
+  titles: TITLES,
+  needs: [['date'], ['nav']],
+  maxRows: 1_000_000,
+  expected: "AMFI's NAV file, or a CSV with date and nav columns",
+};
+
+const MAX_NAME_LENGTH = 250;
+// What AMFI prints where a fund house reported nothing. B.C. is a book closure.
+const NO_NAV = /^(?:#N\/A|#DIV\/0!|B\.? ?C\.?)$/i;
+
+export interface NavFile {
+  schemes: SchemeFacts[];
+  /** Each scheme's NAVs by day. Rows that name no scheme are under null. */
+  navs: Map<string | null, Map<IsoDate, string>>;
+  rows: number;
+}
+
+function readNav(cell: string | undefined): string | null {
+  const nav = NO_NAV.test(cell ?? '') ? null : readNumber(cell, PRICE_PLACES, WHOLE_DIGITS.price);
+  if (nav === null || nav === 0n) return null;
+  if (nav < 0n) throw new UnreadableCell('is negative');
+  if (/^[^.]*,[^.]*$/.test(cell ?? '')) throw new UnreadableCell('has a comma and no decimal point');
+  return fromPrice(nav);
+}
+
+function nameOf({ name, fullName = '', plan = '', option = '' }: Row<Column>['cells']): string {
+  // A history report's name may already say the plan and the option.
+  const isUnsaid = (part: string): boolean => !fullName.toLowerCase().includes(part.toLowerCase().split(' ')[0] ?? '');
+  const parts = name ? [name, ...[plan, option].filter(Boolean)] : [fullName, ...[plan, option].filter(isUnsaid)];
+  return [...parts.join(' - ')].slice(0, MAX_NAME_LENGTH).join('');
+}
+
+export async function readNavFile(file: Buffer): Promise<NavFile> {
+  const schemes = new Map<string, SchemeFacts>();
+  const navs: NavFile['navs'] = new Map();
+  let categoryWords: string | null = null;
+  let fundHouse: string | null = null;
+  let rows = 0;
+
+  function takeHeading(text: string): void {
+    // A row that was cut short, or saved into one cell, must not pass for a heading.
+    if (/^\d+($|\S*[-/;,.])/.test(text)) throw new UnreadableCell(`${quote(text)} is not a whole row.`);
+    // Each stands until the next of its own kind: AMFI does not repeat a fund house under a new category.
+    const heading = text.slice(0, MAX_NAME_LENGTH);
+    categoryWords = categoryWordsOf(heading) ?? categoryWords;
+    fundHouse = fundHouseOf(heading) ?? fundHouse;
+  }
+
+  function describe(code: string, cells: Row<Column>['cells']): void {
+    const name = nameOf(cells);
+    const isins = { isin: readIsin(cells.isin), reinvestIsin: readIsin(cells.reinvestIsin) };
+    schemes.set(code, { code, name, ...isins, fundHouse, ...(categoryWords ? classify(categoryWords, name) : {}) });
+  }
+
+  function takeRow({ cells, isShifted }: Row<Column>): void {
+    if (cells.units !== undefined) {
+      throw new UnreadableFile("This file has units, as a statement does. Import it from the client's workspace.");
+    }
+    if (isShifted) throw new UnreadableCell(SHIFTED_ROW);
+    const code = readCell('scheme code', cells.code, readCode);
+    if (code === null && cells.code !== undefined) throw new UnreadableCell('The scheme code is missing.');
+    if (code !== null && !schemes.has(code) && (cells.name || cells.fullName)) describe(code, cells);
+
+    rows++;
+    const days = navs.get(code) ?? new Map<IsoDate, string>();
+    navs.set(code, days);
+    const nav = readCell('NAV', cells.nav, readNav);
+    if (nav !== null) days.set(readCell('date', cells.date, readDate), nav);
+  }
+
+  await readTable(file, LAYOUT, (row) => {
+    try {
+      if (row.loneText === null || isDateAlone(row)) takeRow(row);
+      else takeHeading(row.loneText);
+    } catch (error) {
+      throw error instanceof UnreadableCell ? new UnreadableFile(`Line ${row.line}: ${error.message}`) : error;
+    }
+  });
+  if (rows === 0) throw new UnreadableFile('This file has a header and no NAVs. Download it again.');
+  return { schemes: [...schemes.values()], navs, rows };
+}
+
+/** A day with a blank NAV, in a single scheme's file. */
+const isDateAlone = ({ cells, loneText }: Row<Column>): boolean =>
+  cells.code === undefined && cells.date === loneText && /^\d/.test(loneText ?? '');
