@@ -9,3 +9,61 @@ export type TransactionOrigin = (typeof TRANSACTION_ORIGINS)[number];
 /** Why units moved at cost (the first four) or arrived at none (the last two). */
 export const TRANSACTION_CAUSES = ['merger', 'gift', 'face_value', 'opening', 'bonus', 'segregation'] as const;
 export type TransactionCause = (typeof TRANSACTION_CAUSES)[number];
+
+export interface TransactionClass {
+  kind: TransactionKind;
+  origin: TransactionOrigin;
+  cause: TransactionCause | null;
+}
+
+const stored = (name: string, kind: TransactionKind, origin: TransactionOrigin, cause?: TransactionCause) => ({
+  name,
+  row: { kind, origin, cause: cause ?? null },
+});
+
+/** Everything that can happen in a fund, with its name and the row that stores it (the first, where it takes two). */
+export const EVENTS = {
+  purchase: stored('Purchase', 'buy', 'cash'),
+  sip: stored('SIP instalment', 'buy', 'sip'),
+  redemption: stored('Redemption', 'sell', 'cash'),
+  dividend_payout: stored('Dividend paid out', 'dividend', 'cash'),
+  dividend_reinvest: stored('Dividend reinvested', 'buy', 'reinvest'),
+  switch_out: stored('Switch out', 'sell', 'switch'),
+  switch_in: stored('Switch in', 'buy', 'switch'),
+  opening: stored('Opening balance', 'buy', 'transfer', 'opening'),
+  bonus: stored('Bonus units', 'buy', 'cash', 'bonus'),
+  segregation: stored('Segregated units', 'buy', 'cash', 'segregation'),
+  merger_out: stored('Merged out', 'sell', 'transfer', 'merger'),
+  merger_in: stored('Merged in', 'buy', 'transfer', 'merger'),
+  gift_out: stored('Gift given', 'sell', 'transfer', 'gift'),
+  gift_in: stored('Gift received', 'buy', 'transfer', 'gift'),
+  transfer_out: stored('Transfer out', 'sell', 'transfer'),
+  transfer_in: stored('Transfer in', 'buy', 'transfer'),
+  face_value: stored('Change of face value', 'sell', 'transfer', 'face_value'),
+} satisfies Record<string, { name: string; row: TransactionClass }>;
+
+export type LedgerEvent = keyof typeof EVENTS;
+export const LEDGER_EVENTS = Object.keys(EVENTS) as LedgerEvent[];
+
+type Classified = TransactionClass & { amountInr: string };
+
+/** What a stored row records. */
+export function eventOf({ kind, origin, cause, amountInr }: Classified): LedgerEvent {
+  if (origin === 'reinvest') return 'dividend_reinvest';
+  if (kind === 'dividend') return 'dividend_payout';
+  const way = kind === 'buy' ? 'in' : 'out';
+  if (cause) return cause === 'merger' || cause === 'gift' ? `${cause}_${way}` : cause;
+  if (origin === 'switch' || origin === 'transfer') return `${origin}_${way}`;
+  if (kind === 'sell') return 'redemption';
+  if (Number(amountInr) === 0) return 'bonus';
+  return origin === 'sip' ? 'sip' : 'purchase';
+}
+
+/** A row in plain words, such as `SIP instalment, reversed`. The two rows of one event are told apart. */
+export function transactionName(row: Classified & { reversedOn?: string | null }): string {
+  const event = eventOf(row);
+  let name = EVENTS[event].name;
+  if (event === 'dividend_reinvest' && row.kind === 'dividend') name = 'Dividend declared';
+  if (event === 'face_value') name = `Face value change, ${row.kind === 'sell' ? 'old' : 'new'} units`;
+  return row.reversedOn ? `${name}, reversed` : name;
+}

@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { day, decimal, done, instant, listOf } from './answers';
+import { amount, clientQuery, id, idParams, name, oneOf, optional } from './fields';
+import { currency } from './fx';
+import { HOLDING_TYPES, type HoldingType, metaInput } from './holding-details';
+import { schemeCode } from './navs';
+import { evenIfFieldsFail, type Problems, reporting } from './problems';
+import { route } from './route';
+
+export const holding = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  type: z.enum(HOLDING_TYPES),
+  name: z.string(),
+  schemeCode: z.string().nullable(),
+  investedInr: decimal.describe("A fund's is its total invested, and a liability's the amount borrowed"),
+  currentValueInr: decimal.nullable().describe('Null for forex that has no rate yet'),
+  currency: z.string().nullable(),
+  foreignAmount: decimal.nullable(),
+  rateInr: decimal.nullable().describe('Rupees for one of the currency'),
+  fetchedAt: instant.nullable().describe('When the older of the rates in use was entered'),
+  fund: z
+    .object({
+      units: decimal,
+      nav: decimal.nullable(),
+      navDate: day.nullable(),
+      navStale: z.boolean(),
+      totalGainInr: decimal,
+      absoluteReturnPct: decimal.nullable(),
+      closed: z.boolean(),
+    })
+    .nullable(),
+  meta: z.record(z.string(), z.string()),
+  updatedAt: instant,
+});
+export type Holding = z.infer<typeof holding>;
+
+export const holdingList = listOf(holding).extend({
+  totalsInr: z.partialRecord(z.enum(HOLDING_TYPES), decimal).describe('By type, without forex that has no rate'),
+});
+export type HoldingList = z.infer<typeof holdingList>;
+
+const holdingFields = z.object({
+  name,
+  schemeCode: optional(schemeCode),
+  investedInr: optional(amount),
+  currentValueInr: optional(amount),
+  currency: optional(currency.refine((code) => code !== 'INR', 'Enter a currency other than the rupee.')),
+  foreignAmount: optional(amount),
+  meta: metaInput.optional(),
+});
+export type HoldingFields = z.infer<typeof holdingFields>;
+
+/** What each type cannot be valued without. A term policy has no value, and a fund's comes from its ledger. */
+const NEEDED: Partial<Record<HoldingType, (keyof HoldingFields)[]>> = {
+  forex: ['currency', 'foreignAmount'],
+  real_estate: ['currentValueInr'],
+  liability: ['currentValueInr'],
+};
+
+export function holdingProblems(fields: HoldingFields & { type: HoldingType }): Problems {
+  const needed = HOLDING_TYPES.includes(fields.type) ? (NEEDED[fields.type] ?? []) : [];
+  return Object.fromEntries(needed.filter((key) => fields[key] == null).map((key) => [key, 'This is required.']));
+}
+
+export const newHolding = holdingFields
+  .extend({ clientId: id, type: oneOf(HOLDING_TYPES) })
+  .superRefine(reporting(holdingProblems), evenIfFieldsFail);
+export type NewHolding = z.infer<typeof newHolding>;
+
+const readers = ['client', 'advisor'] as const;
+const roles = ['advisor'] as const;
+
+export const holdingRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/holdings',
+    summary: "A client's holdings with their values, largest first",
+    roles: readers,
+    query: clientQuery.extend({ type: optional(oneOf(HOLDING_TYPES)) }),
+    response: holdingList,
+  }),
+  get: route({
+    method: 'GET',
+    path: '/holdings/:id',
+    summary: 'One holding',
+    roles: readers,
+    params: idParams,
+    response: holding,
+  }),
+  create: route({
+    method: 'POST',
+    path: '/holdings',
+    summary: 'Add a holding. One scheme in one folio is one holding',
+    roles,
+    body: newHolding,
+    response: holding,
+    status: 201,
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/holdings/:id',
+    summary: 'Change a holding. Details in `meta` that are not named stay as they are',
+    roles,
+    params: idParams,
+    body: holdingFields.partial(),
+    response: holding,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/holdings/:id',
+    summary: 'Delete a holding with its transactions, NAV points and SIPs. Other funds keep their figures',
+    roles,
+    params: idParams,
+    response: done,
+  }),
+};

@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { LEDGER_EVENTS, TRANSACTION_CAUSES, TRANSACTION_KINDS, TRANSACTION_ORIGINS } from '../ledger';
+import { day, decimal, done, listOf } from './answers';
+import { checkedEntry, entryFields } from './entries';
+import { amount, dateUpToToday, idParams, oneOf, price, units } from './fields';
+import { type Problems, reporting } from './problems';
+import { route } from './route';
+
+export const MAX_TRANSACTIONS = 5000;
+
+export const confirmJump = z
+  .boolean()
+  .optional()
+  .describe('Without it, a typed NAV that would read as a change of face value is refused with 409');
+
+export const transaction = z.object({
+  id: z.string(),
+  holdingId: z.string(),
+  date: day,
+  kind: z.enum(TRANSACTION_KINDS),
+  origin: z.enum(TRANSACTION_ORIGINS),
+  cause: z.enum(TRANSACTION_CAUSES).nullable(),
+  units: decimal,
+  nav: decimal,
+  amountInr: decimal,
+  reversedOn: day.nullable(),
+});
+export type Transaction = z.infer<typeof transaction>;
+
+export const entry = transaction.omit({ kind: true, origin: true, cause: true }).extend({
+  event: z.enum(LEDGER_EVENTS),
+  otherHoldingId: z.string().nullable(),
+  otherDate: day.nullable(),
+  otherUnits: decimal.nullable(),
+  otherNav: decimal.nullable(),
+  otherAmountInr: decimal.nullable(),
+});
+export type Entry = z.infer<typeof entry>;
+
+const rowFields = z.object({
+  date: dateUpToToday,
+  kind: oneOf(TRANSACTION_KINDS),
+  origin: oneOf(TRANSACTION_ORIGINS).default('cash'),
+  units,
+  nav: price,
+  amountInr: amount,
+});
+
+const ORIGINS_BY_KIND = {
+  buy: TRANSACTION_ORIGINS,
+  sell: ['cash', 'switch', 'transfer'],
+  dividend: ['cash', 'reinvest'],
+};
+
+function rowProblems({ kind, origin, units, nav }: z.infer<typeof rowFields>): Problems {
+  if (!ORIGINS_BY_KIND[kind].includes(origin))
+    return { origin: `For a ${kind}, choose one of: ${ORIGINS_BY_KIND[kind].join(', ')}.` };
+  if (kind !== 'dividend') return Number(units) > 0 ? {} : { units: 'This must be above zero.' };
+  if (Number(units) > 0) return { units: 'A dividend has 0 units. Send reinvested units as a buy.' };
+  return Number(nav) > 0 ? { nav: 'A dividend has a NAV of 0.' } : {};
+}
+
+export const transactionRow = rowFields.superRefine(reporting(rowProblems));
+
+const roles = ['advisor'] as const;
+
+export const ledgerRoutes = {
+  addRows: route({
+    method: 'POST',
+    path: '/holdings/:id/transactions',
+    summary: "Add rows to a fund's ledger, all or nothing",
+    roles,
+    params: idParams,
+    body: z.object({
+      transactions: z
+        .array(transactionRow, { error: 'Send a list of transactions.' })
+        .min(1, 'Send at least one transaction.')
+        .max(MAX_TRANSACTIONS, 'Send at most 5,000 transactions at a time.'),
+    }),
+    response: listOf(transaction),
+    status: 201,
+  }),
+  addEntry: route({
+    method: 'POST',
+    path: '/holdings/:id/entries',
+    summary: 'Record one event, with both of its rows where it has two',
+    roles,
+    params: idParams,
+    body: checkedEntry.safeExtend({ confirmJump }),
+    response: entry,
+    status: 201,
+  }),
+  entry: route({
+    method: 'GET',
+    path: '/transactions/:id',
+    summary: 'The event that a row belongs to',
+    roles,
+    params: idParams,
+    response: entry,
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/transactions/:id',
+    summary: 'Correct or reverse an event, in both of its rows',
+    roles,
+    params: idParams,
+    body: entryFields.partial().extend({ confirmJump }),
+    response: entry,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/transactions/:id',
+    summary: 'Delete an event, with both of its rows',
+    roles,
+    params: idParams,
+    response: done,
+  }),
+};

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { day, decimal, done, listOf } from './answers';
+import { aboveZero, amount, clientQuery, date, id, idParams, oneOf } from './fields';
+import { route } from './route';
+
+export const SIP_FREQUENCIES = ['monthly', 'quarterly'] as const;
+export type SipFrequency = (typeof SIP_FREQUENCIES)[number];
+export const SIP_STATUSES = ['active', 'paused', 'stopped'] as const;
+export type SipStatus = (typeof SIP_STATUSES)[number];
+
+export const SIP_FREQUENCY_LABELS: Record<SipFrequency, string> = { monthly: 'Monthly', quarterly: 'Quarterly' };
+export const SIP_STATUS_LABELS: Record<SipStatus, string> = { active: 'Active', paused: 'Paused', stopped: 'Stopped' };
+
+const dueInstalment = z.object({
+  date: day,
+  allotment: z
+    .object({ date: day, nav: decimal, units: decimal })
+    .nullable()
+    .describe('At the first NAV on or after the day, once there is one'),
+});
+export type DueInstalment = z.infer<typeof dueInstalment>;
+
+export const sip = z.object({
+  id: z.string(),
+  holdingId: z.string(),
+  fundName: z.string(),
+  amountInr: decimal,
+  frequency: z.enum(SIP_FREQUENCIES),
+  nextDate: day.describe('Today or later. Nothing falls due on it unless the SIP is active'),
+  status: z.enum(SIP_STATUSES),
+  instalments: z.number().describe("The fund's SIP instalments so far"),
+  instalmentsInr: decimal,
+  due: z.array(dueInstalment).describe('Due and unrecorded, oldest first. Empty for a client'),
+});
+export type Sip = z.infer<typeof sip>;
+
+export const sipList = listOf(sip).extend({
+  monthlyTotalInr: decimal.describe('Of the active SIPs, with a third of each quarterly one'),
+});
+export type SipList = z.infer<typeof sipList>;
+
+export const sipFields = z.object({
+  amountInr: aboveZero(amount),
+  frequency: oneOf(SIP_FREQUENCIES),
+  nextDate: date,
+  status: oneOf(SIP_STATUSES).optional(),
+});
+export const newSip = sipFields.extend({ holdingId: id });
+
+const roles = ['advisor'] as const;
+
+export const sipRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/sips',
+    summary: "A client's SIPs: active ones first, by next date",
+    roles: ['client', 'advisor'],
+    query: clientQuery,
+    response: sipList,
+  }),
+  create: route({
+    method: 'POST',
+    path: '/sips',
+    summary: 'Start a SIP in a fund. Instalments fall due from its next date, which may be past',
+    roles,
+    body: newSip.extend({ clientId: id.optional() }),
+    response: sip,
+    status: 201,
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/sips/:id',
+    summary: 'Change, pause, resume or stop a SIP',
+    roles,
+    params: idParams,
+    body: sipFields.partial(),
+    response: sip,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/sips/:id',
+    summary: 'Delete a SIP. Its recorded instalments stay',
+    roles,
+    params: idParams,
+    response: done,
+  }),
+  settle: route({
+    method: 'POST',
+    path: '/sips/:id/instalments',
+    summary: 'Record a due instalment at its allotment, or mark it as never paid',
+    roles,
+    params: idParams,
+    body: z.object({ date, skipped: z.boolean().optional() }),
+    response: sip,
+  }),
+};
