@@ -15,7 +15,11 @@ import type { Db } from './platform/db';
 const MAX_JSON_BYTES = 2 * MEGABYTE;
 
 export async function buildApp(db: Db, config: Config): Promise<FastifyInstance> {
-  const app = Fastify({ logger: { level: config.LOG_LEVEL }, bodyLimit: MAX_JSON_BYTES });
+  const app = Fastify({
+    logger: { level: config.LOG_LEVEL },
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: config.TRUST_PROXY,
+  });
   app.setErrorHandler(handleError);
   await app.register(multipart);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

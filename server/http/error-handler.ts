@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorBody } from '@shared/contracts/route';
-import { HttpError } from './errors';
+import { HttpError, TryLater } from './errors';
 
 /** A failed query's message quotes its values, so only the kind of error and where it arose are logged. */
 function withoutValues(error: Error): object {
@@ -10,6 +10,7 @@ function withoutValues(error: Error): object {
 }
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): ErrorBody {
+  if (error instanceof TryLater) reply.header('retry-after', error.seconds);
   if (error instanceof HttpError) {
     reply.status(error.status);
     return { message: error.message, fields: error.fields };

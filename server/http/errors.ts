@@ -25,3 +25,23 @@ export function found<Row>([row]: Row[]): Row {
   if (row === undefined) throw notFound();
   return row;
 }
+
+/** A refusal that passes with time, which the `Retry-After` header gives. */
+export class TryLater extends HttpError {
+  constructor(
+    status: number,
+    message: string,
+    readonly seconds: number,
+  ) {
+    super(status, message);
+  }
+}
+
+export function tooManyAttempts(seconds: number): HttpError {
+  const minutes = Math.ceil(seconds / 60);
+  return new TryLater(
+    429,
+    `Too many attempts. Try again in ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`,
+    seconds,
+  );
+}

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { and, eq, lt } from 'drizzle-orm';
 import { DAY_MS } from '@shared/dates';
 import type { Db } from '../platform/db';
 import { inMilliseconds, lock } from '../platform/db/sql';
+import { digest } from '../platform/digest';
 import { idempotencyKeys } from './tables';
 
 const KEPT_MS = 7 * DAY_MS;
@@ -14,7 +14,7 @@ export async function once(
   write: () => Promise<string>,
 ): Promise<string> {
   const { userId } = request;
-  const key = createHash('sha256').update(`${request.url} ${request.key}`).digest('base64url');
+  const key = digest(`${request.url} ${request.key}`);
   await lock(db, `idempotency ${userId} ${key}`);
   const [earlier] = await db
     .select({ answer: idempotencyKeys.answer })

@@ -1,23 +1,69 @@
-import { eq } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DONE } from '@shared/contracts/answers';
 import { authRoutes } from '@shared/contracts/auth';
 import { type Endpoint, endpoint, stagedEndpoint } from '../../http/endpoint';
-import { unauthorized } from '../../http/errors';
-import { users } from '../users/tables';
+import { type HttpError, unauthorized } from '../../http/errors';
+import { getUser } from '../users/queries';
 import type { SigningKey } from './access-tokens';
-import { passwordMatches } from './passwords';
+import { sendCode, tryCode, useUpCode } from './codes';
+import { changePassword, confirmMayChangePassword, isStillCurrent, tryPassword } from './credentials';
+import { limitCodeRequests, limitGuesses } from './limits';
+import { hashPassword } from './passwords';
 import { endSignIn, renewSignIn, startSignIn } from './sign-ins';
 
+/** Longer than the work takes with or without an account, so that the time of an answer does not tell which it was. */
+const EVEN_TIME_MS = 250;
+
+const wrongPassword = (): HttpError => unauthorized('The email or password is wrong.');
+const wrongCode = (): HttpError => unauthorized('The code is wrong or has expired. Check it, or ask for a new one.');
+
+async function refusingInEvenTime<Result>(attempt: () => Promise<Result>): Promise<Result> {
+  const evenTime = sleep(EVEN_TIME_MS);
+  try {
+    return await attempt();
+  } catch (refusal) {
+    await evenTime;
+    throw refusal;
+  }
+}
+
 export const authEndpoints = (key: SigningKey): Endpoint[] => [
-  stagedEndpoint(authRoutes.login, async ({ db, body }, commit) => {
-    const [user] = await db.select().from(users).where(eq(users.email, body.email));
-    const matches = await passwordMatches(user?.passwordHash, body.password);
-    if (!user || !matches || user.disabled) throw unauthorized('The email or password is wrong.');
-    return commit((tx) => startSignIn(tx, key, user.id));
+  stagedEndpoint(authRoutes.login, ({ db, ip, body: { email, password } }, commit) =>
+    refusingInEvenTime(async () => {
+      const credential = await tryPassword(db, { email, ip }, password);
+      if (!credential) throw wrongPassword();
+      return commit(async (tx) => {
+        if (!(await isStillCurrent(tx, credential))) throw wrongPassword();
+        return startSignIn(tx, key, credential.id, 'password');
+      });
+    }),
+  ),
+  stagedEndpoint(authRoutes.requestCode, async ({ db, ip, body: { email } }) => {
+    await limitCodeRequests(db, { email, ip });
+    await Promise.all([sleep(EVEN_TIME_MS), sendCode(db, email)]);
+    return DONE;
   }),
+  stagedEndpoint(authRoutes.verifyCode, ({ db, ip, body: { email, code } }, commit) =>
+    refusingInEvenTime(async () => {
+      const stored = await limitGuesses(db, 'code', { email, ip }, () => tryCode(db, email, code));
+      if (!stored) throw wrongCode();
+      return commit(async (tx) => {
+        if (!(await useUpCode(tx, stored))) throw wrongCode();
+        return startSignIn(tx, key, stored.userId, 'code');
+      });
+    }),
+  ),
   endpoint(authRoutes.refresh, ({ db, body }) => renewSignIn(db, key, body.refreshToken)),
   endpoint(authRoutes.logout, async ({ db, body }) => {
-    await endSignIn(db, body.refreshToken);
+    await endSignIn(db, key, body.refreshToken);
     return DONE;
+  }),
+  stagedEndpoint(authRoutes.setPassword, async ({ db, caller, ip, body }, commit) => {
+    await confirmMayChangePassword(db, caller, ip, body.currentPassword);
+    const passwordHash = await hashPassword(body.newPassword);
+    return commit(async (tx) => {
+      await changePassword(tx, caller, passwordHash);
+      return getUser(tx, caller.id);
+    });
   }),
 ];

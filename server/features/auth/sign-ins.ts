@@ -1,5 +1,5 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt } from 'drizzle-orm';
+import { randomBytes, subtle } from 'node:crypto';
+import { and, eq, gt, inArray, ne, type SQL } from 'drizzle-orm';
 import type { SignedIn } from '@shared/contracts/auth';
 import { DAY_MS } from '@shared/dates';
 import type { Caller } from '../../access/scope';
@@ -7,19 +7,29 @@ import { unauthorized } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { inMilliseconds, only } from '../../platform/db/sql';
+import { digest } from '../../platform/digest';
 import { getUser } from '../users/queries';
 import { users } from '../users/tables';
 import { ACCESS_TOKEN_SECONDS, signAccessToken, signInIdOf, type SigningKey } from './access-tokens';
-import { signIns } from './tables';
+import { signInCodes, signIns } from './tables';
 
 const IDLE_LIMIT_MS = 30 * DAY_MS;
+const RESET_WINDOW_MS = 30 * 60_000;
 
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('hex');
-const newRefreshToken = (): string => randomBytes(32).toString('base64url');
 const storedAs = (refreshToken: string) => ({
-  refreshTokenHash: hashOf(refreshToken),
+  refreshTokenHash: digest(refreshToken),
   expiresAt: inMilliseconds(IDLE_LIMIT_MS),
 });
+
+/**
+ * A refresh token's successor is derived from it. A device that never got the reply can therefore ask again and is
+ * given the same token, until that one has been used.
+ */
+async function successorOf(key: SigningKey, refreshToken: string): Promise<string> {
+  return Buffer.from(await subtle.sign('HMAC', key, Buffer.from(`refresh ${refreshToken}`))).toString('base64url');
+}
+
+const holdsAnyOf = (...refreshTokens: string[]): SQL => inArray(signIns.refreshTokenHash, refreshTokens.map(digest));
 
 async function tokensFor(
   db: Db,
@@ -37,30 +47,39 @@ async function tokensFor(
   };
 }
 
-export async function startSignIn(db: Db, key: SigningKey, userId: string): Promise<SignedIn> {
-  const refreshToken = newRefreshToken();
+export async function startSignIn(db: Db, key: SigningKey, userId: string, by: 'password' | 'code'): Promise<SignedIn> {
+  const refreshToken = randomBytes(32).toString('base64url');
+  const mayResetUntil = by === 'code' ? inMilliseconds(RESET_WINDOW_MS) : null;
   const signIn = only(
     await db
       .insert(signIns)
-      .values({ userId, ...storedAs(refreshToken) })
+      .values({ userId, mayResetUntil, ...storedAs(refreshToken) })
       .returning(),
   );
   return tokensFor(db, key, signIn, refreshToken);
 }
 
 export async function renewSignIn(db: Db, key: SigningKey, usedToken: string): Promise<SignedIn> {
-  const refreshToken = newRefreshToken();
+  const refreshToken = await successorOf(key, usedToken);
   const [signIn] = await db
     .update(signIns)
     .set(storedAs(refreshToken))
-    .where(and(eq(signIns.refreshTokenHash, hashOf(usedToken)), gt(signIns.expiresAt, NOW)))
+    .where(and(holdsAnyOf(usedToken, refreshToken), gt(signIns.expiresAt, NOW)))
     .returning();
   if (!signIn) throw unauthorized();
   return tokensFor(db, key, signIn, refreshToken);
 }
 
-export async function endSignIn(db: Db, refreshToken: string): Promise<void> {
-  await db.delete(signIns).where(eq(signIns.refreshTokenHash, hashOf(refreshToken)));
+export async function endSignIn(db: Db, key: SigningKey, refreshToken: string): Promise<void> {
+  await db.delete(signIns).where(holdsAnyOf(refreshToken, await successorOf(key, refreshToken)));
+}
+
+/** Signs a user out everywhere but on `keptSignInId`, and cancels their one-time code. */
+export async function endSignInsAndCodes(db: Db, userId: string, keptSignInId?: string): Promise<void> {
+  await db.delete(signInCodes).where(eq(signInCodes.userId, userId));
+  await db
+    .delete(signIns)
+    .where(and(eq(signIns.userId, userId), keptSignInId ? ne(signIns.id, keptSignInId) : undefined));
 }
 
 /** Reads the caller afresh, so a change of role or team, or a disabled account, counts from the next request. */
