@@ -70,7 +70,7 @@ export const portfolioRoutes = {
     summary: 'Realized gains and dividends as a spreadsheet',
     roles,
     query: gainsQuery,
-    response: 'text/csv',
+    response: 'text/csv; charset=utf-8',
   }),
   benchmarkSetting: route({
     method: 'GET',

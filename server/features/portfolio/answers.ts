@@ -1,0 +1,37 @@
+/** Finished answers, kept for as long as nothing that they rest on has changed. */
+import { hash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { MEGABYTE } from '@shared/contracts/fields';
+import { type IsoDate, today } from '@shared/dates';
+import type { Db } from '../../platform/db';
+import { type Account, replayFunds } from '../../valuation';
+import { loadFromHeadings } from './ledgers';
+import { type FundHeading, fundHeadings } from './queries';
+
+const cache = new LRUCache<string, { stamp: string; json: string }>({
+  maxSize: 24 * MEGABYTE,
+  sizeCalculation: ({ json }, key) => 200 + key.length + json.length,
+});
+
+// The day is part of it, since midnight ages NAVs and brings tomorrow's into use.
+const stampOf = (headings: FundHeading[], day: IsoDate): string => hash('sha256', JSON.stringify([day, headings]));
+
+/** The JSON of `compute`'s result. `question` must hold all that it depends on, besides the client's funds and today. */
+export async function answerFor(
+  db: Db,
+  clientId: string,
+  question: unknown[],
+  compute: (accounts: Account[], today: IsoDate) => unknown,
+): Promise<string> {
+  const day = today();
+  const key = JSON.stringify([clientId, question]);
+  const current = await fundHeadings(db, clientId);
+  const stamp = stampOf(current, day);
+  const cached = cache.get(key);
+  if (cached?.stamp === stamp) return cached.json;
+
+  const { funds, headings } = await loadFromHeadings(db, clientId, current);
+  const json = JSON.stringify(compute(replayFunds(funds), day));
+  if (headings === current) cache.set(key, { stamp, json });
+  return json;
+}

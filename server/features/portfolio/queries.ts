@@ -1,0 +1,84 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { BenchmarkScheme } from '@shared/contracts/portfolio';
+import { type Caller, inScope } from '../../access/scope';
+import { found } from '../../http/errors';
+import type { Db } from '../../platform/db';
+import type { Fund, FundLedger, StoredRow } from '../../valuation';
+import { holdings } from '../holdings/tables';
+import { schemes } from '../navs/tables';
+import { benchmark } from './tables';
+
+/** A fund without its history, and the tokens that tell whether that has changed. */
+export type FundHeading = Omit<Fund, keyof FundLedger> & { revision: string; navRevision: string | null };
+
+/** Day numbers and NAVs as two comma-separated lists, which cross from the database far faster than rows. */
+export type PackedNavs = { days: string | null; navs: string | null };
+export type StoredLedger = PackedNavs & { id: string; revision: string; rows: StoredRow[] | null };
+export type StoredNavs = PackedNavs & { code: string; revision: string };
+
+const PACKED_NAVS: SQL = sql`
+  string_agg((date - date '1970-01-01')::text, ',' order by date) as days, string_agg(nav::text, ',' order by date) as navs`;
+
+export async function fundHeadings(db: Db, clientId: string): Promise<FundHeading[]> {
+  const { rows } = await db.execute<FundHeading>(sql`
+    select h.id, h.name, h.scheme_code as "schemeCode", h.meta ->> 'folio' as folio, h.revision,
+      s.asset_class as "assetClass", s.category, s.fund_house as "fundHouse", s.revision as "navRevision"
+    from holdings h left join schemes s on s.code = h.scheme_code
+    where h.client_id = ${clientId} and h.type = 'mutual_fund'
+    order by h.name, h.id`);
+  return rows;
+}
+
+/** One statement, so that each token belongs to the rows beside it. */
+export async function storedLedgers(db: Db, holdingIds: string[]): Promise<StoredLedger[]> {
+  const { rows } = await db.execute<StoredLedger>(sql`
+    select h.id, h.revision, own.days, own.navs, (
+      select json_agg(t) from (
+        select id, seq, date, kind, origin, cause, units::text, nav::text, amount_inr::text as "amountInr",
+          link_id as "linkId", reversed_on as "reversedOn"
+        from fund_transactions where holding_id = h.id order by date, seq
+      ) t
+    ) as rows
+    from holdings h, lateral (select ${PACKED_NAVS} from holding_navs where holding_id = h.id) own
+    where h.id = any(${sql.param(holdingIds)}::uuid[])`);
+  return rows;
+}
+
+export async function storedNavs(db: Db, codes: string[]): Promise<StoredNavs[]> {
+  const { rows } = await db.execute<StoredNavs>(sql`
+    select s.code, s.revision, packed.days, packed.navs
+    from schemes s, lateral (select ${PACKED_NAVS} from scheme_navs where scheme_code = s.code) packed
+    where s.code = any(${sql.param(codes)}::text[])`);
+  return rows;
+}
+
+export async function navRevisions(db: Db, codes: string[]): Promise<Map<string, string>> {
+  const rows = await db
+    .select({ code: schemes.code, revision: schemes.revision })
+    .from(schemes)
+    .where(sql`${schemes.code} = any(${sql.param(codes)}::text[])`);
+  return new Map(rows.map(({ code, revision }) => [code, revision]));
+}
+
+/** A 404 unless the holding is a fund in the caller's scope. */
+export async function ownerOfFund(db: Db, caller: Caller, id: string, clientId: string | undefined): Promise<string> {
+  const rows = await db
+    .select({ clientId: holdings.clientId })
+    .from(holdings)
+    .where(and(eq(holdings.id, id), eq(holdings.type, 'mutual_fund'), inScope(caller, holdings.clientId)));
+  return found(rows.filter((row) => (clientId ?? row.clientId) === row.clientId)).clientId;
+}
+
+export async function benchmarkScheme(db: Db): Promise<BenchmarkScheme | null> {
+  const [scheme] = await db
+    .select({ schemeCode: schemes.code, name: schemes.name })
+    .from(benchmark)
+    .innerJoin(schemes, eq(schemes.code, benchmark.schemeCode));
+  return scheme ?? null;
+}
+
+export async function storeBenchmark(db: Db, schemeCode: string | null): Promise<void> {
+  if (schemeCode === null) await db.delete(benchmark);
+  else
+    await db.insert(benchmark).values({ schemeCode }).onConflictDoUpdate({ target: benchmark.id, set: { schemeCode } });
+}

@@ -1,0 +1,53 @@
+import type { BenchmarkComparison, BenchmarkSetting, Range } from '@shared/contracts/portfolio';
+import { type IsoDate, today } from '@shared/dates';
+import { invalid } from '../../http/errors';
+import type { Db } from '../../platform/db';
+import {
+  type Account,
+  compareWithBenchmark,
+  type FundValue,
+  fundValues,
+  NO_NAVS,
+  portfolioSummary,
+  replayFunds,
+} from '../../valuation';
+import { answerFor } from './answers';
+import { loadLedgers, loadSchemeNavs } from './ledgers';
+import { benchmarkScheme, storeBenchmark } from './queries';
+
+export type PortfolioSummary = ReturnType<typeof portfolioSummary> & { fundCount: number };
+
+export const loadAccounts = async (db: Db, clientId: string): Promise<Account[]> =>
+  replayFunds(await loadLedgers(db, clientId));
+
+/** What each of a client's funds is worth now, by holding id. */
+export async function currentFundValues(db: Db, clientId: string): Promise<Map<string, FundValue>> {
+  return new Map(fundValues(await loadAccounts(db, clientId), { today: today() }).map((fund) => [fund.id, fund]));
+}
+
+export async function currentSummary(db: Db, clientId: string): Promise<PortfolioSummary> {
+  const summarize = (accounts: Account[], day: IsoDate): PortfolioSummary => ({
+    ...portfolioSummary(accounts, { today: day }),
+    fundCount: accounts.length,
+  });
+  return JSON.parse(await answerFor(db, clientId, ['summary'], summarize));
+}
+
+export async function benchmarkComparison(
+  db: Db,
+  clientId: string,
+  query: { range: Range; asOf?: IsoDate },
+): Promise<BenchmarkComparison> {
+  const scheme = await benchmarkScheme(db);
+  if (!scheme) return { status: 'not_set' };
+  const navs = (await loadSchemeNavs(db, [scheme.schemeCode])).get(scheme.schemeCode) ?? NO_NAVS;
+  return compareWithBenchmark(await loadAccounts(db, clientId), scheme, navs, { ...query, today: today() });
+}
+
+export async function setBenchmark(db: Db, schemeCode: string | null): Promise<BenchmarkSetting> {
+  if (schemeCode !== null && !(await loadSchemeNavs(db, [schemeCode])).has(schemeCode)) {
+    throw invalid({ schemeCode: 'No stored scheme has this code.' });
+  }
+  await storeBenchmark(db, schemeCode);
+  return { scheme: await benchmarkScheme(db) };
+}
