@@ -1,3 +1,36 @@
-import type { Endpoint } from '../../http/endpoint';
+import { DONE } from '@shared/contracts/answers';
+import { sessionRoutes } from '@shared/contracts/sessions';
+import { resolveClient } from '../../access/scope';
+import { endpoint } from '../../http/endpoint';
+import { countRequested, getSession, listSessions } from './queries';
+import { mailSchedulingTeam } from './request-mail';
+import { addSession, changeSession, deleteSession } from './service';
 
-export const sessionEndpoints: Endpoint[] = [];
+export const sessionEndpoints = [
+  endpoint(sessionRoutes.list, ({ db, caller, query }) => listSessions(db, caller, query)),
+  endpoint(sessionRoutes.count, async ({ db, caller }) => ({ requested: await countRequested(db, caller) })),
+  endpoint(sessionRoutes.get, ({ db, caller, params }) => getSession(db, caller, params.id)),
+
+  endpoint(sessionRoutes.request, async ({ db, caller, body, appUrl }) => {
+    const { id } = await addSession(db, { ...body, clientId: caller.id, status: 'requested' });
+    const session = await getSession(db, caller, id);
+    await mailSchedulingTeam(db, session, appUrl);
+    return session;
+  }),
+
+  endpoint(sessionRoutes.create, async ({ db, caller, body }) => {
+    await resolveClient(db, caller, body.clientId);
+    const { id } = await addSession(db, { ...body, status: 'scheduled' });
+    return getSession(db, caller, id);
+  }),
+
+  endpoint(sessionRoutes.update, async ({ db, caller, params, body }) => {
+    await changeSession(db, caller, params.id, body);
+    return getSession(db, caller, params.id);
+  }),
+
+  endpoint(sessionRoutes.remove, async ({ db, caller, params }) => {
+    await deleteSession(db, caller, params.id);
+    return DONE;
+  }),
+];

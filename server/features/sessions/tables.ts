@@ -1,4 +1,5 @@
 import { index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { SESSION_MODES, SESSION_STATUSES } from '@shared/sessions';
 import { instant, primaryId } from '../../platform/db/columns';
 import { clientId } from '../users/tables';
 
@@ -10,12 +11,18 @@ export const sessions = pgTable(
     number: integer().notNull(),
     startsAt: instant().notNull(),
     durationMin: integer().notNull().default(60),
-    mode: text({ enum: ['in_person', 'video', 'phone'] }).notNull(),
-    status: text({ enum: ['requested', 'scheduled', 'completed', 'cancelled'] }).notNull(),
+    mode: text({ enum: SESSION_MODES }).notNull(),
+    status: text({ enum: SESSION_STATUSES }).notNull(),
     note: text(),
   },
   (table) => [
     unique('sessions_number_per_client').on(table.clientId, table.number),
-    index().on(table.status, table.startsAt),
+    index().on(table.status, table.startsAt, table.id),
   ],
 );
+
+/** The last number that each client was given. It outlives a deleted session, so no number is given twice. */
+export const sessionCounters = pgTable('session_counters', {
+  clientId: clientId().primaryKey(),
+  lastNumber: integer().notNull(),
+});

@@ -1,0 +1,61 @@
+import { eq } from 'drizzle-orm';
+import type { SessionChange, SessionFields } from '@shared/contracts/sessions';
+import { fromIndianTime, inIndia } from '@shared/dates';
+import { formatCount } from '@shared/format';
+import { isOpenSession, SESSION_MOVES, type SessionStatus } from '@shared/sessions';
+import { requireMove } from '../../access/moves';
+import type { Caller } from '../../access/scope';
+import { conflict, forbidden, invalid } from '../../http/errors';
+import type { Db } from '../../platform/db';
+import { only } from '../../platform/db/sql';
+import { recommendations } from '../recommendations/tables';
+import { lockSession, takeNextNumber } from './queries';
+import { sessions } from './tables';
+
+type SessionRow = typeof sessions.$inferSelect;
+
+export async function addSession(
+  db: Db,
+  { date, time, ...fields }: SessionFields & { clientId: string; status: SessionStatus },
+): Promise<SessionRow> {
+  const number = await takeNextNumber(db, fields.clientId);
+  const startsAt = fromIndianTime(date, time);
+  return only(
+    await db
+      .insert(sessions)
+      .values({ ...fields, number, startsAt })
+      .returning(),
+  );
+}
+
+function checkNewTime(session: SessionRow, startsAt: string): void {
+  const isAhead = (moment: string): boolean => Date.parse(moment) > Date.now();
+  if (session.status === 'cancelled') throw conflict('This session is cancelled, so it cannot be rescheduled.');
+  if (session.status === 'completed' && isAhead(startsAt))
+    throw invalid({ date: 'A completed session cannot be in the future.' });
+  if (isOpenSession(session.status) && isAhead(session.startsAt) && !isAhead(startsAt))
+    throw invalid({ date: 'That time has passed. Choose a later one.' });
+}
+
+export async function changeSession(db: Db, caller: Caller, id: string, change: SessionChange): Promise<void> {
+  const session = await lockSession(db, caller, id);
+  if (caller.role === 'client' && Object.keys(change).some((field) => field !== 'status')) throw forbidden();
+
+  const { date, time, ...fields } = change;
+  const before = inIndia(session.startsAt);
+  const startsAt = fromIndianTime(date ?? before.date, time ?? before.time);
+  if (startsAt !== session.startsAt) checkNewTime(session, startsAt);
+  if (change.status) requireMove(SESSION_MOVES, { ...session, startsAt }, change.status, caller.role);
+  await db
+    .update(sessions)
+    .set({ ...fields, startsAt })
+    .where(eq(sessions.id, id));
+}
+
+export async function deleteSession(db: Db, caller: Caller, id: string): Promise<void> {
+  await lockSession(db, caller, id);
+  const advice = await db.$count(recommendations, eq(recommendations.sessionId, id));
+  if (advice > 0)
+    throw conflict(`This session has ${formatCount(advice, 'recommendation')}, so it stays on the client's record.`);
+  await db.delete(sessions).where(eq(sessions.id, id));
+}

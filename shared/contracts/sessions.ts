@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { today } from '../dates';
+import { SESSION_MODES, SESSION_STAFF, SESSION_STATUSES } from '../sessions';
+import { done, instant, listOf } from './answers';
+import { clientQuery, clockTime, date, id, idParams, oneOf, optional, pageQuery, text } from './fields';
+import { route } from './route';
+
+export const session = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  number: z.number(),
+  startsAt: instant,
+  durationMin: z.number(),
+  mode: z.enum(SESSION_MODES),
+  status: z.enum(SESSION_STATUSES),
+  note: z.string().nullable(),
+});
+export type Session = z.infer<typeof session>;
+
+const DURATION = 'Enter 5 to 480 minutes.';
+
+/** The day and the time are India's. */
+export const sessionFields = z.object({
+  date,
+  time: clockTime,
+  durationMin: z.int(DURATION).min(5, DURATION).max(480, DURATION).optional(),
+  mode: oneOf(SESSION_MODES),
+  note: optional(text(1, 1000)),
+});
+export type SessionFields = z.infer<typeof sessionFields>;
+
+export const meetingRequest = sessionFields
+  .omit({ durationMin: true })
+  .extend({ date: date.refine((value) => value > today(), 'Choose tomorrow or a later day.') });
+
+const sessionChange = sessionFields.partial().extend({ status: oneOf(SESSION_STATUSES).optional() });
+export type SessionChange = z.infer<typeof sessionChange>;
+
+const sessionQuery = pageQuery.extend({ ...clientQuery.shape, status: oneOf(SESSION_STATUSES).optional() });
+export type SessionQuery = z.infer<typeof sessionQuery>;
+
+const ANYONE_INVOLVED = ['client', ...SESSION_STAFF] as const;
+
+export const sessionRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/sessions',
+    summary: 'Sessions in scope, latest first. Filtered to requested or scheduled ones, soonest first',
+    roles: ANYONE_INVOLVED,
+    query: sessionQuery,
+    response: listOf(session),
+  }),
+  count: route({
+    method: 'GET',
+    path: '/sessions/count',
+    summary: 'How many sessions in scope wait to be confirmed',
+    roles: SESSION_STAFF,
+    response: z.object({ requested: z.number() }),
+  }),
+  get: route({
+    method: 'GET',
+    path: '/sessions/:id',
+    summary: 'One session',
+    roles: ANYONE_INVOLVED,
+    params: idParams,
+    response: session,
+  }),
+  request: route({
+    method: 'POST',
+    path: '/sessions/request',
+    summary: 'Ask for a meeting, which emails the scheduling team',
+    roles: ['client'],
+    body: meetingRequest,
+    response: session,
+    status: 201,
+  }),
+  create: route({
+    method: 'POST',
+    path: '/sessions',
+    summary: 'Schedule a session',
+    roles: ['advisor'],
+    body: sessionFields.extend({ clientId: id }),
+    response: session,
+    status: 201,
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/sessions/:id',
+    summary: 'Reschedule, confirm, complete or cancel a session. A client may only cancel',
+    roles: ANYONE_INVOLVED,
+    params: idParams,
+    body: sessionChange,
+    response: session,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/sessions/:id',
+    summary: 'Delete a session that no recommendation refers to. Its number is not used again',
+    roles: ['advisor'],
+    params: idParams,
+    response: done,
+  }),
+};

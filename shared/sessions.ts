@@ -1,0 +1,51 @@
+import type { Instant } from './dates';
+import type { Move } from './moves';
+
+export const SESSION_MODES = ['in_person', 'video', 'phone'] as const;
+export type SessionMode = (typeof SESSION_MODES)[number];
+export const SESSION_MODE_LABELS: Record<SessionMode, string> = {
+  in_person: 'In person',
+  video: 'Video',
+  phone: 'Phone',
+};
+
+export const SESSION_STATUSES = ['requested', 'scheduled', 'completed', 'cancelled'] as const;
+export type SessionStatus = (typeof SESSION_STATUSES)[number];
+export const SESSION_STATUS_LABELS: Record<SessionStatus, string> = {
+  requested: 'Requested',
+  scheduled: 'Scheduled',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+};
+
+export const SESSION_STAFF = ['advisor', 'scheduling', 'admin'] as const;
+
+export interface TimedSession {
+  status: SessionStatus;
+  startsAt: Instant;
+}
+
+export const isOpenSession = (status: SessionStatus): boolean => status === 'requested' || status === 'scheduled';
+
+export const isUpcoming = (session: TimedSession & { durationMin: number }, now: number): boolean =>
+  isOpenSession(session.status) && Date.parse(session.startsAt) + session.durationMin * 60_000 > now;
+
+const hasStarted = (session: TimedSession, now: number): boolean => Date.parse(session.startsAt) <= now;
+
+export const SESSION_MOVES: readonly Move<TimedSession>[] = [
+  {
+    from: ['requested'],
+    to: 'scheduled',
+    by: ['scheduling'],
+    label: 'Confirm session',
+    obstacle: (session, now) => (hasStarted(session, now) ? 'That time has passed. Reschedule it first.' : undefined),
+  },
+  {
+    from: ['scheduled'],
+    to: 'completed',
+    by: SESSION_STAFF,
+    label: 'Mark completed',
+    obstacle: (session, now) => (hasStarted(session, now) ? undefined : 'This session has not started yet.'),
+  },
+  { from: ['requested', 'scheduled'], to: 'cancelled', by: ['client', ...SESSION_STAFF], label: 'Cancel session' },
+];
