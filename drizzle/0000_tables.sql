@@ -132,6 +132,11 @@ CREATE TABLE "reports" (
 	"published_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "session_counters" (
+	"client_id" uuid PRIMARY KEY NOT NULL,
+	"last_number" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"client_id" uuid NOT NULL,
@@ -226,6 +231,7 @@ ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_scheme_code_scheme
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_email_id_outbox_id_fk" FOREIGN KEY ("email_id") REFERENCES "public"."outbox"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_files" ADD CONSTRAINT "report_files_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_counters" ADD CONSTRAINT "session_counters_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sips" ADD CONSTRAINT "sips_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statement_imports" ADD CONSTRAINT "statement_imports_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -242,7 +248,7 @@ CREATE INDEX "schemes_isin_index" ON "schemes" USING btree ("isin");--> statemen
 CREATE INDEX "schemes_reinvest_isin_index" ON "schemes" USING btree ("reinvest_isin");--> statement-breakpoint
 CREATE INDEX "recommendations_client_id_status_index" ON "recommendations" USING btree ("client_id","status");--> statement-breakpoint
 CREATE INDEX "reports_client_id_period_end_index" ON "reports" USING btree ("client_id","period_end");--> statement-breakpoint
-CREATE INDEX "sessions_status_starts_at_index" ON "sessions" USING btree ("status","starts_at");--> statement-breakpoint
+CREATE INDEX "sessions_status_starts_at_id_index" ON "sessions" USING btree ("status","starts_at","id");--> statement-breakpoint
 CREATE INDEX "sips_holding_id_index" ON "sips" USING btree ("holding_id");--> statement-breakpoint
 CREATE INDEX "statement_imports_client_id_index" ON "statement_imports" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "todos_client_id_index" ON "todos" USING btree ("client_id");--> statement-breakpoint
