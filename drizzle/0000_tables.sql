@@ -1,4 +1,14 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attempt_counts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -132,6 +142,18 @@ CREATE TABLE "reports" (
 	"published_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "service_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"client_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"subject" text NOT NULL,
+	"description" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "session_counters" (
 	"client_id" uuid PRIMARY KEY NOT NULL,
 	"last_number" integer NOT NULL
@@ -216,6 +238,7 @@ CREATE TABLE "outbox" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "articles" ADD CONSTRAINT "articles_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holding_navs" ADD CONSTRAINT "holding_navs_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +254,7 @@ ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_scheme_code_scheme
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_email_id_outbox_id_fk" FOREIGN KEY ("email_id") REFERENCES "public"."outbox"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_files" ADD CONSTRAINT "report_files_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_counters" ADD CONSTRAINT "session_counters_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sips" ADD CONSTRAINT "sips_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -238,6 +262,7 @@ ALTER TABLE "statement_imports" ADD CONSTRAINT "statement_imports_client_id_clie
 ALTER TABLE "todos" ADD CONSTRAINT "todos_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_profiles" ADD CONSTRAINT "client_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_profiles" ADD CONSTRAINT "client_profiles_advisor_id_users_id_fk" FOREIGN KEY ("advisor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "holdings_client_id_index" ON "holdings" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "holdings_scheme_code_index" ON "holdings" USING btree ("scheme_code");--> statement-breakpoint
@@ -248,6 +273,8 @@ CREATE INDEX "schemes_isin_index" ON "schemes" USING btree ("isin");--> statemen
 CREATE INDEX "schemes_reinvest_isin_index" ON "schemes" USING btree ("reinvest_isin");--> statement-breakpoint
 CREATE INDEX "recommendations_client_id_status_index" ON "recommendations" USING btree ("client_id","status");--> statement-breakpoint
 CREATE INDEX "reports_client_id_period_end_index" ON "reports" USING btree ("client_id","period_end");--> statement-breakpoint
+CREATE INDEX "service_requests_client_id_created_at_index" ON "service_requests" USING btree ("client_id","created_at");--> statement-breakpoint
+CREATE INDEX "service_requests_status_created_at_id_index" ON "service_requests" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_status_starts_at_id_index" ON "sessions" USING btree ("status","starts_at","id");--> statement-breakpoint
 CREATE INDEX "sips_holding_id_index" ON "sips" USING btree ("holding_id");--> statement-breakpoint
 CREATE INDEX "statement_imports_client_id_index" ON "statement_imports" USING btree ("client_id");--> statement-breakpoint

@@ -9,3 +9,10 @@ export const ROLE_LABELS: Record<Role, string> = {
   scheduling: 'Scheduling team',
   admin: 'Admin',
 };
+
+export const TEAM_ROLES = ['execution', 'scheduling'] as const;
+export type TeamRole = (typeof TEAM_ROLES)[number];
+export const isTeamRole = (role: Role): role is TeamRole => role === 'execution' || role === 'scheduling';
+
+/** Where a client's profile keeps each team's address. */
+export const TEAM_FIELDS = { execution: 'executionTeamEmail', scheduling: 'schedulingTeamEmail' } as const;

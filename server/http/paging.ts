@@ -49,5 +49,18 @@ export function paging<Row>(
   };
 }
 
+/** Pages a table by one of its moments. */
+export function pagingByTime<Key extends string>(
+  request: PageRequest,
+  direction: 'asc' | 'desc',
+  table: Record<NoInfer<Key> | 'id', SQLWrapper>,
+  moment: Key,
+): Paging<Record<Key, string | null> & { id: string }> {
+  return paging(request, direction, [
+    [table[moment], z.iso.datetime().regex(/^[12]/), (row) => row[moment] ?? ''],
+    [table.id, z.guid(), (row) => row.id],
+  ]);
+}
+
 /** A list that is short by nature. */
 export const wholeList = <Item>(items: Item[]): List<Item> => ({ items, nextCursor: null });

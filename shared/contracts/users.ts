@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ROLES, STAFF_ROLES } from '../roles';
+import { type Role, ROLES, STAFF_ROLES, TEAM_ROLES } from '../roles';
 import { instant, listOf } from './answers';
 import { email, id, idParams, name, oneOf, optional, pageQuery, searchText, text } from './fields';
 import { route } from './route';
@@ -54,7 +54,7 @@ export const accountFields = z.object({
 });
 
 /** What each role's account cannot be without. */
-export const REQUIRED_BY_ROLE = {
+const REQUIRED_BY_ROLE = {
   client: ['advisorId', 'executionTeamEmail', 'schedulingTeamEmail'],
   advisor: [],
   execution: ['teamEmail'],
@@ -62,12 +62,28 @@ export const REQUIRED_BY_ROLE = {
   admin: [],
 } as const;
 
-export const newAccount = accountFields.superRefine((fields, context) => {
-  for (const field of REQUIRED_BY_ROLE[fields.role]) {
-    if (!fields[field]) context.addIssue({ code: 'custom', path: [field], message: 'This is required.' });
-  }
-});
+type RoleField = (typeof REQUIRED_BY_ROLE)[Role][number];
+
+export const missingFields = (fields: { role: Role } & Partial<Record<RoleField, unknown>>): RoleField[] =>
+  REQUIRED_BY_ROLE[fields.role].filter((field) => !fields[field]);
+
+export const newAccount = accountFields.superRefine(
+  (fields, context) => {
+    for (const field of missingFields(fields))
+      context.addIssue({ code: 'custom', path: [field], message: 'This is required.' });
+  },
+  // Also beside other faults, so that a form shows them all at once.
+  { when: ({ value }) => ROLES.includes((value as { role: Role }).role) },
+);
 export type NewAccount = z.infer<typeof newAccount>;
+
+const accountChange = accountFields.partial().extend({ disabled: z.boolean().optional() });
+export type AccountChange = z.infer<typeof accountChange>;
+
+export const team = z.object({ role: z.enum(TEAM_ROLES), email: z.string(), members: z.number() });
+export type Team = z.infer<typeof team>;
+
+export const interestFields = z.object({ interests: tags });
 
 export const userRoutes = {
   me: route({ method: 'GET', path: '/me', summary: 'The signed-in user', roles: ROLES, response: user }),
@@ -86,7 +102,7 @@ export const userRoutes = {
     summary: 'Change, reassign or disable an account',
     roles: ['admin'],
     params: idParams,
-    body: accountFields.partial().extend({ disabled: z.boolean().optional() }),
+    body: accountChange,
     response: account,
   }),
   get: route({
@@ -104,6 +120,13 @@ export const userRoutes = {
     roles: ['admin'],
     query: z.object({ role: oneOf(STAFF_ROLES).optional() }),
     response: listOf(account),
+  }),
+  teams: route({
+    method: 'GET',
+    path: '/teams',
+    summary: 'The team addresses in use, with how many active members each has',
+    roles: ['admin'],
+    response: listOf(team),
   }),
   clients: route({
     method: 'GET',
@@ -127,7 +150,7 @@ export const userRoutes = {
     summary: "Set a client's interests",
     roles: ['advisor', 'admin'],
     params: idParams,
-    body: z.object({ interests: tags }),
+    body: interestFields,
     response: account,
   }),
 };

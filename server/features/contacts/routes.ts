@@ -1,3 +1,21 @@
-import type { Endpoint } from '../../http/endpoint';
+import { type Contact, contactRoutes } from '@shared/contracts/contacts';
+import { ROLE_LABELS, TEAM_FIELDS, TEAM_ROLES } from '@shared/roles';
+import { endpoint } from '../../http/endpoint';
+import { wholeList } from '../../http/paging';
+import { getAccount, listStaff } from '../users/queries';
 
-export const contactEndpoints: Endpoint[] = [];
+export const contactEndpoints = [
+  endpoint(contactRoutes.list, async ({ db, caller }) => {
+    const client = await getAccount(db, caller.id);
+    const teams = TEAM_ROLES.map((role): Contact => {
+      const email = client[TEAM_FIELDS[role]]!;
+      return { id: role, role, name: ROLE_LABELS[role], email, phone: null, assigned: true };
+    });
+    const people = (await listStaff(db, undefined)).flatMap(({ role, disabled, ...member }): Contact[] => {
+      if (disabled || role === 'client') return [];
+      const inTeam = teams.some((team) => team.role === role && team.email === member.teamEmail);
+      return [{ ...member, role, assigned: inTeam || member.id === client.advisorId }];
+    });
+    return wholeList([...teams, ...people].sort((a, b) => Number(b.assigned) - Number(a.assigned)));
+  }),
+];

@@ -1,12 +1,10 @@
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { List } from '@shared/contracts/answers';
-import { id } from '@shared/contracts/fields';
 import type { Session, SessionQuery } from '@shared/contracts/sessions';
 import { isOpenSession } from '@shared/sessions';
 import { type Caller, inScope, ofClientOrScope } from '../../access/scope';
 import { found } from '../../http/errors';
-import { paging } from '../../http/paging';
+import { pagingByTime } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
 import { users } from '../users/tables';
@@ -20,29 +18,26 @@ function selectSessions(db: Db, where: SQL | undefined) {
     .where(where);
 }
 
-const byId = (caller: Caller, sessionId: string): SQL | undefined =>
-  and(eq(sessions.id, sessionId), inScope(caller, sessions.clientId));
+const byId = (caller: Caller, id: string): SQL | undefined =>
+  and(eq(sessions.id, id), inScope(caller, sessions.clientId));
 
-export async function getSession(db: Db, caller: Caller, sessionId: string): Promise<Session> {
-  return found(await selectSessions(db, byId(caller, sessionId)));
+export async function getSession(db: Db, caller: Caller, id: string): Promise<Session> {
+  return found(await selectSessions(db, byId(caller, id)));
 }
 
-export async function lockSession(db: Db, caller: Caller, sessionId: string): Promise<typeof sessions.$inferSelect> {
-  return found(await db.select().from(sessions).where(byId(caller, sessionId)).for('update'));
+export async function lockSession(db: Db, caller: Caller, id: string): Promise<typeof sessions.$inferSelect> {
+  return found(await db.select().from(sessions).where(byId(caller, id)).for('update'));
 }
 
 /** A 404 unless the session is this client's. It cannot be deleted until the caller's transaction ends. */
-export async function holdSession(db: Db, clientId: string, sessionId: string): Promise<void> {
-  const own = and(eq(sessions.id, sessionId), eq(sessions.clientId, clientId));
+export async function holdSession(db: Db, clientId: string, id: string): Promise<void> {
+  const own = and(eq(sessions.id, id), eq(sessions.clientId, clientId));
   found(await db.select({ id: sessions.id }).from(sessions).where(own).for('key share'));
 }
 
 export async function listSessions(db: Db, caller: Caller, query: SessionQuery): Promise<List<Session>> {
   const { status } = query;
-  const page = paging<Session>(query, status && isOpenSession(status) ? 'asc' : 'desc', [
-    [sessions.startsAt, z.iso.datetime(), (row) => row.startsAt],
-    [sessions.id, id, (row) => row.id],
-  ]);
+  const page = pagingByTime(query, status && isOpenSession(status) ? 'asc' : 'desc', sessions, 'startsAt');
   const scope = await ofClientOrScope(db, caller, sessions.clientId, query.clientId);
   return page.toList(
     await selectSessions(db, and(scope, status && eq(sessions.status, status), page.after))

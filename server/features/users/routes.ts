@@ -2,8 +2,10 @@ import { userRoutes } from '@shared/contracts/users';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { hashPassword } from '../auth/passwords';
+import { invite } from './invitation';
 import { getAccount, getClient, getUser, listClients, listStaff } from './queries';
-import { createAccount } from './service';
+import { changeAccount, createAccount } from './service';
+import { listTeams } from './teams';
 
 export const userEndpoints = [
   endpoint(userRoutes.me, ({ db, caller }) => getUser(db, caller.id)),
@@ -11,8 +13,29 @@ export const userEndpoints = [
   endpoint(userRoutes.staff, async ({ db, query }) => wholeList(await listStaff(db, query.role))),
   endpoint(userRoutes.clients, ({ db, caller, query }) => listClients(db, caller, query)),
   endpoint(userRoutes.client, ({ db, caller, params }) => getClient(db, caller, params.id)),
-  stagedEndpoint(userRoutes.create, async ({ body }, commit) => {
+  endpoint(userRoutes.teams, async ({ db }) => wholeList(await listTeams(db))),
+
+  stagedEndpoint(userRoutes.create, async ({ body, appUrl }, commit) => {
     const passwordHash = body.password ? await hashPassword(body.password) : null;
-    return commit((db) => createAccount(db, body, passwordHash));
+    return commit(async (db) => {
+      const account = await createAccount(db, body, passwordHash);
+      if (!account.hasPassword) await invite(db, account, appUrl);
+      return account;
+    });
+  }),
+
+  stagedEndpoint(userRoutes.update, async ({ params, body, appUrl }, commit) => {
+    const passwordHash = body.password ? await hashPassword(body.password) : undefined;
+    return commit(async (db) => {
+      const { before, after } = await changeAccount(db, params.id, body, passwordHash);
+      // The first invitation went to an address that has now been corrected.
+      if (after.email !== before.email && !after.hasPassword && !after.disabled) await invite(db, after, appUrl);
+      return after;
+    });
+  }),
+
+  endpoint(userRoutes.setInterests, async ({ db, caller, params, body }) => {
+    await getClient(db, caller, params.id);
+    return (await changeAccount(db, params.id, body)).after;
   }),
 ];

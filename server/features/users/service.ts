@@ -1,41 +1,76 @@
-import { and, eq } from 'drizzle-orm';
-import type { Account, NewAccount } from '@shared/contracts/users';
+import { eq } from 'drizzle-orm';
+import { type Account, type AccountChange, missingFields, type NewAccount } from '@shared/contracts/users';
+import { isTeamRole } from '@shared/roles';
 import { invalid } from '../../http/errors';
 import type { Config } from '../../platform/config';
 import type { Db } from '../../platform/db';
-import { lock } from '../../platform/db/sql';
+import { lock, only } from '../../platform/db/sql';
 import { hashPassword } from '../auth/passwords';
+import { endSignInsAndCodes } from '../auth/sign-ins';
 import { getAccount } from './queries';
+import { requireAdvisor, requireFreeEmail, requireReplaceable } from './rules';
 import { clientProfiles, users } from './tables';
 
-async function requireAdvisor(db: Db, advisorId: string): Promise<void> {
-  const active = and(eq(users.id, advisorId), eq(users.role, 'advisor'), eq(users.disabled, false));
-  if ((await db.$count(users, active)) === 0) throw invalid({ advisorId: 'Choose an advisor.' });
+type Settings = Omit<NewAccount, 'interests'> & { interests?: string[] | null };
+
+/** Changes to accounts take turns, since each rule reads other accounts. */
+const takeTurn = (db: Db): Promise<void> => lock(db, 'accounts');
+
+function userValues({ role, name, email, phone, teamEmail }: Settings) {
+  return { role, name, email, phone, teamEmail: isTeamRole(role) ? teamEmail : null };
+}
+
+async function saveProfile(db: Db, userId: string, settings: Settings): Promise<void> {
+  const { role, advisorId, executionTeamEmail, schedulingTeamEmail, interests } = settings;
+  if (role !== 'client' || !advisorId || !executionTeamEmail || !schedulingTeamEmail) return;
+  await requireAdvisor(db, advisorId);
+  const profile = { advisorId, executionTeamEmail, schedulingTeamEmail, interests: interests ?? [] };
+  await db
+    .insert(clientProfiles)
+    .values({ userId, ...profile })
+    .onConflictDoUpdate({ target: clientProfiles.userId, set: profile });
 }
 
 export async function createAccount(db: Db, fields: NewAccount, passwordHash: string | null): Promise<Account> {
-  const { role, name, email, phone, advisorId, executionTeamEmail, schedulingTeamEmail, interests } = fields;
-  const teamEmail = role === 'execution' || role === 'scheduling' ? fields.teamEmail : null;
-  const [user] = await db
-    .insert(users)
-    .values({ role, name, email, phone, teamEmail, passwordHash })
-    .onConflictDoNothing()
-    .returning({ id: users.id });
-  if (!user) throw invalid({ email: 'This address already has an account.' });
+  await takeTurn(db);
+  await requireFreeEmail(db, fields.email);
+  const created = db.insert(users).values({ ...userValues(fields), passwordHash });
+  const { id } = only(await created.returning({ id: users.id }));
+  await saveProfile(db, id, fields);
+  return getAccount(db, id);
+}
 
-  if (role === 'client' && advisorId && executionTeamEmail && schedulingTeamEmail) {
-    await requireAdvisor(db, advisorId);
-    await db
-      .insert(clientProfiles)
-      .values({ userId: user.id, advisorId, executionTeamEmail, schedulingTeamEmail, interests });
-  }
-  return getAccount(db, user.id);
+export async function changeAccount(
+  db: Db,
+  id: string,
+  change: AccountChange,
+  passwordHash?: string,
+): Promise<{ before: Account; after: Account }> {
+  await takeTurn(db);
+  const before = await getAccount(db, id);
+  const next = { ...before, ...change };
+  const newEmail = next.email !== before.email;
+
+  if ((next.role === 'client') !== (before.role === 'client'))
+    throw invalid({ role: 'A client cannot become staff, nor staff a client. Create a separate account.' });
+  const missing = missingFields(next);
+  if (missing.length > 0) throw invalid(Object.fromEntries(missing.map((field) => [field, 'This is required.'])));
+  if (newEmail) await requireFreeEmail(db, next.email);
+  if (!before.disabled && (next.disabled || next.role !== before.role)) await requireReplaceable(db, before);
+
+  await db
+    .update(users)
+    .set({ ...userValues(next), disabled: next.disabled, passwordHash })
+    .where(eq(users.id, id));
+  await saveProfile(db, id, next);
+  if (passwordHash || newEmail || next.disabled) await endSignInsAndCodes(db, id);
+  return { before, after: await getAccount(db, id) };
 }
 
 /** Creates the admin that the settings name, on an installation with no user. False if nobody can sign in. */
 export function ensureFirstAdmin(db: Db, { ADMIN_EMAIL, ADMIN_PASSWORD }: Config): Promise<boolean> {
   return db.transaction(async (tx) => {
-    await lock(tx, 'accounts');
+    await takeTurn(tx);
     if ((await tx.$count(users)) > 0) return true;
     if (!ADMIN_EMAIL || !ADMIN_PASSWORD) return false;
     await createAccount(tx, { role: 'admin', name: 'Admin', email: ADMIN_EMAIL }, await hashPassword(ADMIN_PASSWORD));

@@ -1,0 +1,18 @@
+import type { Team } from '@shared/contracts/users';
+import { TEAM_FIELDS, TEAM_ROLES } from '@shared/roles';
+import type { Db } from '../../platform/db';
+import { listStaff } from './queries';
+import { clientProfiles } from './tables';
+
+/** A team exists only as an address that members or clients have. */
+export async function listTeams(db: Db): Promise<Team[]> {
+  const teams: Team[] = [];
+  for (const role of TEAM_ROLES) {
+    const members = (await listStaff(db, role)).filter(({ disabled }) => !disabled).map(({ teamEmail }) => teamEmail!);
+    const assigned = await db.selectDistinct({ email: clientProfiles[TEAM_FIELDS[role]] }).from(clientProfiles);
+    for (const email of new Set([...members, ...assigned.map((team) => team.email)].sort())) {
+      teams.push({ role, email, members: members.filter((address) => address === email).length });
+    }
+  }
+  return teams;
+}
