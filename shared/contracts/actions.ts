@@ -1,0 +1,157 @@
+import { z } from 'zod';
+import { ACTION_STATUSES } from '../actions';
+import { ROLES } from '../roles';
+import { decimal, instant, listOf } from './answers';
+import {
+  aboveZero,
+  amount,
+  clientQuery,
+  dateUpToToday,
+  id,
+  idParams,
+  oneOf,
+  optional,
+  pageQuery,
+  price,
+  searchText,
+  text,
+  units,
+} from './fields';
+import { recommendation, recommendationSummary, version } from './recommendations';
+import { route } from './route';
+
+const DESK = ['advisor', 'execution', 'admin'] as const;
+/** Admins have no part in holdings. */
+export const RECORDING_ROLES = ['advisor', 'execution'] as const;
+
+export const BOARD_FILTERS = ['all', 'mine', 'email_failed', 'overdue'] as const;
+export type BoardFilter = (typeof BOARD_FILTERS)[number];
+
+export const action = recommendationSummary.extend({ actionStatus: z.enum(ACTION_STATUSES), decidedAt: instant });
+export type Action = z.infer<typeof action>;
+
+const total = z.object({ count: z.number(), amountInr: decimal });
+export type Total = z.infer<typeof total>;
+
+export const boardSummary = z.object({
+  open: total.extend({ clients: z.number() }),
+  lanes: z.record(z.enum(BOARD_FILTERS), z.record(z.enum(ACTION_STATUSES), total)).describe('By filter, then status'),
+});
+export type BoardSummary = z.infer<typeof boardSummary>;
+
+export const assignee = z.object({ id: z.string(), name: z.string(), role: z.enum(ROLES) });
+export type Assignee = z.infer<typeof assignee>;
+
+export const folioChoice = z.object({ holdingId: z.string(), name: z.string(), folio: z.string().nullable() });
+export type FolioChoice = z.infer<typeof folioChoice>;
+
+export const executionFields = z.object({
+  kind: oneOf(['buy', 'sell']),
+  date: dateUpToToday,
+  units: aboveZero(units),
+  nav: aboveZero(price),
+  amountInr: aboveZero(amount),
+  /** Needed only where the client holds the fund in several folios. */
+  holdingId: optional(id),
+  /** For a purchase into a folio that is not on record yet. */
+  folio: optional(text(1, 40)),
+});
+export type Execution = z.output<typeof executionFields>;
+
+export const noteFields = z.object({ note: text(1, 500), noteForClient: z.boolean().optional() });
+
+const moveFields = noteFields.extend({
+  actionStatus: oneOf(ACTION_STATUSES),
+  version,
+  note: optional(noteFields.shape.note),
+  transaction: executionFields.optional(),
+});
+export type MoveRequest = z.output<typeof moveFields>;
+
+const boardQuery = pageQuery.extend({
+  ...clientQuery.shape,
+  actionStatus: oneOf(ACTION_STATUSES).optional(),
+  filter: oneOf(BOARD_FILTERS).optional(),
+  q: searchText,
+});
+export type BoardQuery = z.output<typeof boardQuery>;
+
+export const actionRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/actions',
+    summary: 'Approved recommendations, oldest first. The done and failed lanes give the latest closed first',
+    roles: ['client', ...DESK],
+    query: boardQuery,
+    response: listOf(action),
+  }),
+  summary: route({
+    method: 'GET',
+    path: '/actions/summary',
+    summary: "The board's counts and sums",
+    roles: DESK,
+    response: boardSummary,
+  }),
+  move: route({
+    method: 'PATCH',
+    path: '/actions/:id',
+    summary: 'Move an action. A move to done may carry the transaction that completed it',
+    roles: DESK,
+    params: idParams,
+    body: moveFields,
+    response: recommendation,
+  }),
+  assignees: route({
+    method: 'GET',
+    path: '/actions/:id/assignees',
+    summary: 'Who may own an action',
+    roles: DESK,
+    params: idParams,
+    response: listOf(assignee),
+  }),
+  assign: route({
+    method: 'PUT',
+    path: '/actions/:id/owner',
+    summary: 'Claim, reassign or release an action',
+    roles: DESK,
+    params: idParams,
+    body: z.object({ ownerId: id.nullable(), version }),
+    response: recommendation,
+  }),
+  addNote: route({
+    method: 'POST',
+    path: '/actions/:id/notes',
+    summary: 'Add a note, which is internal unless it is marked for the client',
+    roles: DESK,
+    params: idParams,
+    body: noteFields,
+    response: recommendation,
+    status: 201,
+  }),
+  resend: route({
+    method: 'POST',
+    path: '/actions/:id/resend',
+    summary: "Send a failed approval email again, to the client's present execution team",
+    roles: DESK,
+    params: idParams,
+    response: recommendation,
+  }),
+  folios: route({
+    method: 'GET',
+    path: '/actions/:id/folios',
+    summary: "The client's folios in the action's fund, without their figures",
+    roles: RECORDING_ROLES,
+    params: idParams,
+    response: listOf(folioChoice),
+  }),
+  record: route({
+    method: 'POST',
+    path: '/actions/:id/transaction',
+    summary: 'Record the purchase or sale of an action that is already done',
+    roles: RECORDING_ROLES,
+    params: idParams,
+    body: executionFields.extend({ version }),
+    response: recommendation,
+    status: 201,
+  }),
+};

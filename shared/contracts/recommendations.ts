@@ -1,0 +1,181 @@
+import { z } from 'zod';
+import { ACTION_STATUSES } from '../actions';
+import { TRANSACTION_KINDS } from '../ledger';
+import { day, decimal, done, instant, listOf } from './answers';
+import { amount, clientQuery, id, idParams, name, oneOf, optional, pageQuery, text } from './fields';
+import { route } from './route';
+
+export const RECOMMENDATION_STATUSES = ['pending', 'approved', 'rejected'] as const;
+export const EMAIL_STATUSES = ['queued', 'sent', 'failed'] as const;
+export const EVENT_KINDS = ['approved', 'rejected', 'moved', 'assigned', 'noted', 'recorded', 'resent'] as const;
+
+export const historyEvent = z.object({
+  id: z.string(),
+  kind: z.enum(EVENT_KINDS),
+  at: instant,
+  actorName: z.string().nullable().describe('Null where the server took a card from an owner who lost access to it'),
+  fromStatus: z.enum(ACTION_STATUSES).nullable(),
+  toStatus: z.enum(ACTION_STATUSES).nullable(),
+  ownerName: z.string().nullable().describe('Whom it was assigned to, or null for nobody'),
+  note: z.string().nullable(),
+  noteForClient: z.boolean(),
+});
+export type HistoryEvent = z.infer<typeof historyEvent>;
+
+export const recommendationSummary = z.object({
+  id: z.string(),
+  version: z.number(),
+  clientId: z.string(),
+  clientName: z.string(),
+  advisorName: z.string(),
+  title: z.string(),
+  rationale: z.string(),
+  instrument: z.string(),
+  schemeCode: z.string().nullable(),
+  isFund: z.boolean().describe('It names a scheme, or a fund that the client holds'),
+  amountInr: decimal.nullable(),
+  sessionId: z.string().nullable(),
+  session: z.object({ number: z.number(), startsAt: instant }).nullable(),
+  createdAt: instant,
+  reissuedFromId: z.string().nullable(),
+  reissuedAsId: z.string().nullable(),
+
+  status: z.enum(RECOMMENDATION_STATUSES),
+  decidedAt: instant.nullable(),
+  rejectReason: z.string().nullable(),
+
+  actionStatus: z.enum(ACTION_STATUSES).nullable(),
+  startedAt: instant.nullable(),
+  closedAt: instant.nullable().describe('When it was marked done or failed'),
+  failureReason: z.string().nullable(),
+  owner: z.object({ id: z.string(), name: z.string() }).nullable(),
+  emailStatus: z.enum(EMAIL_STATUSES).nullable(),
+  emailRetrying: z.boolean(),
+  executed: z
+    .object({
+      holdingId: z.string(),
+      date: day,
+      kind: z.enum(TRANSACTION_KINDS),
+      units: decimal,
+      nav: decimal,
+      amountInr: decimal,
+    })
+    .nullable()
+    .describe('The purchase or sale that carried it out'),
+});
+export type RecommendationSummary = z.infer<typeof recommendationSummary>;
+
+export const recommendation = recommendationSummary.extend({
+  history: z.array(historyEvent).describe('Oldest first. A client is never sent an internal note'),
+});
+export type Recommendation = z.infer<typeof recommendation>;
+
+export const position = z.object({
+  holdingId: z.string(),
+  name: z.string(),
+  folio: z.string().nullable(),
+  currentValueInr: decimal,
+  totalGainInr: decimal,
+  absoluteReturnPct: decimal.nullable(),
+  sharePct: decimal.nullable(),
+  navDate: day.nullable(),
+});
+export type Position = z.infer<typeof position>;
+
+export const recommendationFields = z.object({
+  title: name,
+  rationale: text(1, 5000),
+  instrument: text(1, 200),
+  amountInr: optional(amount),
+  sessionId: optional(id),
+  schemeCode: optional(text(1, 20)),
+});
+
+/** The version that the caller saw. A newer one on the server gives a 409. */
+export const version = z.int32({ error: 'Send the version that you saw.' });
+export const reason = text(5, 500);
+export const rejection = z.object({ reason });
+
+const listQuery = pageQuery.extend({
+  ...clientQuery.shape,
+  status: oneOf([...RECOMMENDATION_STATUSES, 'decided']).optional(),
+});
+
+export const recommendationRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/recommendations',
+    summary: 'Recommendations: pending ones longest waiting first, any others latest first',
+    roles: ['client', 'advisor'],
+    query: listQuery,
+    response: listOf(recommendation),
+  }),
+  register: route({
+    method: 'GET',
+    path: '/recommendations/register.csv',
+    summary: 'The register of advice. Only an advisor gets advice that was not approved',
+    roles: ['advisor', 'execution', 'admin'],
+    query: clientQuery,
+    response: 'text/csv; charset=utf-8',
+  }),
+  get: route({
+    method: 'GET',
+    path: '/recommendations/:id',
+    summary: 'One recommendation. The execution team and admins reach only approved ones',
+    roles: ['client', 'advisor', 'execution', 'admin'],
+    params: idParams,
+    response: recommendation,
+  }),
+  positions: route({
+    method: 'GET',
+    path: '/recommendations/:id/positions',
+    summary: "The recommended fund's place in the client's portfolio now, a row for each folio",
+    roles: ['client', 'advisor'],
+    params: idParams,
+    response: listOf(position),
+  }),
+  create: route({
+    method: 'POST',
+    path: '/recommendations',
+    summary: 'Recommend something, or reissue a decided recommendation',
+    roles: ['advisor'],
+    body: recommendationFields.extend({ clientId: id, reissuedFromId: optional(id) }),
+    response: recommendation,
+    status: 201,
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/recommendations/:id',
+    summary: 'Change a pending recommendation',
+    roles: ['advisor'],
+    params: idParams,
+    body: recommendationFields.extend({ clientId: id, version }).partial(),
+    response: recommendation,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/recommendations/:id',
+    summary: 'Delete a pending recommendation',
+    roles: ['advisor'],
+    params: idParams,
+    response: done,
+  }),
+  approve: route({
+    method: 'POST',
+    path: '/recommendations/:id/approve',
+    summary: 'Approve, and email the execution team',
+    roles: ['client'],
+    params: idParams,
+    body: z.object({ version: version.optional() }),
+    response: recommendation,
+  }),
+  reject: route({
+    method: 'POST',
+    path: '/recommendations/:id/reject',
+    summary: 'Reject, with a reason',
+    roles: ['client'],
+    params: idParams,
+    body: rejection.extend({ version: version.optional() }),
+    response: recommendation,
+  }),
+};
