@@ -8,7 +8,7 @@ CREATE TRIGGER history_is_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON rec
 FOR EACH STATEMENT EXECUTE FUNCTION refuse_advice_change();
 --> statement-breakpoint
 CREATE TRIGGER decision_is_final
-BEFORE DELETE OR UPDATE OF client_id, advisor_id, scheme_code, title, rationale, instrument, amount_inr, status, decided_at, reject_reason
+BEFORE DELETE OR UPDATE OF client_id, advisor_id, session_id, scheme_code, title, rationale, instrument, amount_inr, status, decided_at, reject_reason
 ON recommendations FOR EACH ROW WHEN (OLD.status <> 'pending') EXECUTE FUNCTION refuse_advice_change();
 --> statement-breakpoint
 

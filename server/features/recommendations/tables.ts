@@ -18,7 +18,7 @@ export const recommendations = pgTable(
     advisorId: uuid()
       .notNull()
       .references(() => users.id),
-    sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
+    sessionId: uuid().references(() => sessions.id),
     schemeCode: text().references(() => schemes.code),
     reissuedFromId: uuid().references((): PgColumn => recommendations.id),
     title: text().notNull(),
