@@ -1,4 +1,5 @@
 /** The vocabulary of a fund's ledger. */
+import { type Paise, type Price, type Units, unitsOf } from './decimal';
 
 export const TRANSACTION_KINDS = ['buy', 'sell', 'dividend'] as const;
 export type TransactionKind = (typeof TRANSACTION_KINDS)[number];
@@ -67,3 +68,6 @@ export function transactionName(row: Classified & { reversedOn?: string | null }
   if (event === 'face_value') name = `Face value change, ${row.kind === 'sell' ? 'old' : 'new'} units`;
   return row.reversedOn ? `${name}, reversed` : name;
 }
+
+/** The units that an amount buys, to the three decimals that registrars allot. */
+export const unitsAllotted = (amount: Paise, nav: Price): Units => unitsOf(amount, nav * 10n) * 10n;

@@ -13,6 +13,7 @@ export const SIP_STATUS_LABELS: Record<SipStatus, string> = { active: 'Active', 
 
 const dueInstalment = z.object({
   date: day,
+  amountInr: decimal,
   allotment: z
     .object({ date: day, nav: decimal, units: decimal })
     .nullable()

@@ -1,3 +1,32 @@
-import type { Endpoint } from '../../http/endpoint';
+import { eq } from 'drizzle-orm';
+import { DONE } from '@shared/contracts/answers';
+import { fxRoutes } from '@shared/contracts/fx';
+import { inScope } from '../../access/scope';
+import { endpoint } from '../../http/endpoint';
+import { conflict, found, invalid } from '../../http/errors';
+import { wholeList } from '../../http/paging';
+import { holdings } from '../holdings/tables';
+import { BASE_CURRENCY } from './convert';
+import { loadRates, neededCurrencies, storeRate } from './queries';
+import { fxRates } from './tables';
 
-export const fxEndpoints: Endpoint[] = [];
+export const fxEndpoints = [
+  endpoint(fxRoutes.list, async ({ db, caller }) => {
+    const rates = await loadRates(db);
+    const needed = await neededCurrencies(db, inScope(caller, holdings.clientId));
+    return { ...wholeList([...rates.values()]), missing: needed.filter((currency) => !rates.has(currency)) };
+  }),
+
+  endpoint(fxRoutes.set, async ({ db, params: { currency }, body: { perUsd } }) => {
+    if (currency !== BASE_CURRENCY) return storeRate(db, currency, perUsd);
+    if (Number(perUsd) !== 1) throw invalid({ perUsd: 'USD is always 1. Enter rupees per dollar under INR.' });
+    return { currency, perUsd, fetchedAt: new Date().toISOString() };
+  }),
+
+  endpoint(fxRoutes.remove, async ({ db, params: { currency } }) => {
+    found(await db.delete(fxRates).where(eq(fxRates.currency, currency)).returning());
+    if ((await neededCurrencies(db)).includes(currency))
+      throw conflict(`Holdings are valued with the ${currency} rate.`);
+    return DONE;
+  }),
+];

@@ -1,3 +1,34 @@
-import type { Endpoint } from '../../http/endpoint';
+import { DONE } from '@shared/contracts/answers';
+import { holdingRoutes } from '@shared/contracts/holdings';
+import { resolveClient } from '../../access/scope';
+import { endpoint } from '../../http/endpoint';
+import { navPointEndpoints } from './nav-point-routes';
+import { findHolding, holdingsOf } from './queries';
+import { createHolding, deleteHolding, lockHolding, updateHolding } from './service';
+import { valuedList, valueHolding } from './values';
 
-export const holdingEndpoints: Endpoint[] = [];
+export const holdingEndpoints = [
+  endpoint(holdingRoutes.list, async ({ db, caller, query }) =>
+    valuedList(db, await holdingsOf(db, await resolveClient(db, caller, query.clientId), query.type)),
+  ),
+
+  endpoint(holdingRoutes.get, async ({ db, caller, params }) =>
+    valueHolding(db, await findHolding(db, caller, params.id)),
+  ),
+
+  endpoint(holdingRoutes.create, async ({ db, caller, body }) => {
+    await resolveClient(db, caller, body.clientId);
+    return valueHolding(db, await createHolding(db, body));
+  }),
+
+  endpoint(holdingRoutes.update, async ({ db, caller, params, body }) =>
+    valueHolding(db, await updateHolding(db, await lockHolding(db, caller, params.id), body)),
+  ),
+
+  endpoint(holdingRoutes.remove, async ({ db, caller, params }) => {
+    await deleteHolding(db, await lockHolding(db, caller, params.id));
+    return DONE;
+  }),
+
+  ...navPointEndpoints,
+];

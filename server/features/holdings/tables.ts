@@ -1,4 +1,5 @@
 import { date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { HOLDING_TYPES, type HoldingMeta } from '@shared/contracts/holding-details';
 import { amount, instantNow, price, primaryId } from '../../platform/db/columns';
 import { schemes } from '../navs/tables';
 import { clientId } from '../users/tables';
@@ -8,15 +9,15 @@ export const holdings = pgTable(
   {
     id: primaryId(),
     clientId: clientId(),
-    type: text({ enum: ['mutual_fund', 'insurance', 'forex', 'real_estate', 'liability'] }).notNull(),
+    type: text({ enum: HOLDING_TYPES }).notNull(),
     name: text().notNull(),
     schemeCode: text().references(() => schemes.code),
     investedInr: amount().notNull().default('0'),
     currentValueInr: amount(),
     currency: text(),
     foreignAmount: amount(),
-    meta: jsonb().$type<{ folio?: string } & Record<string, string>>().notNull().default({}),
-    /** Changes whenever the holding, its transactions or its own NAVs do. */
+    meta: jsonb().$type<HoldingMeta>().notNull().default({}),
+    /** Changes whenever the holding's transactions or its own NAVs do. */
     revision: uuid().notNull().defaultRandom(),
     updatedAt: instantNow(),
   },

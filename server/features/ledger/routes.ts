@@ -1,3 +1,40 @@
-import type { Endpoint } from '../../http/endpoint';
+import { randomUUID } from 'node:crypto';
+import { DONE } from '@shared/contracts/answers';
+import { ledgerRoutes } from '@shared/contracts/ledger';
+import { endpoint } from '../../http/endpoint';
+import { wholeList } from '../../http/paging';
+import { findFund } from '../holdings/queries';
+import { addEntry, deleteEntry, getEntry, updateEntry } from './entries';
+import { writeLedger } from './service';
 
-export const ledgerEndpoints: Endpoint[] = [];
+export const ledgerEndpoints = [
+  endpoint(ledgerRoutes.addRows, async ({ db, caller, params, body }) => {
+    const { id: holdingId, clientId } = await findFund(db, caller, params.id);
+    const add = body.transactions.map((row) => ({
+      ...row,
+      id: randomUUID(),
+      holdingId,
+      cause: null,
+      reversedOn: null,
+    }));
+    const fieldOf = (rowId: string): string => {
+      const index = add.findIndex(({ id }) => id === rowId);
+      return index < 0 ? 'transactions' : `transactions.${index}.units`;
+    };
+    await writeLedger(db, clientId, { add }, { fieldOf });
+    return wholeList(add);
+  }),
+
+  endpoint(ledgerRoutes.addEntry, async ({ db, caller, params, body }) =>
+    addEntry(db, caller, await findFund(db, caller, params.id), body),
+  ),
+
+  endpoint(ledgerRoutes.entry, ({ db, caller, params }) => getEntry(db, caller, params.id)),
+
+  endpoint(ledgerRoutes.update, ({ db, caller, params, body }) => updateEntry(db, caller, params.id, body)),
+
+  endpoint(ledgerRoutes.remove, async ({ db, caller, params }) => {
+    await deleteEntry(db, caller, params.id);
+    return DONE;
+  }),
+];

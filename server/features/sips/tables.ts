@@ -1,6 +1,8 @@
-import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { SIP_FREQUENCIES, SIP_STATUSES } from '@shared/contracts/sips';
 import { amount, primaryId } from '../../platform/db/columns';
 import { holdings } from '../holdings/tables';
+import type { Instalment } from './schedule';
 
 export const sips = pgTable(
   'sips',
@@ -10,10 +12,16 @@ export const sips = pgTable(
       .notNull()
       .references(() => holdings.id, { onDelete: 'cascade' }),
     amountInr: amount().notNull(),
-    frequency: text({ enum: ['monthly', 'quarterly'] }).notNull(),
-    /** One instalment's date. The later ones keep its day of the month. */
+    frequency: text({ enum: SIP_FREQUENCIES }).notNull(),
+    status: text({ enum: SIP_STATUSES }).notNull(),
+    /** The first instalment on the present terms. */
     anchorDate: date().notNull(),
-    status: text({ enum: ['active', 'paused', 'stopped'] }).notNull(),
+    /** The day of the month, which a short month's instalment cannot show. */
+    anchorDay: smallint().notNull(),
+    /** What fell due on earlier terms, so that a change or a pause loses none of it. */
+    earlier: jsonb().$type<Instalment[]>().notNull().default([]),
+    /** Instalments that staff marked as never paid. */
+    skippedDates: jsonb().$type<string[]>().notNull().default([]),
   },
   (table) => [index().on(table.holdingId)],
 );

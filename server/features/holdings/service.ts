@@ -1,0 +1,107 @@
+import { eq } from 'drizzle-orm';
+import type { HoldingMeta } from '@shared/contracts/holding-details';
+import { type HoldingFields, holdingProblems, type NewHolding } from '@shared/contracts/holdings';
+import { fromPaise } from '@shared/decimal';
+import type { Caller } from '../../access/scope';
+import { invalid } from '../../http/errors';
+import type { Db } from '../../platform/db';
+import { NOW } from '../../platform/db/columns';
+import { only } from '../../platform/db/sql';
+import { changeLedgers, lockLedger, type TransactionChange, writeLedger } from '../ledger/service';
+import { knownCodes } from '../navs/queries';
+import { loadAccounts } from '../portfolio/service';
+import { findHolding, holdingsOf, type StoredHolding } from './queries';
+import { holdings } from './tables';
+
+type Columns = Omit<StoredHolding, 'id' | 'revision' | 'updatedAt'>;
+
+/** Statements print one folio with and without spaces. */
+export const folioKey = (folio: string | null | undefined): string => folio?.replace(/\s/g, '').toUpperCase() ?? '';
+
+/** Keeps only what the type is valued by, so that no stored figure can disagree with a computed one. */
+function columnsOf({ clientId, type, name, meta = {}, ...fields }: NewHolding): Columns {
+  const [isFund, isForex] = [type === 'mutual_fund', type === 'forex'];
+  return {
+    clientId,
+    type,
+    name,
+    schemeCode: (isFund && fields.schemeCode) || null,
+    investedInr: (!isFund && fields.investedInr) || '0',
+    currentValueInr: isFund || isForex ? null : (fields.currentValueInr ?? '0'),
+    currency: (isForex && fields.currency) || null,
+    foreignAmount: (isForex && fields.foreignAmount) || null,
+    meta: Object.fromEntries(Object.entries(meta).filter(([, value]) => value != null)) as HoldingMeta,
+  };
+}
+
+async function checkScheme(db: Db, { clientId, schemeCode, meta }: Columns, ownId?: string): Promise<void> {
+  if (!schemeCode) return;
+  if ((await knownCodes(db, [schemeCode])).size === 0)
+    throw invalid({ schemeCode: 'No scheme has this code. Upload a NAV file that lists it first.' });
+  // Two holdings whose folios are unknown may well be in different ones.
+  if (!meta.folio) return;
+  const twin = (await holdingsOf(db, clientId, 'mutual_fund')).find(
+    (fund) => fund.id !== ownId && fund.schemeCode === schemeCode && folioKey(fund.meta.folio) === folioKey(meta.folio),
+  );
+  if (twin) throw invalid({ 'meta.folio': `The client already holds this scheme in this folio, as ${twin.name}.` });
+}
+
+/** The caller has checked that the client is in scope. */
+export async function createHolding(db: Db, fields: NewHolding): Promise<StoredHolding> {
+  const columns = columnsOf(fields);
+  await lockLedger(db, columns.clientId);
+  await checkScheme(db, columns);
+  return only(await db.insert(holdings).values(columns).returning());
+}
+
+/** Finds a holding and keeps it from changing until the transaction ends. */
+export async function lockHolding(db: Db, caller: Caller, id: string): Promise<StoredHolding> {
+  await lockLedger(db, (await findHolding(db, caller, id)).clientId);
+  return findHolding(db, caller, id);
+}
+
+export async function updateHolding(
+  db: Db,
+  stored: StoredHolding,
+  changes: Partial<HoldingFields>,
+): Promise<StoredHolding> {
+  const fields = { ...stored, ...changes, meta: { ...stored.meta, ...changes.meta } };
+  const problems = holdingProblems(fields);
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+  const columns = columnsOf(fields);
+  await checkScheme(db, columns, stored.id);
+
+  const write = async (): Promise<StoredHolding> =>
+    only(
+      await db
+        .update(holdings)
+        .set({ ...columns, updatedAt: NOW })
+        .where(eq(holdings.id, stored.id))
+        .returning(),
+    );
+  // Another scheme's NAVs may show a change of face value, which changes the units.
+  if (columns.schemeCode === stored.schemeCode) return write();
+  return changeLedgers(db, stored.clientId, write, { fieldOf: () => 'schemeCode' });
+}
+
+/** Lets the other funds' halves of switches and mergers stand alone, each with the cost that it carried. */
+async function detachOtherFunds(db: Db, { id, clientId }: StoredHolding): Promise<void> {
+  const accounts = await loadAccounts(db, clientId);
+  const links = new Set(accounts.find(({ fund }) => fund.id === id)?.fund.rows.flatMap(({ linkId }) => linkId ?? []));
+  if (links.size === 0) return;
+  const update = accounts.flatMap(({ fund, entries }) => {
+    const halves = fund.id === id ? [] : fund.rows.filter(({ linkId }) => linkId && links.has(linkId));
+    return halves.map((half): TransactionChange => {
+      const carriesCost = half.origin === 'transfer' && half.kind === 'buy';
+      const cost = carriesCost ? entries.find(({ row }) => row.id === half.id)?.cost : undefined;
+      return { id: half.id, linkId: null, amountInr: fromPaise(cost ?? half.amount) };
+    });
+  });
+  await writeLedger(db, clientId, { update });
+}
+
+export async function deleteHolding(db: Db, stored: StoredHolding): Promise<void> {
+  await lockLedger(db, stored.clientId);
+  if (stored.type === 'mutual_fund') await detachOtherFunds(db, stored);
+  await db.delete(holdings).where(eq(holdings.id, stored.id));
+}

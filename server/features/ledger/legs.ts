@@ -1,0 +1,54 @@
+/** Between an entry, as staff type it, and the one or two rows that store it. */
+import { type EntryFields, type Figure, figureNeeds, hasOtherFund, OTHER_SIDE } from '@shared/contracts/entries';
+import type { Entry } from '@shared/contracts/ledger';
+import { amountOf, fromPaise, fromPrice, fromUnits, toPrice, toUnits } from '@shared/decimal';
+import { eventOf, EVENTS } from '@shared/ledger';
+import type { NewTransaction, StoredTransaction } from './queries';
+
+/** The row that the entry is named after, then its other half. */
+export type Legs<Row> = [main: Row, other?: Row];
+
+export function legsOf(holdingId: string, entry: EntryFields): Legs<NewTransaction> {
+  const needs = figureNeeds(entry);
+  const figure = (name: Figure): string => (needs[name] && entry[name]) || '0';
+  // Where the cost travels with the units, the amount only notes their value on the day.
+  const figures = (
+    units: Figure,
+    nav: Figure,
+    amount: Figure,
+  ): Pick<NewTransaction, 'units' | 'nav' | 'amountInr'> => ({
+    units: figure(units),
+    nav: figure(nav),
+    amountInr: needs[amount] ? figure(amount) : fromPaise(amountOf(toUnits(figure(units)), toPrice(figure(nav)))),
+  });
+
+  const { event, date, reversedOn = null } = entry;
+  const main = { holdingId, date, reversedOn, ...EVENTS[event].row, ...figures('units', 'nav', 'amountInr') };
+  const other = { ...main, ...figures('otherUnits', 'otherNav', 'otherAmountInr') };
+  if (event === 'dividend_reinvest') return [main, { ...main, kind: 'dividend', units: '0', nav: '0' }];
+  if (event === 'face_value') return [main, { ...other, kind: 'buy' }];
+  if (!hasOtherFund(entry)) return [main];
+  return [
+    main,
+    { ...other, ...EVENTS[OTHER_SIDE[event]!].row, holdingId: entry.otherHoldingId!, date: entry.otherDate ?? date },
+  ];
+}
+
+const tidyUnits = (units: string): string => fromUnits(toUnits(units));
+const tidyNav = (nav: string): string => fromPrice(toPrice(nav));
+
+export function entryOf([main, other]: Legs<Omit<StoredTransaction, 'seq' | 'linkId' | 'importId'>>): Entry {
+  const inSameFund = other?.holdingId === main.holdingId;
+  const shown = main.origin === 'reinvest' ? undefined : other;
+  return {
+    ...main,
+    event: inSameFund && main.origin === 'transfer' ? 'face_value' : eventOf(main),
+    units: tidyUnits(main.units),
+    nav: tidyNav(main.nav),
+    otherHoldingId: other && !inSameFund ? other.holdingId : null,
+    otherDate: other && !inSameFund ? other.date : null,
+    otherUnits: shown ? tidyUnits(shown.units) : null,
+    otherNav: shown ? tidyNav(shown.nav) : null,
+    otherAmountInr: shown?.amountInr ?? null,
+  };
+}

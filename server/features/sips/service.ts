@@ -1,0 +1,91 @@
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { type Sip, SIP_STATUSES, type SipList } from '@shared/contracts/sips';
+import { addDays, type IsoDate, today } from '@shared/dates';
+import { divide, fromPaise, sum, toPaise } from '@shared/decimal';
+import { type Caller, inScope } from '../../access/scope';
+import { conflict, found } from '../../http/errors';
+import { wholeList } from '../../http/paging';
+import type { Db } from '../../platform/db';
+import type { Fund } from '../../valuation';
+import { holdings } from '../holdings/tables';
+import { lockLedger, writeLedger } from '../ledger/service';
+import { loadLedgers } from '../portfolio/ledgers';
+import { allotmentOf, unrecorded } from './matching';
+import { datesAround, instalmentsBefore, MONTHS_APART } from './schedule';
+import { sips } from './tables';
+
+type StoredSip = typeof sips.$inferSelect & { clientId: string };
+
+const sipsWhere = (db: Db, where: SQL | undefined): Promise<StoredSip[]> =>
+  db
+    .select({ ...getTableColumns(sips), clientId: holdings.clientId })
+    .from(sips)
+    .innerJoin(holdings, eq(holdings.id, sips.holdingId))
+    .where(where)
+    .orderBy(holdings.name, sips.id);
+
+/** A fund's SIPs are read together, since they draw on the same rows. */
+function describe(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
+  const tomorrow = addDays(now, 1);
+  const expected = stored.flatMap((sip) =>
+    instalmentsBefore(sip, tomorrow)
+      .filter(({ date }) => !sip.skippedDates.includes(date))
+      .map((instalment) => ({ ...instalment, sip })),
+  );
+  const open = unrecorded(expected, fund.rows);
+  const paid = fund.rows.filter((row) => row.kind === 'buy' && row.origin === 'sip' && !row.reversedOn);
+
+  return stored.map((sip) => {
+    const due = open.filter((instalment) => instalment.sip === sip);
+    const isTodaySettled = sip.status === 'active' && !due.some(({ date }) => date === now);
+    return {
+      ...sip,
+      fundName: fund.name,
+      nextDate: datesAround(sip, isTodaySettled ? tomorrow : now).next,
+      instalments: paid.length,
+      instalmentsInr: fromPaise(sum(paid.map(({ amount }) => amount))),
+      due: due.map((instalment) => ({ ...instalment, allotment: allotmentOf(instalment, fund.navs, now) })),
+    };
+  });
+}
+
+export async function listSips(db: Db, clientId: string): Promise<SipList> {
+  const stored = await sipsWhere(db, eq(holdings.clientId, clientId));
+  const funds = stored.length > 0 ? await loadLedgers(db, clientId) : [];
+  const ofFund = (fund: Fund): StoredSip[] => stored.filter(({ holdingId }) => holdingId === fund.id);
+  const rank = ({ status }: Sip): number => SIP_STATUSES.indexOf(status);
+  const items = funds
+    .flatMap((fund) => describe(fund, ofFund(fund), today()))
+    .sort((a, b) => rank(a) - rank(b) || a.nextDate.localeCompare(b.nextDate));
+
+  const active = items.filter(({ status }) => status === 'active');
+  const yearly = sum(active.map((sip) => toPaise(sip.amountInr) * BigInt(12 / MONTHS_APART[sip.frequency])));
+  return { ...wholeList(items), monthlyTotalInr: fromPaise(divide(yearly, 12n)) };
+}
+
+export async function getSip(db: Db, { id, clientId }: { id: string; clientId: string }): Promise<Sip> {
+  return found((await listSips(db, clientId)).items.filter((sip) => sip.id === id));
+}
+
+/** Finds a SIP and keeps it, and its client's ledger, from changing until the transaction ends. */
+export async function lockSip(db: Db, caller: Caller, id: string): Promise<StoredSip> {
+  const inReach = and(eq(sips.id, id), inScope(caller, holdings.clientId));
+  await lockLedger(db, found(await sipsWhere(db, inReach)).clientId);
+  return found(await sipsWhere(db, inReach));
+}
+
+export async function settleInstalment(db: Db, sip: StoredSip, date: IsoDate, skipped: boolean): Promise<void> {
+  const due = (await getSip(db, sip)).due.find((instalment) => instalment.date === date);
+  if (!due) throw conflict('This instalment is not due, or is already recorded.');
+  if (skipped) {
+    await db
+      .update(sips)
+      .set({ skippedDates: [...sip.skippedDates, date] })
+      .where(eq(sips.id, sip.id));
+    return;
+  }
+  if (!due.allotment) throw conflict('There is no NAV for this instalment yet. Enter it as a transaction.');
+  await writeLedger(db, sip.clientId, {
+    add: [{ ...due.allotment, holdingId: sip.holdingId, kind: 'buy', origin: 'sip', amountInr: due.amountInr }],
+  });
+}
