@@ -209,8 +209,11 @@ CREATE TABLE "sips" (
 	"holding_id" uuid NOT NULL,
 	"amount_inr" numeric(15, 2) NOT NULL,
 	"frequency" text NOT NULL,
+	"status" text NOT NULL,
 	"anchor_date" date NOT NULL,
-	"status" text NOT NULL
+	"anchor_day" smallint NOT NULL,
+	"earlier" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"skipped_dates" jsonb DEFAULT '[]'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "statement_imports" (
