@@ -1,0 +1,91 @@
+import { expect, test } from 'vitest';
+import { addDays, fromIndianTime, today } from '@shared/dates';
+import { ok } from '../../testing/api-client';
+import { startTestServer } from '../../testing/test-server';
+
+const server = await startTestServer();
+const slot = (days: number) => ({ date: addDays(today(), days), time: '11:00', mode: 'video' });
+
+test('a request for tomorrow takes the next number and emails the scheduling team', async () => {
+  const { advisor, client, schedulingTeamEmail } = await server.newFirm();
+  await ok(advisor.post('/sessions', { clientId: client.id, ...slot(-30) }));
+  const asked = await client.post('/sessions/request', { ...slot(1), note: 'About <b>tax</b>' });
+
+  expect(asked.status).toBe(201);
+  expect(asked.body).toMatchObject({ number: 2, status: 'requested', startsAt: fromIndianTime(slot(1).date, '11:00') });
+  const mails = () => server.inbox.received.filter(({ to }) => to.includes(schedulingTeamEmail));
+  await expect.poll(mails, { timeout: 5000 }).toHaveLength(1);
+  expect(mails()[0]?.text).toMatch(/11:00 am IST\s+Mode: Video[^]*Note: About <b>tax<\/b>/);
+});
+
+test('a request for today is refused, and a repeated one makes one session', async () => {
+  const { client } = await server.newFirm();
+  const refused = await client.post('/sessions/request', { ...slot(0), time: '23:59' });
+  expect([refused.status, refused.body.fields]).toEqual([422, { date: 'Choose tomorrow or a later day.' }]);
+
+  await Promise.all([1, 2].map(() => ok(client.post('/sessions/request', slot(1), { 'idempotency-key': 'tap' }))));
+  expect((await ok(client.get('/sessions'))).items).toMatchObject([{ number: 1 }]);
+});
+
+test('no number is given twice, in a race or after a delete', async () => {
+  const { advisor, client } = await server.newFirm();
+  const made = await Promise.all([1, 2, 3, 4, 5, 6].map((days) => ok(client.post('/sessions/request', slot(days)))));
+  expect(made.map(({ number }) => number).sort()).toEqual([1, 2, 3, 4, 5, 6]);
+
+  await ok(advisor.delete(`/sessions/${made.find(({ number }) => number === 6).id}`));
+  expect(await ok(client.post('/sessions/request', slot(9)))).toMatchObject({ number: 7 });
+});
+
+test('only scheduling confirms, and a client may cancel but not reschedule', async () => {
+  const { admin, advisor, client, scheduling } = await server.newFirm();
+  const path = `/sessions/${(await ok(client.post('/sessions/request', slot(2)))).id}`;
+
+  for (const other of [client, advisor, admin])
+    expect((await other.patch(path, { status: 'scheduled' })).status).toBe(403);
+  expect(await ok(scheduling.patch(path, { status: 'scheduled', time: '15:30' }))).toMatchObject({
+    status: 'scheduled',
+    startsAt: fromIndianTime(slot(2).date, '15:30'),
+  });
+  expect((await client.patch(path, { time: '09:00' })).status).toBe(403);
+  expect((await scheduling.patch(path, { date: slot(-1).date })).status).toBe(422);
+
+  await ok(client.patch(path, { status: 'cancelled' }));
+  expect((await scheduling.patch(path, { status: 'scheduled' })).status).toBe(409);
+  expect((await scheduling.patch(path, { date: slot(5).date })).status).toBe(409);
+});
+
+test('a session is completed only once it has started, and then cannot be cancelled', async () => {
+  const { advisor, client } = await server.newFirm();
+  const schedule = async (days: number) =>
+    `/sessions/${(await ok(advisor.post('/sessions', { clientId: client.id, ...slot(days) }))).id}`;
+  expect((await advisor.patch(await schedule(1), { status: 'completed' })).status).toBe(409);
+
+  const held = await schedule(-1);
+  await ok(advisor.patch(held, { status: 'completed' }));
+  expect((await client.patch(held, { status: 'cancelled' })).status).toBe(409);
+  expect((await advisor.patch(held, { date: slot(3).date })).status).toBe(422);
+});
+
+test('a session that advice refers to stays, and says why', async () => {
+  const { advisor, client } = await server.newFirm();
+  const { id } = await ok(advisor.post('/sessions', { clientId: client.id, ...slot(-1) }));
+  const advice = { clientId: client.id, sessionId: id, title: 'Buy', rationale: 'It suits you.', instrument: 'A fund' };
+  await ok(advisor.post('/recommendations', advice));
+
+  const { status, body } = await advisor.delete(`/sessions/${id}`);
+  expect([status, body.message]).toEqual([409, expect.stringContaining('1 recommendation')]);
+  expect((await ok(client.get('/recommendations'))).items).toMatchObject([{ sessionId: id }]);
+});
+
+test("the queue pages soonest first, and holds only the team's clients", async () => {
+  const [{ client, scheduling }, neighbour] = [await server.newFirm(), await server.newFirm()];
+  for (const days of [3, 1, 2]) await ok(client.post('/sessions/request', slot(days)));
+  const theirs = await ok(neighbour.client.post('/sessions/request', slot(1)));
+
+  const first = await ok(scheduling.get('/sessions?status=requested&limit=2'));
+  const second = await ok(scheduling.get(`/sessions?status=requested&limit=2&cursor=${first.nextCursor}`));
+  expect([...first.items, ...second.items].map(({ number }) => number)).toEqual([2, 3, 1]);
+  expect(second.nextCursor).toBeNull();
+  expect(await ok(scheduling.get('/sessions/count'))).toEqual({ requested: 3 });
+  expect((await scheduling.patch(`/sessions/${theirs.id}`, { status: 'scheduled' })).status).toBe(404);
+});
