@@ -16,6 +16,9 @@ export const schemes = pgTable(
     describedOn: date(),
     /** Changes whenever the scheme's NAVs do. */
     revision: uuid().notNull().defaultRandom(),
+    /** Changes only when a NAV on or before `settledThrough` does, so that a cache can keep those. */
+    settledRevision: uuid().notNull().defaultRandom(),
+    settledThrough: date(),
   },
   (table) => [index().on(table.isin), index().on(table.reinvestIsin)],
 );
