@@ -111,7 +111,9 @@ CREATE TABLE "schemes" (
 	"asset_class" text,
 	"category" text,
 	"described_on" date,
-	"revision" uuid DEFAULT gen_random_uuid() NOT NULL
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"settled_revision" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"settled_through" date
 );
 --> statement-breakpoint
 CREATE TABLE "benchmark" (
