@@ -1,3 +1,51 @@
-import type { Endpoint } from '../../http/endpoint';
+import { actionRoutes as routes } from '@shared/contracts/actions';
+import { endpoint } from '../../http/endpoint';
+import { wholeList } from '../../http/paging';
+import { addEvent } from '../recommendations/history';
+import { listFolios } from '../recommendations/positions';
+import { getRecommendation } from '../recommendations/queries';
+import { getAction, listActions, listAssignees } from './queries';
+import { assignAction, moveAction, recordForDoneAction, resendApproval } from './service';
+import { summarizeBoard } from './summary';
 
-export const actionEndpoints: Endpoint[] = [];
+export const actionEndpoints = [
+  endpoint(routes.list, ({ db, caller, query }) => listActions(db, caller, query)),
+
+  endpoint(routes.summary, ({ db, caller }) => summarizeBoard(db, caller)),
+
+  endpoint(routes.assignees, async ({ db, caller, params }) => {
+    const { clientId } = await getAction(db, caller, params.id);
+    return wholeList(await listAssignees(db, clientId));
+  }),
+
+  endpoint(routes.folios, async ({ db, caller, params }) => {
+    const { id } = await getAction(db, caller, params.id);
+    return wholeList(await listFolios(db, id));
+  }),
+
+  endpoint(routes.move, async ({ db, caller, params, body }) => {
+    await moveAction(db, caller, params.id, body);
+    return getRecommendation(db, caller, params.id);
+  }),
+
+  endpoint(routes.record, async ({ db, caller, params, body }) => {
+    await recordForDoneAction(db, caller, params.id, body);
+    return getRecommendation(db, caller, params.id);
+  }),
+
+  endpoint(routes.assign, async ({ db, caller, params, body }) => {
+    await assignAction(db, caller, params.id, body);
+    return getRecommendation(db, caller, params.id);
+  }),
+
+  endpoint(routes.addNote, async ({ db, caller, params, body }) => {
+    const { id } = await getAction(db, caller, params.id);
+    await addEvent(db, caller, id, { kind: 'noted', ...body });
+    return getRecommendation(db, caller, id);
+  }),
+
+  endpoint(routes.resend, async ({ db, caller, params, appUrl }) => {
+    await resendApproval(db, caller, params.id, appUrl);
+    return getRecommendation(db, caller, params.id);
+  }),
+];

@@ -1,0 +1,76 @@
+/** The one transaction that completes an action. */
+import { and, eq, isNull, notExists } from 'drizzle-orm';
+import type { Action, Execution } from '@shared/contracts/actions';
+import { inIndia } from '@shared/dates';
+import { formatDate } from '@shared/format';
+import type { Caller } from '../../access/scope';
+import { conflict, forbidden, found, HttpError, invalid } from '../../http/errors';
+import type { Db } from '../../platform/db';
+import { only } from '../../platform/db/sql';
+import { createHolding, folioKey } from '../holdings/service';
+import { lockLedger, type NewTransaction, writeLedger } from '../ledger/service';
+import { fundTransactions } from '../ledger/tables';
+import { schemesByCode } from '../navs/queries';
+import { addEvent } from '../recommendations/history';
+import { listFolios } from '../recommendations/positions';
+import { recommendations } from '../recommendations/tables';
+
+async function openHolding(db: Db, { clientId, schemeCode }: Action, { kind, folio }: Execution): Promise<string> {
+  if (kind === 'sell') throw invalid({ kind: 'The client has no such holding to sell from.' });
+  if (!schemeCode) throw invalid({ folio: 'This fund has no scheme code, so the advisor must add the folio first.' });
+  const { name } = only(await schemesByCode(db, [schemeCode]));
+  return (await createHolding(db, { clientId, type: 'mutual_fund', name, schemeCode, meta: { folio } })).id;
+}
+
+async function holdingFor(db: Db, action: Action, execution: Execution): Promise<string> {
+  const { holdingId, folio } = execution;
+  const folios = await listFolios(db, action.id);
+  if (holdingId) return found(folios.filter((it) => it.holdingId === holdingId)).holdingId;
+  const [match, another] = folio ? folios.filter((it) => folioKey(it.folio) === folioKey(folio)) : folios;
+  if (another) throw invalid({ holdingId: 'The client holds this fund in several folios. Choose one.' });
+  return match?.holdingId ?? openHolding(db, action, execution);
+}
+
+/** A statement or the advisor may have brought the same trade in already. */
+async function findRecorded(db: Db, row: NewTransaction): Promise<string | undefined> {
+  const sameFigures = (['holdingId', 'date', 'kind', 'units', 'amountInr'] as const).map((column) =>
+    eq(fundTransactions[column], row[column]),
+  );
+  const itsAction = db.select().from(recommendations).where(eq(recommendations.transactionId, fundTransactions.id));
+  const [recorded] = await db
+    .select({ id: fundTransactions.id })
+    .from(fundTransactions)
+    .where(and(...sameFigures, isNull(fundTransactions.reversedOn), notExists(itsAction)));
+  return recorded?.id;
+}
+
+/** The ledger's refusals tell how many units are held, which is for the advisor alone. */
+function withoutFigures(error: unknown, caller: Caller, { date }: Execution): unknown {
+  if (!(error instanceof HttpError)) return error;
+  if (error.status === 409) {
+    return invalid({ nav: "This is about ten or more times off the fund's other NAVs. Check the decimal point." });
+  }
+  if (error.status !== 422 || caller.role === 'advisor') return error;
+  return invalid({ units: `Selling these on ${formatDate(date)} would take more units than are on record.` });
+}
+
+/** Gives the id of the transaction in the client's ledger. */
+export async function recordExecution(db: Db, caller: Caller, action: Action, execution: Execution): Promise<string> {
+  const { kind, date, units, nav, amountInr } = execution;
+  const approvedOn = inIndia(action.decidedAt).date;
+  if (caller.role === 'admin') throw forbidden('An admin cannot record transactions.');
+  if (!action.isFund) throw invalid({ transaction: 'This action is not about a mutual fund.' });
+  if (action.executed) throw conflict("This action's transaction is already recorded. The advisor can correct it.");
+  if (date < approvedOn) throw invalid({ date: `This cannot be before the approval on ${formatDate(approvedOn)}.` });
+
+  await lockLedger(db, action.clientId);
+  const holdingId = await holdingFor(db, action, execution);
+  const row = { holdingId, kind, origin: 'cash', date, units, nav, amountInr } as const;
+  await addEvent(db, caller, action.id, { kind: 'recorded' });
+  try {
+    const recordedId = await findRecorded(db, row);
+    return recordedId ?? only(await writeLedger(db, action.clientId, { add: [row] }, { refuseJumps: true })).id;
+  } catch (error) {
+    throw withoutFigures(error, caller, execution);
+  }
+}

@@ -1,0 +1,91 @@
+import { ACTION_LABELS, findMove, isOpen } from '@shared/actions';
+import type { Action, Execution, MoveRequest } from '@shared/contracts/actions';
+import { reason } from '@shared/contracts/recommendations';
+import type { Caller } from '../../access/scope';
+import { conflict, found, invalid } from '../../http/errors';
+import type { Db } from '../../platform/db';
+import { NOW } from '../../platform/db/columns';
+import { requeueMail } from '../../platform/mail/outbox';
+import { approvalMail } from '../recommendations/approval-mail';
+import { addEvent } from '../recommendations/history';
+import { lockRecommendation, saveNextVersion } from '../recommendations/queries';
+import { getAccount } from '../users/queries';
+import { recordExecution } from './execution';
+import { getAction, listAssignees } from './queries';
+
+const stateOf = ({ actionStatus, owner }: Action): string =>
+  `${ACTION_LABELS[actionStatus].toLowerCase()}${owner ? `, with ${owner.name}` : ''}`;
+
+/** Holds an action that is still as the caller saw it. */
+async function lockAction(db: Db, caller: Caller, id: string, version: number): Promise<Action> {
+  await lockRecommendation(db, caller, id);
+  const action = await getAction(db, caller, id);
+  if (action.version !== version) throw conflict(`Someone changed this action first. It is now ${stateOf(action)}.`);
+  return action;
+}
+
+/** Whoever moves a card takes it, unless it has an owner who can still work on it. */
+async function ownerAfterMove(db: Db, caller: Caller, { clientId, owner }: Action): Promise<string> {
+  const assignees = await listAssignees(db, clientId);
+  return assignees.find(({ id }) => id === owner?.id)?.id ?? caller.id;
+}
+
+export async function moveAction(db: Db, caller: Caller, id: string, request: MoveRequest): Promise<void> {
+  const { actionStatus: to, note, transaction } = request;
+  const action = await lockAction(db, caller, id, request.version);
+  const move = findMove(action.actionStatus, to);
+  if (!move) throw conflict(`This action is ${stateOf(action)}, so it cannot move to "${ACTION_LABELS[to]}".`);
+  const noteFault = move.needsNote && reason.safeParse(note ?? '').error?.issues[0];
+  if (noteFault) throw invalid({ note: noteFault.message });
+  if (transaction && to !== 'done') throw invalid({ transaction: 'Only a move to done records a transaction.' });
+
+  await saveNextVersion(db, action, {
+    actionStatus: to,
+    ownerId: await ownerAfterMove(db, caller, action),
+    startedAt: action.startedAt ?? (to === 'in_progress' ? NOW : null),
+    closedAt: isOpen(to) ? null : NOW,
+    failureReason: to === 'failed' ? note : null,
+    transactionId: transaction && (await recordExecution(db, caller, action, transaction)),
+  });
+  await addEvent(db, caller, id, {
+    kind: 'moved',
+    fromStatus: action.actionStatus,
+    toStatus: to,
+    note,
+    noteForClient: to === 'failed' || request.noteForClient,
+  });
+}
+
+export async function recordForDoneAction(
+  db: Db,
+  caller: Caller,
+  id: string,
+  { version, ...execution }: Execution & { version: number },
+): Promise<void> {
+  const action = await lockAction(db, caller, id, version);
+  if (action.actionStatus !== 'done') throw conflict(`This action is ${stateOf(action)}. Mark it done first.`);
+  await saveNextVersion(db, action, { transactionId: await recordExecution(db, caller, action, execution) });
+}
+
+export async function assignAction(
+  db: Db,
+  caller: Caller,
+  id: string,
+  { ownerId, version }: { ownerId: string | null; version: number },
+): Promise<void> {
+  const action = await lockAction(db, caller, id, version);
+  const assignees = await listAssignees(db, action.clientId);
+  const owner = ownerId === null ? null : found(assignees.filter((assignee) => assignee.id === ownerId));
+  if (action.actionStatus === 'done') throw conflict('This action is done. Reopen it to change its owner.');
+  if (ownerId === (action.owner?.id ?? null)) return;
+  await saveNextVersion(db, action, { ownerId });
+  await addEvent(db, caller, id, { kind: 'assigned', ownerName: owner?.name });
+}
+
+export async function resendApproval(db: Db, caller: Caller, id: string, appUrl: string): Promise<void> {
+  const { emailId } = await lockRecommendation(db, caller, id);
+  const action = await getAction(db, caller, id);
+  const mail = approvalMail(action, await getAccount(db, action.clientId), appUrl);
+  if (!emailId || !(await requeueMail(db, emailId, mail))) throw conflict('This email is already sent or on its way.');
+  await addEvent(db, caller, id, { kind: 'resent', note: `To ${mail.recipient}` });
+}

@@ -1,0 +1,37 @@
+import { inArray } from 'drizzle-orm';
+import type { HistoryEvent } from '@shared/contracts/recommendations';
+import type { Caller } from '../../access/scope';
+import type { Db } from '../../platform/db';
+import { recommendationEvents } from './tables';
+
+export type NewEvent = Omit<typeof recommendationEvents.$inferInsert, 'recommendationId' | 'actorId' | 'actorName'>;
+
+export async function addEvent(db: Db, actor: Caller, recommendationId: string, event: NewEvent): Promise<void> {
+  await db
+    .insert(recommendationEvents)
+    .values({ ...event, recommendationId, actorId: actor.id, actorName: actor.name });
+}
+
+/** A client sees every step, but only the notes that were written for them, and nothing of the desk's own mail. */
+function asClientSeesIt(event: HistoryEvent): HistoryEvent[] {
+  if (event.noteForClient) return [event];
+  return event.kind === 'noted' || event.kind === 'resent' ? [] : [{ ...event, note: null }];
+}
+
+/** The only reader of history, so no answer can miss the rule for internal notes. */
+export async function withHistory<Item extends { id: string }>(
+  db: Db,
+  reader: Caller,
+  items: Item[],
+): Promise<(Item & { history: HistoryEvent[] })[]> {
+  const histories = new Map(items.map(({ id }): [string, HistoryEvent[]] => [id, []]));
+  const events = await db
+    .select()
+    .from(recommendationEvents)
+    .where(inArray(recommendationEvents.recommendationId, [...histories.keys()]))
+    .orderBy(recommendationEvents.seq);
+  for (const event of events) {
+    histories.get(event.recommendationId)?.push(...(reader.role === 'client' ? asClientSeesIt(event) : [event]));
+  }
+  return items.map((item) => ({ ...item, history: histories.get(item.id) ?? [] }));
+}

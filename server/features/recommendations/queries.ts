@@ -1,0 +1,147 @@
+import { and, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import type { List } from '@shared/contracts/answers';
+import { id } from '@shared/contracts/fields';
+import type { Recommendation, recommendationRoutes, RecommendationSummary } from '@shared/contracts/recommendations';
+import type { ParsedRequestOf } from '@shared/contracts/route';
+import { fromPrice, fromUnits, toPrice, toUnits } from '@shared/decimal';
+import { type Caller, inScope, ofClientOrScope } from '../../access/scope';
+import { found } from '../../http/errors';
+import { type PageRequest, paging } from '../../http/paging';
+import type { Db } from '../../platform/db';
+import { lock, only } from '../../platform/db/sql';
+import { outbox } from '../../platform/mail/tables';
+import { holdings } from '../holdings/tables';
+import { fundTransactions } from '../ledger/tables';
+import { sessions } from '../sessions/tables';
+import { users } from '../users/tables';
+import { withHistory } from './history';
+import { type RecommendationRow, recommendations } from './tables';
+
+const clients = alias(users, 'clients');
+const advisors = alias(users, 'advisors');
+const owners = alias(users, 'owners');
+const reissues = alias(recommendations, 'reissues');
+
+/** Joins a recommendation to the client's holdings of its fund: by scheme or, where it names none, by name. */
+export const holdsRecommendedFund = sql`${holdings.clientId} = ${recommendations.clientId}
+  and ${holdings.type} = 'mutual_fund'
+  and case when ${recommendations.schemeCode} is null then lower(${holdings.name}) = lower(${recommendations.instrument})
+    else ${holdings.schemeCode} = ${recommendations.schemeCode} end`;
+
+const { holdingId, date, kind, units, nav, amountInr } = fundTransactions;
+const { searchText: _searchText, ...ownColumns } = getTableColumns(recommendations);
+const summaryColumns = {
+  ...ownColumns,
+  clientName: clients.name,
+  advisorName: advisors.name,
+  isFund: sql<boolean>`${recommendations.schemeCode} is not null
+    or exists (select from ${holdings} where ${holdsRecommendedFund})`,
+  session: { number: sessions.number, startsAt: sessions.startsAt },
+  reissuedAsId: reissues.id,
+  owner: { id: owners.id, name: owners.name },
+  emailRetrying: sql<boolean>`coalesce(${outbox.status} = 'queued' and ${outbox.failedAttempts} > 0, false)`,
+  executed: { holdingId, date, kind, units, nav, amountInr },
+};
+
+async function selectSummaries(
+  db: Db,
+  where: SQL | undefined,
+  { orderBy, limit }: { orderBy: SQL[]; limit: number },
+): Promise<RecommendationSummary[]> {
+  // The page is chosen first, so the joins are made for its rows alone however many match.
+  const page = db
+    .select({ id: recommendations.id })
+    .from(recommendations)
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  const rows = await db
+    .select(summaryColumns)
+    .from(recommendations)
+    .innerJoin(clients, eq(clients.id, recommendations.clientId))
+    .innerJoin(advisors, eq(advisors.id, recommendations.advisorId))
+    .leftJoin(owners, eq(owners.id, recommendations.ownerId))
+    .leftJoin(sessions, eq(sessions.id, recommendations.sessionId))
+    .leftJoin(reissues, eq(reissues.reissuedFromId, recommendations.id))
+    .leftJoin(outbox, eq(outbox.id, recommendations.emailId))
+    .leftJoin(
+      fundTransactions,
+      and(eq(fundTransactions.id, recommendations.transactionId), isNull(fundTransactions.reversedOn)),
+    )
+    .where(sql`${recommendations.id} = any(array${page})`)
+    .orderBy(...orderBy);
+  return rows.map(({ executed, ...row }) => ({
+    ...row,
+    executed: executed && {
+      ...executed,
+      units: fromUnits(toUnits(executed.units)),
+      nav: fromPrice(toPrice(executed.nav)),
+    },
+  }));
+}
+
+export type Order = [by: 'createdAt' | 'decidedAt' | 'closedAt', direction: 'asc' | 'desc'];
+
+const cursorMoment = z.iso.datetime().refine((moment) => moment >= '1900');
+
+export async function pageOfSummaries(
+  db: Db,
+  where: SQL | undefined,
+  [by, direction]: Order,
+  request: PageRequest,
+): Promise<List<RecommendationSummary>> {
+  const page = paging<RecommendationSummary>(request, direction, [
+    [recommendations[by], cursorMoment, (row) => row[by] ?? ''],
+    [recommendations.id, id, (row) => row.id],
+  ]);
+  return page.toList(await selectSummaries(db, and(where, page.after), page));
+}
+
+export const isAction = isNotNull(recommendations.actionStatus);
+
+/** Advice is between a client and their advisor until it is approved. */
+export const sharedWith = ({ role }: Caller): SQL | undefined =>
+  role === 'client' || role === 'advisor' ? undefined : isAction;
+
+export const byId = (caller: Caller, recommendationId: string): SQL | undefined =>
+  and(eq(recommendations.id, recommendationId), inScope(caller, recommendations.clientId), sharedWith(caller));
+
+export async function getSummary(db: Db, caller: Caller, recommendationId: string): Promise<RecommendationSummary> {
+  return found(await selectSummaries(db, byId(caller, recommendationId), { orderBy: [], limit: 1 }));
+}
+
+export async function getRecommendation(db: Db, caller: Caller, recommendationId: string): Promise<Recommendation> {
+  return only(await withHistory(db, caller, [await getSummary(db, caller, recommendationId)]));
+}
+
+/** Reads a recommendation that nobody else can change until this transaction ends. The triggers take the same lock. */
+export async function lockRecommendation(db: Db, caller: Caller, recommendationId: string): Promise<RecommendationRow> {
+  await lock(db, 'advice');
+  return found(await db.select().from(recommendations).where(byId(caller, recommendationId)));
+}
+
+export type Changes = { [Column in keyof RecommendationRow]?: RecommendationRow[Column] | SQL };
+
+export async function saveNextVersion(db: Db, row: { id: string; version: number }, changes: Changes): Promise<void> {
+  await db
+    .update(recommendations)
+    .set({ ...changes, version: row.version + 1 })
+    .where(eq(recommendations.id, row.id));
+}
+
+type ListQuery = ParsedRequestOf<typeof recommendationRoutes.list>['query'];
+
+function selectionFor(status: ListQuery['status']): [where: SQL | undefined, order: Order] {
+  if (!status) return [undefined, ['createdAt', 'desc']];
+  if (status === 'decided') return [isNotNull(recommendations.decidedAt), ['decidedAt', 'desc']];
+  return [eq(recommendations.status, status), status === 'pending' ? ['createdAt', 'asc'] : ['decidedAt', 'desc']];
+}
+
+export async function listRecommendations(db: Db, caller: Caller, query: ListQuery): Promise<List<Recommendation>> {
+  const [ofStatus, order] = selectionFor(query.status);
+  const ofClients = await ofClientOrScope(db, caller, recommendations.clientId, query.clientId);
+  const { items, nextCursor } = await pageOfSummaries(db, and(ofClients, ofStatus), order, query);
+  return { items: await withHistory(db, caller, items), nextCursor };
+}

@@ -1,0 +1,60 @@
+import { and } from 'drizzle-orm';
+import { ACTION_LABELS } from '@shared/actions';
+import type { RecommendationSummary } from '@shared/contracts/recommendations';
+import { type Instant, inIndia } from '@shared/dates';
+import { type Caller, ofClientOrScope } from '../../access/scope';
+import { type CsvCell, toCsv } from '../../platform/csv';
+import type { Db } from '../../platform/db';
+import { pageOfSummaries, sharedWith } from './queries';
+import { recommendations } from './tables';
+
+/** Read in slices, since a query on the embedded database holds up every other request. */
+const SLICE = 500;
+
+const DECISIONS = { pending: 'Pending', approved: 'Approved', rejected: 'Rejected' };
+
+const figure = (value: string | null | undefined): CsvCell => (value == null ? null : { figure: value });
+
+function indianTime(moment: Instant | null): CsvCell {
+  if (moment === null) return null;
+  const { date, time } = inIndia(moment);
+  return `${date} ${time}`;
+}
+
+const COLUMNS: Record<string, (row: RecommendationSummary) => CsvCell | undefined> = {
+  Client: (row) => row.clientName,
+  Advisor: (row) => row.advisorName,
+  'Recommended (IST)': (row) => indianTime(row.createdAt),
+  'Review session': (row) => row.session?.number,
+  Title: (row) => row.title,
+  Instrument: (row) => row.instrument,
+  'Scheme code': (row) => row.schemeCode,
+  'Amount (INR)': (row) => figure(row.amountInr),
+  Rationale: (row) => row.rationale,
+  Decision: (row) => DECISIONS[row.status],
+  'Decided (IST)': (row) => indianTime(row.decidedAt),
+  'Reason for rejecting': (row) => row.rejectReason,
+  Outcome: (row) => row.actionStatus && ACTION_LABELS[row.actionStatus],
+  'Handled by': (row) => row.owner?.name,
+  'Closed (IST)': (row) => indianTime(row.closedAt),
+  'Reason for failing': (row) => row.failureReason,
+  Transaction: (row) => row.executed?.kind,
+  'Transaction date': (row) => row.executed?.date,
+  'Executed amount (INR)': (row) => figure(row.executed?.amountInr),
+  Units: (row) => figure(row.executed?.units),
+  NAV: (row) => figure(row.executed?.nav),
+  Reference: (row) => row.id,
+  'Reissue of': (row) => row.reissuedFromId,
+};
+
+export async function registerCsv(db: Db, caller: Caller, clientId: string | undefined): Promise<string> {
+  const where = and(await ofClientOrScope(db, caller, recommendations.clientId, clientId), sharedWith(caller));
+  const rows: CsvCell[][] = [Object.keys(COLUMNS)];
+  let cursor: string | undefined;
+  do {
+    const page = await pageOfSummaries(db, where, ['createdAt', 'asc'], { cursor, limit: SLICE });
+    rows.push(...page.items.map((row) => Object.values(COLUMNS).map((cellOf) => cellOf(row) ?? null)));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return toCsv(rows);
+}
