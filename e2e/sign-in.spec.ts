@@ -1,0 +1,61 @@
+import { DESK, expect, openTab, screenOf, signIn, submitSignIn, test } from './support';
+
+const tabsOf = (page) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab');
+
+test('a wrong password shows an error and stays on the screen', async ({ page, firm }) => {
+  await page.goto('/');
+  await submitSignIn(page, firm.client.email, 'not the password');
+  await expect(page.getByRole('alert')).toContainText(/password/i);
+  await expect(page.getByLabel('Email')).toHaveValue(firm.client.email);
+});
+
+test('each role gets its own tabs', async ({ page, firm }) => {
+  await signIn(page, firm.client);
+  await expect(tabsOf(page)).toHaveText(['Dashboard', 'Portfolio', 'Assets', 'Advice', 'More']);
+  await page.setViewportSize(DESK);
+  await expect(tabsOf(page)).toHaveText(['Dashboard', 'Portfolio', 'Assets', 'Advice', 'Sessions', 'Reports', 'More']);
+  await signIn(page, firm.execution);
+  await expect(tabsOf(page)).toHaveText(['Action board', 'Requests', 'More']);
+  await signIn(page, firm.scheduling);
+  await expect(tabsOf(page)).toHaveText(['Sessions', 'More']);
+});
+
+test('a link survives sign-in and a reload, and Back retraces the way', async ({ page, firm }) => {
+  const title = screenOf(page).getByRole('heading', { level: 1 });
+  await signIn(page, firm.client, '/todos');
+  await expect(title).toHaveText('To-dos');
+  await page.reload();
+  await page.getByRole('button', { name: 'Back to More' }).click();
+  await expect(page).toHaveURL('/more');
+  await page.getByRole('button', { name: 'Sessions' }).click();
+  await expect(page).toHaveURL('/sessions');
+  await openTab(page, 'Assets');
+  await expect(title).toHaveText('Assets');
+  await page.goBack();
+  await expect(title).toHaveText('Sessions');
+  await page.goBack();
+  await expect(title).toHaveText('More');
+});
+
+test('a form shows the server’s refusal beside its field, and asks before losing typed text', async ({
+  page,
+  firm,
+}) => {
+  await signIn(page, firm.advisor, '/more');
+  await page.getByRole('button', { name: 'Change password' }).click();
+  await page.getByLabel('Current password').fill('not the password');
+  await page.getByLabel('New password').fill('short');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('Use at least 10 characters.');
+  await page.getByLabel('New password').fill('a much longer password');
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Current password')).toHaveAttribute('aria-invalid', 'true');
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByLabel('New password')).toHaveValue('a much longer password');
+  await expect(page).toHaveURL('/more/password');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page).toHaveURL('/more');
+});

@@ -1,0 +1,62 @@
+import { authRoutes, type SignedIn } from '@shared/contracts/auth';
+import type { ResponseOf, Route } from '@shared/contracts/route';
+import type { z } from 'zod';
+import { forgetLocation } from '../navigation/location';
+import { passwordSettled, signedIn } from '../store/auth';
+import { useAppStore } from '../store/hooks';
+import { writeSession } from '../store/vault';
+import { mutation } from './core';
+import { send, urlOf } from './core/http';
+import { endSession, sessionFrom, updateSession } from './core/session';
+
+type Body<Name extends keyof typeof authRoutes> = z.input<(typeof authRoutes)[Name]['body']>;
+
+const sendSignedOut = <R extends Route>(route: R, data: unknown): Promise<ResponseOf<R>> =>
+  send({ method: route.method, url: urlOf(route.path), data });
+
+export const requestCode = (body: Body<'requestCode'>): Promise<unknown> => sendSignedOut(authRoutes.requestCode, body);
+
+interface SignIn {
+  withPassword: (body: Body<'login'>) => Promise<void>;
+  withCode: (body: Body<'verifyCode'>, options: { resetPassword: boolean }) => Promise<void>;
+}
+
+export function useSignIn(): SignIn {
+  const store = useAppStore();
+  const begin = async (answer: SignedIn, isChoosingPassword: boolean): Promise<void> => {
+    const session = sessionFrom(answer);
+    await writeSession(session);
+    store.dispatch(signedIn({ session, isChoosingPassword }));
+  };
+  return {
+    withPassword: async (body) => begin(await sendSignedOut(authRoutes.login, body), false),
+    async withCode(body, { resetPassword }) {
+      const answer = await sendSignedOut(authRoutes.verifyCode, body);
+      await begin(answer, resetPassword || !answer.user.hasPassword);
+    },
+  };
+}
+
+export function useSignOut(): () => Promise<void> {
+  const store = useAppStore();
+  return async () => {
+    const refreshToken = store.getState().auth.session?.refreshToken;
+    await endSession(store, { hasExpired: false });
+    forgetLocation();
+    // Signing out must work offline too, where the forgotten token is left to lapse.
+    sendSignedOut(authRoutes.logout, { refreshToken }).catch(() => undefined);
+  };
+}
+
+const usePasswordRoute = mutation(authRoutes.setPassword);
+
+export function useSetPassword(): (body: Body<'setPassword'>) => Promise<void> {
+  const store = useAppStore();
+  const setPassword = usePasswordRoute();
+  return async (body) => {
+    const user = await setPassword({ body });
+    const { session } = store.getState().auth;
+    if (session) await updateSession(store, session.id, { user });
+    store.dispatch(passwordSettled());
+  };
+}

@@ -1,0 +1,59 @@
+import type { RequestOf, ResponseOf, Route } from '@shared/contracts/route';
+import type { AxiosRequestConfig } from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useRef } from 'react';
+import { failureOf, isTransient } from '../../lib/errors';
+import { useAppStore } from '../../store/hooks';
+import { cache, EVERYTHING } from './cache';
+import { type RequestParts, urlOf } from './http';
+import { sendSignedIn } from './session';
+
+export type RequestArguments<R extends Route> =
+  object extends RequestOf<R> ? [request?: RequestOf<R>] : [request: RequestOf<R>];
+
+/** These refusals mean that the screen is behind the server. */
+const OUT_OF_DATE = [404, 409];
+
+/** Sends writes. One that is sent again before the server has answered it keeps its key, and so happens once. */
+export function useWriter(): <T>(request: AxiosRequestConfig, content: unknown) => Promise<T> {
+  const store = useAppStore();
+  const unansweredKeys = useRef(new Map<string, string>());
+
+  return useCallback(
+    async <T>(request: AxiosRequestConfig, content: unknown) => {
+      const identity = JSON.stringify([request.url, content]);
+      const key = unansweredKeys.current.get(identity) ?? randomUUID();
+      unansweredKeys.current.set(identity, key);
+      const headers = { ...request.headers, ...(request.method === 'POST' && { 'Idempotency-Key': key }) };
+      const reload = (): unknown => store.dispatch(cache.util.invalidateTags([...EVERYTHING]));
+      try {
+        const answer = await sendSignedIn<T>(store, { ...request, headers });
+        unansweredKeys.current.delete(identity);
+        reload();
+        return answer;
+      } catch (error) {
+        const failure = failureOf(error);
+        if (!isTransient(failure)) unansweredKeys.current.delete(identity);
+        if (OUT_OF_DATE.includes(failure.status)) reload();
+        throw error;
+      }
+    },
+    [store],
+  );
+}
+
+/** The hook that writes to a route. Its function resolves to the answer, or throws an `ApiError`. */
+export function mutation<R extends Route>(route: R): () => (...args: RequestArguments<R>) => Promise<ResponseOf<R>> {
+  return function useMutation() {
+    const write = useWriter();
+    return useCallback(
+      (...[request]) => {
+        const parts: RequestParts = request ?? {};
+        // With no body, axios would send a form's content type, which the server refuses.
+        const data = parts.body ?? (route.method === 'DELETE' ? undefined : {});
+        return write({ method: route.method, url: urlOf(route.path, parts), data }, data);
+      },
+      [write],
+    );
+  };
+}

@@ -1,0 +1,44 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { confirm } from '../../lib/confirm';
+import { Button, Notice, Stack } from '../ui';
+import { FormScope } from './useContractForm';
+import type { Submission } from './useSubmit';
+
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    action: 'Discard',
+    cancel: 'Keep editing',
+    destructive: true,
+  });
+
+export function Fields({ submission, children }: { submission: Submission; children: ReactNode }): ReactElement {
+  return (
+    <FormScope value={submission}>
+      <Stack gap="lg">{children}</Stack>
+    </FormScope>
+  );
+}
+
+interface SubmitButtonProps {
+  submission: Submission;
+  label: string;
+  destructive?: boolean;
+}
+
+/** A form's one button, under any refusal that has no field to stand beside. */
+export function SubmitButton({ submission, label, destructive }: SubmitButtonProps): ReactElement {
+  const { submit, isBusy, problem } = submission;
+  return (
+    <Stack>
+      {problem !== undefined && (
+        <Notice role="alert" tone="loss" icon={CircleAlert}>
+          {problem}
+        </Notice>
+      )}
+      <Button needsNetwork variant={destructive ? 'danger' : 'primary'} label={label} busy={isBusy} onPress={submit} />
+    </Stack>
+  );
+}

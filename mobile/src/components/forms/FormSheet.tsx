@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { Sheet } from '../ui';
+import { confirmDiscard, Fields, SubmitButton } from './FormParts';
+import type { Form } from './useContractForm';
+import { useSubmit } from './useSubmit';
+
+interface FormSheetProps<Values extends FieldValues, Parsed> {
+  title: string;
+  form: Form<Values, Parsed>;
+  submitLabel?: string;
+  destructive?: boolean;
+  onSubmit: (values: Parsed) => Promise<unknown>;
+  /** Called after a save, and when the user backs out. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form over the current screen. Mount it, with its form, only while it is open. */
+export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetProps<Values, Parsed>): ReactElement {
+  const { title, form, submitLabel = 'Save', destructive, onSubmit, onClose, children } = props;
+  const { isDirty } = useFormState({ control: form.control });
+  const submission = useSubmit(form, async (values) => {
+    await onSubmit(values);
+    onClose();
+  });
+  const dismiss = async (): Promise<void> => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+  return (
+    <Sheet
+      title={title}
+      onClose={dismiss}
+      footer={<SubmitButton submission={submission} label={submitLabel} destructive={destructive} />}
+    >
+      <Fields submission={submission}>{children}</Fields>
+    </Sheet>
+  );
+}

@@ -1,0 +1,15 @@
+export { type PickedFile, pickFile } from '../../lib/pickFile';
+export { ChipsField, type Option, optionsOf, SwitchField } from './ChoiceFields';
+export { DateField, TimeField } from './DateField';
+export { FieldFrame } from './FieldFrame';
+export { FileField, pickedFile } from './FileField';
+export { Fields, SubmitButton } from './FormParts';
+export { FormScreen } from './FormScreen';
+export { FormSheet } from './FormSheet';
+export { MomentInput } from './MomentInput';
+export { PickerField } from './PickerField';
+export { PickerSheet } from './PickerSheet';
+export { TagsField } from './TagsField';
+export { TextField } from './TextField';
+export { type Form, useContractForm } from './useContractForm';
+export { useSubmit } from './useSubmit';

@@ -1,0 +1,103 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, space, type Tone } from '../../theme';
+import { Icon, IconDisc, type IconType } from './Icon';
+import { Row } from './Stack';
+import { Text, type TextProps } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: ReactNode;
+  icon?: IconType;
+  tone?: Tone;
+  /** In place of the icon disc: an avatar, a date tile. */
+  leading?: ReactNode;
+  /** At the right: an amount, a pill. */
+  value?: ReactNode;
+  /** Under the value. */
+  detail?: ReactNode;
+  /** A control of its own, outside the row's press area. */
+  action?: ReactNode;
+  /** A pressable row has one unless this is false. */
+  chevron?: boolean;
+}
+
+/** Words get the given style; anything else is shown as it is. */
+export function Slot({ children, ...text }: TextProps): ReactNode {
+  if (children === '') return null;
+  return typeof children === 'string' || typeof children === 'number' ? <Text {...text}>{children}</Text> : children;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, titleColor, subtitle, icon, tone, leading, value, detail, action, chevron, style, ...press } = props;
+  const content = (
+    <>
+      {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Text variant="strong" color={titleColor} numberOfLines={3}>
+            {title}
+          </Text>
+          <Slot variant="caption" color="muted">
+            {subtitle}
+          </Slot>
+        </View>
+        {(value != null || detail != null) && (
+          <View style={styles.figures}>
+            <Slot variant="strong" tabular>
+              {value}
+            </Slot>
+            <Slot variant="caption" color="muted" align="right">
+              {detail}
+            </Slot>
+          </View>
+        )}
+      </View>
+      {(chevron ?? (press.onPress && !action)) && <Icon icon={ChevronRight} size={16} />}
+    </>
+  );
+  const look = [styles.row, action ? styles.besideAction : null, style];
+  const row = press.onPress ? (
+    <Touchable {...press} style={look}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={look}>{content}</View>
+  );
+  return action ? (
+    <Row gap="xs">
+      {row}
+      {action}
+    </Row>
+  ) : (
+    row
+  );
+}
+
+/** A label with its value at the right, as in a record's details. */
+export function ValueRow({ label, value }: { label: string; value: ReactNode }): ReactElement {
+  return (
+    <View style={styles.valueRow}>
+      <Text color="muted" style={styles.label}>
+        {label}
+      </Text>
+      <Slot weight="medium" align="right" selectable>
+        {value}
+      </Slot>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56, paddingVertical: space.md },
+  besideAction: { flex: 1 },
+  // Where a large figure would squeeze the title, it wraps under it.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  figures: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto', maxWidth: '100%' },
+  valueRow: { flexDirection: 'row', justifyContent: 'space-between', gap: space.lg, paddingVertical: 11 },
+  label: { flexShrink: 0, maxWidth: '50%' },
+});

@@ -1,0 +1,53 @@
+import { type ReactElement, useEffect, useId } from 'react';
+import { currentQuestion } from '../../lib/confirm';
+import { createSignal, useSignal } from '../../lib/signal';
+import { Button } from './Button';
+import { SheetFrame } from './SheetFrame';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Toast } from './Toast';
+
+const hosts = createSignal<string[]>([]);
+
+/**
+ * Shows the toast and the confirm sheet. The app has one of these and so does each open sheet, because a phone draws
+ * nothing over a modal from outside it. Only the newest shows anything.
+ */
+export function Overlays(): ReactElement | null {
+  const id = useId();
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+    return () => hosts.set(hosts.get().filter((host) => host !== id));
+  }, [id]);
+
+  return useSignal(hosts).at(-1) === id ? (
+    <>
+      <Toast />
+      <ConfirmSheet />
+    </>
+  ) : null;
+}
+
+function ConfirmSheet(): ReactElement | null {
+  const question = useSignal(currentQuestion);
+  if (!question) return null;
+  const { title, message, action, cancel = 'Cancel', destructive, answer } = question;
+  return (
+    <SheetFrame
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <Row>
+          <Button grow variant="secondary" label={cancel} onPress={() => answer(false)} />
+          <Button grow variant={destructive ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} />
+        </Row>
+      }
+    >
+      {message !== undefined && (
+        <Text variant="prose" color="muted">
+          {message}
+        </Text>
+      )}
+    </SheetFrame>
+  );
+}

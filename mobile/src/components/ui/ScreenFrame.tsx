@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDateTime } from '@shared/format';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Platform, RefreshControl, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Query } from '../../lib/query';
+import { useCoverTabBar } from '../../navigation/tabBarCover';
+import { useWayBack } from '../../navigation/useWayBack';
+import { useIsOnline } from '../../store/hooks';
+import { makeStyles, READABLE_WIDTH, space, useColors, useIsWide } from '../../theme';
+import { Icon } from './Icon';
+import { BackBar, type HeaderProps, LargeTitle } from './ScreenHeader';
+import { Text } from './Text';
+
+export interface FrameProps extends HeaderProps {
+  /** Above the content in every state: a search field, segments, filters. */
+  header?: ReactNode;
+  /** Stays at the bottom. On a screen opened from another, it takes the tab bar's place. */
+  footer?: ReactNode;
+  /** How far content spreads on a wide screen: a readable column, two columns' worth, or all of it. */
+  width?: 'readable' | 'wide' | 'full';
+  /** Has Cancel in place of the way back. */
+  isForm?: boolean;
+}
+
+interface Parts {
+  /** The large title, if the screen has one, and the header. */
+  top: ReactNode;
+  scrollProps: Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl' | 'keyboardShouldPersistTaps'>;
+}
+
+const MAX_WIDTHS = { readable: READABLE_WIDTH, wide: 1120, full: undefined };
+
+/** What `Screen` and `ListScreen` share: everything around the scrolling content. */
+export function ScreenFrame(
+  props: FrameProps & { query?: Query<unknown>; children: (parts: Parts) => ReactNode },
+): ReactElement {
+  const { title, subtitle, right, header, footer, width = 'readable', isForm, query, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const back = useWayBack();
+  const navigation = useNavigation();
+  const refreshControl = useRefreshControl(query);
+  const coversTabBar = Boolean(footer && back?.isInStack);
+  useCoverTabBar(coversTabBar);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const column = [styles.column, isWide && styles.wideColumn, { maxWidth: MAX_WIDTHS[width] }];
+  const bottomInset = coversTabBar || isWide ? insets.bottom : 0;
+  const contentContainerStyle = [
+    column,
+    {
+      paddingTop: isWide ? space.xl : back ? space.lg : space.sm,
+      paddingBottom: space.xl + (footer ? 0 : bottomInset),
+    },
+  ];
+  const top = (!back || Boolean(header)) && (
+    <View style={styles.top}>
+      {!back && <LargeTitle title={title} subtitle={subtitle} right={right} />}
+      {header}
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[
+        styles.page,
+        { paddingTop: insets.top, paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {back && <BackBar title={title} right={right} back={back} isForm={isForm} />}
+      <OfflineBanner loadedAt={query?.loadedAt} />
+      {children({ top, scrollProps: { contentContainerStyle, refreshControl, keyboardShouldPersistTaps: 'handled' } })}
+      {Boolean(footer) && (
+        <View style={[styles.footer, { paddingBottom: bottomInset + space.md }]}>
+          <View style={[column, styles.footerColumn]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function useRefreshControl(query: Query<unknown> | undefined): ScrollViewProps['refreshControl'] {
+  const [isPulled, setIsPulled] = useState(false);
+  const { muted } = useColors();
+  if (!query || Platform.OS === 'web') return undefined;
+  const refresh = (): void => {
+    setIsPulled(true);
+    void query.refetch().finally(() => setIsPulled(false));
+  };
+  return <RefreshControl refreshing={isPulled} onRefresh={refresh} tintColor={muted} />;
+}
+
+function OfflineBanner({ loadedAt }: { loadedAt?: number }): ReactElement | null {
+  const styles = useStyles();
+  if (useIsOnline()) return null;
+  return (
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <Icon icon={WifiOff} size={14} color="accent" />
+      <Text variant="caption" weight="medium" color="accent">
+        {loadedAt ? `Offline – showing data from ${formatDateTime(loadedAt)}` : 'Offline'}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { flexGrow: 1, width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
+  wideColumn: { paddingHorizontal: space.xl },
+  top: { gap: space.md, paddingBottom: space.md },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+  footerColumn: { gap: space.sm },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.accentTint,
+  },
+}));

@@ -1,0 +1,94 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { WayBack } from '../../navigation/useWayBack';
+import { makeStyles, space, TOUCH_TARGET } from '../../theme';
+import { Icon } from './Icon';
+import { Slot } from './ListRow';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface HeaderProps {
+  title: string;
+  /** Under a large title. */
+  subtitle?: ReactNode;
+  /** At the right: a few words, or controls. */
+  right?: ReactNode;
+}
+
+export function LargeTitle({ title, subtitle, right }: HeaderProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row justify="space-between" wrap style={styles.large}>
+      <Stack gap="none" style={styles.words}>
+        <Text role="heading" aria-level={1} variant="title">
+          {title}
+        </Text>
+        <Slot color="muted">{subtitle}</Slot>
+      </Stack>
+      <Slot variant="caption" color="muted">
+        {right}
+      </Slot>
+    </Row>
+  );
+}
+
+export function BackBar({
+  title,
+  right,
+  back,
+  isForm,
+}: HeaderProps & { back: WayBack; isForm?: boolean }): ReactElement {
+  const styles = useStyles();
+  const label = isForm ? 'Cancel' : back.label;
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        <Touchable
+          aria-label={isForm || label === 'Back' ? label : `Back to ${label}`}
+          onPress={back.go}
+          style={[styles.back, isForm && styles.cancel]}
+        >
+          {!isForm && <Icon icon={ChevronLeft} size={22} color="accent" />}
+          <Text variant="prose" weight="medium" color="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+        </Touchable>
+      </View>
+      <Text
+        role="heading"
+        aria-level={1}
+        variant="prose"
+        weight="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {title}
+      </Text>
+      <View style={[styles.side, styles.end]}>
+        <Slot variant="caption" color="muted">
+          {right}
+        </Slot>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  large: { minHeight: TOUCH_TARGET, marginBottom: -space.xs },
+  words: { flexShrink: 1 },
+  bar: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: 72, flexDirection: 'row', alignItems: 'center' },
+  end: { justifyContent: 'flex-end', paddingRight: space.xs },
+  back: { minHeight: TOUCH_TARGET, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  cancel: { paddingLeft: space.sm },
+}));

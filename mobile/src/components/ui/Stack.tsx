@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { type FlexStyle, View, type ViewProps } from 'react-native';
+import { space } from '../../theme';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space | 'none';
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+const GROW = { flex: 1, minWidth: 0 };
+
+/** Children one below another. */
+export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: StackProps): ReactElement {
+  const layout = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
+  return <View {...rest} style={[layout, grow && GROW, style]} />;
+}
+
+/** Children side by side. */
+export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): ReactElement {
+  return (
+    <Stack gap="sm" align="center" {...rest} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} />
+  );
+}

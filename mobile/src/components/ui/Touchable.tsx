@@ -1,0 +1,52 @@
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useIsOnline } from '../../store/hooks';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children' | 'disabled'> {
+  /** If it returns a promise, the control is busy until that settles, and a failure becomes a toast. */
+  onPress?: () => unknown;
+  disabled?: boolean;
+  /** Disables the control while offline, as everything that writes must be. */
+  needsNetwork?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode | ((state: { isBusy: boolean }) => ReactNode);
+}
+
+/** What every control is built on: a role, pressed and disabled looks, and the keyboard. */
+export function Touchable({
+  onPress,
+  disabled,
+  needsNetwork,
+  role = 'button',
+  style,
+  children,
+  ...rest
+}: TouchableProps): ReactElement {
+  const [run, isBusy] = useAction(onPress);
+  const isOnline = useIsOnline();
+  const isDisabled = Boolean(disabled || (needsNetwork && !isOnline));
+
+  // react-native-web presses on Space only for buttons.
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== ' ' || isDisabled) return;
+    event.preventDefault();
+    run();
+  };
+
+  return (
+    <Pressable
+      role={role}
+      aria-busy={isBusy || undefined}
+      disabled={isDisabled}
+      onPress={() => run()}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
+      {...rest}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+    >
+      {typeof children === 'function' ? children({ isBusy }) : children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });

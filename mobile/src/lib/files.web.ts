@@ -1,0 +1,9 @@
+const TIME_TO_START_DOWNLOAD_MS = 60_000;
+
+export async function saveFile(name: string, mimeType: string, bytes: ArrayBuffer): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), TIME_TO_START_DOWNLOAD_MS);
+}

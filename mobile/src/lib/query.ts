@@ -1,0 +1,33 @@
+import { type Failure, isOutOfReach } from './errors';
+
+/** Server data as screens see it. */
+export interface Query<T> {
+  data: T | undefined;
+  error: Failure | undefined;
+  isFetching: boolean;
+  /** When `data` arrived, in milliseconds since 1970. */
+  loadedAt: number | undefined;
+  refetch: () => Promise<unknown>;
+}
+
+/** A list that may come in pages: `data` is the first page's answer with the items of every page so far. */
+export interface ListQuery<T> extends Query<T> {
+  loadMore?: () => void;
+  hasMore?: boolean;
+  isLoadingMore?: boolean;
+}
+
+/** Several queries as one, which has data once they all do. */
+export function allOf<T extends object>(queries: { [K in keyof T]: Query<T[K]> }): Query<T> {
+  const named = Object.entries<Query<unknown>>(queries);
+  const parts = named.map(([, query]) => query);
+  const errors = parts.flatMap(({ error }) => error ?? []);
+  const isLoaded = parts.every(({ data }) => data !== undefined);
+  return {
+    data: isLoaded ? (Object.fromEntries(named.map(([name, { data }]) => [name, data])) as T) : undefined,
+    error: errors.find(isOutOfReach) ?? errors[0],
+    isFetching: parts.some(({ isFetching }) => isFetching),
+    loadedAt: isLoaded ? Math.min(...parts.map(({ loadedAt }) => loadedAt ?? Infinity)) : undefined,
+    refetch: () => Promise.all(parts.map((query) => query.refetch())),
+  };
+}

@@ -1,0 +1,48 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactElement, useContext, useMemo } from 'react';
+import { useFetchAhead } from '../api/core/ahead';
+import { APP_NAME } from '../components/ui';
+import { SchemeContext, useColors, useIsWide } from '../theme';
+import { routeNameOf, type Tab } from './define';
+import { linkingFor } from './linking';
+import { TabBar } from './TabBar';
+import { TabsContext } from './tabs';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator();
+
+const DOCUMENT_TITLE = {
+  formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
+};
+
+/** The app for one role: its tabs, their stacks and their URLs. */
+export function RoleNavigator({ tabs }: { tabs: readonly Tab[] }): ReactElement {
+  const isWide = useIsWide();
+  const { page } = useColors();
+  const dark = useContext(SchemeContext) === 'dark';
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }),
+    [dark, page],
+  );
+  const linking = useMemo(() => linkingFor(tabs), [tabs]);
+  useFetchAhead(useMemo(() => tabs.flatMap(({ fetchAhead }) => fetchAhead ?? []), [tabs]));
+
+  return (
+    <TabsContext value={tabs}>
+      <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+        <Tabs.Navigator
+          backBehavior="fullHistory"
+          screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+          tabBar={(props) => <TabBar {...props} />}
+        >
+          {tabs.map((tab) => (
+            <Tabs.Screen key={tab.label} name={routeNameOf(tab)}>
+              {() => <TabStack tab={tab} />}
+            </Tabs.Screen>
+          ))}
+        </Tabs.Navigator>
+      </NavigationContainer>
+    </TabsContext>
+  );
+}

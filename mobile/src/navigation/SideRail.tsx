@@ -1,0 +1,94 @@
+import { ROLE_LABELS } from '@shared/roles';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSignOut } from '../api/auth';
+import { APP_NAME, Avatar, BrandMark, Divider, Icon, IconButton, Row, Stack, Text, Touchable } from '../components/ui';
+import { useUser } from '../store/hooks';
+import { makeStyles, radius, space, TOUCH_TARGET } from '../theme';
+import { useBadgeText } from './badge';
+import type { TabItem } from './TabBar';
+
+const RAIL_WIDTH = 208;
+
+export function SideRail({ items }: { items: TabItem[] }): ReactElement {
+  const styles = useStyles();
+  const { top, bottom, left } = useSafeAreaInsets();
+  const { name, role } = useUser();
+  const signOut = useSignOut();
+  return (
+    <View
+      role="navigation"
+      style={[styles.rail, { width: RAIL_WIDTH + left, paddingLeft: left, paddingTop: top, paddingBottom: bottom }]}
+    >
+      <Row style={styles.brand}>
+        <BrandMark size={30} />
+        <Stack gap="none" grow>
+          <Text variant="strong">{APP_NAME}</Text>
+          <Text variant="caption" color="muted">
+            {role === 'client' ? 'Your finances' : 'Staff workspace'}
+          </Text>
+        </Stack>
+      </Row>
+      <ScrollView contentContainerStyle={styles.inset}>
+        <View role="tablist" aria-label="Main" aria-orientation="vertical">
+          {items.map((item) => (
+            <RailItem key={item.tab.label} {...item} />
+          ))}
+        </View>
+      </ScrollView>
+      <Divider style={styles.divider} />
+      <Row style={styles.account}>
+        <Avatar name={name} tone="info" size={32} />
+        <Stack gap="none" grow>
+          <Text variant="label" weight="semibold" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {ROLE_LABELS[role]}
+          </Text>
+        </Stack>
+        <IconButton icon={LogOut} label="Sign out" onPress={signOut} style={styles.signOut} />
+      </Row>
+    </View>
+  );
+}
+
+function RailItem({ tab, isSelected, onPress }: TabItem): ReactElement {
+  const styles = useStyles();
+  const badge = useBadgeText(tab);
+  const color = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={badge ? `${tab.label}, ${badge}` : tab.label}
+      onPress={onPress}
+      style={styles.item}
+    >
+      <Row style={[styles.face, isSelected && styles.selected]}>
+        <Icon icon={tab.icon} color={color} strokeWidth={isSelected ? 2 : 1.75} />
+        <Text weight={isSelected ? 'semibold' : 'medium'} color={color} style={styles.label}>
+          {tab.label}
+        </Text>
+        <Text variant="caption" weight="semibold" color={color}>
+          {badge}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  rail: { backgroundColor: colors.page, borderRightWidth: 1, borderColor: colors.hairline },
+  brand: { gap: 10, padding: 20 },
+  inset: { paddingHorizontal: space.md },
+  item: { minHeight: TOUCH_TARGET, paddingVertical: 2, borderRadius: radius.control, outlineOffset: -2 },
+  face: { flexGrow: 1, gap: 10, paddingHorizontal: 10, borderRadius: radius.control },
+  selected: { backgroundColor: colors.accentTint },
+  label: { flex: 1 },
+  divider: { marginHorizontal: space.md },
+  account: { paddingLeft: space.lg, paddingVertical: space.md },
+  signOut: { marginLeft: -space.sm },
+}));

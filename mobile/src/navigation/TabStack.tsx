@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
+import { componentOf, type Tab } from './define';
+import { ScreenBoundary } from './ScreenBoundary';
+
+const Stack = createNativeStackNavigator();
+
+// On the web a tab that is out of view stays in the page, where the keyboard would still reach it.
+const OUT_OF_VIEW = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+
+/** Two visits are the same screen if the params in their path are the same. */
+const identityOf = (path: string, params: object = {}): string =>
+  path.replace(/:(\w+)/g, (_, name: string) => String((params as Record<string, string>)[name]));
+
+export function TabStack({ tab }: { tab: Tab }): ReactElement {
+  return (
+    <View style={[{ flex: 1 }, !useIsFocused() && OUT_OF_VIEW]}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(tab.screens).map(([name, entry]) => {
+          const Component = componentOf(entry);
+          return (
+            <Stack.Screen key={name} name={name} getId={({ params }) => identityOf(entry.path, params)}>
+              {({ route }) => (
+                <ScreenBoundary>
+                  <Component {...route.params} />
+                </ScreenBoundary>
+              )}
+            </Stack.Screen>
+          );
+        })}
+      </Stack.Navigator>
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { RecommendationScreen } from '../../screens/client/advice/RecommendationScreen';
+import { RecommendationsScreen } from '../../screens/client/advice/RecommendationsScreen';
+import { screen, tab } from '../define';
+
+export const adviceTab = tab({
+  label: 'Advice',
+  icon: Lightbulb,
+  screens: {
+    Recommendations: screen('advice', RecommendationsScreen),
+    Recommendation: screen('advice/:id', RecommendationScreen),
+  },
+});

@@ -1,0 +1,11 @@
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import { DashboardScreen } from '../../screens/client/dashboard/DashboardScreen';
+import { screen, tab } from '../define';
+
+export const dashboardTab = tab({
+  label: 'Dashboard',
+  icon: LayoutDashboard,
+  screens: {
+    Dashboard: screen('dashboard', DashboardScreen),
+  },
+});

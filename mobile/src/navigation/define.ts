@@ -1,0 +1,48 @@
+import type { ComponentType, ReactNode } from 'react';
+import type { FetchAhead } from '../api/core';
+import type { IconType } from '../components/ui';
+
+export interface ScreenEntry<Params> {
+  component: (params: Params) => ReactNode;
+  path: string;
+}
+
+export type Screens = Record<string, ScreenEntry<never>>;
+
+/**
+ * Declares a screen at a URL. Its props are its params, and are strings because they live in that URL: `:name` parts
+ * in the path, and the rest in the query.
+ */
+export function screen(path: string, component: () => ReactNode): ScreenEntry<object>;
+export function screen<Params extends { [K in keyof Params]: string | undefined }>(
+  path: string,
+  component: (params: Params) => ReactNode,
+): ScreenEntry<Params>;
+export function screen(path: string, component: ScreenEntry<never>['component']): ScreenEntry<never> {
+  return { path, component };
+}
+
+export interface Tab<S extends Screens = Screens> {
+  label: string;
+  /** For a phone's tab bar, where the label is too long. */
+  shortLabel?: string;
+  icon: IconType;
+  /** The tab's stack, starting with its first screen. */
+  screens: S;
+  useBadge?: () => number | undefined;
+  fetchAhead?: FetchAhead;
+}
+
+export const tab = <S extends Screens>(definition: Tab<S>): Tab<S> => definition;
+
+export const firstScreenOf = ({ screens }: Tab): string => Object.keys(screens)[0] ?? '';
+
+export const routeNameOf = ({ label }: Tab): string => `${label} tab`;
+
+export const componentOf = (entry: ScreenEntry<never>): ComponentType<object> =>
+  entry.component as ComponentType<object>;
+
+/** All the screens of a union of tabs. */
+export type ScreensOf<T> = (T extends Tab<infer S> ? (screens: S) => void : never) extends (screens: infer All) => void
+  ? All
+  : never;

@@ -1,0 +1,11 @@
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import { BackupsScreen } from '../../screens/staff/backups/BackupsScreen';
+import { screen, tab } from '../define';
+
+export const backupsTab = tab({
+  label: 'Backups',
+  icon: DatabaseBackup,
+  screens: {
+    Backups: screen('backups', BackupsScreen),
+  },
+});

@@ -1,0 +1,14 @@
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import { ActionScreen } from '../../screens/staff/board/ActionScreen';
+import { BoardScreen } from '../../screens/staff/board/BoardScreen';
+import { screen, tab } from '../define';
+
+export const boardTab = tab({
+  label: 'Action board',
+  shortLabel: 'Board',
+  icon: SquareKanban,
+  screens: {
+    Board: screen('board', BoardScreen),
+    Action: screen('board/:id', ActionScreen),
+  },
+});

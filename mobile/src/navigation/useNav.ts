@@ -1,0 +1,59 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useContext, useMemo } from 'react';
+import type { ClientScreens } from './client';
+import { firstScreenOf, routeNameOf, type ScreenEntry } from './define';
+import type { StaffScreens } from './staff';
+import { TabsContext } from './tabs';
+
+type AllScreens = ClientScreens & StaffScreens;
+export type ScreenName = keyof AllScreens;
+export type ParamsOf<Name extends ScreenName> = AllScreens[Name] extends ScreenEntry<infer Params> ? Params : never;
+
+type Open = <Name extends ScreenName>(
+  name: Name,
+  ...params: object extends ParamsOf<Name> ? [params?: ParamsOf<Name>] : [params: ParamsOf<Name>]
+) => void;
+
+export interface Nav {
+  /** Opens a screen: in this stack if it is declared here, and otherwise in the tab that has it. */
+  go: Open;
+  /** Swaps this screen for another of its stack. */
+  replace: Open;
+  /** Returns to an earlier screen of this stack, opening it if it isn't there. */
+  backTo: Open;
+  back: () => void;
+  /** Changes this screen's own params, and its URL with them. */
+  setParams: (params: Record<string, string | undefined>) => void;
+  /** Whether the signed-in role has this screen. */
+  has: (name: ScreenName) => boolean;
+}
+
+export function useNav(): Nav {
+  const navigation = useNavigation();
+  const tabs = useContext(TabsContext);
+
+  return useMemo(() => {
+    const tabWith = (name: string): (typeof tabs)[number] | undefined => tabs.find(({ screens }) => name in screens);
+
+    function go(name: string, params?: object): void {
+      const inThisStack: readonly string[] = navigation.getState()?.routeNames ?? [];
+      if (inThisStack.includes(name)) {
+        return navigation.dispatch(CommonActions.navigate(name, params, { pop: name === inThisStack[0] }));
+      }
+      const tab = tabWith(name);
+      if (!tab) throw new Error(`This role has no ${name} screen.`);
+      // `initial: false` keeps the tab's first screen underneath, for Back.
+      const inner = { screen: name, params, pop: true, initial: name === firstScreenOf(tab) };
+      navigation.dispatch(CommonActions.navigate(routeNameOf(tab), inner));
+    }
+
+    return {
+      go,
+      replace: (name: string, params?: object) => navigation.dispatch(StackActions.replace(name, params)),
+      backTo: (name: string, params?: object) => navigation.dispatch(StackActions.popTo(name, params)),
+      back: () => navigation.goBack(),
+      setParams: (params: object) => navigation.dispatch(CommonActions.setParams(params)),
+      has: (name: string) => tabWith(name) !== undefined,
+    } as Nav;
+  }, [navigation, tabs]);
+}

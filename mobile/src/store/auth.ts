@@ -1,0 +1,42 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { User } from '@shared/contracts/users';
+
+export interface Session {
+  /** Names one sign-in, and stays the same while its tokens rotate. */
+  id: string;
+  accessToken: string;
+  refreshToken: string;
+  /** When to renew the access token, by this device's clock. */
+  renewAt: number;
+  user: User;
+}
+
+export interface AuthState {
+  session: Session | null;
+  /** The server ended the last session, rather than the user. */
+  hasExpired: boolean;
+  /** The user came in by a code and is being asked for a password. */
+  isChoosingPassword: boolean;
+}
+
+export const SIGNED_OUT: AuthState = { session: null, hasExpired: false, isChoosingPassword: false };
+
+export const auth = createSlice({
+  name: 'auth',
+  initialState: SIGNED_OUT,
+  reducers: {
+    signedIn: (_state, { payload }: PayloadAction<{ session: Session; isChoosingPassword?: boolean }>) => ({
+      ...SIGNED_OUT,
+      ...payload,
+    }),
+    sessionRenewed(state, { payload }: PayloadAction<Session>) {
+      state.session = payload;
+    },
+    passwordSettled(state) {
+      state.isChoosingPassword = false;
+    },
+    signedOut: (_state, { payload }: PayloadAction<{ hasExpired: boolean }>) => ({ ...SIGNED_OUT, ...payload }),
+  },
+});
+
+export const { signedIn, sessionRenewed, passwordSettled, signedOut } = auth.actions;

@@ -1,0 +1,43 @@
+/** Which of the cache's answers are kept on the device. */
+import { createTransform } from 'redux-persist';
+import { type Failure, isOutOfReach } from '../lib/errors';
+
+interface Entry {
+  data?: object;
+  error?: Failure;
+  status: string;
+  fulfilledTimeStamp?: number;
+}
+export type Entries = Record<string, Entry>;
+
+// Android's AsyncStorage can't read back a value over 2 MB.
+export const SAVED_CACHE_BYTES = 1_800_000;
+const ENTRY_OVERHEAD_BYTES = 400;
+
+const sizes = new WeakMap<object, number>();
+
+function storedBytes(data: object): number {
+  // redux-persist encodes each value twice, which escapes every quote.
+  const size = sizes.get(data) ?? new TextEncoder().encode(JSON.stringify(JSON.stringify(data))).length;
+  sizes.set(data, size);
+  return size;
+}
+
+/** The most recently loaded answers that fit, each as it last arrived, whatever has failed since. */
+export function entriesToSave(entries: Entries): Entries {
+  const newestFirst = Object.entries(entries).sort(
+    ([, a], [, b]) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0),
+  );
+  const saved: Entries = {};
+  let room = SAVED_CACHE_BYTES;
+  for (const [key, { error, ...entry }] of newestFirst) {
+    if (!entry.data || (error && isOutOfReach(error))) continue;
+    const size = storedBytes(entry.data) + 2 * key.length + ENTRY_OVERHEAD_BYTES;
+    if (size > room) continue;
+    room -= size;
+    saved[key] = { ...entry, status: 'fulfilled' };
+  }
+  return saved;
+}
+
+export const boundedCache = createTransform<Entries, Entries>(entriesToSave, null, { whitelist: ['queries'] });
