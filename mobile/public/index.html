@@ -22,7 +22,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #c78300;
         outline-offset: 1px;
       }

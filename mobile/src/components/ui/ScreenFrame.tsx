@@ -52,7 +52,7 @@ export function ScreenFrame(
   const contentContainerStyle = [
     column,
     {
-      paddingTop: isWide ? space.xl : back ? space.lg : space.sm,
+      paddingTop: isWide ? space.xl : back ? space.lg : Math.max(space.xs, space.md - insets.top),
       paddingBottom: space.xl + (footer ? 0 : bottomInset),
     },
   ];

@@ -22,32 +22,58 @@ interface SegmentedProps<T extends string> {
   onChange: (value: T) => void;
 }
 
-/** One of a few views. Segments share the width, and scroll sideways where their labels don't fit. */
+const MOST_EQUAL_SEGMENTS = 4;
+
+/** One of a few views. Up to four share the width equally; more take what they need, and scroll sideways. */
 export function Segmented<T extends string>({ label, options, value, onChange }: SegmentedProps<T>): ReactElement {
   const styles = useStyles();
+  const isEqual = options.length <= MOST_EQUAL_SEGMENTS;
+  const segments = (
+    <View role="tablist" aria-label={label} style={styles.segments}>
+      {options.map((option) => (
+        <SegmentButton
+          key={option.value}
+          {...option}
+          isEqual={isEqual}
+          isSelected={option.value === value}
+          onSelect={onChange}
+        />
+      ))}
+    </View>
+  );
   return (
     <View style={styles.track}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
-        <View role="tablist" aria-label={label} style={styles.segments}>
-          {options.map((option) => (
-            <SegmentButton key={option.value} {...option} isSelected={option.value === value} onSelect={onChange} />
-          ))}
-        </View>
-      </ScrollView>
+      {isEqual ? (
+        segments
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
+          {segments}
+        </ScrollView>
+      )}
     </View>
   );
 }
 
 function SegmentButton<T extends string>(
-  props: Segment<T> & { isSelected: boolean; onSelect: (value: T) => void },
+  props: Segment<T> & { isEqual: boolean; isSelected: boolean; onSelect: (value: T) => void },
 ): ReactElement {
-  const { value, label, count, detail, detailColor = 'muted', isSelected, onSelect } = props;
+  const { value, label, count, detail, detailColor = 'muted', isEqual, isSelected, onSelect } = props;
   const styles = useStyles();
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={() => onSelect(value)} style={styles.target}>
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(value)}
+      style={[styles.target, isEqual && styles.equal]}
+    >
       <View style={[styles.face, isSelected && styles.selected]}>
         <Row gap="xs">
-          <Text variant="label" weight="semibold" color={isSelected ? 'onAmber' : detail ? 'text' : 'muted'}>
+          <Text
+            variant="label"
+            weight="semibold"
+            color={isSelected ? 'onAmber' : detail ? 'text' : 'muted'}
+            style={!isEqual && styles.roomy}
+          >
             {label}
           </Text>
           {Boolean(count) && (
@@ -73,15 +99,16 @@ const useStyles = makeStyles((colors) => ({
   content: { flexGrow: 1 },
   segments: { flexGrow: 1, flexDirection: 'row' },
   target: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: 3, borderRadius: radius.control + 2, outlineOffset: -2 },
+  equal: { flexBasis: 0 },
   face: {
     flexGrow: 1,
-    minWidth: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 5,
+    paddingHorizontal: 2,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
+  roomy: { paddingHorizontal: 3 },
   selected: { backgroundColor: colors.amber },
   count: {
     minWidth: 18,
