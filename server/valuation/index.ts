@@ -4,7 +4,7 @@ export { compareWithBenchmark } from './benchmark';
 export { fundPerformance } from './fund';
 export { realizedGains } from './gains';
 export { faceValuePower, type NavHistory, navHistory, NO_NAVS, toNavHistory } from './navs';
-export { type FundValue, fundValues, portfolioPerformance, portfolioSummary } from './portfolio';
+export { type FundValue, fundValues, portfolioPerformance, type PortfolioSummary, portfolioSummary } from './portfolio';
 export { type FundLedger, type LedgerRow, type StoredRow, toLedgerRow } from './rows';
 export { listedRows, valuedTransactions } from './transactions';
 export { type Oversell, replayUnits, type UnitReplay, type UnitStep } from './units';

@@ -21,6 +21,7 @@ const NAV_TREND_POINTS = 27;
 const VALUE_TREND_POINTS = 90;
 const TOP_CONTRIBUTORS = 3;
 
+export type PortfolioSummary = Standing & { trend: SeriesPoint[] };
 export type FundValue = FundPosition & Standing & { sharePct: string | null };
 
 function navTrend({ quotes: { days, prices, changes } }: Account, yearAgo: number, end: number): number[] {
@@ -77,7 +78,7 @@ export function portfolioPerformance(accounts: readonly Account[], query: RangeQ
 }
 
 /** The portfolio at a glance, with its value over the past year. */
-export function portfolioSummary(accounts: readonly Account[], moment: Moment): Standing & { trend: SeriesPoint[] } {
+export function portfolioSummary(accounts: readonly Account[], moment: Moment): PortfolioSummary {
   const date = valuationDate(accounts, moment);
   const period = periodOf(accounts, '1Y', date.day);
   const trend = seriesOf(accounts, period && sweep(accounts, period), VALUE_TREND_POINTS);

@@ -1,3 +1,10 @@
-import type { Endpoint } from '../../http/endpoint';
+import { dashboardRoutes } from '@shared/contracts/dashboard';
+import { resolveClient } from '../../access/scope';
+import { endpoint } from '../../http/endpoint';
+import { dashboardOf } from './service';
 
-export const dashboardEndpoints: Endpoint[] = [];
+export const dashboardEndpoints = [
+  endpoint(dashboardRoutes.get, async ({ db, caller, query }) =>
+    dashboardOf(db, await resolveClient(db, caller, query.clientId)),
+  ),
+];

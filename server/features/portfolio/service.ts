@@ -8,14 +8,13 @@ import {
   type FundValue,
   fundValues,
   NO_NAVS,
+  type PortfolioSummary,
   portfolioSummary,
   replayFunds,
 } from '../../valuation';
 import { answerFor } from './answers';
 import { loadLedgers, loadSchemeNavs } from './ledgers';
 import { benchmarkScheme, storeBenchmark } from './queries';
-
-export type PortfolioSummary = ReturnType<typeof portfolioSummary> & { fundCount: number };
 
 export const loadAccounts = async (db: Db, clientId: string): Promise<Account[]> =>
   replayFunds(await loadLedgers(db, clientId));
@@ -26,11 +25,9 @@ export async function currentFundValues(db: Db, clientId: string): Promise<Map<s
 }
 
 export async function currentSummary(db: Db, clientId: string): Promise<PortfolioSummary> {
-  const summarize = (accounts: Account[], day: IsoDate): PortfolioSummary => ({
-    ...portfolioSummary(accounts, { today: day }),
-    fundCount: accounts.length,
-  });
-  return JSON.parse(await answerFor(db, clientId, ['summary'], summarize));
+  return JSON.parse(
+    await answerFor(db, clientId, ['summary'], (accounts, day) => portfolioSummary(accounts, { today: day })),
+  );
 }
 
 export async function benchmarkComparison(

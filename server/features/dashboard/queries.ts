@@ -1,0 +1,46 @@
+import { and, count, desc, eq } from 'drizzle-orm';
+import type { Dashboard } from '@shared/contracts/dashboard';
+import { isUpcoming } from '@shared/sessions';
+import type { Db } from '../../platform/db';
+import { recommendations } from '../recommendations/tables';
+import { reports } from '../reports/tables';
+import { sessions } from '../sessions/tables';
+import { todos } from '../todos/tables';
+
+export async function adviceCounts(
+  db: Db,
+  clientId: string,
+): Promise<Pick<Dashboard, 'pendingRecommendations' | 'actions'>> {
+  const { status, actionStatus } = recommendations;
+  const groups = await db
+    .select({ status, actionStatus, count: count() })
+    .from(recommendations)
+    .where(eq(recommendations.clientId, clientId))
+    .groupBy(status, actionStatus);
+  const actions = { not_started: 0, in_progress: 0, done: 0, failed: 0 };
+  for (const group of groups) if (group.actionStatus) actions[group.actionStatus] += group.count;
+  return { pendingRecommendations: groups.find((group) => group.status === 'pending')?.count ?? 0, actions };
+}
+
+export const openTodoCount = (db: Db, clientId: string): Promise<number> =>
+  db.$count(todos, and(eq(todos.clientId, clientId), eq(todos.done, false)));
+
+export async function nextSession(db: Db, clientId: string): Promise<Dashboard['nextSession']> {
+  const all = await db.select().from(sessions).where(eq(sessions.clientId, clientId)).orderBy(sessions.startsAt);
+  const upcoming = all.filter((session) => isUpcoming(session, Date.now()));
+  for (const status of ['scheduled', 'requested'] as const) {
+    const next = upcoming.find((session) => session.status === status);
+    if (next) return { ...next, status };
+  }
+  return null;
+}
+
+export async function latestReport(db: Db, clientId: string): Promise<Dashboard['latestReport']> {
+  const [latest] = await db
+    .select()
+    .from(reports)
+    .where(eq(reports.clientId, clientId))
+    .orderBy(desc(reports.periodEnd), desc(reports.publishedAt))
+    .limit(1);
+  return latest ?? null;
+}

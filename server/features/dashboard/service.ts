@@ -1,0 +1,56 @@
+import type { Dashboard } from '@shared/contracts/dashboard';
+import type { Holding } from '@shared/contracts/holdings';
+import { fromPaise, type Paise, sum, toPaise } from '@shared/decimal';
+import type { Db } from '../../platform/db';
+import { withShares } from '../../valuation';
+import { valueAssets } from '../holdings/assets';
+import { holdingsOf } from '../holdings/queries';
+import { currentSummary } from '../portfolio/service';
+import { adviceCounts, latestReport, nextSession, openTodoCount } from './queries';
+
+const OTHER_ASSET_TYPES = ['insurance', 'forex', 'real_estate'] as const;
+
+export async function dashboardOf(db: Db, clientId: string): Promise<Dashboard> {
+  const [holdings, funds, advice, openTodos, session, report] = await Promise.all([
+    holdingsOf(db, clientId).then((stored) => valueAssets(db, stored)),
+    currentSummary(db, clientId),
+    adviceCounts(db, clientId),
+    openTodoCount(db, clientId),
+    nextSession(db, clientId),
+    latestReport(db, clientId),
+  ]);
+
+  const ofType = (type: Holding['type']): Holding[] => holdings.filter((holding) => holding.type === type);
+  const totalOf = (type: Holding['type']): Paise =>
+    sum(ofType(type).map(({ currentValueInr }) => toPaise(currentValueInr ?? '0')));
+  const byType = [
+    { type: 'mutual_fund' as const, value: toPaise(funds.currentValueInr) },
+    ...OTHER_ASSET_TYPES.map((type) => ({ type, value: totalOf(type) })),
+  ];
+  const assets = sum(byType.map(({ value }) => value));
+  const liabilities = totalOf('liability');
+
+  return {
+    hasHoldings: holdings.length > 0,
+    netWorthInr: fromPaise(assets - liabilities),
+    assetsInr: fromPaise(assets),
+    liabilitiesInr: fromPaise(liabilities),
+    assetsByType: withShares(byType),
+    netWorthIncomplete: ofType('forex').some(({ currentValueInr }) => currentValueInr === null),
+    ratesAsOf: holdings.flatMap(({ fetchedAt }) => fetchedAt ?? []).sort()[0] ?? null,
+
+    hasFunds: ofType('mutual_fund').length > 0,
+    mutualFundValueInr: funds.currentValueInr,
+    totalInvestedInr: funds.totalInvestedInr,
+    totalGainInr: funds.totalGainInr,
+    absoluteReturnPct: funds.absoluteReturnPct,
+    navDate: funds.navDate,
+    navStale: funds.navStale,
+    valueTrend: funds.trend,
+
+    ...advice,
+    openTodos,
+    nextSession: session,
+    latestReport: report,
+  };
+}
