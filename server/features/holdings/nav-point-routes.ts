@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { DONE } from '@shared/contracts/answers';
 import { date } from '@shared/contracts/fields';
 import { type NavPoint, navPointRoutes } from '@shared/contracts/nav-points';
@@ -10,7 +10,7 @@ import { found, invalid } from '../../http/errors';
 import { paging } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { changeLedgers } from '../ledger/service';
-import { findFund } from './queries';
+import { findFund, storeNavPoints } from './queries';
 import { lockHolding } from './service';
 import { holdingNavs } from './tables';
 
@@ -27,16 +27,6 @@ async function changePoints<Result>(
   if (type !== 'mutual_fund') throw invalid({ navs: 'Only a mutual fund has NAVs.' });
   if (schemeCode) throw invalid({ navs: "This fund is valued at its scheme's NAVs. Upload those instead." });
   return changeLedgers(db, clientId, change, { refuseJumps, fieldOf: () => 'nav' });
-}
-
-/** The last point for a day stands. Gives how many do. */
-export async function storeNavPoints(db: Db, holdingId: string, points: readonly NavPoint[]): Promise<number> {
-  const byDay = new Map(points.map((point) => [point.date, { holdingId, date: point.date, nav: point.nav }]));
-  await db
-    .insert(holdingNavs)
-    .values([...byDay.values()])
-    .onConflictDoUpdate({ target: [holdingNavs.holdingId, holdingNavs.date], set: { nav: sql`excluded.nav` } });
-  return byDay.size;
 }
 
 export const navPointEndpoints = [
