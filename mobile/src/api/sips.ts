@@ -1,0 +1,8 @@
+import { sipRoutes } from '@shared/contracts/sips';
+import { mutation, query } from './core';
+
+export const useSips = query(sipRoutes.list);
+export const useAddSip = mutation(sipRoutes.create);
+export const useUpdateSip = mutation(sipRoutes.update);
+export const useDeleteSip = mutation(sipRoutes.remove);
+export const useSettleInstalment = mutation(sipRoutes.settle);
