@@ -6,9 +6,18 @@ BEGIN
   RETURN NULL;
 END $$;
 --> statement-breakpoint
+-- The daily file only adds to a scheme's last days. Its older NAVs have a token of their own, which changes when one of
+-- them does or when the days since have grown many, so that a cache reloads just those last days.
 CREATE FUNCTION revise_schemes() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE schemes SET revision = gen_random_uuid() WHERE code = ANY (ARRAY(SELECT DISTINCT scheme_code FROM changed));
+  UPDATE schemes SET
+    revision = gen_random_uuid(),
+    settled_revision = CASE WHEN first_day > settled_through AND last_day < settled_through + 100
+      THEN settled_revision ELSE gen_random_uuid() END,
+    settled_through = CASE WHEN first_day > settled_through AND last_day < settled_through + 100
+      THEN settled_through ELSE greatest(settled_through, last_day - 14) END
+  FROM (SELECT scheme_code, min(date) AS first_day, max(date) AS last_day FROM changed GROUP BY scheme_code) AS spans
+  WHERE code = spans.scheme_code;
   RETURN NULL;
 END $$;
 --> statement-breakpoint

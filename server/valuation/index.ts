@@ -3,7 +3,7 @@ export { withShares } from './allocation';
 export { compareWithBenchmark } from './benchmark';
 export { fundPerformance } from './fund';
 export { realizedGains } from './gains';
-export { faceValuePower, type NavHistory, navHistory, NO_NAVS, toNavHistory } from './navs';
+export { faceValuePower, type NavHistory, navHistory, NO_NAVS, toNavHistory, withNewTail } from './navs';
 export { type FundValue, fundValues, portfolioPerformance, type PortfolioSummary, portfolioSummary } from './portfolio';
 export { type FundLedger, type LedgerRow, type StoredRow, toLedgerRow } from './rows';
 export { listedRows, valuedTransactions } from './transactions';

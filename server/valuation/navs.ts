@@ -59,6 +59,18 @@ export function withPrices(history: NavHistory, added: ReadonlyMap<number, numbe
   return navHistory(days, prices);
 }
 
+/** The history up to and including `day`, and then `tail`, which starts after it. */
+export function withNewTail(history: NavHistory, day: number, tail: NavHistory): NavHistory {
+  const kept = indexOn(history.days, day) + 1;
+  const days = new Int32Array(kept + tail.days.length);
+  const prices = new Float64Array(days.length);
+  days.set(history.days.subarray(0, kept));
+  days.set(tail.days, kept);
+  prices.set(history.prices.subarray(0, kept));
+  prices.set(tail.prices, kept);
+  return navHistory(days, prices);
+}
+
 export function toNavHistory(points: readonly { date: IsoDate; nav: string }[], onto = NO_NAVS): NavHistory {
   return withPrices(onto, new Map(points.map(({ date, nav }) => [toDayNumber(date), Number(toPrice(nav))])));
 }

@@ -3,11 +3,12 @@ import { LRUCache } from 'lru-cache';
 import { MEGABYTE } from '@shared/contracts/fields';
 import { PRICE_PLACES } from '@shared/decimal';
 import type { Db } from '../../platform/db';
-import { navHistory, type NavHistory, NO_NAVS } from '../../valuation';
+import { navHistory, type NavHistory, NO_NAVS, withNewTail } from '../../valuation';
 import { type PackedNavs, storedNavs } from './queries';
 
 export interface SchemeNavs {
   revision: string;
+  settledRevision: string;
   history: NavHistory;
 }
 
@@ -28,16 +29,24 @@ export function unpackNavs({ days, navs }: PackedNavs): NavHistory {
 /** Each scheme's NAVs at the given revision or, if they have changed since, at a later one. */
 export async function navsAt(db: Db, revisions: ReadonlyMap<string, string>): Promise<Map<string, SchemeNavs>> {
   const result = new Map<string, SchemeNavs>();
-  const missing: string[] = [];
+  const outdated = new Map<string, SchemeNavs | undefined>();
   for (const [code, revision] of revisions) {
     const cached = cache.get(code);
     if (cached?.revision === revision) result.set(code, cached);
-    else missing.push(code);
+    else outdated.set(code, cached);
   }
-  for (const stored of missing.length > 0 ? await storedNavs(db, missing) : []) {
-    const navs = { revision: stored.revision, history: unpackNavs(stored) };
-    cache.set(stored.code, navs);
-    result.set(stored.code, navs);
+  if (outdated.size === 0) return result;
+
+  const settledRevisions = [...outdated.values()].map((cached) => cached?.settledRevision ?? null);
+  for (const stored of await storedNavs(db, [...outdated.keys()], settledRevisions)) {
+    const { code, revision, settledRevision, settledDay } = stored;
+    const cached = outdated.get(code);
+    const loaded = unpackNavs(stored);
+    const keepsSettled = cached?.settledRevision === settledRevision && settledDay !== null;
+    const history = keepsSettled ? withNewTail(cached.history, settledDay, loaded) : loaded;
+    const navs = { revision, settledRevision, history };
+    cache.set(code, navs);
+    result.set(code, navs);
   }
   return result;
 }

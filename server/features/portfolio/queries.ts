@@ -14,7 +14,12 @@ export type FundHeading = Omit<Fund, keyof FundLedger> & { revision: string; nav
 /** Day numbers and NAVs as two comma-separated lists, which cross from the database far faster than rows. */
 export type PackedNavs = { days: string | null; navs: string | null };
 export type StoredLedger = PackedNavs & { id: string; revision: string; rows: StoredRow[] | null };
-export type StoredNavs = PackedNavs & { code: string; revision: string };
+export type StoredNavs = PackedNavs & {
+  code: string;
+  revision: string;
+  settledRevision: string;
+  settledDay: number | null;
+};
 
 const PACKED_NAVS: SQL = sql`
   string_agg((date - date '1970-01-01')::text, ',' order by date) as days, string_agg(nav::text, ',' order by date) as navs`;
@@ -44,11 +49,18 @@ export async function storedLedgers(db: Db, holdingIds: string[]): Promise<Store
   return rows;
 }
 
-export async function storedNavs(db: Db, codes: string[]): Promise<StoredNavs[]> {
+/** Where the caller's `settledRevisions` entry for a scheme still stands, only its NAVs after `settledDay`. */
+export async function storedNavs(db: Db, codes: string[], settledRevisions: (string | null)[]): Promise<StoredNavs[]> {
   const { rows } = await db.execute<StoredNavs>(sql`
-    select s.code, s.revision, packed.days, packed.navs
-    from schemes s, lateral (select ${PACKED_NAVS} from scheme_navs where scheme_code = s.code) packed
-    where s.code = any(${sql.param(codes)}::text[])`);
+    select s.code, s.revision, s.settled_revision as "settledRevision",
+      s.settled_through - date '1970-01-01' as "settledDay", packed.days, packed.navs
+    from unnest(${sql.param(codes)}::text[], ${sql.param(settledRevisions)}::uuid[]) as known (code, settled_revision)
+    join schemes s using (code),
+    lateral (
+      select ${PACKED_NAVS} from scheme_navs
+      where scheme_code = s.code
+        and date > coalesce(case when s.settled_revision = known.settled_revision then s.settled_through end, '-infinity')
+    ) packed`);
   return rows;
 }
 
