@@ -1,4 +1,5 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import { fetchDashboardAhead } from '../../api/dashboard';
 import { DashboardScreen } from '../../screens/client/dashboard/DashboardScreen';
 import { screen, tab } from '../define';
 
@@ -8,4 +9,5 @@ export const dashboardTab = tab({
   screens: {
     Dashboard: screen('dashboard', DashboardScreen),
   },
+  fetchAhead: fetchDashboardAhead,
 });

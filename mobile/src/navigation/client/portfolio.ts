@@ -1,13 +1,11 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { FundScreen } from '../../screens/client/portfolio/FundScreen';
-import { PortfolioScreen } from '../../screens/client/portfolio/PortfolioScreen';
-import { screen, tab } from '../define';
+import { fetchPortfolioAhead } from '../../api/portfolio';
+import { tab } from '../define';
+import { ownPortfolioScreens } from '../portfolioScreens';
 
 export const portfolioTab = tab({
   label: 'Portfolio',
   icon: TrendingUp,
-  screens: {
-    Portfolio: screen('portfolio', PortfolioScreen),
-    Fund: screen('portfolio/funds/:id', FundScreen),
-  },
+  screens: ownPortfolioScreens,
+  fetchAhead: fetchPortfolioAhead,
 });

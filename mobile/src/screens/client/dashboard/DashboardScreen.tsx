@@ -1,6 +1,77 @@
+import type { Dashboard } from '@shared/contracts/dashboard';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui';
+import { useDashboard } from '../../../api/dashboard';
+import { ActionsCard } from '../../../components/dashboard/ActionsCard';
+import { CountCard } from '../../../components/dashboard/CountCard';
+import { ReportCard, SessionCard } from '../../../components/dashboard/DiaryCards';
+import { FundsCard } from '../../../components/dashboard/FundsCard';
+import { NetWorthCard } from '../../../components/dashboard/NetWorthCard';
+import { Columns } from '../../../components/portfolio/Columns';
+import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
+import { Avatar, Row, Screen, Touchable } from '../../../components/ui';
+import { useNav } from '../../../navigation';
+import { useUser } from '../../../store/hooks';
 
 export function DashboardScreen(): ReactElement {
-  return <Screen title="Dashboard" />;
+  const nav = useNav();
+  const right = (
+    <Row gap="none">
+      <HideAmountsButton />
+      <Touchable
+        aria-label="Account and settings"
+        onPress={() => nav.go('More')}
+        style={{ padding: 4, marginRight: -4 }}
+      >
+        <Avatar name={useUser().name} />
+      </Touchable>
+    </Row>
+  );
+  return (
+    <Screen title="Dashboard" width="wide" right={right} query={useDashboard()}>
+      {(dashboard) => <Cards dashboard={dashboard} />}
+    </Screen>
+  );
+}
+
+function Cards({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const { go } = useNav();
+  const { pendingRecommendations, openTodos, nextSession, actions, latestReport } = dashboard;
+  return (
+    <Columns
+      main={
+        <>
+          <NetWorthCard dashboard={dashboard} onPress={() => go('Assets')} />
+          {dashboard.hasFunds && <FundsCard dashboard={dashboard} onPress={() => go('Portfolio')} />}
+        </>
+      }
+      side={
+        <>
+          <Row wrap gap="md" align="stretch">
+            <CountCard
+              icon={Lightbulb}
+              tone="accent"
+              count={`${pendingRecommendations} pending`}
+              subject="Recommendations"
+              onPress={() => go('Recommendations', { tab: 'pending' })}
+            />
+            <CountCard
+              icon={ListChecks}
+              tone="info"
+              count={`${openTodos} open`}
+              subject="To-dos"
+              onPress={() => go('Todos')}
+            />
+          </Row>
+          <SessionCard session={nextSession} onPress={() => go('Sessions')} />
+          <ActionsCard actions={actions} onPress={() => go('Recommendations', { tab: 'actions' })} />
+          <ReportCard
+            report={latestReport}
+            onPress={() => (latestReport ? go('Report', { id: latestReport.id }) : go('Reports'))}
+          />
+        </>
+      }
+    />
+  );
 }

@@ -1,0 +1,49 @@
+import { portfolioRoutes, type Range, RANGES } from '@shared/contracts/portfolio';
+import { sipRoutes } from '@shared/contracts/sips';
+import type { Query } from '../lib/query';
+import { download, type FetchAhead, mutation, pagedQuery, query } from './core';
+
+export const DEFAULT_RANGE: Range = '1Y';
+
+export const usePerformance = query(portfolioRoutes.performance);
+export const useFundPerformance = query(portfolioRoutes.fundPerformance);
+export const useFundTransactions = pagedQuery(portfolioRoutes.fundTransactions);
+export const useComparison = query(portfolioRoutes.benchmark);
+export const useSips = query(sipRoutes.list);
+export const useGains = query(portfolioRoutes.gains);
+export const useSaveGainsCsv = download(portfolioRoutes.gainsCsv);
+export const useBenchmarkSetting = query(portfolioRoutes.benchmarkSetting);
+export const useSetBenchmark = mutation(portfolioRoutes.setBenchmark);
+
+/**
+ * Loads all four ranges and gives the chosen one, so that switching never waits. Offline, a range that was never
+ * saved gives way to one that was.
+ */
+export function useEveryRange<T>(chosen: Range, useRange: (range: Range) => Query<T>): Query<T> {
+  const queries = { '1M': useRange('1M'), '6M': useRange('6M'), '1Y': useRange('1Y'), All: useRange('All') };
+  const all = Object.values(queries);
+  const shown = [queries[chosen], ...all].find(({ data }) => data !== undefined) ?? queries[chosen];
+  return { ...shown, refetch: () => Promise.all(all.map(({ refetch }) => refetch())) };
+}
+
+// The device keeps under 2 MB of answers, so a large portfolio saves less of each fund.
+const MOST_FUNDS_IN_EVERY_RANGE = 8;
+const MOST_FUNDS = 20;
+
+export const fetchPortfolioAhead: FetchAhead = async (load) => {
+  const { funds } = await load.one(portfolioRoutes.performance, { query: { range: DEFAULT_RANGE } });
+  await Promise.all([
+    load.one(sipRoutes.list),
+    load.one(portfolioRoutes.gains),
+    ...RANGES.map((range) => load.one(portfolioRoutes.performance, { query: { range } })),
+    ...RANGES.map((range) => load.one(portfolioRoutes.benchmark, { query: { range } })),
+  ]);
+  const ranges = funds.length <= MOST_FUNDS_IN_EVERY_RANGE ? RANGES : [DEFAULT_RANGE];
+  // One fund at a time, so that what the client opens meanwhile isn't kept waiting.
+  for (const { id } of funds.slice(0, MOST_FUNDS)) {
+    await Promise.all([
+      load.pages(portfolioRoutes.fundTransactions, { params: { id } }),
+      ...ranges.map((range) => load.one(portfolioRoutes.fundPerformance, { params: { id }, query: { range } })),
+    ]);
+  }
+};

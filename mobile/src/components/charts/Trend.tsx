@@ -1,0 +1,63 @@
+import { memo, type ReactElement, useId } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { useWidth } from '../../hooks/useWidth';
+import { useColors } from '../../theme';
+import { pathThrough, trendPoints } from './geometry/trend';
+
+const SPARKLINE = { width: 64, height: 20 };
+const END_DOT = 3;
+
+/** A row's trend: teal where it ends above its start, coral where below. */
+export const Sparkline = memo(function Sparkline({ values }: { values: readonly number[] }): ReactElement {
+  const colors = useColors();
+  const change = (values.at(-1) ?? 0) - (values[0] ?? 0);
+  return (
+    <View aria-hidden>
+      <Svg {...SPARKLINE}>
+        <Path
+          d={pathThrough(trendPoints(values, SPARKLINE.width, SPARKLINE.height, 1))}
+          fill="none"
+          stroke={change > 0 ? colors.gain : change < 0 ? colors.loss : colors.grey}
+          strokeWidth={1.25}
+          strokeLinejoin="round"
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
+  );
+});
+
+/** A card's trend, as wide as the card. */
+export function TrendArea({ values, height }: { values: readonly number[]; height: number }): ReactElement {
+  const colors = useColors();
+  const gradient = `trend${useId().replace(/\W/g, '')}`;
+  const [width, onLayout] = useWidth();
+  const points = trendPoints(values, width, height, END_DOT);
+  const line = pathThrough(points);
+  const end = points.at(-1);
+  return (
+    <View aria-hidden onLayout={onLayout} style={{ height }}>
+      {width > 0 && end && (
+        <Svg width={width} height={height}>
+          <Defs>
+            <LinearGradient id={gradient} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.amber} stopOpacity={0.28} />
+              <Stop offset="1" stopColor={colors.amber} stopOpacity={0.01} />
+            </LinearGradient>
+          </Defs>
+          <Path d={`${line}V${height}H${END_DOT}Z`} fill={`url(#${gradient})`} />
+          <Path
+            d={line}
+            fill="none"
+            stroke={colors.chartLine}
+            strokeWidth={1.75}
+            strokeLinejoin="round"
+            strokeLinecap="round"
+          />
+          <Circle cx={end.x} cy={end.y} r={END_DOT} fill={colors.chartLine} />
+        </Svg>
+      )}
+    </View>
+  );
+}

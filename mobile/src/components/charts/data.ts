@@ -1,0 +1,38 @@
+import type { ChartMark } from '@shared/contracts/portfolio';
+import type { ColorName } from '../../theme';
+import type { BaseMotion, ChartPoint } from './geometry/outline';
+import type { AxisUnit } from './geometry/value-axis';
+
+export type MarkKind = ChartMark['kind'];
+export type Mark = ChartPoint & { kind: MarkKind };
+
+/** What the cursor reads out for one day. */
+export interface Reading {
+  /** The day, and what was bought or sold on it. */
+  caption: string;
+  line: string;
+  base: string;
+  gap: string;
+  gapColor: ColorName;
+}
+
+/** A line measured against another. The points draw it; everything in words comes from exact figures. */
+export interface ChartData {
+  /** One or more, in date order. */
+  points: ChartPoint[];
+  marks: Mark[];
+  unit: AxisUnit;
+  motion: BaseMotion;
+  names: { line: string; base: string; gap: string };
+  read: (index: number) => Reading;
+  /** The whole chart in words, for screen readers. */
+  summary: string;
+  hidesAxis: boolean;
+}
+
+export const speak = ({ names }: ChartData, { caption, line, base, gap }: Reading): string =>
+  `${caption}. ${names.line} ${line}. ${names.base} ${base}. ${names.gap} ${gap}.`;
+
+/** A base that drifts is another investment, so it is drawn as one: solid, and in a colour of its own. */
+export const baseLook = (motion: BaseMotion): { color: ColorName; dashes?: string } =>
+  motion === 'drifts' ? { color: 'blue' } : { color: 'muted', dashes: '3 2.5' };

@@ -1,0 +1,29 @@
+import type { Bridge } from '@shared/contracts/portfolio';
+
+export interface Span {
+  /** Where a bar starts and how long it is, as parts of the full width. */
+  from: number;
+  size: number;
+}
+
+/** The five bars of a waterfall, each starting where the last one ended. */
+export function bridgeSpans(bridge: Bridge): Record<keyof Bridge, Span> {
+  const opening = Number(bridge.openingInr);
+  const afterIn = opening + Number(bridge.moneyInInr);
+  // Taking out more than went in leaves this below zero, until the gain makes it up.
+  const afterOut = afterIn - Number(bridge.moneyOutInr);
+  const closing = Number(bridge.closingInr);
+  const low = Math.min(0, afterOut);
+  const width = Math.max(afterIn, closing) - low || 1;
+  const span = (a: number, b: number): Span => ({
+    from: (Math.min(a, b) - low) / width,
+    size: Math.abs(b - a) / width,
+  });
+  return {
+    openingInr: span(0, opening),
+    moneyInInr: span(opening, afterIn),
+    moneyOutInr: span(afterIn, afterOut),
+    gainInr: span(afterOut, closing),
+    closingInr: span(0, closing),
+  };
+}

@@ -1,0 +1,81 @@
+import { toDayNumber } from '@shared/dates';
+import { type DateTick, dateTicks, LABEL_CHARACTER_WIDTH } from './date-axis';
+import { type BaseMotion, type ChartPoint, outline, type Vertex } from './outline';
+import { type AxisUnit, type ValueTick, valueTicks } from './value-axis';
+
+/** Room above the plot for the cursor's label, and below it for the dates. */
+export const HEADROOM = 34;
+export const FOOTROOM = 24;
+const AXIS_GAP = 14;
+const STEP_HEIGHT = 27;
+const MOST_STEPS = 6;
+
+export interface ChartShape {
+  width: number;
+  height: number;
+  unit: AxisUnit;
+  motion: BaseMotion;
+}
+
+export interface ChartLayout {
+  width: number;
+  height: number;
+  plotWidth: number;
+  plotBottom: number;
+  scale: { x: (day: number) => number; y: (value: number) => number };
+  /** Where each of the chart's points stands. */
+  xs: number[];
+  vertices: Vertex[];
+  valueTicks: ValueTick[];
+  dateTicks: DateTick[];
+}
+
+/** Places one or more points, in date order, in a box. */
+export function layOut(points: readonly ChartPoint[], { width, height, unit, motion }: ChartShape): ChartLayout {
+  const vertices = outline(points, motion);
+  const levels = vertices.flatMap(({ line, base }) => (base === null ? [line] : [line, base]));
+  const plotBottom = height - FOOTROOM;
+  const plotHeight = plotBottom - HEADROOM;
+  const steps = Math.max(3, Math.min(MOST_STEPS, Math.floor(plotHeight / STEP_HEIGHT)));
+  const ticks = valueTicks(Math.min(...levels), Math.max(...levels), steps, unit);
+  const low = ticks[0]?.value ?? 0;
+  const high = ticks.at(-1)?.value ?? 1;
+  const plotWidth = width - AXIS_GAP - Math.max(4, ...ticks.map(({ label }) => label.length)) * LABEL_CHARACTER_WIDTH;
+
+  const first = points[0]?.date ?? '';
+  const last = points.at(-1)?.date ?? '';
+  const firstDay = toDayNumber(first);
+  const span = toDayNumber(last) - firstDay;
+  const scale = {
+    x: (day: number) => (span === 0 ? plotWidth / 2 : ((day - firstDay) / span) * plotWidth),
+    y: (value: number) => plotBottom - ((value - low) / (high - low)) * plotHeight,
+  };
+  const xs = points.map(({ date }) => scale.x(toDayNumber(date)));
+
+  return {
+    width,
+    height,
+    plotWidth,
+    plotBottom,
+    scale,
+    xs,
+    vertices,
+    valueTicks: ticks,
+    dateTicks: dateTicks(first, last, plotWidth),
+  };
+}
+
+/** The index of the position closest to `x`, among positions in rising order. */
+export function nearestIndex(xs: readonly number[], x: number): number {
+  const after = xs.findIndex((position) => position >= x);
+  if (after === -1) return xs.length - 1;
+  return x - (xs[after - 1] ?? -Infinity) < (xs[after] ?? x) - x ? after - 1 : after;
+}
+
+/** Like `nearestIndex`, but drawn to any of `magnets` within `reach`, so that a finger can land on a marked day. */
+export function snapIndex(xs: readonly number[], magnets: readonly number[], x: number, reach: number): number {
+  const positions = magnets.map((index) => xs[index] ?? Infinity);
+  const closest = nearestIndex(positions, x);
+  const isInReach = Math.abs((positions[closest] ?? Infinity) - x) <= reach;
+  return (isInReach ? magnets[closest] : undefined) ?? nearestIndex(xs, x);
+}

@@ -1,0 +1,91 @@
+import type { Dashboard } from '@shared/contracts/dashboard';
+import { DAY_MS } from '@shared/dates';
+import { formatDateTime } from '@shared/format';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import { Money, Notice, Row, ShareBar, Stack, Swatch, Text } from '../ui';
+import { LinkCard } from './LinkCard';
+
+const ASSET_TYPES = {
+  mutual_fund: { label: 'Mutual funds', color: 'amber' },
+  real_estate: { label: 'Real estate', color: 'blue' },
+  insurance: { label: 'Insurance', color: 'violet' },
+  forex: { label: 'Forex', color: 'teal' },
+} as const;
+
+export function NetWorthCard({ dashboard, onPress }: { dashboard: Dashboard; onPress: () => void }): ReactElement {
+  return (
+    <LinkCard title="Net worth" onPress={onPress}>
+      <Money variant="hero" amount={dashboard.netWorthInr} />
+      {dashboard.hasHoldings ? (
+        <Breakdown {...dashboard} />
+      ) : (
+        <Text color="muted" style={styles.nothing}>
+          Your advisor has not added holdings yet.
+        </Text>
+      )}
+    </LinkCard>
+  );
+}
+
+function Breakdown({
+  assetsInr,
+  liabilitiesInr,
+  assetsByType,
+  netWorthIncomplete,
+  ratesAsOf,
+}: Dashboard): ReactElement {
+  const [openedAt] = useState(Date.now);
+  const parts = assetsByType.map(({ type, valueInr }) => ({ ...ASSET_TYPES[type], valueInr, size: Number(valueInr) }));
+  const sides = [
+    { label: 'Assets', amount: assetsInr, signed: false },
+    { label: 'Liabilities', amount: `-${liabilitiesInr}`, signed: true },
+  ];
+  return (
+    <Stack style={styles.breakdown}>
+      <Row wrap style={styles.halves}>
+        {sides.map(({ label, ...figure }) => (
+          <Stack key={label} gap="none" style={styles.half}>
+            <Text variant="caption" color="muted">
+              {label}
+            </Text>
+            <Money {...figure} />
+          </Stack>
+        ))}
+      </Row>
+      {parts.length > 0 && (
+        <>
+          <ShareBar parts={parts} />
+          <Row wrap justify="space-between" style={styles.halves}>
+            {parts.map(({ label, color, valueInr }) => (
+              <Row key={label} style={[styles.half, styles.key]}>
+                <Swatch color={color} />
+                <Text variant="caption" color="muted" style={styles.keyName}>
+                  {label}
+                </Text>
+                <Money short variant="caption" amount={valueInr} />
+              </Row>
+            ))}
+          </Row>
+        </>
+      )}
+      {netWorthIncomplete && (
+        <Notice icon={TriangleAlert}>Net worth is incomplete: a forex holding has no rate yet, and is left out.</Notice>
+      )}
+      {ratesAsOf && openedAt - Date.parse(ratesAsOf) > DAY_MS && (
+        <Text variant="caption" color="accent">{`Forex rates as of ${formatDateTime(ratesAsOf)}`}</Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  nothing: { marginTop: space.sm },
+  breakdown: { marginTop: 10 },
+  halves: { columnGap: 0, rowGap: 5, justifyContent: 'space-between' },
+  half: { minWidth: '47.5%' },
+  key: { gap: 6 },
+  keyName: { flexGrow: 1 },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Row, Stack } from '../ui';
+
+/** The window width from which two columns fit beside the side rail. */
+const TWO_COLUMNS_FROM = 1080;
+
+export const useHasColumns = (): boolean => useWindowDimensions().width >= TWO_COLUMNS_FROM;
+
+/** A main column with a narrower one beside it, or below it where there is no room. */
+export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): ReactElement {
+  return useHasColumns() ? (
+    <Row align="flex-start" gap="xl">
+      <Stack style={styles.main}>{main}</Stack>
+      <Stack style={styles.side}>{side}</Stack>
+    </Row>
+  ) : (
+    <Stack>
+      {main}
+      {side}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ main: { flex: 3, minWidth: 0 }, side: { flex: 2, minWidth: 0 } });

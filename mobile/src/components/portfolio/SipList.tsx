@@ -1,0 +1,68 @@
+import { type Sip, SIP_STATUS_LABELS, type SipList as Sips } from '@shared/contracts/sips';
+import { formatCount, formatDate } from '@shared/format';
+import Pause from 'lucide-react-native/icons/pause';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactElement } from 'react';
+import { useMoney } from '../../hooks/useMoney';
+import { Card, DateTile, ListRow, Pill, Section, Text } from '../ui';
+import { isZero } from './figures/figure';
+
+export function SipList({ sips, onOpenFund }: { sips: Sips; onOpenFund: (id: string) => void }): ReactElement | null {
+  const money = useMoney();
+  const { items, monthlyTotalInr } = sips;
+  if (items.length === 0) return null;
+  return (
+    <Section
+      title={`SIPs · ${items.length}`}
+      detail={isZero(monthlyTotalInr) ? 'None active' : `${money.rupees(monthlyTotalInr)} a month`}
+    >
+      <Card layout="rows">
+        {items.map((sip) => (
+          <SipRow key={sip.id} sip={sip} onPress={() => onOpenFund(sip.holdingId)} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): ReactElement {
+  const money = useMoney();
+  const isActive = sip.status === 'active';
+  const paid =
+    sip.instalments === 0
+      ? 'No instalments yet'
+      : `${formatCount(sip.instalments, 'instalment')} · ${money.short(sip.instalmentsInr)} so far`;
+  const due = sip.due[0] && `${sip.due.length} due and not recorded, from ${formatDate(sip.due[0].date)}`;
+  const status = SIP_STATUS_LABELS[sip.status];
+  const next = isActive && `Next on ${formatDate(sip.nextDate)}`;
+  return (
+    <ListRow
+      title={sip.fundName}
+      aria-label={[`SIP in ${sip.fundName}`, `${money.rupees(sip.amountInr)} ${sip.frequency}`, status, next, paid, due]
+        .filter(Boolean)
+        .join('. ')}
+      leading={<DateTile date={isActive ? sip.nextDate : null} icon={sip.status === 'paused' ? Pause : Square} />}
+      subtitle={
+        <>
+          <Text variant="caption" color="muted">
+            <Text variant="label" weight="semibold" color="text" tabular>
+              {money.rupees(sip.amountInr)}
+            </Text>
+            {` ${sip.frequency}`}
+          </Text>
+          <Text variant="caption" color="muted">
+            {paid}
+          </Text>
+          {due && (
+            <Text variant="caption" weight="medium" color="accent">
+              {due}
+            </Text>
+          )}
+        </>
+      }
+      value={<Pill label={status} tone={isActive ? 'gain' : 'neutral'} />}
+      chevron={false}
+      onPress={onPress}
+    />
+  );
+}

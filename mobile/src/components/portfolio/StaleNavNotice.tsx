@@ -1,0 +1,24 @@
+import type { FundSummary } from '@shared/contracts/portfolio';
+import { formatCount, formatDate } from '@shared/format';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { Notice } from '../ui';
+
+type Priced = Pick<FundSummary, 'navDate' | 'navStale'>;
+
+export const navDateText = ({ navDate }: Priced): string => (navDate ? `NAV as of ${formatDate(navDate)}` : '');
+
+/** Says which values rest on a NAV that is over a week old. */
+export function StaleNavNotice({ funds }: { funds: readonly (Priced & { name: string })[] }): ReactElement | null {
+  const [first, ...others] = funds.filter(({ navStale }) => navStale);
+  if (!first) return null;
+  return (
+    <Notice icon={Clock}>
+      {others.length > 0
+        ? `${formatCount(others.length + 1, 'fund')} have NAVs over 7 days old, so their values may have moved.`
+        : first.navDate
+          ? `The NAV of ${first.name} is from ${formatDate(first.navDate)}, so its value may have moved.`
+          : `${first.name} has no NAV yet.`}
+    </Notice>
+  );
+}

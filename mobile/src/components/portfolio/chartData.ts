@@ -1,0 +1,104 @@
+import type { ChartMark, FundPerformance, FundSeriesPoint, SeriesPoint } from '@shared/contracts/portfolio';
+import { formatDate } from '@shared/format';
+import type { MoneyFormat } from '../../hooks/useMoney';
+import type { ChartData } from '../charts/data';
+import type { ChartPoint } from '../charts/geometry/outline';
+import { asGain } from './figures/figure';
+import { navText } from './figures/holding';
+import type { ReadyComparison } from './figures/range';
+
+const MARK_WORDS = { buy: 'Bought', sell: 'Sold', sip: 'SIP' };
+
+interface Source<Day extends { date: string }> extends Pick<ChartData, 'names' | 'unit' | 'motion'> {
+  days: readonly Day[];
+  marks?: readonly (Day & Pick<ChartMark, 'kind' | 'amountInr'>)[];
+  /** A day's main line, base line and gap, as exact decimals. */
+  figuresOf: (day: Day) => [line: string, base: string | null, gap: string];
+}
+
+function build<Day extends { date: string }>(source: Source<Day>, money: MoneyFormat): ChartData | null {
+  const { days, marks = [], figuresOf, names, unit, motion } = source;
+  const [first] = days;
+  const last = days.at(-1);
+  if (!first || !last) return null;
+
+  const write = (figure: string | null): string =>
+    unit === 'price' || figure === null ? navText(figure) : money.rupees(figure);
+  const pointOf = (day: Day): ChartPoint => {
+    const [line, base] = figuresOf(day);
+    return { date: day.date, line: Number(line), base: base === null ? null : Number(base) };
+  };
+  const lineOn = (day: Day): string => `${write(figuresOf(day)[0])} on ${formatDate(day.date)}`;
+  const extreme = (sign: number): Day =>
+    days.reduce((best, day) => (sign * (pointOf(day).line - pointOf(best).line) > 0 ? day : best));
+  const course =
+    first === last
+      ? `is ${lineOn(last)}`
+      : `goes from ${lineOn(first)} to ${lineOn(last)}. Its highest is ${lineOn(extreme(1))}, and its lowest ${lineOn(extreme(-1))}`;
+
+  return {
+    names,
+    unit,
+    motion,
+    points: days.map(pointOf),
+    marks: marks.map((mark) => ({ ...pointOf(mark), kind: mark.kind })),
+    hidesAxis: money.isHidden && unit === 'rupees',
+    summary: `Chart of ${names.line} against ${names.base}. ${names.line} ${course}.`,
+    read(index) {
+      const day = days[index] ?? last;
+      const [line, base, gap] = figuresOf(day);
+      const { text, color = 'text' } = asGain(gap, money);
+      const events = marks
+        .filter(({ date }) => date === day.date)
+        .map(({ kind, amountInr }) => `${MARK_WORDS[kind]} ${money.rupees(amountInr).replace(/\.00$/, '')}`);
+      const caption = [...events, formatDate(day.date)].join(' · ');
+      return { caption, line: write(line), base: write(base), gap: text, gapColor: color };
+    },
+  };
+}
+
+export function valueChart(
+  subject: { series: SeriesPoint[]; marks?: ChartMark[] },
+  money: MoneyFormat,
+): ChartData | null {
+  return build<SeriesPoint>(
+    {
+      days: subject.series,
+      marks: subject.marks,
+      figuresOf: (day) => [day.valueInr, day.netInvestedInr, day.gainInr],
+      names: { line: 'Value', base: 'Net invested', gap: 'Gain to date' },
+      unit: 'rupees',
+      motion: 'flows',
+    },
+    money,
+  );
+}
+
+const hasNav = <Day extends FundSeriesPoint>(day: Day): day is Day & { nav: string } => day.nav !== null;
+
+export function navChart({ series, marks }: FundPerformance, money: MoneyFormat): ChartData | null {
+  return build<FundSeriesPoint & { nav: string }>(
+    {
+      days: series.filter(hasNav),
+      marks: marks.filter(hasNav),
+      figuresOf: (day) => [day.nav, day.averageCost, day.gainInr],
+      names: { line: 'NAV', base: 'Average cost', gap: 'Gain to date' },
+      unit: 'price',
+      motion: 'steps',
+    },
+    money,
+  );
+}
+
+export function benchmarkChart({ series }: ReadyComparison, money: MoneyFormat): ChartData | null {
+  return build(
+    {
+      days: series,
+      figuresOf: (day) => [day.valueInr, day.benchmarkInr, day.differenceInr],
+      names: { line: 'Your funds', base: 'Benchmark', gap: 'Difference' },
+      unit: 'rupees',
+      motion: 'drifts',
+    },
+    money,
+  );
+}

@@ -1,0 +1,104 @@
+import type { BenchmarkComparison, Performance } from '@shared/contracts/portfolio';
+import { formatDate, formatPercent } from '@shared/format';
+import type { MoneyFormat } from '../../../hooks/useMoney';
+import { asGain, asReturn, type Figure, gainOrLoss, isNegative, isZero, sized, unsigned } from './figure';
+
+export type ReadyComparison = Extract<BenchmarkComparison, { status: 'ready' }>;
+
+export const sinceStart = ({ start, asOf }: Pick<Performance, 'start' | 'asOf'>): string =>
+  `since ${formatDate(start ?? asOf)}`;
+
+const moved = (percent: string): string =>
+  `${isNegative(percent) ? 'fell' : 'rose'} ${formatPercent(unsigned(percent))}`;
+
+export function rangeGain(performance: Performance, money: MoneyFormat): Figure {
+  const { openingInr, moneyInInr, moneyOutInr, gainInr, closingInr } = performance.bridge;
+  return {
+    label: `${isNegative(gainInr) ? 'Loss' : 'Gain'} ${sinceStart(performance)}`,
+    ...asGain(performance.rangeGainInr, money),
+    explanation:
+      `The value went from ${money.rupees(openingInr)} to ${money.rupees(closingInr)}. You put in ${money.rupees(moneyInInr)} ` +
+      `and took out ${money.rupees(moneyOutInr)} along the way, which leaves ${gainOrLoss(gainInr, money)}. Deposits never count as gain.`,
+  };
+}
+
+export function dayChange({ dayChange: change, asOf }: Performance, money: MoneyFormat): Figure | null {
+  if (!change) return null;
+  return {
+    label: `Since the previous NAV, ${formatDate(change.since)}`,
+    ...asGain(change.gainInr, money),
+    explanation: `From ${formatDate(change.since)} to ${formatDate(asOf)} you had ${gainOrLoss(change.gainInr, money)}, leaving aside any money that went in or out.`,
+  };
+}
+
+export function timeWeightedReturn(performance: Performance): Figure {
+  const { twrPct } = performance;
+  return {
+    label: 'Time-weighted return',
+    ...asReturn(twrPct),
+    note: `Since ${formatDate(performance.start ?? performance.asOf)}`,
+    explanation:
+      twrPct === null
+        ? 'No units were held from one day to the next in this range, so there is no return to measure.'
+        : `What you held ${moved(twrPct)} ${sinceStart(performance)}, whatever you paid in or took out. It judges the funds over ` +
+          'the whole range, and isn’t a yearly rate. XIRR also counts your timing.',
+  };
+}
+
+/** `₹12,000.00 ahead of the benchmark` */
+export const standing = ({ differenceInr }: ReadyComparison, money: MoneyFormat): string =>
+  `${isZero(differenceInr) ? 'Level with' : sized(differenceInr, money, 'ahead of', 'behind')} the benchmark`;
+
+export function benchmarkDifference(comparison: ReadyComparison, money: MoneyFormat): Figure {
+  const { scheme, start, differenceInr, valueInr, benchmarkValueInr } = comparison;
+  return {
+    label: `${isZero(differenceInr) ? 'Level with' : isNegative(differenceInr) ? 'Behind' : 'Ahead of'} the benchmark`,
+    ...asGain(differenceInr, money),
+    explanation:
+      `Had your money been in ${scheme.name} from ${formatDate(start)}, with the same payments in and out on the same days, ` +
+      `it would stand at ${money.rupees(benchmarkValueInr)}. Your funds stand at ${money.rupees(valueInr)}.`,
+  };
+}
+
+export function sideBySide(performance: Performance, comparison: ReadyComparison, money: MoneyFormat): Figure[] {
+  const { scheme, benchmarkGainInr, benchmarkTwrPct, gainInr } = comparison;
+  return [
+    { ...timeWeightedReturn(performance), label: 'Your return', note: 'Time-weighted' },
+    {
+      label: 'Benchmark’s return',
+      ...asReturn(benchmarkTwrPct),
+      note: 'Over the same days',
+      explanation:
+        benchmarkTwrPct === null
+          ? 'No units were held from one day to the next in this range, so there is no return to measure.'
+          : `${scheme.name} ${moved(benchmarkTwrPct)} over the same days. Hold it beside your time-weighted return.`,
+    },
+    { ...rangeGain(performance, money), label: 'Your gain', note: 'On your payments' },
+    {
+      label: 'Benchmark’s gain',
+      ...asGain(benchmarkGainInr, money),
+      note: 'On the same payments',
+      explanation: `The same payments in ${scheme.name} would have made ${gainOrLoss(benchmarkGainInr, money)} ${sinceStart(comparison)}. You had ${gainOrLoss(gainInr, money)}.`,
+    },
+  ];
+}
+
+/** Why there is no benchmark line. */
+export function missingBenchmark(comparison: Exclude<BenchmarkComparison, ReadyComparison>): {
+  title: string;
+  message: string;
+} {
+  if (comparison.status === 'not_set') {
+    return { title: 'No benchmark yet', message: 'Once the firm picks an index fund to compare with, it shows here.' };
+  }
+  if (comparison.status === 'no_history') {
+    return { title: 'Nothing to compare', message: 'No money was invested in this range. Try a longer one.' };
+  }
+  const { scheme, missingOn, firstNavDate, lastNavDate } = comparison;
+  const stored =
+    firstNavDate && lastNavDate ? ` Its NAVs run from ${formatDate(firstNavDate)} to ${formatDate(lastNavDate)}.` : '';
+  return {
+    title: 'The benchmark doesn’t cover this range',
+    message: `${scheme.name} has no NAV for ${formatDate(missingOn)}.${stored}`,
+  };
+}

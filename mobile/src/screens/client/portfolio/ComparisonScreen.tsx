@@ -1,0 +1,59 @@
+import { formatDate } from '@shared/format';
+import type { ReactElement } from 'react';
+import { useComparison, useEveryRange, usePerformance } from '../../../api/portfolio';
+import { Columns } from '../../../components/portfolio/Columns';
+import { ComparisonCard } from '../../../components/portfolio/ComparisonCard';
+import { FigureGrid } from '../../../components/portfolio/FigureGrid';
+import { sideBySide, timeWeightedReturn } from '../../../components/portfolio/figures/range';
+import { xirr } from '../../../components/portfolio/figures/returns';
+import { Footnote } from '../../../components/portfolio/Footnote';
+import { RangeControl } from '../../../components/portfolio/RangeControl';
+import { Screen, Section } from '../../../components/ui';
+import { useMoney } from '../../../hooks/useMoney';
+import { allOf } from '../../../lib/query';
+import { frameOf } from './frame';
+import { useView, type ViewParams } from './view';
+
+export function ComparisonScreen(params: ViewParams): ReactElement {
+  const view = useView(params);
+  const money = useMoney();
+  const query = useEveryRange(view.range, function useRange(range) {
+    const request = { query: { ...view.scope, range } };
+    return allOf({ performance: usePerformance(request), comparison: useComparison(request) });
+  });
+
+  return (
+    <Screen {...frameOf(view)} title="Is it any good?" query={query}>
+      {({ performance, comparison }) => (
+        <Columns
+          main={
+            <>
+              <RangeControl performance={performance} onChange={view.setRange} />
+              <ComparisonCard comparison={comparison} />
+            </>
+          }
+          side={
+            <>
+              <Section title="Your returns">
+                <FigureGrid
+                  figures={[
+                    timeWeightedReturn(performance),
+                    { ...xirr(performance), ...(performance.xirrPct && { note: 'A year, since you began' }) },
+                  ]}
+                />
+                <Footnote>
+                  Time-weighted return judges the funds alone. XIRR also counts when you put money in.
+                </Footnote>
+              </Section>
+              {comparison.status === 'ready' && (
+                <Section title="Side by side" detail={`Since ${formatDate(comparison.start)}`}>
+                  <FigureGrid figures={sideBySide(performance, comparison, money)} />
+                </Section>
+              )}
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { financialYearOf } from '@shared/dates';
+import type { ReactElement } from 'react';
+import { useFundPerformance, useFundTransactions } from '../../../api/portfolio';
+import { TransactionRow } from '../../../components/portfolio/TransactionRow';
+import { ListScreen, Text } from '../../../components/ui';
+import { frameOf } from './frame';
+import { useView, type ViewParams } from './view';
+
+export function FundHistoryScreen({ id, ...params }: ViewParams & { id: string }): ReactElement {
+  const view = useView(params);
+  const frame = frameOf(view);
+  const name = useFundPerformance({ params: { id }, query: { ...view.scope, range: view.range } }).data?.name;
+  return (
+    <ListScreen
+      {...frame}
+      title="Transactions"
+      width="readable"
+      header={
+        <>
+          {frame.header}
+          {name !== undefined && <Text variant="heading">{name}</Text>}
+        </>
+      }
+      query={useFundTransactions({ params: { id }, query: view.scope })}
+      sections={(items) =>
+        [...new Set(items.map(({ date }) => financialYearOf(date)))].map((year) => ({
+          title: `FY ${year}`,
+          items: items.filter(({ date }) => financialYearOf(date) === year),
+        }))
+      }
+      renderItem={(transaction) => <TransactionRow transaction={transaction} />}
+      empty={{ title: 'No transactions yet' }}
+    />
+  );
+}

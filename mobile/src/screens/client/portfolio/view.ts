@@ -1,0 +1,35 @@
+import { type PortfolioPerformance, type Range, RANGES } from '@shared/contracts/portfolio';
+import { DEFAULT_RANGE, useEveryRange, usePerformance } from '../../../api/portfolio';
+import type { Query } from '../../../lib/query';
+import { useNav } from '../../../navigation';
+
+/** The params of every portfolio screen. An advisor names the client; `asOf` turns the figures back to an earlier day. */
+export interface ViewParams {
+  clientId?: string;
+  asOf?: string;
+  range?: string;
+}
+
+export interface PortfolioView {
+  scope: Omit<ViewParams, 'range'>;
+  range: Range;
+  setRange: (range: Range) => void;
+  openFund: (id: string) => void;
+}
+
+export function useView({ clientId, asOf, range: named }: ViewParams): PortfolioView {
+  const nav = useNav();
+  const range = RANGES.find((known) => known === named);
+  return {
+    scope: { clientId, asOf },
+    range: range ?? DEFAULT_RANGE,
+    setRange: (next) => nav.setParams({ range: next }),
+    openFund: (id) => nav.go('Fund', { id, clientId, asOf, range }),
+  };
+}
+
+export function usePortfolio({ scope, range: chosen }: PortfolioView): Query<PortfolioPerformance> {
+  return useEveryRange(chosen, function useRange(range) {
+    return usePerformance({ query: { ...scope, range } });
+  });
+}
