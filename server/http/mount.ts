@@ -17,6 +17,9 @@ export interface Services {
   identify(authorization: string | undefined): Promise<Caller>;
 }
 
+// For an answer of a chart's size, a stream or a higher level costs more time than the bytes that it saves.
+const QUICK_GZIP = { zlibOptions: { level: 1 }, syncThreshold: 128 * 1024 };
+
 /** Only the fields that the contract names leave the server. */
 const toJson = (route: Route, answer: unknown): string =>
   answer instanceof ReadyJson ? answer.text : JSON.stringify((route.response as z.ZodType).parse(answer));
@@ -41,6 +44,7 @@ export function mount(app: FastifyInstance, { route, handle }: Endpoint, { db, c
   app.route({
     method: route.method,
     url: `/api${route.path}`,
+    compress: QUICK_GZIP,
     // Before the body is read, so that a stranger cannot make the server take in a large one.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
