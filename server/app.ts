@@ -1,32 +1,67 @@
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { MEGABYTE } from '@shared/contracts/fields';
 import { allEndpoints } from './features';
 import { loadSigningKey } from './features/auth/access-tokens';
 import { identifyCaller } from './features/auth/sign-ins';
+import { openApiEndpoint } from './features/system/routes';
+import { drainOnClose } from './http/draining';
 import { handleError } from './http/error-handler';
 import { mount, type Services } from './http/mount';
+import { SECURITY_HEADERS } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import type { Config } from './platform/config';
 import type { Db } from './platform/db';
+import { logRequest } from './platform/logging';
 
 /** Room for the largest batch of transactions or NAVs. */
 const MAX_JSON_BYTES = 2 * MEGABYTE;
+/** Room for the largest upload on a slow line. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
+
+/** Many HTTP clients send a JSON content type on every call, with a body or without. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parse(request, body, done),
+  );
+}
 
 export async function buildApp(db: Db, config: Config): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: config.LOG_LEVEL },
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUST_PROXY,
   });
   app.setErrorHandler(handleError);
+  app.addHook('onResponse', logRequest);
+  acceptEmptyJson(app);
+  drainOnClose(app);
+  await app.register(helmet, SECURITY_HEADERS);
   await app.register(multipart);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
 
+  // Noted once, because the server has no address while it finishes its last requests.
+  let origin = '';
+  app.server.once('listening', () => (origin = app.listeningOrigin));
   const key = await loadSigningKey(db);
-  const services: Services = { db, config, identify: (authorization) => identifyCaller(db, key, authorization) };
-  for (const endpoint of allEndpoints(key)) mount(app, endpoint, services);
+  const services: Services = {
+    db,
+    config,
+    appUrl: () => config.PUBLIC_URL?.replace(/\/$/, '') ?? origin,
+    identify: (authorization) => identifyCaller(db, key, authorization),
+  };
+  const endpoints = allEndpoints(key);
+  for (const endpoint of [...endpoints, openApiEndpoint(endpoints)]) mount(app, endpoint, services);
   await serveWebApp(app);
   return app;
 }

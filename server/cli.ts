@@ -1,14 +1,44 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { backUp, giveAdminNewPassword, restore } from './commands/store';
 import { startDemo } from './demo';
-import { readConfig } from './platform/config';
+import { readConfig, settings } from './platform/config';
+import { outageBehind } from './platform/db/outage';
+import { OperatorError } from './platform/operator-error';
+import { VERSION } from './platform/paths';
 import { startServer } from './start';
 
-function stopOnSignal(server: { stop(): Promise<void> }): void {
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+function explain(error: Error): unknown {
+  const outage = outageBehind(error);
+  if (outage) return outage === 'disk full' ? 'The disk is full.' : 'The connection to the database was lost.';
+  if (error instanceof OperatorError || 'syscall' in error) return error.message;
+  // A failed query quotes its values, which in a restore are clients' records. Its cause says what went wrong.
+  return error.cause instanceof Error ? `The database refused: ${error.cause.message}` : error;
 }
 
-program.name('pfd').description('The client portal of a financial planning firm');
+function fail(error: Error): never {
+  console.error(explain(error));
+  process.exit(1);
+}
+
+/** The listener stays, because a terminal and npm both send the signal and the second would end the process at once. */
+function stopOnSignal(server: { stop(): Promise<void> }): void {
+  let stopping: Promise<never> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0), fail)));
+  }
+}
+
+const settingsHelp = Object.entries(settings.shape).map(
+  ([name, { description }]) => `  ${name.padEnd(20)}${description}`,
+);
+
+program
+  .name('pfd')
+  .description('The client portal of a financial planning firm: its API, its web app and its records.')
+  .version(VERSION)
+  .showHelpAfterError('Run pfd --help for the commands and settings.')
+  .addHelpText('after', `\nSettings are environment variables (defaults in brackets):\n${settingsHelp.join('\n')}`);
 
 program
   .command('serve')
@@ -28,4 +58,22 @@ program
     console.log(demo.welcome);
   });
 
-await program.parseAsync();
+program
+  .command('backup <file>')
+  .description('write every record and report to one file, also while the server runs')
+  .action(async (file: string) => console.log(await backUp(readConfig(process.env), file)));
+
+program
+  .command('restore <file>')
+  .description('load a backup into either kind of database, with the server stopped')
+  .option('--force', 'replace the data that is there', false)
+  .action(async (file: string, { force }: { force: boolean }) =>
+    console.log(await restore(readConfig(process.env), file, force)),
+  );
+
+program
+  .command('reset-admin <email>')
+  .description('print a new password for an admin who is locked out')
+  .action(async (email: string) => console.log(await giveAdminNewPassword(readConfig(process.env), email)));
+
+await program.parseAsync().catch(fail);

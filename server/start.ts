@@ -1,35 +1,52 @@
+import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { ensureFirstAdmin } from './features/users/service';
+import { jobsFor } from './jobs';
 import type { Config } from './platform/config';
 import { type Db, openDatabase } from './platform/db';
 import { startMailWorker } from './platform/mail/worker';
+import { OperatorError } from './platform/operator-error';
+import { startJobs } from './platform/schedule';
+import { upgradeStore } from './store';
 
 export interface RunningServer {
   url: string;
   db: Db;
-  /** Finishes the requests and mail in flight, then closes the database. */
+  /** Finishes the requests, mail and jobs in flight, then closes the database. */
   stop(): Promise<void>;
+}
+
+async function listen(app: FastifyInstance, { PORT, HOST }: Config): Promise<void> {
+  await app.ready();
+  await app.listen({ port: PORT, host: HOST }).catch(({ code, message }: NodeJS.ErrnoException) => {
+    if (code === 'EADDRINUSE') throw new OperatorError(`PORT: another program is listening on ${HOST}:${PORT}.`);
+    throw new OperatorError(`${code === 'EACCES' ? 'PORT' : 'HOST'}: cannot listen on ${HOST}:${PORT} (${message}).`);
+  });
 }
 
 /** Starts the whole server. `prepare` runs on the database before the first request or mail. */
 export async function startServer(config: Config, prepare?: (db: Db) => Promise<void>): Promise<RunningServer> {
-  const database = await openDatabase(config);
-  const { db } = database;
-  await prepare?.(db);
-  const app = await buildApp(db, config);
-  if (!(await ensureFirstAdmin(db, config))) {
-    app.log.warn('There is no account yet. Set ADMIN_EMAIL and ADMIN_PASSWORD, and start again.');
-  }
-  await app.listen({ port: config.PORT, host: config.HOST });
-  const stopMail = startMailWorker(db, config, app.log);
+  const { db, close } = await openDatabase(config);
+  try {
+    await upgradeStore(db, config);
+    await prepare?.(db);
+    const app = await buildApp(db, config);
+    if (!(await ensureFirstAdmin(db, config))) {
+      app.log.warn('There is no account yet. Set ADMIN_EMAIL and ADMIN_PASSWORD, and start again.');
+    }
+    if (!config.SMTP_URL) app.log.warn('SMTP_URL is not set, so no email or sign-in code can be sent.');
+    await listen(app, config);
+    const stopMail = startMailWorker(db, config, app.log);
+    const stopJobs = startJobs(jobsFor(db, config), app.log);
 
-  return {
-    url: app.listeningOrigin,
-    db,
-    async stop() {
+    async function stop(): Promise<void> {
       await app.close();
-      await stopMail();
-      await database.close();
-    },
-  };
+      await Promise.all([stopMail(), stopJobs()]);
+      await close();
+    }
+    return { url: app.listeningOrigin, db, stop };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -1,25 +1,26 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorBody } from '@shared/contracts/route';
+import { outageBehind } from '../platform/db/outage';
+import { withoutValues } from '../platform/logging';
 import { HttpError, TryLater } from './errors';
 
-/** A failed query's message quotes its values, so only the kind of error and where it arose are logged. */
-function withoutValues(error: Error): object {
-  const { code, constraint } = (error.cause ?? error) as { code?: string; constraint?: string };
-  const frames = error.stack?.slice(error.stack.indexOf(error.message) + error.message.length).trim();
-  return { kind: error.constructor.name, code, constraint, frames };
+const OUTAGES = {
+  'disk full': new TryLater(507, "The server's disk is full. Tell the firm, and try again later.", 60),
+  unavailable: new TryLater(503, 'The server cannot reach its records just now. Please try again in a moment.', 5),
+};
+const UNEXPECTED = new HttpError(500, 'Something went wrong on the server. Please try again.');
+
+function toRefusal(error: FastifyError, request: FastifyRequest): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error.statusCode && error.statusCode < 500) return new HttpError(error.statusCode, error.message);
+  const outage = outageBehind(error);
+  request.log.error({ ...withoutValues(error), outage }, 'A request failed');
+  return outage ? OUTAGES[outage] : UNEXPECTED;
 }
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): ErrorBody {
-  if (error instanceof TryLater) reply.header('retry-after', error.seconds);
-  if (error instanceof HttpError) {
-    reply.status(error.status);
-    return { message: error.message, fields: error.fields };
-  }
-  if (error.statusCode && error.statusCode < 500) {
-    reply.status(error.statusCode);
-    return { message: error.message };
-  }
-  request.log.error(withoutValues(error), 'A request failed');
-  reply.status(500);
-  return { message: 'Something went wrong on the server. Please try again.' };
+  const refusal = toRefusal(error, request);
+  if (refusal instanceof TryLater) reply.header('retry-after', refusal.seconds);
+  reply.status(refusal.status);
+  return { message: refusal.message, fields: refusal.fields };
 }

@@ -13,6 +13,7 @@ import { readInput } from './input';
 export interface Services {
   db: Db;
   config: Config;
+  appUrl(): string;
   /** Finds who holds a bearer token, as they are now, or throws a 401. */
   identify(authorization: string | undefined): Promise<Caller>;
 }
@@ -25,7 +26,11 @@ const toJson = (route: Route, answer: unknown): string =>
   answer instanceof ReadyJson ? answer.text : JSON.stringify((route.response as z.ZodType).parse(answer));
 
 /** Gives an endpoint what every route needs: sign-in, its role check, checked input and one transaction for a write. */
-export function mount(app: FastifyInstance, { route, handle }: Endpoint, { db, config, identify }: Services): void {
+export function mount(
+  app: FastifyInstance,
+  { route, handle }: Endpoint,
+  { db, config, appUrl, identify }: Services,
+): void {
   const callers = new WeakMap<FastifyRequest, Caller>();
 
   function commit(request: FastifyRequest, write: (db: Db) => Promise<unknown>): Promise<ReadyJson> {
@@ -54,12 +59,11 @@ export function mount(app: FastifyInstance, { route, handle }: Endpoint, { db, c
       callers.set(request, caller);
     },
     async handler(request, reply) {
-      const appUrl = config.PUBLIC_URL?.replace(/\/$/, '') ?? app.listeningOrigin;
       const call = {
         ...(await readInput(route, request)),
         db,
         config,
-        appUrl,
+        appUrl: appUrl(),
         caller: callers.get(request),
         ip: request.ip,
       };

@@ -11,6 +11,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   await app.register(fastifyStatic, {
     root: WEB_DIR,
     suppressWarning: true,
+    preCompressed: true,
     cacheControl: false,
     setHeaders(reply, path) {
       const hashed = HASHED_FOLDERS.some((folder) => path.startsWith(folder));

@@ -4,6 +4,7 @@ import type { Db } from '../platform/db';
 import type { LoopbackInbox } from '../platform/mail/loopback-inbox';
 import { startServer } from '../start';
 import { ApiClient } from './api-client';
+import { copyEmptyDatabase } from './empty-database';
 import { createFirm, type Firm } from './firm';
 import { createInstallation } from './installation';
 
@@ -19,6 +20,7 @@ export interface TestServer {
 /** The real server on an empty installation, for one test file. Await it at the top of the file. */
 export async function startTestServer(settings: Record<string, string> = {}): Promise<TestServer> {
   const installation = await createInstallation();
+  if (!installation.settings.DATABASE_URL) await copyEmptyDatabase(installation.settings.DATA_DIR);
   const { url, db, stop } = await startServer(readConfig({ ...installation.settings, ...settings }));
   afterAll(async () => {
     await stop();

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { done } from './answers';
 import { route } from './route';
 
@@ -8,5 +9,12 @@ export const systemRoutes = {
     summary: 'Whether the server is ready',
     roles: 'public',
     response: done,
+  }),
+  openApi: route({
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This API, as an OpenAPI document',
+    roles: 'public',
+    response: z.looseObject({ openapi: z.string() }),
   }),
 };

@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { DONE } from '@shared/contracts/answers';
 import { systemRoutes } from '@shared/contracts/system';
-import { endpoint } from '../../http/endpoint';
+import { type Endpoint, endpoint, ReadyJson } from '../../http/endpoint';
+import { describeApi } from '../../http/openapi';
+import { VERSION } from '../../platform/paths';
 
 export const systemEndpoints = [
   endpoint(systemRoutes.health, async ({ db }) => {
@@ -9,3 +11,12 @@ export const systemEndpoints = [
     return DONE;
   }),
 ];
+
+export function openApiEndpoint(others: Endpoint[]): Endpoint {
+  const routes = [...others.map(({ route }) => route), systemRoutes.openApi];
+  let document: ReadyJson | undefined;
+  return endpoint(
+    systemRoutes.openApi,
+    async () => (document ??= new ReadyJson(JSON.stringify(describeApi(routes, VERSION)))),
+  );
+}

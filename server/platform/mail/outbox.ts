@@ -69,3 +69,15 @@ export async function markAttemptFailed(db: Db, mail: OutboxMail, retryBaseMs: n
     .set({ failedAttempts, ...next })
     .where(and(eq(outbox.id, mail.id), eq(outbox.status, 'queued')));
 }
+
+/** After a restore, waiting mail may well have gone already. As failed it can still be resent by hand. */
+export async function abandonQueuedMail(db: Db): Promise<void> {
+  await db
+    .update(outbox)
+    .set({
+      status: 'failed',
+      failedAttempts: MAX_ATTEMPTS,
+      body: sql`case when ${outbox.secret} then '' else ${outbox.body} end`,
+    })
+    .where(eq(outbox.status, 'queued'));
+}

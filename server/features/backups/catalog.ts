@@ -1,0 +1,70 @@
+/** Reads the schema from the database itself, so that a backup covers tables that this code has never heard of. */
+import { type SQL, sql } from 'drizzle-orm';
+import type { Db } from '../../platform/db';
+
+export interface TableInfo extends Record<string, unknown> {
+  name: string;
+  /** Quoted, and without the columns that the database computes. */
+  columns: string;
+  holdsFiles: boolean;
+}
+
+const OURS = sql`(select oid from pg_namespace where nspname = current_schema())`;
+const notFromExtension = (oid: SQL): SQL =>
+  sql`not exists (select from pg_depend where objid = ${oid} and deptype = 'e')`;
+
+export async function listTables(db: Db): Promise<TableInfo[]> {
+  const { rows } = await db.execute<TableInfo>(sql`
+    select relname as name,
+      string_agg(quote_ident(attname), ', ' order by attnum) as columns,
+      bool_or(atttypid = 'bytea'::regtype) as "holdsFiles"
+    from pg_class join pg_attribute on attrelid = pg_class.oid
+    where relnamespace = ${OURS} and relkind = 'r' and ${notFromExtension(sql`pg_class.oid`)}
+      and attnum > 0 and not attisdropped and attgenerated = ''
+    group by relname order by relname`);
+  return rows;
+}
+
+export async function listSequences(db: Db): Promise<{ name: string; value: string }[]> {
+  const { rows } = await db.execute<{ name: string; value: string }>(sql`
+    select sequencename as name, last_value::text as value from pg_sequences
+    where schemaname = current_schema() and last_value is not null`);
+  return rows;
+}
+
+async function statementsFrom(db: Db, query: SQL): Promise<string[]> {
+  return (await db.execute<{ statement: string }>(query)).rows.map(({ statement }) => statement);
+}
+
+async function runAll(db: Db, statements: string[]): Promise<void> {
+  for (const statement of statements) await db.execute(sql.raw(statement));
+}
+
+/** Drops all that the migrations made. The schema itself stays, since a hosted database's owner may not own it. */
+export async function dropEverything(db: Db): Promise<void> {
+  const drops = sql`
+    select format('drop %s if exists %I cascade', case relkind when 'r' then 'table' else 'sequence' end, relname) as statement
+    from pg_class where relnamespace = ${OURS} and relkind in ('r', 'S') and ${notFromExtension(sql`pg_class.oid`)}
+    union all
+    select format('drop routine if exists %I cascade', proname)
+    from pg_proc where pronamespace = ${OURS} and ${notFromExtension(sql`pg_proc.oid`)}
+    union all
+    select format('drop type if exists %I cascade', typname)
+    from pg_type where typnamespace = ${OURS} and typtype in ('e', 'd') and ${notFromExtension(sql`pg_type.oid`)}`;
+  await runAll(db, [...(await statementsFrom(db, drops)), 'drop schema if exists drizzle cascade']);
+}
+
+/** Lets `load` store rows in any order and exactly as they are. The references are checked when it is done. */
+export async function withoutTriggersOrReferences(db: Db, load: () => Promise<void>): Promise<void> {
+  const alterations = (reference: SQL, triggers: string): SQL => sql`
+    select format('alter table %s %s', conrelid::regclass, ${reference}) as statement
+    from pg_constraint where connamespace = ${OURS} and contype = 'f'
+    union all
+    select format('alter table %I %s trigger user', relname, ${triggers}::text)
+    from pg_class where relnamespace = ${OURS} and relkind = 'r' and relhastriggers`;
+  const add = sql`format('add constraint %I %s', conname, pg_get_constraintdef(oid))`;
+  const putBack = await statementsFrom(db, alterations(add, 'enable'));
+  await runAll(db, await statementsFrom(db, alterations(sql`format('drop constraint %I', conname)`, 'disable')));
+  await load();
+  await runAll(db, putBack);
+}
