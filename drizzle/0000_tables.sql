@@ -18,6 +18,17 @@ CREATE TABLE "articles" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"actor_id" uuid,
+	"client_id" uuid,
+	"record" text NOT NULL,
+	"operation" text NOT NULL,
+	"before" jsonb,
+	"after" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "attempt_counts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -307,6 +318,8 @@ ALTER TABLE "todos" ADD CONSTRAINT "todos_client_id_client_profiles_user_id_fk" 
 ALTER TABLE "client_profiles" ADD CONSTRAINT "client_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_profiles" ADD CONSTRAINT "client_profiles_advisor_id_users_id_fk" FOREIGN KEY ("advisor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "audit_log_client_id_id_index" ON "audit_log" USING btree ("client_id","id");--> statement-breakpoint
+CREATE INDEX "audit_log_deleted_holdings" ON "audit_log" USING btree (("before" ->> 'id')) WHERE "audit_log"."record" = 'holdings' and "audit_log"."operation" = 'delete';--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "holdings_client_id_index" ON "holdings" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "holdings_scheme_code_index" ON "holdings" USING btree ("scheme_code");--> statement-breakpoint
