@@ -16,7 +16,6 @@ interface Server {
 /** Each worker has a real server from the build, and each test a firm of its own on it. */
 export const test = base.extend<{ firm: Firm; failOnPageError: void }, { server: Server }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const installation = await createInstallation();
       const server = await spawnServer(installation.settings, [...FROM_BUILD, 'serve']);
@@ -58,3 +57,8 @@ export const screenOf = (page: Page): Locator => page.getByRole('main');
 
 export const openTab = (page: Page, name: string): Promise<void> =>
   page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name }).click();
+
+/** Resolves once the browser holds the app's files, after which a reload works offline. */
+export async function appFilesKept(page: Page): Promise<void> {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}

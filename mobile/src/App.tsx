@@ -1,5 +1,7 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Overlays } from './components/ui/Overlays';
@@ -10,13 +12,21 @@ import { startWatchers } from './store/watchers';
 import { FONT_FILES } from './theme';
 import { ThemeProvider } from './theme/ThemeProvider';
 
+void SplashScreen.preventAutoHideAsync();
+
 export function App(): ReactElement | null {
   const [store, setStore] = useState<AppStore>();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   useEffect(() => void openStore().then(setStore), []);
   useEffect(() => store && startWatchers(store), [store]);
 
-  if (!store || !(areFontsLoaded || fontError)) return null;
+  // A browser redraws text when its font arrives; a phone needs the font first.
+  const isReady = store && (areFontsLoaded || fontError || Platform.OS === 'web');
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
   return (
     <Provider store={store}>
       <GestureRoot>

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, useContext, useMemo } from 'react';
+import { type ReactElement, useContext, useEffect, useMemo } from 'react';
 import { useFetchAhead } from '../api/core/ahead';
 import { APP_NAME } from '../components/ui';
+import { keepAppFiles } from '../lib/offlineShell';
 import { SchemeContext, useColors, useIsWide } from '../theme';
 import { routeNameOf, type Tab } from './define';
 import { linkingFor } from './linking';
@@ -26,6 +27,7 @@ export function RoleNavigator({ tabs }: { tabs: readonly Tab[] }): ReactElement 
     [dark, page],
   );
   const linking = useMemo(() => linkingFor(tabs), [tabs]);
+  useEffect(() => keepAppFiles(), []);
   useFetchAhead(useMemo(() => tabs.flatMap(({ fetchAhead }) => fetchAhead ?? []), [tabs]));
 
   return (

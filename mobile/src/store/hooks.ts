@@ -10,6 +10,9 @@ export const useAppStore = useStore.withTypes<AppStore>();
 
 export const useIsOnline = (): boolean => useAppSelector((state) => state.connection.isOnline);
 
+export const useIsLocked = (): boolean =>
+  useAppSelector(({ auth, lock, preferences }) => Boolean(auth.session) && preferences.biometricLock && !lock.isProven);
+
 /** The signed-in user, for anything shown after sign-in. */
 export function useUser(): User {
   const user = useAppSelector((state) => state.auth.session?.user);

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { combineReducers, configureStore, type EnhancedStore, type ThunkDispatch } from '@reduxjs/toolkit';
-import type { UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  type EnhancedStore,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { cache, SAVED_CACHE_KEY } from '../api/core/cache';
 import { currentQuestion } from '../lib/confirm';
@@ -8,6 +13,7 @@ import { currentToast } from '../lib/toast';
 import { runWipers } from '../lib/wipe';
 import { auth, SIGNED_OUT } from './auth';
 import { connection } from './connection';
+import { lock } from './lock';
 import { preferences } from './preferences';
 import { boundedCache } from './savedCache';
 import { readSession } from './vault';
@@ -17,6 +23,7 @@ const onDevice = { storage: AsyncStorage, timeout: 0 };
 const reducer = combineReducers({
   auth: auth.reducer,
   connection: connection.reducer,
+  lock: lock.reducer,
   preferences: persistReducer({ ...onDevice, key: 'preferences' }, preferences.reducer),
   // The cache takes the saved answers in by itself, so nothing is merged over it.
   cache: persistReducer(

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { AppStore } from '.';
 import { adoptSession } from '../api/core/session';
 import { serverOrigin } from '../lib/server';
@@ -12,7 +12,8 @@ export function startWatchers(store: AppStore): () => void {
   NetInfo.configure({
     reachabilityUrl: `${serverOrigin()}/api/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => (await response.json()).ok === true,
+    // Any whole answer counts: a server that says it has a problem is an error to retry, not a lost network.
+    reachabilityTest: (response) => response.text().then(() => true),
     reachabilityShortTimeout: 3000,
     useNativeReachability: false,
   });
@@ -23,11 +24,16 @@ export function startWatchers(store: AppStore): () => void {
   const foreground = AppState.addEventListener('change', (status) => {
     if (status === 'active') store.dispatch(wokeUp());
   });
+  // In Chromium netinfo hears only of a changed connection, which going offline not always is.
+  const recheck = (): void => void NetInfo.refresh();
+  const browserEvents = Platform.OS === 'web' ? ['online', 'offline'] : [];
+  browserEvents.forEach((event) => window.addEventListener(event, recheck));
   const stopSession = watchSession((session) => adoptSession(store, session));
 
   return () => {
     stopNetInfo();
     foreground.remove();
+    browserEvents.forEach((event) => window.removeEventListener(event, recheck));
     stopSession();
   };
 }

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLocked } from '../../store/hooks';
 import { makeStyles, radius, space } from '../../theme';
 import { IconButton } from './Button';
 import { Row } from './Stack';
@@ -27,8 +28,11 @@ export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }): Reac
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width >= DIALOG_FROM_WIDTH;
+  // A modal would be drawn over the lock screen.
+  const isLocked = useIsLocked();
   return (
     <Modal
+      visible={!isLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

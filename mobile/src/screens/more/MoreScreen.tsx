@@ -13,7 +13,7 @@ import { useBadgeText } from '../../navigation/badge';
 import { firstScreenOf, type Tab } from '../../navigation/define';
 import { useOverflowTabs } from '../../navigation/tabs';
 import { useUser } from '../../store/hooks';
-import { DisplaySettings } from './DisplaySettings';
+import { DeviceSettings } from './DeviceSettings';
 
 const CLIENT_SERVICES = [
   { screen: 'Requests', title: 'Service requests', icon: MessageSquareText },
@@ -43,7 +43,7 @@ export function MoreScreen(): ReactElement {
           ))}
         </Card>
       )}
-      <DisplaySettings />
+      <DeviceSettings />
       <Section title="Account">
         <Card layout="rows">
           <ListRow

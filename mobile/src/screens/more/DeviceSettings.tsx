@@ -5,12 +5,14 @@ import { optionsOf } from '../../components/forms';
 import { Card, Section, Segmented, SwitchRow } from '../../components/ui';
 import { usePreference } from '../../store/hooks';
 import { space } from '../../theme';
+import { useLockSetting } from './useLockSetting';
 
 const THEMES = optionsOf({ system: 'System', light: 'Light', dark: 'Dark' });
 
-export function DisplaySettings(): ReactElement {
+export function DeviceSettings(): ReactElement {
   const [theme, setTheme] = usePreference('theme');
   const [hideAmounts, setHideAmounts] = usePreference('hideAmounts');
+  const lockSetting = useLockSetting();
   return (
     <Section title="On this device">
       <Card layout="rows">
@@ -24,6 +26,7 @@ export function DisplaySettings(): ReactElement {
           value={hideAmounts}
           onChange={setHideAmounts}
         />
+        {lockSetting}
       </Card>
     </Section>
   );

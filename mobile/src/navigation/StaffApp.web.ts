@@ -1,0 +1,4 @@
+import { lazy } from 'react';
+
+/** Loaded on demand, so that clients never download the staff's screens. */
+export const StaffApp = lazy(() => import('./StaffNavigator'));
