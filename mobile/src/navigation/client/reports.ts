@@ -1,4 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import { fetchReportsAhead } from '../../api/reports';
 import { ReportScreen } from '../../screens/client/reports/ReportScreen';
 import { ReportsScreen } from '../../screens/client/reports/ReportsScreen';
 import { screen, tab } from '../define';
@@ -10,4 +11,5 @@ export const reportsTab = tab({
     Reports: screen('reports', ReportsScreen),
     Report: screen('reports/:id', ReportScreen),
   },
+  fetchAhead: fetchReportsAhead,
 });

@@ -1,4 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { fetchSessionsAhead } from '../../api/sessions';
+import { RequestMeetingScreen } from '../../screens/client/sessions/RequestMeetingScreen';
+import { SessionScreen } from '../../screens/client/sessions/SessionScreen';
 import { SessionsScreen } from '../../screens/client/sessions/SessionsScreen';
 import { screen, tab } from '../define';
 
@@ -7,5 +10,8 @@ export const sessionsTab = tab({
   icon: CalendarDays,
   screens: {
     Sessions: screen('sessions', SessionsScreen),
+    RequestMeeting: screen('sessions/request', RequestMeetingScreen),
+    Session: screen('sessions/:id', SessionScreen),
   },
+  fetchAhead: fetchSessionsAhead,
 });

@@ -1,5 +1,6 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { ArticleDeskScreen } from '../../screens/staff/articles/ArticleDeskScreen';
+import { EditArticleScreen, NewArticleScreen } from '../../screens/staff/articles/ArticleEditor';
 import { screen, tab } from '../define';
 
 export const articlesTab = tab({
@@ -7,5 +8,7 @@ export const articlesTab = tab({
   icon: Newspaper,
   screens: {
     ArticleDesk: screen('articles', ArticleDeskScreen),
+    NewArticle: screen('articles/new', NewArticleScreen),
+    EditArticle: screen('articles/:id', EditArticleScreen),
   },
 });

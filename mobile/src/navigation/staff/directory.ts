@@ -1,4 +1,5 @@
 import BookUser from 'lucide-react-native/icons/book-user';
+import { AccountScreen, NewStaffScreen } from '../../screens/staff/accounts/AccountScreens';
 import { DirectoryScreen } from '../../screens/staff/accounts/DirectoryScreen';
 import { screen, tab } from '../define';
 
@@ -7,5 +8,7 @@ export const directoryTab = tab({
   icon: BookUser,
   screens: {
     Directory: screen('directory', DirectoryScreen),
+    NewStaff: screen('directory/new', NewStaffScreen),
+    StaffAccount: screen('directory/:id', AccountScreen),
   },
 });

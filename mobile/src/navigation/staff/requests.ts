@@ -1,4 +1,6 @@
 import Inbox from 'lucide-react-native/icons/inbox';
+import { useOpenRequestCount } from '../../api/requests';
+import { RequestScreen } from '../../screens/client/requests/RequestScreen';
 import { RequestQueueScreen } from '../../screens/staff/requests/RequestQueueScreen';
 import { screen, tab } from '../define';
 
@@ -7,5 +9,7 @@ export const requestsTab = tab({
   icon: Inbox,
   screens: {
     RequestQueue: screen('requests', RequestQueueScreen),
+    Request: screen('requests/:id', RequestScreen),
   },
+  useBadge: useOpenRequestCount,
 });

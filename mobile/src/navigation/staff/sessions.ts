@@ -1,5 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useRequestedCount } from '../../api/sessions';
 import { SessionQueueScreen } from '../../screens/staff/sessions/SessionQueueScreen';
+import { StaffSessionScreen } from '../../screens/staff/sessions/StaffSessionScreen';
 import { screen, tab } from '../define';
 
 export const sessionsTab = tab({
@@ -7,5 +9,7 @@ export const sessionsTab = tab({
   icon: CalendarDays,
   screens: {
     SessionQueue: screen('sessions', SessionQueueScreen),
+    QueuedSession: screen('sessions/:id', StaffSessionScreen),
   },
+  useBadge: useRequestedCount,
 });

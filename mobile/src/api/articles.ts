@@ -1,0 +1,20 @@
+import { type Article, articleRoutes } from '@shared/contracts/articles';
+import { orListed } from '../lib/listed';
+import type { ListQuery, Query } from '../lib/query';
+import { type FetchAhead, mutation, pagedQuery, query } from './core';
+
+// Each item has its whole text, so a short page keeps the offline copy small.
+const PAGE = { query: { limit: 20 } };
+
+const useArticlePages = pagedQuery(articleRoutes.list);
+const useOneArticle = query(articleRoutes.get);
+
+export const useArticles = (): ListQuery<{ items: Article[] }> => useArticlePages(PAGE);
+export const useArticle = (id: string): Query<Article> =>
+  orListed(useOneArticle({ params: { id } }), useArticles(), id);
+export const useArticleTags = query(articleRoutes.tags);
+export const useCreateArticle = mutation(articleRoutes.create);
+export const useUpdateArticle = mutation(articleRoutes.update);
+export const useDeleteArticle = mutation(articleRoutes.remove);
+
+export const fetchArticlesAhead: FetchAhead = (load) => load.pages(articleRoutes.list, PAGE);

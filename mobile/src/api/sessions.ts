@@ -1,0 +1,24 @@
+import { type Session, sessionRoutes } from '@shared/contracts/sessions';
+import { orListed } from '../lib/listed';
+import type { Query } from '../lib/query';
+import { useUser } from '../store/hooks';
+import { BADGE_POLL_MS } from './badges';
+import { type FetchAhead, mutation, pagedQuery, query, skip } from './core';
+
+export const useSessions = pagedQuery(sessionRoutes.list);
+export const useRequestMeeting = mutation(sessionRoutes.request);
+export const useCreateSession = mutation(sessionRoutes.create);
+export const useUpdateSession = mutation(sessionRoutes.update);
+export const useDeleteSession = mutation(sessionRoutes.remove);
+
+const useOneSession = query(sessionRoutes.get);
+const useSessionCount = query(sessionRoutes.count);
+
+export function useSession(id: string): Query<Session> {
+  return orListed(useOneSession({ params: { id } }), useSessions(useUser().role === 'client' ? {} : skip), id);
+}
+
+export const useRequestedCount = (): number | undefined =>
+  useSessionCount({}, { pollMs: BADGE_POLL_MS }).data?.requested;
+
+export const fetchSessionsAhead: FetchAhead = (load) => load.pages(sessionRoutes.list);

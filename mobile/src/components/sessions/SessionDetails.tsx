@@ -1,0 +1,34 @@
+import type { Session } from '@shared/contracts/sessions';
+import { inIndia } from '@shared/dates';
+import { formatDate, formatTime, formatWeekday } from '@shared/format';
+import { SESSION_MODE_LABELS } from '@shared/sessions';
+import type { ReactElement } from 'react';
+import { Card, Row, Section, Text, ValueRow } from '../ui';
+import { SessionPill } from './SessionRow';
+
+export function SessionDetails({ session, forStaff }: { session: Session; forStaff: boolean }): ReactElement {
+  const { date } = inIndia(session.startsAt);
+  return (
+    <>
+      <Row>
+        <SessionPill status={session.status} />
+      </Row>
+      <Text variant="heading">{`${formatWeekday(date)}, ${formatDate(date)}`}</Text>
+      {session.status === 'requested' && <Text color="muted">Waiting for the scheduling team to confirm.</Text>}
+      <Card layout="rows">
+        {forStaff && <ValueRow label="Client" value={session.clientName} />}
+        <ValueRow label="Session number" value={session.number} />
+        <ValueRow label="Time" value={formatTime(session.startsAt)} />
+        <ValueRow label="Length" value={`${session.durationMin} min`} />
+        <ValueRow label="Mode" value={SESSION_MODE_LABELS[session.mode]} />
+      </Card>
+      {session.note !== null && (
+        <Section title="Note">
+          <Text variant="prose" selectable>
+            {session.note}
+          </Text>
+        </Section>
+      )}
+    </>
+  );
+}

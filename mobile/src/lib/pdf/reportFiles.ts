@@ -1,0 +1,39 @@
+import type { Report } from '@shared/contracts/reports';
+import { ApiError } from '../errors';
+import { onWipe } from '../wipe';
+import { findPdf, keepOnlyPdfs, type PdfFile, shelvePdf } from './shelf';
+
+export type ReportRef = Pick<Report, 'id' | 'fileUrl'>;
+type Download = (url: string) => Promise<ArrayBuffer>;
+
+/** Loads under way. A sign-out starts a new map, by which a load can tell that it has outlived its user. */
+let loads = new Map<string, Promise<PdfFile>>();
+
+onWipe(() => {
+  loads = new Map();
+  return keepOnlyPdfs([]);
+});
+
+const nameOf = (userId: string, report: ReportRef): string => `report-${report.id}-${userId}.pdf`;
+
+/** A report's PDF from the device or, the first time, from the server. */
+export function loadReportFile(userId: string, report: ReportRef, download: Download): Promise<PdfFile> {
+  const name = nameOf(userId, report);
+  const ownLoads = loads;
+
+  async function load(): Promise<PdfFile> {
+    const saved = await findPdf(name);
+    if (saved) return saved;
+    const bytes = await download(report.fileUrl);
+    if (ownLoads !== loads) throw new ApiError({ status: 401, message: 'Sign in again.' });
+    return shelvePdf(name, bytes);
+  }
+
+  const loading = ownLoads.get(name) ?? load().finally(() => ownLoads.delete(name));
+  ownLoads.set(name, loading);
+  return loading;
+}
+
+/** Erases the PDFs of reports that have been deleted. */
+export const keepReportFiles = (reports: readonly Report[]): Promise<void> =>
+  keepOnlyPdfs(reports.map((report) => nameOf(report.clientId, report)));

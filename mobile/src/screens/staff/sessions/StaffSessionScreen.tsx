@@ -1,0 +1,71 @@
+import { type Session, sessionFields } from '@shared/contracts/sessions';
+import { inIndia } from '@shared/dates';
+import { isOpenSession } from '@shared/sessions';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { useDeleteSession, useUpdateSession } from '../../../api/sessions';
+import { FormSheet, useContractForm } from '../../../components/forms';
+import { SessionFields } from '../../../components/sessions/SessionFields';
+import { Button, confirm, Row } from '../../../components/ui';
+import { useNav } from '../../../navigation';
+import { useUser } from '../../../store/hooks';
+import { SessionPage } from '../../client/sessions/SessionScreen';
+
+export function StaffSessionScreen({ id }: { id: string; clientId?: string }): ReactElement {
+  return <SessionPage id={id} extras={(session) => <StaffControls session={session} />} />;
+}
+
+function StaffControls({ session }: { session: Session }): ReactElement {
+  const nav = useNav();
+  const { role } = useUser();
+  const deleteSession = useDeleteSession();
+  const [isEditing, setIsEditing] = useState(false);
+  const editLabel = isOpenSession(session.status) ? 'Reschedule' : 'Edit';
+
+  async function remove(): Promise<void> {
+    const title = `Delete session ${session.number}?`;
+    const message = 'It leaves the client’s record, and its number is not used again.';
+    if (!(await confirm({ title, message, action: 'Delete', destructive: true }))) return;
+    await deleteSession({ params: { id: session.id } });
+    nav.back();
+  }
+
+  return (
+    <Row wrap>
+      {session.status !== 'cancelled' && (
+        <Button
+          small
+          needsNetwork
+          variant="secondary"
+          icon={Pencil}
+          label={editLabel}
+          onPress={() => setIsEditing(true)}
+        />
+      )}
+      {role === 'advisor' && (
+        <Button small needsNetwork variant="danger" icon={Trash} label="Delete session" onPress={remove} />
+      )}
+      {isEditing && <EditSheet title={editLabel} session={session} onClose={() => setIsEditing(false)} />}
+    </Row>
+  );
+}
+
+function EditSheet({
+  title,
+  session,
+  onClose,
+}: {
+  title: string;
+  session: Session;
+  onClose: () => void;
+}): ReactElement {
+  const { id, startsAt, durationMin, mode, note } = session;
+  const update = useUpdateSession();
+  const form = useContractForm(sessionFields, { ...inIndia(startsAt), durationMin, mode, note: note ?? '' });
+  return (
+    <FormSheet title={title} form={form} onSubmit={(body) => update({ params: { id }, body })} onClose={onClose}>
+      <SessionFields form={form} />
+    </FormSheet>
+  );
+}
