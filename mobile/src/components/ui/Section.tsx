@@ -5,7 +5,7 @@ import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 interface SectionHeaderProps {
-  title: string;
+  title: ReactNode;
   /** At the right: a few words, or a control. */
   detail?: ReactNode;
 }

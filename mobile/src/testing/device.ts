@@ -1,0 +1,18 @@
+/** The phone that the mocked native modules describe. Each test starts with a new one. */
+const newDevice = () => ({
+  keychain: new Map<string, string>(),
+  isOnline: true,
+  networkListeners: new Set<(state: object) => void>(),
+  appStateListeners: new Set<(status: string) => void>(),
+  launchLink: null as string | null,
+  /** What the user chooses in the next date or time picker. */
+  pickedAt: 0,
+  hasBiometrics: true,
+  recognisesOwner: true,
+});
+
+export const device = newDevice();
+
+export const resetDevice = () => Object.assign(device, newDevice());
+
+export const networkState = () => ({ isConnected: device.isOnline, isInternetReachable: device.isOnline });
