@@ -1,0 +1,91 @@
+import type { NavPoint } from '@shared/contracts/nav-points';
+import { formatDate, formatNav } from '@shared/format';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useRef } from 'react';
+import { type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
+import { useMoney } from '../../hooks/useMoney';
+import { type Form, TextField } from '../forms';
+import { Chip, Notice, Row, Stack, Text } from '../ui';
+import { TRADE_PARTS, type TradePart, type TypedTrade, unlikeAmount, workOut } from './trade';
+
+interface TradeFieldsProps<Values extends FieldValues, Parsed> {
+  form: Form<Values, Parsed>;
+  names: Record<TradePart, NoInfer<FieldPath<Values>>>;
+  /** Tells a second set of these fields from the first, such as "in the other fund". */
+  labelEnding?: string;
+  /** Each of these is offered for one tap. */
+  knownNav?: NavPoint | null;
+  unitsHeld?: string | null;
+}
+
+const LABELS = { units: 'Units', nav: 'NAV', amount: 'Amount' };
+
+/** Units, NAV and amount. Given two, it fills the third, and keeps that one in step until it is typed in. */
+export function TradeFields<Values extends FieldValues, Parsed>(props: TradeFieldsProps<Values, Parsed>): ReactElement {
+  const { form, names, labelEnding, knownNav, unitsHeld } = props;
+  const money = useMoney();
+  const filled = useRef<TradePart>(undefined);
+  const [units, nav, amount] = useWatch({ control: form.control, name: TRADE_PARTS.map((part) => names[part]) });
+  const product = unlikeAmount({ units, nav, amount });
+
+  function put(part: TradePart, text: string): void {
+    const shouldValidate = form.getFieldState(names[part]).invalid;
+    form.setValue(names[part], text as never, { shouldDirty: true, shouldValidate });
+  }
+
+  function fillThird(justTyped?: TradePart): void {
+    const typed = Object.fromEntries(TRADE_PARTS.map((part) => [part, form.getValues(names[part])])) as TypedTrade;
+    const blanks = TRADE_PARTS.filter((part) => !typed[part]);
+    if (filled.current === justTyped) filled.current = undefined;
+    if (!filled.current && blanks.length === 1 && blanks[0] !== justTyped) filled.current = blanks[0];
+    if (filled.current) put(filled.current, workOut(filled.current, typed));
+  }
+
+  const field = (part: TradePart): ReactElement => (
+    <TextField
+      form={form}
+      name={names[part]}
+      label={labelEnding ? `${LABELS[part]} ${labelEnding}` : LABELS[part]}
+      kind={part === 'amount' ? 'amount' : 'decimal'}
+      onChangeText={() => fillThird(part)}
+    />
+  );
+
+  const offer = (part: TradePart, text: string, label: string): ReactElement => (
+    <Chip
+      label={label}
+      onPress={() => {
+        put(part, text);
+        fillThird(part);
+      }}
+    />
+  );
+
+  return (
+    <Stack>
+      <Row wrap align="flex-start" gap="md">
+        <Stack style={HALF}>{field('units')}</Stack>
+        <Stack style={HALF}>{field('nav')}</Stack>
+      </Row>
+      {Boolean(knownNav ?? unitsHeld) && (
+        <Row wrap style={OFFERS}>
+          {unitsHeld && offer('units', unitsHeld, `All ${money.units(unitsHeld)} units`)}
+          {knownNav && offer('nav', knownNav.nav, `Use ${formatNav(knownNav.nav)} of ${formatDate(knownNav.date)}`)}
+        </Row>
+      )}
+      {field('amount')}
+      {product ? (
+        <Notice icon={TriangleAlert} action={{ label: 'Use that', onPress: () => put('amount', product) }}>
+          {`Units × NAV comes to ${money.rupees(product)}.`}
+        </Notice>
+      ) : (
+        <Text variant="caption" color="muted">
+          Enter any two, and the third is filled in.
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const HALF = { flexGrow: 1, flexBasis: 160 };
+const OFFERS = { rowGap: 0, marginVertical: -6 };
