@@ -229,10 +229,30 @@ CREATE TABLE "sips" (
 	"skipped_dates" jsonb DEFAULT '[]'::jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "fund_choices" (
+	"key" text PRIMARY KEY NOT NULL,
+	"scheme_code" text,
+	"holding_id" uuid,
+	"import_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "statement_amendments" (
+	"import_id" uuid NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"added_duty" boolean NOT NULL,
+	"before" jsonb NOT NULL,
+	"after" jsonb NOT NULL,
+	CONSTRAINT "statement_amendments_import_id_transaction_id_pk" PRIMARY KEY("import_id","transaction_id")
+);
+--> statement-breakpoint
 CREATE TABLE "statement_imports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"client_id" uuid NOT NULL,
 	"file_name" text NOT NULL,
+	"added" integer NOT NULL,
+	"funds" integer NOT NULL,
+	"created_holding_ids" jsonb NOT NULL,
+	"folio_holding_ids" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -313,6 +333,11 @@ ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_client_id_client
 ALTER TABLE "session_counters" ADD CONSTRAINT "session_counters_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sips" ADD CONSTRAINT "sips_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fund_choices" ADD CONSTRAINT "fund_choices_scheme_code_schemes_code_fk" FOREIGN KEY ("scheme_code") REFERENCES "public"."schemes"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fund_choices" ADD CONSTRAINT "fund_choices_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fund_choices" ADD CONSTRAINT "fund_choices_import_id_statement_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."statement_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statement_amendments" ADD CONSTRAINT "statement_amendments_import_id_statement_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."statement_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statement_amendments" ADD CONSTRAINT "statement_amendments_transaction_id_fund_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."fund_transactions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statement_imports" ADD CONSTRAINT "statement_imports_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "todos" ADD CONSTRAINT "todos_client_id_client_profiles_user_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."client_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_profiles" ADD CONSTRAINT "client_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -346,6 +371,7 @@ CREATE INDEX "service_requests_client_id_created_at_index" ON "service_requests"
 CREATE INDEX "service_requests_status_created_at_id_index" ON "service_requests" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_status_starts_at_id_index" ON "sessions" USING btree ("status","starts_at","id");--> statement-breakpoint
 CREATE INDEX "sips_holding_id_index" ON "sips" USING btree ("holding_id");--> statement-breakpoint
+CREATE INDEX "statement_amendments_transaction_id_index" ON "statement_amendments" USING btree ("transaction_id");--> statement-breakpoint
 CREATE INDEX "statement_imports_client_id_index" ON "statement_imports" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "todos_client_id_index" ON "todos" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "client_profiles_advisor_id_index" ON "client_profiles" USING btree ("advisor_id");--> statement-breakpoint

@@ -1,3 +1,29 @@
-import type { Endpoint } from '../../http/endpoint';
+import { DONE } from '@shared/contracts/answers';
+import { statementRoutes } from '@shared/contracts/statements';
+import { resolveClient } from '../../access/scope';
+import { endpoint, stagedEndpoint } from '../../http/endpoint';
+import { wholeList } from '../../http/paging';
+import { importsOf } from './queries';
+import { TEMPLATE } from './read/layout';
+import { readStatement } from './read/statement';
+import { commitStatement, previewStatement } from './service';
+import { undoImport } from './undo';
 
-export const statementEndpoints: Endpoint[] = [];
+export const statementEndpoints = [
+  stagedEndpoint(statementRoutes.import, async ({ db, caller, query, body, file }, commit) => {
+    const clientId = await resolveClient(db, caller, query.clientId);
+    const upload = { clientId, fileName: file.name, statement: await readStatement(file.content), ...body };
+    return query.commit === 'true' ? commit((tx) => commitStatement(tx, upload)) : previewStatement(db, upload);
+  }),
+
+  endpoint(statementRoutes.template, async () => ({ name: 'statement-template.csv', content: TEMPLATE })),
+
+  endpoint(statementRoutes.list, async ({ db, caller, query }) =>
+    wholeList(await importsOf(db, await resolveClient(db, caller, query.clientId))),
+  ),
+
+  endpoint(statementRoutes.undo, async ({ db, caller, params }) => {
+    await undoImport(db, caller, params.id);
+    return DONE;
+  }),
+];

@@ -1,5 +1,9 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { type AnyPgColumn, boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instantNow, primaryId } from '../../platform/db/columns';
+import { holdings } from '../holdings/tables';
+import type { NewTransaction } from '../ledger/queries';
+import { fundTransactions } from '../ledger/tables';
+import { schemes } from '../navs/tables';
 import { clientId } from '../users/tables';
 
 export const statementImports = pgTable(
@@ -8,7 +12,41 @@ export const statementImports = pgTable(
     id: primaryId(),
     clientId: clientId(),
     fileName: text().notNull(),
+    /** How many of the statement's rows were new, and in how many funds. */
+    added: integer().notNull(),
+    funds: integer().notNull(),
+    createdHoldingIds: jsonb().$type<string[]>().notNull(),
+    /** The holdings that had no folio and took the statement's. */
+    folioHoldingIds: jsonb().$type<string[]>().notNull(),
     createdAt: instantNow(),
   },
   (table) => [index().on(table.clientId)],
 );
+
+/** What an import did to a transaction, other than add it. */
+export const statementAmendments = pgTable(
+  'statement_amendments',
+  {
+    importId: uuid()
+      .notNull()
+      .references(() => statementImports.id, { onDelete: 'cascade' }),
+    transactionId: uuid()
+      .notNull()
+      .references((): AnyPgColumn => fundTransactions.id, { onDelete: 'cascade' }),
+    addedDuty: boolean().notNull(),
+    /** The fields that it changed in a row that was already stored. */
+    before: jsonb().$type<Partial<NewTransaction>>().notNull(),
+    after: jsonb().$type<Partial<NewTransaction>>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.importId, table.transactionId] }), index().on(table.transactionId)],
+);
+
+/** What staff chose for a name in a statement, until the import is undone. */
+export const fundChoices = pgTable('fund_choices', {
+  key: text().primaryKey(),
+  /** Holds for every client. */
+  schemeCode: text().references(() => schemes.code),
+  /** One client's fund that AMFI does not list. */
+  holdingId: uuid().references(() => holdings.id, { onDelete: 'cascade' }),
+  importId: uuid().references(() => statementImports.id, { onDelete: 'cascade' }),
+});

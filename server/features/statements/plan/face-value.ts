@@ -1,0 +1,49 @@
+/** A change of face value is stored as all the units going out and the new ones coming in, however it is shown. */
+import { randomUUID } from 'node:crypto';
+import { toDayNumber } from '@shared/dates';
+import { faceValuePower, replayUnits } from '../../../valuation';
+import { FACE_VALUE_GAP_DAYS } from '../../../valuation/navs';
+import type { Movement } from '../read/movement';
+import { addRow, type DraftHolding, type Findings, groupBy } from './draft';
+
+const isChange = (from: bigint, to: bigint): boolean => to > 0n && faceValuePower(Number(from) / Number(to)) !== 0;
+
+/** Some registrars word the change as a switch from a fund into itself. */
+export function withSelfSwitchesAsChanges(movements: readonly Movement[]): Movement[] {
+  const switches = movements.filter(({ effect, origin }) => effect === 'trade' && origin === 'switch');
+  const legs = [...groupBy(switches, ({ date }) => date).values()].filter(
+    ([a, b, more]) => a && b && !more && a.kind !== b.kind && isChange(a.units, b.units),
+  );
+  const changes = new Set(legs.flat());
+  return movements.map((it) => (changes.has(it) ? { ...it, origin: 'transfer', cause: 'face_value' } : it));
+}
+
+/** The rows that give only the difference in units, with no opposite row near them. */
+export function netChangesIn(trades: readonly Movement[]): Movement[] {
+  const legs = trades.filter(({ cause }) => cause === 'face_value');
+  const days = legs.map(({ date }) => toDayNumber(date));
+  return legs.filter(
+    ({ kind }, at) =>
+      !legs.some(
+        (other, i) => other.kind !== kind && Math.abs((days[i] ?? 0) - (days[at] ?? 0)) <= FACE_VALUE_GAP_DAYS,
+      ),
+  );
+}
+
+export function applyNetChange(holding: DraftHolding, change: Movement, findings: Findings): void {
+  if (holding.rows.some(({ stored, cause, date }) => stored && cause === 'face_value' && date === change.date)) {
+    findings.duplicates.add(change.line);
+    return;
+  }
+  // The NAVs may show the same change a few days earlier, so the units are those after the last ordinary row.
+  const held = replayUnits(holding).steps.findLast((step) => !step.change && step.row.date < change.date)?.units ?? 0n;
+  const units = change.kind === 'buy' ? held + change.units : held - change.units;
+  if (!isChange(held, units)) {
+    const message = 'This change of face value does not fit the units held before it. History is missing.';
+    findings.addProblem(change.line, message, 'opening');
+    return;
+  }
+  const linkId = randomUUID();
+  addRow(holding, { ...change, kind: 'sell', units: held, nav: 0n, amount: 0n }, change, linkId);
+  addRow(holding, { ...change, kind: 'buy', units, amount: 0n }, change, linkId);
+}

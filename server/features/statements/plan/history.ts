@@ -1,0 +1,93 @@
+/** Whether a holding's units add up once the statement is applied, and how many are missing if not. */
+import { type IsoDate, toDayNumber } from '@shared/dates';
+import { abs, divide, fromUnits, sum, type Units } from '@shared/decimal';
+import { formatDate, formatUnits } from '@shared/format';
+import { type LedgerRow, replayUnits, type UnitReplay } from '../../../valuation';
+import { indexOn } from '../../../valuation/navs';
+import type { Movement } from '../read/movement';
+import { type DraftHolding, type DraftRow, type Findings, groupBy } from './draft';
+import { UNIT_SLACK } from './trades';
+
+/** A day at whose close the units are known from outside the ledger. */
+export interface Checkpoint {
+  line: number;
+  date: IsoDate;
+  /** Any one of these will do. */
+  units: Units[];
+  says: string;
+}
+
+const shown = (units: Units): string => formatUnits(fromUnits(units));
+const signedUnits = ({ kind, units }: LedgerRow): Units => (kind === 'sell' ? -units : units);
+
+/** A sale of a rounding step more than is held closes the holding at exactly 0. */
+export function replayTrimmed(holding: DraftHolding): UnitReplay {
+  const replay = replayUnits(holding);
+  const slight = new Map(
+    replay.oversells.filter(({ held, shortBy }) => held > 0n && shortBy <= UNIT_SLACK).map((it) => [it.rowId, it.held]),
+  );
+  if (slight.size === 0) return replay;
+  for (const row of holding.rows) if (!row.stored) row.units = slight.get(row.id) ?? row.units;
+  return replayUnits(holding);
+}
+
+/** Each day's last running balance, for movements in the order in which they apply. */
+export function balancesOf({ rows }: DraftHolding, movements: readonly Movement[]): Checkpoint[] {
+  const closing = new Map(movements.filter(({ units }) => units > 0n).map((movement) => [movement.date, movement]));
+  const cancelled = rows.filter(({ reversedOn }) => reversedOn !== null);
+  const notInFile = groupBy(
+    rows.filter(({ stored, source, reversedOn }) => stored && !source && reversedOn === null),
+    ({ date }) => date,
+  );
+  return [...closing.values()].flatMap(({ line, date, balance }) => {
+    if (balance === null) return [];
+    // The statement counts a bounced instalment until its reversal, and may end partway through a day.
+    const pending = cancelled.filter((row) => row.date <= date && date < (row.reversedOn ?? date));
+    const units = balance - sum(pending.map(signedUnits));
+    const later = sum((notInFile.get(date) ?? []).map(signedUnits));
+    return { line, date, units: [units, units + later], says: `The statement's balance on ${formatDate(date)} is` };
+  });
+}
+
+/** A superseded opening balance is what the history that replaces it has to come to. */
+export const checkpointOf = (opening: DraftRow, line: number, dayBefore: IsoDate): Checkpoint => ({
+  line,
+  date: dayBefore,
+  units: [opening.units],
+  says: `This file replaces the opening balance of ${formatDate(opening.date)}, which is`,
+});
+
+/** Reports the first place where units do not add up. Gives the units, as of `first`, that would mend it. */
+export function checkHistory(
+  { rows }: DraftHolding,
+  { steps, oversells, quotes }: UnitReplay,
+  checkpoints: readonly Checkpoint[],
+  first: Movement,
+  findings: Findings,
+): Units {
+  const asAtStart = (units: Units, date: IsoDate): Units =>
+    quotes.changes
+      .filter(({ day }) => day > toDayNumber(first.date) && day <= toDayNumber(date))
+      .reduce((result, { times, over }) => divide(result * times, over), units);
+  const oversoldBy = (date: IsoDate): Units =>
+    sum(oversells.filter((it) => it.date <= date).map((it) => asAtStart(it.shortBy, it.date)));
+  const days = steps.map(({ row }) => row.day);
+  const heldOn = (date: IsoDate): Units => steps[indexOn(days, toDayNumber(date))]?.units ?? 0n;
+
+  const [oversell] = oversells;
+  const mismatch = checkpoints.find(({ date, units }) => units.every((it) => abs(it - heldOn(date)) > UNIT_SLACK));
+  const gap = mismatch && asAtStart((mismatch.units[0] ?? 0n) - heldOn(mismatch.date), mismatch.date);
+  const missing = mismatch ? (gap ?? 0n) + oversoldBy(mismatch.date) : oversoldBy(oversells.at(-1)?.date ?? '');
+  const remedy = `History is missing: import the earlier statement${missing > 0n ? ', or enter the opening units and cost' : ''}.`;
+  const settleWith = missing > 0n ? 'opening' : null;
+
+  if (mismatch && (!oversell || mismatch.date < oversell.date)) {
+    const disagreement = `${mismatch.says} ${shown(mismatch.units[0] ?? 0n)} units, but the rows come to ${shown(heldOn(mismatch.date))}.`;
+    findings.addProblem(mismatch.line, `${disagreement} ${remedy}`, settleWith);
+  } else if (oversell) {
+    const line = rows.find(({ id }) => id === oversell.rowId)?.source?.line ?? first.line;
+    const sale = `${shown(oversell.held + oversell.shortBy)} units go out on ${formatDate(oversell.date)}`;
+    findings.addProblem(line, `${sale}, when ${shown(oversell.held)} are held. ${remedy}`, settleWith);
+  }
+  return missing;
+}

@@ -1,0 +1,47 @@
+/** Things that may be right, and that staff should look at before they commit. */
+import { fromPrice } from '@shared/decimal';
+import { formatDate, formatNav } from '@shared/format';
+import type { UnitReplay } from '../../../valuation';
+import { indexOn } from '../../../valuation/navs';
+import type { DraftHolding, DraftRow } from './draft';
+
+/** A plan's direct and regular NAVs soon differ by more than this. */
+const NAV_SLACK = 0.02;
+/** No fund grows by more than this in a year, year after year. */
+const FASTEST_GROWTH = 1.35;
+const SMALLEST_CHANGE = 5;
+
+function otherScheme({ navs }: DraftHolding, priced: readonly DraftRow[]): string | undefined {
+  const storedNav = ({ day }: DraftRow): number | undefined =>
+    navs.days[indexOn(navs.days, day)] === day ? navs.prices[indexOn(navs.days, day)] : undefined;
+  const comparable = priced.filter(storedNav);
+  const differing = comparable.filter((row) => Math.abs(Number(row.nav) / (storedNav(row) ?? 1) - 1) > NAV_SLACK);
+  const [row] = differing;
+  if (!row || differing.length * 2 < comparable.length) return undefined;
+  const [theirs, ours] = [row.nav, BigInt(storedNav(row) ?? 0)].map((nav) => formatNav(fromPrice(nav)));
+  return `The file's NAV on ${formatDate(row.date)} is ${theirs}, and this scheme's is ${ours}. Check the plan and option.`;
+}
+
+function unseenChange({ quotes }: UnitReplay, [first]: readonly DraftRow[]): string | undefined {
+  const [day, price] = [quotes.days.at(-1), quotes.prices.at(-1)];
+  if (!first || !day || !price || quotes.changes.length > 0) return undefined;
+  const growth = price / Number(first.nav);
+  if (growth < SMALLEST_CHANGE * FASTEST_GROWTH ** ((day - first.day) / 365) && growth > 1 / SMALLEST_CHANGE)
+    return undefined;
+  return (
+    `The NAV has gone from ${formatNav(fromPrice(first.nav))} to ${formatNav(fromPrice(BigInt(price)))}. ` +
+    "If its face value changed, upload the scheme's NAV history, and the units will follow."
+  );
+}
+
+function earlyDividend({ steps: [first] }: UnitReplay): string | undefined {
+  if (first?.row.kind !== 'dividend') return undefined;
+  return `A dividend on ${formatDate(first.row.date)} comes before any units. Add an opening balance if some were held.`;
+}
+
+export function warningsAbout(holding: DraftHolding, replay: UnitReplay): string[] {
+  const priced = holding.rows.filter(({ stored, nav, origin }) => !stored && nav > 0n && origin !== 'transfer');
+  return [otherScheme(holding, priced) ?? unseenChange(replay, priced), earlyDividend(replay)].flatMap(
+    (it) => it ?? [],
+  );
+}

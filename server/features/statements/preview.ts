@@ -1,0 +1,91 @@
+/** A plan as staff see it: each fund's rows and what becomes of them. */
+import type { Scheme } from '@shared/contracts/navs';
+import type {
+  PreviewFund,
+  PreviewRow,
+  RowCounts,
+  StatementPreview,
+  StatementProblem,
+} from '@shared/contracts/statements';
+import { fromPaise, fromUnits } from '@shared/decimal';
+import { quote } from '../../platform/tabular';
+import { needsScheme } from './identify';
+import type { Plan } from './plan';
+import type { Findings } from './plan/draft';
+import type { IdentifiedFund } from './plan/placement';
+import type { Reading, Statement } from './read/statement';
+
+const MAX_ROW_WARNINGS = 3;
+
+function rowOf(reading: Reading, { duplicates, notes }: Findings): PreviewRow {
+  const { line: row, date, wording } = reading;
+  if (!('movement' in reading)) {
+    const [status, note] =
+      'skipped' in reading ? (['skipped', reading.skipped] as const) : (['problem', reading.problem] as const);
+    return { row, status, date, wording, units: null, amountInr: null, note };
+  }
+  const { effect, kind, units, amount, warning } = reading.movement;
+  const sign = (kind === 'sell') === (effect === 'reversal') ? 1n : -1n;
+  return {
+    row,
+    status: duplicates.has(row) ? 'duplicate' : 'new',
+    date,
+    wording,
+    units: units > 0n ? fromUnits(sign * units) : null,
+    amountInr: fromPaise(sign * amount),
+    note: notes.get(row) ?? warning,
+  };
+}
+
+function countsOf(rows: readonly PreviewRow[]): RowCounts {
+  const count = (status: PreviewRow['status']): number => rows.filter((row) => row.status === status).length;
+  return { added: count('new'), duplicates: count('duplicate'), skipped: count('skipped') };
+}
+
+function fundOf(fund: IdentifiedFund, { byFund, findings }: Plan, suggestions: Scheme[] = []): PreviewFund {
+  const planned = byFund.get(fund);
+  const rows = fund.readings.map((reading) => rowOf(reading, findings));
+  const doubtful = rows.filter(({ status, note }) => status === 'new' && note);
+  const rowWarnings = doubtful.slice(0, MAX_ROW_WARNINGS).map(({ row, note }) => `Row ${row}: ${note}`);
+  if (doubtful.length > MAX_ROW_WARNINGS) rowWarnings.push('More rows have notes like these.');
+  const { key, name, folio, scheme, matchedBy } = fund;
+  return {
+    ...{ key, name, folio, scheme, matchedBy, suggestions, rows, ...countsOf(rows) },
+    holdingId: planned && !planned.holding.isNew ? planned.holding.id : null,
+    closingUnits: fromUnits(planned?.closingUnits ?? 0n),
+    missing: planned?.missing ? { ...planned.missing, units: fromUnits(planned.missing.units) } : null,
+    warnings: [...(planned?.warnings ?? []), ...rowWarnings],
+  };
+}
+
+function schemeProblem({ key, name, code, isin, movements }: IdentifiedFund): StatementProblem {
+  const cause = code
+    ? `No scheme has the code ${code}; uploading AMFI's NAV file may add it.`
+    : isin
+      ? `The ISIN ${isin} does not point to one stored scheme.`
+      : 'The file gives no ISIN or scheme code.';
+  const message = `${cause} Choose the scheme of ${quote(name)}.`;
+  return { row: movements[0]?.line ?? 0, message, fundKey: key, settleWith: 'scheme' };
+}
+
+export function previewOf(
+  { otherReadings, investor, investorProblem }: Statement,
+  identified: readonly IdentifiedFund[],
+  plan: Plan,
+  suggestions: ReadonlyMap<string, Scheme[]> = new Map(),
+): Omit<StatementPreview, 'clientFunds' | 'importId'> {
+  const funds = identified.map((fund) => fundOf(fund, plan, suggestions.get(fund.key)));
+  const otherRows = otherReadings.map((reading) => rowOf(reading, plan.findings));
+  const allRows = [...funds.flatMap(({ rows }) => rows), ...otherRows];
+  const fundKeys = new Map(funds.flatMap(({ key, rows }) => rows.map(({ row }) => [row, key])));
+
+  const ofRows = [
+    ...allRows.flatMap(({ row, status, note }) =>
+      status === 'problem' ? { row, message: note ?? '', settleWith: null } : [],
+    ),
+    ...plan.findings.problems,
+  ].map((problem) => ({ ...problem, fundKey: fundKeys.get(problem.row) ?? null }));
+  const ofFile = investorProblem ? [{ ...investorProblem, fundKey: null, settleWith: null }] : [];
+  const problems = [...ofFile, ...identified.filter(needsScheme).map(schemeProblem), ...ofRows];
+  return { ...countsOf(allRows), problems: problems.sort((a, b) => a.row - b.row), investor, funds, otherRows };
+}

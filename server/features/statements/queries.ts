@@ -1,0 +1,67 @@
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import type { StatementImport } from '@shared/contracts/statements';
+import type { Db } from '../../platform/db';
+import { holdings } from '../holdings/tables';
+import { fundTransactions } from '../ledger/tables';
+import { schemes } from '../navs/tables';
+import { fundChoices, statementAmendments, statementImports } from './tables';
+
+export type FundChoice = typeof fundChoices.$inferSelect;
+export type Amendment = typeof statementAmendments.$inferSelect;
+
+export const importsOf = (db: Db, clientId: string): Promise<StatementImport[]> =>
+  db
+    .select()
+    .from(statementImports)
+    .where(eq(statementImports.clientId, clientId))
+    .orderBy(desc(statementImports.createdAt));
+
+/** The client's imported transactions, and whether a stamp duty row has been added to each. */
+export async function importedRows(db: Db, clientId: string): Promise<Map<string, { hasDuty: boolean }>> {
+  const { transactionId, addedDuty } = statementAmendments;
+  const rows = await db
+    .select({ id: fundTransactions.id, hasDuty: sql<boolean>`coalesce(bool_or(${addedDuty}), false)` })
+    .from(fundTransactions)
+    .innerJoin(holdings, eq(holdings.id, fundTransactions.holdingId))
+    .leftJoin(statementAmendments, eq(transactionId, fundTransactions.id))
+    .where(and(eq(holdings.clientId, clientId), isNotNull(fundTransactions.importId)))
+    .groupBy(fundTransactions.id);
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export async function insertAmendments(db: Db, amendments: readonly Amendment[]): Promise<void> {
+  await db.execute(sql`
+    insert into statement_amendments (import_id, transaction_id, added_duty, before, after)
+    select * from json_to_recordset(${JSON.stringify(amendments)}::text::json)
+      as ("importId" uuid, "transactionId" uuid, "addedDuty" boolean, before jsonb, after jsonb)`);
+}
+
+export async function rememberedChoices(db: Db, keys: readonly string[]): Promise<Map<string, FundChoice>> {
+  const rows = await db
+    .select()
+    .from(fundChoices)
+    .where(sql`${fundChoices.key} = any(${sql.param(keys)}::text[])`);
+  return new Map(rows.map((choice) => [choice.key, choice]));
+}
+
+export async function rememberChoices(db: Db, choices: readonly FundChoice[]): Promise<void> {
+  // In the order of their keys, so that two commits never wait on each other.
+  for (const choice of choices.toSorted((a, b) => a.key.localeCompare(b.key))) {
+    await db.insert(fundChoices).values(choice).onConflictDoUpdate({ target: fundChoices.key, set: choice });
+  }
+}
+
+/** An ISIN may be either of a scheme's two, and AMFI gives a few to more than one scheme. */
+export async function codesByIsin(db: Db, isins: readonly string[]): Promise<Map<string, string[]>> {
+  const wanted = sql`any(${sql.param(isins)}::text[])`;
+  const rows = await db
+    .select({ code: schemes.code, isin: schemes.isin, reinvestIsin: schemes.reinvestIsin })
+    .from(schemes)
+    .where(sql`${schemes.isin} = ${wanted} or ${schemes.reinvestIsin} = ${wanted}`);
+  const codesOf = (isin: string): string[] =>
+    rows.filter((row) => row.isin === isin || row.reinvestIsin === isin).map(({ code }) => code);
+  return new Map(isins.map((isin) => [isin, codesOf(isin)]));
+}
+
+export const schemeNames = (db: Db): Promise<{ code: string; name: string }[]> =>
+  db.select({ code: schemes.code, name: schemes.name }).from(schemes);

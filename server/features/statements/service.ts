@@ -1,0 +1,62 @@
+import type { ClientFund, Settlements, StatementPreview } from '@shared/contracts/statements';
+import { formatCount } from '@shared/format';
+import { invalid } from '../../http/errors';
+import type { Db } from '../../platform/db';
+import type { Fund } from '../../valuation';
+import { lockLedger } from '../ledger/service';
+import { loadLedgers } from '../portfolio/ledgers';
+import { storeImport } from './commit';
+import { choicesIn, identifyFunds, suggestSchemes } from './identify';
+import { type Plan, planImport } from './plan';
+import { toDraft } from './plan/draft';
+import type { IdentifiedFund } from './plan/placement';
+import { previewOf } from './preview';
+import { importedRows, rememberChoices } from './queries';
+import type { Statement } from './read/statement';
+
+const MAX_PROBLEMS_IN_ERROR = 50;
+
+export interface Upload {
+  clientId: string;
+  fileName: string;
+  statement: Statement;
+  settlements: Settlements;
+}
+
+async function planFor(
+  db: Db,
+  { clientId, statement, settlements }: Upload,
+): Promise<{ held: Fund[]; funds: IdentifiedFund[]; plan: Plan }> {
+  const held = await loadLedgers(db, clientId);
+  const funds = await identifyFunds(db, clientId, statement.funds, held, settlements);
+  const imported = await importedRows(db, clientId);
+  const holdings = held.map((fund) => toDraft(fund, imported));
+  return { held, funds, plan: planImport({ funds, holdings, settlements, isNewestFirst: statement.isNewestFirst }) };
+}
+
+const asClientFund = ({ id, name, folio, schemeCode }: Fund): ClientFund => ({ id, name, folio, schemeCode });
+
+export async function previewStatement(db: Db, upload: Upload): Promise<StatementPreview> {
+  const { held, funds, plan } = await planFor(db, upload);
+  const preview = previewOf(upload.statement, funds, plan, await suggestSchemes(db, funds, held));
+  return { ...preview, clientFunds: held.map(asClientFund), importId: null };
+}
+
+export async function commitStatement(db: Db, upload: Upload): Promise<StatementPreview> {
+  const { clientId, fileName, statement } = upload;
+  // Planned under the lock, so that the second of two commits of one file finds the first one's rows.
+  await lockLedger(db, clientId);
+  const { held, funds, plan } = await planFor(db, upload);
+  const preview = previewOf(statement, funds, plan);
+  const { problems, added } = preview;
+  if (problems[0]) {
+    const byRow = problems.slice(0, MAX_PROBLEMS_IN_ERROR).map(({ row, message }) => [`rows.${row}`, message]);
+    const summary = `Nothing was stored: the statement has ${formatCount(problems.length, 'problem')}.`;
+    throw invalid(Object.fromEntries(byRow), `${summary} Row ${problems[0].row}: ${problems[0].message}`);
+  }
+
+  const changedFunds = preview.funds.filter((fund) => fund.added > 0).length;
+  const importId = await storeImport(db, { clientId, fileName, added, funds: changedFunds }, plan.holdings);
+  await rememberChoices(db, choicesIn(plan, clientId, importId));
+  return { ...preview, clientFunds: held.map(asClientFund), importId };
+}

@@ -1,0 +1,73 @@
+/** Ranks schemes by how well their names fit one that a statement has shortened or reworded. */
+import { wordsOf } from './read/wording';
+
+const SUGGESTIONS = 4;
+/** The share of a name's weight that a suggestion must have in common with it. */
+const LEAST_FIT = 0.5;
+const EXTRA_WORD_COST = 0.2;
+const HELD_BONUS = 3;
+
+const FILLER = new Set('fund funds plan option scheme mutual mf of the and formerly erstwhile known as'.split(' '));
+const LONG_FORMS = new Map(
+  Object.entries({
+    g: 'growth',
+    gr: 'growth',
+    gro: 'growth',
+    dir: 'direct',
+    reg: 'regular',
+    div: 'idcw',
+    dividend: 'idcw',
+    pru: 'prudential',
+    absl: 'aditya birla sun life',
+    ft: 'franklin',
+  }),
+);
+
+function termsOf(name: string): Set<string> {
+  const words = wordsOf(name)
+    .replace(/\Bcap\b/g, ' cap')
+    .replace(/income distribution cum capital withdrawal/g, 'idcw')
+    .split(' ')
+    .flatMap((word) => LONG_FORMS.get(word)?.split(' ') ?? word)
+    .filter((word) => !FILLER.has(word));
+  return new Set(words.includes('direct') ? words : [...words, 'regular']);
+}
+
+/** Gives a function from a name to the codes of the likeliest schemes. Those in `held` win a close call. */
+export function suggester(
+  schemes: readonly { code: string; name: string }[],
+  held: ReadonlySet<string | null>,
+): (name: string) => string[] {
+  const entries = schemes.map(({ code, name }) => ({ code, terms: termsOf(name) }));
+  const having = new Map<string, typeof entries>();
+  for (const entry of entries) {
+    for (const term of entry.terms) (having.get(term) ?? having.set(term, []).get(term))?.push(entry);
+  }
+  // A rare word says more than a common one.
+  const weightOf = (count: number): number => Math.log(1 + entries.length / Math.max(1, count));
+  const weightOfTerm = (term: string): number => weightOf(having.get(term)?.length ?? 0);
+  const vocabulary = [...having.keys()];
+
+  return (name) => {
+    const fits = new Map<(typeof entries)[number], number>();
+    let total = 0;
+    for (const term of termsOf(name)) {
+      const isCutShort = /^\p{L}+$/u.test(term) && !having.has(term);
+      if (isCutShort && (term.length < 3 || term === 'fun')) continue;
+      const forms = isCutShort ? vocabulary.filter((word) => word.startsWith(term)) : [term];
+      const matches = new Set(forms.flatMap((form) => having.get(form) ?? []));
+      const weight = weightOf(matches.size);
+      total += weight;
+      for (const entry of matches) fits.set(entry, (fits.get(entry) ?? 0) + weight);
+    }
+    return [...fits]
+      .filter(([, fit]) => fit >= total * LEAST_FIT)
+      .map(([{ code, terms }, fit]) => {
+        const extra = [...terms].reduce((weight, term) => weight + weightOfTerm(term), 0) - fit;
+        return { code, score: fit - extra * EXTRA_WORD_COST + (held.has(code) ? HELD_BONUS : 0) };
+      })
+      .sort((a, b) => b.score - a.score)
+      .slice(0, SUGGESTIONS)
+      .map(({ code }) => code);
+  };
+}

@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import { day, decimal, done, instant, listOf } from './answers';
+import { aboveZero, amount, clientQuery, dateUpToToday, id, idParams, MEGABYTE, optional, units } from './fields';
+import { scheme, schemeCode } from './navs';
+import { route } from './route';
+
+export const MAX_STATEMENT_BYTES = 50 * MEGABYTE;
+export const MAX_STATEMENT_ROWS = 50_000;
+
+/** What the client held before the statement begins. */
+export const openingBalance = z.object({ units: aboveZero(units), costInr: amount, date: optional(dateUpToToday) });
+export const transferCost = z.object({ costInr: amount });
+
+const fundSettlement = z.object({
+  schemeCode: schemeCode.nullable().optional().describe('Null for a fund that AMFI does not list'),
+  holdingId: id.optional().describe("One of the client's funds, in place of a scheme"),
+  opening: openingBalance.optional(),
+});
+
+/** Staff's answers to a preview's problems. */
+export const settlements = z.object({
+  funds: z.record(z.string().max(40), fundSettlement).default({}).describe("By the preview's fund key"),
+  transfers: z.record(z.string().max(10), transferCost).default({}).describe('By row'),
+});
+export type Settlements = z.infer<typeof settlements>;
+export type FundSettlement = z.infer<typeof fundSettlement>;
+
+const settlementsAsJson = z
+  .string()
+  .default('{}')
+  .transform((text, context): unknown => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      context.addIssue({ code: 'custom', message: 'This is not JSON.' });
+      return z.NEVER;
+    }
+  })
+  .pipe(settlements);
+
+const problem = z.object({
+  row: z.number().describe("The file's line, from 1"),
+  message: z.string(),
+  fundKey: z.string().nullable(),
+  settleWith: z.enum(['scheme', 'holding', 'opening', 'cost']).nullable().describe('Null if the file must be mended'),
+});
+export type StatementProblem = z.infer<typeof problem>;
+
+const previewRow = z.object({
+  row: z.number(),
+  status: z.enum(['new', 'duplicate', 'skipped', 'problem']),
+  date: day.nullable(),
+  wording: z.string(),
+  units: decimal.nullable(),
+  amountInr: decimal.nullable(),
+  note: z.string().nullable(),
+});
+export type PreviewRow = z.infer<typeof previewRow>;
+
+const counts = z.object({ added: z.number(), duplicates: z.number(), skipped: z.number() });
+export type RowCounts = z.infer<typeof counts>;
+
+const previewFund = counts.extend({
+  key: z.string(),
+  name: z.string().describe('As the file has it'),
+  folio: z.string().nullable(),
+  scheme: scheme.nullable(),
+  matchedBy: z.enum(['code', 'isin', 'remembered', 'chosen']).nullable(),
+  suggestions: z.array(scheme),
+  holdingId: z.string().nullable().describe('Null where the import creates the holding'),
+  closingUnits: decimal,
+  missing: z.object({ units: decimal, date: day }).nullable().describe('The least opening balance that would fit'),
+  warnings: z.array(z.string()),
+  rows: z.array(previewRow),
+});
+export type PreviewFund = z.infer<typeof previewFund>;
+
+const clientFund = z.object({
+  id: z.string(),
+  name: z.string(),
+  folio: z.string().nullable(),
+  schemeCode: z.string().nullable(),
+});
+export type ClientFund = z.infer<typeof clientFund>;
+
+export const statementPreview = counts.extend({
+  problems: z.array(problem),
+  investor: z.string().nullable().describe('As the file names them'),
+  funds: z.array(previewFund),
+  otherRows: z.array(previewRow).describe('Those of no fund, such as totals and footnotes'),
+  clientFunds: z.array(clientFund),
+  importId: z.string().nullable().describe('Set by a commit that stored something'),
+});
+export type StatementPreview = z.infer<typeof statementPreview>;
+
+const statementImport = z.object({
+  id: z.string(),
+  fileName: z.string(),
+  added: z.number(),
+  funds: z.number(),
+  createdAt: instant,
+});
+export type StatementImport = z.infer<typeof statementImport>;
+
+const roles = ['advisor'] as const;
+
+export const statementRoutes = {
+  import: route({
+    method: 'POST',
+    path: '/statements/import',
+    summary: 'Preview a statement or, with commit=true, store all of it',
+    roles,
+    query: clientQuery.extend({ commit: z.enum(['true', 'false']).optional() }),
+    body: z.object({ settlements: settlementsAsJson }),
+    upload: { maxBytes: MAX_STATEMENT_BYTES },
+    response: statementPreview,
+  }),
+  template: route({
+    method: 'GET',
+    path: '/statements/template.csv',
+    summary: 'An empty statement in our own layout',
+    roles,
+    response: 'text/csv; charset=utf-8',
+  }),
+  list: route({
+    method: 'GET',
+    path: '/statements/imports',
+    summary: "A client's imports, newest first",
+    roles,
+    query: clientQuery,
+    response: listOf(statementImport),
+  }),
+  undo: route({
+    method: 'DELETE',
+    path: '/statements/imports/:id',
+    summary: 'Undo an import as a whole',
+    roles,
+    params: idParams,
+    response: done,
+  }),
+};
