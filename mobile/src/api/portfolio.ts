@@ -9,7 +9,7 @@ export const usePerformance = query(portfolioRoutes.performance);
 export const useFundPerformance = query(portfolioRoutes.fundPerformance);
 export const useFundTransactions = pagedQuery(portfolioRoutes.fundTransactions);
 export const useComparison = query(portfolioRoutes.benchmark);
-export const useSips = query(sipRoutes.list);
+
 export const useGains = query(portfolioRoutes.gains);
 export const useSaveGainsCsv = download(portfolioRoutes.gainsCsv);
 export const useBenchmarkSetting = query(portfolioRoutes.benchmarkSetting);

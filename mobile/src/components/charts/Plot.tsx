@@ -5,7 +5,7 @@ import { fonts, useColors } from '../../theme';
 import type { ChartData } from './data';
 import type { ChartLayout } from './geometry/layout';
 import { placeMarks } from './geometry/marks';
-import { Lines } from './Lines';
+import { useLines } from './linesModule';
 import { MarkGlyph } from './Marks';
 
 /** Lets a mark on the first day overhang the plot. */
@@ -14,6 +14,7 @@ const BLEED = 10;
 /** Everything that stays still while the cursor moves, and so is drawn once. */
 export const Plot = memo(function Plot({ data, layout }: { data: ChartData; layout: ChartLayout }): ReactElement {
   const colors = useColors();
+  const lines = useLines();
   const { width, height, plotWidth, scale } = layout;
   const label = { fill: colors.muted, fontSize: 11, fontFamily: fonts.regular };
 
@@ -36,7 +37,7 @@ export const Plot = memo(function Plot({ data, layout }: { data: ChartData; layo
             {tick.label}
           </SvgText>
         ))}
-        <Lines layout={layout} motion={data.motion} />
+        {lines && <lines.Lines layout={layout} motion={data.motion} />}
         {placeMarks(data.marks, layout).map((mark) => (
           <MarkGlyph key={`${mark.kind}${mark.x}`} {...mark} />
         ))}

@@ -7,12 +7,19 @@ const TWO_COLUMNS_FROM = 1080;
 
 export const useHasColumns = (): boolean => useWindowDimensions().width >= TWO_COLUMNS_FROM;
 
+interface ColumnsProps {
+  main: ReactNode;
+  side: ReactNode;
+  /** False where the side column starts with a card, not a section's heading. */
+  hasHeading?: boolean;
+}
+
 /** A main column with a narrower one beside it, or below it where there is no room. */
-export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): ReactElement {
+export function Columns({ main, side, hasHeading = true }: ColumnsProps): ReactElement {
   return useHasColumns() ? (
     <Row align="flex-start" gap="xl">
       <Stack style={styles.main}>{main}</Stack>
-      <Stack style={styles.side}>{side}</Stack>
+      <Stack style={[styles.side, hasHeading && styles.raised]}>{side}</Stack>
     </Row>
   ) : (
     <Stack>
@@ -22,4 +29,8 @@ export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): R
   );
 }
 
-const styles = StyleSheet.create({ main: { flex: 3, minWidth: 0 }, side: { flex: 2, minWidth: 0 } });
+const styles = StyleSheet.create({
+  main: { flex: 3, minWidth: 0 },
+  side: { flex: 2, minWidth: 0 },
+  raised: { marginTop: -10 },
+});

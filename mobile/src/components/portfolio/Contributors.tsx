@@ -1,12 +1,12 @@
 import type { PortfolioPerformance } from '@shared/contracts/portfolio';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
-import { Card, ListRow, Money, Section, Text } from '../ui';
+import { space } from '../../theme';
+import { SpanBar } from '../charts/SpanBar';
+import { Card, Money, Row, Section, Text, Touchable } from '../ui';
 
 const SIDES = [
-  { side: 'added', title: 'Added most', none: 'No fund gained in this range.', icon: TrendingUp, tone: 'gain' },
-  { side: 'cost', title: 'Cost most', none: 'No fund lost in this range.', icon: TrendingDown, tone: 'loss' },
+  { side: 'added', title: 'Added most', none: 'No fund gained in this range.', color: 'teal' },
+  { side: 'cost', title: 'Cost most', none: 'No fund lost in this range.', color: 'loss' },
 ] as const;
 
 interface ContributorsProps {
@@ -14,27 +14,28 @@ interface ContributorsProps {
   onOpenFund: (id: string) => void;
 }
 
+/** The funds that moved the portfolio most, with gains and losses drawn to one scale. */
 export function Contributors({ contributors, onOpenFund }: ContributorsProps): ReactElement[] {
-  return SIDES.map(({ side, title, none, ...disc }) => (
+  const sizeOf = ({ gainInr }: { gainInr: string }): number => Math.abs(Number(gainInr));
+  const largest = Math.max(...[...contributors.added, ...contributors.cost].map(sizeOf));
+  return SIDES.map(({ side, title, none, color }) => (
     <Section key={side} title={title}>
-      {contributors[side].length === 0 ? (
-        <Card>
-          <Text color="muted">{none}</Text>
-        </Card>
-      ) : (
-        <Card layout="rows">
-          {contributors[side].map(({ id, name, gainInr }) => (
-            <ListRow
-              key={id}
-              {...disc}
-              title={name}
-              value={<Money signed amount={gainInr} />}
-              chevron={false}
-              onPress={() => onOpenFund(id)}
-            />
-          ))}
-        </Card>
-      )}
+      <Card style={{ paddingVertical: space.sm }}>
+        {contributors[side].length === 0 && (
+          <Text color="muted" style={{ paddingVertical: space.sm }}>
+            {none}
+          </Text>
+        )}
+        {contributors[side].map((fund) => (
+          <Touchable key={fund.id} onPress={() => onOpenFund(fund.id)} style={{ gap: 6, paddingVertical: 10 }}>
+            <Row align="flex-start" justify="space-between" gap="md">
+              <Text numberOfLines={3}>{fund.name}</Text>
+              <Money signed amount={fund.gainInr} />
+            </Row>
+            <SpanBar from={0} size={sizeOf(fund) / largest} color={color} />
+          </Touchable>
+        ))}
+      </Card>
     </Section>
   ));
 }

@@ -48,7 +48,7 @@ export function FundList({ funds, onOpen }: FundListProps): ReactElement {
               ))}
             </Divided>
           </Card>
-          <Footnote>{`Beside each fund: its NAV over the past year, and your ${RESULT_NAMES[order]}.`}</Footnote>
+          <Footnote>{`Each shows its 1Y NAV trend and your ${RESULT_NAMES[order]}.`}</Footnote>
         </>
       )}
       {closed.length > 0 && <ClosedFunds funds={closed} onOpen={onOpen} startsOpen={held.length === 0} />}

@@ -24,7 +24,7 @@ export function FundRow({ fund, color, order, onPress }: FundRowProps): ReactEle
     order === 'Gain'
       ? { text: money.short(fund.totalGainInr, { signed: true }), color: gainColor(fund.totalGainInr) }
       : asReturn(order === 'XIRR' ? fund.xirrPct : fund.absoluteReturnPct);
-  const share = fund.firstDate === null ? 'No transactions yet' : fund.sharePct && formatPercent(fund.sharePct);
+  const isUnused = fund.firstDate === null;
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -36,9 +36,18 @@ export function FundRow({ fund, color, order, onPress }: FundRowProps): ReactEle
       </Row>
       <Row>
         <Swatch color={color} />
-        <Text variant="caption" color="muted" style={styles.category}>
-          {[fund.category, share].filter(Boolean).join(' · ')}
-        </Text>
+        <Row grow gap="none">
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {isUnused ? 'No transactions yet' : fund.category}
+          </Text>
+          {!isUnused && (
+            <Text
+              variant="caption"
+              color="muted"
+              style={styles.share}
+            >{`${fund.category ? '\u00a0· ' : ''}${formatPercent(fund.sharePct)}`}</Text>
+          )}
+        </Row>
         {fund.navTrend.length > 1 && <Sparkline values={fund.navTrend} />}
         <Text variant="label" weight="semibold" color={result.color} align="right" tabular style={styles.result}>
           {result.text}
@@ -59,6 +68,6 @@ export function FundRow({ fund, color, order, onPress }: FundRowProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingVertical: space.md },
-  category: { flex: 1 },
+  share: { flexShrink: 0 },
   result: { minWidth: 60, flexShrink: 0 },
 });

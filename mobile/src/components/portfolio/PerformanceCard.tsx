@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   // As tall as a thumb needs, without pushing the line away from the value.
   gain: { minHeight: TOUCH_TARGET, marginTop: -space.xs, paddingTop: 6, paddingBottom: space.md },
   divider: { marginBottom: space.md },
-  legend: { marginTop: -space.md, marginBottom: -space.sm },
+  legend: { marginTop: -space.md, marginBottom: -space.xs },
   rangeGain: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -8,7 +8,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useMoney } from '../../hooks/useMoney';
 import { Card, ListRow, Section } from '../ui';
-import { sinceStart, standing } from './figures/range';
+import { standing } from './figures/range';
 
 export type Question = 'Changes' | 'Comparison' | 'Allocation' | 'Gains' | 'Statement';
 
@@ -45,7 +45,7 @@ export function Questions({ performance, comparison, onOpen }: QuestionsProps): 
           title="Is it any good?"
           subtitle={
             comparison?.status === 'ready'
-              ? `${standing(comparison, money)} ${sinceStart(comparison)}`
+              ? `${standing(comparison, money)} · ${performance.range}`
               : 'Returns, and the benchmark'
           }
           onPress={() => onOpen('Comparison')}

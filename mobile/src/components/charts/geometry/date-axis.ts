@@ -10,8 +10,8 @@ export interface DateTick {
 /** A generous width for one character of an axis label. */
 export const LABEL_CHARACTER_WIDTH = 6.6;
 const LABEL_GAP = 8;
-const TICK_SPACING = 56;
-const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120];
+const TICK_SPACING = { days: 56, months: 38 };
+const MONTH_STEPS = [1, 3, 6, 12, 24, 36, 60, 120];
 const LONGEST_SPAN_IN_DAYS = 75;
 
 const monthAndYear = (date: IsoDate): string => `${formatMonth(date)} ’${date.slice(2, 4)}`;
@@ -29,8 +29,9 @@ function everyFewDays(first: IsoDate, last: IsoDate, daysPerTick: number): Candi
 }
 
 function everyFewMonths(first: IsoDate, last: IsoDate, daysPerTick: number): Candidate[] {
-  const step = MONTH_STEPS.find((months) => months * 30.5 >= daysPerTick) ?? 240;
   const needsYear = daysBetween(first, last) > 400;
+  const widening = (months: number): number => (needsYear && months < 12 ? 1.6 : 1);
+  const step = MONTH_STEPS.find((months) => months * 30.5 >= daysPerTick * widening(months)) ?? 240;
   const year = Number(first.slice(0, 4));
   const found: Candidate[] = [];
   for (let date = `${year - (year % Math.ceil(step / 12))}-01-01`; date < last; date = addMonths(date, step)) {
@@ -48,7 +49,7 @@ export function dateTicks(first: IsoDate, last: IsoDate, width: number): DateTic
 
   const inDays = span <= LONGEST_SPAN_IN_DAYS;
   const endLabel = inDays ? formatDayMonth : monthAndYear;
-  const daysPerTick = (span * (inDays ? TICK_SPACING : TICK_SPACING * 0.8)) / width;
+  const daysPerTick = (span * TICK_SPACING[inDays ? 'days' : 'months']) / width;
   const ticks: DateTick[] = [{ x: 0, label: endLabel(first), anchor: 'start' }];
   let freeFrom = labelWidth(endLabel(first)) + LABEL_GAP;
   const freeTo = width - labelWidth(endLabel(last)) - LABEL_GAP;

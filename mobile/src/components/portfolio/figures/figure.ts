@@ -28,10 +28,6 @@ export const isZero = (figure: string): boolean => Number(figure) === 0;
 export const isNegative = (figure: string): boolean => Number(figure) < 0;
 export const unsigned = (figure: string): string => figure.replace('-', '');
 
-/** `₹800.00 more`, `₹800.00 less`: the size of a figure, then the word for its direction. */
-export const sized = (amount: string, money: MoneyFormat, up: string, down: string): string =>
-  `${money.rupees(unsigned(amount))} ${isNegative(amount) ? down : up}`;
-
 /** `a gain of ₹800.00`, `a loss of ₹800.00` */
 export const gainOrLoss = (amount: string, money: MoneyFormat): string =>
   isZero(amount) ? 'no gain or loss' : `a ${isNegative(amount) ? 'loss' : 'gain'} of ${money.rupees(unsigned(amount))}`;

@@ -5,6 +5,18 @@ import { type Figure, isZero } from './figure';
 
 export const navText = (nav: string | null): string => (nav === null ? NO_FIGURE : formatNav(nav));
 
+/** `Equity · Flexi Cap · Folio ending 4821`. A folio's short suffix, as in `12344821/90`, is only check digits. */
+export function describeFund({ assetClass, category, folio, closed }: FundPerformance): string {
+  const ending = folio?.match(/\d{4}(?!\d)/)?.[0];
+  const facts = [
+    assetClass,
+    category,
+    folio && (ending ? `Folio ending ${ending}` : `Folio ${folio}`),
+    closed && 'Closed',
+  ];
+  return [...new Set(facts)].filter(Boolean).join(' · ');
+}
+
 function valueExplanation(subject: PortfolioPerformance | FundPerformance, money: MoneyFormat): string {
   const value = money.rupees(subject.currentValueInr);
   if ('funds' in subject) {

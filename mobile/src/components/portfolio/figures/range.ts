@@ -1,7 +1,7 @@
 import type { BenchmarkComparison, Performance } from '@shared/contracts/portfolio';
 import { formatDate, formatPercent } from '@shared/format';
 import type { MoneyFormat } from '../../../hooks/useMoney';
-import { asGain, asReturn, type Figure, gainOrLoss, isNegative, isZero, sized, unsigned } from './figure';
+import { asGain, asReturn, type Figure, gainOrLoss, isNegative, isZero, unsigned } from './figure';
 
 export type ReadyComparison = Extract<BenchmarkComparison, { status: 'ready' }>;
 
@@ -45,9 +45,9 @@ export function timeWeightedReturn(performance: Performance): Figure {
   };
 }
 
-/** `₹12,000.00 ahead of the benchmark` */
+/** `₹12,000 ahead of the benchmark` */
 export const standing = ({ differenceInr }: ReadyComparison, money: MoneyFormat): string =>
-  `${isZero(differenceInr) ? 'Level with' : sized(differenceInr, money, 'ahead of', 'behind')} the benchmark`;
+  `${isZero(differenceInr) ? 'Level with' : `${money.short(unsigned(differenceInr))} ${isNegative(differenceInr) ? 'behind' : 'ahead of'}`} the benchmark`;
 
 export function benchmarkDifference(comparison: ReadyComparison, money: MoneyFormat): Figure {
   const { scheme, start, differenceInr, valueInr, benchmarkValueInr } = comparison;
@@ -60,24 +60,23 @@ export function benchmarkDifference(comparison: ReadyComparison, money: MoneyFor
   };
 }
 
-export function sideBySide(performance: Performance, comparison: ReadyComparison, money: MoneyFormat): Figure[] {
+export function benchmarkFigures(comparison: ReadyComparison, money: MoneyFormat): Figure[] {
   const { scheme, benchmarkGainInr, benchmarkTwrPct, gainInr } = comparison;
   return [
-    { ...timeWeightedReturn(performance), label: 'Your return', note: 'Time-weighted' },
     {
       label: 'Benchmark’s return',
       ...asReturn(benchmarkTwrPct),
-      note: 'Over the same days',
+      note: `Yours is ${asReturn(comparison.twrPct).text}`,
       explanation:
         benchmarkTwrPct === null
           ? 'No units were held from one day to the next in this range, so there is no return to measure.'
           : `${scheme.name} ${moved(benchmarkTwrPct)} over the same days. Hold it beside your time-weighted return.`,
     },
-    { ...rangeGain(performance, money), label: 'Your gain', note: 'On your payments' },
+
     {
       label: 'Benchmark’s gain',
       ...asGain(benchmarkGainInr, money),
-      note: 'On the same payments',
+      note: `Yours is ${money.short(gainInr, { signed: true })}`,
       explanation: `The same payments in ${scheme.name} would have made ${gainOrLoss(benchmarkGainInr, money)} ${sinceStart(comparison)}. You had ${gainOrLoss(gainInr, money)}.`,
     },
   ];

@@ -1,7 +1,7 @@
 import type { Figures } from '@shared/contracts/portfolio';
 import { formatDate, formatPercent } from '@shared/format';
 import type { MoneyFormat } from '../../../hooks/useMoney';
-import { asGain, asReturn, type Figure, gainOrLoss, isNegative, isZero, sized, unsigned } from './figure';
+import { asGain, asReturn, type Figure, gainOrLoss, isNegative, isZero, unsigned } from './figure';
 
 const since = ({ firstDate }: Figures): string => (firstDate ? ` since ${formatDate(firstDate)}` : '');
 
@@ -39,7 +39,7 @@ function realizedGain({ realizedGainInr }: Figures, money: MoneyFormat): Figure 
     note: 'On units sold',
     explanation: isZero(realizedGainInr)
       ? 'You have booked no gain or loss so far. One is booked when units are sold or switched.'
-      : `The units that you sold or switched brought in ${sized(realizedGainInr, money, 'more', 'less')} than their ` +
+      : `The units that you sold or switched brought in ${money.rupees(unsigned(realizedGainInr))} ${isNegative(realizedGainInr) ? 'less' : 'more'} than their ` +
         'average cost. That is booked, and the market can no longer change it.',
   };
 }

@@ -40,6 +40,7 @@ function Cards({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { pendingRecommendations, openTodos, nextSession, actions, latestReport } = dashboard;
   return (
     <Columns
+      hasHeading={false}
       main={
         <>
           <NetWorthCard dashboard={dashboard} onPress={() => go('Assets')} />

@@ -4,7 +4,7 @@ import { useComparison, useEveryRange, usePerformance } from '../../../api/portf
 import { Columns } from '../../../components/portfolio/Columns';
 import { ComparisonCard } from '../../../components/portfolio/ComparisonCard';
 import { FigureGrid } from '../../../components/portfolio/FigureGrid';
-import { sideBySide, timeWeightedReturn } from '../../../components/portfolio/figures/range';
+import { benchmarkFigures, timeWeightedReturn } from '../../../components/portfolio/figures/range';
 import { xirr } from '../../../components/portfolio/figures/returns';
 import { Footnote } from '../../../components/portfolio/Footnote';
 import { RangeControl } from '../../../components/portfolio/RangeControl';
@@ -23,7 +23,7 @@ export function ComparisonScreen(params: ViewParams): ReactElement {
   });
 
   return (
-    <Screen {...frameOf(view)} title="Is it any good?" query={query}>
+    <Screen {...frameOf(view)} title="Comparison" query={query}>
       {({ performance, comparison }) => (
         <Columns
           main={
@@ -46,8 +46,8 @@ export function ComparisonScreen(params: ViewParams): ReactElement {
                 </Footnote>
               </Section>
               {comparison.status === 'ready' && (
-                <Section title="Side by side" detail={`Since ${formatDate(comparison.start)}`}>
-                  <FigureGrid figures={sideBySide(performance, comparison, money)} />
+                <Section title="The benchmark" detail={`Since ${formatDate(comparison.start)}`}>
+                  <FigureGrid figures={benchmarkFigures(comparison, money)} />
                 </Section>
               )}
             </>

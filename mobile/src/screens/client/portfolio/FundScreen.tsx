@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useEveryRange, useFundPerformance, useFundTransactions } from '../../../api/portfolio';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
 import { FigureGrid } from '../../../components/portfolio/FigureGrid';
-import { holdingFigures } from '../../../components/portfolio/figures/holding';
+import { describeFund, holdingFigures } from '../../../components/portfolio/figures/holding';
 import { PerformanceCard } from '../../../components/portfolio/PerformanceCard';
 import { ReturnsSection } from '../../../components/portfolio/ReturnsSection';
 import { StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
@@ -32,21 +32,14 @@ export function FundScreen({ id, ...params }: ViewParams & { id: string }): Reac
 function Fund({ fund, view }: { fund: FundPerformance; view: PortfolioView }): ReactElement {
   const money = useMoney();
   const hasColumns = useHasColumns();
-  const { name, assetClass, category, folio, closed } = fund;
-  const facts = new Set([
-    assetClass,
-    category,
-    folio && `Folio ending ${folio.split('/')[0]?.trim().slice(-4)}`,
-    closed && 'Closed',
-  ]);
-  const description = [...facts].filter(Boolean).join(' · ');
+  const description = describeFund(fund);
   const transactions = <RecentTransactions fund={fund} view={view} />;
 
   return (
     <>
       <Stack gap="none" style={{ paddingHorizontal: 2 }}>
         <Text role="heading" aria-level={2} variant="heading">
-          {name}
+          {fund.name}
         </Text>
         {description !== '' && (
           <Text variant="label" weight="regular" color="muted">

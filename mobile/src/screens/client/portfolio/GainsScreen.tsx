@@ -33,7 +33,7 @@ export function GainsScreen(params: ViewParams): ReactElement {
   return (
     <ListScreen
       {...frame}
-      title="What you booked"
+      title="Realized gains"
       width="readable"
       header={
         <>

@@ -2,7 +2,8 @@ import type { PortfolioPerformance } from '@shared/contracts/portfolio';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { skip } from '../../../api/core';
-import { useComparison, useSips } from '../../../api/portfolio';
+import { useComparison } from '../../../api/portfolio';
+import { useSips } from '../../../api/sips';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
 import { Footnote } from '../../../components/portfolio/Footnote';
 import { FundList } from '../../../components/portfolio/FundList';
@@ -58,7 +59,7 @@ function Portfolio({ performance, view }: { performance: PortfolioPerformance; v
   const isPast = scope.asOf !== undefined;
   // A SIP has no history, so an earlier day shows none.
   const sips = useSips(isPast ? skip : { query: { clientId: scope.clientId } }).data;
-  const comparison = useComparison({ query: { ...scope, range } }, { keepPrevious: true }).data;
+  const comparison = useComparison({ query: { ...scope, range: performance.range } }).data;
 
   const funds = <FundList funds={performance.funds} onOpen={openFund} />;
   return (

@@ -16,6 +16,7 @@ import { StatementLine } from '../../../components/portfolio/StatementLine';
 import { Button, Card, Chip, EmptyState, Row, Screen, Section, Stack } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../navigation';
+import { WhoseView } from './frame';
 import { statementDays } from './statementDays';
 import { useView, type ViewParams } from './view';
 
@@ -27,23 +28,26 @@ export function StatementScreen(params: ViewParams): ReactElement {
   const query = usePerformance(asOf ? { query: { ...view.scope, range: view.range } } : skip);
 
   const header = (
-    <Stack gap="xs">
-      <FieldFrame label="Statement date" error={error?.issues[0]?.message}>
-        <MomentInput
-          mode="date"
-          label="Statement date"
-          value={typed}
-          max={today()}
-          invalid={!asOf}
-          onChange={setTyped}
-        />
-      </FieldFrame>
-      <Row wrap role="radiogroup" aria-label="Usual statement dates" style={{ rowGap: 0 }}>
-        {usualDays.map((day) => (
-          <Chip key={day} label={formatDate(day)} selected={day === typed} onPress={() => setTyped(day)} />
-        ))}
-      </Row>
-    </Stack>
+    <>
+      {params.clientId !== undefined && <WhoseView clientId={params.clientId} />}
+      <Stack gap="xs">
+        <FieldFrame label="Statement date" error={error?.issues[0]?.message}>
+          <MomentInput
+            mode="date"
+            label="Statement date"
+            value={typed}
+            max={today()}
+            invalid={!asOf}
+            onChange={setTyped}
+          />
+        </FieldFrame>
+        <Row wrap role="radiogroup" aria-label="Usual statement dates" style={{ rowGap: 0 }}>
+          {usualDays.map((day) => (
+            <Chip key={day} label={formatDate(day)} selected={day === typed} onPress={() => setTyped(day)} />
+          ))}
+        </Row>
+      </Stack>
+    </>
   );
   return (
     <Screen title="Match a statement" right={<HideAmountsButton />} header={header} query={asOf ? query : undefined}>

@@ -1,11 +1,57 @@
-import type { ReactNode } from 'react';
+import { dateUpToToday } from '@shared/contracts/fields';
+import { formatDate } from '@shared/format';
+import History from 'lucide-react-native/icons/history';
+import type { ReactElement, ReactNode } from 'react';
+import { useClient } from '../../../api/clients';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
-import { PastNotice } from './PastNotice';
+import { Avatar, Notice, Row, Text } from '../../../components/ui';
+import { useNav } from '../../../navigation';
 import type { PortfolioView } from './view';
 
+/** Tells an advisor whose money is on the screen. */
+export function WhoseView({ clientId }: { clientId: string }): ReactElement | null {
+  const name = useClient({ params: { id: clientId } }).data?.name;
+  if (name === undefined) return null;
+  return (
+    <Row>
+      <Avatar name={name} size={24} />
+      <Text variant="label" color="muted" numberOfLines={2}>
+        {'As '}
+        <Text weight="semibold" color="text">
+          {name}
+        </Text>
+        {' sees it'}
+      </Text>
+    </Row>
+  );
+}
+
+/** Says that a screen is turned back to an earlier day, and offers the way to the present. */
+function PastNotice({ asOf }: { asOf: string }): ReactElement {
+  const nav = useNav();
+  return (
+    <Notice
+      tone="info"
+      icon={History}
+      action={{ label: 'Show latest', onPress: () => nav.setParams({ asOf: undefined }) }}
+    >
+      {dateUpToToday.safeParse(asOf).success
+        ? `As of ${formatDate(asOf)}. Everything after that day is left out.`
+        : 'This link names a day that has no figures.'}
+    </Notice>
+  );
+}
+
 /** What every portfolio screen has around its content. */
-export const frameOf = ({ scope }: PortfolioView): { width: 'wide'; right: ReactNode; header: ReactNode } => ({
+export const frameOf = ({
+  scope: { clientId, asOf },
+}: PortfolioView): { width: 'wide'; right: ReactNode; header: ReactNode } => ({
   width: 'wide',
   right: <HideAmountsButton />,
-  header: scope.asOf !== undefined && <PastNotice asOf={scope.asOf} />,
+  header: Boolean(clientId || asOf) && (
+    <>
+      {clientId ? <WhoseView clientId={clientId} /> : null}
+      {asOf ? <PastNotice asOf={asOf} /> : null}
+    </>
+  ),
 });

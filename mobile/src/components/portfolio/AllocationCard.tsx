@@ -5,19 +5,29 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, space, TOUCH_TARGET } from '../../theme';
+import { Donut } from '../charts/Donut';
 import { Card, Icon, ListRow, Money, Row, Swatch, Text, Touchable } from '../ui';
 import { colorOfRank } from './fundOrder';
 
-interface AllocationListProps {
+interface AllocationCardProps {
+  totalInr: string;
   slices: readonly AllocationSlice[];
   funds: readonly FundSummary[];
   onOpenFund: (id: string) => void;
 }
 
-/** Each share of the portfolio, which unfolds into its funds. */
-export function AllocationList({ slices, ...rest }: AllocationListProps): ReactElement {
+/** The portfolio as a ring, above its shares, each of which unfolds into its funds. */
+export function AllocationCard({ slices, totalInr, ...rest }: AllocationCardProps): ReactElement {
   return (
     <Card layout="rows">
+      <View style={styles.ring}>
+        <Donut parts={slices.map(({ valueInr }, rank) => ({ size: Number(valueInr), color: colorOfRank(rank) }))}>
+          <Money short variant="heading" amount={totalInr} />
+          <Text variant="caption" color="muted">
+            {`in ${formatCount(slices.flatMap(({ fundIds }) => fundIds).length, 'fund')}`}
+          </Text>
+        </Donut>
+      </View>
       {slices.map((slice, rank) => (
         <SliceRow key={slice.label} slice={slice} color={colorOfRank(rank)} {...rest} />
       ))}
@@ -26,7 +36,7 @@ export function AllocationList({ slices, ...rest }: AllocationListProps): ReactE
 }
 
 function SliceRow(
-  props: Omit<AllocationListProps, 'slices'> & { slice: AllocationSlice; color: ColorName },
+  props: Pick<AllocationCardProps, 'funds' | 'onOpenFund'> & { slice: AllocationSlice; color: ColorName },
 ): ReactElement {
   const { slice, color, funds, onOpenFund } = props;
   const [isOpen, setIsOpen] = useState(false);
@@ -65,6 +75,7 @@ function SliceRow(
 }
 
 const styles = StyleSheet.create({
+  ring: { paddingVertical: space.xl },
   open: { paddingBottom: space.xs },
   fund: {
     minHeight: TOUCH_TARGET,
