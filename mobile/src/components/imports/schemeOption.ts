@@ -1,0 +1,20 @@
+import type { Scheme } from '@shared/contracts/navs';
+import { formatDate, formatNav } from '@shared/format';
+import type { Option } from '../forms';
+
+export interface SchemeOption extends Option {
+  scheme: Scheme;
+}
+
+/** What tells apart schemes of one name: hundreds share theirs. */
+export function schemeDetail({ schemeCode, isin, nav, navDate }: Scheme): string {
+  const latest = nav && navDate ? `${formatNav(nav)} on ${formatDate(navDate)}` : 'No NAV';
+  return [schemeCode, isin, latest].filter(Boolean).join(' · ');
+}
+
+export const schemeOption = (scheme: Scheme): SchemeOption => ({
+  value: scheme.schemeCode,
+  label: scheme.name,
+  detail: schemeDetail(scheme),
+  scheme,
+});
