@@ -15,7 +15,7 @@ export interface SchemeNavs {
 export const bytesOfNavs = ({ days, prices }: NavHistory): number => 500 + days.byteLength + prices.byteLength;
 
 const cache = new LRUCache<string, SchemeNavs>({
-  maxSize: 80 * MEGABYTE,
+  maxSize: 64 * MEGABYTE,
   sizeCalculation: ({ history }) => bytesOfNavs(history),
 });
 
