@@ -20,3 +20,6 @@ const version = files.reduce((hash, file) => hash.update(readFileSync(join(serve
 const build = { version: version.digest('hex'), files: files.map((file) => `/${file.replaceAll(sep, '/')}`) };
 
 writeFileSync(join(served, WORKER), `self.build = ${JSON.stringify(build)};\n${readFileSync(join(exported, WORKER))}`);
+
+// After the list is made, so that the service worker does not fetch it for everyone.
+await import('./publish-pdfjs.mjs');

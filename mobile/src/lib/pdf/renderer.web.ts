@@ -27,9 +27,6 @@ export async function loadRenderer(): Promise<typeof Pdfjs> {
 export const DOCUMENT_OPTIONS = {
   cMapUrl: `${FOLDER}cmaps/`,
   standardFontDataUrl: `${FOLDER}standard_fonts/`,
-  // Also holds the plain JavaScript image decoder that is used in place of WebAssembly.
   wasmUrl: `${FOLDER}wasm/`,
-  // The Content-Security-Policy allows neither.
-  useWasm: false,
   isEvalSupported: false,
 };
