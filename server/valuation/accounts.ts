@@ -1,5 +1,6 @@
 /** Replays a client's funds together, since a transfer carries cost from one into another. */
 import { type Book, type Entry, post } from './book';
+import { withMatchedTransfers } from './matching';
 import type { Quotes } from './quotes';
 import { type FundLedger, isCounted, type LedgerRow } from './rows';
 import { replayUnits, type UnitStep } from './units';
@@ -49,7 +50,8 @@ function departuresByLink(funds: readonly Fund[]): Map<string | null, Departure>
   return departures;
 }
 
-export function replayFunds(funds: readonly Fund[]): Account[] {
+export function replayFunds(stored: readonly Fund[]): Account[] {
+  const funds = withMatchedTransfers(stored);
   const departures = departuresByLink(funds);
   const departureFor = (row: LedgerRow, fundIndex: number): Departure | undefined => {
     const departure = row.kind === 'buy' ? departures.get(transferLink(row)) : undefined;

@@ -98,3 +98,8 @@ test('a ratio is a change within 20% of a power of ten', () => {
   const ratios = [1.15, 7.9, 8, 12, 12.1, 100.04, 1200, 0.08, 0.12, 0.13, 0.001, 10_000];
   expect(ratios.map(faceValuePower)).toEqual([0, 0, 1, 1, 0, 2, 3, -1, -1, 0, -3, 0]);
 });
+
+test('a NAV published with a misplaced point leaves the units as they were', () => {
+  const navs = { '2026-01-01': 20, '2026-01-02': 2010, '2026-01-05': 20.2 };
+  expect(valueFund(fund([buy('2026-01-01', 1000.123, 20)], navs))).toMatchObject({ units: '1000.123', twrPct: '1.00' });
+});

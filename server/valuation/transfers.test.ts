@@ -85,3 +85,19 @@ test('units given away leave at cost, and book nothing', () => {
     bridge: { moneyOutInr: '400.00' },
   });
 });
+
+test('plain transfers out of one fund and into another on one day are one transfer', () => {
+  const plain = { origin: 'transfer' } as const;
+  const leaving = (id, units) => named(id, [buy('2024-01-01', units, 10), sell('2025-01-01', units, 15, plain)]);
+  const arriving = (id, units, nav) => named(id, [buy('2025-01-01', units, nav, plain)]);
+  const { funds } = valuePortfolio([
+    leaving('A', 100),
+    leaving('B', 300),
+    arriving('C', 150, 30.01),
+    arriving('D', 50, 30),
+  ]);
+  expect(funds.slice(0, 2)).toMatchObject([
+    { id: 'C', costInr: '3000.00' },
+    { id: 'D', costInr: '1000.00' },
+  ]);
+});

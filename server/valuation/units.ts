@@ -52,26 +52,37 @@ function applyRows(replay: UnitReplay, rows: readonly LedgerRow[]): void {
   }
 }
 
-function impliedLegs({ day, times, over }: FaceValueChange, held: Units, quotes: Quotes): LedgerRow[] {
-  if (held === 0n) return [];
+/** A NAV published with a misplaced point jumps and jumps back, which must leave the units exactly as they were. */
+function restatedUnits({ steps, closingUnits }: UnitReplay, { times, over }: FaceValueChange): Units {
+  const previous = steps.at(-1)?.change;
+  const undoesPrevious = previous?.legs.length === 0 && previous.times === over && previous.over === times;
+  return undoesPrevious ? steps.at(-2)!.row.units : divide(closingUnits * over, times);
+}
+
+function impliedLegs(replay: UnitReplay, change: FaceValueChange): LedgerRow[] {
+  if (replay.closingUnits === 0n) return [];
+  const { day } = change;
   const date = fromDayNumber(day);
-  const leg = { seq: 0, date, day, origin: 'transfer', cause: 'face_value', amount: 0n, reversedOn: null } as const;
   const linkId = `face-value-${date}`;
-  return [
-    { ...leg, id: `${linkId}-out`, linkId, kind: 'sell', units: held, nav: priceOn(quotes, day - 1) ?? 0n },
-    {
-      ...leg,
-      id: `${linkId}-in`,
-      linkId,
-      kind: 'buy',
-      units: divide(held * over, times),
-      nav: priceOn(quotes, day) ?? 0n,
-    },
-  ];
+  const leg = (kind: 'buy' | 'sell', units: Units, pricedOn: number): LedgerRow => ({
+    id: `${linkId}-${kind}`,
+    seq: 0,
+    date,
+    day,
+    kind,
+    origin: 'transfer',
+    cause: 'face_value',
+    units,
+    nav: priceOn(replay.quotes, pricedOn) ?? 0n,
+    amount: 0n,
+    linkId,
+    reversedOn: null,
+  });
+  return [leg('sell', replay.closingUnits, day - 1), leg('buy', restatedUnits(replay, change), day)];
 }
 
 function applyChange(replay: UnitReplay, change: FaceValueChange): void {
-  const legs = change.legs.length > 0 ? change.legs : impliedLegs(change, replay.closingUnits, replay.quotes);
+  const legs = change.legs.length > 0 ? change.legs : impliedLegs(replay, change);
   const leftOver = replay.closingUnits - unitsOfKind(legs, 'sell');
   const applyLegs = (kind: 'buy' | 'sell'): void => {
     for (const leg of legs)
