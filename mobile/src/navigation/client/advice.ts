@@ -1,6 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { fetchAdviceAhead } from '../../api/advice';
 import { RecommendationScreen } from '../../screens/client/advice/RecommendationScreen';
-import { RecommendationsScreen } from '../../screens/client/advice/RecommendationsScreen';
+import { RecommendationsScreen, usePendingCount } from '../../screens/client/advice/RecommendationsScreen';
 import { screen, tab } from '../define';
 
 export const adviceTab = tab({
@@ -10,4 +11,6 @@ export const adviceTab = tab({
     Recommendations: screen('advice', RecommendationsScreen),
     Recommendation: screen('advice/:id', RecommendationScreen),
   },
+  useBadge: usePendingCount,
+  fetchAhead: fetchAdviceAhead,
 });

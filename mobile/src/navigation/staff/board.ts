@@ -1,6 +1,7 @@
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { ActionScreen } from '../../screens/staff/board/ActionScreen';
-import { BoardScreen } from '../../screens/staff/board/BoardScreen';
+import { BoardScreen, useOpenCount } from '../../screens/staff/board/BoardScreen';
+import { RecordTransactionScreen } from '../../screens/staff/board/RecordTransactionScreen';
 import { screen, tab } from '../define';
 
 export const boardTab = tab({
@@ -10,5 +11,7 @@ export const boardTab = tab({
   screens: {
     Board: screen('board', BoardScreen),
     Action: screen('board/:id', ActionScreen),
+    RecordTransaction: screen('board/:id/transaction', RecordTransactionScreen),
   },
+  useBadge: useOpenCount,
 });

@@ -1,6 +1,78 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui';
+import { ownAdvice, useRecommendations } from '../../../api/advice';
+import { BADGE_POLL_MS } from '../../../api/badges';
+import { ActionProgress } from '../../../components/advice/ActionProgress';
+import { AdviceCard } from '../../../components/advice/AdviceCard';
+import { bySession } from '../../../components/advice/sessionGroups';
+import { ListScreen, Segmented } from '../../../components/ui';
+import { useNav } from '../../../navigation';
 
-export function RecommendationsScreen(_params: { tab?: 'pending' | 'decided' | 'actions' }): ReactElement {
-  return <Screen title="Recommendations" />;
+type Tab = 'pending' | 'decided' | 'actions';
+
+const EMPTY = {
+  pending: {
+    icon: Lightbulb,
+    title: 'Nothing to decide',
+    message: 'When your advisor recommends something, it will wait for you here.',
+  },
+  decided: {
+    icon: CircleCheck,
+    title: 'No decisions yet',
+    message: 'Recommendations that you approve or reject are kept here.',
+  },
+  actions: {
+    icon: ListChecks,
+    title: 'No actions yet',
+    message: 'Approve a recommendation, and you can follow it here until it is done.',
+  },
+};
+
+const POLL = { pollMs: BADGE_POLL_MS };
+
+export const usePendingCount = (): number | undefined =>
+  useRecommendations(ownAdvice('pending'), POLL).data?.items.length;
+
+export function RecommendationsScreen({ tab: asked }: { tab?: Tab }): ReactElement {
+  const nav = useNav();
+  const tab = asked === 'decided' || asked === 'actions' ? asked : 'pending';
+  const isActions = tab === 'actions';
+  const options = [
+    { value: 'pending', label: 'Pending', count: usePendingCount() },
+    { value: 'decided', label: 'Decided' },
+    { value: 'actions', label: 'Actions' },
+  ] as const;
+
+  return (
+    <ListScreen
+      title="Recommendations"
+      query={useRecommendations(ownAdvice(isActions ? 'approved' : tab), POLL)}
+      header={
+        <Segmented
+          label="Recommendations"
+          options={options}
+          value={tab}
+          onChange={(next) => nav.setParams({ tab: next })}
+        />
+      }
+      empty={EMPTY[tab]}
+      layout={isActions ? 'rows' : 'cards'}
+      sections={isActions ? bySession : undefined}
+      renderItem={(advice) => {
+        const open = (): void => nav.go('Recommendation', { id: advice.id });
+        return isActions ? (
+          <ActionProgress
+            action={advice}
+            onOpen={open}
+            onOpenFund={(id) => nav.go('Fund', { id })}
+            onContact={() => nav.go('Contacts')}
+          />
+        ) : (
+          <AdviceCard advice={advice} onPress={open} />
+        );
+      }}
+    />
+  );
 }

@@ -1,6 +1,112 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui';
+import { ACTION_LABELS, type ActionStatus } from '@shared/actions';
+import type { Action, BoardFilter } from '@shared/contracts/actions';
+import { formatTime } from '@shared/format';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { LIVE, useBoardSummary } from '../../../api/actions';
+import { BoardCard } from '../../../components/advice/BoardCard';
+import { BoardFilters, OpenTotal } from '../../../components/advice/BoardFilters';
+import { Lanes } from '../../../components/advice/Lanes';
+import { ACTION_ICONS, ACTION_TONES } from '../../../components/advice/status';
+import { ListScreen, Row, Screen, SearchField, Segmented, Stack, Text } from '../../../components/ui';
+import { useDebounced } from '../../../hooks/useDebounced';
+import { useMoney } from '../../../hooks/useMoney';
+import { useNav } from '../../../navigation';
+import { useIsWide } from '../../../theme';
+import { RegisterButton } from '../advice/RegisterButton';
+import { useDesk } from './useDesk';
+import { useLanes } from './useLanes';
+
+const TITLE = 'Action board';
+
+export const useOpenCount = (): number | undefined => useBoardSummary({}, LIVE).data?.open.count;
 
 export function BoardScreen(): ReactElement {
-  return <Screen title="Action board" />;
+  const nav = useNav();
+  const money = useMoney();
+  const isWide = useIsWide();
+  const desk = useDesk();
+  const [filter, setFilter] = useState<BoardFilter>('all');
+  const [typed, setTyped] = useState('');
+  const [shown, setShown] = useState<ActionStatus>('not_started');
+  const summary = useBoardSummary({}, LIVE);
+  const lanes = useLanes({ filter, q: useDebounced(typed.trim()), summary: summary.data });
+
+  const subtitle = <OpenTotal open={summary.data?.open} />;
+  const search = <SearchField label="Search client or instrument" value={typed} onChange={setTyped} />;
+  const filters = <BoardFilters summary={summary.data} value={filter} onChange={setFilter} />;
+  const renderCard = (action: Action): ReactElement => (
+    <BoardCard
+      action={action}
+      next={action.actionStatus === 'done' ? undefined : desk.movesOf(action)[0]}
+      onRecord={action.actionStatus === 'done' ? desk.recordingOf(action)?.run : undefined}
+      onOpen={() => nav.go('Action', { id: action.id })}
+      onMenu={() => desk.openMenu(action)}
+      onResend={() => desk.resend(action)}
+    />
+  );
+
+  const board = isWide ? (
+    <Screen
+      title={TITLE}
+      subtitle={subtitle}
+      width="full"
+      scroll={false}
+      query={summary}
+      right={
+        <Row>
+          <View style={{ width: 264 }}>{search}</View>
+          <RegisterButton />
+        </Row>
+      }
+      header={
+        <Row gap="lg">
+          {filters}
+          <Text variant="caption" color="muted" align="right">
+            Age counts from the client’s approval{summary.loadedAt && ` · Updated ${formatTime(summary.loadedAt)}`}
+          </Text>
+        </Row>
+      }
+    >
+      <Lanes lanes={Object.values(lanes)} renderCard={renderCard} />
+    </Screen>
+  ) : (
+    <ListScreen
+      title={TITLE}
+      right={<RegisterButton />}
+      layout="cards"
+      query={lanes[shown].cards}
+      renderItem={renderCard}
+      empty={{
+        icon: ACTION_ICONS[shown],
+        tone: ACTION_TONES[shown],
+        title: `Nothing under ${ACTION_LABELS[shown]}`,
+        message: lanes[shown].emptyText,
+      }}
+      header={
+        <Stack gap="sm">
+          {subtitle}
+          {search}
+          {filters}
+          <Segmented
+            label="Lane"
+            value={shown}
+            onChange={setShown}
+            options={Object.values(lanes).map(({ status, count = ' ', amountInr }) => ({
+              value: status,
+              label: ACTION_LABELS[status],
+              detail: Number(amountInr) > 0 ? `${count} · ${money.short(amountInr ?? '0')}` : count,
+            }))}
+          />
+        </Stack>
+      }
+    />
+  );
+
+  return (
+    <>
+      {board}
+      {desk.sheet}
+    </>
+  );
 }

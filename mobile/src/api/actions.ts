@@ -1,0 +1,16 @@
+import { actionRoutes as routes } from '@shared/contracts/actions';
+import { mutation, pagedQuery, query } from './core';
+
+/** How soon a colleague's change shows on the board. */
+export const LIVE = { pollMs: 10_000 };
+
+export const useActions = pagedQuery(routes.list);
+export const useBoardSummary = query(routes.summary);
+export const useAssignees = query(routes.assignees);
+export const useFolios = query(routes.folios);
+
+export const useMoveAction = mutation(routes.move);
+export const useAssignAction = mutation(routes.assign);
+export const useAddActionNote = mutation(routes.addNote);
+export const useResendApproval = mutation(routes.resend);
+export const useRecordTransaction = mutation(routes.record);

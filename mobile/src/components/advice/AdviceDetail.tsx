@@ -1,0 +1,75 @@
+/** The parts of a recommendation's page that the client, the advisor and the desk all see. */
+import type { RecommendationSummary } from '@shared/contracts/recommendations';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import { Card, Money, Notice, Row, Section, Stack, Text, ValueRow } from '../ui';
+import { sessionLabel } from './wording';
+
+interface Props {
+  advice: RecommendationSummary;
+}
+
+export function AdviceHeading({ advice, children }: Props & { children: ReactNode }): ReactElement {
+  return (
+    <Stack>
+      <Row wrap>{children}</Row>
+      <Text role="heading" aria-level={2} variant="heading" selectable>
+        {advice.title}
+      </Text>
+    </Stack>
+  );
+}
+
+export function AdviceFacts({ advice, forStaff }: Props & { forStaff?: boolean }): ReactElement {
+  return (
+    <Card layout="rows">
+      {advice.amountInr !== null && (
+        <Stack gap="none" style={styles.amount}>
+          <Text variant="label" color="muted">
+            Amount
+          </Text>
+          <Money variant="hero" amount={advice.amountInr} />
+        </Stack>
+      )}
+      {forStaff && <ValueRow label="Client" value={advice.clientName} />}
+      <ValueRow label="Instrument" value={advice.instrument} />
+      {forStaff && advice.schemeCode !== null && <ValueRow label="Scheme code" value={advice.schemeCode} />}
+      {advice.session && <ValueRow label="Review session" value={sessionLabel(advice.session)} />}
+      <ValueRow label="Advisor" value={advice.advisorName} />
+    </Card>
+  );
+}
+
+export function Rationale({ advice, title }: Props & { title: string }): ReactElement {
+  return (
+    <Section title={title}>
+      {advice.rationale.split(/\n\s*\n/).map((paragraph, index) => (
+        <Text key={index} variant="prose" selectable style={styles.paragraph}>
+          {paragraph}
+        </Text>
+      ))}
+    </Section>
+  );
+}
+
+export function ReissueLinks({ advice, onOpen }: Props & { onOpen: (id: string) => void }): ReactElement {
+  const link = (id: string | null, text: string, label: string): ReactNode =>
+    id !== null && (
+      <Notice tone="info" icon={RotateCcw} action={{ label, onPress: () => onOpen(id) }}>
+        {text}
+      </Notice>
+    );
+  return (
+    <>
+      {link(advice.reissuedFromId, 'This replaces an earlier recommendation.', 'See earlier')}
+      {link(advice.reissuedAsId, 'This was reissued as a new recommendation.', 'See new')}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { paddingTop: space.md, paddingBottom: space.lg },
+  paragraph: { paddingHorizontal: 2 },
+});

@@ -1,0 +1,57 @@
+import { OVERDUE_AFTER_DAYS } from '@shared/actions';
+import { BOARD_FILTERS, type BoardFilter, type BoardSummary } from '@shared/contracts/actions';
+import { formatCount } from '@shared/format';
+import Clock from 'lucide-react-native/icons/clock';
+import MailX from 'lucide-react-native/icons/mail-x';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Chip, Money, Row, Text } from '../ui';
+
+const CHIPS: Record<BoardFilter, ComponentProps<typeof Chip>> = {
+  all: { label: 'All' },
+  mine: { label: 'Mine', icon: UserRound },
+  email_failed: { label: 'Email failed', icon: MailX, iconColor: 'loss' },
+  overdue: { label: `Open over ${OVERDUE_AFTER_DAYS} days`, icon: Clock, iconColor: 'accent' },
+};
+
+interface BoardFiltersProps {
+  summary: BoardSummary | undefined;
+  value: BoardFilter;
+  onChange: (filter: BoardFilter) => void;
+}
+
+export function BoardFilters({ summary, value, onChange }: BoardFiltersProps): ReactElement {
+  const countOf = (filter: BoardFilter): number | undefined =>
+    summary && Object.values(summary.lanes[filter]).reduce((total, { count }) => total + count, 0);
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <Row role="radiogroup" aria-label="Filter">
+        {BOARD_FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            {...CHIPS[filter]}
+            count={countOf(filter)}
+            selected={filter === value}
+            onPress={() => onChange(filter)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+/** `6 open actions worth ₹14,23,400.00 across 5 clients` */
+export function OpenTotal({ open }: { open: BoardSummary['open'] | undefined }): ReactElement {
+  if (!open?.count) return <Text color="muted">{open ? 'No open actions' : ' '}</Text>;
+  return (
+    <Text color="muted">
+      <Text weight="semibold" color="text">
+        {formatCount(open.count, 'open action')}
+      </Text>
+      {' worth '}
+      <Money amount={open.amountInr} color="text" />
+      {` ${open.clients === 1 ? 'for' : 'across'} ${formatCount(open.clients, 'client')}`}
+    </Text>
+  );
+}

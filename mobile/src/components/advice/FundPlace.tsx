@@ -1,0 +1,42 @@
+import type { Position } from '@shared/contracts/recommendations';
+import { formatDate, formatPercent } from '@shared/format';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Card, gainColor, Icon, Money, ProgressBar, Row, Section, Stack, Text } from '../ui';
+
+interface FundPlaceProps {
+  title: string;
+  positions: readonly Position[] | undefined;
+  onOpenFund: (holdingId: string) => void;
+}
+
+/** What the recommended fund is worth to the client now, and how much of their portfolio it is. */
+export function FundPlace({ title, positions = [], onOpenFund }: FundPlaceProps): ReactElement | null {
+  const navDate = positions[0]?.navDate;
+  if (positions.length === 0) return null;
+  return (
+    <Section title={title} detail={navDate && `NAV of ${formatDate(navDate)}`}>
+      {positions.map((position) => (
+        <Card key={position.holdingId} onPress={() => onOpenFund(position.holdingId)}>
+          <Stack gap="sm">
+            <Row>
+              <Row grow wrap justify="space-between" style={{ rowGap: 0 }}>
+                <Money variant="subheading" amount={position.currentValueInr} />
+                <Text variant="label" color={gainColor(position.totalGainInr)}>
+                  <Money signed short amount={position.totalGainInr} />
+                  {` (${formatPercent(position.absoluteReturnPct, { signed: true })})`}
+                </Text>
+              </Row>
+              <Icon icon={ChevronRight} size={16} />
+            </Row>
+            <ProgressBar label="Share of the portfolio" value={Number(position.sharePct) / 100} />
+            <Text variant="caption" color="muted">
+              {`${formatPercent(position.sharePct)} of the portfolio`}
+              {positions.length > 1 && position.folio !== null && ` · Folio ${position.folio}`}
+            </Text>
+          </Stack>
+        </Card>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,147 @@
+import { type Recommendation, recommendationFields } from '@shared/contracts/recommendations';
+import { SESSION_STATUS_LABELS } from '@shared/sessions';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import {
+  useAddRecommendation,
+  useDeleteRecommendation,
+  useEditRecommendation,
+  useRecommendation,
+} from '../../../api/advice';
+import { skip } from '../../../api/core';
+import { useScheme } from '../../../api/navs';
+import { useSessions } from '../../../api/sessions';
+import { sessionLabel } from '../../../components/advice/wording';
+import { type Form, FormScreen, PickerField, TextField, useContractForm } from '../../../components/forms';
+import { Loaded, Notice } from '../../../components/ui';
+import { useNav } from '../../../navigation';
+import { ForClient } from '../accounts/ForClient';
+import { SchemeField } from '../market/SchemeField';
+
+type AdviceForm = Form<z.input<typeof recommendationFields>, z.output<typeof recommendationFields>>;
+
+const useAdviceForm = (start: Partial<Recommendation>): AdviceForm =>
+  useContractForm(recommendationFields, {
+    title: start.title ?? '',
+    schemeCode: start.schemeCode ?? '',
+    instrument: start.instrument ?? '',
+    amountInr: start.amountInr ?? '',
+    sessionId: start.sessionId ?? '',
+    rationale: start.rationale ?? '',
+  });
+
+function AdviceFields({ form, clientId }: { form: AdviceForm; clientId: string }): ReactElement {
+  const sessions = useSessions({ query: { clientId, limit: 200 } });
+  const schemeCode = useWatch({ control: form.control, name: 'schemeCode' });
+  const scheme = useScheme(schemeCode ? { params: { schemeCode } } : skip).data;
+  const options = (sessions.data?.items ?? []).map((session) => ({
+    value: session.id,
+    label: sessionLabel(session),
+    detail: SESSION_STATUS_LABELS[session.status],
+  }));
+  return (
+    <>
+      <ForClient clientId={clientId} />
+      <TextField form={form} name="title" label="Title" placeholder="Add to your large-cap core" />
+      <SchemeField
+        form={form}
+        name="schemeCode"
+        label="Scheme (optional)"
+        valueLabel={scheme?.name}
+        noneLabel="Not a mutual fund"
+        hint="With a scheme, the purchase or sale can be recorded from the action board."
+        onPick={(picked) =>
+          picked && form.setValue('instrument', picked.name, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+      <TextField form={form} name="instrument" label="Instrument" />
+      <TextField form={form} name="amountInr" label="Amount (optional)" kind="amount" />
+      <PickerField
+        form={form}
+        name="sessionId"
+        label="Review session"
+        options={[...options, { value: '', label: 'Between sessions' }]}
+        isLoading={sessions.isFetching}
+      />
+      <TextField
+        form={form}
+        name="rationale"
+        label="Rationale"
+        kind="multiline"
+        hint="The client reads this before deciding."
+      />
+    </>
+  );
+}
+
+function NewAdvice({ clientId, original }: { clientId: string; original?: Recommendation }): ReactElement {
+  const nav = useNav();
+  const add = useAddRecommendation();
+  // Advice usually follows the latest review.
+  const latestReview = useSessions({ query: { clientId, status: 'completed', limit: 1 } }).data?.items[0];
+  const form = useAdviceForm({ ...original, sessionId: latestReview?.id ?? original?.sessionId });
+  return (
+    <FormScreen
+      title={original ? 'Reissue' : 'New recommendation'}
+      form={form}
+      submitLabel="Send to client"
+      savedMessage="Sent to the client"
+      onSubmit={(fields) => add({ body: { ...fields, clientId, reissuedFromId: original?.id } })}
+      onSaved={({ id }) =>
+        original ? nav.backTo('Advice', { clientId, id }) : nav.replace('Advice', { clientId, id })
+      }
+    >
+      {original?.rejectReason && <Notice tone="loss">{`The client’s reason: ${original.rejectReason}`}</Notice>}
+      <AdviceFields form={form} clientId={clientId} />
+    </FormScreen>
+  );
+}
+
+function EditAdvice({ advice }: { advice: Recommendation }): ReactElement {
+  const { id, clientId, version } = advice;
+  const nav = useNav();
+  const [edit, remove] = [useEditRecommendation(), useDeleteRecommendation()];
+  const form = useAdviceForm(advice);
+  return (
+    <FormScreen
+      title="Edit recommendation"
+      form={form}
+      savedMessage="Recommendation updated"
+      onSubmit={(fields) => edit({ params: { id }, body: { ...fields, version } })}
+      remove={{
+        label: 'Delete recommendation',
+        question: 'Delete this recommendation?',
+        run: () => remove({ params: { id } }),
+        onRemoved: () => nav.backTo('ClientRecommendations', { clientId }),
+      }}
+    >
+      <AdviceFields form={form} clientId={clientId} />
+    </FormScreen>
+  );
+}
+
+interface Params {
+  clientId: string;
+  id: string;
+}
+
+export function NewRecommendationScreen({ clientId }: { clientId: string }): ReactElement {
+  return <NewAdvice clientId={clientId} />;
+}
+
+export function ReissueRecommendationScreen({ id }: Params): ReactElement {
+  return (
+    <Loaded title="Reissue" query={useRecommendation({ params: { id } })}>
+      {(original) => <NewAdvice clientId={original.clientId} original={original} />}
+    </Loaded>
+  );
+}
+
+export function EditRecommendationScreen({ id }: Params): ReactElement {
+  return (
+    <Loaded title="Edit recommendation" query={useRecommendation({ params: { id } })}>
+      {(advice) => <EditAdvice advice={advice} />}
+    </Loaded>
+  );
+}

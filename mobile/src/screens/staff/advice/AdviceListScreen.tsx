@@ -1,0 +1,82 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useRecommendations } from '../../../api/advice';
+import { BADGE_POLL_MS } from '../../../api/badges';
+import { useClients } from '../../../api/clients';
+import { AdviceCard } from '../../../components/advice/AdviceCard';
+import { PickerSheet } from '../../../components/forms';
+import { Button, ListScreen, Segmented } from '../../../components/ui';
+import { useNav } from '../../../navigation';
+import { ForClient } from '../accounts/ForClient';
+import { RegisterButton } from './RegisterButton';
+
+const VIEWS = {
+  pending: { label: 'Waiting', order: 'Longest waiting first', empty: 'Nothing is waiting for a decision' },
+  decided: { label: 'Decided', order: 'Latest decision first', empty: 'No decisions yet' },
+  rejected: { label: 'Rejected', order: 'Latest decision first', empty: 'Nothing has been rejected' },
+};
+type View = keyof typeof VIEWS;
+const OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value: value as View, label }));
+
+function ClientPicker({ onPick, onClose }: { onPick: (clientId: string) => void; onClose: () => void }): ReactElement {
+  const [q, setQ] = useState('');
+  const { data, isFetching } = useClients({ query: { q } }, { keepPrevious: true });
+  return (
+    <PickerSheet
+      title="For which client?"
+      options={data?.items.map(({ id, name, email }) => ({ value: id, label: name, detail: email })) ?? []}
+      isLoading={isFetching}
+      onSearch={setQ}
+      onPick={({ value }) => onPick(value)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** An advisor's recommendations: to one client, or to all of them. */
+export function AdviceListScreen({ clientId }: { clientId?: string }): ReactElement {
+  const nav = useNav();
+  const [status, setStatus] = useState<View>('pending');
+  const [isChoosingClient, setIsChoosingClient] = useState(false);
+  const recommendTo = (id: string): void => nav.go('NewRecommendation', { clientId: id });
+
+  return (
+    <>
+      <ListScreen
+        title="Recommendations"
+        right={<RegisterButton clientId={clientId} />}
+        header={
+          <>
+            {clientId !== undefined && <ForClient clientId={clientId} />}
+            <Segmented label="Recommendations" options={OPTIONS} value={status} onChange={setStatus} />
+          </>
+        }
+        query={useRecommendations({ query: { clientId, status } }, { pollMs: BADGE_POLL_MS })}
+        layout="cards"
+        sections={(items) => [{ title: VIEWS[status].order, items }]}
+        renderItem={(advice) => (
+          <AdviceCard
+            advice={advice}
+            view={clientId ? 'advisor' : 'all clients'}
+            onPress={() => nav.go('Advice', { clientId: advice.clientId, id: advice.id })}
+          />
+        )}
+        empty={{
+          icon: Lightbulb,
+          title: VIEWS[status].empty,
+          message: 'Clients decide on what you recommend in their own app.',
+        }}
+        footer={
+          <Button
+            needsNetwork
+            icon={Plus}
+            label="New recommendation"
+            onPress={() => (clientId ? recommendTo(clientId) : setIsChoosingClient(true))}
+          />
+        }
+      />
+      {isChoosingClient && <ClientPicker onPick={recommendTo} onClose={() => setIsChoosingClient(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ActionStatus } from '@shared/actions';
+import type { BoardFilter, BoardSummary } from '@shared/contracts/actions';
+import { fromPaise, sum, toPaise } from '@shared/decimal';
+import { groupDigits } from '@shared/format';
+import { LIVE, useActions } from '../../../api/actions';
+import type { Lane } from '../../../components/advice/Lanes';
+
+const PAGE_SIZE = 25;
+
+const WHEN_EMPTY: Record<ActionStatus, string> = {
+  not_started: 'Recommendations arrive here as clients approve them.',
+  in_progress: 'Start an action, and it moves here.',
+  done: 'Finished actions are kept here, latest first.',
+  failed: 'Actions that could not be carried out are kept here.',
+};
+
+interface View {
+  filter: BoardFilter;
+  q: string;
+  summary: BoardSummary | undefined;
+}
+
+/** A search is totalled from its cards, since the server keeps totals only for the filters. */
+function totalOfMatches({ data, hasMore }: Lane['cards']): Pick<Lane, 'count' | 'amountInr'> {
+  if (!data) return {};
+  const count = groupDigits(data.items.length);
+  if (hasMore) return { count: `${count}+` };
+  return { count, amountInr: fromPaise(sum(data.items.map(({ amountInr }) => toPaise(amountInr ?? '0')))) };
+}
+
+function useLane(status: ActionStatus, { filter, q, summary }: View): Lane {
+  const query = { actionStatus: status, filter, q: q || undefined, limit: PAGE_SIZE };
+  const cards = useActions({ query }, { ...LIVE, keepPrevious: true });
+  const total = summary?.lanes[filter][status];
+  return {
+    status,
+    cards,
+    emptyText: q || filter !== 'all' ? 'Nothing in this lane matches.' : WHEN_EMPTY[status],
+    ...(q ? totalOfMatches(cards) : total && { count: groupDigits(total.count), amountInr: total.amountInr }),
+  };
+}
+
+export function useLanes(view: View): Record<ActionStatus, Lane> {
+  return {
+    not_started: useLane('not_started', view),
+    in_progress: useLane('in_progress', view),
+    done: useLane('done', view),
+    failed: useLane('failed', view),
+  };
+}
