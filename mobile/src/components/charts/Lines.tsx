@@ -26,7 +26,7 @@ export function Lines({ layout, motion }: { layout: ChartLayout; motion: BaseMot
         </LinearGradient>
       </Defs>
       <Area scale={scale} data={gap(Math.max)} style={{ fill: `url(#${gradient})`, stroke: 'none' }} />
-      <Area scale={scale} data={gap(Math.min)} style={{ fill: colors.loss, fillOpacity: 0.18, stroke: 'none' }} />
+      <Area scale={scale} data={gap(Math.min)} style={{ fill: colors.loss, fillOpacity: 0.15, stroke: 'none' }} />
       <Curve
         scale={scale}
         data={vertices.map(({ day, base }) => ({ _x: day, _y: base }))}

@@ -2,7 +2,9 @@ import type { PortfolioPerformance } from '@shared/contracts/portfolio';
 import type { ReactElement } from 'react';
 import { space } from '../../theme';
 import { SpanBar } from '../charts/SpanBar';
-import { Card, Money, Row, Section, Text, Touchable } from '../ui';
+import { Card, Section, Text, Touchable } from '../ui';
+
+import { FundHeading } from './FundHeading';
 
 const SIDES = [
   { side: 'added', title: 'Added most', none: 'No fund gained in this range.', color: 'teal' },
@@ -28,10 +30,7 @@ export function Contributors({ contributors, onOpenFund }: ContributorsProps): R
         )}
         {contributors[side].map((fund) => (
           <Touchable key={fund.id} onPress={() => onOpenFund(fund.id)} style={{ gap: 6, paddingVertical: 10 }}>
-            <Row align="flex-start" justify="space-between" gap="md">
-              <Text numberOfLines={3}>{fund.name}</Text>
-              <Money signed amount={fund.gainInr} />
-            </Row>
+            <FundHeading signed name={fund.name} amount={fund.gainInr} />
             <SpanBar from={0} size={sizeOf(fund) / largest} color={color} />
           </Touchable>
         ))}

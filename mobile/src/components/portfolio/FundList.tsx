@@ -25,17 +25,19 @@ export function FundList({ funds, onOpen }: FundListProps): ReactElement {
 
   return (
     <Section
-      title={`Funds · ${held.length}`}
+      title={held.length > 0 ? `Funds · ${held.length}` : 'Funds'}
       detail={held.length > 1 && <OrderControl order={order} onChange={setOrder} />}
     >
       {held.length > 0 && (
         <>
           <Card style={styles.card}>
-            <View style={styles.shares}>
-              <ShareBar
-                parts={held.map((fund, rank) => ({ size: Number(fund.currentValueInr), color: colorOfRank(rank) }))}
-              />
-            </View>
+            {held.length > 1 && (
+              <View style={styles.shares}>
+                <ShareBar
+                  parts={held.map((fund, rank) => ({ size: Number(fund.currentValueInr), color: colorOfRank(rank) }))}
+                />
+              </View>
+            )}
             <Divided>
               {sortFunds(held, order).map((fund) => (
                 <FundRow
@@ -112,8 +114,8 @@ function ClosedFunds({ funds, onOpen, startsOpen }: FundListProps & { startsOpen
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 0 },
-  shares: { marginBottom: 2 },
+  card: { paddingVertical: 0 },
+  shares: { marginTop: space.lg, marginBottom: 2 },
   orders: { marginVertical: -14, marginRight: -space.sm },
   sortBy: { marginRight: space.xs },
   order: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },

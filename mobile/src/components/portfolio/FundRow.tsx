@@ -6,8 +6,9 @@ import { StyleSheet } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
 import { type ColorName, space } from '../../theme';
 import { Sparkline } from '../charts/Trend';
-import { gainColor, Money, Pill, Row, Swatch, Text, Touchable } from '../ui';
+import { gainColor, Pill, Row, Swatch, Text, Touchable } from '../ui';
 import { asReturn } from './figures/figure';
+import { FundHeading } from './FundHeading';
 import type { FundOrder } from './fundOrder';
 
 interface FundRowProps {
@@ -28,12 +29,7 @@ export function FundRow({ fund, color, order, onPress }: FundRowProps): ReactEle
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Row align="flex-start" justify="space-between" gap="md">
-        <Text variant="strong" numberOfLines={3}>
-          {fund.name}
-        </Text>
-        <Money amount={fund.currentValueInr} />
-      </Row>
+      <FundHeading name={fund.name} amount={fund.currentValueInr} />
       <Row>
         <Swatch color={color} />
         <Row grow gap="none">

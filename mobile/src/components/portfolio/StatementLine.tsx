@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
 import { space } from '../../theme';
-import { Money, Row, Text, Touchable } from '../ui';
+import { Row, Text, Touchable } from '../ui';
 import { navText } from './figures/holding';
+
+import { FundHeading } from './FundHeading';
 
 /** A fund as a registrar's statement lists it. */
 export function StatementLine({ fund, onPress }: { fund: FundSummary; onPress: () => void }): ReactElement {
@@ -22,13 +24,10 @@ export function StatementLine({ fund, onPress }: { fund: FundSummary; onPress: (
   ];
   return (
     <Touchable onPress={onPress} style={styles.line}>
-      <Row align="flex-start" justify="space-between" gap="md">
-        <Text variant="strong">
-          {fund.name}
-          {fund.folio && <Text variant="caption" color="muted">{`\nFolio ${fund.folio}`}</Text>}
-        </Text>
-        <Money amount={fund.currentValueInr} />
-      </Row>
+      <View>
+        <FundHeading name={fund.name} amount={fund.currentValueInr} />
+        {fund.folio ? <Text variant="caption" color="muted">{`Folio ${fund.folio}`}</Text> : null}
+      </View>
       <Row wrap align="flex-start">
         {cells.map(({ label, text, isOld }) => (
           <View key={label} style={styles.cell}>

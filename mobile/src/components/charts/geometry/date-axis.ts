@@ -7,8 +7,8 @@ export interface DateTick {
   anchor: 'start' | 'middle' | 'end';
 }
 
-/** A generous width for one character of an axis label. */
-export const LABEL_CHARACTER_WIDTH = 6.6;
+/** The width of an average character of an axis label. */
+export const LABEL_CHARACTER_WIDTH = 6;
 const LABEL_GAP = 8;
 const TICK_SPACING = { days: 56, months: 38 };
 const MONTH_STEPS = [1, 3, 6, 12, 24, 36, 60, 120];

@@ -100,3 +100,7 @@ export function totalGain(figures: Figures, money: MoneyFormat): Figure {
 
 export const returnFigures = (figures: Figures, money: MoneyFormat): Figure[] =>
   [totalInvested, unrealizedGain, realizedGain, dividends, absoluteReturn, xirr].map((build) => build(figures, money));
+
+export const netInvestedNote = ({ netInvestedInr }: Figures): string =>
+  'Net invested is purchases less redemptions and dividends, so the gap between the two lines is your total gain.' +
+  (isNegative(netInvestedInr) ? ' It is below zero because you have taken out more than you put in.' : '');

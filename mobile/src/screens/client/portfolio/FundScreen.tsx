@@ -16,6 +16,7 @@ import { frameOf } from './frame';
 import { type PortfolioView, useView, type ViewParams } from './view';
 
 const RECENT_TRANSACTIONS = 5;
+const LONG_NAME = 64;
 
 export function FundScreen({ id, ...params }: ViewParams & { id: string }): ReactElement {
   const view = useView(params);
@@ -38,7 +39,12 @@ function Fund({ fund, view }: { fund: FundPerformance; view: PortfolioView }): R
   return (
     <>
       <Stack gap="none" style={{ paddingHorizontal: 2 }}>
-        <Text role="heading" aria-level={2} variant="heading">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={fund.name.length > LONG_NAME ? 'subheading' : 'heading'}
+          weight="bold"
+        >
           {fund.name}
         </Text>
         {description !== '' && (

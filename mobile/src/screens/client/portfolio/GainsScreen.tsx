@@ -9,6 +9,7 @@ import { FigureGrid } from '../../../components/portfolio/FigureGrid';
 import { bookedFigures } from '../../../components/portfolio/figures/booked';
 import { Button, Chip, ListScreen, type ListSection, Money, Row, Text } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
+import { useIsWide } from '../../../theme';
 import { frameOf } from './frame';
 import { type PortfolioView, useView, type ViewParams } from './view';
 
@@ -64,12 +65,14 @@ interface SummaryProps {
 
 function Summary({ gains, year, onYear, view }: SummaryProps): ReactElement {
   const money = useMoney();
+  const isWide = useIsWide();
   const saveCsv = useSaveGainsCsv();
   const chosen = year?.financialYear;
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row role="radiogroup" aria-label="Financial year">
+      {/* A mouse can't drag a row sideways, so on a wide screen the years wrap. */}
+      <ScrollView horizontal={!isWide} showsHorizontalScrollIndicator={false}>
+        <Row wrap={isWide} role="radiogroup" aria-label="Financial year" style={{ rowGap: 0 }}>
           <Chip label="All years" selected={!year} onPress={() => onYear(undefined)} />
           {gains.years.map(({ financialYear }) => (
             <Chip

@@ -5,6 +5,7 @@ import { skip } from '../../../api/core';
 import { useComparison } from '../../../api/portfolio';
 import { useSips } from '../../../api/sips';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
+import { netInvestedNote } from '../../../components/portfolio/figures/returns';
 import { Footnote } from '../../../components/portfolio/Footnote';
 import { FundList } from '../../../components/portfolio/FundList';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
@@ -86,10 +87,7 @@ function Portfolio({ performance, view }: { performance: PortfolioPerformance; v
             onOpen={(name) => nav.go(name, { ...scope, range })}
           />
           {sips && <SipList sips={sips} onOpenFund={openFund} />}
-          <Footnote>
-            Net invested is purchases less redemptions and dividends, so the gap between the two lines is your total
-            gain.
-          </Footnote>
+          <Footnote>{netInvestedNote(performance)}</Footnote>
         </>
       }
     />

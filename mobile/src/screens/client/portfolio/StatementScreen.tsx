@@ -99,7 +99,7 @@ function Holdings({ performance, clientId, onOpenFund }: HoldingsProps): ReactEl
       </Section>
       <Button
         variant="secondary"
-        label={`Open the portfolio as of ${day}`}
+        label="Open the portfolio on that day"
         onPress={() => nav.backTo('Portfolio', { clientId, asOf })}
       />
     </>
