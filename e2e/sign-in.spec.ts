@@ -1,4 +1,4 @@
-import { DESK, expect, openTab, screenOf, signIn, submitSignIn, test } from './support';
+import { accessibilityFaults, DESK, expect, openTab, screenOf, signIn, submitSignIn, test } from './support';
 
 const tabsOf = (page) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab');
 
@@ -59,3 +59,44 @@ test('a form shows the server’s refusal beside its field, and asks before losi
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page).toHaveURL('/more');
 });
+
+test('a screen opened from another tab leads back to that tab', async ({ page, firm }) => {
+  await signIn(page, firm.client);
+  await screenOf(page).getByRole('button', { name: /to-do/i }).click();
+  await expect(page).toHaveURL('/todos');
+  await page.getByRole('button', { name: 'Back to Dashboard' }).click();
+  await expect(page).toHaveURL('/dashboard');
+  await openTab(page, 'More');
+  await expect(page).toHaveURL('/more');
+});
+
+test('the invitation’s link leads through a code to choosing a password', async ({ page, firm, server }) => {
+  const email = `invited-${firm.client.email}`;
+  const mailWith = (pattern) =>
+    server.inbox.received.flatMap(({ to, text }) => (to.includes(email) && text.match(pattern)) || [])[0];
+  await firm.admin.post('/users', { role: 'advisor', name: 'Invited Advisor', email });
+  await expect.poll(() => mailWith(/\/sign-in\/code/)).toBeDefined();
+
+  await page.goto('/sign-in/code');
+  await page.getByLabel('Email').fill(email);
+  await page.keyboard.press('Enter');
+  await expect.poll(() => mailWith(/(?<=\s)\d{6}\b/)).toBeDefined();
+  await page.getByLabel('Code').fill(mailWith(/(?<=\s)\d{6}\b/));
+  await page.keyboard.press('Enter');
+  await page.getByLabel('New password').fill('my very own password');
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL('/clients');
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`sign-in and More have no serious accessibility fault in ${colorScheme}`, async ({ page, firm }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.goto('/more');
+    await expect(page.getByLabel('Email')).toBeVisible();
+    expect(await accessibilityFaults(page)).toEqual([]);
+    await submitSignIn(page, firm.client.email);
+    await page.getByRole('switch', { name: 'Hide amounts' }).press('Space');
+    await expect(page.getByRole('switch', { name: 'Hide amounts' })).toBeChecked();
+    expect(await accessibilityFaults(page)).toEqual([]);
+  });
+}

@@ -5,6 +5,7 @@ import { createInstallation } from '../../server/testing/installation';
 import { FROM_BUILD, spawnServer } from '../../server/testing/server-process';
 
 export { ok } from '../../server/testing/api-client';
+export { accessibilityFaults } from './axe';
 export { DESK, PHONE } from './viewports';
 export { expect };
 

@@ -4,7 +4,7 @@ import { SchemeContext, useIsWide } from '../theme';
 import { BottomBar } from './BottomBar';
 import type { Tab } from './define';
 import { SideRail } from './SideRail';
-import { TabsContext, useOverflowTabs } from './tabs';
+import { detour, TabsContext, useOverflowTabs } from './tabs';
 
 export interface TabItem {
   tab: Tab;
@@ -24,6 +24,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     const tab = tabs[index];
     if (!tab || overflow.includes(tab)) return [];
     const onPress = (): void => {
+      detour.set(undefined);
       // The stack listens for this, and returns to its first screen when its own tab is pressed.
       navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
       if (tab !== current) navigation.navigate(route.name);

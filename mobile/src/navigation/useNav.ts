@@ -3,7 +3,7 @@ import { useContext, useMemo } from 'react';
 import type { ClientScreens } from './client';
 import { firstScreenOf, routeNameOf, type ScreenEntry } from './define';
 import type { StaffScreens } from './staff';
-import { TabsContext } from './tabs';
+import { detour, TabsContext } from './tabs';
 
 type AllScreens = ClientScreens & StaffScreens;
 export type ScreenName = keyof AllScreens;
@@ -38,10 +38,12 @@ export function useNav(): Nav {
     function go(name: string, params?: object): void {
       const inThisStack: readonly string[] = navigation.getState()?.routeNames ?? [];
       if (inThisStack.includes(name)) {
+        if (detour.get()?.screen === name) detour.set(undefined);
         return navigation.dispatch(CommonActions.navigate(name, params, { pop: name === inThisStack[0] }));
       }
       const tab = tabWith(name);
       if (!tab) throw new Error(`This role has no ${name} screen.`);
+      detour.set({ screen: name, from: tabs.find((other) => firstScreenOf(other) === inThisStack[0]) });
       // `initial: false` keeps the tab's first screen underneath, for Back.
       const inner = { screen: name, params, pop: true, initial: name === firstScreenOf(tab) };
       navigation.dispatch(CommonActions.navigate(routeNameOf(tab), inner));

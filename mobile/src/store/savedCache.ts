@@ -6,6 +6,7 @@ interface Entry {
   data?: object;
   error?: Failure;
   status: string;
+  originalArgs?: { url: string };
   fulfilledTimeStamp?: number;
 }
 export type Entries = Record<string, Entry>;
@@ -23,14 +24,19 @@ function storedBytes(data: object): number {
   return size;
 }
 
-/** The most recently loaded answers that fit, each as it last arrived, whatever has failed since. */
+const RECORD_ID = /[\da-f]{8}-[\da-f]{4}-/;
+const isForOneRecord = ({ originalArgs }: Entry): number => Number(RECORD_ID.test(originalArgs?.url ?? ''));
+
+/** Main screens come before single records, and then newer before older. */
+const byWorth = (a: Entry, b: Entry): number =>
+  isForOneRecord(a) - isForOneRecord(b) || (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0);
+
+/** The answers most worth keeping that fit, each as it last arrived, whatever has failed since. */
 export function entriesToSave(entries: Entries): Entries {
-  const newestFirst = Object.entries(entries).sort(
-    ([, a], [, b]) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0),
-  );
+  const ranked = Object.entries(entries).sort(([, a], [, b]) => byWorth(a, b));
   const saved: Entries = {};
   let room = SAVED_CACHE_BYTES;
-  for (const [key, { error, ...entry }] of newestFirst) {
+  for (const [key, { error, ...entry }] of ranked) {
     if (!entry.data || (error && isOutOfReach(error))) continue;
     const size = storedBytes(entry.data) + 2 * key.length + ENTRY_OVERHEAD_BYTES;
     if (size > room) continue;

@@ -37,7 +37,7 @@ export const fill = async (label: string, text: string) =>
 export async function pickMoment(label: string, value: string) {
   const timestamp = new Date(value.includes(':') ? `2000-01-15T${value}:00` : `${value}T12:00:00`).getTime();
   device.pickedAt = timestamp;
-  await press(new RegExp(`^${label}(:|$)`));
+  fireEvent.press((await screen.findAllByLabelText(label, { exact: false }))[0]!);
   if (Platform.OS === 'android') return act(async () => undefined);
   act(() => screen.UNSAFE_getByType('RNDateTimePicker' as never).props.onChange({ nativeEvent: { timestamp } }));
   await press('Done');

@@ -19,6 +19,8 @@ export type FetchAhead = (load: {
 
 /** Lets the first screen's own requests go first. */
 const HEAD_START_MS = 300;
+/** An answer newer than this many seconds is left alone; its screen reloads it on opening anyway. */
+const UNLESS_RECENT = { forceRefetch: 30 };
 
 /** Runs each plan after sign-in, and again on returning to the network or the foreground. */
 export function useFetchAhead(plans: readonly FetchAhead[]): void {
@@ -31,17 +33,23 @@ export function useFetchAhead(plans: readonly FetchAhead[]): void {
     // Staying subscribed makes a write reload these answers, where it would otherwise drop them.
     const subscriptions: { unsubscribe: () => void }[] = [];
     const hold = <T extends { unsubscribe: () => void }>(started: T): T => (subscriptions.push(started), started);
-    const keyOf = (route: Route, request?: RequestParts): CacheKey => ({ owner, url: urlOf(route.path, request) });
+    let isCancelled = false;
+    function keyOf(route: Route, request?: RequestParts): CacheKey {
+      if (isCancelled) throw new Error('A newer run or a sign-out has ended this one.');
+      return { owner, url: urlOf(route.path, request) };
+    }
     const { one, pages } = cache.endpoints;
     const load = {
-      one: (route: Route, request?: RequestParts) => hold(dispatch(one.initiate(keyOf(route, request)))).unwrap(),
+      one: async (route: Route, request?: RequestParts) =>
+        hold(dispatch(one.initiate(keyOf(route, request), UNLESS_RECENT))).unwrap(),
       pages: async (route: Route, request?: RequestParts) =>
-        (await hold(dispatch(pages.initiate(keyOf(route, request)))).unwrap()).pages[0],
+        (await hold(dispatch(pages.initiate(keyOf(route, request), UNLESS_RECENT))).unwrap()).pages[0],
       file,
     } as Parameters<FetchAhead>[0];
 
     const timer = setTimeout(() => void Promise.allSettled(plans.map((plan) => plan(load))), HEAD_START_MS);
     return () => {
+      isCancelled = true;
       clearTimeout(timer);
       subscriptions.forEach((subscription) => subscription.unsubscribe());
     };

@@ -1,12 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { useWayBack } from '../../navigation/useWayBack';
 import { Button, confirm, Screen, toast } from '../ui';
-import { confirmDiscard, Fields, SubmitButton } from './FormParts';
+import { Fields, SubmitButton } from './FormParts';
 import type { Form } from './useContractForm';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit } from './useSubmit';
 
 interface FormScreenProps<Values extends FieldValues, Parsed, Saved> {
@@ -36,7 +35,7 @@ export function FormScreen<Values extends FieldValues, Parsed, Saved>(
   props: FormScreenProps<Values, Parsed, Saved>,
 ): ReactElement {
   const { title, form, submitLabel = 'Save', onSubmit, savedMessage, onSaved, remove, footer, children } = props;
-  const back = useWayBack();
+  const back = useWayBack({ isForm: true });
   const leave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
 
   const submission = useSubmit(form, async (values) => {
@@ -81,26 +80,4 @@ export function FormScreen<Values extends FieldValues, Parsed, Saved>(
       </Fields>
     </Screen>
   );
-}
-
-/** Asks before typed text is lost. Returns how to leave without being asked, once the work is saved. */
-function useLeaveGuard(hasChanges: boolean): (go: () => void) => void {
-  const navigation = useNavigation();
-  const isFinished = useRef(false);
-
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (isFinished.current || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !hasChanges) return undefined;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [hasChanges]);
-
-  return (go) => {
-    isFinished.current = true;
-    go();
-  };
 }

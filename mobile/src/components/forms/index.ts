@@ -12,4 +12,5 @@ export { PickerSheet } from './PickerSheet';
 export { TagsField } from './TagsField';
 export { TextField } from './TextField';
 export { type Form, useContractForm } from './useContractForm';
+export { useLeaveGuard } from './useLeaveGuard';
 export { useSubmit } from './useSubmit';

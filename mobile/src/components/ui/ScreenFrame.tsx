@@ -40,7 +40,7 @@ export function ScreenFrame(
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const back = useWayBack();
+  const back = useWayBack({ isForm });
   const navigation = useNavigation();
   const refreshControl = useRefreshControl(query);
   const coversTabBar = Boolean(footer && back?.isInStack);

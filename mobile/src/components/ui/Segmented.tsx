@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { type ColorName, makeStyles, radius, space, TOUCH_TARGET } from '../../theme';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -22,19 +22,38 @@ interface SegmentedProps<T extends string> {
   onChange: (value: T) => void;
 }
 
-const MOST_EQUAL_SEGMENTS = 4;
+// Estimates, in points, of a character in a label and in a detail line, and of what surrounds them.
+const LABEL_CHARACTER = 7.2;
+const DETAIL_CHARACTER = 6.8;
+const COUNT_WIDTH = 24;
+const SEGMENT_PADDING = 10;
 
-/** One of a few views. Up to four share the width equally; more take what they need, and scroll sideways. */
+const widthOf = ({ label, count, detail = '' }: Segment<string>): number =>
+  Math.max(label.length * LABEL_CHARACTER + (count ? COUNT_WIDTH : 0), detail.length * DETAIL_CHARACTER) +
+  SEGMENT_PADDING;
+
+/** One of a few views. Segments are equal where they fit; otherwise each takes what it needs, and they scroll. */
 export function Segmented<T extends string>({ label, options, value, onChange }: SegmentedProps<T>): ReactElement {
   const styles = useStyles();
-  const isEqual = options.length <= MOST_EQUAL_SEGMENTS;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [measured, setMeasured] = useState(0);
+  const room = measured || windowWidth - 2 * space.lg;
+  const isTight = Math.max(...options.map(widthOf)) * fontScale * options.length > room;
+
+  const scroller = useRef<ScrollView>(null);
+  const isInSecondHalf = options.findIndex((option) => option.value === value) >= options.length / 2;
+  useEffect(() => {
+    if (isInSecondHalf) scroller.current?.scrollToEnd();
+    else scroller.current?.scrollTo({ x: 0 });
+  }, [isInSecondHalf, measured]);
+
   const segments = (
     <View role="tablist" aria-label={label} style={styles.segments}>
       {options.map((option) => (
         <SegmentButton
           key={option.value}
           {...option}
-          isEqual={isEqual}
+          isTight={isTight}
           isSelected={option.value === value}
           onSelect={onChange}
         />
@@ -42,37 +61,41 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
     </View>
   );
   return (
-    <View style={styles.track}>
-      {isEqual ? (
-        segments
-      ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
+    <View style={styles.track} onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}>
+      {isTight ? (
+        <ScrollView
+          ref={scroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        >
           {segments}
         </ScrollView>
+      ) : (
+        segments
       )}
     </View>
   );
 }
 
 function SegmentButton<T extends string>(
-  props: Segment<T> & { isEqual: boolean; isSelected: boolean; onSelect: (value: T) => void },
+  props: Segment<T> & { isTight: boolean; isSelected: boolean; onSelect: (value: T) => void },
 ): ReactElement {
-  const { value, label, count, detail, detailColor = 'muted', isEqual, isSelected, onSelect } = props;
+  const { value, label, count, detail, detailColor = 'muted', isTight, isSelected, onSelect } = props;
   const styles = useStyles();
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
       onPress={() => onSelect(value)}
-      style={[styles.target, isEqual && styles.equal]}
+      style={[styles.target, isTight ? styles.tight : styles.equal]}
     >
-      <View style={[styles.face, isSelected && styles.selected]}>
+      <View style={[styles.face, isTight && styles.padded, isSelected && styles.selected]}>
         <Row gap="xs">
           <Text
-            variant="label"
+            variant={isTight ? 'caption' : 'label'}
             weight="semibold"
             color={isSelected ? 'onAmber' : detail ? 'text' : 'muted'}
-            style={!isEqual && styles.roomy}
           >
             {label}
           </Text>
@@ -85,7 +108,13 @@ function SegmentButton<T extends string>(
           )}
         </Row>
         {detail !== undefined && (
-          <Text variant="micro" weight="semibold" tabular color={isSelected ? 'onAmber' : detailColor}>
+          <Text
+            variant="micro"
+            weight="semibold"
+            tabular
+            numberOfLines={1}
+            color={isSelected ? 'onAmber' : detailColor}
+          >
             {detail}
           </Text>
         )}
@@ -96,19 +125,26 @@ function SegmentButton<T extends string>(
 
 const useStyles = makeStyles((colors) => ({
   track: { backgroundColor: colors.well, borderRadius: radius.control + 2, overflow: 'hidden' },
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: 3 },
   segments: { flexGrow: 1, flexDirection: 'row' },
-  target: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: 3, borderRadius: radius.control + 2, outlineOffset: -2 },
+  target: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    padding: 3,
+    borderRadius: radius.control + 2,
+    outlineOffset: -2,
+  },
   equal: { flexBasis: 0 },
+  tight: { paddingHorizontal: 0 },
   face: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
-  roomy: { paddingHorizontal: 3 },
+  padded: { paddingHorizontal: 5 },
   selected: { backgroundColor: colors.amber },
   count: {
     minWidth: 18,

@@ -1,0 +1,67 @@
+import {
+  device,
+  fill,
+  launch,
+  pickMoment,
+  press,
+  screen,
+  server,
+  setAppState,
+  setOnline,
+  signIn,
+  storedText,
+  waitFor,
+} from '../testing';
+
+const TODO = 'Sign the nomination form';
+
+async function clientWithSavedTodo() {
+  const firm = await server.newFirm();
+  await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
+  await signIn(firm.client, '/more');
+  await waitFor(async () => expect(await storedText()).toContain(TODO));
+  return firm;
+}
+
+test('a screen that was never opened opens offline after a relaunch, read-only, and catches up online', async () => {
+  const firm = await clientWithSavedTodo();
+  await firm.advisor.post('/todos', { clientId: firm.client.id, text: 'Added since' });
+  setOnline(false);
+  launch('/todos');
+  expect(await screen.findByRole('checkbox', { name: TODO })).toBeDisabled();
+  expect(screen.getByText(/^Offline – showing data from \d+ \w+ \d{4}, .* IST$/)).toBeOnTheScreen();
+
+  setOnline(true);
+  expect(await screen.findByRole('checkbox', { name: 'Added since' })).toBeEnabled();
+});
+
+test('signing out wipes the device, even offline', async () => {
+  await clientWithSavedTodo();
+  setOnline(false);
+  await press('Sign out');
+  await screen.findByLabelText('Password');
+  await waitFor(async () => expect(await storedText()).not.toContain(TODO));
+  expect(device.keychain.size).toBe(0);
+});
+
+test('a disabled account is returned to sign-in and wiped at its next request', async () => {
+  const firm = await clientWithSavedTodo();
+  await press('To-dos');
+  await screen.findByText(TODO);
+  await firm.admin.patch(`/users/${firm.client.id}`, { disabled: true });
+  setAppState('active');
+  await screen.findByText(/Your session has ended/);
+  await waitFor(async () => expect(await storedText()).not.toContain(TODO));
+  expect(device.keychain.size).toBe(0);
+});
+
+test('a day chosen in the phone’s picker reaches the server as that day', async () => {
+  const { advisor, client } = await server.newFirm();
+  await signIn(advisor, `/clients/${client.id}/todos`);
+  await press('New to-do');
+  await fill('What to do', TODO);
+  await pickMoment('Due date', '2031-03-31');
+  await press('Save');
+  await screen.findByText('Due 31 Mar 2031');
+  expect((await client.get('/todos')).body.items).toMatchObject([{ text: TODO, dueDate: '2031-03-31' }]);
+});

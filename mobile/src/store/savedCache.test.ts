@@ -1,0 +1,33 @@
+import { entriesToSave, SAVED_CACHE_BYTES } from './savedCache';
+
+const entry = (url, data, more = {}) => ({
+  status: 'fulfilled',
+  originalArgs: { url },
+  data,
+  fulfilledTimeStamp: 1,
+  ...more,
+});
+
+test('what is saved fits Android’s limit, and main screens outlast single records', () => {
+  const large = () => ({ items: Array(2000).fill({ name: 'कदंब "फंड"' }) });
+  const funds = Array.from({ length: 60 }, (_, index) => [
+    `fund ${index}`,
+    entry(`/api/funds/0a1b2c3d-0000-4000-8000-${index}`, large(), { fulfilledTimeStamp: 100 + index }),
+  ]);
+  const saved = entriesToSave({ portfolio: entry('/api/portfolio', large()), ...Object.fromEntries(funds) });
+
+  const bytes = Buffer.byteLength(JSON.stringify({ queries: JSON.stringify(saved) }));
+  expect(bytes).toBeLessThan(SAVED_CACHE_BYTES);
+  expect(bytes).toBeGreaterThan(SAVED_CACHE_BYTES * 0.9);
+  expect(Object.keys(saved).slice(0, 3)).toEqual(['portfolio', 'fund 59', 'fund 58']);
+});
+
+test('an answer is kept through a failed reload, but not once its record is gone', () => {
+  const saved = entriesToSave({
+    reloading: entry('/a', { n: 1 }, { status: 'pending' }),
+    failed: entry('/b', { n: 2 }, { status: 'rejected', error: { status: 503 } }),
+    gone: entry('/c', { n: 3 }, { status: 'rejected', error: { status: 404 } }),
+    neverLoaded: entry('/d', undefined, { status: 'pending' }),
+  });
+  expect(saved).toEqual({ reloading: entry('/a', { n: 1 }), failed: entry('/b', { n: 2 }) });
+});
