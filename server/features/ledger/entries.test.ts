@@ -44,6 +44,16 @@ test('a switch is a sale and a purchase, which are edited and deleted together',
   expect([await namesOf(from), await namesOf(into)]).toEqual([['Purchase'], []]);
 });
 
+test('naming the other fund of a lone switch joins the side that it already has', async () => {
+  const from = await addFund(firm, {
+    transactions: [row('2025-01-06', 'buy', 100, 10), row('2025-06-02', 'sell', 40, 15, { origin: 'switch' })],
+  });
+  const into = await addFund(firm, { transactions: [row('2025-06-02', 'buy', 30, 20, { origin: 'switch' })] });
+  const arriving = { otherHoldingId: into, otherUnits: 30, otherNav: 20, otherAmountInr: 600 };
+  await ok(advisor.patch(`/transactions/${(await rowsOf(from))[1].id}`, arriving));
+  expect(await rowsOf(into)).toMatchObject([{ units: '30.000', counterpart: { id: from } }]);
+});
+
 test('a switch cannot be deleted once the other fund has sold its units', async () => {
   const { from, into, merger } = await merged();
   await ok(enter(into, { event: 'redemption', date: '2025-08-01', units: 1, nav: 32, amountInr: 32 }));

@@ -1,7 +1,7 @@
 /** Records, corrects and deletes an event as a whole, so that its two rows never part. */
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
-import { type EntryFields, entryProblems } from '@shared/contracts/entries';
+import { type EntryFields, entryProblems, hasOtherFund } from '@shared/contracts/entries';
 import type { Entry } from '@shared/contracts/ledger';
 import { daysBetween } from '@shared/dates';
 import { type Caller, inScope } from '../../access/scope';
@@ -10,7 +10,7 @@ import type { Db } from '../../platform/db';
 import { FACE_VALUE_GAP_DAYS } from '../../valuation/navs';
 import { holdings } from '../holdings/tables';
 import { entryOf, type Legs, legsOf } from './legs';
-import { type StoredTransaction, transactionsWhere } from './queries';
+import { type NewTransaction, type StoredTransaction, transactionsWhere } from './queries';
 import { lockLedger, writeLedger } from './service';
 import { fundTransactions } from './tables';
 
@@ -53,17 +53,27 @@ async function lockLegs(db: Db, caller: Caller, id: string): Promise<Legs<Row>> 
 export const getEntry = async (db: Db, caller: Caller, id: string): Promise<Entry> =>
   entryOf(await findLegs(db, caller, id));
 
+/** The other fund may have its side already, from a statement. It is then joined, and not entered twice. */
+async function looseRowFor(db: Db, clientId: string, leg: NewTransaction): Promise<Row | undefined> {
+  const { holdingId, date, kind, origin, units, linkId, reversedOn } = fundTransactions;
+  const isSame = [eq(date, leg.date), eq(kind, leg.kind), eq(origin, leg.origin), eq(units, leg.units)];
+  const inFund = [eq(holdings.clientId, clientId), eq(holdingId, leg.holdingId)];
+  return (await transactionsWhere(db, and(...inFund, ...isSame, isNull(linkId), isNull(reversedOn))))[0];
+}
+
 async function storeEntry(
   db: Db,
   { clientId, holdingId }: { clientId: string; holdingId: string },
   entry: Confirmable<EntryFields>,
-  replaced: Partial<Legs<Row>> = [],
+  [main, other]: Partial<Legs<Row>> = [],
 ): Promise<string> {
   const problems = entryProblems(entry);
   if (entry.otherHoldingId === holdingId) problems.otherHoldingId = 'Choose a different fund.';
   if (Object.keys(problems).length > 0) throw invalid(problems);
 
   const legs = legsOf(holdingId, entry).filter((leg) => leg !== undefined);
+  await lockLedger(db, clientId);
+  const replaced = [main, other ?? (hasOtherFund(entry) ? await looseRowFor(db, clientId, legs[1]!) : undefined)];
   const linkId = legs.length === 2 ? (replaced[0]?.linkId ?? randomUUID()) : null;
   // A corrected row keeps its id, and with it its place in the day, its import and the action that it completed.
   const rows = legs.map((leg, index) => ({ ...leg, linkId, id: replaced[index]?.id ?? randomUUID() }));

@@ -1,6 +1,47 @@
+import { HOLDING_TYPE_LABELS } from '@shared/contracts/holding-details';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui';
+import { useHolding, useHoldings } from '../../../api/holdings';
+import { HoldingValue } from '../../../components/assets/HoldingValue';
+import { detailsOf, figuresOf } from '../../../components/assets/wording';
+import { Button, Card, Screen, Section, ValueRow } from '../../../components/ui';
+import { useMoney } from '../../../hooks/useMoney';
+import { useNav } from '../../../navigation';
 
-export function AssetScreen(_params: { id: string }): ReactElement {
-  return <Screen title="Asset" />;
+export function AssetScreen({ id }: { id: string }): ReactElement {
+  const nav = useNav();
+  const money = useMoney();
+  const asked = useHolding({ params: { id } });
+  // The list has every field too, so a holding opens at once, and offline.
+  const { data: list, loadedAt } = useHoldings();
+  const query = asked.data ? asked : { ...asked, data: list?.items.find((holding) => holding.id === id), loadedAt };
+
+  return (
+    <Screen title="Asset detail" query={query}>
+      {(holding) => (
+        <>
+          <HoldingValue
+            holding={holding}
+            subtitle={HOLDING_TYPE_LABELS[holding.type]}
+            note={holding.type === 'insurance' ? 'Net worth counts this value, and never the cover.' : undefined}
+          />
+          {holding.fund && (
+            <Button
+              variant="secondary"
+              icon={ChartLine}
+              label="See performance"
+              onPress={() => nav.go('Fund', { id })}
+            />
+          )}
+          <Section title="Details">
+            <Card layout="rows">
+              {[...figuresOf(holding, money), ...detailsOf(holding, money)].map(([label, value], index) => (
+                <ValueRow key={index} label={label} value={value} />
+              ))}
+            </Card>
+          </Section>
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,44 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { useClients } from '../../../api/clients';
+import { Avatar, Button, ListRow, ListScreen, Pill, SearchField } from '../../../components/ui';
+import { useDebounced } from '../../../hooks/useDebounced';
+import { useNav } from '../../../navigation';
+import { useUser } from '../../../store/hooks';
+
+const LONGEST_NAME = 120;
 
 export function ClientsScreen(): ReactElement {
-  return <Screen title="Clients" />;
+  const nav = useNav();
+  const isAdmin = useUser().role === 'admin';
+  const [typed, setTyped] = useState('');
+  const q = useDebounced([...typed.trim()].slice(0, LONGEST_NAME).join('')) || undefined;
+  const howToAdd = isAdmin ? 'Add a client, and give them an advisor.' : 'An admin assigns clients to you.';
+
+  return (
+    <ListScreen
+      title="Clients"
+      right={
+        isAdmin && <Button small needsNetwork icon={UserPlus} label="Add client" onPress={() => nav.go('NewClient')} />
+      }
+      header={<SearchField label="Search clients" value={typed} onChange={setTyped} />}
+      query={useClients({ query: { q } }, { keepPrevious: true })}
+      renderItem={({ id: clientId, name, email, advisorName, disabled }) => (
+        <ListRow
+          leading={<Avatar name={name} tone={disabled ? 'neutral' : 'accent'} />}
+          title={name}
+          subtitle={isAdmin ? `${email}\nAdvised by ${advisorName}` : email}
+          value={disabled ? <Pill label="Disabled" /> : undefined}
+          onPress={() => nav.go(isAdmin ? 'ClientAccount' : 'Workspace', { clientId })}
+        />
+      )}
+      empty={
+        q
+          ? { icon: SearchX, tone: 'neutral', title: 'No client has that name', message: 'Try a part of the name.' }
+          : { icon: Users, title: 'No clients yet', message: howToAdd }
+      }
+    />
+  );
 }

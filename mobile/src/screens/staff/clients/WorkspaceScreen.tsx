@@ -1,6 +1,99 @@
+import type { Account } from '@shared/contracts/users';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui';
+import { useClient } from '../../../api/clients';
+import { useHoldings } from '../../../api/holdings';
+import { useSips } from '../../../api/sips';
+import { Avatar, Button, Row, Screen, Stack, Text } from '../../../components/ui';
+import { allOf } from '../../../lib/query';
+import { useNav } from '../../../navigation';
+import { useIsWide } from '../../../theme';
+import { DueInstalments } from '../sips/DueInstalments';
+import { SipSection } from '../sips/SipSection';
+import { HoldingSections } from './HoldingSections';
+import { ServiceChips, ServiceRows } from './ServiceLinks';
 
-export function WorkspaceScreen(_params: { clientId: string }): ReactElement {
-  return <Screen title="Client" />;
+export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElement {
+  const isWide = useIsWide();
+  const records = allOf({
+    client: useClient({ params: { id: clientId } }),
+    holdings: useHoldings({ query: { clientId } }),
+    sips: useSips({ query: { clientId } }),
+  });
+
+  return (
+    <Screen title="Workspace" width="wide" query={records}>
+      {({ client, holdings, sips }) => {
+        const due = <DueInstalments clientId={clientId} sips={sips.items} />;
+        const held = <HoldingSections clientId={clientId} holdings={holdings} />;
+        const plans = holdings.items.some(({ fund }) => fund) && <SipSection clientId={clientId} sips={sips} />;
+        return (
+          <>
+            <ClientHeading client={client} />
+            {isWide ? (
+              <Row align="flex-start" gap="xl">
+                <Stack grow>{held}</Stack>
+                <Stack style={SIDE}>
+                  {due}
+                  <ServiceRows clientId={clientId} />
+                  {plans}
+                </Stack>
+              </Row>
+            ) : (
+              <>
+                <ServiceChips clientId={clientId} />
+                {due}
+                {held}
+                {plans}
+              </>
+            )}
+          </>
+        );
+      }}
+    </Screen>
+  );
 }
+
+function ClientHeading({ client: { id: clientId, name, email, phone } }: { client: Account }): ReactElement {
+  const nav = useNav();
+  return (
+    <Row wrap gap="md">
+      <Row gap="md" style={NAME}>
+        <Avatar name={name} size={48} />
+        <Stack gap="none" grow>
+          <Text role="heading" aria-level={2} variant="heading">
+            {name}
+          </Text>
+          <Text selectable color="muted">
+            {[email, phone].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+      </Row>
+      <Row wrap style={BUTTONS}>
+        <Button
+          small
+          style={BUTTON}
+          icon={ChartLine}
+          label="See portfolio"
+          accessibilityHint="Shows it as the client sees it"
+          onPress={() => nav.go('Portfolio', { clientId })}
+        />
+        <Button
+          small
+          needsNetwork
+          style={BUTTON}
+          variant="secondary"
+          icon={FileUp}
+          label="Import statement"
+          onPress={() => nav.go('StatementImport', { clientId })}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const SIDE = { width: '42%' } as const;
+const NAME = { flexGrow: 1000, flexShrink: 1, flexBasis: 320 };
+const BUTTONS = { flexGrow: 1, flexShrink: 1, rowGap: 0 };
+const BUTTON = { flexGrow: 1 };

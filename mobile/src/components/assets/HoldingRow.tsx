@@ -1,0 +1,26 @@
+import type { Holding } from '@shared/contracts/holdings';
+import { formatDate } from '@shared/format';
+import type { ReactElement } from 'react';
+import { useMoney } from '../../hooks/useMoney';
+import { ListRow, Money, Pill } from '../ui';
+import { HOLDING_LOOKS } from './looks';
+import { foreignAmountOf, NO_RATE, summaryOf } from './wording';
+
+export function HoldingRow({ holding, onPress }: { holding: Holding; onPress: () => void }): ReactElement {
+  const money = useMoney();
+  const { type, name, currentValueInr, fund } = holding;
+  const { icon, tone } = HOLDING_LOOKS[type];
+  const oldNavDate = fund?.navStale && !fund.closed ? fund.navDate : null;
+  const oldNav = oldNavDate && <Pill tone="accent" label={`NAV of ${formatDate(oldNavDate)}`} />;
+  return (
+    <ListRow
+      icon={icon}
+      tone={fund?.closed ? 'neutral' : tone}
+      title={name}
+      subtitle={summaryOf(holding, money)}
+      value={currentValueInr === null ? <Pill tone="accent" label={NO_RATE} /> : <Money amount={currentValueInr} />}
+      detail={type === 'forex' ? foreignAmountOf(holding, money) : oldNav}
+      onPress={onPress}
+    />
+  );
+}

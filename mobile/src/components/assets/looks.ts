@@ -1,0 +1,43 @@
+import type { HoldingType } from '@shared/contracts/holding-details';
+import Banknote from 'lucide-react-native/icons/banknote';
+import House from 'lucide-react-native/icons/house';
+import Landmark from 'lucide-react-native/icons/landmark';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { Tone } from '../../theme';
+import type { IconType } from '../ui';
+
+interface HoldingLook {
+  icon: IconType;
+  tone: Tone;
+  /** What one of them is called. */
+  noun: string;
+  valueLabel: string;
+  investedLabel: string;
+}
+
+export const HOLDING_LOOKS: Record<HoldingType, HoldingLook> = {
+  mutual_fund: {
+    icon: TrendingUp,
+    tone: 'accent',
+    noun: 'fund',
+    valueLabel: 'Current value',
+    investedLabel: 'Total invested',
+  },
+  insurance: {
+    icon: ShieldCheck,
+    tone: 'info',
+    noun: 'policy',
+    valueLabel: 'Surrender or fund value',
+    investedLabel: 'Premiums paid',
+  },
+  forex: { icon: Banknote, tone: 'gain', noun: 'forex', valueLabel: 'Value in rupees', investedLabel: 'Bought for' },
+  real_estate: {
+    icon: House,
+    tone: 'info',
+    noun: 'property',
+    valueLabel: 'Current value',
+    investedLabel: 'Bought for',
+  },
+  liability: { icon: Landmark, tone: 'loss', noun: 'liability', valueLabel: 'Outstanding', investedLabel: 'Borrowed' },
+};

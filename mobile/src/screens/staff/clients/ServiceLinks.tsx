@@ -1,0 +1,41 @@
+/** The ways into a client's other records: rows where there is room for them, and chips on a phone. */
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileText from 'lucide-react-native/icons/file-text';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
+import { Card, Chip, ListRow, Row, Section } from '../../../components/ui';
+import { useNav } from '../../../navigation';
+
+const LINKS = [
+  { screen: 'ClientRecommendations', title: 'Recommendations', icon: Lightbulb },
+  { screen: 'ClientSessions', title: 'Sessions', icon: CalendarDays },
+  { screen: 'ClientReports', title: 'Reports', icon: FileText },
+  { screen: 'ClientTodos', title: 'To-dos', icon: ListChecks },
+  { screen: 'ClientInterests', title: 'Interests', icon: Tags },
+] as const;
+
+export function ServiceRows({ clientId }: { clientId: string }): ReactElement {
+  const nav = useNav();
+  return (
+    <Section title="Advice and service">
+      <Card layout="rows">
+        {LINKS.map(({ screen, ...row }) => (
+          <ListRow key={screen} {...row} tone="accent" onPress={() => nav.go(screen, { clientId })} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function ServiceChips({ clientId }: { clientId: string }): ReactElement {
+  const nav = useNav();
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      {LINKS.map(({ screen, title, icon }) => (
+        <Chip key={screen} label={title} icon={icon} iconColor="accent" onPress={() => nav.go(screen, { clientId })} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,77 @@
+import { type DetailKey, DETAILS, DETAILS_BY_TYPE, type HoldingType } from '@shared/contracts/holding-details';
+import type { NewHolding, newHolding } from '@shared/contracts/holdings';
+import type { Scheme } from '@shared/contracts/navs';
+import { type ReactElement, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { skip } from '../../../api/core';
+import { useScheme } from '../../../api/navs';
+import { HOLDING_LOOKS } from '../../../components/assets/looks';
+import { DateField, type Form, TextField } from '../../../components/forms';
+import { SectionHeader } from '../../../components/ui';
+import { SchemeField } from '../market/SchemeField';
+
+type HoldingForm = Form<z.input<typeof newHolding>, NewHolding>;
+
+const LONGEST_NAME = 120;
+const INPUT_KINDS = { line: 'text', paragraph: 'multiline', rupees: 'amount', percent: 'decimal' } as const;
+
+export function HoldingFields({ form, type }: { form: HoldingForm; type: HoldingType }): ReactElement {
+  const { valueLabel, investedLabel } = HOLDING_LOOKS[type];
+  const isFund = type === 'mutual_fund';
+  const valueHint = type === 'insurance' ? 'Leave it empty for a term or health policy.' : undefined;
+  return (
+    <>
+      {isFund && <FundScheme form={form} />}
+      <TextField form={form} name="name" label="Name" />
+      {type === 'forex' ? (
+        <>
+          <TextField form={form} name="currency" label="Currency" hint="Such as USD." autoCapitalize="characters" />
+          <TextField form={form} name="foreignAmount" label="Foreign amount" kind="decimal" />
+        </>
+      ) : (
+        !isFund && <TextField form={form} name="currentValueInr" label={valueLabel} kind="amount" hint={valueHint} />
+      )}
+      <SectionHeader title="Optional details" />
+      {!isFund && <TextField form={form} name="investedInr" label={investedLabel} kind="amount" />}
+      {DETAILS_BY_TYPE[type].map((key) => (
+        <DetailField key={key} form={form} detail={key} />
+      ))}
+    </>
+  );
+}
+
+function FundScheme({ form }: { form: HoldingForm }): ReactElement {
+  const schemeCode = useWatch({ control: form.control, name: 'schemeCode' });
+  const scheme = useScheme(schemeCode ? { params: { schemeCode } } : skip).data;
+  const offeredName = useRef('');
+
+  /** The scheme names the fund, unless the advisor has. */
+  function offerName(picked: Scheme | null): void {
+    if (!picked || ![offeredName.current, scheme?.name, ''].includes(form.getValues('name'))) return;
+    offeredName.current = [...picked.name].slice(0, LONGEST_NAME).join('');
+    form.setValue('name', offeredName.current, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <SchemeField
+      form={form}
+      name="schemeCode"
+      label="Scheme"
+      hint={
+        schemeCode
+          ? 'It is valued at the NAVs that the firm uploads.'
+          : 'Without a scheme, you enter its NAVs yourself.'
+      }
+      valueLabel={scheme?.name ?? schemeCode}
+      noneLabel="No scheme code"
+      onPick={offerName}
+    />
+  );
+}
+
+function DetailField({ form, detail }: { form: HoldingForm; detail: DetailKey }): ReactElement {
+  const { label, format } = DETAILS[detail];
+  const field = { form, name: `meta.${detail}`, label: format === 'percent' ? `${label}, % a year` : label } as const;
+  return format === 'date' ? <DateField {...field} clearable /> : <TextField {...field} kind={INPUT_KINDS[format]} />;
+}

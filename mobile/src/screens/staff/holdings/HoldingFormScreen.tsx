@@ -1,0 +1,70 @@
+import { DETAILS_BY_TYPE, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
+import { type Holding, newHolding } from '@shared/contracts/holdings';
+import type { ReactElement } from 'react';
+import { useAddHolding, useDeleteHolding, useHolding, useUpdateHolding } from '../../../api/holdings';
+import { HOLDING_LOOKS } from '../../../components/assets/looks';
+import { FormScreen, useContractForm } from '../../../components/forms';
+import { Loaded } from '../../../components/ui';
+import { useNav } from '../../../navigation';
+import { HoldingFields } from './HoldingFields';
+
+const FUND_DELETION =
+  'Its transactions, NAV points and SIPs go with it, and its gains leave the portfolio. This can’t be undone.';
+
+export function NewHoldingScreen({ clientId, type }: { clientId: string; type?: string }): ReactElement {
+  return <HoldingForm clientId={clientId} type={HOLDING_TYPES.find((known) => known === type) ?? 'mutual_fund'} />;
+}
+
+export function EditHoldingScreen({ id }: { clientId: string; id: string }): ReactElement {
+  return (
+    <Loaded title="Edit holding" query={useHolding({ params: { id } })}>
+      {(holding) => <HoldingForm clientId={holding.clientId} type={holding.type} holding={holding} />}
+    </Loaded>
+  );
+}
+
+interface HoldingFormProps {
+  clientId: string;
+  type: HoldingType;
+  holding?: Holding;
+}
+
+function HoldingForm({ clientId, type, holding }: HoldingFormProps): ReactElement {
+  const nav = useNav();
+  const [add, update, remove] = [useAddHolding(), useUpdateHolding(), useDeleteHolding()];
+  const { noun } = HOLDING_LOOKS[type];
+  const isFund = type === 'mutual_fund';
+  const form = useContractForm(newHolding, {
+    clientId,
+    type,
+    name: holding?.name ?? '',
+    schemeCode: holding?.schemeCode ?? '',
+    investedInr: holding && !isFund && Number(holding.investedInr) > 0 ? holding.investedInr : '',
+    currentValueInr: (!isFund && type !== 'forex' && holding?.currentValueInr) || '',
+    currency: holding?.currency ?? '',
+    foreignAmount: holding?.foreignAmount ?? '',
+    meta: Object.fromEntries(DETAILS_BY_TYPE[type].map((key) => [key, holding?.meta[key] ?? ''])),
+  });
+
+  return (
+    <FormScreen
+      title={`${holding ? 'Edit' : 'New'} ${noun}`}
+      form={form}
+      submitLabel={`Save ${noun}`}
+      savedMessage="Saved"
+      onSubmit={(body) => (holding ? update({ params: { id: holding.id }, body }) : add({ body }))}
+      onSaved={isFund && !holding ? ({ id }) => nav.replace('FundLedger', { clientId, id }) : undefined}
+      remove={
+        holding && {
+          label: `Delete ${noun}`,
+          question: `Delete ${holding.name}?`,
+          message: isFund ? FUND_DELETION : undefined,
+          run: () => remove({ params: { id: holding.id } }),
+          onRemoved: () => nav.backTo('Workspace', { clientId }),
+        }
+      }
+    >
+      <HoldingFields form={form} type={type} />
+    </FormScreen>
+  );
+}

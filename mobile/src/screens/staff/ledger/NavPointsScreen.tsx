@@ -1,0 +1,79 @@
+import { type NavPoint, navPointFields } from '@shared/contracts/nav-points';
+import { today } from '@shared/dates';
+import { formatDate, formatNav } from '@shared/format';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { useAddNavPoints, useDeleteNavPoint, useHolding, useNavPoints, useUpdateNavPoint } from '../../../api/holdings';
+import { DateField, FormSheet, TextField, useContractForm } from '../../../components/forms';
+import { Button, confirm, ListRow, ListScreen, Text, toast } from '../../../components/ui';
+import { confirmingJump } from './confirmJump';
+
+export function NavPointsScreen({ id }: { clientId: string; id: string }): ReactElement {
+  const fund = useHolding({ params: { id } }).data;
+  const [editing, setEditing] = useState<{ point?: NavPoint }>();
+
+  return (
+    <>
+      <ListScreen
+        title="NAV points"
+        query={useNavPoints({ params: { id } })}
+        header={fund && <Text variant="heading">{fund.name}</Text>}
+        footer={fund && <Button needsNetwork icon={Plus} label="Add NAV" onPress={() => setEditing({})} />}
+        keyOf={({ date }) => date}
+        renderItem={(point) => (
+          <ListRow
+            needsNetwork
+            title={formatDate(point.date)}
+            value={formatNav(point.nav)}
+            onPress={() => setEditing({ point })}
+          />
+        )}
+        empty={{
+          icon: ChartLine,
+          title: 'No NAV points yet',
+          message: 'Until there is one, the fund is valued at the NAV of its last transaction.',
+        }}
+      />
+      {editing && <NavPointSheet id={id} point={editing.point} onClose={() => setEditing(undefined)} />}
+    </>
+  );
+}
+
+function NavPointSheet({ id, point, onClose }: { id: string; point?: NavPoint; onClose: () => void }): ReactElement {
+  const [add, update, remove] = [useAddNavPoints(), useUpdateNavPoint(), useDeleteNavPoint()];
+  const form = useContractForm(navPointFields, point ?? { date: today(), nav: '' });
+
+  async function save(typed: NavPoint): Promise<void> {
+    await confirmingJump<unknown>((confirmJump) =>
+      point
+        ? update({ params: { id, date: point.date }, body: { ...typed, confirmJump } })
+        : add({ params: { id }, body: { navs: [typed], confirmJump } }),
+    );
+    toast('NAV saved');
+  }
+
+  async function askAndRemove({ date }: NavPoint): Promise<void> {
+    if (!(await confirm({ title: `Delete the NAV of ${formatDate(date)}?`, action: 'Delete', destructive: true })))
+      return;
+    await remove({ params: { id, date } });
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={point ? 'Edit NAV' : 'New NAV'}
+      form={form}
+      submitLabel="Save NAV"
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <DateField form={form} name="date" label="Date" max={today()} />
+      <TextField form={form} name="nav" label="NAV" kind="decimal" />
+      {point && (
+        <Button needsNetwork variant="danger" icon={Trash} label="Delete NAV" onPress={() => askAndRemove(point)} />
+      )}
+    </FormSheet>
+  );
+}

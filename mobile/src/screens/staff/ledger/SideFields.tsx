@@ -1,0 +1,75 @@
+import type { FigureNeeds } from '@shared/contracts/entries';
+import { date as dateRule } from '@shared/contracts/fields';
+import type { Holding } from '@shared/contracts/holdings';
+import type { ReactElement } from 'react';
+import { skip } from '../../../api/core';
+import { useScheme } from '../../../api/navs';
+import { TextField } from '../../../components/forms';
+import { TradeFields } from '../../../components/ledger/TradeFields';
+import { useMoney } from '../../../hooks/useMoney';
+import type { EntryForm } from './entryValues';
+
+const NAMES = {
+  own: { units: 'units', nav: 'nav', amount: 'amountInr' },
+  other: { units: 'otherUnits', nav: 'otherNav', amount: 'otherAmountInr' },
+} as const;
+
+interface SideFieldsProps {
+  form: EntryForm;
+  needs: FigureNeeds;
+  side: keyof typeof NAMES;
+  fund: Holding;
+  date: string;
+  labelEnding?: string;
+  /** Whether to offer all the units that the fund holds. */
+  offersUnits?: boolean;
+}
+
+/** The figures of one of an event's two rows. */
+export function SideFields({ form, needs, side, fund, date, labelEnding, offersUnits }: SideFieldsProps): ReactElement {
+  const money = useMoney();
+  const names = NAMES[side];
+  const isTrade = needs[names.nav] === 'needed';
+  const { schemeCode } = fund;
+  const canLookUp = isTrade && schemeCode && dateRule.safeParse(date).success;
+  const scheme = useScheme(canLookUp ? { params: { schemeCode }, query: { date } } : skip).data;
+  const held = offersUnits && fund.fund && Number(fund.fund.units) > 0 ? fund.fund.units : null;
+
+  if (isTrade) {
+    const knownNav = scheme?.nav && scheme.navDate ? { date: scheme.navDate, nav: scheme.nav } : null;
+    return <TradeFields form={form} names={names} labelEnding={labelEnding} knownNav={knownNav} unitsHeld={held} />;
+  }
+  const label = (words: string): string => [words, labelEnding].filter(Boolean).join(' ');
+  const isCost = needs[names.amount] === 'cost';
+  return (
+    <>
+      {needs[names.units] && (
+        <TextField
+          form={form}
+          name={names.units}
+          label={label('Units')}
+          kind="decimal"
+          hint={held ? `The fund holds ${money.units(held)} now.` : undefined}
+        />
+      )}
+      {needs[names.nav] && (
+        <TextField
+          form={form}
+          name={names.nav}
+          label={label('NAV')}
+          kind="decimal"
+          hint="On the day, if you know it."
+        />
+      )}
+      {needs[names.amount] && (
+        <TextField
+          form={form}
+          name={names.amount}
+          label={isCost ? 'Cost' : 'Amount'}
+          kind="amount"
+          hint={isCost ? 'What was first paid for these units. Gains are measured from it.' : undefined}
+        />
+      )}
+    </>
+  );
+}
