@@ -44,7 +44,7 @@ function SipForm({ clientId, sip }: { clientId: string; sip?: Sip }): ReactEleme
     <FormScreen
       title={sip ? 'Edit SIP' : 'New SIP'}
       form={form}
-      submitLabel={sip ? 'Save' : 'Add SIP'}
+      submitLabel="Save SIP"
       savedMessage={sip ? 'SIP saved' : 'SIP added'}
       onSubmit={(body) => (sip ? update({ params: { id: sip.id }, body }) : add({ body }))}
       remove={
