@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { ACTION_STATUSES } from '../actions';
+import { SESSION_MODES } from '../sessions';
 import { day, decimal, instant } from './answers';
 import { clientQuery } from './fields';
 import { route } from './route';
@@ -33,14 +35,14 @@ export const dashboard = z.object({
 
   pendingRecommendations: count,
   openTodos: count,
-  actions: z.object({ not_started: count, in_progress: count, done: count, failed: count }),
+  actions: z.record(z.enum(ACTION_STATUSES), count),
   nextSession: z
     .object({
       id: z.string(),
       number: count,
       startsAt: instant,
       durationMin: count,
-      mode: z.enum(['in_person', 'video', 'phone']),
+      mode: z.enum(SESSION_MODES),
       status: z.enum(['requested', 'scheduled']),
     })
     .nullable()
