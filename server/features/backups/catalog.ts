@@ -32,8 +32,9 @@ export async function listSequences(db: Db): Promise<{ name: string; value: stri
   return rows;
 }
 
+/** Runs a query that writes statements with `format`. */
 async function statementsFrom(db: Db, query: SQL): Promise<string[]> {
-  return (await db.execute<{ statement: string }>(query)).rows.map(({ statement }) => statement);
+  return (await db.execute<{ format: string }>(query)).rows.map(({ format }) => format);
 }
 
 async function runAll(db: Db, statements: string[]): Promise<void> {
@@ -42,22 +43,23 @@ async function runAll(db: Db, statements: string[]): Promise<void> {
 
 /** Drops all that the migrations made. The schema itself stays, since a hosted database's owner may not own it. */
 export async function dropEverything(db: Db): Promise<void> {
-  const drops = sql`
-    select format('drop %s if exists %I cascade', case relkind when 'r' then 'table' else 'sequence' end, relname) as statement
-    from pg_class where relnamespace = ${OURS} and relkind in ('r', 'S') and ${notFromExtension(sql`pg_class.oid`)}
-    union all
-    select format('drop routine if exists %I cascade', proname)
-    from pg_proc where pronamespace = ${OURS} and ${notFromExtension(sql`pg_proc.oid`)}
-    union all
-    select format('drop type if exists %I cascade', typname)
-    from pg_type where typnamespace = ${OURS} and typtype in ('e', 'd') and ${notFromExtension(sql`pg_type.oid`)}`;
-  await runAll(db, [...(await statementsFrom(db, drops)), 'drop schema if exists drizzle cascade']);
+  const ownIn = (catalog: string, namespace: string): SQL =>
+    sql`${sql.raw(catalog)} where ${sql.raw(namespace)} = ${OURS} and ${notFromExtension(sql.raw(`${catalog}.oid`))}`;
+  for (const drops of [
+    sql`select format('drop table %I cascade', relname) from ${ownIn('pg_class', 'relnamespace')} and relkind = 'r'`,
+    sql`select format('drop sequence %I', relname) from ${ownIn('pg_class', 'relnamespace')} and relkind = 'S'`,
+    sql`select format('drop routine if exists %s cascade', oid::regprocedure) from ${ownIn('pg_proc', 'pronamespace')}`,
+    sql`select format('drop type %I cascade', typname) from ${ownIn('pg_type', 'typnamespace')} and typtype in ('e', 'd')`,
+  ]) {
+    await runAll(db, await statementsFrom(db, drops));
+  }
+  await db.execute(sql`drop schema if exists drizzle cascade`);
 }
 
 /** Lets `load` store rows in any order and exactly as they are. The references are checked when it is done. */
 export async function withoutTriggersOrReferences(db: Db, load: () => Promise<void>): Promise<void> {
   const alterations = (reference: SQL, triggers: string): SQL => sql`
-    select format('alter table %s %s', conrelid::regclass, ${reference}) as statement
+    select format('alter table %s %s', conrelid::regclass, ${reference})
     from pg_constraint where connamespace = ${OURS} and contype = 'f'
     union all
     select format('alter table %I %s trigger user', relname, ${triggers}::text)

@@ -16,14 +16,14 @@ async function insertRows(db: Db, table: TableInfo, rows: string): Promise<void>
 
 async function load(db: Db, path: string): Promise<void> {
   const tables = await listTables(db);
+  // The backup has its own copy of any rows that a migration put there.
+  for (const { name } of tables) await db.execute(sql`delete from ${sql.identifier(name)}`);
   let table: TableInfo | undefined;
   for await (const entry of readBackup(path)) {
     if (entry[0] === 'table') {
       table = tables.find(({ name }) => name === entry[1]);
       if (!table)
         throw new OperatorError(`${path} has a table, ${entry[1]}, that is not the portal's. Nothing was changed.`);
-      // The backup has its own copy of any rows that a migration put here.
-      await db.execute(sql`delete from ${sql.identifier(table.name)}`);
     }
     if (entry[0] === 'rows' && table) await insertRows(db, table, entry[1]);
     if (entry[0] === 'sequence') await db.execute(sql`select setval(quote_ident(${entry[1]}), ${entry[2]}::bigint)`);
