@@ -8,6 +8,6 @@ export async function keepUp(db: Db): Promise<void> {
     select relid::regclass::text as name from pg_stat_user_tables
     where n_dead_tup > 50 + n_live_tup * 0.2 or n_mod_since_analyze > 50 + n_live_tup * 0.1`);
   for (const { name } of rows) await db.execute(sql`vacuum (analyze) ${sql.raw(name)}`);
-  // Without one the write-ahead log grows for ever, and so does the time to recover from a crash.
+  // Keeps recovery from a crash short.
   await db.execute(sql`checkpoint`);
 }
