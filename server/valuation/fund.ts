@@ -20,6 +20,7 @@ interface Mark {
   day: number;
   kind: ChartMark['kind'];
   amount: Paise;
+  moved: boolean;
 }
 
 /** One for each day and kind, the most telling first: buys and sales before instalments, then the largest. */
@@ -31,7 +32,10 @@ function marksIn(account: Account, { start, end }: Period): Mark[] {
     const kind = rowKind === 'buy' && origin === 'sip' ? 'sip' : rowKind;
     const flow = flowOf(entry, account);
     const key = `${day} ${kind}`;
-    marks.set(key, { day, kind, amount: (marks.get(key)?.amount ?? 0n) + (rowKind === 'buy' ? -flow : flow) });
+    const mark = marks.get(key) ?? { day, kind, amount: 0n, moved: false };
+    mark.amount += rowKind === 'buy' ? -flow : flow;
+    mark.moved ||= origin === 'switch' || origin === 'transfer' || flow === 0n;
+    marks.set(key, mark);
   }
   return [...marks.values()]
     .sort((a, b) => Number(a.kind === 'sip') - Number(b.kind === 'sip') || Number(b.amount - a.amount) || b.day - a.day)
@@ -56,7 +60,7 @@ function chartOf(account: Account, swept: Sweep): Pick<FundPerformance, 'series'
     series: chartDays(swept, MAX_SERIES_POINTS, markedDays).map(pointOn),
     marks: marks
       .sort((a, b) => a.day - b.day)
-      .map(({ day, kind, amount }) => ({ ...pointOn(day), kind, amountInr: fromPaise(amount) })),
+      .map(({ day, amount, ...mark }) => ({ ...pointOn(day), ...mark, amountInr: fromPaise(amount) })),
   };
 }
 

@@ -83,6 +83,10 @@ test('units given away leave at cost, and book nothing', () => {
     realizedGainInr: '0.00',
     redeemedInr: '0.00',
     bridge: { moneyOutInr: '400.00' },
+    marks: [
+      { kind: 'buy', moved: false },
+      { kind: 'sell', moved: true, amountInr: '800.00' },
+    ],
   });
 });
 

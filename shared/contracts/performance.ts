@@ -57,7 +57,11 @@ const fundSeriesPoint = seriesPoint.extend({ nav: decimal.nullable(), averageCos
 export type FundSeriesPoint = z.infer<typeof fundSeriesPoint>;
 
 /** One day's buys, sales or SIP instalments, with that day's closing figures. */
-const chartMark = fundSeriesPoint.extend({ kind: z.enum(['buy', 'sell', 'sip']), amountInr: decimal });
+const chartMark = fundSeriesPoint.extend({
+  kind: z.enum(['buy', 'sell', 'sip']),
+  amountInr: decimal,
+  moved: z.boolean().describe('Some of the units were switched, transferred or free, and not traded for cash'),
+});
 export type ChartMark = z.infer<typeof chartMark>;
 
 /** opening + money in − money out + gain = closing */
