@@ -71,7 +71,7 @@ const previewFund = counts.extend({
   closingUnits: decimal,
   missing: z.object({ units: decimal, date: day }).nullable().describe('The least opening balance that would fit'),
   warnings: z.array(z.string()),
-  rows: z.array(previewRow),
+  rows: z.array(previewRow).describe("Empty in a commit's answer"),
 });
 export type PreviewFund = z.infer<typeof previewFund>;
 
@@ -84,6 +84,7 @@ const clientFund = z.object({
 export type ClientFund = z.infer<typeof clientFund>;
 
 export const statementPreview = counts.extend({
+  corrected: z.number().describe('The duplicates that correct an instalment that staff recorded'),
   problems: z.array(problem),
   investor: z.string().nullable().describe('As the file names them'),
   funds: z.array(previewFund),

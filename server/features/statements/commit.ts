@@ -20,9 +20,6 @@ export interface ImportHeading {
   funds: number;
 }
 
-// Registrars put the investor's PAN in the names of their downloads.
-const PAN = /[a-z]{5}\d{4}[a-z]/gi;
-
 export function fieldsOf({ date, kind, origin, cause, units, nav, amount, linkId, reversedOn }: LedgerRow): Fields {
   const figures = { units: fromUnits(units), nav: fromPrice(nav), amountInr: fromPaise(amount) };
   return { date, kind, origin, cause, ...figures, linkId, reversedOn };
@@ -64,7 +61,7 @@ export async function storeImport(
   await db.insert(statementImports).values({
     ...heading,
     id: importId,
-    fileName: clip(heading.fileName.replace(PAN, '…').replace(/[\p{Cc}\p{Surrogate}]/gu, '')) || 'Statement',
+    fileName: clip(heading.fileName.replace(/[\p{Cc}\p{Surrogate}]/gu, '')) || 'Statement',
     createdHoldingIds: holdings.filter(({ isNew }) => isNew).map(({ id }) => id),
     folioHoldingIds: holdings.filter(({ takesFolio }) => takesFolio).map(({ id }) => id),
   });

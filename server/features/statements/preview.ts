@@ -17,7 +17,7 @@ import type { Reading, Statement } from './read/statement';
 
 const MAX_ROW_WARNINGS = 3;
 
-function rowOf(reading: Reading, { duplicates, notes }: Findings): PreviewRow {
+function rowOf(reading: Reading, { duplicates, corrections }: Findings): PreviewRow {
   const { line: row, date, wording } = reading;
   if (!('movement' in reading)) {
     const [status, note] =
@@ -33,7 +33,7 @@ function rowOf(reading: Reading, { duplicates, notes }: Findings): PreviewRow {
     wording,
     units: units > 0n ? fromUnits(sign * units) : null,
     amountInr: fromPaise(sign * amount),
-    note: notes.get(row) ?? warning,
+    note: corrections.get(row) ?? warning,
   };
 }
 
@@ -87,5 +87,12 @@ export function previewOf(
   ].map((problem) => ({ ...problem, fundKey: fundKeys.get(problem.row) ?? null }));
   const ofFile = investorProblem ? [{ ...investorProblem, fundKey: null, settleWith: null }] : [];
   const problems = [...ofFile, ...identified.filter(needsScheme).map(schemeProblem), ...ofRows];
-  return { ...countsOf(allRows), problems: problems.sort((a, b) => a.row - b.row), investor, funds, otherRows };
+  return {
+    ...countsOf(allRows),
+    corrected: plan.findings.corrections.size,
+    problems: problems.sort((a, b) => a.row - b.row),
+    investor,
+    funds,
+    otherRows,
+  };
 }

@@ -20,7 +20,7 @@ const named = (name, ...rows) =>
 
 test('a row that moves no money or units is skipped and listed', async () => {
   const file = statementOf(PURCHASE, '2025-01-07 A Address Updated,,,', '2025-01-08 A SIP Registration,0,0,0');
-  const { funds, skipped } = await desk.commit(file);
+  const { funds, skipped } = await desk.preview(file);
   expect(skipped).toBe(2);
   expect(funds[0].rows.slice(1)).toMatchObject([
     { row: 3, status: 'skipped', wording: 'Address Updated' },

@@ -58,5 +58,7 @@ export async function commitStatement(db: Db, upload: Upload): Promise<Statement
   const changedFunds = preview.funds.filter((fund) => fund.added > 0).length;
   const importId = await storeImport(db, { clientId, fileName, added, funds: changedFunds }, plan.holdings);
   await rememberChoices(db, choicesIn(plan, clientId, importId));
-  return { ...preview, clientFunds: held.map(asClientFund), importId };
+  // The answer is kept for a repeat of the request, and the file's own rows should not be.
+  const withoutRows = { funds: preview.funds.map((fund) => ({ ...fund, rows: [] })), otherRows: [] };
+  return { ...preview, ...withoutRows, clientFunds: held.map(asClientFund), importId };
 }

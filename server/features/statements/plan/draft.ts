@@ -33,7 +33,8 @@ export type NewRow = Pick<LedgerRow, 'date' | 'kind' | 'origin' | 'cause' | 'uni
 /** What becomes of the statement's rows. Any that it does not mention is new. */
 export class Findings {
   readonly duplicates = new Set<number>();
-  readonly notes = new Map<number, string>();
+  /** How a duplicate corrects the row that it matched. */
+  readonly corrections = new Map<number, string>();
   readonly problems: Omit<StatementProblem, 'fundKey'>[] = [];
 
   addProblem(row: number, message: string, settleWith: StatementProblem['settleWith'] = null): void {

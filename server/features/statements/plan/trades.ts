@@ -41,7 +41,7 @@ export function applyTrades(
   function correctInstalment(trade: Movement): DraftRow | undefined {
     const row = instalmentFor(trade, recorded);
     if (!row) return undefined;
-    findings.notes.set(
+    findings.corrections.set(
       trade.line,
       `The instalment recorded on ${formatDate(row.date)} takes this date and these units.`,
     );

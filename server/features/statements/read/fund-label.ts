@@ -17,7 +17,10 @@ export interface FundLabel {
 
 const MAX_FOLIO_LENGTH = 40;
 
-export const clip = (text: string, length = 120): string => [...text.slice(0, 2 * length)].slice(0, length).join('');
+const PAN = /[a-z]{5}\d{4}[a-z](?![a-z\d])/gi;
+
+/** Text that is fit to keep: no longer than a name, and with no PAN, which registrars put even in file names. */
+export const clip = (text: string): string => [...text.slice(0, 300).replace(PAN, '…')].slice(0, 120).join('');
 
 /** Registrars space a folio in different ways, and spreadsheets drop its leading zeros. */
 export const bareFolio = (folio: string): string =>

@@ -105,7 +105,7 @@ export async function readStatement(file: Buffer): Promise<Statement> {
     funds: [...funds.values()],
     otherReadings,
     isNewestFirst: runsBackwards([...funds.values()]),
-    investor: first?.name || null,
+    investor: clip(first?.name ?? '') || null,
     investorProblem: second ? { row: second.line, message: severalInvestors(investors) } : null,
   };
 }
