@@ -1,6 +1,120 @@
+import type { StatementPreview } from '@shared/contracts/statements';
+import { formatCount } from '@shared/format';
+import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui';
+import { useClient } from '../../../api/clients';
+import { useStatementImports, useStatementTemplate } from '../../../api/statements';
+import { useLeaveGuard } from '../../../components/forms';
+import { confirmDiscard } from '../../../components/forms/FormParts';
+import { FileCard } from '../../../components/imports/FileCard';
+import { RefusalNotice, UploadProgress } from '../../../components/imports/UploadState';
+import { Button, Row, Screen, Stack, Text } from '../../../components/ui';
+import { useNav } from '../../../navigation';
+import { PastImports, rowsInFunds } from './PastImports';
+import { StatementReview } from './StatementReview';
+import { type StatementFlow, useStatementFlow } from './useStatementFlow';
 
-export function StatementImportScreen(_params: { clientId: string }): ReactElement {
-  return <Screen title="Import statement" />;
+function commitLabel({ problems, added, corrected }: StatementPreview): string {
+  if (problems.length > 0) return `${formatCount(problems.length, 'problem')} to settle`;
+  if (added > 0) return `Import ${formatCount(added, 'row')}`;
+  return corrected > 0 ? `Correct ${formatCount(corrected, 'instalment')}` : 'Nothing new to import';
+}
+
+function ReviewFooter({ preview, flow }: { preview: StatementPreview; flow: StatementFlow }): ReactElement {
+  const canCommit = preview.problems.length === 0 && preview.added + preview.corrected > 0;
+  const cancel = async (): Promise<void> => {
+    if (!flow.hasWork || (await confirmDiscard())) flow.reset();
+  };
+  return (
+    <>
+      {flow.progress !== null && <UploadProgress progress={flow.progress} />}
+      <Row>
+        <Button variant="secondary" label="Cancel" disabled={flow.progress !== null} onPress={cancel} />
+        <Button
+          grow
+          needsNetwork
+          label={commitLabel(preview)}
+          disabled={!canCommit || flow.progress !== null}
+          onPress={flow.commit}
+        />
+      </Row>
+    </>
+  );
+}
+
+function PickCard({ flow: { progress, refusal, imported, pick } }: { flow: StatementFlow }): ReactElement {
+  const saveTemplate = useStatementTemplate();
+  return (
+    <FileCard
+      icon={FileUp}
+      title={imported ? 'Import another' : 'Choose a statement'}
+      subtitle="Excel or CSV, up to 50,000 rows"
+    >
+      <Text color="muted">
+        Use the transaction statement from CAMS, KFintech, MF Central, Zerodha Coin, Kuvera or Groww, or a CSV from
+        casparser. You see what it would change first, and rows that are already there are never doubled.
+      </Text>
+      {progress !== null && <UploadProgress progress={progress} />}
+      {refusal && <RefusalNotice {...refusal} />}
+      <Stack gap="xs">
+        <Button
+          needsNetwork
+          variant={imported ? 'secondary' : 'primary'}
+          label="Choose a file"
+          disabled={progress !== null}
+          onPress={pick}
+        />
+        <Button
+          needsNetwork
+          variant="link"
+          icon={Download}
+          label="Download our template"
+          onPress={() => saveTemplate('statement-template.csv')}
+        />
+      </Stack>
+      <Text variant="caption" color="muted">
+        The template’s types are Purchase, SIP, Redemption, Switch In, Switch Out, Dividend Payout and Dividend
+        Reinvest.
+      </Text>
+    </FileCard>
+  );
+}
+
+export function StatementImportScreen({ clientId }: { clientId: string }): ReactElement {
+  const nav = useNav();
+  const flow = useStatementFlow(clientId);
+  const { review, imported } = flow;
+  useLeaveGuard(flow.hasWork);
+
+  return (
+    <Screen
+      title="Import statement"
+      subtitle={useClient({ params: { id: clientId } }).data?.name}
+      query={useStatementImports({ query: { clientId } })}
+      footer={review && <ReviewFooter preview={review.preview} flow={flow} />}
+    >
+      {({ items }) =>
+        review ? (
+          <StatementReview review={review} flow={flow} />
+        ) : (
+          <>
+            {imported && (
+              <FileCard
+                icon={Check}
+                tone="gain"
+                title="Statement imported"
+                subtitle={rowsInFunds(imported.added, imported.funds.filter(({ added }) => added > 0).length)}
+              >
+                <Button label="Open the portfolio" onPress={() => nav.go('Portfolio', { clientId })} />
+              </FileCard>
+            )}
+            <PickCard flow={flow} />
+            {items.length > 0 && <PastImports imports={items} onUndone={flow.reset} />}
+          </>
+        )
+      }
+    </Screen>
+  );
 }

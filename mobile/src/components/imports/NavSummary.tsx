@@ -1,0 +1,57 @@
+import type { NavImport, StaleScheme } from '@shared/contracts/navs';
+import { formatCount, formatDate } from '@shared/format';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { Card, ListRow, Section, Text } from '../ui';
+import { FileCard } from './FileCard';
+import { FirstFew } from './FirstFew';
+import { Tally } from './Tally';
+
+export function NavSummary({ fileName, summary }: { fileName: string; summary: NavImport }): ReactElement {
+  const { stored, skipped, schemes, firstDate, lastDate } = summary;
+  const dates = [...new Set([firstDate, lastDate])].flatMap((date) => (date ? formatDate(date) : []));
+  return (
+    <FileCard
+      icon={Check}
+      tone="gain"
+      title={`${fileName} is loaded`}
+      subtitle={dates.join(' to ') || 'It has no NAVs'}
+    >
+      <Tally
+        counts={[
+          { label: 'NAVs stored', count: stored, color: 'gain' },
+          { label: 'Rows skipped', count: skipped },
+          { label: schemes === 1 ? 'Scheme' : 'Schemes', count: schemes },
+        ]}
+      />
+      {skipped > 0 && (
+        <Text variant="caption" color="muted">
+          A row is skipped when its NAV is N.A. or 0, or when a later row is for the same day.
+        </Text>
+      )}
+    </FileCard>
+  );
+}
+
+export function StaleSchemes({ schemes }: { schemes: readonly StaleScheme[] }): ReactElement {
+  return (
+    <Section title="Held, with no NAV for 7 days" detail={formatCount(schemes.length, 'scheme')}>
+      <FirstFew items={schemes} first={8}>
+        {(shown) => (
+          <Card layout="rows">
+            {shown.map(({ schemeCode, name, navDate }) => (
+              <ListRow
+                key={schemeCode}
+                icon={Clock}
+                tone="loss"
+                title={name}
+                subtitle={`${schemeCode} · ${navDate ? `Last NAV on ${formatDate(navDate)}` : 'No NAV yet'}`}
+              />
+            ))}
+          </Card>
+        )}
+      </FirstFew>
+    </Section>
+  );
+}
