@@ -1,6 +1,6 @@
 /** The days that a chart shows, each with its true closing figures. */
 import type { SeriesPoint } from '@shared/contracts/portfolio';
-import { fromDayNumber } from '@shared/dates';
+import { fromDayNumber, type IsoDate } from '@shared/dates';
 import { fromPaise, type Paise } from '@shared/decimal';
 import type { Account } from './accounts';
 import { netInvestedOf } from './balance';
@@ -23,9 +23,13 @@ export function closeOn(
   return { value: position.value, netInvested: netInvestedOf(position) };
 }
 
+// Writing a date costs more than a point's three amounts, and there are only so many days.
+const datesByDay = new Map<number, IsoDate>();
+
 export function pointOf(day: number, { value, netInvested }: Close): SeriesPoint {
+  if (!datesByDay.has(day)) datesByDay.set(day, fromDayNumber(day));
   return {
-    date: fromDayNumber(day),
+    date: datesByDay.get(day)!,
     valueInr: fromPaise(value),
     netInvestedInr: fromPaise(netInvested),
     gainInr: fromPaise(value - netInvested),
