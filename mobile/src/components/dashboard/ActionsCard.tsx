@@ -1,3 +1,4 @@
+import { ACTION_LABELS, ACTION_STATUSES } from '@shared/actions';
 import type { Dashboard } from '@shared/contracts/dashboard';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -5,12 +6,7 @@ import { space } from '../../theme';
 import { Row, ShareBar, Stack, Swatch, Text } from '../ui';
 import { LinkCard } from './LinkCard';
 
-const STATUSES = [
-  { status: 'not_started', label: 'not started', color: 'grey' },
-  { status: 'in_progress', label: 'in progress', color: 'blue' },
-  { status: 'done', label: 'done', color: 'teal' },
-  { status: 'failed', label: 'failed', color: 'loss' },
-] as const;
+const COLORS = { not_started: 'grey', in_progress: 'blue', done: 'teal', failed: 'loss' } as const;
 
 export function ActionsCard({
   actions,
@@ -19,7 +15,11 @@ export function ActionsCard({
   actions: Dashboard['actions'];
   onPress: () => void;
 }): ReactElement | null {
-  const parts = STATUSES.map((part) => ({ ...part, size: actions[part.status] })).filter(({ size }) => size > 0);
+  const parts = ACTION_STATUSES.map((status) => ({
+    label: ACTION_LABELS[status].toLowerCase(),
+    color: COLORS[status],
+    size: actions[status],
+  })).filter(({ size }) => size > 0);
   if (parts.length === 0) return null;
   return (
     <LinkCard title="Actions on your advice" onPress={onPress}>

@@ -1,19 +1,15 @@
 import type { Dashboard } from '@shared/contracts/dashboard';
-import { DAY_MS } from '@shared/dates';
+import { isRateStale } from '@shared/contracts/fx';
+import { HOLDING_TYPE_LABELS } from '@shared/contracts/holding-details';
 import { formatDateTime } from '@shared/format';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { Money, Notice, Row, ShareBar, Stack, Swatch, Text } from '../ui';
 import { LinkCard } from './LinkCard';
 
-const ASSET_TYPES = {
-  mutual_fund: { label: 'Mutual funds', color: 'amber' },
-  real_estate: { label: 'Real estate', color: 'blue' },
-  insurance: { label: 'Insurance', color: 'violet' },
-  forex: { label: 'Forex', color: 'teal' },
-} as const;
+const COLORS = { mutual_fund: 'amber', real_estate: 'blue', insurance: 'violet', forex: 'teal' } as const;
 
 export function NetWorthCard({ dashboard, onPress }: { dashboard: Dashboard; onPress: () => void }): ReactElement {
   return (
@@ -37,8 +33,12 @@ function Breakdown({
   netWorthIncomplete,
   ratesAsOf,
 }: Dashboard): ReactElement {
-  const [openedAt] = useState(Date.now);
-  const parts = assetsByType.map(({ type, valueInr }) => ({ ...ASSET_TYPES[type], valueInr, size: Number(valueInr) }));
+  const parts = assetsByType.map(({ type, valueInr }) => ({
+    label: HOLDING_TYPE_LABELS[type],
+    color: COLORS[type],
+    valueInr,
+    size: Number(valueInr),
+  }));
   const sides = [
     { label: 'Assets', amount: assetsInr, signed: false },
     { label: 'Liabilities', amount: `-${liabilitiesInr}`, signed: true },
@@ -74,7 +74,7 @@ function Breakdown({
       {netWorthIncomplete && (
         <Notice icon={TriangleAlert}>Net worth is incomplete: a forex holding has no rate yet, and is left out.</Notice>
       )}
-      {ratesAsOf && openedAt - Date.parse(ratesAsOf) > DAY_MS && (
+      {ratesAsOf && isRateStale(ratesAsOf) && (
         <Text variant="caption" color="accent">{`Forex rates as of ${formatDateTime(ratesAsOf)}`}</Text>
       )}
     </Stack>

@@ -13,7 +13,12 @@ export function SipList({ sips, onOpenFund }: { sips: Sips; onOpenFund: (id: str
   if (items.length === 0) return null;
   return (
     <Section
-      title={`SIPs · ${items.length}`}
+      title={
+        <>
+          SIP<Text style={{ textTransform: 'none' }}>s</Text>
+          {` · ${items.length}`}
+        </>
+      }
       detail={isZero(monthlyTotalInr) ? 'None active' : `${money.rupees(monthlyTotalInr)} a month`}
     >
       <Card layout="rows">
@@ -25,7 +30,7 @@ export function SipList({ sips, onOpenFund }: { sips: Sips; onOpenFund: (id: str
   );
 }
 
-function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): ReactElement {
+export function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): ReactElement {
   const money = useMoney();
   const isActive = sip.status === 'active';
   const paid =

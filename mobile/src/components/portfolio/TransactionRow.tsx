@@ -7,7 +7,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
 import { space, type Tone } from '../../theme';
@@ -36,7 +36,11 @@ function Line({ label, children }: { label: string; children?: ReactNode }): Rea
   );
 }
 
-export function TransactionRow({ transaction }: { transaction: ValuedTransaction }): ReactElement {
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+}: {
+  transaction: ValuedTransaction;
+}): ReactElement {
   const money = useMoney();
   const { kind, date, units, nav, counterpart, reversedOn, realizedGainInr, carriedCostInr, runningUnits } =
     transaction;
@@ -70,7 +74,7 @@ export function TransactionRow({ transaction }: { transaction: ValuedTransaction
       </Stack>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md },

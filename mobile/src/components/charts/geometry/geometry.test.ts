@@ -1,7 +1,9 @@
 import { addDays } from '@shared/dates';
 import fc from 'fast-check';
+import { bridgeSpans } from './bridge';
 import { dateTicks, LABEL_CHARACTER_WIDTH } from './date-axis';
 import { HEADROOM, layOut, nearestIndex, snapIndex } from './layout';
+import { placeMarks } from './marks';
 import { outline } from './outline';
 import { trendPoints } from './trend';
 import { valueTicks } from './value-axis';
@@ -47,7 +49,7 @@ describe('the date axis', () => {
     ['a day', '2027-01-05', ['5 Jan 2027']],
     ['a month', '2026-12-05', ['5 Dec', '12 Dec', '19 Dec', '26 Dec', '5 Jan']],
     ['a year', '2026-01-05', ['Jan ’26', 'Apr', 'Jul', 'Oct', 'Jan ’27']],
-    ['fifteen years', '2012-01-05', ['Jan ’12', '2020', 'Jan ’27']],
+    ['fifteen years', '2012-01-05', ['Jan ’12', '2016', '2018', '2020', '2022', 'Jan ’27']],
   ])('labels %s', (_, first, expected) => {
     expect(labels(dateTicks(first, '2027-01-05', 286))).toEqual(expected);
   });
@@ -117,4 +119,26 @@ it('draws a single value as a level trend across the middle', () => {
     { x: 0, y: 10 },
     { x: 60, y: 10 },
   ]);
+});
+
+it('gives a mark a disc only where it has room, and leaves out dots that would merge', () => {
+  const scale = { x: (day: number) => day, y: (value: number) => value };
+  const buys = [0, 2, 10, 60].map((day) => ({
+    date: addDays('1970-01-01', day),
+    line: 9,
+    base: 5,
+    kind: 'buy' as const,
+  }));
+  expect(placeMarks(buys, { scale }).map(({ x, isLarge }) => [x, isLarge])).toEqual([
+    [0, false],
+    [10, false],
+    [60, true],
+  ]);
+});
+
+it('keeps a waterfall on its track when more was taken out than put in', () => {
+  const spans = bridgeSpans({ openingInr: '0', moneyInInr: '75', moneyOutInr: '100', gainInr: '25', closingInr: '0' });
+  expect(spans.moneyInInr).toEqual({ from: 0.25, size: 0.75 });
+  expect(spans.moneyOutInr).toEqual({ from: 0, size: 1 });
+  expect(spans.gainInr).toEqual({ from: 0, size: 0.25 });
 });

@@ -1,0 +1,105 @@
+import { addFund, row } from '../server/testing/holdings';
+import { expect, ok, openTab, screenOf, signIn, test } from './support';
+import { addCheckFund, BUY, chartOf, figure, SELL } from './support/portfolio';
+
+test('Acceptance check 2: fund gains', async ({ page, firm }) => {
+  await addCheckFund(firm, [BUY]);
+  await signIn(page, firm.client);
+  await openTab(page, 'Portfolio');
+
+  await expect(figure(page, 'Current value')).toContainText('₹6,000.00');
+  await expect(figure(page, 'Unrealized gain')).toContainText('+₹1,000.00');
+  await expect(figure(page, 'Absolute return')).toContainText('+20.00%');
+});
+
+test('Acceptance check 3: realized gain', async ({ page, firm }) => {
+  const id = await addCheckFund(firm, [BUY]);
+  await ok(firm.advisor.post(`/holdings/${id}/transactions`, { transactions: [SELL] }));
+  await signIn(page, firm.client, '/portfolio');
+  await screenOf(page).getByText('Kadamba Flexi Cap Fund', { exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Fund performance' })).toBeVisible();
+  await expect(screenOf(page).getByRole('button', { name: /^Realized gain/ })).toContainText('+₹200.00');
+  await expect(screenOf(page).getByRole('button', { name: /^Units held/ })).toContainText('60.000');
+});
+
+test('each figure explains itself with the client’s own numbers', async ({ page, firm }) => {
+  await signIn(page, firm.client, `/portfolio/funds/${await addCheckFund(firm)}`);
+  for (const [label, sentence] of [
+    ['Current value', 'Your 60.000 units at ₹60.0000, the NAV of 2 Mar 2026, come to ₹3,600.00.'],
+    ['Total gain +', '+₹600.00 on the units that you hold, +₹200.00 on units sold and ₹0.00 of dividends'],
+    ['Gain since', 'You put in ₹5,000.00 and took out ₹2,200.00 along the way, which leaves a gain of ₹800.00.'],
+    ['Average cost', 'A cost of ₹3,000.00 over 60.000 units is ₹50.0000 a unit.'],
+    ['Unrealized gain', 'worth ₹3,600.00 and cost ₹3,000.00, which is a gain of ₹600.00.'],
+    ['Absolute return', 'a gain of ₹800.00 on ₹5,000.00 invested, which is 16.00%.'],
+    ['XIRR', 'once money has been in for a full year'],
+  ] as const) {
+    await figure(page, label).click();
+    await expect(page.getByRole('dialog')).toContainText(sentence);
+    await page.getByRole('button', { name: 'Close' }).click();
+  }
+});
+
+test('funds sort by value and gain, closed ones are folded away, and an old NAV is marked', async ({ page, firm }) => {
+  await addCheckFund(firm);
+  await addFund(firm, {
+    name: 'Amaltas Fund',
+    transactions: [row('2026-01-05', 'buy', 1000, 10)],
+    navs: { '2026-03-02': 9 },
+  });
+  await addFund(firm, { name: 'Neem Fund', transactions: [BUY, row('2026-02-02', 'sell', 100, 51)] });
+  await signIn(page, firm.client, '/portfolio');
+
+  const names = screenOf(page).getByText(/^(Kadamba Flexi Cap|Amaltas|Neem) Fund$/);
+  await expect(names).toHaveText([/Amaltas/, /Kadamba/]);
+  await expect(screenOf(page).getByText('Old NAV · 2 Mar 2026')).toHaveCount(2);
+  await page.getByRole('radio', { name: 'Gain' }).click();
+  await expect(names).toHaveText([/Kadamba/, /Amaltas/]);
+  await page.getByRole('button', { name: '1 closed fund' }).click();
+  await expect(names).toHaveText([/Kadamba/, /Amaltas/, /Neem/]);
+});
+
+test('a long history draws only what is in view, and scrolls to its first row', async ({ page, firm }) => {
+  const instalments = Array.from({ length: 300 }, () => row('2026-01-06', 'buy', 1, 50, { origin: 'sip' }));
+  await signIn(page, firm.client, `/portfolio/funds/${await addCheckFund(firm, [BUY, ...instalments])}`);
+  await page.getByRole('button', { name: 'Show all 301' }).click();
+
+  await expect(screenOf(page).getByText('400.000 units')).toBeVisible();
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(screenOf(page).getByText('Purchase')).toBeVisible({ timeout: 300 });
+  }).toPass();
+  await expect.poll(() => screenOf(page).getByText('SIP instalment').count()).toBeLessThan(300);
+});
+
+test('every range of the portfolio and of a fund opens offline without having been seen', async ({ page, firm }) => {
+  const id = await addCheckFund(firm);
+  const fetched = ['range=1M', 'transactions'].map((part) =>
+    page.waitForResponse((response) => response.url().includes(id) && response.url().includes(part)),
+  );
+  await signIn(page, firm.client);
+  await Promise.all(fetched.map(async (response) => (await response).finished()));
+  await page.context().setOffline(true);
+
+  await openTab(page, 'Portfolio');
+  await page.getByRole('tab', { name: '1M' }).click();
+  await expect(figure(page, 'Gain since 2 Feb 2026')).toContainText('+₹300.00');
+  await screenOf(page).getByText('Kadamba Flexi Cap Fund', { exact: true }).click();
+  await expect(screenOf(page).getByText('40.000 units at ₹55.0000')).toBeVisible();
+  await expect(chartOf(page)).toHaveAccessibleName(/goes from ₹3,300.00 on 2 Feb 2026/);
+});
+
+test('an advisor sees the same screens, with the client’s name and unrecorded instalments', async ({ page, firm }) => {
+  const holdingId = await addCheckFund(firm);
+  await ok(
+    firm.advisor.post('/sips', { holdingId, amountInr: '3000', frequency: 'quarterly', nextDate: '2026-03-10' }),
+  );
+  await signIn(page, firm.advisor, `/clients/${firm.client.id}/portfolio`);
+
+  await expect(screenOf(page).getByText(`As ${firm.client.name} sees it`)).toBeVisible();
+  await expect(screenOf(page).getByText('₹1,000.00 a month')).toBeVisible();
+  await expect(screenOf(page).getByText(/due and not recorded, from 10 Mar 2026/)).toBeVisible();
+  await page.getByRole('button', { name: 'What did I book?' }).click();
+  await expect(figure(page, 'Sold for')).toContainText('₹2,200.00');
+});
