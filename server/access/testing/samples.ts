@@ -1,0 +1,112 @@
+/** A request that succeeds, for each route that takes an id. The walk then swaps each id in it for a neighbour's. */
+import type { Role } from '@shared/roles';
+import { today } from '@shared/dates';
+import { ADVICE } from '../../testing/advice';
+import type { Upload } from '../../testing/api-client';
+import type { Firm } from '../../testing/firm';
+import { row } from '../../testing/holdings';
+import { ImportDesk, statementOf } from '../../testing/statements';
+import { ARTICLE, DAY, type Kind, PDF, type Records, REPORT, SIP, SLOT } from './records';
+
+export interface Sample {
+  params?: Record<string, string>;
+  query?: Record<string, string>;
+  body?: object;
+  file?: Upload;
+}
+export type Sampler = (my: Records, role: Role, firm: Firm) => Promise<Sample>;
+
+const on =
+  (kind: Kind, body?: (my: Records) => Promise<object> | object, params: object = {}): Sampler =>
+  async (my) => ({ params: { id: await my(kind), ...params }, body: await body?.(my) });
+const forClient =
+  (body: (my: Records) => Promise<object> | object, file?: Upload): Sampler =>
+  async (my) => ({ body: { clientId: await my('client'), ...(await body(my)) }, file });
+const each = (sampler: Sampler, ...routes: string[]) => Object.fromEntries(routes.map((route) => [route, sampler]));
+
+const trade = { date: DAY, units: '1', nav: '10', amountInr: '10' };
+const switchOut = async (my: Records) => ({
+  ...{ event: 'switch_out', ...trade },
+  ...{ otherHoldingId: await my('otherFund'), otherUnits: '1', otherNav: '10', otherAmountInr: '10' },
+});
+const purchase = async (my: Records) => ({ kind: 'buy', ...trade, date: today(), holdingId: await my('advisedFund') });
+const STATEMENT = statementOf(`${DAY} B Purchase,7,10,70`);
+
+export const SAMPLES: Record<string, Sampler> = {
+  'GET /clients/:id': on('client'),
+  'PATCH /clients/:id': on('client', () => ({ interests: ['tax'] })),
+
+  ...each(on('fund'), 'GET /holdings/:id', 'DELETE /holdings/:id', 'GET /holdings/:id/navs'),
+  ...each(on('fund'), 'GET /funds/:id/performance', 'GET /funds/:id/transactions'),
+  'POST /holdings': forClient(() => ({ type: 'real_estate', name: 'Plot', currentValueInr: '5' })),
+  'PATCH /holdings/:id': on('fund', () => ({ name: 'Renamed' })),
+  'POST /holdings/:id/navs': on('fund', () => ({ navs: [{ date: DAY, nav: '11' }] })),
+  'PUT /holdings/:id/navs/:date': on('fund', () => ({ date: DAY, nav: '11' }), { date: DAY }),
+  'DELETE /holdings/:id/navs/:date': on('fund', undefined, { date: DAY }),
+  'POST /holdings/:id/transactions': on('fund', () => ({ transactions: [row(DAY, 'buy', 1, 10)] })),
+  'POST /holdings/:id/entries': on('fund', switchOut),
+  ...each(on('transaction'), 'GET /transactions/:id', 'DELETE /transactions/:id'),
+  'PATCH /transactions/:id': on('transaction', async (my) => ({ ...(await switchOut(my)), event: 'switch_in' })),
+
+  'POST /sips': forClient(async (my) => ({ ...SIP, holdingId: await my('fund') })),
+  'PATCH /sips/:id': on('sip', () => ({ status: 'paused' })),
+  'DELETE /sips/:id': on('sip'),
+  'POST /sips/:id/instalments': on('sip', () => ({ date: DAY, skipped: true })),
+
+  'DELETE /statements/imports/:id': on('statement'),
+  async 'POST /statements/import'(my, _role, { advisor, client }) {
+    const [{ key }] = (await new ImportDesk(advisor, client).preview(STATEMENT)).funds;
+    const settlements = JSON.stringify({ funds: { [key]: { holdingId: await my('fund') } } });
+    return { query: { commit: 'true' }, body: { settlements }, file: { name: 'statement.csv', content: STATEMENT } };
+  },
+
+  'POST /recommendations': forClient(async (my) => ({
+    ...ADVICE,
+    sessionId: await my('session'),
+    reissuedFromId: await my('rejectedAdvice'),
+  })),
+  'PATCH /recommendations/:id': on('advice', async (my) => ({
+    clientId: await my('client'),
+    sessionId: await my('session'),
+  })),
+  ...each(
+    on('advice'),
+    'DELETE /recommendations/:id',
+    'POST /recommendations/:id/approve',
+    'GET /recommendations/:id/positions',
+  ),
+  'POST /recommendations/:id/reject': on('advice', () => ({ reason: 'Not now' })),
+  ...each(on('action'), 'GET /recommendations/:id', 'GET /actions/:id/assignees', 'GET /actions/:id/folios'),
+  'PATCH /actions/:id': async (my, role) => ({
+    params: { id: await my('action') },
+    body: { actionStatus: 'done', version: 2, transaction: role === 'admin' ? undefined : await purchase(my) },
+  }),
+  'POST /actions/:id/transaction': on('doneAction', async (my) => ({ ...(await purchase(my)), version: 3 })),
+  'PUT /actions/:id/owner': on('action', async (my) => ({ ownerId: await my('dealer'), version: 2 })),
+  'POST /actions/:id/notes': on('action', () => ({ note: 'A short note' })),
+  'POST /actions/:id/resend': on('actionWithFailedEmail'),
+
+  'POST /sessions': forClient(() => SLOT),
+  ...each(on('session'), 'GET /sessions/:id', 'DELETE /sessions/:id'),
+  'PATCH /sessions/:id': on('session', () => ({ status: 'cancelled' })),
+
+  'POST /reports': forClient(() => REPORT, PDF),
+  ...each(on('report'), 'GET /reports/:id', 'GET /reports/:id/file', 'DELETE /reports/:id'),
+  'PATCH /reports/:id': on('report', () => ({ title: 'Renamed' })),
+
+  'GET /service-requests/:id': on('request'),
+  'PATCH /service-requests/:id': async (my, role) =>
+    role === 'client'
+      ? { params: { id: await my('resolvedRequest') }, body: { status: 'closed' } }
+      : { params: { id: await my('request') }, body: { status: 'resolved' } },
+
+  'POST /todos': forClient(() => ({ text: 'Sign' })),
+  'PATCH /todos/:id': on('todo', () => ({ done: true })),
+  'DELETE /todos/:id': on('todo'),
+
+  'GET /articles/:id': async (my, role) => ({
+    params: { id: await my(role === 'client' ? 'publishedArticle' : 'draft') },
+  }),
+  'PATCH /articles/:id': on('draft', () => ARTICLE),
+  'DELETE /articles/:id': on('draft'),
+};
