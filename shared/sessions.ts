@@ -30,7 +30,7 @@ export const isOpenSession = (status: SessionStatus): boolean => status === 'req
 export const isUpcoming = (session: TimedSession & { durationMin: number }, now: number): boolean =>
   isOpenSession(session.status) && Date.parse(session.startsAt) + session.durationMin * 60_000 > now;
 
-const hasStarted = (session: TimedSession, now: number): boolean => Date.parse(session.startsAt) <= now;
+export const hasStarted = (session: TimedSession, now: number): boolean => Date.parse(session.startsAt) <= now;
 
 export const SESSION_MOVES: readonly Move<TimedSession>[] = [
   {

@@ -69,7 +69,7 @@ export const sessionRoutes = {
   request: route({
     method: 'POST',
     path: '/sessions/request',
-    summary: 'Ask for a meeting, which emails the scheduling team',
+    summary: 'Ask for a meeting, which emails the scheduling team. At most 100 an hour',
     roles: ['client'],
     body: meetingRequest,
     response: session,

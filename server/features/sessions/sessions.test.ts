@@ -89,3 +89,10 @@ test("the queue pages soonest first, and holds only the team's clients", async (
   expect(await ok(scheduling.get('/sessions/count'))).toEqual({ requested: 3 });
   expect((await scheduling.patch(`/sessions/${theirs.id}`, { status: 'scheduled' })).status).toBe(404);
 });
+
+test('the 101st request in an hour is refused, and stores nothing', async () => {
+  const { client, scheduling } = await server.newFirm();
+  const replies = await Promise.all(Array.from({ length: 101 }, () => client.post('/sessions/request', slot(1))));
+  expect(replies.filter(({ status }) => status !== 201)).toMatchObject([{ status: 429 }]);
+  expect(await ok(scheduling.get('/sessions/count'))).toEqual({ requested: 100 });
+}, 60_000);

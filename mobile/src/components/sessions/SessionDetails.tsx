@@ -1,12 +1,18 @@
 import type { Session } from '@shared/contracts/sessions';
 import { inIndia } from '@shared/dates';
 import { formatDate, formatTime, formatWeekday } from '@shared/format';
-import { SESSION_MODE_LABELS } from '@shared/sessions';
+import { hasStarted, SESSION_MODE_LABELS } from '@shared/sessions';
 import type { ReactElement } from 'react';
 import { Card, Row, Section, Text, ValueRow } from '../ui';
 import { SessionPill } from './SessionRow';
 
-export function SessionDetails({ session, forStaff }: { session: Session; forStaff: boolean }): ReactElement {
+interface SessionDetailsProps {
+  session: Session;
+  forStaff: boolean;
+  now: number;
+}
+
+export function SessionDetails({ session, forStaff, now }: SessionDetailsProps): ReactElement {
   const { date } = inIndia(session.startsAt);
   return (
     <>
@@ -14,7 +20,13 @@ export function SessionDetails({ session, forStaff }: { session: Session; forSta
         <SessionPill status={session.status} />
       </Row>
       <Text variant="heading">{`${formatWeekday(date)}, ${formatDate(date)}`}</Text>
-      {session.status === 'requested' && <Text color="muted">Waiting for the scheduling team to confirm.</Text>}
+      {session.status === 'requested' && (
+        <Text color="muted">
+          {hasStarted(session, now)
+            ? 'This time passed before it was confirmed, so it needs a new one.'
+            : 'Waiting for the scheduling team to confirm.'}
+        </Text>
+      )}
       <Card layout="rows">
         {forStaff && <ValueRow label="Client" value={session.clientName} />}
         <ValueRow label="Session number" value={session.number} />

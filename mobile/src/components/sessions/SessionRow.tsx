@@ -18,10 +18,13 @@ export function SessionPill({ status }: { status: SessionStatus }): ReactElement
 }
 
 /** Splits sessions that come latest first. */
-export const sessionSections = (sessions: readonly Session[], now: number): ListSection<Session>[] => [
-  { title: 'Upcoming', items: sessions.filter((session) => isUpcoming(session, now)).reverse() },
-  { title: 'Past', items: sessions.filter((session) => !isUpcoming(session, now)) },
-];
+export function sessionSections(sessions: readonly Session[], now: number): ListSection<Session>[] {
+  const over = sessions.filter((session) => !isUpcoming(session, now));
+  return [
+    { title: 'Upcoming', items: sessions.filter((session) => isUpcoming(session, now)).reverse() },
+    { title: over.some(({ status }) => status === 'cancelled') ? 'Past and cancelled' : 'Past', items: over },
+  ];
+}
 
 interface SessionRowProps {
   session: Session;
@@ -39,6 +42,7 @@ export function SessionRow({ session, inQueue, onPress }: SessionRowProps): Reac
       title={inQueue ? clientName : what}
       subtitle={inQueue ? `${what}\n${formatDateTime(startsAt)}` : formatDateTime(startsAt)}
       value={inQueue ? undefined : <SessionPill status={status} />}
+      chevron={Boolean(inQueue)}
       onPress={onPress}
     />
   );

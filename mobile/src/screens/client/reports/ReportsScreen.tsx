@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useReports } from '../../../api/reports';
-import { ReportRow, reportSections } from '../../../components/reports/ReportList';
+import { ReportRow, reportSections } from '../../../components/reports/ReportRow';
 import { ListScreen } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 

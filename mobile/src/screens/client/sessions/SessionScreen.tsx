@@ -31,7 +31,7 @@ export function SessionPage({ id, extras }: { id: string; extras?: (session: Ses
 
   return (
     <Screen
-      title="Review session"
+      title="Session"
       query={useSession(id)}
       footer={(session) => {
         const moves = openMoves(SESSION_MOVES, session, role, now);
@@ -40,7 +40,7 @@ export function SessionPage({ id, extras }: { id: string; extras?: (session: Ses
     >
       {(session) => (
         <>
-          <SessionDetails session={session} forStaff={role !== 'client'} />
+          <SessionDetails session={session} forStaff={role !== 'client'} now={now} />
           {extras?.(session)}
         </>
       )}

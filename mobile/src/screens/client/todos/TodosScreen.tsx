@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTodos, useUpdateTodo } from '../../../api/todos';
 import { TodoRow, todoSections } from '../../../components/todos/TodoRow';
 import { ListScreen } from '../../../components/ui';
+import { useIsOnline } from '../../../store/hooks';
 
 export function TodosScreen(): ReactElement {
+  const isOnline = useIsOnline();
   const update = useUpdateTodo();
   return (
     <ListScreen
@@ -14,11 +16,11 @@ export function TodosScreen(): ReactElement {
       renderItem={(todo) => (
         <TodoRow
           todo={todo}
-          needsNetwork
           role="checkbox"
           aria-checked={todo.done}
           chevron={false}
-          onPress={() => update({ params: { id: todo.id }, body: { done: !todo.done } })}
+          // Offline the row is plain text, since a disabled one would be too faint to read.
+          onPress={isOnline ? () => update({ params: { id: todo.id }, body: { done: !todo.done } }) : undefined}
         />
       )}
       empty={{

@@ -2,7 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useReports } from '../../../api/reports';
-import { ReportRow, reportSections } from '../../../components/reports/ReportList';
+import { ReportRow, reportSections } from '../../../components/reports/ReportRow';
 import { Button, ListScreen } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 import { ForClient } from '../accounts/ForClient';

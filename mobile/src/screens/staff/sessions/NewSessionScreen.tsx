@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useCreateSession } from '../../../api/sessions';
 import { FormScreen, useContractForm } from '../../../components/forms';
 import { SessionFields } from '../../../components/sessions/SessionFields';
+import { ForClient } from '../accounts/ForClient';
 
 export function NewSessionScreen({ clientId }: { clientId: string }): ReactElement {
   const create = useCreateSession();
@@ -15,6 +16,7 @@ export function NewSessionScreen({ clientId }: { clientId: string }): ReactEleme
       savedMessage="Session scheduled"
       onSubmit={(fields) => create({ body: { ...fields, clientId } })}
     >
+      <ForClient clientId={clientId} />
       <SessionFields form={form} />
     </FormScreen>
   );
