@@ -27,6 +27,7 @@ function WaitingPill({ since }: { since: string }): ReactElement {
 export function AdviceCard({ advice, onPress, view = 'client' }: AdviceCardProps): ReactElement {
   const { status, session, createdAt, actionStatus, rejectReason } = advice;
   const isPending = status === 'pending';
+  const origin = session ? sessionLabel(session) : `Recommended ${shortDay(createdAt)}`;
   return (
     <Card onPress={onPress}>
       <Stack>
@@ -62,7 +63,7 @@ export function AdviceCard({ advice, onPress, view = 'client' }: AdviceCardProps
             {advice.reissuedAsId !== null && <Pill label="Reissued" />}
           </Row>
           <Text variant="caption" color="muted">
-            {session ? sessionLabel(session) : `Recommended ${shortDay(createdAt)}`}
+            {isPending ? origin : session && `Session ${session.number}`}
           </Text>
         </Row>
       </Stack>

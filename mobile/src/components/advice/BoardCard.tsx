@@ -67,7 +67,11 @@ export function BoardCard({ action, next, onRecord, onOpen, onMenu, onResend }: 
           )}
         </Stack>
         <Row wrap gap="none">
-          {amountInr === null ? <Mark text="No amount" /> : <Money amount={amountInr} />}
+          {amountInr === null ? (
+            <Mark text="No amount" />
+          ) : (
+            <Money variant="label" weight="semibold" tabular={false} amount={amountInr} />
+          )}
           <Row gap="none" style={styles.controls}>
             {next ? (
               <Button small needsNetwork variant="secondary" label={next.label} onPress={next.run} />
@@ -88,6 +92,6 @@ const useStyles = makeStyles((colors) => ({
   summary: { gap: 6 },
   grow: { flex: 1 },
   controls: { marginLeft: 'auto' },
-  // Its tap area reaches the card's edge, so that the dots take little of the row.
-  menu: { marginRight: -space.md - 2, marginLeft: -2 },
+  // Its tap area runs past the card's edge, so that the dots take little of the row.
+  menu: { marginRight: -20 },
 }));

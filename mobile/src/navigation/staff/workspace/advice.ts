@@ -10,11 +10,15 @@ import { screen } from '../../define';
 /** An advisor reaches these both from a client's workspace and from the Advice tab, each with its own URLs. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- navigation is typed from these entries
 export const adviceScreensAt = (path: string) => ({
-  ClientRecommendations: screen(path, AdviceListScreen),
   NewRecommendation: screen(`${path}/new`, NewRecommendationScreen),
   Advice: screen(`${path}/:id`, AdviceScreen),
   EditRecommendation: screen(`${path}/:id/edit`, EditRecommendationScreen),
   ReissueRecommendation: screen(`${path}/:id/reissue`, ReissueRecommendationScreen),
 });
 
-export const adviceScreens = adviceScreensAt('clients/:clientId/recommendations');
+const IN_WORKSPACE = 'clients/:clientId/recommendations';
+
+export const adviceScreens = {
+  ClientRecommendations: screen(IN_WORKSPACE, AdviceListScreen),
+  ...adviceScreensAt(IN_WORKSPACE),
+};

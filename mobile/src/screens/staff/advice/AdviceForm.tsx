@@ -3,12 +3,7 @@ import { SESSION_STATUS_LABELS } from '@shared/sessions';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import {
-  useAddRecommendation,
-  useDeleteRecommendation,
-  useEditRecommendation,
-  useRecommendation,
-} from '../../../api/advice';
+import { useAddRecommendation, useEditRecommendation, useRecommendation } from '../../../api/advice';
 import { skip } from '../../../api/core';
 import { useScheme } from '../../../api/navs';
 import { useSessions } from '../../../api/sessions';
@@ -100,8 +95,7 @@ function NewAdvice({ clientId, original }: { clientId: string; original?: Recomm
 
 function EditAdvice({ advice }: { advice: Recommendation }): ReactElement {
   const { id, clientId, version } = advice;
-  const nav = useNav();
-  const [edit, remove] = [useEditRecommendation(), useDeleteRecommendation()];
+  const edit = useEditRecommendation();
   const form = useAdviceForm(advice);
   return (
     <FormScreen
@@ -109,12 +103,6 @@ function EditAdvice({ advice }: { advice: Recommendation }): ReactElement {
       form={form}
       savedMessage="Recommendation updated"
       onSubmit={(fields) => edit({ params: { id }, body: { ...fields, version } })}
-      remove={{
-        label: 'Delete recommendation',
-        question: 'Delete this recommendation?',
-        run: () => remove({ params: { id } }),
-        onRemoved: () => nav.backTo('ClientRecommendations', { clientId }),
-      }}
     >
       <AdviceFields form={form} clientId={clientId} />
     </FormScreen>

@@ -2,22 +2,42 @@ import type { Recommendation } from '@shared/contracts/recommendations';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
-import { usePositions, useRecommendation } from '../../../api/advice';
+import { useDeleteRecommendation, usePositions, useRecommendation } from '../../../api/advice';
 import { BADGE_POLL_MS } from '../../../api/badges';
 import { AdviceFacts, AdviceHeading, Rationale, ReissueLinks } from '../../../components/advice/AdviceDetail';
 import { FundPlace } from '../../../components/advice/FundPlace';
 import { Executed, HistorySection } from '../../../components/advice/Outcome';
 import { ActionPill, DecisionPill } from '../../../components/advice/StatusPill';
-import { Button, Notice, Row, Screen } from '../../../components/ui';
+import { Button, confirm, Notice, Row, Screen, toast } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 
-function Choices({ advice: { id, clientId, status, reissuedAsId } }: { advice: Recommendation }): ReactElement {
+function PendingChoices({ advice: { id, clientId } }: { advice: Recommendation }): ReactElement {
   const nav = useNav();
-  if (status === 'pending') {
-    return (
-      <Button needsNetwork icon={Pencil} label="Edit" onPress={() => nav.go('EditRecommendation', { clientId, id })} />
-    );
+  const remove = useDeleteRecommendation();
+  async function confirmAndDelete(): Promise<void> {
+    const message = 'The client will no longer see it. This can’t be undone.';
+    if (!(await confirm({ title: 'Delete this recommendation?', message, action: 'Delete', destructive: true })))
+      return;
+    await remove({ params: { id } });
+    toast('Recommendation deleted');
+    nav.back();
   }
+  return (
+    <Row align="stretch">
+      <Button grow needsNetwork variant="danger" label="Delete" onPress={confirmAndDelete} />
+      <Button
+        grow
+        needsNetwork
+        icon={Pencil}
+        label="Edit"
+        onPress={() => nav.go('EditRecommendation', { clientId, id })}
+      />
+    </Row>
+  );
+}
+
+function DecidedChoices({ advice: { id, clientId, status, reissuedAsId } }: { advice: Recommendation }): ReactElement {
+  const nav = useNav();
   return (
     <Row align="stretch">
       <Button
@@ -43,7 +63,9 @@ export function AdviceScreen({ clientId, id }: { clientId: string; id: string })
     <Screen
       title="Recommendation"
       query={useRecommendation({ params: { id } }, { pollMs: BADGE_POLL_MS })}
-      footer={(advice) => <Choices advice={advice} />}
+      footer={(advice) =>
+        advice.status === 'pending' ? <PendingChoices advice={advice} /> : <DecidedChoices advice={advice} />
+      }
     >
       {(advice) => (
         <>

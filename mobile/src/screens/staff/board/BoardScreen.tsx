@@ -39,7 +39,7 @@ export function BoardScreen(): ReactElement {
     <BoardCard
       action={action}
       next={action.actionStatus === 'done' ? undefined : desk.movesOf(action)[0]}
-      onRecord={action.actionStatus === 'done' ? desk.recordingOf(action)?.run : undefined}
+      onRecord={action.actionStatus === 'done' && action.amountInr !== null ? desk.recordingOf(action)?.run : undefined}
       onOpen={() => nav.go('Action', { id: action.id })}
       onMenu={() => desk.openMenu(action)}
       onResend={() => desk.resend(action)}

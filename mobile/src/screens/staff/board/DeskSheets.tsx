@@ -6,11 +6,11 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { z } from 'zod';
 import { useAddActionNote, useAssignees, useMoveAction } from '../../../api/actions';
-import { useRecommendation } from '../../../api/advice';
 import type { Command } from '../../../components/advice/BoardCard';
 import { FormSheet, PickerSheet, SwitchField, TextField, useContractForm } from '../../../components/forms';
 import { Divided, ListRow, Sheet, Text, toast } from '../../../components/ui';
 import { failureOf } from '../../../lib/errors';
+import { useActionPage } from './useActionPage';
 
 interface SheetProps {
   action: Action;
@@ -26,7 +26,7 @@ const FOR_CLIENT = {
 } as const;
 
 function Subject({ action }: { action: Action }): ReactElement {
-  return <Text color="muted">{`${action.title} · ${action.clientName}`}</Text>;
+  return <Text color="muted">{[action.title, action.clientName, ACTION_LABELS[action.actionStatus]].join(' · ')}</Text>;
 }
 
 /** A move that needs a reason: failing, or reopening. */
@@ -37,11 +37,11 @@ export function MoveSheet({ action, move, onClose }: SheetProps & { move: Move }
   const send = useMoveAction();
   // Once told that a colleague got there first, they may send the same reason again, on the card as it is now.
   const [isTold, setIsTold] = useState(false);
-  const latest = useRecommendation({ params }).data;
+  const latest = useActionPage(action.id).data;
+  const seen = (isTold && latest) || action;
 
   async function submit(note: z.output<typeof reasonFields>): Promise<void> {
-    const { version } = (isTold && latest) || action;
-    await send({ params, body: { ...note, actionStatus: move.to, version } }).catch((error: unknown) => {
+    await send({ params, body: { ...note, actionStatus: move.to, version: seen.version } }).catch((error: unknown) => {
       if (failureOf(error).status === 409) setIsTold(true);
       throw error;
     });
@@ -57,7 +57,7 @@ export function MoveSheet({ action, move, onClose }: SheetProps & { move: Move }
       onSubmit={submit}
       onClose={onClose}
     >
-      <Subject action={action} />
+      <Subject action={seen} />
       <TextField
         autoFocus
         form={form}

@@ -28,8 +28,8 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
   const isHeld = folios.length > 0;
   const isDone = action.actionStatus === 'done';
   const form = useContractForm(isHeld ? besideOthers : executionFields, {
-    // Where either is possible, nothing is chosen for them: a sale stored as a purchase is a wrong portfolio.
-    kind: isHeld ? undefined : 'buy',
+    // Nothing is chosen for them: a sale stored as a purchase is a wrong portfolio.
+    kind: undefined,
     date: today(),
     units: '',
     nav: '',
@@ -61,7 +61,7 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
           <AdviceLine advice={action} />
         </Stack>
       </Card>
-      {isHeld && <ChipsField form={form} name="kind" label="Transaction" options={KINDS} />}
+      <ChipsField form={form} name="kind" label="Transaction" options={KINDS} />
       <DateField form={form} name="date" label="Trade date" min={inIndia(action.decidedAt).date} max={today()} />
       <TradeFields
         form={form}
@@ -76,7 +76,7 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
           form={form}
           name="folio"
           label={isHeld ? 'New folio number' : 'Folio number (optional)'}
-          hint="This purchase opens a new holding in the client’s portfolio."
+          hint="A purchase opens a new holding in the client’s portfolio."
         />
       )}
     </FormScreen>
