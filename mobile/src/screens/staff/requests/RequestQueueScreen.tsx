@@ -2,9 +2,9 @@ import { REQUEST_STATUS_LABELS, REQUEST_STATUSES, type RequestStatus } from '@sh
 import type { ReactElement } from 'react';
 import { BADGE_POLL_MS } from '../../../api/badges';
 import { useRequestCounts, useRequests } from '../../../api/requests';
-import { optionsOf } from '../../../components/forms';
 import { RequestRow } from '../../../components/requests/RequestRow';
-import { ListScreen, Segmented } from '../../../components/ui';
+import { StatusTabs } from '../../../components/StatusTabs';
+import { ListScreen } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 
 const WHEN_EMPTY: Record<RequestStatus, string> = {
@@ -17,23 +17,12 @@ const WHEN_EMPTY: Record<RequestStatus, string> = {
 export function RequestQueueScreen(params: { status?: RequestStatus }): ReactElement {
   const nav = useNav();
   const status = REQUEST_STATUSES.find((known) => known === params.status) ?? 'open';
-  const counts: Partial<Record<RequestStatus, number>> = useRequestCounts().data ?? {};
-  const segments = optionsOf(REQUEST_STATUS_LABELS).map((option) => ({
-    ...option,
-    count: counts[option.value] || undefined,
-  }));
+  const counts = useRequestCounts().data;
   return (
     <ListScreen
       title="Requests"
       query={useRequests({ query: { status } }, { pollMs: BADGE_POLL_MS })}
-      header={
-        <Segmented
-          label="Status"
-          options={segments}
-          value={status}
-          onChange={(next) => nav.setParams({ status: next })}
-        />
-      }
+      header={<StatusTabs labels={REQUEST_STATUS_LABELS} counts={counts} value={status} onChange={nav.setParams} />}
       renderItem={(request) => (
         <RequestRow inQueue request={request} onPress={() => nav.go('Request', { id: request.id })} />
       )}

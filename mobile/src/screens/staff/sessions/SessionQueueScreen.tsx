@@ -3,30 +3,21 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { BADGE_POLL_MS } from '../../../api/badges';
 import { useRequestedCount, useSessions } from '../../../api/sessions';
-import { optionsOf } from '../../../components/forms';
 import { SessionRow } from '../../../components/sessions/SessionRow';
-import { ListScreen, Segmented } from '../../../components/ui';
+import { StatusTabs } from '../../../components/StatusTabs';
+import { ListScreen } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 
 export function SessionQueueScreen(params: { status?: SessionStatus }): ReactElement {
   const nav = useNav();
   const status = SESSION_STATUSES.find((known) => known === params.status) ?? 'requested';
-  const requested = useRequestedCount() || undefined;
-  const segments = optionsOf(SESSION_STATUS_LABELS).map((option) => ({
-    ...option,
-    count: option.value === 'requested' ? requested : undefined,
-  }));
+  const requested = useRequestedCount();
   return (
     <ListScreen
       title="Sessions"
       query={useSessions({ query: { status } }, { pollMs: BADGE_POLL_MS })}
       header={
-        <Segmented
-          label="Status"
-          options={segments}
-          value={status}
-          onChange={(next) => nav.setParams({ status: next })}
-        />
+        <StatusTabs labels={SESSION_STATUS_LABELS} counts={{ requested }} value={status} onChange={nav.setParams} />
       }
       renderItem={(session) => (
         <SessionRow inQueue session={session} onPress={() => nav.go('QueuedSession', { id: session.id })} />
