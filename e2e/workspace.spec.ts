@@ -131,6 +131,7 @@ test('an advisor adds forex, and is led to the rate that it lacks', async ({ pag
   await press(page, 'Update rates');
   await press(page, 'Enter CHF');
   await fill(page, { 'Per US dollar': '0.8' });
+  await expect(page.getByText('1 CHF will be worth ₹103.7500.')).toBeVisible();
   await press(page, 'Save rate');
   await expect(button(page, /^CHF/)).toContainText('0.80');
   expect((await ok(firm.client.get('/holdings'))).items).toMatchObject([{ currentValueInr: '83000.00' }]);

@@ -4,10 +4,10 @@ import { Decimal } from 'decimal.js';
 import { expect, test } from 'vitest';
 import { isRateStale } from '@shared/contracts/fx';
 import { fromPaise, fromPrice } from '@shared/decimal';
+import { toRupees } from '@shared/fx';
 import { ok } from '../../testing/api-client';
 import { addHolding } from '../../testing/holdings';
 import { startTestServer } from '../../testing/test-server';
-import { toRupees } from './convert';
 import { fxRates } from './tables';
 
 const server = await startTestServer();

@@ -1,11 +1,11 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { FxRate } from '@shared/contracts/fx';
 import { fromPrice, toPrice } from '@shared/decimal';
+import { BASE_CURRENCY, HOME_CURRENCY, type Rates } from '@shared/fx';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { only } from '../../platform/db/sql';
 import { holdings } from '../holdings/tables';
-import { BASE_CURRENCY, HOME_CURRENCY, type Rates } from './convert';
 import { fxRates } from './tables';
 
 const tidy = (rate: FxRate): FxRate => ({ ...rate, perUsd: fromPrice(toPrice(rate.perUsd)) });

@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { DONE } from '@shared/contracts/answers';
 import { fxRoutes } from '@shared/contracts/fx';
+import { BASE_CURRENCY } from '@shared/fx';
 import { inScope } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
 import { conflict, found, invalid } from '../../http/errors';
 import { wholeList } from '../../http/paging';
 import { holdings } from '../holdings/tables';
-import { BASE_CURRENCY } from './convert';
 import { loadRates, neededCurrencies, storeRate } from './queries';
 import { fxRates } from './tables';
 

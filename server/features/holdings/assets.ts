@@ -1,7 +1,7 @@
 /** The value of holdings that are not funds. */
 import type { Holding } from '@shared/contracts/holdings';
+import { toRupees } from '@shared/fx';
 import type { Db } from '../../platform/db';
-import { toRupees } from '../fx/convert';
 import { loadRates } from '../fx/queries';
 import type { StoredHolding } from './queries';
 

@@ -97,6 +97,14 @@ test('a merger realizes nothing, and its carried cost follows edits to the old f
   expect((await figuresOf(into)).costInr).toBe('1100.00');
 });
 
+test('a merger that loses its old fund has to be given a cost', async () => {
+  const { from, into } = await merged();
+  const path = `/transactions/${(await rowsOf(into))[0].id}`;
+  expect((await advisor.patch(path, { otherHoldingId: null })).body.fields).toEqual({ amountInr: 'This is required.' });
+  await ok(advisor.patch(path, { otherHoldingId: null, amountInr: '900' }));
+  expect([(await figuresOf(into)).costInr, await namesOf(from)]).toEqual(['900.00', ['Purchase']]);
+});
+
 test('deleting the old fund of a merger leaves the new one with the cost that it carried', async () => {
   const { from, into } = await merged();
   await ok(advisor.delete(`/holdings/${from}`));

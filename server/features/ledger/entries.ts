@@ -1,40 +1,19 @@
 /** Records, corrects and deletes an event as a whole, so that its two rows never part. */
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull } from 'drizzle-orm';
-import { type EntryFields, entryProblems, hasOtherFund } from '@shared/contracts/entries';
+import { and, eq } from 'drizzle-orm';
+import { type EntryFields, entryProblems, figureNeeds, hasOtherFund } from '@shared/contracts/entries';
 import type { Entry } from '@shared/contracts/ledger';
-import { daysBetween } from '@shared/dates';
 import { type Caller, inScope } from '../../access/scope';
 import { found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
-import { FACE_VALUE_GAP_DAYS } from '../../valuation/navs';
 import { holdings } from '../holdings/tables';
+import { looseRowFor, otherHalfOf } from './halves';
 import { entryOf, type Legs, legsOf } from './legs';
-import { type NewTransaction, type StoredTransaction, transactionsWhere } from './queries';
+import { type ClientTransaction as Row, transactionsWhere } from './queries';
 import { lockLedger, writeLedger } from './service';
 import { fundTransactions } from './tables';
 
-type Row = StoredTransaction & { clientId: string };
 type Confirmable<Fields> = Fields & { confirmJump?: boolean };
-
-/** Rows sent in bulk have no link, so the halves of an event within one fund are known by their figures. */
-function belongTogether(row: Row, other: Row): boolean {
-  if (row.kind === other.kind || row.cause !== other.cause || row.reversedOn !== other.reversedOn) return false;
-  if (row.origin === 'reinvest') return row.date === other.date && row.amountInr === other.amountInr;
-  const daysApart = Math.abs(daysBetween(row.date, other.date));
-  return row.cause === 'face_value' ? daysApart <= FACE_VALUE_GAP_DAYS : row.cause === null && daysApart === 0;
-}
-
-async function otherHalfOf(db: Db, row: Row): Promise<Row | undefined> {
-  const { linkId, holdingId, origin } = fundTransactions;
-  if (row.linkId) {
-    const linked = await transactionsWhere(db, and(eq(linkId, row.linkId), eq(holdings.clientId, row.clientId)));
-    return linked.find(({ kind }) => kind !== row.kind);
-  }
-  if (row.origin !== 'reinvest' && row.origin !== 'transfer') return undefined;
-  const loose = await transactionsWhere(db, and(eq(holdingId, row.holdingId), eq(origin, row.origin), isNull(linkId)));
-  return loose.find((other) => belongTogether(row, other));
-}
 
 async function findLegs(db: Db, caller: Caller, id: string): Promise<Legs<Row>> {
   const row = found(await transactionsWhere(db, and(eq(fundTransactions.id, id), inScope(caller, holdings.clientId))));
@@ -52,14 +31,6 @@ async function lockLegs(db: Db, caller: Caller, id: string): Promise<Legs<Row>> 
 
 export const getEntry = async (db: Db, caller: Caller, id: string): Promise<Entry> =>
   entryOf(await findLegs(db, caller, id));
-
-/** The other fund may have its side already, from a statement. It is then joined, and not entered twice. */
-async function looseRowFor(db: Db, clientId: string, leg: NewTransaction): Promise<Row | undefined> {
-  const { holdingId, date, kind, origin, units, linkId, reversedOn } = fundTransactions;
-  const isSame = [eq(date, leg.date), eq(kind, leg.kind), eq(origin, leg.origin), eq(units, leg.units)];
-  const inFund = [eq(holdings.clientId, clientId), eq(holdingId, leg.holdingId)];
-  return (await transactionsWhere(db, and(...inFund, ...isSame, isNull(linkId), isNull(reversedOn))))[0];
-}
 
 async function storeEntry(
   db: Db,
@@ -112,7 +83,9 @@ export async function updateEntry(
   const legs = await lockLegs(db, caller, id);
   const stored = entryOf(legs);
   const otherDate = stored.otherDate === stored.date ? null : stored.otherDate;
-  return getEntry(db, caller, await storeEntry(db, legs[0], { ...stored, otherDate, ...changes }, legs));
+  // A linked transfer's amount is a market value, which must not become its cost when the link goes.
+  const amountInr = figureNeeds(stored).amountInr ? stored.amountInr : null;
+  return getEntry(db, caller, await storeEntry(db, legs[0], { ...stored, otherDate, amountInr, ...changes }, legs));
 }
 
 export async function deleteEntry(db: Db, caller: Caller, id: string): Promise<void> {

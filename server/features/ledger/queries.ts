@@ -9,6 +9,7 @@ import { fundTransactions } from './tables';
 const ROWS_PER_STATEMENT = 2000;
 
 export type StoredTransaction = typeof fundTransactions.$inferSelect;
+export type ClientTransaction = StoredTransaction & { clientId: string };
 
 export interface NewTransaction {
   id?: string;
@@ -27,10 +28,7 @@ export interface NewTransaction {
 
 export type TransactionChange = Partial<NewTransaction> & { id: string };
 
-export function transactionsWhere(
-  db: Db,
-  where: SQL | undefined,
-): Promise<(StoredTransaction & { clientId: string })[]> {
+export function transactionsWhere(db: Db, where: SQL | undefined): Promise<ClientTransaction[]> {
   return db
     .select({ ...getTableColumns(fundTransactions), clientId: holdings.clientId })
     .from(fundTransactions)

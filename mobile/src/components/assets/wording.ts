@@ -12,13 +12,17 @@ export const foreignAmountOf = ({ currency, foreignAmount }: Holding, money: Mon
   `${currency} ${money.rupees(foreignAmount ?? '0').replace('₹', '')}`;
 
 /** To four decimals, or all of them for a currency worth under a rupee. */
-const formatRate = (rate: string): string => formatNav(Number(rate) < 1 ? rate : fromScaled(toScaled(rate, 4), 4));
+export const formatRate = (rate: string): string =>
+  formatNav(Number(rate) < 1 ? rate : fromScaled(toScaled(rate, 4), 4));
 
 /** The line under a holding's name. */
 export function summaryOf(holding: Holding, money: MoneyFormat): string {
   const { type, fund, meta, fetchedAt } = holding;
   const parts = {
-    mutual_fund: [fund && Number(fund.units) > 0 ? `${money.units(fund.units)} units` : 'No units held'],
+    mutual_fund: [
+      fund && Number(fund.units) > 0 ? `${money.units(fund.units)} units` : 'No units held',
+      meta.folio && `Folio ${meta.folio}`,
+    ],
     insurance: [meta.insurer, meta.coverInr && `Cover ${money.short(meta.coverInr, { trim: true })}`],
     forex: [fetchedAt && `Rate as of ${formatDateTime(fetchedAt)}`],
     real_estate: [meta.address],

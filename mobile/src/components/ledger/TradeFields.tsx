@@ -48,6 +48,7 @@ export function TradeFields<Values extends FieldValues, Parsed>(props: TradeFiel
       label={labelEnding ? `${LABELS[part]} ${labelEnding}` : LABELS[part]}
       kind={part === 'amount' ? 'amount' : 'decimal'}
       onChangeText={() => fillThird(part)}
+      onBlur={() => fillThird()}
     />
   );
 

@@ -64,7 +64,7 @@ function FundScheme({ form }: { form: HoldingForm }): ReactElement {
           : 'Without a scheme, you enter its NAVs yourself.'
       }
       valueLabel={scheme?.name ?? schemeCode}
-      noneLabel="No scheme code"
+      noneLabel={schemeCode ? 'No scheme code' : undefined}
       onPick={offerName}
     />
   );

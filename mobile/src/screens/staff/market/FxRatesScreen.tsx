@@ -1,21 +1,16 @@
-import { currency as currencyCode, type FxRate, fxRateFields, isRateStale } from '@shared/contracts/fx';
+import { type FxRate, isRateStale } from '@shared/contracts/fx';
 import { formatDateTime, groupDigits } from '@shared/format';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
-import { useDeleteFxRate, useFxRates, useSetFxRate } from '../../../api/fx';
-import { FormSheet, TextField, useContractForm } from '../../../components/forms';
-import { Button, confirm, ListRow, ListScreen, Notice, Pill, Text, toast } from '../../../components/ui';
-
-type Draft = Partial<FxRate>;
-
-const rateForm = fxRateFields.extend({ currency: currencyCode });
+import { useFxRates } from '../../../api/fx';
+import { Button, ListRow, ListScreen, Notice, Pill, Text } from '../../../components/ui';
+import { FxRateSheet } from './FxRateSheet';
 
 export function FxRatesScreen(): ReactElement {
   const rates = useFxRates();
-  const [draft, setDraft] = useState<Draft>();
+  const [draft, setDraft] = useState<Partial<FxRate>>();
 
   return (
     <>
@@ -55,40 +50,7 @@ export function FxRatesScreen(): ReactElement {
         )}
         empty={{ icon: Banknote, title: 'No rates yet', message: 'Start with INR: the rupees that a dollar buys.' }}
       />
-      {draft && <RateSheet draft={draft} onClose={() => setDraft(undefined)} />}
+      {draft && <FxRateSheet draft={draft} rates={rates.data?.items ?? []} onClose={() => setDraft(undefined)} />}
     </>
-  );
-}
-
-function RateSheet({ draft, onClose }: { draft: Draft; onClose: () => void }): ReactElement {
-  const { currency = '', perUsd = '' } = draft;
-  const [save, remove] = [useSetFxRate(), useDeleteFxRate()];
-  const form = useContractForm(rateForm, { currency, perUsd });
-
-  async function askAndRemove(): Promise<void> {
-    if (!(await confirm({ title: `Delete the ${currency} rate?`, action: 'Delete', destructive: true }))) return;
-    await remove({ params: { currency } });
-    onClose();
-  }
-
-  return (
-    <FormSheet
-      title={currency ? `${currency} rate` : 'New rate'}
-      form={form}
-      submitLabel="Save rate"
-      onClose={onClose}
-      onSubmit={async (rate) => {
-        await save({ params: { currency: rate.currency }, body: { perUsd: rate.perUsd } });
-        toast('Rate saved');
-      }}
-    >
-      {!currency && (
-        <TextField form={form} name="currency" label="Currency" autoCapitalize="characters" maxLength={3} />
-      )}
-      <TextField form={form} name="perUsd" label="Per US dollar" kind="decimal" hint="Saving dates the rate now." />
-      {perUsd !== '' && (
-        <Button needsNetwork variant="danger" icon={Trash} label="Delete rate" onPress={askAndRemove} />
-      )}
-    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
-import type { FxRate } from '@shared/contracts/fx';
-import type { Instant } from '@shared/dates';
-import { divide, fromPaise, fromPrice, toPaise, toPrice } from '@shared/decimal';
+import type { FxRate } from './contracts/fx';
+import type { Instant } from './dates';
+import { divide, fromPaise, fromPrice, toPaise, toPrice } from './decimal';
 
 export const BASE_CURRENCY = 'USD';
 export const HOME_CURRENCY = 'INR';

@@ -1,0 +1,45 @@
+/** Finds the second row of an event. */
+import { and, eq, isNull } from 'drizzle-orm';
+import { daysBetween } from '@shared/dates';
+import type { Db } from '../../platform/db';
+import { FACE_VALUE_GAP_DAYS, faceValuePower } from '../../valuation/navs';
+import { holdings } from '../holdings/tables';
+import { loadAccounts } from '../portfolio/service';
+import { type ClientTransaction as Row, type NewTransaction, transactionsWhere } from './queries';
+import { fundTransactions } from './tables';
+
+/** Rows sent in bulk have no link, so the halves of an event within one fund are known by their figures. */
+function belongTogether(row: Row, other: Row): boolean {
+  if (row.kind === other.kind || row.cause !== other.cause || row.reversedOn !== other.reversedOn) return false;
+  if (row.origin === 'reinvest') return row.date === other.date && row.amountInr === other.amountInr;
+  const daysApart = Math.abs(daysBetween(row.date, other.date));
+  if (row.cause === 'face_value') return daysApart <= FACE_VALUE_GAP_DAYS;
+  return row.cause === null && daysApart === 0 && faceValuePower(Number(row.units) / Number(other.units)) !== 0;
+}
+
+/** The valuation pairs unlinked transfers between funds by their day. */
+async function matchedHalfOf(db: Db, { id, clientId }: Row): Promise<Row | undefined> {
+  const rows = (await loadAccounts(db, clientId)).flatMap(({ fund }) => fund.rows);
+  const linkId = rows.find((row) => row.id === id)?.linkId;
+  const other = linkId ? rows.find((row) => row.linkId === linkId && row.id !== id) : undefined;
+  return other && (await transactionsWhere(db, eq(fundTransactions.id, other.id)))[0];
+}
+
+export async function otherHalfOf(db: Db, row: Row): Promise<Row | undefined> {
+  const { linkId, holdingId, origin } = fundTransactions;
+  if (row.linkId) {
+    const linked = await transactionsWhere(db, and(eq(linkId, row.linkId), eq(holdings.clientId, row.clientId)));
+    return linked.find(({ kind }) => kind !== row.kind);
+  }
+  if (row.origin !== 'reinvest' && row.origin !== 'transfer') return undefined;
+  const loose = await transactionsWhere(db, and(eq(holdingId, row.holdingId), eq(origin, row.origin), isNull(linkId)));
+  return loose.find((other) => belongTogether(row, other)) ?? matchedHalfOf(db, row);
+}
+
+/** The other fund may have its side already, from a statement. It is then joined, and not entered twice. */
+export async function looseRowFor(db: Db, clientId: string, leg: NewTransaction): Promise<Row | undefined> {
+  const { holdingId, date, kind, origin, units, linkId, reversedOn } = fundTransactions;
+  const isSame = [eq(date, leg.date), eq(kind, leg.kind), eq(origin, leg.origin), eq(units, leg.units)];
+  const inFund = [eq(holdings.clientId, clientId), eq(holdingId, leg.holdingId)];
+  return (await transactionsWhere(db, and(...inFund, ...isSame, isNull(linkId), isNull(reversedOn))))[0];
+}
