@@ -49,9 +49,12 @@ configure({ asyncUtilTimeout: 20_000 });
 const logError = console.error;
 console.error = (...args) => /not wrapped in act|not configured to support act/.test(args[0]) || logError(...args);
 
+let isFileOver = false;
+const silenceAfterTheEnd = () => isFileOver && new Promise(() => undefined);
+
 axios.defaults.adapter = (config) =>
   device.isOnline
-    ? axios.getAdapter('http')(config)
+    ? axios.getAdapter('http')(config).finally(silenceAfterTheEnd)
     : Promise.reject(new axios.AxiosError('Network Error', 'ERR_NETWORK', config));
 
 AppState.addEventListener = (_type, listener: any) => {
@@ -66,4 +69,7 @@ beforeEach(async () => {
 });
 
 // Lets the last frame and the last write to storage finish while there is still an environment to run them in.
-afterAll(() => new Promise((resolve) => setTimeout(resolve, 500)));
+afterAll(() => {
+  isFileOver = true;
+  return new Promise((resolve) => setTimeout(resolve, 1000));
+});
