@@ -53,3 +53,18 @@ test('a save whose answer is lost keeps its text, and Retry makes one record', a
   await expect(page.getByRole('dialog')).toBeHidden();
   expect((await firm.client.get('/todos')).body.items).toHaveLength(1);
 });
+
+test('a write reloads a list that was restored from the device, but not a client’s figures', async ({ page, firm }) => {
+  await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
+  await signIn(page, firm.client, '/todos');
+  await page.waitForFunction(() => /^(?=.*nomination)(?=.*\/api\/portfolio)/.test(localStorage['persist:cache']));
+  await page.reload();
+  await page.waitForLoadState('networkidle');
+  const requested: string[] = [];
+  page.on('request', (request) => requested.push(new URL(request.url()).pathname));
+
+  await page.getByRole('checkbox', { name: TODO }).click();
+  await expect(page.getByRole('checkbox', { name: TODO })).toBeChecked();
+  expect(requested).toContain('/api/me/dashboard');
+  expect(requested.filter((path) => path.startsWith('/api/portfolio'))).toEqual([]);
+});

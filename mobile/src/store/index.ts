@@ -33,7 +33,7 @@ const reducer = combineReducers({
       whitelist: ['queries'],
       transforms: [boundedCache],
       stateReconciler: false,
-      throttle: 100,
+      throttle: 500,
     },
     cache.reducer,
   ),

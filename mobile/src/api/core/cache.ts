@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { List } from '@shared/contracts/answers';
+import type { Role } from '@shared/roles';
 import type { AxiosRequestConfig } from 'axios';
 import { REHYDRATE } from 'redux-persist';
 import { ApiError, type Failure, failureOf, isTransient } from '../../lib/errors';
@@ -10,8 +11,17 @@ import { sendSignedIn } from './session';
 
 export const SAVED_CACHE_KEY = 'cache';
 
-/** One tag on every answer: a write can change any figure, so it reloads all that is in use and drops the rest. */
-export const EVERYTHING = ['Everything'] as const;
+const TAGS = ['Figures', 'Records'] as const;
+type Tag = (typeof TAGS)[number];
+
+const tagOf = (url: string): Tag => (/^\/api\/(portfolio|funds)\//.test(url) ? 'Figures' : 'Records');
+
+/**
+ * What a write makes out of date: answers in use are reloaded and the rest dropped. A write by staff can change
+ * anything. A client's can't change their funds' figures, which are most of the cache.
+ */
+export const tagsChangedBy = (role: Role | undefined, url: string): Tag[] =>
+  role === 'client' ? ['Records', tagOf(url)] : [...TAGS];
 
 /** An answer's place in the cache. With the owner in it, one user's answer can never be read as another's. */
 export interface CacheKey {
@@ -32,29 +42,32 @@ const read: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = async (request, 
 
 function savedAnswersIn(action: UnknownAction): object | undefined {
   if (action.type !== REHYDRATE || action.key !== SAVED_CACHE_KEY) return undefined;
-  const { queries = {} } = (action.payload ?? {}) as { queries?: object };
-  const keys = Object.keys(queries);
-  const [type] = EVERYTHING;
+  const { queries = {} } = (action.payload ?? {}) as { queries?: Record<string, { originalArgs: CacheKey }> };
+  const tagged = Object.entries(queries).map(([key, { originalArgs }]) => ({ key, type: tagOf(originalArgs.url) }));
+  const keysWith = (tag: Tag): string[] => tagged.filter(({ type }) => type === tag).map(({ key }) => key);
+  // RTK Query's own index of tags, which it expects to find beside the answers.
   const provided = {
-    tags: { [type]: { __internal_without_id: keys } },
-    keys: Object.fromEntries(keys.map((key) => [key, [{ type }]])),
+    tags: Object.fromEntries(TAGS.map((tag) => [tag, { __internal_without_id: keysWith(tag) }])),
+    keys: Object.fromEntries(tagged.map(({ key, type }) => [key, [{ type }]])),
   };
   return { queries, mutations: {}, provided };
 }
 
+const providesTags = (_answer: unknown, _error: unknown, { url }: CacheKey): Tag[] => [tagOf(url)];
+
 export const cache = createApi({
   reducerPath: 'cache',
   baseQuery: read,
-  tagTypes: EVERYTHING,
+  tagTypes: TAGS,
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   extractRehydrationInfo: (action) => savedAnswersIn(action) as never,
   endpoints: (build) => ({
-    one: build.query<unknown, CacheKey>({ query: ({ url }) => ({ url }), providesTags: EVERYTHING }),
+    one: build.query<unknown, CacheKey>({ query: ({ url }) => ({ url }), providesTags }),
     pages: build.infiniteQuery<List<unknown>, CacheKey, string | null>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
       query: ({ queryArg: { url }, pageParam: cursor }) => ({ url, params: { cursor } }),
-      providesTags: EVERYTHING,
+      providesTags,
     }),
   }),
 });

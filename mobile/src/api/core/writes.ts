@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useCallback, useRef } from 'react';
 import { failureOf, isTransient } from '../../lib/errors';
 import { useAppStore } from '../../store/hooks';
-import { cache, EVERYTHING } from './cache';
+import { cache, tagsChangedBy } from './cache';
 import { type RequestParts, urlOf } from './http';
 import { sendSignedIn } from './session';
 
@@ -25,7 +25,8 @@ export function useWriter(): <T>(request: AxiosRequestConfig, content: unknown) 
       const key = unansweredKeys.current.get(identity) ?? randomUUID();
       unansweredKeys.current.set(identity, key);
       const headers = { ...request.headers, ...(request.method === 'POST' && { 'Idempotency-Key': key }) };
-      const reload = (): unknown => store.dispatch(cache.util.invalidateTags([...EVERYTHING]));
+      const changed = tagsChangedBy(store.getState().auth.session?.user.role, request.url ?? '');
+      const reload = (): unknown => store.dispatch(cache.util.invalidateTags(changed));
       try {
         const answer = await sendSignedIn<T>(store, { ...request, headers });
         unansweredKeys.current.delete(identity);

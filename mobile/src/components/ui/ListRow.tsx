@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   titleColor?: ColorName;
+  /** Never cuts the title short, for a row that has no screen of its own to show the rest. */
+  wholeTitle?: boolean;
   subtitle?: ReactNode;
   icon?: IconType;
   tone?: Tone;
@@ -32,13 +34,27 @@ export function Slot({ children, ...text }: TextProps): ReactNode {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, titleColor, subtitle, icon, tone, leading, value, detail, action, chevron, style, ...press } = props;
+  const {
+    title,
+    titleColor,
+    wholeTitle,
+    subtitle,
+    icon,
+    tone,
+    leading,
+    value,
+    detail,
+    action,
+    chevron,
+    style,
+    ...press
+  } = props;
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
       <View style={styles.body}>
         <View style={styles.words}>
-          <Text variant="strong" color={titleColor} numberOfLines={3}>
+          <Text variant="strong" color={titleColor} numberOfLines={wholeTitle ? undefined : 3}>
             {title}
           </Text>
           <Slot variant="caption" color="muted">

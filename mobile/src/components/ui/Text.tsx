@@ -12,7 +12,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 const variants = StyleSheet.create(typography);
-const styles = StyleSheet.create({ base: { flexShrink: 1 }, tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ base: { flexShrink: 1, minWidth: 0 }, tabular: { fontVariant: ['tabular-nums'] } });
 
 const IsNested = createContext(false);
 
