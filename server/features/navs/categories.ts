@@ -6,7 +6,7 @@ export interface Classification {
   category: string;
 }
 
-const HEADING = /^(?:open|closed?|interval)\b[^(]*\((.+)\)$/i;
+const HEADING = /^(?:open|closed?|interval)\b[^(]*\((.+)\)/i;
 
 /** The first match names the category. Any other heading keeps its own words. */
 const SPELLINGS: [RegExp, string][] = [

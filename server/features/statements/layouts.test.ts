@@ -74,7 +74,8 @@ const LAYOUTS = {
     03/04/2025;${code};${name};11/1;PURCHASE;100;₹50;₹5,000.00\r
     ;;;;;;;\r
     15-May-25;${code}.0;${name};11/1;redemption;(40);55;(2,200.00)\r
-    Total;;;;;60;;2,800.00`,
+    Total;;;;;60;;2,800.00\r
+    ;;;;;60;;2,800.00`,
   tabs: statementOf('2025-04-03 A Purchase,100,50,5000', '2025-05-15 A Redemption,40,55,2200').replaceAll(',', '\t'),
 };
 

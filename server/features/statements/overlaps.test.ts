@@ -125,14 +125,17 @@ test('rows first stored with no folio do not double when their folios arrive', a
   expect(await desk.commit(withFolios)).toMatchObject({ added: 0, duplicates: 2 });
 });
 
-test('earlier history replaces the opening balance that stood for it', async () => {
-  const later = statementOf('2025-06-06 A Redemption,60,20,1200');
-  const { key } = (await desk.preview(later)).funds[0];
-  await desk.commit(later, { funds: { [key]: { opening: { units: '100', costInr: '1111' } } } });
+test.each([null, '2024-01-01'])(
+  'earlier history replaces the opening balance that stood for it, bought on %s',
+  async (date) => {
+    const later = statementOf('2025-06-06 A Redemption,60,20,1200');
+    const { key } = (await desk.preview(later)).funds[0];
+    await desk.commit(later, { funds: { [key]: { opening: { units: '100', costInr: '1111', date } } } });
 
-  const part = await desk.preview(statementOf('2025-02-06 A Purchase,70,10,700'));
-  expect(part).toMatchObject({ problems: [{ settleWith: 'opening' }], funds: [{ missing: { units: '30.000' } }] });
+    const part = await desk.preview(statementOf('2025-02-06 A Purchase,70,10,700'));
+    expect(part).toMatchObject({ problems: [{ settleWith: 'opening' }], funds: [{ missing: { units: '30.000' } }] });
 
-  await desk.commit(statementOf('2025-01-06 A Purchase,30,10,300', '2025-02-06 A Purchase,70,10,700'));
-  expect(await desk.portfolio()).toMatchObject({ totalInvestedInr: '1000.00', funds: [{ units: '40.000' }] });
-});
+    await desk.commit(statementOf('2025-01-06 A Purchase,50,10,500', '2025-02-06 A Purchase,70,10,700'));
+    expect(await desk.portfolio()).toMatchObject({ totalInvestedInr: '1200.00', funds: [{ units: '60.000' }] });
+  },
+);

@@ -35,6 +35,7 @@ test.each([
   ['2025-02-06 A Purchase,-5,50,-250', 'does not say that it is a reversal'],
   ['2025-02-06 A Purchase,,50,250', 'no units'],
   ['2025-02-06 A Purchase,5,,', 'no amount'],
+  ['2025-02-06 A Purchase,,50,', 'a NAV and no units'],
   ['2025-02-06 A Purchase,#REF!,50,250', '“#REF!” is not a number'],
   ['2025-02-06 A Purchase,100,50,5,000', 'more cells than the header'],
   ['2025-02-06 A Purchase,"24,503","408,112",10000', 'does not add up'],

@@ -1,7 +1,7 @@
 /** Ranks schemes by how well their names fit one that a statement has shortened or reworded. */
 import { wordsOf } from './read/wording';
 
-const SUGGESTIONS = 4;
+const SUGGESTIONS = 3;
 /** The share of a name's weight that a suggestion must have in common with it. */
 const LEAST_FIT = 0.5;
 const EXTRA_WORD_COST = 0.2;
@@ -50,8 +50,11 @@ export function suggester(
 
   return (name) => {
     const fits = new Map<(typeof entries)[number], number>();
+    const terms = termsOf(name);
+    // A name starts with its fund house, and no other house's scheme is worth suggesting.
+    const [house = ''] = terms;
     let total = 0;
-    for (const term of termsOf(name)) {
+    for (const term of terms) {
       const isCutShort = /^\p{L}+$/u.test(term) && !having.has(term);
       if (isCutShort && (term.length < 3 || term === 'fun')) continue;
       const forms = isCutShort ? vocabulary.filter((word) => word.startsWith(term)) : [term];
@@ -61,9 +64,9 @@ export function suggester(
       for (const entry of matches) fits.set(entry, (fits.get(entry) ?? 0) + weight);
     }
     return [...fits]
-      .filter(([, fit]) => fit >= total * LEAST_FIT)
-      .map(([{ code, terms }, fit]) => {
-        const extra = [...terms].reduce((weight, term) => weight + weightOfTerm(term), 0) - fit;
+      .filter(([entry, fit]) => fit >= total * LEAST_FIT && (entry.terms.has(house) || !having.has(house)))
+      .map(([{ code, terms: its }, fit]) => {
+        const extra = [...its].reduce((weight, term) => weight + weightOfTerm(term), 0) - fit;
         return { code, score: fit - extra * EXTRA_WORD_COST + (held.has(code) ? HELD_BONUS : 0) };
       })
       .sort((a, b) => b.score - a.score)

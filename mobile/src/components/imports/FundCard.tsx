@@ -6,11 +6,13 @@ import type {
   StatementProblem,
 } from '@shared/contracts/statements';
 import { groupDigits } from '@shared/format';
+import Circle from 'lucide-react-native/icons/circle';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
-import { Button, Card, Divided, Divider, ListRow, Notice, Pill, Row, Stack, Text } from '../ui';
+import { space } from '../../theme';
+import { Button, Card, Divided, Divider, Icon, ListRow, Notice, Pill, Row, Stack, Text } from '../ui';
 import { ProblemList } from './ProblemList';
 import { schemeDetail } from './schemeOption';
 
@@ -57,6 +59,8 @@ export function FundCard(props: FundCardProps): ReactElement {
       <Divided>
         {options.map(({ choice, ...words }) => (
           <ListRow
+            leading={<Icon icon={Circle} size={18} />}
+            chevron={false}
             key={choice.holdingId ?? choice.schemeCode}
             {...words}
             {...control}
@@ -93,7 +97,7 @@ export function FundCard(props: FundCardProps): ReactElement {
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Stack role="group" aria-label={fund.name}>
         <Stack gap="xs">
           <Text variant="strong">{fund.scheme?.name ?? fund.name}</Text>
@@ -139,3 +143,5 @@ export function FundCard(props: FundCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingBottom: space.xs } });

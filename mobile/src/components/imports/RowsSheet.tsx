@@ -1,9 +1,9 @@
 import type { PreviewRow } from '@shared/contracts/statements';
-import { formatDate } from '@shared/format';
+import { formatCount, formatDate } from '@shared/format';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
-import { Divided, ListRow, Segmented, Sheet } from '../ui';
+import { Divided, ListRow, Segmented, Sheet, Text } from '../ui';
 import { FirstFew } from './FirstFew';
 
 const STATUS_LABELS = { new: 'New', duplicate: 'Already there', skipped: 'Skipped', problem: 'Unread' } as const;
@@ -25,7 +25,13 @@ export function RowsSheet({ title, rows, onClose }: RowsSheetProps): ReactElemen
     count: withStatus(value).length,
   })).filter(({ count }) => count > 0);
   const [status, setStatus] = useState(options[0]?.value ?? 'new');
-  const header = <Segmented label="Rows" options={options} value={status} onChange={setStatus} />;
+  const [only, another] = options;
+  const header =
+    only && !another ? (
+      <Text color="muted">{`${only.label}: ${formatCount(only.count, 'row')}`}</Text>
+    ) : (
+      <Segmented label="Rows" options={options} value={status} onChange={setStatus} />
+    );
 
   return (
     <Sheet tall title={title} onClose={onClose} header={header}>

@@ -5,7 +5,8 @@ import { formatDate, formatUnits } from '@shared/format';
 import { type LedgerRow, replayUnits, type UnitReplay } from '../../../valuation';
 import { indexOn } from '../../../valuation/navs';
 import type { Movement } from '../read/movement';
-import { type DraftHolding, type DraftRow, type Findings, groupBy } from './draft';
+import { type DraftHolding, type Findings, groupBy } from './draft';
+import type { Superseded } from './opening';
 import { UNIT_SLACK } from './trades';
 
 /** A day at whose close the units are known from outside the ledger. */
@@ -14,6 +15,7 @@ export interface Checkpoint {
   date: IsoDate;
   /** Any one of these will do. */
   units: Units[];
+  isMinimum?: boolean;
   says: string;
 }
 
@@ -49,12 +51,13 @@ export function balancesOf({ rows }: DraftHolding, movements: readonly Movement[
   });
 }
 
-/** A superseded opening balance is what the history that replaces it has to come to. */
-export const checkpointOf = (opening: DraftRow, line: number, dayBefore: IsoDate): Checkpoint => ({
+/** The history that replaces an opening balance has to account for it. It may come to more: staff enter the least that fits. */
+export const checkpointOf = ({ date, units }: Superseded, line: number): Checkpoint => ({
   line,
-  date: dayBefore,
-  units: [opening.units],
-  says: `This file replaces the opening balance of ${formatDate(opening.date)}, which is`,
+  date,
+  units: [units],
+  isMinimum: true,
+  says: `This file replaces an opening balance. With it, the holding on ${formatDate(date)} is`,
 });
 
 /** Reports the first place where units do not add up. Gives the units, as of `first`, that would mend it. */
@@ -75,7 +78,9 @@ export function checkHistory(
   const heldOn = (date: IsoDate): Units => steps[indexOn(days, toDayNumber(date))]?.units ?? 0n;
 
   const [oversell] = oversells;
-  const mismatch = checkpoints.find(({ date, units }) => units.every((it) => abs(it - heldOn(date)) > UNIT_SLACK));
+  const mismatch = checkpoints.find(({ date, units, isMinimum }) =>
+    units.map((it) => it - heldOn(date)).every((gap) => (isMinimum ? gap : abs(gap)) > UNIT_SLACK),
+  );
   const gap = mismatch && asAtStart((mismatch.units[0] ?? 0n) - heldOn(mismatch.date), mismatch.date);
   const missing = mismatch ? (gap ?? 0n) + oversoldBy(mismatch.date) : oversoldBy(oversells.at(-1)?.date ?? '');
   const remedy = `History is missing: import the earlier statement${missing > 0n ? ', or enter the opening units and cost' : ''}.`;

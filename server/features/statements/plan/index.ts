@@ -1,6 +1,6 @@
 /** Works out what a statement would change. Pure: the preview shows the result, and the commit stores it. */
 import type { Settlements } from '@shared/contracts/statements';
-import { addDays, type IsoDate } from '@shared/dates';
+import type { IsoDate } from '@shared/dates';
 import { sum, type Units } from '@shared/decimal';
 import { quote } from '../../../platform/tabular';
 import type { Movement } from '../read/movement';
@@ -67,7 +67,7 @@ function planHolding(funds: IdentifiedFund[], placement: Placement, input: PlanI
     holding,
     closingUnits: replay.closingUnits,
     missing: null,
-    warnings: warningsAbout(holding, replay),
+    warnings: warningsAbout(holding, replay, superseded),
   };
 
   const unplaced = isAmbiguous && holding.rows.find(({ stored }) => !stored);
@@ -81,7 +81,7 @@ function planHolding(funds: IdentifiedFund[], placement: Placement, input: PlanI
   const isOneFolio = siblings.length === 0 && new Set(funds.map(({ folio }) => folio)).size === 1;
   const checkpoints = [
     ...(isOneFolio ? balancesOf(holding, movements) : []),
-    ...superseded.map((row) => checkpointOf(row, first.line, addDays(row.date, -1))),
+    ...superseded.map((opening) => checkpointOf(opening, first.line)),
   ];
   const missing = checkHistory(holding, replay, checkpoints, first, findings);
   const entered = sum(holding.rows.filter(({ stored, source }) => !stored && !source).map(({ units }) => units));

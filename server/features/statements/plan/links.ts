@@ -31,7 +31,7 @@ function fits(way: Leg, arrival: Leg): boolean {
   if (way.row.cause === 'gift') {
     return way.holding.schemeCode === arrival.holding.schemeCode && way.row.units === arrival.row.units;
   }
-  return Math.abs(way.value - arrival.value) <= way.value * VALUE_SLACK;
+  return way.value > 0 && Math.abs(way.value - arrival.value) <= way.value * VALUE_SLACK;
 }
 
 export function linkLegs(holdings: readonly DraftHolding[]): void {

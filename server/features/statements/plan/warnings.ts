@@ -4,6 +4,7 @@ import { formatDate, formatNav } from '@shared/format';
 import type { UnitReplay } from '../../../valuation';
 import { indexOn } from '../../../valuation/navs';
 import type { DraftHolding, DraftRow } from './draft';
+import type { Superseded } from './opening';
 
 /** A plan's direct and regular NAVs soon differ by more than this. */
 const NAV_SLACK = 0.02;
@@ -39,9 +40,11 @@ function earlyDividend({ steps: [first] }: UnitReplay): string | undefined {
   return `A dividend on ${formatDate(first.row.date)} comes before any units. Add an opening balance if some were held.`;
 }
 
-export function warningsAbout(holding: DraftHolding, replay: UnitReplay): string[] {
+const replacedOpening = ({ date }: Superseded): string =>
+  `This file replaces the opening balance that stood for the history up to ${formatDate(date)}. Check the closing units.`;
+
+export function warningsAbout(holding: DraftHolding, replay: UnitReplay, superseded: readonly Superseded[]): string[] {
   const priced = holding.rows.filter(({ stored, nav, origin }) => !stored && nav > 0n && origin !== 'transfer');
-  return [otherScheme(holding, priced) ?? unseenChange(replay, priced), earlyDividend(replay)].flatMap(
-    (it) => it ?? [],
-  );
+  const doubts = [otherScheme(holding, priced) ?? unseenChange(replay, priced), earlyDividend(replay)];
+  return [...doubts.flatMap((doubt) => doubt ?? []), ...superseded.map(replacedOpening)];
 }

@@ -14,7 +14,7 @@ const TITLES = {
   description: ['Transaction Description', 'Description'],
   units: ['Units', 'Quantity'],
   nav: ['NAV', 'Price'],
-  amount: ['Amount', 'Amount INR'],
+  amount: ['Amount', 'Amount INR', 'Amount Rs', 'Transaction Amount', 'Net Amount'],
   balance: ['Balance', 'Unit Balance', 'Balance Units'],
   investor: ['Investor Name'],
   pan: ['PAN'],

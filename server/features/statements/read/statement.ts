@@ -41,7 +41,8 @@ function dateIn(cell: string | undefined): IsoDate | null {
 
 /** A total, a footnote or a second line of titles. A row with a date is never one. */
 function isAside({ cells, loneText }: StatementRow): boolean {
-  const isTotal = Object.values(cells).some((cell) => /^(grand |sub ?-?)?totals?:?$/i.test(cell));
+  const isUnlabelled = !(cells.date || cells.type || cells.description);
+  const isTotal = isUnlabelled || Object.values(cells).some((cell) => /^(grand |sub ?-?)?totals?:?$/i.test(cell));
   const hasFigures = /\d/.test(`${cells.date}${cells.units}${cells.amount}`);
   return (isTotal || loneText !== null || !hasFigures) && dateIn(cells.date) === null;
 }

@@ -62,8 +62,9 @@ test.each(['MISC', 'UNKNOWN', 'Transfer', 'Pledge', 'Equity'])('%s is not guesse
   expect(eventIn(wording)).toBeNull();
 });
 
-test('a description says more than a coarse type, and never contradicts one', () => {
+test('a description is used where it says more than a coarse type', () => {
   expect(eventIn('PURCHASE', 'Bonus Units')).toBe('bonus');
   expect(eventIn('MISC', 'Sys. Investment')).toBe('sip');
+  expect(eventIn('REDEMPTION', 'SIP Insufficient Balance')).toBe('sip');
   expect(eventIn('REDEMPTION', 'Purchase')).toBe('redemption');
 });

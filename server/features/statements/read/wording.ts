@@ -63,7 +63,7 @@ export function meaningOf(type: string, description: string = type): Meaning {
     Meaning,
     Meaning,
   ];
-  const isFiner = !coarse.trade || (fine.trade?.cause != null && coarse.trade.cause === null);
+  const isFiner = !coarse.trade || fine.isReversal || (fine.trade?.cause != null && coarse.trade.cause === null);
   return {
     ...(isFiner ? fine : coarse),
     isReversal: coarse.isReversal || fine.isReversal,

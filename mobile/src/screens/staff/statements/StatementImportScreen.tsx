@@ -1,4 +1,4 @@
-import type { StatementPreview } from '@shared/contracts/statements';
+import { MAX_STATEMENT_ROWS, type StatementPreview } from '@shared/contracts/statements';
 import { formatCount } from '@shared/format';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
@@ -44,13 +44,14 @@ function ReviewFooter({ preview, flow }: { preview: StatementPreview; flow: Stat
   );
 }
 
-function PickCard({ flow: { progress, refusal, imported, pick } }: { flow: StatementFlow }): ReactElement {
+function PickCard({ flow, clientName }: { flow: StatementFlow; clientName: string }): ReactElement {
+  const { progress, refusal, imported, pick } = flow;
   const saveTemplate = useStatementTemplate();
   return (
     <FileCard
       icon={FileUp}
       title={imported ? 'Import another' : 'Choose a statement'}
-      subtitle="Excel or CSV, up to 50,000 rows"
+      subtitle={`For ${clientName} · Excel or CSV, up to ${formatCount(MAX_STATEMENT_ROWS, 'row')}`}
     >
       <Text color="muted">
         Use the transaction statement from CAMS, KFintech, MF Central, Zerodha Coin, Kuvera or Groww, or a CSV from
@@ -86,18 +87,18 @@ export function StatementImportScreen({ clientId }: { clientId: string }): React
   const nav = useNav();
   const flow = useStatementFlow(clientId);
   const { review, imported } = flow;
+  const clientName = useClient({ params: { id: clientId } }).data?.name ?? 'this client';
   useLeaveGuard(flow.hasWork);
 
   return (
     <Screen
       title="Import statement"
-      subtitle={useClient({ params: { id: clientId } }).data?.name}
       query={useStatementImports({ query: { clientId } })}
       footer={review && <ReviewFooter preview={review.preview} flow={flow} />}
     >
       {({ items }) =>
         review ? (
-          <StatementReview review={review} flow={flow} />
+          <StatementReview review={review} flow={flow} clientName={clientName} />
         ) : (
           <>
             {imported && (
@@ -110,7 +111,7 @@ export function StatementImportScreen({ clientId }: { clientId: string }): React
                 <Button label="Open the portfolio" onPress={() => nav.go('Portfolio', { clientId })} />
               </FileCard>
             )}
-            <PickCard flow={flow} />
+            <PickCard flow={flow} clientName={clientName} />
             {items.length > 0 && <PastImports imports={items} onUndone={flow.reset} />}
           </>
         )

@@ -14,7 +14,13 @@ import { useAction } from '../../../hooks/useAction';
 import { SchemeChoiceSheet } from './SchemeChoiceSheet';
 import type { Review, StatementFlow } from './useStatementFlow';
 
-export function StatementReview({ review, flow }: { review: Review; flow: StatementFlow }): ReactElement {
+interface StatementReviewProps {
+  review: Review;
+  flow: StatementFlow;
+  clientName: string;
+}
+
+export function StatementReview({ review, flow, clientName }: StatementReviewProps): ReactElement {
   const { file, preview, settlements, attentionKeys } = review;
   const { problems, clientFunds, otherRows } = preview;
   const [sheet, setSheet] = useState<(FundSheet & { fund: PreviewFund }) | { name: 'otherRows' } | null>(null);
@@ -64,7 +70,7 @@ export function StatementReview({ review, flow }: { review: Review; flow: Statem
       <FileCard
         icon={FileSpreadsheet}
         title={file.name}
-        subtitle={preview.investor ? `In the name of ${preview.investor}` : 'Nothing is stored until you import it'}
+        subtitle={`For ${clientName} · ${preview.investor ? `The file names ${preview.investor}` : 'Nothing is stored yet'}`}
       >
         <Tally
           counts={[
