@@ -146,7 +146,7 @@ EXECUTE FUNCTION follow_account();
 
 CREATE FUNCTION fill_action_search() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  NEW.search_text := concat_ws(E'\n', (SELECT name FROM users WHERE id = NEW.client_id), NEW.title, NEW.instrument);
+  NEW.search_text := concat_ws(E'\n ', '', (SELECT name FROM users WHERE id = NEW.client_id), NEW.title, NEW.instrument);
   RETURN NEW;
 END $$;
 --> statement-breakpoint

@@ -60,6 +60,8 @@ test('search finds a client, title or instrument as typed, and follows a new nam
 
   expect(await search('50%')).toEqual(['Move 50% to debt']);
   expect(await search('CHINAR')).toEqual(['Move 50% to debt']);
+  expect(await search('te')).toEqual(['Move 50% to debt']);
+  expect(await search('eb')).toEqual([]);
   expect(await search('मीरा')).toEqual(['Move 500']);
   await ok(firm.admin.patch(`/users/${firm.client.id}`, { name: 'Renamed Person' }));
   expect(await search('renamed')).toEqual(['Move 50% to debt']);

@@ -22,13 +22,16 @@ const FILTERS: Record<BoardFilter, (caller: Caller) => SQL | undefined> = {
     ),
 };
 
+/** One or two letters match only at the start of a word, which is all that a trigram index can find of them. */
+const matching = (q: string): SQL => contains(recommendations.searchText, q.length < 3 ? ` ${q}` : q);
+
 export async function listActions(db: Db, caller: Caller, query: BoardQuery): Promise<List<Action>> {
   const { actionStatus, filter = 'all', q } = query;
   const where = and(
     await ofClientOrScope(db, caller, recommendations.clientId, query.clientId),
     actionStatus ? eq(recommendations.actionStatus, actionStatus) : isAction,
     FILTERS[filter](caller),
-    q ? contains(recommendations.searchText, q) : undefined,
+    q ? matching(q) : undefined,
   );
   // The closed lanes only ever grow, so their oldest cards are the least wanted.
   const order: Order = actionStatus && !isOpen(actionStatus) ? ['closedAt', 'desc'] : ['decidedAt', 'asc'];

@@ -17,7 +17,8 @@ interface Step {
 function stepsOf({ actionStatus, decidedAt, startedAt, closedAt }: RecommendationSummary): Step[] {
   const status = actionStatus ?? 'not_started';
   const color = TONES[ACTION_TONES[status === 'failed' ? 'not_started' : status]].ink;
-  const on = (word: string, moment: string | null): string => (moment ? `${word} ${shortDay(moment)}` : word);
+  const on = (word: string, moment: string | null): string =>
+    moment ? `${word} ${shortDay(moment).replace(' ', '\u00a0')}` : word;
   // One that went straight to done was started and finished at once.
   const started = startedAt ?? (status === 'done' ? closedAt : null);
   return [

@@ -44,7 +44,7 @@ test('one tap on the board makes the next move, and takes the card', async () =>
   const { id } = await newAction(firm);
   await signIn(firm.execution, '/board');
   await press('Start');
-  await press(/In progress\s*1/, 'tab');
+  await press('In progress', 'tab');
   expect(await screen.findByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
   expect(await stored(firm.client, id)).toMatchObject({
     actionStatus: 'in_progress',

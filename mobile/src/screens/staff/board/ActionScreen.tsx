@@ -50,11 +50,13 @@ function Progress({ action, desk }: PartProps): ReactElement {
   );
 }
 
+const SHARES_ROW = { flexGrow: 1, flexShrink: 1 };
+
 /** The usual next move is the amber one, at the right. */
 function Moves({ action, desk }: PartProps): ReactElement {
   const buttons = desk.movesOf(action).map(({ label, run }, index) => {
     const variant = index === 0 && action.actionStatus !== 'done' ? 'primary' : 'secondary';
-    return <Button key={label} grow needsNetwork variant={variant} label={label} onPress={run} />;
+    return <Button key={label} needsNetwork variant={variant} label={label} onPress={run} style={SHARES_ROW} />;
   });
   return <Row align="stretch">{buttons.reverse()}</Row>;
 }

@@ -1,4 +1,4 @@
-import { ACTION_LABELS, type ActionStatus } from '@shared/actions';
+import { ACTION_LABELS, type ActionStatus, isOpen } from '@shared/actions';
 import type { Action, BoardFilter } from '@shared/contracts/actions';
 import { formatTime } from '@shared/format';
 import { type ReactElement, useState } from 'react';
@@ -31,6 +31,7 @@ export function BoardScreen(): ReactElement {
   const [shown, setShown] = useState<ActionStatus>('not_started');
   const summary = useBoardSummary({}, LIVE);
   const lanes = useLanes({ filter, q: useDebounced(typed.trim()), summary: summary.data });
+  const lane = lanes[shown];
 
   const subtitle = <OpenTotal open={summary.data?.open} />;
   const search = <SearchField label="Search client or instrument" value={typed} onChange={setTyped} />;
@@ -75,13 +76,20 @@ export function BoardScreen(): ReactElement {
       title={TITLE}
       right={<RegisterButton />}
       layout="cards"
-      query={lanes[shown].cards}
+      query={lane.cards}
+      sections={(items) => [
+        {
+          title: isOpen(shown) ? 'Oldest first' : 'Latest first',
+          detail: lane.amountInr && money.rupees(lane.amountInr),
+          items,
+        },
+      ]}
       renderItem={renderCard}
       empty={{
         icon: ACTION_ICONS[shown],
         tone: ACTION_TONES[shown],
         title: `Nothing under ${ACTION_LABELS[shown]}`,
-        message: lanes[shown].emptyText,
+        message: lane.emptyText,
       }}
       header={
         <Stack gap="sm">
@@ -92,10 +100,10 @@ export function BoardScreen(): ReactElement {
             label="Lane"
             value={shown}
             onChange={setShown}
-            options={Object.values(lanes).map(({ status, count = ' ', amountInr }) => ({
+            options={Object.values(lanes).map(({ status, count = '–' }) => ({
               value: status,
               label: ACTION_LABELS[status],
-              detail: Number(amountInr) > 0 ? `${count} · ${money.short(amountInr ?? '0')}` : count,
+              detail: count,
             }))}
           />
         </Stack>
