@@ -18,6 +18,7 @@ export function TodoRow({ todo: { text, dueDate, done }, ...row }: TodoRowProps)
   return (
     <ListRow
       leading={<Icon icon={done ? CircleCheck : Circle} size={24} strokeWidth={1.7} color={done ? 'gain' : 'muted'} />}
+      wholeTitle
       title={text}
       titleColor={done ? 'muted' : 'text'}
       subtitle={

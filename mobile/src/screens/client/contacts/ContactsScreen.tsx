@@ -36,6 +36,7 @@ function ContactRow({ contact: { id, role, name, email, phone } }: { contact: Co
   return (
     <ListRow
       leading={id === role ? <IconDisc icon={Users} tone="info" /> : <Avatar name={name} />}
+      wholeTitle
       title={name}
       subtitle={phone ? `${email}\n${phone}` : email}
       action={
