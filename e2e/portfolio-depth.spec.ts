@@ -2,10 +2,28 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { addDays, today } from '@shared/dates';
 import { addFund, row } from '../server/testing/holdings';
-import { expect, ok, openTab, screenOf, signIn, test } from './support';
+import { accessibilityFaults, expect, ok, openTab, screenOf, signIn, test } from './support';
 import { addCheckFund, chartOf, figure } from './support/portfolio';
 
 const ask = (page: Page, question: string) => screenOf(page).getByRole('button', { name: question }).click();
+
+async function inEachView(page: Page, check: () => Promise<void>) {
+  const back = page.getByRole('button', { name: 'Back to Portfolio' });
+  for (const view of [
+    'Kadamba Flexi Cap Fund ₹',
+    'What changed?',
+    'Is it any good?',
+    'Where is it?',
+    'What did I book?',
+    'Does it match',
+  ]) {
+    await ask(page, view);
+    await expect(back).toBeVisible();
+    await expect(screenOf(page).getByRole('progressbar')).toHaveCount(0);
+    await check();
+    await back.click();
+  }
+}
 
 test.beforeEach(async ({ page, firm }) => {
   await addCheckFund(firm);
@@ -113,23 +131,20 @@ test('one tap hides every amount, in axes, sentences and labels too', async ({ p
   await expectNoAmount();
   await page.getByRole('button', { name: 'Close' }).click();
 
-  for (const view of [
-    'Kadamba Flexi Cap Fund ₹',
-    'What changed?',
-    'Is it any good?',
-    'Where is it?',
-    'What did I book?',
-    'Does it match',
-  ]) {
-    await ask(page, view);
-    await expect(page.getByRole('button', { name: 'Back to Portfolio' })).toBeVisible();
-    await expect(screenOf(page).getByRole('progressbar')).toHaveCount(0);
-    await expectNoAmount();
-    await page.getByRole('button', { name: 'Back to Portfolio' }).click();
-  }
+  await inEachView(page, expectNoAmount);
   await openTab(page, 'Dashboard');
   await expect(figure(page, 'Net worth')).toContainText('₹••••');
   await expectNoAmount();
   await ask(page, 'Show amounts');
   await expect(figure(page, 'Net worth')).toContainText('₹4,500.00');
+});
+
+test('no view has a serious accessibility fault', async ({ page }) => {
+  const expectNoFault = async () => expect(await accessibilityFaults(page)).toEqual([]);
+  await expect(chartOf(page)).toBeVisible();
+  await expectNoFault();
+  await inEachView(page, expectNoFault);
+  await openTab(page, 'Dashboard');
+  await expect(figure(page, 'Net worth')).toBeVisible();
+  await expectNoFault();
 });

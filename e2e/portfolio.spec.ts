@@ -27,7 +27,7 @@ test('each figure explains itself with the client’s own numbers', async ({ pag
   await signIn(page, firm.client, `/portfolio/funds/${await addCheckFund(firm)}`);
   for (const [label, sentence] of [
     ['Current value', 'Your 60.000 units at ₹60.0000, the NAV of 2 Mar 2026, come to ₹3,600.00.'],
-    ['Total gain +', '+₹600.00 on the units that you hold, +₹200.00 on units sold and ₹0.00 of dividends'],
+    ['+₹800.00 16.00%', '+₹600.00 on the units that you hold, +₹200.00 on units sold and ₹0.00 of dividends'],
     ['Gain since', 'You put in ₹5,000.00 and took out ₹2,200.00 along the way, which leaves a gain of ₹800.00.'],
     ['Average cost', 'A cost of ₹3,000.00 over 60.000 units is ₹50.0000 a unit.'],
     ['Unrealized gain', 'worth ₹3,600.00 and cost ₹3,000.00, which is a gain of ₹600.00.'],
@@ -68,8 +68,8 @@ test('a long history draws only what is in view, and scrolls to its first row', 
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
-    await expect(screenOf(page).getByText('Purchase')).toBeVisible({ timeout: 300 });
-  }).toPass();
+    await expect(screenOf(page).getByText('Purchase')).toBeVisible({ timeout: 50 });
+  }).toPass({ intervals: [50] });
   await expect.poll(() => screenOf(page).getByText('SIP instalment').count()).toBeLessThan(300);
 });
 

@@ -1,9 +1,13 @@
 import { portfolioRoutes, type Range, RANGES } from '@shared/contracts/portfolio';
 import { sipRoutes } from '@shared/contracts/sips';
+import { today } from '@shared/dates';
 import type { Query } from '../lib/query';
+import { statementDays } from '../lib/statementDays';
 import { download, type FetchAhead, mutation, pagedQuery, query } from './core';
 
 export const DEFAULT_RANGE: Range = '1Y';
+/** A statement shows no chart, so it asks for the shortest. */
+export const STATEMENT_RANGE: Range = '1M';
 
 export const usePerformance = query(portfolioRoutes.performance);
 export const useFundPerformance = query(portfolioRoutes.fundPerformance);
@@ -35,6 +39,9 @@ export const fetchPortfolioAhead: FetchAhead = async (load) => {
   await Promise.all([
     load.one(sipRoutes.list),
     load.one(portfolioRoutes.gains),
+    ...statementDays(today()).map((asOf) =>
+      load.one(portfolioRoutes.performance, { query: { asOf, range: STATEMENT_RANGE } }),
+    ),
     ...RANGES.map((range) => load.one(portfolioRoutes.performance, { query: { range } })),
     ...RANGES.map((range) => load.one(portfolioRoutes.benchmark, { query: { range } })),
   ]);

@@ -12,15 +12,10 @@ interface ExplainedProps {
 /** A figure that says how it was worked out when tapped. */
 export function Explained({ figure, children, style }: ExplainedProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { label, text, color, note, explanation } = figure;
+  const { label, text, color, explanation } = figure;
   return (
     <>
-      <Touchable
-        aria-label={[`${label} ${text}`, note].filter(Boolean).join('. ')}
-        accessibilityHint="Explains this figure"
-        onPress={() => setIsOpen(true)}
-        style={style}
-      >
+      <Touchable accessibilityHint="Explains this figure" onPress={() => setIsOpen(true)} style={style}>
         {children}
       </Touchable>
       <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>

@@ -39,13 +39,11 @@ export function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): Rea
       : `${formatCount(sip.instalments, 'instalment')} · ${money.short(sip.instalmentsInr)} so far`;
   const due = sip.due[0] && `${sip.due.length} due and not recorded, from ${formatDate(sip.due[0].date)}`;
   const status = SIP_STATUS_LABELS[sip.status];
-  const next = isActive && `Next on ${formatDate(sip.nextDate)}`;
+
   return (
     <ListRow
       title={sip.fundName}
-      aria-label={[`SIP in ${sip.fundName}`, `${money.rupees(sip.amountInr)} ${sip.frequency}`, status, next, paid, due]
-        .filter(Boolean)
-        .join('. ')}
+      accessibilityHint={isActive ? `The next instalment is on ${formatDate(sip.nextDate)}` : undefined}
       leading={<DateTile date={isActive ? sip.nextDate : null} icon={sip.status === 'paused' ? Pause : Square} />}
       subtitle={
         <>

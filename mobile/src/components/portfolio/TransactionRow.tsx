@@ -57,7 +57,8 @@ export const TransactionRow = memo(function TransactionRow({
           />
         </Row>
         <Line label={formatDate(date)}>
-          {movesUnits && `${money.units(units)} units${isZero(nav) ? '' : ` at ${formatNav(nav)}`}`}
+          {movesUnits &&
+            `${money.units(units)} units${isZero(nav) || carriedCostInr !== null ? '' : ` at ${formatNav(nav)}`}`}
         </Line>
         {counterpart && <Line label={`${kind === 'buy' ? 'From' : 'To'} ${counterpart.name}`} />}
         {carriedCostInr !== null && <Line label="Moved at cost, with no gain booked" />}

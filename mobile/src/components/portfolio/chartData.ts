@@ -3,15 +3,23 @@ import { formatDate } from '@shared/format';
 import type { MoneyFormat } from '../../hooks/useMoney';
 import type { ChartData } from '../charts/data';
 import type { ChartPoint } from '../charts/geometry/outline';
-import { asGain } from './figures/figure';
+import { asGain, isZero } from './figures/figure';
 import { navText } from './figures/holding';
 import type { ReadyComparison } from './figures/range';
 
-const MARK_WORDS = { buy: 'Bought', sell: 'Sold', sip: 'SIP' };
+type MarkFacts = Pick<ChartMark, 'kind' | 'moved' | 'amountInr'>;
+
+const TRADE_WORDS = { buy: 'Bought', sell: 'Sold', sip: 'SIP' };
+const MOVE_WORDS = { ...TRADE_WORDS, buy: 'Moved in', sell: 'Moved out' };
+
+function describeMark({ kind, moved, amountInr }: MarkFacts, money: MoneyFormat): string {
+  if (isZero(amountInr)) return kind === 'sell' ? 'Units out' : 'Units received';
+  return `${(moved ? MOVE_WORDS : TRADE_WORDS)[kind]} ${money.rupees(amountInr).replace(/\.00$/, '')}`;
+}
 
 interface Source<Day extends { date: string }> extends Pick<ChartData, 'names' | 'unit' | 'motion'> {
   days: readonly Day[];
-  marks?: readonly (Day & Pick<ChartMark, 'kind' | 'amountInr'>)[];
+  marks?: readonly (Day & MarkFacts)[];
   /** A day's main line, base line and gap, as exact decimals. */
   figuresOf: (day: Day) => [line: string, base: string | null, gap: string];
 }
@@ -48,9 +56,7 @@ function build<Day extends { date: string }>(source: Source<Day>, money: MoneyFo
       const day = days[index] ?? last;
       const [line, base, gap] = figuresOf(day);
       const { text, color = 'text' } = asGain(gap, money);
-      const events = marks
-        .filter(({ date }) => date === day.date)
-        .map(({ kind, amountInr }) => `${MARK_WORDS[kind]} ${money.rupees(amountInr).replace(/\.00$/, '')}`);
+      const events = marks.filter(({ date }) => date === day.date).map((mark) => describeMark(mark, money));
       const caption = [...events, formatDate(day.date)].join(' · ');
       return { caption, line: write(line), base: write(base), gap: text, gapColor: color };
     },

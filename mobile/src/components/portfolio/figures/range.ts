@@ -1,7 +1,7 @@
 import type { BenchmarkComparison, Performance } from '@shared/contracts/portfolio';
 import { formatDate, formatPercent } from '@shared/format';
 import type { MoneyFormat } from '../../../hooks/useMoney';
-import { asGain, asReturn, type Figure, gainOrLoss, isNegative, isZero, unsigned } from './figure';
+import { asGain, asReturn, type Figure, gainOrLoss, isNegative, unsigned } from './figure';
 
 export type ReadyComparison = Extract<BenchmarkComparison, { status: 'ready' }>;
 
@@ -45,15 +45,21 @@ export function timeWeightedReturn(performance: Performance): Figure {
   };
 }
 
+// Units are allotted to three decimals, so even the benchmark itself ends a few paise from the benchmark.
+const isLevel = (differenceInr: string): boolean => Math.abs(Number(differenceInr)) < 1;
+
 /** `₹12,000 ahead of the benchmark` */
-export const standing = ({ differenceInr }: ReadyComparison, money: MoneyFormat): string =>
-  `${isZero(differenceInr) ? 'Level with' : `${money.short(unsigned(differenceInr))} ${isNegative(differenceInr) ? 'behind' : 'ahead of'}`} the benchmark`;
+export function standing({ differenceInr }: ReadyComparison, money: MoneyFormat): string {
+  if (isLevel(differenceInr)) return 'Level with the benchmark';
+  return `${money.short(unsigned(differenceInr))} ${isNegative(differenceInr) ? 'behind' : 'ahead of'} the benchmark`;
+}
 
 export function benchmarkDifference(comparison: ReadyComparison, money: MoneyFormat): Figure {
   const { scheme, start, differenceInr, valueInr, benchmarkValueInr } = comparison;
   return {
-    label: `${isZero(differenceInr) ? 'Level with' : isNegative(differenceInr) ? 'Behind' : 'Ahead of'} the benchmark`,
+    label: `${isLevel(differenceInr) ? 'Level with' : isNegative(differenceInr) ? 'Behind' : 'Ahead of'} the benchmark`,
     ...asGain(differenceInr, money),
+    ...(isLevel(differenceInr) && { color: 'text' }),
     explanation:
       `Had your money been in ${scheme.name} from ${formatDate(start)}, with the same payments in and out on the same days, ` +
       `it would stand at ${money.rupees(benchmarkValueInr)}. Your funds stand at ${money.rupees(valueInr)}.`,
@@ -70,7 +76,7 @@ export function benchmarkFigures(comparison: ReadyComparison, money: MoneyFormat
       explanation:
         benchmarkTwrPct === null
           ? 'No units were held from one day to the next in this range, so there is no return to measure.'
-          : `${scheme.name} ${moved(benchmarkTwrPct)} over the same days. Hold it beside your time-weighted return.`,
+          : `${scheme.name} ${moved(benchmarkTwrPct)} in this range, which is the figure to hold beside your time-weighted return.`,
     },
 
     {

@@ -82,7 +82,7 @@ export function xirr(figures: Figures): Figure {
     return { ...shown, note: 'Needs a year invested', explanation };
   }
   const explanation =
-    `Your money has ${isNegative(xirrPct) ? 'shrunk' : 'grown'} by ${formatPercent(unsigned(xirrPct))} a year${since(figures)}, ` +
+    `Your money has ${isNegative(xirrPct) ? 'shrunk' : 'grown'} by ${formatPercent(unsigned(xirrPct))} for each year that it was invested, ` +
     'counting the day on which each rupee went in or came out. It is the figure to hold beside a deposit’s interest rate.';
   return { ...shown, note: 'Annualized return', explanation };
 }

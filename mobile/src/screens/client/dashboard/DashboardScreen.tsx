@@ -2,6 +2,7 @@ import type { Dashboard } from '@shared/contracts/dashboard';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useDashboard } from '../../../api/dashboard';
 import { ActionsCard } from '../../../components/dashboard/ActionsCard';
 import { CountCard } from '../../../components/dashboard/CountCard';
@@ -19,12 +20,10 @@ export function DashboardScreen(): ReactElement {
   const right = (
     <Row gap="none">
       <HideAmountsButton />
-      <Touchable
-        aria-label="Account and settings"
-        onPress={() => nav.go('More')}
-        style={{ padding: 4, marginRight: -4 }}
-      >
-        <Avatar name={useUser().name} />
+      <Touchable onPress={() => nav.go('More')} style={{ padding: 4, marginRight: -4 }}>
+        <View role="img" aria-label="Account and settings">
+          <Avatar name={useUser().name} />
+        </View>
       </Touchable>
     </Row>
   );

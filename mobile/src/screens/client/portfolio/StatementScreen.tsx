@@ -5,7 +5,7 @@ import { formatDate } from '@shared/format';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { type ReactElement, useState } from 'react';
 import { skip } from '../../../api/core';
-import { usePerformance } from '../../../api/portfolio';
+import { STATEMENT_RANGE, usePerformance } from '../../../api/portfolio';
 import { FieldFrame, MomentInput } from '../../../components/forms';
 import { FigureGrid } from '../../../components/portfolio/FigureGrid';
 import { costFigures, currentValue } from '../../../components/portfolio/figures/holding';
@@ -15,9 +15,10 @@ import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButt
 import { StatementLine } from '../../../components/portfolio/StatementLine';
 import { Button, Card, Chip, EmptyState, Row, Screen, Section, Stack } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
+import { statementDays } from '../../../lib/statementDays';
 import { useNav } from '../../../navigation';
 import { WhoseView } from './frame';
-import { statementDays } from './statementDays';
+
 import { useView, type ViewParams } from './view';
 
 export function StatementScreen(params: ViewParams): ReactElement {
@@ -25,7 +26,7 @@ export function StatementScreen(params: ViewParams): ReactElement {
   const [typed, setTyped] = useState(params.asOf ?? usualDays[0]);
   const { data: asOf, error } = dateUpToToday.safeParse(typed);
   const view = useView({ ...params, asOf });
-  const query = usePerformance(asOf ? { query: { ...view.scope, range: view.range } } : skip);
+  const query = usePerformance(asOf ? { query: { ...view.scope, range: STATEMENT_RANGE } } : skip);
 
   const header = (
     <>
