@@ -1,5 +1,5 @@
 import { constants } from 'node:zlib';
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
@@ -21,6 +21,14 @@ import { logRequest } from './platform/logging';
 const MAX_JSON_BYTES = 2 * MEGABYTE;
 /** Room for the largest upload on a slow line. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+
+/** Quick, and in one step for answers the size of a portfolio. The web app's files are compressed when they are built. */
+const API_COMPRESSION: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  zlibOptions: { level: constants.Z_BEST_SPEED },
+  syncThreshold: 128 * 1024,
+  globalDecompression: false,
+};
 
 /** Many HTTP clients send a JSON content type on every call, with a body or without. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -44,11 +52,6 @@ export async function buildApp(db: Db, config: Config): Promise<FastifyInstance>
   drainOnClose(app);
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(multipart);
-  await app.register(compress, {
-    encodings: ['gzip'],
-    zlibOptions: { level: constants.Z_BEST_SPEED },
-    globalDecompression: false,
-  });
 
   // Noted once, because the server has no address while it finishes its last requests.
   let origin = '';
@@ -61,7 +64,10 @@ export async function buildApp(db: Db, config: Config): Promise<FastifyInstance>
     identify: (authorization) => identifyCaller(db, key, authorization),
   };
   const endpoints = allEndpoints(key);
-  for (const endpoint of [...endpoints, openApiEndpoint(endpoints)]) mount(app, endpoint, services);
+  await app.register(async (api) => {
+    await api.register(compress, API_COMPRESSION);
+    for (const endpoint of [...endpoints, openApiEndpoint(endpoints)]) mount(api, endpoint, services);
+  });
   await serveWebApp(app);
   return app;
 }

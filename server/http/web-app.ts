@@ -20,6 +20,6 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   });
   app.setNotFoundHandler((request, reply) => {
     if (request.method !== 'GET' || /^\/api(\/|$)|^[^?]*\.\w+(\?|$)/.test(request.url)) throw notFound();
-    return reply.sendFile('index.html');
+    void reply.sendFile('index.html');
   });
 }
