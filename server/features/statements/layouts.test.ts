@@ -115,6 +115,7 @@ test.each([
   ['a PDF', '%PDF-1.4', /PDF.*Upload the Excel or CSV/],
   ['month-first dates', statementOf('03/04/2025 A SIP,1,1,1', '04/25/2025 A SIP,1,1,1'), /“04\/25\/2025”.*month first/],
   ['decimal commas', statementOf('2025-04-03 A SIP,"354,214","28,2315",10000'), /decimal comma/],
+  ['a flood of duty rows', statementOf(...Array(501).fill('2025-04-03 A Stamp Duty,,,1')), /more than 500 switch/],
   ['no rows', TEMPLATE_HEADER, /no transactions/],
   ['too many rows', statementOf(...Array(50_001).fill('2025-04-03 A SIP,1,1,1')), /more than 50,000 rows/],
 ])('a file with %s is refused with its cause', async (_, content, message) => {

@@ -13,7 +13,8 @@ import { needsScheme } from './identify';
 import type { Plan } from './plan';
 import type { Findings } from './plan/draft';
 import type { IdentifiedFund } from './plan/placement';
-import type { Reading, Statement } from './read/statement';
+import type { Reading } from './read/reading';
+import type { Statement } from './read/statement';
 
 const MAX_ROW_WARNINGS = 3;
 

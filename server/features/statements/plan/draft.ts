@@ -92,6 +92,9 @@ export const linesBefore = (line: number, { source }: DraftRow): number =>
   source && source.line < line ? line - source.line : Number.MAX_SAFE_INTEGER;
 
 export function leastBy<Item>(items: readonly Item[], ...measures: ((item: Item) => number)[]): Item | undefined {
-  const isLess = (a: Item, b: Item): boolean => (measures.map((of) => of(a) - of(b)).find(Boolean) ?? 0) < 0;
+  const isLess = (a: Item, b: Item): boolean => {
+    const deciding = measures.find((measure) => measure(a) !== measure(b));
+    return deciding !== undefined && deciding(a) < deciding(b);
+  };
   return items.reduce<Item | undefined>((least, item) => (!least || isLess(item, least) ? item : least), undefined);
 }

@@ -45,16 +45,16 @@ export function priced(
     throw new UnreadableCell('has units and no amount.');
   }
 
-  const worked = `Units × NAV is ${formatRupees(fromPaise(product))}`;
+  const worked = (): string => `Units × NAV is ${formatRupees(fromPaise(product))}`;
   if (amount === null)
-    return { ...figures, warning: cells.amount === undefined ? null : `No amount is given. ${worked}.` };
+    return { ...figures, warning: cells.amount === undefined ? null : `No amount is given. ${worked()}.` };
   // Duty, loads and tax explain a gap, and so does rounding on a few rupees.
   if (nav === 0n || abs(product - amount) <= amount / 5n + 10_00n) return { ...figures, warning: null };
   if (
     [cells.units, cells.nav, cells.amount].some((cell) => /^[^.]*,[^.]*$/.test(cell ?? '')) &&
     product > amount * 100n
   ) {
-    throw new UnreadableCell(`does not add up. ${worked}. If a comma stands for the decimal point, write a point.`);
+    throw new UnreadableCell(`does not add up. ${worked()}. If a comma stands for the decimal point, write a point.`);
   }
-  return { ...figures, warning: `${worked}, far from the amount. The amount is what is stored.` };
+  return { ...figures, warning: `${worked()}, far from the amount. The amount is what is stored.` };
 }

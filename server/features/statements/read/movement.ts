@@ -5,7 +5,7 @@ import { EVENTS, type TransactionClass } from '@shared/ledger';
 import { isBlank, quote, readCell, readDate, UnreadableCell } from '../../../platform/tabular';
 import { type Figures, priced, readAmount, readNav, readUnits } from './figures';
 import type { StatementRow } from './layout';
-import { type Meaning, meaningOf } from './wording';
+import type { Meaning } from './wording';
 
 /** Its figures are never negative. A reversal has the kind of the row that it cancels. */
 export interface Movement extends TransactionClass {
@@ -81,11 +81,10 @@ function interpret(
 }
 
 /** The row's movement, or the reason why it is skipped. Throws `UnreadableCell` for a row with a problem. */
-export function readMovement({ line, cells }: StatementRow): Movement | { skipped: string } {
+export function readMovement({ line, cells }: StatementRow, meaning: Meaning): Movement | { skipped: string } {
   const units = readCell('units figure', cells.units, readUnits) ?? 0n;
   const amount = readCell('amount', cells.amount, readAmount);
   const wording = cells.type || cells.description || '';
-  const meaning = meaningOf(wording, cells.description);
   if (units === 0n && !amount) {
     const isPricedTrade = meaning.trade !== null && /[1-9]/.test(cells.nav ?? '');
     if (isPricedTrade && isBlank(cells.units)) throw new UnreadableCell(`${quote(wording)} has a NAV and no units.`);
