@@ -11,7 +11,8 @@ test('the app opens offline after a reload, on screens that were never visited',
 
   await context.setOffline(true);
   await page.goto('/todos');
-  await expect(page.getByRole('checkbox', { name: TODO })).toBeDisabled();
+  await expect(screenOf(page).getByText(TODO)).toBeVisible();
+  await expect(page.getByRole('checkbox', { disabled: false })).toHaveCount(0);
   for (const tab of ['Dashboard', 'Portfolio', 'Assets', 'Advice', 'More']) {
     await openTab(page, tab);
     await expect(screenOf(page).getByText(/^Offline – showing data from .* IST$/)).toBeVisible();

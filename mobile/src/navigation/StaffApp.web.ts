@@ -1,4 +1,4 @@
 import { lazy } from 'react';
 
-/** Loaded on demand, so that clients never download the staff's screens. */
+/** Loaded on demand, so that a client's first load doesn't wait for the staff's screens. */
 export const StaffApp = lazy(() => import('./StaffNavigator'));

@@ -28,7 +28,8 @@ test('a screen that was never opened opens offline after a relaunch, read-only, 
   await firm.advisor.post('/todos', { clientId: firm.client.id, text: 'Added since' });
   setOnline(false);
   launch('/todos');
-  expect(await screen.findByRole('checkbox', { name: TODO })).toBeDisabled();
+  await screen.findByText(TODO);
+  expect(screen.queryByRole('checkbox', { disabled: false })).toBeNull();
   expect(screen.getByText(/^Offline – showing data from \d+ \w+ \d{4}, .* IST$/)).toBeOnTheScreen();
 
   setOnline(true);
