@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
-/** Where the firm's server is. The web app is served by it, so there the origin is its own. */
+const ON_THIS_MACHINE = 'http://localhost:3000';
+
+/** Where the firm's server is: a build setting on phones. The web app is served by it, so there it is the page's own. */
 export const serverOrigin = (): string =>
-  (process.env.EXPO_PUBLIC_API_URL ?? (Platform.OS === 'web' ? '' : 'http://localhost:3000')).replace(/\/+$/, '');
+  Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? ON_THIS_MACHINE).replace(/\/+$/, '');

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text, Touchable } from '../components/ui';
+import { Text } from '../components/ui';
 import { makeStyles, radius, space } from '../theme';
-import { useBadgeText } from './badge';
-import type { TabItem } from './TabBar';
+import { TabButton, type TabItem } from './TabButton';
 import { useIsTabBarCovered } from './tabBarCover';
 
 export function BottomBar({ items }: { items: TabItem[] }): ReactElement {
@@ -21,30 +20,26 @@ export function BottomBar({ items }: { items: TabItem[] }): ReactElement {
   );
 }
 
-function BarItem({ tab, isSelected, onPress }: TabItem): ReactElement {
+function BarItem(item: TabItem): ReactElement {
   const styles = useStyles();
-  const badge = useBadgeText(tab);
-  const color = isSelected ? 'accent' : 'muted';
   return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
-      aria-label={badge ? `${tab.label}, ${badge}` : tab.label}
-      onPress={onPress}
-      style={styles.item}
-    >
-      <Icon icon={tab.icon} size={22} color={color} strokeWidth={isSelected ? 2 : 1.75} />
-      <Text variant="micro" weight="semibold" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-        {tab.shortLabel ?? tab.label}
-      </Text>
-      {badge && (
-        <View style={styles.badge}>
-          <Text variant="micro" weight="bold" color="onAmber" allowFontScaling={false}>
-            {badge}
+    <TabButton {...item} iconSize={22} style={styles.item}>
+      {({ icon, color, badge }) => (
+        <>
+          {icon}
+          <Text variant="micro" weight="semibold" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            {item.tab.shortLabel ?? item.tab.label}
           </Text>
-        </View>
+          {badge && (
+            <View style={styles.badge}>
+              <Text variant="micro" weight="bold" color="onAmber" allowFontScaling={false}>
+                {badge}
+              </Text>
+            </View>
+          )}
+        </>
       )}
-    </Touchable>
+    </TabButton>
   );
 }
 

@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignOut } from '../api/auth';
-import { APP_NAME, Avatar, BrandMark, Divider, Icon, IconButton, Row, Stack, Text, Touchable } from '../components/ui';
+import { APP_NAME, Avatar, BrandMark, Divider, IconButton, Row, Stack, Text } from '../components/ui';
 import { useUser } from '../store/hooks';
 import { makeStyles, radius, space, TOUCH_TARGET } from '../theme';
-import { useBadgeText } from './badge';
-import type { TabItem } from './TabBar';
+import { TabButton, type TabItem } from './TabButton';
 
 const RAIL_WIDTH = 208;
 
@@ -55,28 +54,22 @@ export function SideRail({ items }: { items: TabItem[] }): ReactElement {
   );
 }
 
-function RailItem({ tab, isSelected, onPress }: TabItem): ReactElement {
+function RailItem(item: TabItem): ReactElement {
   const styles = useStyles();
-  const badge = useBadgeText(tab);
-  const color = isSelected ? 'accent' : 'muted';
   return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
-      aria-label={badge ? `${tab.label}, ${badge}` : tab.label}
-      onPress={onPress}
-      style={styles.item}
-    >
-      <Row style={[styles.face, isSelected && styles.selected]}>
-        <Icon icon={tab.icon} color={color} strokeWidth={isSelected ? 2 : 1.75} />
-        <Text weight={isSelected ? 'semibold' : 'medium'} color={color} style={styles.label}>
-          {tab.label}
-        </Text>
-        <Text variant="caption" weight="semibold" color={color}>
-          {badge}
-        </Text>
-      </Row>
-    </Touchable>
+    <TabButton {...item} iconSize={18} style={styles.item}>
+      {({ icon, color, badge }) => (
+        <Row style={[styles.face, item.isSelected && styles.selected]}>
+          {icon}
+          <Text weight={item.isSelected ? 'semibold' : 'medium'} color={color} style={styles.label}>
+            {item.tab.label}
+          </Text>
+          <Text variant="caption" weight="semibold" color={color}>
+            {badge}
+          </Text>
+        </Row>
+      )}
+    </TabButton>
   );
 }
 

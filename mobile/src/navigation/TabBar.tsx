@@ -2,15 +2,9 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useContext } from 'react';
 import { SchemeContext, useIsWide } from '../theme';
 import { BottomBar } from './BottomBar';
-import type { Tab } from './define';
 import { SideRail } from './SideRail';
+import type { TabItem } from './TabButton';
 import { detour, TabsContext, useOverflowTabs } from './tabs';
-
-export interface TabItem {
-  tab: Tab;
-  isSelected: boolean;
-  onPress: () => void;
-}
 
 /** The tab bar of a phone or the side rail of a wide screen. Both are dark in either theme. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {

@@ -1,4 +1,4 @@
-/* global __dirname */
+/* global __dirname, __filename */
 const path = require('node:path');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const tsx = require('tsx/cjs/api');

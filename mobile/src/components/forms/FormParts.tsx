@@ -1,6 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { confirm } from '../../lib/confirm';
+import { useIsOnline } from '../../store/hooks';
 import { Button, Notice, Stack } from '../ui';
 import { FormScope } from './useContractForm';
 import type { Submission } from './useSubmit';
@@ -31,8 +33,10 @@ interface SubmitButtonProps {
 /** A form's one button, under any refusal that has no field to stand beside. */
 export function SubmitButton({ submission, label, destructive }: SubmitButtonProps): ReactElement {
   const { submit, isBusy, problem } = submission;
+  const isOnline = useIsOnline();
   return (
     <Stack>
+      {!isOnline && <Notice icon={WifiOff}>There is no connection. You can send this once it is back.</Notice>}
       {problem !== undefined && (
         <Notice role="alert" tone="loss" icon={CircleAlert}>
           {problem}

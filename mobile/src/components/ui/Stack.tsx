@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type FlexStyle, View, type ViewProps } from 'react-native';
+import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../theme';
 
 interface StackProps extends ViewProps {
@@ -14,8 +14,14 @@ const GROW = { flex: 1, minWidth: 0 };
 
 /** Children one below another. */
 export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: StackProps): ReactElement {
-  const layout = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
-  return <View {...rest} style={[layout, grow && GROW, style]} />;
+  // On the web an inline `gap` would beat a style sheet's `rowGap`, so both directions are settled here.
+  const { gap: both = gap === 'none' ? 0 : space[gap], rowGap = both, columnGap = both } = StyleSheet.flatten([style]);
+  return (
+    <View
+      {...rest}
+      style={[{ alignItems: align, justifyContent: justify }, grow && GROW, style, { rowGap, columnGap }]}
+    />
+  );
 }
 
 /** Children side by side. */
