@@ -1,5 +1,5 @@
-import { type ReactElement, useId } from 'react';
-import { Defs, G, LinearGradient, Stop } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import { G } from 'react-native-svg';
 // The package's root would bring in every kind of chart that victory has.
 import { Area } from 'victory-native/lib/components/victory-primitives/area';
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
@@ -7,11 +7,12 @@ import { useColors } from '../../theme';
 import { baseLook } from './data';
 import type { ChartLayout } from './geometry/layout';
 import type { BaseMotion } from './geometry/outline';
+import { useFade } from './useFade';
 
 /** Both lines, with the gap between them shaded: amber where the main line is ahead, coral where it is behind. */
 export function Lines({ layout, motion }: { layout: ChartLayout; motion: BaseMotion }): ReactElement {
   const colors = useColors();
-  const gradient = `gain${useId().replace(/\W/g, '')}`;
+  const [fade, fadeDefinition] = useFade(0.07);
   const { vertices, scale } = layout;
   const { color, dashes } = baseLook(motion);
   const gap = (side: (line: number, base: number) => number): object[] =>
@@ -19,13 +20,8 @@ export function Lines({ layout, motion }: { layout: ChartLayout; motion: BaseMot
 
   return (
     <G>
-      <Defs>
-        <LinearGradient id={gradient} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.amber} stopOpacity={0.28} />
-          <Stop offset="1" stopColor={colors.amber} stopOpacity={0.07} />
-        </LinearGradient>
-      </Defs>
-      <Area scale={scale} data={gap(Math.max)} style={{ fill: `url(#${gradient})`, stroke: 'none' }} />
+      {fadeDefinition}
+      <Area scale={scale} data={gap(Math.max)} style={{ fill: fade, stroke: 'none' }} />
       <Area scale={scale} data={gap(Math.min)} style={{ fill: colors.loss, fillOpacity: 0.15, stroke: 'none' }} />
       <Curve
         scale={scale}

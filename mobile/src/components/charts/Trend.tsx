@@ -1,9 +1,10 @@
-import { memo, type ReactElement, useId } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { useWidth } from '../../hooks/useWidth';
 import { useColors } from '../../theme';
 import { pathThrough, trendPoints } from './geometry/trend';
+import { useFade } from './useFade';
 
 const SPARKLINE_HEIGHT = 20;
 const END_DOT = 3;
@@ -32,7 +33,7 @@ export const Sparkline = memo(function Sparkline({ values }: { values: readonly 
 /** A card's trend, as wide as the card. */
 export function TrendArea({ values, height }: { values: readonly number[]; height: number }): ReactElement {
   const colors = useColors();
-  const gradient = `trend${useId().replace(/\W/g, '')}`;
+  const [fade, fadeDefinition] = useFade(0.01);
   const [width, onLayout] = useWidth();
   const points = trendPoints(values, width, height, END_DOT);
   const line = pathThrough(points);
@@ -41,13 +42,8 @@ export function TrendArea({ values, height }: { values: readonly number[]; heigh
     <View aria-hidden onLayout={onLayout} style={{ height }}>
       {width > 0 && end && (
         <Svg width={width} height={height}>
-          <Defs>
-            <LinearGradient id={gradient} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.amber} stopOpacity={0.28} />
-              <Stop offset="1" stopColor={colors.amber} stopOpacity={0.01} />
-            </LinearGradient>
-          </Defs>
-          <Path d={`${line}V${height}H${END_DOT}Z`} fill={`url(#${gradient})`} />
+          {fadeDefinition}
+          <Path d={`${line}V${height}H${END_DOT}Z`} fill={fade} />
           <Path
             d={line}
             fill="none"

@@ -10,7 +10,14 @@ import { useMoney } from '../../hooks/useMoney';
 import { Card, ListRow, Section } from '../ui';
 import { standing } from './figures/range';
 
-export type Question = 'Changes' | 'Comparison' | 'Allocation' | 'Gains' | 'Statement';
+const QUESTIONS = [
+  { name: 'Changes', title: 'What changed?', icon: Activity },
+  { name: 'Comparison', title: 'Is it any good?', icon: Scale },
+  { name: 'Allocation', title: 'Where is it?', icon: ChartPie },
+  { name: 'Gains', title: 'What did I book?', icon: ReceiptIndianRupee },
+  { name: 'Statement', title: 'Does it match my statement?', icon: CalendarSearch },
+] as const;
+type Question = (typeof QUESTIONS)[number]['name'];
 
 interface QuestionsProps {
   performance: PortfolioPerformance;
@@ -24,53 +31,25 @@ export function Questions({ performance, comparison, onOpen }: QuestionsProps): 
   const { dayChange, allocation, realizedGainInr } = performance;
   const signed = (amount: string): string => money.rupees(amount, { signed: true });
   const classes = allocation.assetClass.slice(0, 2).map(({ label, sharePct }) => `${label} ${formatPercent(sharePct)}`);
+  const answers: Record<Question, string> = {
+    Changes: dayChange
+      ? `${signed(dayChange.gainInr)} since ${formatDayMonth(dayChange.since)}`
+      : 'Money in, money out and gain',
+    Comparison:
+      comparison?.status === 'ready'
+        ? `${standing(comparison, money)} · ${performance.range}`
+        : 'Returns, and the benchmark',
+    Allocation: classes.join(' · ') || 'Nothing is held',
+    Gains: `${signed(realizedGainInr)} realized, year by year`,
+    Statement: 'Units and cost on any earlier day',
+  };
 
   return (
     <Section title="Look closer">
       <Card layout="rows">
-        <ListRow
-          icon={Activity}
-          tone="accent"
-          title="What changed?"
-          subtitle={
-            dayChange
-              ? `${signed(dayChange.gainInr)} since ${formatDayMonth(dayChange.since)}`
-              : 'Money in, money out and gain'
-          }
-          onPress={() => onOpen('Changes')}
-        />
-        <ListRow
-          icon={Scale}
-          tone="accent"
-          title="Is it any good?"
-          subtitle={
-            comparison?.status === 'ready'
-              ? `${standing(comparison, money)} · ${performance.range}`
-              : 'Returns, and the benchmark'
-          }
-          onPress={() => onOpen('Comparison')}
-        />
-        <ListRow
-          icon={ChartPie}
-          tone="accent"
-          title="Where is it?"
-          subtitle={classes.join(' · ') || 'Nothing is held'}
-          onPress={() => onOpen('Allocation')}
-        />
-        <ListRow
-          icon={ReceiptIndianRupee}
-          tone="accent"
-          title="What did I book?"
-          subtitle={`${signed(realizedGainInr)} realized, year by year`}
-          onPress={() => onOpen('Gains')}
-        />
-        <ListRow
-          icon={CalendarSearch}
-          tone="accent"
-          title="Does it match my statement?"
-          subtitle="Units and cost on any earlier day"
-          onPress={() => onOpen('Statement')}
-        />
+        {QUESTIONS.map(({ name, ...row }) => (
+          <ListRow key={name} {...row} tone="accent" subtitle={answers[name]} onPress={() => onOpen(name)} />
+        ))}
       </Card>
     </Section>
   );
