@@ -36,7 +36,7 @@ test('an advisor enters a fund, its transactions, NAV points and a SIP', async (
   await press(page, 'Save transaction');
   await expect(errorsOf(page)).toHaveText(['Use at most 4 decimals.', 'This is required.', 'This is required.']);
   await fill(page, { Date: '2026-01-05', Units: '100', NAV: '50' });
-  await expect(field(page, 'Amount')).toHaveValue('5000.00');
+  await expect(field(page, 'Amount')).toHaveValue('5,000.00');
   await press(page, 'Save transaction');
 
   await press(page, 'Add transaction');

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { LEDGER_EVENTS, TRANSACTION_CAUSES, TRANSACTION_KINDS, TRANSACTION_ORIGINS } from '../ledger';
+import { LEDGER_EVENTS, TRANSACTION_KINDS, TRANSACTION_ORIGINS } from '../ledger';
 import { day, decimal, done, listOf } from './answers';
 import { checkedEntry, entryFields } from './entries';
 import { amount, dateUpToToday, idParams, oneOf, price, units } from './fields';
+import { valuedTransaction } from './gains';
 import { type Problems, reporting } from './problems';
 import { route } from './route';
 
@@ -13,21 +14,14 @@ export const confirmJump = z
   .optional()
   .describe('Without it, a typed NAV that would read as a change of face value is refused with 409');
 
-export const transaction = z.object({
-  id: z.string(),
-  holdingId: z.string(),
-  date: day,
-  kind: z.enum(TRANSACTION_KINDS),
-  origin: z.enum(TRANSACTION_ORIGINS),
-  cause: z.enum(TRANSACTION_CAUSES).nullable(),
-  units: decimal,
-  nav: decimal,
-  amountInr: decimal,
-  reversedOn: day.nullable(),
-});
+const recorded = valuedTransaction
+  .pick({ date: true, units: true, nav: true, amountInr: true, reversedOn: true })
+  .extend({ id: z.string(), holdingId: z.string() });
+
+export const transaction = recorded.extend(valuedTransaction.pick({ kind: true, origin: true, cause: true }).shape);
 export type Transaction = z.infer<typeof transaction>;
 
-export const entry = transaction.omit({ kind: true, origin: true, cause: true }).extend({
+export const entry = recorded.extend({
   event: z.enum(LEDGER_EVENTS),
   otherHoldingId: z.string().nullable(),
   otherDate: day.nullable(),

@@ -13,11 +13,14 @@ const DAYS_LATE = 20;
 
 /** The instalments that no row accounts for. A row stands for one at most, and a bounced one counts: nothing is owed. */
 export function unrecorded<Due extends Instalment>(instalments: readonly Due[], rows: readonly LedgerRow[]): Due[] {
-  const purchases = rows.filter(({ kind, origin }) => kind === 'buy' && (origin === 'sip' || origin === 'cash'));
+  const purchases = rows
+    .filter(({ kind, origin }) => kind === 'buy' && (origin === 'sip' || origin === 'cash'))
+    .sort((a, b) => a.day - b.day);
+  const days = purchases.map(({ day }) => day);
   const pairs = instalments.flatMap((instalment) => {
     const [day, amount] = [toDayNumber(instalment.date), toPaise(instalment.amountInr)];
     return purchases
-      .filter((row) => row.day >= day - DAYS_EARLY && row.day <= day + DAYS_LATE)
+      .slice(indexOn(days, day - DAYS_EARLY - 1) + 1, indexOn(days, day + DAYS_LATE) + 1)
       .map((row) => ({ instalment, row, otherAmount: abs(row.amount - amount) * 100n > amount, gap: row.day - day }))
       .filter(({ row, otherAmount }) => row.origin === 'sip' || !otherAmount); // Some statements call a SIP a purchase.
   });

@@ -1,5 +1,5 @@
 import type { NavPoint } from '@shared/contracts/nav-points';
-import { formatDate, formatNav } from '@shared/format';
+import { formatDate, formatNav, groupDigits } from '@shared/format';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useRef } from 'react';
 import { type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
@@ -30,7 +30,7 @@ export function TradeFields<Values extends FieldValues, Parsed>(props: TradeFiel
 
   function put(part: TradePart, text: string): void {
     const shouldValidate = form.getFieldState(names[part]).invalid;
-    form.setValue(names[part], text as never, { shouldDirty: true, shouldValidate });
+    form.setValue(names[part], groupDigits(text) as never, { shouldDirty: true, shouldValidate });
   }
 
   function fillThird(justTyped?: TradePart): void {

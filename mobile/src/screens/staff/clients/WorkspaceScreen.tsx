@@ -66,7 +66,7 @@ function ClientHeading({ client: { id: clientId, name, email, phone } }: { clien
             {name}
           </Text>
           <Text selectable color="muted">
-            {[email, phone].filter(Boolean).join(' · ')}
+            {[email, phone?.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
       </Row>

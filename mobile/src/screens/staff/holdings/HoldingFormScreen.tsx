@@ -1,5 +1,12 @@
-import { DETAILS_BY_TYPE, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
+import {
+  type DetailKey,
+  DETAILS,
+  DETAILS_BY_TYPE,
+  HOLDING_TYPES,
+  type HoldingType,
+} from '@shared/contracts/holding-details';
 import { type Holding, newHolding } from '@shared/contracts/holdings';
+import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useAddHolding, useDeleteHolding, useHolding, useUpdateHolding } from '../../../api/holdings';
 import { HOLDING_LOOKS } from '../../../components/assets/looks';
@@ -10,6 +17,8 @@ import { HoldingFields } from './HoldingFields';
 
 const FUND_DELETION =
   'Its transactions, NAV points and SIPs go with it, and its gains leave the portfolio. This can’t be undone.';
+
+const asTyped = (key: DetailKey, value = ''): string => (DETAILS[key].format === 'rupees' ? groupDigits(value) : value);
 
 export function NewHoldingScreen({ clientId, type }: { clientId: string; type?: string }): ReactElement {
   return <HoldingForm clientId={clientId} type={HOLDING_TYPES.find((known) => known === type) ?? 'mutual_fund'} />;
@@ -39,11 +48,11 @@ function HoldingForm({ clientId, type, holding }: HoldingFormProps): ReactElemen
     type,
     name: holding?.name ?? '',
     schemeCode: holding?.schemeCode ?? '',
-    investedInr: holding && !isFund && Number(holding.investedInr) > 0 ? holding.investedInr : '',
-    currentValueInr: (!isFund && type !== 'forex' && holding?.currentValueInr) || '',
+    investedInr: holding && !isFund && Number(holding.investedInr) > 0 ? groupDigits(holding.investedInr) : '',
+    currentValueInr: groupDigits((!isFund && type !== 'forex' && holding?.currentValueInr) || ''),
     currency: holding?.currency ?? '',
-    foreignAmount: holding?.foreignAmount ?? '',
-    meta: Object.fromEntries(DETAILS_BY_TYPE[type].map((key) => [key, holding?.meta[key] ?? ''])),
+    foreignAmount: groupDigits(holding?.foreignAmount ?? ''),
+    meta: Object.fromEntries(DETAILS_BY_TYPE[type].map((key) => [key, asTyped(key, holding?.meta[key])])),
   });
 
   return (

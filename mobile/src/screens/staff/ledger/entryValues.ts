@@ -2,6 +2,7 @@ import { type checkedEntry, type Figure, figureNeeds, OTHER_SIDE } from '@shared
 import type { Entry } from '@shared/contracts/ledger';
 import type { DueInstalment } from '@shared/contracts/sips';
 import { today } from '@shared/dates';
+import { groupDigits } from '@shared/format';
 import type { z } from 'zod';
 import type { Form } from '../../../components/forms';
 
@@ -32,7 +33,7 @@ export function storedEntry(entry: Entry): EntryValues {
   const shown = FIGURES.filter((figure) => needs[figure] === 'cost' || (needs[figure] && Number(entry[figure]) > 0));
   return {
     ...blankEntry(),
-    ...Object.fromEntries(shown.map((figure) => [figure, entry[figure]])),
+    ...Object.fromEntries(shown.map((figure) => [figure, groupDigits(entry[figure] ?? '')])),
     event: entry.event,
     date: entry.date,
     reversedOn: entry.reversedOn ?? '',

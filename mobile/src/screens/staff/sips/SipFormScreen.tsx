@@ -1,4 +1,5 @@
 import { newSip, type Sip, SIP_FREQUENCY_LABELS, SIP_STATUS_LABELS } from '@shared/contracts/sips';
+import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useHoldings } from '../../../api/holdings';
 import { useAddSip, useDeleteSip, useSips, useUpdateSip } from '../../../api/sips';
@@ -34,7 +35,7 @@ function SipForm({ clientId, sip }: { clientId: string; sip?: Sip }): ReactEleme
   const [add, update, remove] = [useAddSip(), useUpdateSip(), useDeleteSip()];
   const form = useContractForm(newSip, {
     holdingId: sip?.holdingId ?? '',
-    amountInr: sip?.amountInr ?? '',
+    amountInr: groupDigits(sip?.amountInr ?? ''),
     frequency: sip?.frequency ?? 'monthly',
     nextDate: sip?.nextDate ?? '',
     status: sip?.status ?? 'active',

@@ -1,7 +1,8 @@
 import type { SipList } from '@shared/contracts/sips';
 import type { ReactElement } from 'react';
 import { AddRow } from '../../../components/assets/AddRow';
-import { Card, ListRow, Section } from '../../../components/ui';
+import { SipRow } from '../../../components/portfolio/SipList';
+import { Card, Section } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../navigation';
 
@@ -12,13 +13,7 @@ export function SipSection({ clientId, sips }: { clientId: string; sips: SipList
     <Section title="SIPs" detail={sips.items.length > 0 && `${money.rupees(sips.monthlyTotalInr)} a month`}>
       <Card layout="rows">
         {sips.items.map((sip) => (
-          <ListRow
-            key={sip.id}
-            title={sip.fundName}
-            subtitle={`${sip.frequency}, ${sip.status}`}
-            value={money.rupees(sip.amountInr)}
-            onPress={() => nav.go('EditSip', { clientId, id: sip.id })}
-          />
+          <SipRow key={sip.id} sip={sip} onPress={() => nav.go('EditSip', { clientId, id: sip.id })} />
         ))}
         <AddRow label="Add SIP" onPress={() => nav.go('NewSip', { clientId })} />
       </Card>
