@@ -19,6 +19,7 @@ async function pick(page: Page, label: string, option: RegExp) {
 }
 
 test('an advisor enters a fund, its transactions, NAV points and a SIP', async ({ page, firm }) => {
+  test.slow();
   const client = await firm.addClient({ name: 'Demo Client Z' });
   await signIn(page, firm.advisor);
   await page.getByLabel('Search clients').fill('client z');
@@ -74,9 +75,17 @@ test('an advisor enters a fund, its transactions, NAV points and a SIP', async (
   await due.getByRole('button', { name: 'Record' }).click();
   await expect(due).toBeHidden();
 
+  const withoutNav = page.getByRole('group', { name: 'due 5 Mar 2026' });
+  await withoutNav.getByRole('button', { name: 'Enter figures' }).click();
+  await fill(page, { NAV: '60' });
+  await expect(field(page, 'Units')).toHaveValue('50.000');
+  await press(page, 'Save transaction');
+  await expect(button(page, 'SIP in Kadamba')).toContainText('2 instalments');
+  await expect(withoutNav).toBeHidden();
+
   expect(await ok(client.get('/portfolio/performance'))).toMatchObject({
-    totalInvestedInr: '8000.00',
-    currentValueInr: '6600.00',
+    totalInvestedInr: '11000.00',
+    currentValueInr: '9600.00',
     realizedGainInr: '200.00',
   });
 });

@@ -19,7 +19,9 @@ export function HoldingRow({ holding, onPress }: { holding: Holding; onPress: ()
       title={name}
       subtitle={summaryOf(holding, money)}
       value={currentValueInr === null ? <Pill tone="accent" label={NO_RATE} /> : <Money amount={currentValueInr} />}
-      detail={type === 'forex' ? foreignAmountOf(holding, money) : oldNav}
+      detail={
+        type === 'forex' ? foreignAmountOf(holding, money) : (oldNav ?? (fund && `${money.units(fund.units)} units`))
+      }
       onPress={onPress}
     />
   );

@@ -17,12 +17,9 @@ export const formatRate = (rate: string): string =>
 
 /** The line under a holding's name. */
 export function summaryOf(holding: Holding, money: MoneyFormat): string {
-  const { type, fund, meta, fetchedAt } = holding;
+  const { type, meta, fetchedAt } = holding;
   const parts = {
-    mutual_fund: [
-      fund && Number(fund.units) > 0 ? `${money.units(fund.units)} units` : 'No units held',
-      meta.folio && `Folio ${meta.folio}`,
-    ],
+    mutual_fund: [meta.folio && `Folio ${meta.folio}`],
     insurance: [meta.insurer, meta.coverInr && `Cover ${money.short(meta.coverInr, { trim: true })}`],
     forex: [fetchedAt && `Rate as of ${formatDateTime(fetchedAt)}`],
     real_estate: [meta.address],
