@@ -99,6 +99,6 @@ test('an advisor reads the reason, reissues, edits and deletes', async ({ page, 
 
   await press(page, 'Delete');
   await confirm(page, 'Delete');
-  await page.getByRole('tab', { name: 'Waiting' }).click();
-  await expect(screenOf(page).getByText('Nothing is waiting for a decision')).toBeVisible();
+  await expect(screenOf(page).getByRole('button', { name: 'Reissue', exact: true })).toBeEnabled();
+  expect((await ok(firm.client.get('/recommendations'))).items).toMatchObject([{ id, status: 'rejected' }]);
 });

@@ -83,9 +83,7 @@ function NewAdvice({ clientId, original }: { clientId: string; original?: Recomm
       submitLabel="Send to client"
       savedMessage="Sent to the client"
       onSubmit={(fields) => add({ body: { ...fields, clientId, reissuedFromId: original?.id } })}
-      onSaved={({ id }) =>
-        original ? nav.backTo('Advice', { clientId, id }) : nav.replace('Advice', { clientId, id })
-      }
+      onSaved={({ id }) => nav.replace('Advice', { clientId, id })}
     >
       {original?.rejectReason && <Notice tone="loss">{`The client’s reason: ${original.rejectReason}`}</Notice>}
       <AdviceFields form={form} clientId={clientId} />
