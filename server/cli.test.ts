@@ -32,9 +32,10 @@ test('wrong settings stop the start, each by name, with no stack and no secret',
   });
 });
 
-test('a taken port and an unusable folder are named too', async () => {
+test('half an admin, a taken port and an unusable folder are named too', async () => {
   const { settings, inbox } = await installationForTest();
   const start = (changes) => startServer(readConfig({ ...settings, ...changes }));
+  await expect(start({ ADMIN_PASSWORD: '' })).rejects.toThrow(/^ADMIN_PASSWORD: /);
   await expect(start({ PORT: new URL(inbox.smtpUrl).port })).rejects.toThrow(/^PORT: another program/);
   await expect(start({ DATABASE_URL: '', DATA_DIR: 'package.json' })).rejects.toThrow(/^DATA_DIR: /);
 });
