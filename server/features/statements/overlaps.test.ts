@@ -41,6 +41,16 @@ test('a transaction that staff entered is matched, and their holding takes the f
   expect(await desk.ledger()).toEqual(['2025-02-06 buy cash 49.9975 5000.00']);
 });
 
+test('a fund that staff entered without its scheme is known by its folio and rows', async () => {
+  await addFund(desk, {
+    name: 'Flexi',
+    meta: { folio: '11 / 1' },
+    transactions: [row('2025-02-06', 'buy', 49.998, 100)],
+  });
+  const file = statementOf(SIP, '2025-02-06 C SIP,1,10,10');
+  expect((await desk.commit(file)).funds).toMatchObject([{ duplicates: 1 }, { added: 1, holdingId: null }]);
+});
+
 test("an instalment recorded from its amount takes the statement's date and units", async () => {
   await addFund(desk, {
     schemeCode: SCHEMES.A.code,

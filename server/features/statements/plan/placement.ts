@@ -33,10 +33,14 @@ const sharesRows = ({ rows }: DraftHolding, { movements }: StatementFund): boole
   return movements.some(({ date, units }) => units > 0n && stored.has(`${date}|${units}`));
 };
 
-const isOfScheme = (holding: DraftHolding, fund: IdentifiedFund): boolean =>
-  fund.scheme
-    ? holding.schemeCode === fund.scheme.schemeCode
-    : holding.schemeCode === null && wordsOf(holding.name) === wordsOf(fund.name);
+function isOfScheme(holding: DraftHolding, fund: IdentifiedFund): boolean {
+  if (holding.schemeCode !== null) return holding.schemeCode === fund.scheme?.schemeCode;
+  const isNamesake = [fund.name, fund.scheme?.name].some((name) => name && wordsOf(name) === wordsOf(holding.name));
+  if (!fund.scheme) return isNamesake;
+  // Staff may have entered the fund without its scheme. Its rows show that, and must not double.
+  const isInFolio = fund.folio !== null && bareFolio(fund.folio) === bareFolio(holding.folio ?? '');
+  return (isNamesake || isInFolio) && !holding.isNew && sharesRows(holding, fund);
+}
 
 function inFolio(holdings: readonly DraftHolding[], folio: string): DraftHolding | undefined {
   const near = holdings.filter((it) => it.folio && (isShortFor(it.folio, folio) || isShortFor(folio, it.folio)));

@@ -83,7 +83,7 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
         <ProblemList problems={problems.filter(({ fundKey }) => fundKey === null)} />
         {problems.some(({ settleWith }) => !settleWith) && (
           <Text variant="caption" color="muted">
-            Problems in red are in the file itself. Mend those rows, save the file and choose it again.
+            A problem with no button under it is in the file itself. Mend its row, save the file and choose it again.
           </Text>
         )}
         {flow.refusal && <RefusalNotice {...flow.refusal} />}
