@@ -107,6 +107,7 @@ test('a portfolio holding only the benchmark matches it, but for the rounding of
     expect(result.status).not.toBe('not_covered');
     if (result.status !== 'ready') return;
     compared++;
+    expect(Number(result.benchmarkTwrPct)).toBeCloseTo(Number(result.twrPct), 1);
     const widest = Math.max(...result.series.map(({ differenceInr }) => Math.abs(Number(differenceInr))));
     expect(widest).toBeLessThanOrEqual(0.02 * (history.rows.length + 1));
   });
