@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import type { LoopbackInbox } from '../../../server/platform/mail/loopback-inbox';
 import type { Firm } from '../../../server/testing/firm';
 import { App } from '../App';
-import { device, networkState } from './device';
+import { announceNetwork, device } from './device';
 
 export { device, screen, waitFor };
 
@@ -54,8 +54,10 @@ export async function signIn({ email }: { email: string }, path?: string, passwo
 
 export function setOnline(isOnline: boolean) {
   device.isOnline = isOnline;
-  act(() => device.networkListeners.forEach((listener) => listener(networkState())));
+  act(announceNetwork);
 }
+
+export const pressSystemBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
 export function setAppState(status: 'active' | 'inactive' | 'background') {
   act(() => device.appStateListeners.forEach((listener) => listener(status)));

@@ -3,7 +3,13 @@ import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
-import { device, device as mockDevice, networkState as mockNetworkState, resetDevice } from './device';
+import {
+  announceNetwork as mockAnnounceNetwork,
+  device,
+  device as mockDevice,
+  networkState as mockNetworkState,
+  resetDevice,
+} from './device';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -11,7 +17,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
-  refresh: async () => mockNetworkState(),
+  refresh: async () => mockAnnounceNetwork(),
   addEventListener(listener) {
     mockDevice.networkListeners.add(listener);
     listener(mockNetworkState());
@@ -19,7 +25,10 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }));
 jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key) => mockDevice.keychain.get(key) ?? null,
+  getItemAsync: async (key) =>
+    mockDevice.isKeychainFailing
+      ? Promise.reject(new Error('Could not decrypt'))
+      : (mockDevice.keychain.get(key) ?? null),
   setItemAsync: async (key, value) => void mockDevice.keychain.set(key, value),
   deleteItemAsync: async (key) => void mockDevice.keychain.delete(key),
 }));
@@ -53,7 +62,7 @@ let isFileOver = false;
 const silenceAfterTheEnd = () => isFileOver && new Promise(() => undefined);
 
 axios.defaults.adapter = (config) =>
-  device.isOnline
+  device.isOnline && device.reachesServer
     ? axios.getAdapter('http')(config).finally(silenceAfterTheEnd)
     : Promise.reject(new axios.AxiosError('Network Error', 'ERR_NETWORK', config));
 

@@ -1,7 +1,7 @@
-import NetInfo from '@react-native-community/netinfo';
 import type { ErrorBody } from '@shared/contracts/route';
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { ApiError } from '../../lib/errors';
+import { recheckReachability } from '../../lib/reachability';
 import { serverOrigin } from '../../lib/server';
 
 const TIMEOUT_MS = 20_000;
@@ -34,7 +34,7 @@ function errorBodyOf({ data, headers, config }: AxiosResponse): Partial<ErrorBod
 
 function toApiError({ response, code }: AxiosError): ApiError {
   if (!response) {
-    void NetInfo.refresh();
+    recheckReachability();
     const message = code === 'ECONNABORTED' ? 'The server took too long to answer.' : 'The server can’t be reached.';
     return new ApiError({ status: 0, message });
   }

@@ -13,6 +13,7 @@ test('approving asks first, is off while offline, and leads to Actions', async (
   setOnline(false);
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   setOnline(true);
+  await screen.findByRole('button', { name: 'Approve', disabled: false });
 
   await press('Approve');
   await screen.findByText('Approve this recommendation?');
@@ -33,6 +34,12 @@ test('rejecting needs a reason', async () => {
   expect(await screen.findByText('Enter at least 5 characters.')).toBeOnTheScreen();
   expect((await stored(firm.client, id)).status).toBe('pending');
 
+  await fill('Reason', 'Let me think');
+  await press('Close');
+  await press('Discard');
+  await waitFor(() => expect(screen.queryByText('Reject this recommendation?')).toBeNull());
+
+  await press('Reject');
   await fill('Reason', 'Not this year');
   await press('Reject');
   await screen.findByRole('tab', { name: 'Decided', selected: true });

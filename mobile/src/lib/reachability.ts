@@ -1,0 +1,48 @@
+import NetInfo from '@react-native-community/netinfo';
+import { systemRoutes } from '@shared/contracts/system';
+import axios from 'axios';
+import { Platform } from 'react-native';
+import { serverOrigin } from './server';
+
+const PATIENCE_MS = 15_000;
+const WHILE_ONLINE_MS = 60_000;
+const WHILE_OFFLINE_MS = 3000;
+
+/** Any answer counts: a server that says it has a problem is an error to retry, not a lost network. */
+const serverAnswers = (): Promise<boolean> =>
+  axios.get(`${serverOrigin()}/api${systemRoutes.health.path}`, { timeout: PATIENCE_MS, validateStatus: null }).then(
+    () => true,
+    () => false,
+  );
+
+export const recheckReachability = (): void => void NetInfo.refresh();
+
+/** Reports whether the firm's server can be reached, at each change of network and on a timer. Returns how to stop. */
+export function watchReachability(report: (isReachable: boolean) => void): () => void {
+  // netinfo's own probe goes to a third party, and on Android its result is mixed with the system's view of the internet.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  let started = 0;
+  let newestReported = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stopNetInfo = NetInfo.addEventListener(async ({ isConnected }) => {
+    const check = ++started;
+    const isReachable = isConnected !== false && (await serverAnswers());
+    if (check < newestReported) return;
+    newestReported = check;
+    clearTimeout(timer);
+    timer = setTimeout(recheckReachability, isReachable ? WHILE_ONLINE_MS : WHILE_OFFLINE_MS);
+    report(isReachable);
+  });
+
+  // In Chromium netinfo hears only of a changed connection, which going offline not always is.
+  const browserEvents = Platform.OS === 'web' ? ['online', 'offline'] : [];
+  browserEvents.forEach((event) => window.addEventListener(event, recheckReachability));
+
+  return () => {
+    newestReported = Infinity;
+    clearTimeout(timer);
+    stopNetInfo();
+    browserEvents.forEach((event) => window.removeEventListener(event, recheckReachability));
+  };
+}
