@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   device,
   fill,
@@ -34,6 +35,42 @@ test('a screen that was never opened opens offline after a relaunch, read-only, 
 
   setOnline(true);
   expect(await screen.findByRole('checkbox', { name: 'Added since' })).toBeEnabled();
+});
+
+test('offline means out of the server’s reach, whatever the phone thinks of the internet', async () => {
+  device.seesInternet = false;
+  await clientWithSavedTodo();
+  await press('To-dos');
+  expect(await screen.findByRole('checkbox', { name: TODO })).toBeEnabled();
+
+  Object.assign(device, { seesInternet: true, reachesServer: false });
+  setAppState('active');
+  await screen.findByText(/^Offline/);
+
+  device.reachesServer = true;
+  await screen.findByRole('checkbox', { name: TODO, disabled: false });
+});
+
+test('a renewal that can’t reach the server, or read the keychain, signs nobody out', async () => {
+  const firm = await clientWithSavedTodo();
+  const due = { ...JSON.parse(device.keychain.get('session')!), renewAt: 0 };
+  device.keychain.set('session', JSON.stringify(due));
+  device.reachesServer = false;
+  launch('/todos');
+  await screen.findByText(/^Offline/);
+
+  await firm.advisor.post('/todos', { clientId: firm.client.id, text: 'Added since' });
+  Object.assign(device, { reachesServer: true, isKeychainFailing: true });
+  await screen.findByText('Added since');
+  expect(JSON.parse(device.keychain.get('session')!).refreshToken).not.toBe(due.refreshToken);
+});
+
+test('a reinstalled app starts signed out, though the keychain outlived the old one', async () => {
+  await clientWithSavedTodo();
+  await AsyncStorage.clear();
+  launch();
+  await screen.findByLabelText('Password');
+  expect(device.keychain.size).toBe(0);
 });
 
 test('signing out wipes the device, even offline', async () => {

@@ -3,6 +3,8 @@ import type { Session } from './auth';
 
 const KEY = 'session';
 
+export const IS_SESSION_SHARED = true;
+
 export const readSession = async (): Promise<Session | null> => JSON.parse(localStorage.getItem(KEY) ?? 'null');
 
 export async function writeSession(session: Session | null): Promise<void> {

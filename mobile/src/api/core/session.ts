@@ -4,7 +4,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { ApiError, failureOf } from '../../lib/errors';
 import { type AuthState, type Session, sessionRenewed, signedIn, signedOut } from '../../store/auth';
-import { readSession, withSessionLock, writeSession } from '../../store/vault';
+import { IS_SESSION_SHARED, readSession, withSessionLock, writeSession } from '../../store/vault';
 import { send, urlOf } from './http';
 
 export interface SessionStore {
@@ -48,6 +48,7 @@ export async function updateSession(store: SessionStore, id: string, change: Par
 
 async function renew(store: SessionStore, { id, refreshToken }: Session): Promise<void> {
   const wasRenewedElsewhere = async (): Promise<boolean> => {
+    if (!IS_SESSION_SHARED) return false;
     const stored = await readSession();
     requireSession(store, id);
     if (stored?.refreshToken === refreshToken) return false;
