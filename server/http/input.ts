@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { MEGABYTE } from '@shared/contracts/fields';
@@ -27,6 +28,9 @@ function check(schema: z.ZodType | undefined, value: unknown): unknown {
   throw invalid(Object.fromEntries(fields));
 }
 
+/** React Native percent-encodes a file's name, where a browser sends it as it is. */
+const nameAsSaved = (sent: string): string => (/^[\w.!~*'()%-]+$/.test(sent) ? unescape(sent) : sent);
+
 async function readForm(request: FastifyRequest, maxBytes: number): Promise<{ body: object; file: UploadedFile }> {
   const tooLarge = new HttpError(413, `The file is over the limit of ${maxBytes / MEGABYTE} MB.`);
   if (Number(request.headers['content-length']) > maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge;
@@ -40,7 +44,7 @@ async function readForm(request: FastifyRequest, maxBytes: number): Promise<{ bo
         fields.set(part.fieldname, part.value);
         continue;
       }
-      file = { name: part.filename, content: await part.toBuffer() };
+      file = { name: nameAsSaved(part.filename), content: await part.toBuffer() };
       // One byte over the limit can arrive cut short with no error.
       if (part.file.truncated) throw tooLarge;
     }

@@ -5,11 +5,15 @@ import { press, screen, server, signIn } from '../../../testing';
 const URI = 'file:///cache/statement.csv';
 const STATEMENT = 'Scheme Name,Date,Type,Units,NAV,Amount\nKadamba Flexi Cap,03/04/2025,Purchase,100,50,5000';
 
-/** Does what a phone's networking does with a file's address: sends the file that is there. */
+/** Does what a phone's networking does with a file's address: sends that file, under an encoded name. */
 function sendFilesByAddress() {
   const { append } = FormData.prototype;
   jest.spyOn(FormData.prototype, 'append').mockImplementation(function (this: FormData, name: string, part: any) {
-    Reflect.apply(append, this, part.uri === URI ? [name, new Blob([STATEMENT]), part.name] : [name, part]);
+    Reflect.apply(
+      append,
+      this,
+      part.uri === URI ? [name, new Blob([STATEMENT]), encodeURIComponent(part.name)] : [name, part],
+    );
   });
 }
 
@@ -23,7 +27,7 @@ test("a statement from the phone's picker is previewed, settled and imported", a
   await press('Choose a file');
   expect(await screen.findByRole('button', { name: 'Choose a file', busy: false })).toBeEnabled();
 
-  const assets = [{ uri: URI, name: 'statement.csv', mimeType: 'text/csv', lastModified: 0 }];
+  const assets = [{ uri: URI, name: 'मार्च 100% final.csv', mimeType: 'text/csv', lastModified: 0 }];
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
   await press('Choose a file');
   expect(await screen.findByRole('button', { name: '1 problem to settle' })).toBeDisabled();
@@ -31,5 +35,6 @@ test("a statement from the phone's picker is previewed, settled and imported", a
   await press(/Kadamba Flexi Cap Fund - Growth/);
   await press('Import 1 row');
   expect(await screen.findByText('Statement imported')).toBeOnTheScreen();
+  expect((await advisor.get(`/statements/imports?clientId=${client.id}`)).body.items[0].fileName).toBe(assets[0].name);
   expect((await client.get('/holdings')).body.items).toMatchObject([{ schemeCode: '900001' }]);
 });
