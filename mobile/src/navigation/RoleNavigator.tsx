@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useContext, useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useFetchAhead } from '../api/core/ahead';
 import { APP_NAME } from '../components/ui';
 import { keepAppFiles } from '../lib/offlineShell';
@@ -12,6 +13,9 @@ import { TabsContext } from './tabs';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
+
+// A browser's Back retraces every step. Android's leads to the first tab, and from there out of the app.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 const DOCUMENT_TITLE = {
   formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
@@ -34,7 +38,7 @@ export function RoleNavigator({ tabs }: { tabs: readonly Tab[] }): ReactElement 
     <TabsContext value={tabs}>
       <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
         <Tabs.Navigator
-          backBehavior="fullHistory"
+          backBehavior={BACK_BEHAVIOR}
           screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
           tabBar={(props) => <TabBar {...props} />}
         >

@@ -7,6 +7,9 @@ import { ScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back, which would take a drag across a chart. The edge is enough.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // On the web a tab that is out of view stays in the page, where the keyboard would still reach it.
 const OUT_OF_VIEW = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
@@ -17,7 +20,7 @@ const identityOf = (path: string, params: object = {}): string =>
 export function TabStack({ tab }: { tab: Tab }): ReactElement {
   return (
     <View style={[{ flex: 1 }, !useIsFocused() && OUT_OF_VIEW]}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(tab.screens).map(([name, entry]) => {
           const Component = componentOf(entry);
           return (

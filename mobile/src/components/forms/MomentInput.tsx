@@ -31,7 +31,7 @@ const MODES = {
   date: {
     icon: Calendar,
     format: formatDate,
-    toPicker: (day: string) => new Date(`${day || today()}T12:00:00`),
+    toPicker: (day: string) => new Date(`${day}T12:00:00`),
     fromPicker: (at: Date) => `${at.getFullYear()}-${twoDigits(at.getMonth() + 1)}-${twoDigits(at.getDate())}`,
   },
   time: {
@@ -41,6 +41,8 @@ const MODES = {
     fromPicker: (at: Date) => `${twoDigits(at.getHours())}:${twoDigits(at.getMinutes())}`,
   },
 };
+
+const within = (day: string, min = day, max = day): string => (day < min ? min : day > max ? max : day);
 
 export function MomentInput({
   mode,
@@ -60,7 +62,8 @@ export function MomentInput({
 
   function open(): void {
     Keyboard.dismiss();
-    const start = toPicker(value || (min && min > today() ? min : ''));
+    // A picker moves a start that is out of range without saying so, and Done would then give a day that it never showed.
+    const start = toPicker(mode === 'date' ? within(value || today(), min, max) : value);
     if (Platform.OS !== 'android') return setDraft(start);
     DateTimePickerAndroid.open({ mode, value: start, ...limits, onValueChange: (_, at) => onChange(fromPicker(at)) });
   }

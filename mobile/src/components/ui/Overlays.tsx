@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useId } from 'react';
 import { currentQuestion } from '../../lib/confirm';
 import { createSignal, useSignal } from '../../lib/signal';
+import { useIsLocked } from '../../store/hooks';
 import { Button } from './Button';
 import { SheetFrame } from './SheetFrame';
 import { Row } from './Stack';
@@ -11,16 +12,17 @@ const hosts = createSignal<string[]>([]);
 
 /**
  * Shows the toast and the confirm sheet. The app has one of these and so does each open sheet, because a phone draws
- * nothing over a modal from outside it. Only the newest shows anything.
+ * nothing over a modal from outside it. Only the newest shows anything, and none while the app is locked.
  */
 export function Overlays(): ReactElement | null {
   const id = useId();
+  const isLocked = useIsLocked();
   useEffect(() => {
     hosts.set([...hosts.get(), id]);
     return () => hosts.set(hosts.get().filter((host) => host !== id));
   }, [id]);
 
-  return useSignal(hosts).at(-1) === id ? (
+  return useSignal(hosts).at(-1) === id && !isLocked ? (
     <>
       <Toast />
       <ConfirmSheet />

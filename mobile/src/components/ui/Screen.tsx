@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useFieldInView } from '../../hooks/useFieldInView';
 import type { Query } from '../../lib/query';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { QueryState, shownData } from './QueryState';
@@ -22,6 +23,7 @@ interface ScreenProps<T> extends Omit<FrameProps, 'footer'> {
 export function Screen<T>({ query, children, footer, empty, scroll = true, ...frame }: ScreenProps<T>): ReactElement {
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
+  useFieldInView(scroller);
 
   const data = query && shownData(query);
   const resolve = (part: ScreenProps<T>['children']): ReactNode =>

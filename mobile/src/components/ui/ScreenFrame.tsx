@@ -1,13 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { formatDateTime } from '@shared/format';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import type { Query } from '../../lib/query';
 import { useCoverTabBar } from '../../navigation/tabBarCover';
 import { useWayBack } from '../../navigation/useWayBack';
-import { useIsOnline } from '../../store/hooks';
+import { useIsLocked, useIsOnline } from '../../store/hooks';
 import { makeStyles, READABLE_WIDTH, space, useColors, useIsWide } from '../../theme';
 import { Icon } from './Icon';
 import { BackBar, type HeaderProps, LargeTitle } from './ScreenHeader';
@@ -42,9 +43,12 @@ export function ScreenFrame(
   const isWide = useIsWide();
   const back = useWayBack({ isForm });
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
   const refreshControl = useRefreshControl(query);
   const coversTabBar = Boolean(footer && back?.isInStack);
   useCoverTabBar(coversTabBar);
+  useSystemBack(isFocused && !isLocked && back?.go);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const column = [styles.column, isWide && styles.wideColumn, { maxWidth: MAX_WIDTHS[width] }];

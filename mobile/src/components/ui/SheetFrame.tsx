@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLocked } from '../../store/hooks';
+import { useFieldInView } from '../../hooks/useFieldInView';
 import { makeStyles, radius, space } from '../../theme';
 import { IconButton } from './Button';
+import { SheetLayer } from './SheetLayer';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -28,19 +29,10 @@ export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }): Reac
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width >= DIALOG_FROM_WIDTH;
-  // A modal would be drawn over the lock screen.
-  const isLocked = useIsLocked();
+  const scroller = useRef<ScrollView>(null);
+  useFieldInView(scroller);
   return (
-    <Modal
-      visible={!isLocked}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetLayer title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, isDialog && styles.centred, { paddingTop: insets.top + space.xl }]}>
           <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
@@ -58,7 +50,7 @@ export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }): Reac
               <IconButton icon={X} label="Close" onPress={onClose} />
             </Row>
             {header && <View style={styles.part}>{header}</View>}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
+            <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
               {children}
             </ScrollView>
             {footer && <View style={[styles.part, styles.footer]}>{footer}</View>}
@@ -66,7 +58,7 @@ export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }): Reac
         </View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </SheetLayer>
   );
 }
 

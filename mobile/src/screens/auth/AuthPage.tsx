@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APP_NAME, BrandMark, Row, Stack, Text } from '../../components/ui';
+import { useFieldInView } from '../../hooks/useFieldInView';
 import { makeStyles, radius, space, useIsWide } from '../../theme';
 
 interface AuthPageProps {
@@ -15,13 +16,15 @@ export function AuthPage({ title, lead, children }: AuthPageProps): ReactElement
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
+  const scroller = useRef<ScrollView>(null);
+  useFieldInView(scroller);
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}
-    >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.page, { paddingTop: top }]}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.centre, { paddingBottom: bottom + space.xl }]}
+      >
         <Stack gap="xl" style={[styles.column, isWide && styles.card]}>
           <Row gap="md">
             <BrandMark size={44} />

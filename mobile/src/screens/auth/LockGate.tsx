@@ -1,10 +1,12 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { AppState, Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { AppState, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSignOut } from '../../api/auth';
 import { APP_NAME, BrandMark, Button, Stack } from '../../components/ui';
+import { useIsVeiled } from '../../hooks/useIsVeiled';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { askForOwner } from '../../lib/biometrics';
-import { useAppDispatch, useIsLocked, usePreference } from '../../store/hooks';
+import { useAppDispatch, useIsLocked } from '../../store/hooks';
 import { leftAlone, ownerProven } from '../../store/lock';
 import { makeStyles } from '../../theme';
 import { AuthPage } from './AuthPage';
@@ -15,17 +17,16 @@ const GRACE_MS = 60_000;
 /** The optional biometric lock. The app stays mounted behind it, so nothing that was typed is lost. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const [isEnabled] = usePreference('biometricLock');
-  const isAway = useIsAway() && isEnabled;
+  const isVeiled = useIsVeiled();
   const isLocked = useIsLocked();
+  useLockWhenLeftAlone();
   return (
     <View style={styles.fill}>
       <View style={styles.fill} aria-hidden={isLocked || undefined}>
         {children}
       </View>
       {isLocked && <LockScreen />}
-      {/* Keeps figures out of the app switcher's picture. */}
-      {isAway && !isLocked && (
+      {isVeiled && !isLocked && (
         <View style={styles.cover}>
           <BrandMark size={72} />
         </View>
@@ -34,9 +35,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function useIsAway(): boolean {
+function useLockWhenLeftAlone(): void {
   const dispatch = useAppDispatch();
-  const [isAway, setIsAway] = useState(false);
   useEffect(() => {
     let leftAt: number | undefined;
     const subscription = AppState.addEventListener('change', (status) => {
@@ -45,11 +45,9 @@ function useIsAway(): boolean {
         if (Math.abs(Date.now() - leftAt) > GRACE_MS) dispatch(leftAlone());
         leftAt = undefined;
       }
-      setIsAway(status !== 'active');
     });
     return () => subscription.remove();
   }, [dispatch]);
-  return isAway;
 }
 
 function LockScreen(): ReactElement {
@@ -58,6 +56,7 @@ function LockScreen(): ReactElement {
   const unlock = async (): Promise<void> => {
     if (await askForOwner(`Unlock ${APP_NAME}`)) dispatch(ownerProven());
   };
+  useSystemBack(() => BackHandler.exitApp());
   const askAtOnce = useEffectEvent(unlock);
   useEffect(() => {
     Keyboard.dismiss();
@@ -66,7 +65,7 @@ function LockScreen(): ReactElement {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <AuthPage title="Locked" lead="Use your face, fingerprint or passcode to continue.">
+      <AuthPage title="Locked" lead="Use your face, fingerprint or passcode, or sign out and sign in again.">
         <Stack gap="sm">
           <Button icon={LockOpen} label="Unlock" onPress={unlock} />
           <Button variant="link" label="Sign out" onPress={signOut} />

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { currentLink } from '../../navigation/location';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -14,6 +15,7 @@ export function SignInScreen(): ReactElement {
   );
   const [email, setEmail] = useState('');
   const [isReset, setIsReset] = useState(false);
+  useSystemBack(step !== 'password' && (() => setStep(step === 'code' ? 'email' : 'password')));
 
   const moveTo = (next: typeof step) => (typed: string) => {
     setEmail(typed);
