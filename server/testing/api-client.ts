@@ -46,7 +46,7 @@ export class ApiClient {
   upload(path: string, file: Upload, fields: Record<string, string> = {}): Promise<Reply> {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields)) form.append(name, value);
-    form.append('file', new Blob([file.content]), file.name);
+    form.append('file', new Blob([Buffer.from(file.content)]), file.name);
     return this.send('POST', path, form);
   }
 }
