@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWidth } from '../../hooks/useWidth';
 import { space, useIsWide } from '../../theme';
 import { Cursor } from './Cursor';
@@ -11,7 +11,7 @@ import { Readout } from './Readout';
 import { ScrubSurface } from './ScrubSurface';
 
 const HEIGHT = { phone: 224, wide: 296 };
-const READOUT_HEIGHT = 37;
+const READOUT_HEIGHT = { columns: 37, rows: 62 };
 const READOUT_CHARACTER_WIDTH = 7.2;
 
 /** Two lines over time with a cursor, which rests on the last day. Keep `data` memoized: a new one is drawn afresh. */
@@ -22,7 +22,7 @@ export function Chart({ data }: { data: ChartData }): ReactElement {
     <View
       testID="chart"
       onLayout={onLayout}
-      style={{ minHeight: READOUT_HEIGHT + space.sm + height, gap: space.sm, marginBottom: space.sm }}
+      style={{ minHeight: READOUT_HEIGHT.columns + space.sm + height, marginBottom: space.sm }}
     >
       {width > 0 && <MeasuredChart data={data} width={width} height={height} />}
     </View>
@@ -55,18 +55,20 @@ function MeasuredChart({ data, width, height }: { data: ChartData; width: number
   const moveTo = (next: number): void => setDay(next >= lastIndex ? undefined : data.points[Math.max(0, next)]?.date);
   const point = data.points[index];
   const reading = data.read(index);
+  const inRows = figureLength * READOUT_CHARACTER_WIDTH * fontScale > width / 3;
 
   return (
-    <>
-      <Readout data={data} reading={reading} inRows={figureLength * READOUT_CHARACTER_WIDTH * fontScale > width / 3} />
-      <ScrubSurface
-        label={data.summary}
-        valueText={speak(data, reading)}
-        index={index}
-        lastIndex={lastIndex}
-        onPoint={(x, reach) => moveTo(snapIndex(layout.xs, magnets, x, reach))}
-        onIndex={moveTo}
-      >
+    <ScrubSurface
+      height={READOUT_HEIGHT[inRows ? 'rows' : 'columns'] + space.sm + height}
+      label={data.summary}
+      valueText={speak(data, reading)}
+      index={index}
+      lastIndex={lastIndex}
+      onPoint={(x, reach) => moveTo(snapIndex(layout.xs, magnets, x, reach))}
+      onIndex={moveTo}
+    >
+      <Readout data={data} reading={reading} inRows={inRows} />
+      <View testID="chart-plot" style={styles.plot}>
         <Plot data={data} layout={layout} />
         {point && (
           <Cursor
@@ -77,7 +79,9 @@ function MeasuredChart({ data, width, height }: { data: ChartData; width: number
             isOnMark={magnets.includes(index)}
           />
         )}
-      </ScrubSurface>
-    </>
+      </View>
+    </ScrubSurface>
   );
 }
+
+const styles = StyleSheet.create({ plot: { marginTop: space.sm } });

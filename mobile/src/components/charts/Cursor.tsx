@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { makeStyles, radius, space } from '../../theme';
 import { Text } from '../ui';
 import type { ChartLayout } from './geometry/layout';
@@ -61,8 +61,7 @@ export function Cursor({ layout, x, point, caption, isOnMark }: CursorProps): Re
 }
 
 const useStyles = makeStyles((colors) => ({
-  // On a layer of its own, or a browser would paint the lines under it again at every move.
-  layer: { pointerEvents: 'none', ...(Platform.OS === 'web' && { willChange: 'transform' }) },
+  layer: { pointerEvents: 'none' },
   rule: { position: 'absolute', width: 1, backgroundColor: colors.inputBorder },
   spot: { position: 'absolute', borderRadius: radius.round },
   ring: { borderWidth: 1.5, borderColor: colors.muted, backgroundColor: colors.card },

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 import { fonts, useColors } from '../../theme';
 import type { ChartData } from './data';
@@ -19,7 +19,7 @@ export const Plot = memo(function Plot({ data, layout }: { data: ChartData; layo
   const label = { fill: colors.muted, fontSize: 11, fontFamily: fonts.regular };
 
   return (
-    <View aria-hidden style={{ marginLeft: -BLEED, pointerEvents: 'none' }}>
+    <View aria-hidden style={styles.plot}>
       <Svg width={width + BLEED} height={height} viewBox={`${-BLEED} 0 ${width + BLEED} ${height}`}>
         {layout.valueTicks.map((tick) => {
           const y = Math.round(scale.y(tick.value));
@@ -44,4 +44,9 @@ export const Plot = memo(function Plot({ data, layout }: { data: ChartData; layo
       </Svg>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  // On a layer of its own, or a browser would paint the lines again under each move of the cursor.
+  plot: { marginLeft: -BLEED, pointerEvents: 'none', ...(Platform.OS === 'web' && { willChange: 'transform' }) },
 });

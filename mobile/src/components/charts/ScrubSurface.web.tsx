@@ -13,7 +13,7 @@ const SURFACE: CSSProperties = {
 };
 
 export function ScrubSurface(props: ScrubSurfaceProps): ReactElement {
-  const { children, label, valueText, index, lastIndex, onPoint, onIndex } = props;
+  const { children, height, label, valueText, index, lastIndex, onPoint, onIndex } = props;
   const rest = (): void => onIndex(lastIndex);
 
   function follow({ clientX, currentTarget, pointerType }: PointerEvent): void {
@@ -53,7 +53,8 @@ export function ScrubSurface(props: ScrubSurfaceProps): ReactElement {
       onPointerLeave={({ pointerType }) => pointerType === 'mouse' && rest()}
       onKeyDown={step}
     >
-      {children}
+      {/* A fixed size and a layer of its own keep each move's layout and painting from spreading to the page. */}
+      <div style={{ height, contain: 'size layout', willChange: 'transform' }}>{children}</div>
     </div>
   );
 }

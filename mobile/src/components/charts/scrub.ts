@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 export interface ScrubSurfaceProps {
   children: ReactNode;
+  /** Of the children, at the usual text size. */
+  height: number;
   /** The chart in words. */
   label: string;
   /** The day under the cursor in words. */

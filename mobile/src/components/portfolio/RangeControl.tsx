@@ -1,6 +1,8 @@
 import { type Performance, type Range, RANGES } from '@shared/contracts/portfolio';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
+import { CRORE } from '../charts/geometry/value-axis';
 import { gainColor, Segmented } from '../ui';
 
 interface RangeControlProps {
@@ -11,12 +13,18 @@ interface RangeControlProps {
 /** The four ranges, each with its gain. */
 export function RangeControl({ performance, onChange }: RangeControlProps): ReactElement {
   const money = useMoney();
+  const isNarrow = useWindowDimensions().width < 360;
+  // Four segments on a small phone have no room for the decimals of tens of crores.
+  const write = (gain: string): string =>
+    isNarrow && Math.abs(Number(gain)) >= 10 * CRORE
+      ? money.short(String(Math.round(Number(gain) / CRORE) * CRORE), { signed: true, trim: true })
+      : money.short(gain, { signed: true });
   const options = RANGES.map((range) => {
     const { gainInr } = performance.ranges[range];
     return {
       value: range,
       label: range,
-      detail: money.short(gainInr, { signed: true }),
+      detail: write(gainInr),
       detailColor: gainColor(gainInr),
     };
   });

@@ -9,7 +9,7 @@ export interface ValueTick {
 }
 
 const LAKH = 1e5;
-const CRORE = 1e7;
+export const CRORE = 1e7;
 
 /** The smallest step that a label can show exactly, so that no two ticks read alike. */
 function finestStep(size: number, unit: AxisUnit): number {
