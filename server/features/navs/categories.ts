@@ -16,6 +16,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/^index|index funds?$/i, 'Index'],
   [/life cycle/i, 'Life Cycle'],
   [/elss/i, 'ELSS'],
+  [/children/i, 'Children’s'],
   [/sectoral|thematic/i, 'Sectoral and Thematic'],
   [/balanced advantage|dynamic asset/i, 'Balanced Advantage'],
   [/banking and psu/i, 'Banking and PSU'],

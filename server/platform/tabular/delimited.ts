@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
+import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 import { HEADER_SEARCH_ROWS, headersIn, isComplete, type Layout, noHeader } from './header';
 import type { Source } from './rows';
@@ -8,14 +9,6 @@ import { UnreadableFile } from './unreadable';
 const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = 32 * 1024;
 const MAX_LINE_LENGTH = 4 * SLICE_LENGTH;
-
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new UnreadableFile('This file is not UTF-8 text. Save it as “CSV UTF-8” or as .xlsx, and upload that.');
-  }
-}
 
 /** Gives way between slices, so that other requests are answered while a large file is read. */
 async function* slicesOf(text: string): AsyncGenerator<string> {
@@ -56,7 +49,7 @@ function eachRecord(text: string, delimiter: string, take: (cells: string[], lin
 
 /** The table in a text file. Its separator is the one that makes a header of some line. */
 export function openDelimited<C extends string>(bytes: Uint8Array, layout: Layout<C>): Source<C> {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  const text = ensureString(bytes).replace(/\r\n?/g, '\n');
   if (!/\S/.test(text))
     throw new UnreadableFile(`This file is empty. Download it again, or upload ${layout.expected}.`);
   if (/^\s*<[!?a-z]/i.test(text)) {
