@@ -50,7 +50,10 @@ export default defineConfig(
     ignores: TESTS,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
-  { files: [...TESTS, 'mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: [...TESTS, 'mobile/*.js', 'mobile/plugins/*.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   boundary(['shared/**'], SERVER, APP, IO),
   boundary(['server/**'], APP),

@@ -22,7 +22,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   useLockWhenLeftAlone();
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={isLocked || undefined}>
+      {/* Were it flattened away while unlocked, locking would move every native screen to a new parent. */}
+      <View collapsable={false} style={styles.fill} aria-hidden={isLocked || undefined}>
         {children}
       </View>
       {isLocked && <LockScreen />}

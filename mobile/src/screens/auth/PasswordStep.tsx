@@ -2,6 +2,7 @@ import { authRoutes } from '@shared/contracts/auth';
 import Clock from 'lucide-react-native/icons/clock';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useSignIn } from '../../api/auth';
 import { Fields, SubmitButton, TextField, useContractForm, useSubmit } from '../../components/forms';
 import { Button, Notice, Stack } from '../../components/ui';
@@ -27,7 +28,15 @@ export function PasswordStep({ email, onUseCode }: PasswordStepProps): ReactElem
         </Notice>
       )}
       <Fields submission={submission}>
-        <TextField form={form} name="email" label="Email" kind="email" autoComplete="username" enterKeyHint="next" />
+        <TextField
+          form={form}
+          name="email"
+          label="Email"
+          kind="email"
+          autoComplete="username"
+          enterKeyHint="next"
+          {...(Platform.OS !== 'web' && { submitBehavior: 'submit', onSubmitEditing: () => form.setFocus('password') })}
+        />
         <TextField
           form={form}
           name="password"
