@@ -31,8 +31,11 @@ export function useEveryRange<T>(chosen: Range, useRange: (range: Range) => Quer
 }
 
 // The device keeps under 2 MB of answers, so a large portfolio saves less of each fund.
-const MOST_FUNDS_IN_EVERY_RANGE = 8;
-const MOST_FUNDS = 20;
+const MOST_FUNDS_IN_EVERY_RANGE = 12;
+const MOST_FUNDS = 50;
+
+/** A fund whose saved answer agrees with the portfolio's on these is not fetched ahead again. Its screen reloads it. */
+const SIGNS_OF_CHANGE = ['name', 'navDate', 'nav', 'units', 'totalInvestedInr', 'totalGainInr'] as const;
 
 export const fetchPortfolioAhead: FetchAhead = async (load) => {
   const { funds } = await load.one(portfolioRoutes.performance, { query: { range: DEFAULT_RANGE } });
@@ -47,10 +50,16 @@ export const fetchPortfolioAhead: FetchAhead = async (load) => {
   ]);
   const ranges = funds.length <= MOST_FUNDS_IN_EVERY_RANGE ? RANGES : [DEFAULT_RANGE];
   // One fund at a time, so that what the client opens meanwhile isn't kept waiting.
-  for (const { id } of funds.slice(0, MOST_FUNDS)) {
+  for (const fund of funds.slice(0, MOST_FUNDS)) {
+    const params = { id: fund.id };
+    const saved = await load.ifMissing.one(portfolioRoutes.fundPerformance, {
+      params,
+      query: { range: DEFAULT_RANGE },
+    });
+    const { one, pages } = SIGNS_OF_CHANGE.every((field) => saved[field] === fund[field]) ? load.ifMissing : load;
     await Promise.all([
-      load.pages(portfolioRoutes.fundTransactions, { params: { id } }),
-      ...ranges.map((range) => load.one(portfolioRoutes.fundPerformance, { params: { id }, query: { range } })),
+      pages(portfolioRoutes.fundTransactions, { params }),
+      ...ranges.map((range) => one(portfolioRoutes.fundPerformance, { params, query: { range } })),
     ]);
   }
 };

@@ -9,7 +9,7 @@ const entry = (url, data, more = {}) => ({
 });
 
 test('what is saved fits Android’s limit, and main screens outlast single records', () => {
-  const large = () => ({ items: Array(2000).fill({ name: 'कदंब "फंड"' }) });
+  const large = () => ({ items: Array.from({ length: 2000 }, (_, index) => ({ name: `कदंब "फंड" ${index}` })) });
   const funds = Array.from({ length: 60 }, (_, index) => [
     `fund ${index}`,
     entry(`/api/funds/0a1b2c3d-0000-4000-8000-${index}`, large(), { fulfilledTimeStamp: 100 + index }),

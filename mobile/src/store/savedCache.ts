@@ -1,9 +1,10 @@
 /** Which of the cache's answers are kept on the device. */
 import { createTransform } from 'redux-persist';
 import { type Failure, isOutOfReach } from '../lib/errors';
+import { pack, unpack } from './packing';
 
 interface Entry {
-  data?: object;
+  data?: unknown;
   error?: Failure;
   status: string;
   originalArgs?: { url: string };
@@ -15,13 +16,15 @@ export type Entries = Record<string, Entry>;
 export const SAVED_CACHE_BYTES = 1_800_000;
 const ENTRY_OVERHEAD_BYTES = 400;
 
-const sizes = new WeakMap<object, number>();
+const storedForms = new WeakMap<object, { packed: unknown; bytes: number }>();
 
-function storedBytes(data: object): number {
-  // redux-persist encodes each value twice, which escapes every quote.
-  const size = sizes.get(data) ?? new TextEncoder().encode(JSON.stringify(JSON.stringify(data))).length;
-  sizes.set(data, size);
-  return size;
+function storedForm(data: object): { packed: unknown; bytes: number } {
+  if (!storedForms.has(data)) {
+    const packed = pack(data);
+    // redux-persist encodes each value twice, which escapes every quote.
+    storedForms.set(data, { packed, bytes: new TextEncoder().encode(JSON.stringify(JSON.stringify(packed))).length });
+  }
+  return storedForms.get(data)!;
 }
 
 const RECORD_ID = /[\da-f]{8}-[\da-f]{4}-/;
@@ -38,12 +41,15 @@ export function entriesToSave(entries: Entries): Entries {
   let room = SAVED_CACHE_BYTES;
   for (const [key, { error, ...entry }] of ranked) {
     if (!entry.data || (error && isOutOfReach(error))) continue;
-    const size = storedBytes(entry.data) + 2 * key.length + ENTRY_OVERHEAD_BYTES;
+    const { packed, bytes } = storedForm(entry.data);
+    const size = bytes + 2 * key.length + ENTRY_OVERHEAD_BYTES;
     if (size > room) continue;
     room -= size;
-    saved[key] = { ...entry, status: 'fulfilled' };
+    saved[key] = { ...entry, data: packed, status: 'fulfilled' };
   }
   return saved;
 }
 
-export const boundedCache = createTransform<Entries, Entries>(entriesToSave, null, { whitelist: ['queries'] });
+export const boundedCache = createTransform<Entries, Entries>(entriesToSave, (saved) => unpack(saved) as Entries, {
+  whitelist: ['queries'],
+});

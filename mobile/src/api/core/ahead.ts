@@ -8,19 +8,26 @@ import type { RequestArguments } from './writes';
 
 type Load = <R extends Route>(route: R, ...args: RequestArguments<R>) => Promise<ResponseOf<R>>;
 
-/** Loads what a screen will ask for, so that it opens at once and offline. The request must equal the screen's. */
-export type FetchAhead = (load: {
+interface Loaders {
   /** For a route that screens read with `query`. */
   one: Load;
   /** For a route that screens read with `pagedQuery`; resolves to the first page. */
   pages: Load;
-  file: (url: string) => Promise<ArrayBuffer>;
-}) => Promise<unknown>;
+}
+
+/** Loads what a screen will ask for, so that it opens at once and offline. The request must equal the screen's. */
+export type FetchAhead = (
+  load: Loaders & {
+    /** These give the cache's answer, however old, and ask the server only where there is none. */
+    ifMissing: Loaders;
+    file: (url: string) => Promise<ArrayBuffer>;
+  },
+) => Promise<unknown>;
 
 /** Lets the first screen's own requests go first. */
 const HEAD_START_MS = 300;
 /** An answer newer than this many seconds is left alone; its screen reloads it on opening anyway. */
-const UNLESS_RECENT = { forceRefetch: 30 };
+const RECENT_SECONDS = 30;
 
 /** Runs each plan after sign-in, and again on returning to the network or the foreground. */
 export function useFetchAhead(plans: readonly FetchAhead[]): void {
@@ -39,13 +46,14 @@ export function useFetchAhead(plans: readonly FetchAhead[]): void {
       return { owner, url: urlOf(route.path, request) };
     }
     const { one, pages } = cache.endpoints;
-    const load = {
-      one: async (route: Route, request?: RequestParts) =>
-        hold(dispatch(one.initiate(keyOf(route, request), UNLESS_RECENT))).unwrap(),
-      pages: async (route: Route, request?: RequestParts) =>
-        (await hold(dispatch(pages.initiate(keyOf(route, request), UNLESS_RECENT))).unwrap()).pages[0],
-      file,
-    } as Parameters<FetchAhead>[0];
+    const loaders = (forceRefetch: number | false): Loaders =>
+      ({
+        one: async (route: Route, request?: RequestParts) =>
+          hold(dispatch(one.initiate(keyOf(route, request), { forceRefetch }))).unwrap(),
+        pages: async (route: Route, request?: RequestParts) =>
+          (await hold(dispatch(pages.initiate(keyOf(route, request), { forceRefetch }))).unwrap()).pages[0],
+      }) as Loaders;
+    const load = { ...loaders(RECENT_SECONDS), ifMissing: loaders(false), file };
 
     const timer = setTimeout(() => void Promise.allSettled(plans.map((plan) => plan(load))), HEAD_START_MS);
     return () => {
