@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, decimal, listOf } from './answers';
-import { date, MEGABYTE, searchText } from './fields';
+import { date, id, MEGABYTE, searchText } from './fields';
 import { route } from './route';
 
 export const MAX_NAV_FILE_BYTES = 50 * MEGABYTE;
@@ -46,6 +46,9 @@ export type NavImport = z.infer<typeof navImport>;
 export const navStatus = z.object({ schemes: z.number(), latestDate: day.nullable(), staleSchemes });
 export type NavStatus = z.infer<typeof navStatus>;
 
+const historyGap = z.object({ schemeCode: z.string(), name: z.string(), neededFrom: day });
+export type HistoryGap = z.infer<typeof historyGap>;
+
 const uploaders = ['advisor', 'admin'] as const;
 const searchers = [...uploaders, 'execution'] as const;
 
@@ -65,6 +68,14 @@ export const navRoutes = {
     summary: 'How fresh the stored NAVs are',
     roles: uploaders,
     response: navStatus,
+  }),
+  gaps: route({
+    method: 'GET',
+    path: '/navs/gaps',
+    summary: "The schemes that one client, or any of the caller's, bought over 30 days before their first stored NAV",
+    roles: ['advisor'],
+    query: z.object({ clientId: id.optional() }),
+    response: listOf(historyGap),
   }),
   searchSchemes: route({
     method: 'GET',

@@ -121,6 +121,16 @@ export const userRoutes = {
     query: z.object({ role: oneOf(STAFF_ROLES).optional() }),
     response: listOf(account),
   }),
+  mailStatus: route({
+    method: 'GET',
+    path: '/mail/status',
+    summary: 'Whether invitations and sign-in codes can be sent',
+    roles: ['admin'],
+    response: z.object({
+      hasServer: z.boolean(),
+      lastUnreached: z.string().nullable().describe('The recipient of the latest email, if it has not got through'),
+    }),
+  }),
   teams: route({
     method: 'GET',
     path: '/teams',

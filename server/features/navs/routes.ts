@@ -1,8 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { navRoutes } from '@shared/contracts/navs';
+import { ofClientOrScope } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { found } from '../../http/errors';
 import { wholeList } from '../../http/paging';
+import { holdings } from '../holdings/tables';
+import { historyGaps } from './history-gaps';
 import { readNavFile } from './nav-file';
 import { schemesWhere, schemeTotals, searchSchemes, staleSchemes } from './queries';
 import { importNavs } from './service';
@@ -21,6 +24,10 @@ export const navEndpoints = [
     ...(await schemeTotals(db)),
     staleSchemes: await staleSchemes(db, caller),
   })),
+
+  endpoint(navRoutes.gaps, async ({ db, caller, query }) =>
+    wholeList(await historyGaps(db, await ofClientOrScope(db, caller, holdings.clientId, query.clientId))),
+  ),
 
   endpoint(navRoutes.searchSchemes, async ({ db, query }) => wholeList(await searchSchemes(db, query.q ?? ''))),
 

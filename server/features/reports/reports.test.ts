@@ -29,6 +29,7 @@ test('a file is judged by its content, whatever its name', async () => {
   expect(await faultIn('<html>%PDF-1.7 %%EOF</html>')).toBe('This file is not a PDF.');
   expect(await faultIn('')).toBe('This file is not a PDF.');
   expect(await faultIn(PDF.subarray(0, 200))).toMatch(/cut short/);
+  expect(await faultIn('%PDF-1.7\ntrailer\n<</Root 1 0 R/Encrypt 9 0 R>>\n%%EOF')).toMatch(/protected with a password/);
   expect((await ok(firm.client.get('/reports'))).items).toEqual([]);
   expect((await publish(firm, PDF, '2026-03-31', 'scan')).status).toBe(201);
 });

@@ -2,8 +2,8 @@ import { DONE } from '@shared/contracts/answers';
 import { sessionRoutes } from '@shared/contracts/sessions';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
+import { mailSchedulingTeam, mailSessionNews } from './mail';
 import { countRequested, getSession, listSessions } from './queries';
-import { mailSchedulingTeam } from './request-mail';
 import { addSession, changeSession, deleteSession } from './service';
 
 export const sessionEndpoints = [
@@ -18,15 +18,19 @@ export const sessionEndpoints = [
     return session;
   }),
 
-  endpoint(sessionRoutes.create, async ({ db, caller, body }) => {
+  endpoint(sessionRoutes.create, async ({ db, caller, body, appUrl }) => {
     await resolveClient(db, caller, body.clientId);
     const { id } = await addSession(db, { ...body, status: 'scheduled' });
-    return getSession(db, caller, id);
+    const after = await getSession(db, caller, id);
+    await mailSessionNews(db, caller, { after }, appUrl);
+    return after;
   }),
 
-  endpoint(sessionRoutes.update, async ({ db, caller, params, body }) => {
-    await changeSession(db, caller, params.id, body);
-    return getSession(db, caller, params.id);
+  endpoint(sessionRoutes.update, async ({ db, caller, params, body, appUrl }) => {
+    const before = await changeSession(db, caller, params.id, body);
+    const after = await getSession(db, caller, params.id);
+    await mailSessionNews(db, caller, { before, after }, appUrl);
+    return after;
   }),
 
   endpoint(sessionRoutes.remove, async ({ db, caller, params }) => {

@@ -37,7 +37,8 @@ function checkNewTime(session: SessionRow, startsAt: string): void {
     throw invalid({ date: 'That time has passed. Choose a later one.' });
 }
 
-export async function changeSession(db: Db, caller: Caller, id: string, change: SessionChange): Promise<void> {
+/** Returns the session as it was before. */
+export async function changeSession(db: Db, caller: Caller, id: string, change: SessionChange): Promise<SessionRow> {
   const session = await lockSession(db, caller, id);
   if (caller.role === 'client' && Object.keys(change).some((field) => field !== 'status')) throw forbidden();
 
@@ -50,6 +51,7 @@ export async function changeSession(db: Db, caller: Caller, id: string, change: 
     .update(sessions)
     .set({ ...fields, startsAt })
     .where(eq(sessions.id, id));
+  return session;
 }
 
 export async function deleteSession(db: Db, caller: Caller, id: string): Promise<void> {

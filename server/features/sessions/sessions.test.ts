@@ -96,3 +96,24 @@ test('the 101st request in an hour is refused, and stores nothing', async () => 
   expect(replies.filter(({ status }) => status !== 201)).toMatchObject([{ status: 429 }]);
   expect(await ok(scheduling.get('/sessions/count'))).toEqual({ requested: 100 });
 }, 60_000);
+
+test('a client is emailed what staff do to a coming session, and scheduling that the client cancelled', async () => {
+  const { advisor, client, scheduling, schedulingTeamEmail } = await server.newFirm();
+  const mailsTo = (address) => server.inbox.received.filter(({ to }) => to.includes(address));
+  const subjectsTo = (address) => () =>
+    mailsTo(address)
+      .map(({ subject }) => subject.split(' ').at(-1))
+      .sort();
+
+  await ok(advisor.post('/sessions', { clientId: client.id, ...slot(-30) }));
+  const booked = await ok(advisor.post('/sessions', { clientId: client.id, ...slot(9) }));
+  const { id } = await ok(client.post('/sessions/request', slot(2)));
+  for (const change of [{ status: 'scheduled' }, { note: 'Bring PAN' }, { time: '15:00' }, { status: 'cancelled' }])
+    await ok(scheduling.patch(`/sessions/${id}`, change));
+  await ok(client.patch(`/sessions/${booked.id}`, { status: 'cancelled' }));
+
+  await expect.poll(() => mailsTo(schedulingTeamEmail), { timeout: 5000 }).toHaveLength(2);
+  await expect.poll(subjectsTo(client.email), { timeout: 5000 }).toEqual(['booked', 'cancelled', 'confirmed', 'moved']);
+  const moved = mailsTo(client.email).find(({ subject }) => subject.endsWith('moved'));
+  expect(moved.text).toMatch(new RegExp(`Time: .* 3:00 pm IST\\s+In place of: .* 11:00 am IST[^]*/sessions/${id}`));
+});

@@ -1,6 +1,7 @@
 import { userRoutes } from '@shared/contracts/users';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
+import { lastUnreached } from '../../platform/mail/status';
 import { hashPassword } from '../auth/passwords';
 import { invite } from './invitation';
 import { getAccount, getClient, getUser, listClients, listStaff } from './queries';
@@ -14,6 +15,10 @@ export const userEndpoints = [
   endpoint(userRoutes.clients, ({ db, caller, query }) => listClients(db, caller, query)),
   endpoint(userRoutes.client, ({ db, caller, params }) => getClient(db, caller, params.id)),
   endpoint(userRoutes.teams, async ({ db }) => wholeList(await listTeams(db))),
+  endpoint(userRoutes.mailStatus, async ({ db, config }) => ({
+    hasServer: Boolean(config.SMTP_URL),
+    lastUnreached: await lastUnreached(db),
+  })),
 
   stagedEndpoint(userRoutes.create, async ({ body, appUrl }, commit) => {
     const passwordHash = body.password ? await hashPassword(body.password) : null;

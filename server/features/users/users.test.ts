@@ -95,3 +95,16 @@ test('the last admin stays, also when two step down at once', async () => {
   await ok(remaining.patch(`/users/${admin.id}`, { role: 'admin' }));
   expect((await (await signIn(server.url, admin.email)).get('/staff')).status).toBe(200);
 });
+
+test('an admin can tell that an invitation is not getting through', async () => {
+  const { admin } = await server.newFirm();
+  const status = () => ok(admin.get('/mail/status'));
+  const invite = (email) => ok(admin.post('/users', { role: 'advisor', name: 'Demo Advisor', email }));
+
+  server.inbox.refusing = true;
+  await invite('unreached@firm.example');
+  await expect.poll(status, { timeout: 5000 }).toEqual({ hasServer: true, lastUnreached: 'unreached@firm.example' });
+  server.inbox.refusing = false;
+  await invite('reached@firm.example');
+  await expect.poll(status, { timeout: 5000 }).toEqual({ hasServer: true, lastUnreached: null });
+});
