@@ -5,3 +5,4 @@ export const useNavStatus = query(navRoutes.status);
 export const useImportNavs = upload(navRoutes.import);
 export const useSchemes = query(navRoutes.searchSchemes);
 export const useScheme = query(navRoutes.scheme);
+export const useHistoryGaps = query(navRoutes.gaps);

@@ -1,6 +1,7 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 import { firstScreenOf, routeNameOf, type Tab } from './define';
 import { currentLink } from './location';
+import { screensAbove } from './screensAbove';
 
 export function linkingFor(tabs: readonly Tab[]): LinkingOptions<ParamListBase> {
   const stackOf = (tab: Tab): object => ({
@@ -11,5 +12,15 @@ export function linkingFor(tabs: readonly Tab[]): LinkingOptions<ParamListBase> 
     prefixes: ['clientportal://'],
     getInitialURL: currentLink,
     config: { screens: Object.fromEntries(tabs.map((tab) => [routeNameOf(tab), stackOf(tab)])) },
+    // After a link or a reload, Back climbs the URL a step at a time.
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const [opened] = state?.routes ?? [];
+      const tab = tabs.find((candidate) => routeNameOf(candidate) === opened?.name);
+      const [first, target] = opened?.state?.routes ?? [];
+      if (!opened || !tab || !first || !target) return state;
+      const routes = [first, ...screensAbove(tab.screens, target), target];
+      return { routes: [{ ...opened, state: { index: routes.length - 1, routes } }] };
+    },
   };
 }

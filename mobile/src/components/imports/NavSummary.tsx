@@ -1,8 +1,8 @@
-import type { NavImport, StaleScheme } from '@shared/contracts/navs';
+import type { NavImport } from '@shared/contracts/navs';
 import { formatCount, formatDate } from '@shared/format';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Card, ListRow, Section, Text } from '../ui';
 import { FileCard } from './FileCard';
 import { FirstFew } from './FirstFew';
@@ -34,19 +34,30 @@ export function NavSummary({ fileName, summary }: { fileName: string; summary: N
   );
 }
 
-export function StaleSchemes({ schemes }: { schemes: readonly StaleScheme[] }): ReactElement {
+interface SchemesToMendProps<Scheme> {
+  title: string;
+  schemes: readonly Scheme[];
+  faultOf: (scheme: Scheme) => string;
+}
+
+export function SchemesToMend<Scheme extends { schemeCode: string; name: string }>({
+  title,
+  schemes,
+  faultOf,
+}: SchemesToMendProps<Scheme>): ReactNode {
+  if (schemes.length === 0) return null;
   return (
-    <Section title="Held, with no NAV for 7 days" detail={formatCount(schemes.length, 'scheme')}>
+    <Section title={title} detail={formatCount(schemes.length, 'scheme')}>
       <FirstFew items={schemes} first={8}>
         {(shown) => (
           <Card layout="rows">
-            {shown.map(({ schemeCode, name, navDate }) => (
+            {shown.map((scheme) => (
               <ListRow
-                key={schemeCode}
+                key={scheme.schemeCode}
                 icon={Clock}
                 tone="loss"
-                title={name}
-                subtitle={`${schemeCode} · ${navDate ? `Last NAV on ${formatDate(navDate)}` : 'No NAV yet'}`}
+                title={scheme.name}
+                subtitle={`${scheme.schemeCode} · ${faultOf(scheme)}`}
               />
             ))}
           </Card>

@@ -2,6 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Users from 'lucide-react-native/icons/users';
 import { type ScreensOf, tab } from '../define';
 import { moreTab } from '../more';
+import { accountScreens } from './accounts';
 import { adviceTab } from './advice';
 import { articlesTab } from './articles';
 import { backupsTab } from './backups';
@@ -24,6 +25,8 @@ const clientsTab = tab({
   screens: { ...recordScreens, ...portfolioScreens, ...statementScreens, ...adviceScreens, ...serviceScreens },
 });
 
+const accountsTab = tab({ ...clientsTab, screens: { Clients: recordScreens.Clients, ...accountScreens } });
+
 const marketTab = tab({
   label: 'Market data',
   icon: ChartLine,
@@ -34,7 +37,7 @@ export const STAFF_TABS = {
   advisor: [clientsTab, adviceTab, boardTab, requestsTab, sessionsTab, articlesTab, marketTab, moreTab],
   execution: [boardTab, requestsTab, moreTab],
   scheduling: [sessionsTab, moreTab],
-  admin: [clientsTab, directoryTab, boardTab, requestsTab, sessionsTab, marketTab, backupsTab, moreTab],
+  admin: [accountsTab, directoryTab, boardTab, requestsTab, sessionsTab, marketTab, backupsTab, moreTab],
 } as const;
 
 export type StaffScreens = ScreensOf<(typeof STAFF_TABS)[keyof typeof STAFF_TABS][number]>;

@@ -21,7 +21,10 @@ export function CodeStep({ email, isReset, onBack }: CodeStepProps): ReactElemen
     toast('A new code is on its way');
   };
   return (
-    <AuthPage title="Check your email" lead={`If ${email} has an account, a code is on its way. It lasts 10 minutes.`}>
+    <AuthPage
+      title="Check your email"
+      lead={`If ${email} has an account, a code is on its way. It lasts 10 minutes. If none comes, ask the firm for a password.`}
+    >
       <Fields submission={submission}>
         <TextField
           autoFocus

@@ -2,7 +2,7 @@ import { authRoutes } from '@shared/contracts/auth';
 import type { ReactElement } from 'react';
 import { requestCode } from '../../api/auth';
 import { Fields, SubmitButton, TextField, useContractForm, useSubmit } from '../../components/forms';
-import { Button, Stack } from '../../components/ui';
+import { Button, Row, Stack } from '../../components/ui';
 import { AuthPage } from './AuthPage';
 
 interface EmailStepProps {
@@ -18,6 +18,8 @@ export function EmailStep({ email, isReset, onSent, onBack }: EmailStepProps): R
     await requestCode(body);
     onSent(body.email);
   });
+  // A phone's browser may reload this page while the user is away reading the code.
+  const skipSending = form.handleSubmit((body) => onSent(body.email));
   return (
     <AuthPage
       title={isReset ? 'Reset your password' : 'Get a code'}
@@ -40,7 +42,10 @@ export function EmailStep({ email, isReset, onSent, onBack }: EmailStepProps): R
       </Fields>
       <Stack gap="sm">
         <SubmitButton submission={submission} label="Send code" />
-        <Button variant="link" label="Use my password" onPress={() => onBack(form.getValues('email'))} />
+        <Row justify="space-between" wrap>
+          <Button variant="link" label="Use my password" onPress={() => onBack(form.getValues('email'))} />
+          <Button variant="link" label="I have one already" onPress={() => skipSending()} />
+        </Row>
       </Stack>
     </AuthPage>
   );

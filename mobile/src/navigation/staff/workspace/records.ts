@@ -1,3 +1,4 @@
+import { ClientLogScreen } from '../../../screens/staff/audit/AuditLogScreens';
 import { ClientsScreen } from '../../../screens/staff/clients/ClientsScreen';
 import { WorkspaceScreen } from '../../../screens/staff/clients/WorkspaceScreen';
 import { EditHoldingScreen, NewHoldingScreen } from '../../../screens/staff/holdings/HoldingFormScreen';
@@ -18,4 +19,5 @@ export const recordScreens = {
   EditEntry: screen('clients/:clientId/transactions/:id', EditEntryScreen),
   NewSip: screen('clients/:clientId/sips/new', NewSipScreen),
   EditSip: screen('clients/:clientId/sips/:id', EditSipScreen),
+  ClientLog: screen('clients/:clientId/log', ClientLogScreen),
 };

@@ -1,5 +1,4 @@
 import { ReportScreen } from '../../../screens/client/reports/ReportScreen';
-import { ClientAccountScreen, NewClientScreen } from '../../../screens/staff/accounts/AccountScreens';
 import { ClientInterestsScreen } from '../../../screens/staff/accounts/ClientInterestsScreen';
 import { ClientReportsScreen } from '../../../screens/staff/reports/ClientReportsScreen';
 import { EditReportScreen } from '../../../screens/staff/reports/EditReportScreen';
@@ -20,6 +19,4 @@ export const serviceScreens = {
   EditReport: screen('clients/:clientId/reports/:id/edit', EditReportScreen),
   ClientTodos: screen('clients/:clientId/todos', ClientTodosScreen),
   ClientInterests: screen('clients/:clientId/interests', ClientInterestsScreen),
-  ClientAccount: screen('clients/:clientId/account', ClientAccountScreen),
-  NewClient: screen('clients/new', NewClientScreen),
 };

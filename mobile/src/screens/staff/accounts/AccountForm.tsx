@@ -2,7 +2,7 @@ import { type Account, type NewAccount, newAccount } from '@shared/contracts/use
 import { isTeamRole, type Role, ROLE_LABELS, STAFF_ROLES, type TeamRole } from '@shared/roles';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useCreateAccount, useStaff, useTeams, useUpdateAccount } from '../../../api/accounts';
+import { useCreateAccount, useMailStatus, useStaff, useTeams, useUpdateAccount } from '../../../api/accounts';
 import { useArticleTags } from '../../../api/articles';
 import { TeamField } from '../../../components/accounts/TeamField';
 import { ChipsField, FormScreen, PickerField, TagsField, TextField, useContractForm } from '../../../components/forms';
@@ -25,6 +25,7 @@ export function AccountForm({ title, role: startingRole, account }: AccountFormP
   const update = useUpdateAccount();
   const tagsInUse = useArticleTags().data?.items;
   const staff = useStaff();
+  const canEmail = useMailStatus().data?.hasServer ?? true;
   const advisors = staff.data?.items.filter(({ role, disabled }) => role === 'advisor' && !disabled) ?? [];
   const teams = useTeams().data?.items ?? [];
   const teamsOf = (kind: TeamRole): typeof teams => teams.filter((team) => team.role === kind);
@@ -54,7 +55,7 @@ export function AccountForm({ title, role: startingRole, account }: AccountFormP
 
   async function save(body: NewAccount): Promise<void> {
     const saved = await (account ? update({ params: { id: account.id }, body }) : create({ body }));
-    const isInvited = !saved.hasPassword && !saved.disabled && saved.email !== account?.email;
+    const isInvited = canEmail && !saved.hasPassword && !saved.disabled && saved.email !== account?.email;
     toast(isInvited ? `Saved. An invitation is on its way to ${saved.email}` : 'Account saved');
   }
 
@@ -97,7 +98,9 @@ export function AccountForm({ title, role: startingRole, account }: AccountFormP
         hint={
           account
             ? 'A new password or email signs them out everywhere.'
-            : 'Leave it blank to email an invitation instead.'
+            : canEmail
+              ? 'Leave it blank to email an invitation instead.'
+              : 'No mail server is set, so they can sign in only with a password that you give them.'
         }
       />
       {account && <DisableButton account={account} />}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useStaff } from '../../../api/accounts';
 import { Avatar, Button, ListRow, ListScreen, Pill } from '../../../components/ui';
 import { useNav } from '../../../navigation';
+import { MailNotice } from './MailNotice';
 
 function stateOf({ disabled, hasPassword }: Account): ReactElement | undefined {
   if (disabled) return <Pill tone="loss" label="Disabled" />;
@@ -17,6 +18,7 @@ export function DirectoryScreen(): ReactElement {
     <ListScreen
       title="Directory"
       right={<Button small needsNetwork icon={Plus} label="Add staff" onPress={() => nav.go('NewStaff')} />}
+      header={<MailNotice />}
       query={useStaff()}
       sections={(staff) =>
         STAFF_ROLES.map((role) => ({ title: ROLE_LABELS[role], items: staff.filter((member) => member.role === role) }))

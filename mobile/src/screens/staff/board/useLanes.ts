@@ -4,6 +4,7 @@ import { fromPaise, sum, toPaise } from '@shared/decimal';
 import { groupDigits } from '@shared/format';
 import { LIVE, useActions } from '../../../api/actions';
 import type { Lane } from '../../../components/advice/Lanes';
+import { useTeamScope } from '../../../hooks/useTeamScope';
 
 const PAGE_SIZE = 25;
 
@@ -31,11 +32,13 @@ function totalOfMatches({ data, hasMore }: Lane['cards']): Pick<Lane, 'count' | 
 function useLane(status: ActionStatus, { filter, q, summary }: View): Lane {
   const query = { actionStatus: status, filter, q: q || undefined, limit: PAGE_SIZE };
   const cards = useActions({ query }, { ...LIVE, keepPrevious: true });
+  const withScope = useTeamScope(WHEN_EMPTY[status]);
+  const whenEmpty = status === 'not_started' ? withScope : WHEN_EMPTY[status];
   const total = summary?.lanes[filter][status];
   return {
     status,
     cards,
-    emptyText: q || filter !== 'all' ? 'Nothing in this lane matches.' : WHEN_EMPTY[status],
+    emptyText: q || filter !== 'all' ? 'Nothing in this lane matches.' : whenEmpty,
     ...(q ? totalOfMatches(cards) : total && { count: groupDigits(total.count), amountInr: total.amountInr }),
   };
 }

@@ -7,6 +7,8 @@ import { Avatar, Button, ListRow, ListScreen, Pill, SearchField } from '../../..
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useNav } from '../../../navigation';
 import { useUser } from '../../../store/hooks';
+import { MailNotice } from '../accounts/MailNotice';
+import { AdminFirstSteps, AdvisorFirstSteps } from './FirstSteps';
 
 const LONGEST_NAME = 120;
 
@@ -15,7 +17,12 @@ export function ClientsScreen(): ReactElement {
   const isAdmin = useUser().role === 'admin';
   const [typed, setTyped] = useState('');
   const q = useDebounced([...typed.trim()].slice(0, LONGEST_NAME).join('')) || undefined;
-  const howToAdd = isAdmin ? 'Add a client, and give them an advisor.' : 'An admin assigns clients to you.';
+  const clients = useClients({ query: { q } }, { keepPrevious: true });
+  // Remembered, because a search with no matches empties the list too.
+  const [hasClients, setHasClients] = useState(false);
+  if (!hasClients && clients.data?.items.length) setHasClients(true);
+  const isNew = clients.data !== undefined && !hasClients;
+  const howToAdd = isAdmin ? 'They appear here as you add them.' : 'An admin assigns clients to you.';
 
   return (
     <ListScreen
@@ -23,8 +30,14 @@ export function ClientsScreen(): ReactElement {
       right={
         isAdmin && <Button small needsNetwork icon={UserPlus} label="Add client" onPress={() => nav.go('NewClient')} />
       }
-      header={<SearchField label="Search clients" value={typed} onChange={setTyped} />}
-      query={useClients({ query: { q } }, { keepPrevious: true })}
+      header={
+        <>
+          {isAdmin && <MailNotice />}
+          {isAdmin ? isNew && <AdminFirstSteps /> : <AdvisorFirstSteps hasClients={!isNew} />}
+          {!isNew && <SearchField label="Search clients" value={typed} onChange={setTyped} />}
+        </>
+      }
+      query={clients}
       renderItem={({ id: clientId, name, email, advisorName, disabled }) => (
         <ListRow
           leading={<Avatar name={name} tone={disabled ? 'neutral' : 'accent'} />}

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import { Card, Chip, ListRow, Row, Section } from '../../../components/ui';
@@ -14,6 +15,7 @@ const LINKS = [
   { screen: 'ClientReports', title: 'Reports', icon: FileText },
   { screen: 'ClientTodos', title: 'To-dos', icon: ListChecks },
   { screen: 'ClientInterests', title: 'Interests', icon: Tags },
+  { screen: 'ClientLog', title: 'Audit log', icon: ScrollText },
 ] as const;
 
 export function ServiceRows({ clientId }: { clientId: string }): ReactElement {

@@ -2,22 +2,24 @@ import type { NavStatus } from '@shared/contracts/navs';
 import { formatCount, formatDate } from '@shared/format';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Target from 'lucide-react-native/icons/target';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useNavStatus } from '../../../api/navs';
 import { PickerSheet } from '../../../components/forms';
 import { FileCard } from '../../../components/imports/FileCard';
-import { NavSummary, StaleSchemes } from '../../../components/imports/NavSummary';
+import { NavSummary, SchemesToMend } from '../../../components/imports/NavSummary';
 import { RefusalNotice, UploadProgress } from '../../../components/imports/UploadState';
 import { Button, Card, ListRow, Screen, Text } from '../../../components/ui';
 import { useNav } from '../../../navigation';
+import { HistoryGaps } from './HistoryGaps';
 import { useNavUpload } from './useNavUpload';
 import { useSchemeSearch } from './useSchemeSearch';
 
 const statusLine = ({ schemes, latestDate }: NavStatus): string =>
   schemes === 0
-    ? 'No schemes yet. Start with AMFI’s daily file.'
+    ? 'No schemes yet. Start with AMFI’s daily file, NAVAll.txt from amfiindia.com.'
     : `${formatCount(schemes, 'scheme')}${latestDate ? ` · AMFI’s file up to ${formatDate(latestDate)}` : ''}`;
 
 export function MarketDataScreen(): ReactElement {
@@ -62,8 +64,20 @@ export function MarketDataScreen(): ReactElement {
               subtitle="The scheme that portfolios are compared with"
               onPress={() => nav.go('Benchmark')}
             />
+            <ListRow
+              icon={ScrollText}
+              tone="neutral"
+              title="Audit log"
+              subtitle="Who loaded or corrected which prices, and when"
+              onPress={() => nav.go('RatesLog')}
+            />
           </Card>
-          {status.staleSchemes.length > 0 && <StaleSchemes schemes={status.staleSchemes} />}
+          <SchemesToMend
+            title="Held, with no NAV for 7 days"
+            schemes={status.staleSchemes}
+            faultOf={({ navDate }) => (navDate ? `Last NAV on ${formatDate(navDate)}` : 'No NAV yet')}
+          />
+          {nav.has('Workspace') && <HistoryGaps />}
         </>
       )}
     </Screen>

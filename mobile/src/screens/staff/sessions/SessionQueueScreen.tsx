@@ -6,12 +6,14 @@ import { useRequestedCount, useSessions } from '../../../api/sessions';
 import { SessionRow } from '../../../components/sessions/SessionRow';
 import { StatusTabs } from '../../../components/StatusTabs';
 import { ListScreen } from '../../../components/ui';
+import { useTeamScope } from '../../../hooks/useTeamScope';
 import { useNav } from '../../../navigation';
 
 export function SessionQueueScreen(params: { status?: SessionStatus }): ReactElement {
   const nav = useNav();
   const status = SESSION_STATUSES.find((known) => known === params.status) ?? 'requested';
   const requested = useRequestedCount();
+  const whatComes = useTeamScope('A client’s meeting request will appear here.');
   return (
     <ListScreen
       title="Sessions"
@@ -25,7 +27,7 @@ export function SessionQueueScreen(params: { status?: SessionStatus }): ReactEle
       empty={{
         icon: CalendarDays,
         title: `No ${status} sessions`,
-        message: status === 'requested' ? 'A client’s meeting request will appear here.' : undefined,
+        message: status === 'requested' ? whatComes : undefined,
       }}
     />
   );

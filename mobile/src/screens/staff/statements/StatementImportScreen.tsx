@@ -5,13 +5,15 @@ import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useClient } from '../../../api/clients';
+import { useNavStatus } from '../../../api/navs';
 import { useStatementImports, useStatementTemplate } from '../../../api/statements';
 import { useLeaveGuard } from '../../../components/forms';
 import { confirmDiscard } from '../../../components/forms/FormParts';
 import { FileCard } from '../../../components/imports/FileCard';
 import { RefusalNotice, UploadProgress } from '../../../components/imports/UploadState';
-import { Button, Row, Screen, Stack, Text } from '../../../components/ui';
+import { Button, Notice, Row, Screen, Stack, Text } from '../../../components/ui';
 import { useNav } from '../../../navigation';
+import { HistoryGapNotice } from '../market/HistoryGaps';
 import { PastImports, rowsInFunds } from './PastImports';
 import { StatementReview } from './StatementReview';
 import { type StatementFlow, useStatementFlow } from './useStatementFlow';
@@ -88,11 +90,19 @@ export function StatementImportScreen({ clientId }: { clientId: string }): React
   const flow = useStatementFlow(clientId);
   const { review, imported } = flow;
   const clientName = useClient({ params: { id: clientId } }).data?.name ?? 'this client';
+  const hasNoSchemes = useNavStatus().data?.schemes === 0;
   useLeaveGuard(flow.hasWork);
 
   return (
     <Screen
       title="Import statement"
+      header={
+        hasNoSchemes && (
+          <Notice action={{ label: 'Upload NAVs', onPress: () => nav.go('MarketData') }}>
+            No schemes are loaded yet, so a statement’s funds can’t be matched. Start with AMFI’s daily file.
+          </Notice>
+        )
+      }
       query={useStatementImports({ query: { clientId } })}
       footer={review && <ReviewFooter preview={review.preview} flow={flow} />}
     >
@@ -111,6 +121,7 @@ export function StatementImportScreen({ clientId }: { clientId: string }): React
                 <Button label="Open the portfolio" onPress={() => nav.go('Portfolio', { clientId })} />
               </FileCard>
             )}
+            {imported && <HistoryGapNotice clientId={clientId} />}
             <PickCard flow={flow} clientName={clientName} />
             {items.length > 0 && <PastImports imports={items} onUndone={flow.reset} />}
           </>

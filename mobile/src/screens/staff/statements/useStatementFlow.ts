@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FundSettlement, Settlements, StatementPreview } from '@shared/contracts/statements';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSendStatement } from '../../../api/statements';
 import { type PickedFile, pickFile } from '../../../components/forms';
 import type { Refusal } from '../../../components/imports/UploadState';
@@ -69,6 +70,14 @@ export function useStatementFlow(clientId: string): StatementFlow {
     const preview = await send(review.file, settlements);
     setReview((current) => (current?.file === review.file ? { ...current, settlements, preview } : current));
   }
+
+  // Staff leave to settle a problem elsewhere, as by uploading NAVs, and come back to the preview.
+  const isFocused = useIsFocused();
+  const [previewAgain] = useAction(() => settle(() => ({})));
+  const onReturn = useEffectEvent(() => void (review?.preview.problems.length && previewAgain()));
+  useEffect(() => {
+    if (isFocused) onReturn();
+  }, [isFocused]);
 
   return {
     ...{ review, refusal, imported, progress, reset },

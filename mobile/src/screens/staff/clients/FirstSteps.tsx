@@ -1,0 +1,107 @@
+/** What to do first on a new installation. Each list goes once the work that it leads to has begun. */
+import Check from 'lucide-react-native/icons/check';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Target from 'lucide-react-native/icons/target';
+import Upload from 'lucide-react-native/icons/upload';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useStaff } from '../../../api/accounts';
+import { useNavStatus } from '../../../api/navs';
+import { useBenchmarkSetting } from '../../../api/portfolio';
+import { Card, type IconType, ListRow, Pill, Section } from '../../../components/ui';
+import { useNav } from '../../../navigation';
+
+interface Step {
+  icon: IconType;
+  title: string;
+  subtitle: string;
+  isDone?: boolean;
+  onPress?: () => void;
+}
+
+function Steps({ steps }: { steps: Step[] }): ReactElement {
+  return (
+    <Section title="First steps">
+      <Card layout="rows">
+        {steps.map(({ isDone, ...step }) =>
+          isDone ? (
+            <ListRow
+              key={step.title}
+              icon={Check}
+              tone="gain"
+              title={step.title}
+              value={<Pill tone="gain" label="Done" />}
+            />
+          ) : (
+            <ListRow key={step.title} {...step} tone="accent" />
+          ),
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const STAFF_STEPS = [
+  { role: 'advisor', title: 'Add an advisor', subtitle: 'Keeps a client’s records and gives advice' },
+  {
+    role: 'execution',
+    title: 'Add someone to an execution team',
+    subtitle: 'Carries out the advice that clients approve',
+  },
+  {
+    role: 'scheduling',
+    title: 'Add someone to a scheduling team',
+    subtitle: 'Confirms the meetings that clients ask for',
+  },
+] as const;
+
+export function AdminFirstSteps(): ReactNode {
+  const nav = useNav();
+  const staff = useStaff().data?.items;
+  if (!staff) return null;
+  const staffSteps = STAFF_STEPS.map(({ role, ...words }) => ({
+    ...words,
+    icon: UserPlus,
+    isDone: staff.some((member) => member.role === role && !member.disabled),
+    onPress: () => nav.go('NewStaff', { role }),
+  }));
+  const clientStep = {
+    icon: UserPlus,
+    title: 'Add the first client',
+    subtitle: 'Their advisor then brings in their funds',
+    onPress: () => nav.go('NewClient'),
+  };
+  return <Steps steps={[...staffSteps, clientStep]} />;
+}
+
+export function AdvisorFirstSteps({ hasClients }: { hasClients: boolean }): ReactNode {
+  const nav = useNav();
+  const schemes = useNavStatus().data?.schemes;
+  const benchmark = useBenchmarkSetting().data?.scheme;
+  if (schemes === undefined || (schemes > 0 && hasClients)) return null;
+  return (
+    <Steps
+      steps={[
+        {
+          icon: Upload,
+          title: 'Load AMFI’s daily NAV file',
+          subtitle: 'It lists the schemes that statements are matched with',
+          isDone: schemes > 0,
+          onPress: () => nav.go('MarketData'),
+        },
+        {
+          icon: Target,
+          title: 'Pick an index fund to compare with',
+          subtitle: 'Optional. Clients see their funds beside it',
+          isDone: Boolean(benchmark),
+          onPress: () => nav.go('Benchmark'),
+        },
+        {
+          icon: FileUp,
+          title: 'Bring in each client’s funds',
+          subtitle: 'Open a client below, and import their statement',
+        },
+      ]}
+    />
+  );
+}
