@@ -1,5 +1,6 @@
 /** Replays a client's funds together, since a transfer carries cost from one into another. */
 import { type Book, type Entry, post } from './book';
+import type { NavGap } from './gaps';
 import { withMatchedTransfers } from './matching';
 import type { Quotes } from './quotes';
 import { type FundLedger, isCounted, type LedgerRow } from './rows';
@@ -10,8 +11,6 @@ export interface Fund extends FundLedger {
   name: string;
   schemeCode: string | null;
   folio: string | null;
-  assetClass: string | null;
-  category: string | null;
   fundHouse: string | null;
 }
 
@@ -22,6 +21,7 @@ export interface Account {
   /** Each entry's day. */
   days: readonly number[];
   quotes: Quotes;
+  unexplained: readonly NavGap[];
 }
 
 interface Run extends Book {
@@ -58,13 +58,13 @@ export function replayFunds(stored: readonly Fund[]): Account[] {
     return departure?.fundIndex === fundIndex ? undefined : departure;
   };
 
-  const replays = funds.map(({ rows, navs }, fundIndex) => {
+  const replays = funds.map((fund, fundIndex) => {
     // Units that are allotted days after they left were the client's all along, so the value must not dip.
     const withoutDelay = (row: LedgerRow): LedgerRow => {
       const leftOn = departureFor(row, fundIndex)?.row.day ?? row.day;
       return leftOn < row.day ? { ...row, day: leftOn } : row;
     };
-    return replayUnits({ rows: departures.size === 0 ? rows : rows.map(withoutDelay), navs });
+    return replayUnits(departures.size === 0 ? fund : { ...fund, rows: fund.rows.map(withoutDelay) });
   });
   const runs = replays.map(({ steps }): Run => ({ entries: [], lots: [], waiting: steps.reverse() }));
 
@@ -95,6 +95,7 @@ export function replayFunds(stored: readonly Fund[]): Account[] {
   funds.forEach((_, fundIndex) => advance(fundIndex));
   return funds.map((fund, index) => {
     const { entries } = runs[index]!;
-    return { fund, entries, days: entries.map(({ row }) => row.day), quotes: replays[index]!.quotes };
+    const { quotes, unexplained } = replays[index]!;
+    return { fund, entries, days: entries.map(({ row }) => row.day), quotes, unexplained };
   });
 }

@@ -1,7 +1,8 @@
 /** Changes of face value, whether the ledger records them, the NAVs show them, or both. */
 import { sum, type Units } from '@shared/decimal';
+import { deducedJump, gapsIn, isBeyondMarkets, type NavGap } from './gaps';
 import { FACE_VALUE_GAP_DAYS, faceValuePower, indexOn, type NavHistory, type NavJump } from './navs';
-import type { LedgerRow } from './rows';
+import { type FundLedger, type LedgerRow, unitsAdded } from './rows';
 
 /** How far a registrar may date its rows from the NAVs' jump, for both to be the one change. */
 const SAME_CHANGE_DAYS = 45;
@@ -86,12 +87,25 @@ function recordedOnly(legs: LedgerRow[], { days, prices }: NavHistory): FaceValu
   return closedInOldUnits ? { ...change, navDay: day + 1 } : change;
 }
 
-/** Every change once, in date order. */
-export function faceValueChanges(
-  recorded: LedgerRow[][],
-  otherRows: readonly LedgerRow[],
-  navs: NavHistory,
-): FaceValueChange[] {
+type Span = Pick<NavJump, 'previousDay' | 'day'>;
+
+const isNear = (day: number, span: Span): boolean =>
+  day >= span.previousDay - SAME_CHANGE_DAYS && day <= span.day + SAME_CHANGE_DAYS;
+
+/** Whether free units already make up for a fall in the NAV, as a bonus of nine for one does. */
+function isPaidInUnits(span: Span, fall: number, rows: readonly LedgerRow[]): boolean {
+  let held = 0n;
+  return rows.some((row) => {
+    const before = held;
+    held += unitsAdded(row);
+    if (row.amount > 0n || held <= before || before <= 0n || !isNear(row.day, span)) return false;
+    return fall < 1 && Math.abs(Math.log((fall * Number(held)) / Number(before))) < -Math.log(fall) / 2;
+  });
+}
+
+/** Every change once, in date order. `ledger` has the other rows, in date order too. */
+export function faceValueChanges(recorded: LedgerRow[][], ledger: FundLedger): FaceValueChange[] {
+  const { rows, navs } = ledger;
   const unrecorded = new Set(navs.jumps);
   const changes = recorded.map((legs) => {
     const change = recordedOnly(legs, navs);
@@ -101,8 +115,24 @@ export function faceValueChanges(
     unrecorded.delete(jump);
     return { ...shownByNavs(jump), day: change.day, legs };
   });
-  for (const jump of unrecorded) changes.push(impliedChange(jump, otherRows));
+  for (const gap of gapsIn(navs)) {
+    const jump = deducedJump(gap, ledger);
+    if (jump && !changes.some(({ day }) => isNear(day, gap))) unrecorded.add(jump);
+  }
+  for (const jump of unrecorded) {
+    if (!isPaidInUnits(jump, 10 ** jump.power, rows)) changes.push(impliedChange(jump, rows));
+  }
   return changes.sort((a, b) => a.day - b.day);
+}
+
+/** The moves that only a change of face value could make, and that none of `changes` accounts for. */
+export function unexplainedGaps(changes: readonly FaceValueChange[], ledger: FundLedger): NavGap[] {
+  return gapsIn(ledger.navs).filter(
+    (gap) =>
+      isBeyondMarkets(gap, ledger) &&
+      !changes.some(({ day }) => isNear(day, gap)) &&
+      !isPaidInUnits(gap, gap.price / gap.previousPrice, ledger.rows),
+  );
 }
 
 /** Whether a row counts in the units that stand after a change. On the day itself, its NAV tells. */

@@ -5,7 +5,16 @@ import type { Account } from './accounts';
 import { type Balance, movedOutOf, netInvestedOf } from './balance';
 import { annualReturn } from './flows';
 import { dateOrNull, firstDay, periodOf, type ValuationDate } from './period';
-import { hasStaleNav, heldOn, latestNavDay, positionOn, totalGainOf, totalGainOn, type View } from './position';
+import {
+  hasDoubtfulUnits,
+  hasStaleNav,
+  heldOn,
+  latestNavDay,
+  positionOn,
+  totalGainOf,
+  totalGainOn,
+  type View,
+} from './position';
 
 /** Average costs are quoted like NAVs, to four decimals. */
 const QUOTED_STEP = 10_000n;
@@ -46,6 +55,7 @@ export function standingOf(accounts: readonly Account[], view: View, { day, judg
     firstDate: dateOrNull(firstDay(accounts, day)),
     navDate: dateOrNull(latestNavDay(held.length > 0 ? held : accounts, day)),
     navStale: hasStaleNav(held, day, judgedOn),
+    valueInDoubt: hasDoubtfulUnits(held, day),
   };
 }
 

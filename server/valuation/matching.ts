@@ -1,6 +1,19 @@
 /** Finds the two legs of a transfer that was entered as separate rows. */
+import { amountOf } from '@shared/decimal';
 import type { Fund } from './accounts';
-import { isCounted, type LedgerRow } from './rows';
+import { byDayEntered, isCounted, type LedgerRow } from './rows';
+
+/** How many days after leaving units may arrive. */
+const LEG_GAP_DAYS = 7;
+/** Duty and STT make the two legs' values differ a little. */
+const VALUE_SLACK = 0.02;
+
+export const isSameValue = (leaving: number, arriving: number): boolean =>
+  leaving > 0 && Math.abs(leaving - arriving) <= leaving * VALUE_SLACK;
+
+/** A transfer's amount may be its cost, so its market value is taken where it has a NAV. */
+export const legValueOf = ({ origin, units, nav, amount }: LedgerRow): number =>
+  Number(origin === 'transfer' && nav > 0n ? amountOf(units, nav) : amount);
 
 const isLoose = (row: LedgerRow): boolean =>
   row.origin === 'transfer' && row.linkId === null && row.cause === null && isCounted(row);
@@ -18,7 +31,27 @@ function pairsAmong(rows: readonly LedgerRow[]): LedgerRow[][] {
   return unpaired.length === 1 && arriving.size === 1 ? [...pairs, [...unpaired, ...arriving]] : pairs;
 }
 
-/** Links a transfer out of one fund to a transfer into another on the same day, where neither names a link or a cause. */
+/** Pairs each way out that is left with the first arrival of its value, in another fund, in the days after it. */
+function laterPairs(byDay: Map<number, LedgerRow[]>, paired: Set<LedgerRow>, funds: readonly Fund[]): LedgerRow[][] {
+  const left = [...byDay.values()].flat().filter((row) => !paired.has(row));
+  const fundOf = new Map(left.length < 2 ? [] : funds.flatMap((fund) => fund.rows.map((row) => [row, fund] as const)));
+  return left.sort(byDayEntered).flatMap((leaving) => {
+    if (leaving.kind !== 'sell') return [];
+    const later = Array.from({ length: LEG_GAP_DAYS }, (_, gap) => byDay.get(leaving.day + gap + 1) ?? []).flat();
+    const arrival = later.find(
+      (row) =>
+        row.kind === 'buy' &&
+        !paired.has(row) &&
+        fundOf.get(row) !== fundOf.get(leaving) &&
+        isSameValue(legValueOf(leaving), legValueOf(row)),
+    );
+    if (!arrival) return [];
+    paired.add(arrival);
+    return [[leaving, arrival]];
+  });
+}
+
+/** Links a transfer out of one fund to a transfer into another, where neither names a link or a cause. */
 export function withMatchedTransfers(funds: readonly Fund[]): readonly Fund[] {
   const byDay = new Map<number, LedgerRow[]>();
   for (const { rows } of funds) {
@@ -33,7 +66,9 @@ export function withMatchedTransfers(funds: readonly Fund[]): readonly Fund[] {
   }
 
   const links = new Map<LedgerRow, string>();
-  for (const pair of [...byDay.values()].flatMap(pairsAmong)) for (const row of pair) links.set(row, pair[0]!.id);
+  const pairs = [...byDay.values()].flatMap(pairsAmong);
+  for (const pair of [...pairs, ...laterPairs(byDay, new Set(pairs.flat()), funds)])
+    for (const row of pair) links.set(row, pair[0]!.id);
   if (links.size === 0) return funds;
   const linked = (row: LedgerRow): LedgerRow => (links.has(row) ? { ...row, linkId: links.get(row)! } : row);
   return funds.map((fund) => ({ ...fund, rows: fund.rows.map(linked) }));

@@ -5,7 +5,7 @@ import { toPrice } from '@shared/decimal';
 export const FRESH_NAV_DAYS = 7;
 export const FACE_VALUE_GAP_DAYS = 10;
 const FACE_VALUE_TOLERANCE = 0.2;
-const FACE_VALUE_POWERS = [1, 2, 3, -1, -2, -3];
+export const FACE_VALUE_POWERS = [1, 2, 3, -1, -2, -3];
 
 /** Two consecutive NAVs that show a change of face value: prices grow by 10^power on `day`. */
 export interface NavJump {

@@ -62,3 +62,10 @@ export const latestNavDay = (accounts: readonly Account[], day: number): number 
 export function hasStaleNav(accounts: readonly Account[], day: number, judgedOn: number): boolean {
   return heldOn(accounts, day).some(({ quotes }) => judgedOn - (navDayOn(quotes, day) ?? -Infinity) > FRESH_NAV_DAYS);
 }
+
+/** Whether units that were held through a leap in the NAV, which nothing explains, are valued after it. */
+export function hasDoubtfulUnits(accounts: readonly Account[], day: number): boolean {
+  return heldOn(accounts, day).some((account) =>
+    account.unexplained.some((gap) => gap.day <= day && balanceOn(account, gap.day - 1).units > 0n),
+  );
+}

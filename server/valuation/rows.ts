@@ -32,7 +32,13 @@ export interface LedgerRow extends Omit<StoredRow, 'units' | 'nav' | 'amountInr'
 export interface FundLedger {
   rows: readonly LedgerRow[];
   navs: NavHistory;
+  /** The kind of fund says how far its NAV can move. */
+  assetClass: string | null;
+  category: string | null;
 }
+
+export const unitsAdded = ({ kind, units }: LedgerRow): Units =>
+  kind === 'buy' ? units : kind === 'sell' ? -units : 0n;
 
 export function toLedgerRow(stored: StoredRow): LedgerRow {
   return {

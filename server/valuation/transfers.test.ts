@@ -105,3 +105,12 @@ test('plain transfers out of one fund and into another on one day are one transf
     { id: 'D', costInr: '1000.00' },
   ]);
 });
+
+test('plain transfers are one where units of the same value arrive within a week', () => {
+  const plain = { origin: 'transfer' } as const;
+  const old = named('A', [buy('2024-01-01', 100, 10), sell('2025-01-01', 100, 15, plain)]);
+  const merged = (date, nav) => valuePortfolio([old, named('B', [buy(date, 50, nav, plain)])]);
+  expect(merged('2025-01-08', 30)).toMatchObject({ costInr: '1000.00', totalGainInr: '500.00' });
+  expect(merged('2025-01-09', 30).costInr).toBe('1500.00');
+  expect(merged('2025-01-02', 40).costInr).toBe('2000.00');
+});

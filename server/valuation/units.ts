@@ -1,9 +1,17 @@
 /** Puts one holding's rows in the order in which they apply, and counts its units. */
 import { fromDayNumber, type IsoDate } from '@shared/dates';
 import { divide, type Units } from '@shared/decimal';
-import { type FaceValueChange, faceValueChanges, followsChange, recordedChanges, unitsOfKind } from './face-value';
+import {
+  type FaceValueChange,
+  faceValueChanges,
+  followsChange,
+  recordedChanges,
+  unexplainedGaps,
+  unitsOfKind,
+} from './face-value';
+import type { NavGap } from './gaps';
 import { priceOn, type Quotes, quotesOf, withStandIns } from './quotes';
-import { byDayEntered, type FundLedger, isCounted, type LedgerRow } from './rows';
+import { byDayEntered, type FundLedger, isCounted, type LedgerRow, unitsAdded } from './rows';
 
 export interface UnitStep {
   row: LedgerRow;
@@ -27,9 +35,9 @@ export interface UnitReplay {
   /** In date order. A ledger may be stored only if there are none. */
   oversells: Oversell[];
   quotes: Quotes;
+  /** Units held through one of these may not be the units that later NAVs are for. */
+  unexplained: NavGap[];
 }
-
-const unitsAdded = ({ kind, units }: LedgerRow): Units => (kind === 'buy' ? units : kind === 'sell' ? -units : 0n);
 
 function apply(replay: UnitReplay, row: LedgerRow, change: FaceValueChange | null): void {
   const held = replay.closingUnits;
@@ -94,8 +102,9 @@ function applyChange(replay: UnitReplay, change: FaceValueChange): void {
   applyLegs('buy');
 }
 
-export function replayUnits({ rows: allRows, navs }: FundLedger): UnitReplay {
-  const counted = allRows.filter(isCounted).sort(byDayEntered);
+export function replayUnits(ledger: FundLedger): UnitReplay {
+  const { navs } = ledger;
+  const counted = ledger.rows.filter(isCounted).sort(byDayEntered);
   const recorded = recordedChanges(counted);
   const legs = new Set(recorded.flat());
   let rows = legs.size === 0 ? counted : counted.filter((row) => !legs.has(row));
@@ -112,9 +121,21 @@ export function replayUnits({ rows: allRows, navs }: FundLedger): UnitReplay {
           navs,
           rows.filter((row) => row.origin !== 'transfer'),
         );
-  const changes = faceValueChanges(recorded, rows, traded);
+  const changes = faceValueChanges(recorded, { ...ledger, rows, navs: traded });
+  // A debt fund's cost per unit is never far from its NAV, so there it is reason enough to doubt.
+  const unexplained = unexplainedGaps(changes, {
+    ...ledger,
+    rows,
+    navs: ledger.assetClass === 'Debt' ? priced : traded,
+  });
 
-  const replay: UnitReplay = { steps: [], closingUnits: 0n, oversells: [], quotes: quotesOf(priced, changes) };
+  const replay: UnitReplay = {
+    steps: [],
+    closingUnits: 0n,
+    oversells: [],
+    quotes: quotesOf(priced, changes),
+    unexplained,
+  };
   for (const change of changes) {
     applyRows(
       replay,

@@ -31,6 +31,7 @@ export const dashboard = z.object({
   absoluteReturnPct: decimal.nullable(),
   navDate: day.nullable(),
   navStale: z.boolean(),
+  valueInDoubt: z.boolean(),
   valueTrend: z.array(z.object({ date: day, valueInr: decimal })).describe("The funds' value over the past year"),
 
   pendingRecommendations: count,

@@ -25,6 +25,7 @@ export const holding = z.object({
       nav: decimal.nullable(),
       navDate: day.nullable(),
       navStale: z.boolean(),
+      valueInDoubt: z.boolean(),
       totalGainInr: decimal,
       absoluteReturnPct: decimal.nullable(),
       closed: z.boolean(),

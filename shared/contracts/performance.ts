@@ -25,6 +25,9 @@ const figures = z.object({
   firstDate: day.nullable().describe('The first transaction'),
   navDate: day.nullable().describe('The date of the NAV in use; for the portfolio, the latest among the funds held'),
   navStale: z.boolean().describe('A fund that is held has a NAV over 7 days old, or none'),
+  valueInDoubt: z
+    .boolean()
+    .describe("A held fund's NAV leapt between two distant days, as if its face value had changed"),
 });
 export type Figures = z.infer<typeof figures>;
 

@@ -46,6 +46,7 @@ export async function dashboardOf(db: Db, clientId: string): Promise<Dashboard> 
     absoluteReturnPct: funds.absoluteReturnPct,
     navDate: funds.navDate,
     navStale: funds.navStale,
+    valueInDoubt: funds.valueInDoubt,
     valueTrend: funds.trend,
 
     ...advice,

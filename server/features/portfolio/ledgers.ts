@@ -9,7 +9,7 @@ import { type FundHeading, fundHeadings, navRevisions, storedLedgers } from './q
 const BYTES_PER_ROW = 320;
 
 /** Its NAVs are the holding's own, which count only where it has no scheme. */
-type CachedLedger = FundLedger & { revision: string };
+type CachedLedger = Pick<FundLedger, 'rows' | 'navs'> & { revision: string };
 
 const cache = new LRUCache<string, CachedLedger>({
   maxSize: 32 * MEGABYTE,

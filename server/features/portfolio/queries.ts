@@ -3,13 +3,13 @@ import type { BenchmarkScheme } from '@shared/contracts/portfolio';
 import { type Caller, inScope } from '../../access/scope';
 import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
-import type { Fund, FundLedger, StoredRow } from '../../valuation';
+import type { Fund, StoredRow } from '../../valuation';
 import { holdings } from '../holdings/tables';
 import { schemes } from '../navs/tables';
 import { benchmark } from './tables';
 
 /** A fund without its history, and the tokens that tell whether that has changed. */
-export type FundHeading = Omit<Fund, keyof FundLedger> & { revision: string; navRevision: string | null };
+export type FundHeading = Omit<Fund, 'rows' | 'navs'> & { revision: string; navRevision: string | null };
 
 /** Day numbers and NAVs as two comma-separated lists, which cross from the database far faster than rows. */
 export type PackedNavs = { days: string | null; navs: string | null };

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { StatementProblem } from '@shared/contracts/statements';
 import { toDayNumber } from '@shared/dates';
-import type { Fund, LedgerRow, NavHistory } from '../../../valuation';
+import type { Fund, FundLedger, LedgerRow } from '../../../valuation';
 import type { Movement } from '../read/movement';
 
 export interface DraftRow extends LedgerRow {
@@ -16,12 +16,11 @@ export interface DraftRow extends LedgerRow {
   gainsDuty: boolean;
 }
 
-export interface DraftHolding {
+export interface DraftHolding extends FundLedger {
   id: string;
   name: string;
   schemeCode: string | null;
   folio: string | null;
-  navs: NavHistory;
   rows: DraftRow[];
   isNew: boolean;
   /** It had no folio, and takes the statement's. */

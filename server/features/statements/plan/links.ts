@@ -1,14 +1,13 @@
 /** Joins the two legs of each switch and transfer, either of which may have come in an earlier file. */
 import { randomUUID } from 'node:crypto';
 import type { Settlements } from '@shared/contracts/statements';
-import { amountOf, fromUnits, toPaise } from '@shared/decimal';
+import { fromUnits, toPaise } from '@shared/decimal';
 import { formatUnits } from '@shared/format';
+import { isSameValue, legValueOf } from '../../../valuation/matching';
 import { type DraftHolding, type DraftRow, type Findings, groupBy, leastBy } from './draft';
 
 /** The other leg's distance in days, nearest first. */
 const DAY_GAPS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7];
-/** Duty and STT make the two legs' values differ a little. */
-const VALUE_SLACK = 0.02;
 
 interface Leg {
   row: DraftRow;
@@ -19,11 +18,8 @@ interface Leg {
 function looseLegs(holdings: readonly DraftHolding[]): Leg[] {
   const isLoose = ({ origin, cause, linkId, reversedOn }: DraftRow): boolean =>
     linkId === null && reversedOn === null && (origin === 'switch' || cause === 'merger' || cause === 'gift');
-  // A stored transfer's amount may be its cost, so its market value is taken where it has a NAV.
-  const valueOf = ({ origin, units, nav, amount }: DraftRow): number =>
-    Number(origin === 'transfer' && nav > 0n ? amountOf(units, nav) : amount);
   return holdings.flatMap((holding) =>
-    holding.rows.filter(isLoose).map((row) => ({ row, holding, value: valueOf(row) })),
+    holding.rows.filter(isLoose).map((row) => ({ row, holding, value: legValueOf(row) })),
   );
 }
 
@@ -31,7 +27,7 @@ function fits(way: Leg, arrival: Leg): boolean {
   if (way.row.cause === 'gift') {
     return way.holding.schemeCode === arrival.holding.schemeCode && way.row.units === arrival.row.units;
   }
-  return way.value > 0 && Math.abs(way.value - arrival.value) <= way.value * VALUE_SLACK;
+  return isSameValue(way.value, arrival.value);
 }
 
 export function linkLegs(holdings: readonly DraftHolding[]): void {

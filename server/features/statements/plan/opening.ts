@@ -36,7 +36,8 @@ export interface Superseded {
 }
 
 /** Cancels the stored opening balances whose history has now arrived, so that it is not counted twice. */
-export function supersedeOpenings({ rows, navs }: DraftHolding): Superseded[] {
+export function supersedeOpenings(holding: DraftHolding): Superseded[] {
+  const { rows } = holding;
   const added = rows.filter(({ stored, source, units }) => !stored && source && units > 0n);
   const openings = rows.filter(({ stored, cause, reversedOn }) => stored && cause === 'opening' && reversedOn === null);
   return openings.flatMap((opening) => {
@@ -44,6 +45,6 @@ export function supersedeOpenings({ rows, navs }: DraftHolding): Superseded[] {
     if (!added.some(({ date }) => date < until)) return [];
     const earlier = rows.flatMap((row) => (row.stored && (row === opening || row.date < until) ? row.stored : []));
     opening.reversedOn = opening.date;
-    return { date: addDays(until, -1), units: replayUnits({ rows: earlier, navs }).closingUnits };
+    return { date: addDays(until, -1), units: replayUnits({ ...holding, rows: earlier }).closingUnits };
   });
 }

@@ -54,7 +54,8 @@ function inFolio(holdings: readonly DraftHolding[], folio: string): DraftHolding
 export function placeFunds(funds: readonly IdentifiedFund[], holdings: DraftHolding[]): Map<IdentifiedFund, Placement> {
   function create({ scheme, name, folio, navs }: IdentifiedFund): DraftHolding {
     const fund = { id: randomUUID(), name: clip(scheme?.name ?? name), schemeCode: scheme?.schemeCode ?? null, folio };
-    const holding = { ...fund, navs, rows: [], isNew: true, takesFolio: false };
+    const kind = { assetClass: scheme?.assetClass ?? null, category: scheme?.category ?? null };
+    const holding = { ...fund, ...kind, navs, rows: [], isNew: true, takesFolio: false };
     holdings.push(holding);
     return holding;
   }

@@ -8,9 +8,6 @@ import type { Superseded } from './opening';
 
 /** A plan's direct and regular NAVs soon differ by more than this. */
 const NAV_SLACK = 0.02;
-/** No fund grows by more than this in a year, year after year. */
-const FASTEST_GROWTH = 1.35;
-const SMALLEST_CHANGE = 5;
 
 function otherScheme({ navs }: DraftHolding, priced: readonly DraftRow[]): string | undefined {
   const storedNav = ({ day }: DraftRow): number | undefined =>
@@ -23,15 +20,21 @@ function otherScheme({ navs }: DraftHolding, priced: readonly DraftRow[]): strin
   return `The file's NAV on ${formatDate(row.date)} is ${theirs}, and this scheme's is ${ours}. Check the plan and option.`;
 }
 
-function unseenChange({ quotes }: UnitReplay, [first]: readonly DraftRow[]): string | undefined {
-  const [day, price] = [quotes.days.at(-1), quotes.prices.at(-1)];
-  if (!first || !day || !price || quotes.changes.length > 0) return undefined;
-  const growth = price / Number(first.nav);
-  if (growth < SMALLEST_CHANGE * FASTEST_GROWTH ** ((day - first.day) / 365) && growth > 1 / SMALLEST_CHANGE)
-    return undefined;
+function unseenChange({ unexplained, steps }: UnitReplay): string | undefined {
+  const gap = unexplained.find(({ day }) => steps.findLast(({ row }) => row.day < day)?.units);
+  if (!gap) return undefined;
+  const [from, to] = [gap.previousPrice, gap.price].map((price) => formatNav(fromPrice(BigInt(price))));
   return (
-    `The NAV has gone from ${formatNav(fromPrice(first.nav))} to ${formatNav(fromPrice(BigInt(price)))}. ` +
-    "If its face value changed, upload the scheme's NAV history, and the units will follow."
+    `The NAV has gone from ${from} to ${to}. If its face value changed, upload the scheme's NAV history, ` +
+    'and the units will follow. Until then the client is told that the value is in doubt.'
+  );
+}
+
+function impliedChange({ steps }: UnitReplay): string | undefined {
+  const step = steps.find(({ change }) => change?.legs.length === 0);
+  return (
+    step &&
+    `The NAVs show a change of face value by ${formatDate(step.row.date)}, so the units are restated. Check the closing units.`
   );
 }
 
@@ -45,6 +48,6 @@ const replacedOpening = ({ date }: Superseded): string =>
 
 export function warningsAbout(holding: DraftHolding, replay: UnitReplay, superseded: readonly Superseded[]): string[] {
   const priced = holding.rows.filter(({ stored, nav, origin }) => !stored && nav > 0n && origin !== 'transfer');
-  const doubts = [otherScheme(holding, priced) ?? unseenChange(replay, priced), earlyDividend(replay)];
+  const doubts = [otherScheme(holding, priced) ?? unseenChange(replay) ?? impliedChange(replay), earlyDividend(replay)];
   return [...doubts.flatMap((doubt) => doubt ?? []), ...superseded.map(replacedOpening)];
 }
