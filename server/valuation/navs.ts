@@ -46,17 +46,24 @@ export const NO_NAVS = navHistory(new Int32Array(), new Float64Array());
 /** Adds prices by day number. One for a day that the history has already replaces it. */
 export function withPrices(history: NavHistory, added: ReadonlyMap<number, number>): NavHistory {
   if (added.size === 0) return history;
-  const kept = history.days.filter((day) => !added.has(day));
-  const days = new Int32Array(kept.length + added.size);
-  days.set(kept);
-  days.set([...added.keys()], kept.length);
-  days.sort();
-  let index = 0;
-  const prices = Float64Array.from(days, (day) => {
-    while (history.days[index]! < day) index++;
-    return added.get(day) ?? history.prices[index]!;
-  });
-  return navHistory(days, prices);
+  const days = new Int32Array(history.days.length + added.size);
+  const prices = new Float64Array(days.length);
+  let [read, written] = [0, 0];
+  function copyBefore(day: number): void {
+    const end = indexOn(history.days, day - 1) + 1;
+    days.set(history.days.subarray(read, end), written);
+    prices.set(history.prices.subarray(read, end), written);
+    written += end - read;
+    read = end;
+  }
+  for (const day of Int32Array.from(added.keys()).sort()) {
+    copyBefore(day);
+    if (history.days[read] === day) read++;
+    days[written] = day;
+    prices[written++] = added.get(day)!;
+  }
+  copyBefore(Infinity);
+  return navHistory(days.subarray(0, written), prices.subarray(0, written));
 }
 
 /** The history up to and including `day`, and then `tail`, which starts after it. */
