@@ -6,7 +6,7 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { MEGABYTE } from '@shared/contracts/fields';
 import { allEndpoints } from './features';
 import { loadSigningKey } from './features/auth/access-tokens';
-import { identifyCaller } from './features/auth/sign-ins';
+import { callerIdentifier } from './features/auth/sign-ins';
 import { openApiEndpoint } from './features/system/routes';
 import { drainOnClose } from './http/draining';
 import { handleError } from './http/error-handler';
@@ -61,7 +61,7 @@ export async function buildApp(db: Db, config: Config): Promise<FastifyInstance>
     db,
     config,
     appUrl: () => config.PUBLIC_URL?.replace(/\/$/, '') ?? origin,
-    identify: (authorization) => identifyCaller(db, key, authorization),
+    identify: callerIdentifier(db, key),
   };
   const endpoints = allEndpoints(key);
   await app.register(async (api) => {

@@ -50,6 +50,14 @@ function departuresByLink(funds: readonly Fund[]): Map<string | null, Departure>
   return departures;
 }
 
+const hasLinks = ({ rows }: Fund): boolean => rows.some((row) => row.linkId !== null || row.origin === 'transfer');
+
+/** One fund, with any others that its figures or the other legs of its rows could be in. */
+export function fundsAround(funds: readonly Fund[], id: string): Fund[] {
+  const isLinked = funds.some((fund) => fund.id === id && hasLinks(fund));
+  return funds.filter((fund) => fund.id === id || (isLinked && hasLinks(fund)));
+}
+
 export function replayFunds(stored: readonly Fund[]): Account[] {
   const funds = withMatchedTransfers(stored);
   const departures = departuresByLink(funds);

@@ -1,4 +1,4 @@
-export { type Account, type Fund, replayFunds } from './accounts';
+export { type Account, type Fund, fundsAround, replayFunds } from './accounts';
 export { withShares } from './allocation';
 export { compareWithBenchmark } from './benchmark';
 export { fundPerformance } from './fund';

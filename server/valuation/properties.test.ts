@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MAX_SERIES_POINTS, RANGES } from '@shared/contracts/portfolio';
 import { amountOf, fromPaise, fromPrice, fromUnits, sum, toPaise } from '@shared/decimal';
-import { compareWithBenchmark, fundPerformance, realizedGains, replayFunds } from '.';
+import { compareWithBenchmark, fundPerformance, fundsAround, realizedGains, replayFunds } from '.';
 import { ALL_EVENTS, CASH_EVENTS, fundsOf, histories, INSIDE_EVENTS } from './testing/histories';
 import { asked, buy, fund, historyOf, valueFund, valuePortfolio } from './testing/ledgers';
 import { dailyCloses, nextDay, presentValue } from './testing/reference';
@@ -40,6 +40,14 @@ test('the figures are those of a slow day-by-day calculation', () => {
       const worthAt = (shift) => presentValue([...flows, [query.asOf, last.value]], (+answer.xirrPct! + shift) / 100);
       expect(worthAt(-0.0051) * worthAt(0.0051)).toBeLessThanOrEqual(0);
     }
+  });
+});
+
+test('a fund is booked the same among only the funds around it as among all', () => {
+  const booked = (funds, id) => replayFunds(funds).find((account) => account.fund.id === id)!.entries;
+  forAnyQuery(histories(ALL_EVENTS), (history) => {
+    const funds = fundsOf(history);
+    for (const { id } of funds) expect(booked(fundsAround(funds, id), id)).toEqual(booked(funds, id));
   });
 });
 

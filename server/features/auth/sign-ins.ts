@@ -1,5 +1,5 @@
 import { randomBytes, subtle } from 'node:crypto';
-import { and, eq, gt, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import type { SignedIn } from '@shared/contracts/auth';
 import { DAY_MS } from '@shared/dates';
 import type { Caller } from '../../access/scope';
@@ -83,14 +83,19 @@ export async function endSignInsAndCodes(db: Db, userId: string, keptSignInId?: 
 }
 
 /** Reads the caller afresh, so a change of role or team, or a disabled account, counts from the next request. */
-export async function identifyCaller(db: Db, key: SigningKey, authorization: string | undefined): Promise<Caller> {
-  const signInId = await signInIdOf(key, /^Bearer (.+)$/i.exec(authorization ?? '')?.[1] ?? '');
-  if (!signInId) throw unauthorized();
-  const [caller] = await db
+export function callerIdentifier(db: Db, key: SigningKey): (authorization: string | undefined) => Promise<Caller> {
+  // Every request runs this, so its SQL is built once. It has no name, which a connection pooler could lose.
+  const query = db
     .select({ id: users.id, role: users.role, name: users.name, teamEmail: users.teamEmail, signInId: signIns.id })
     .from(signIns)
     .innerJoin(users, eq(users.id, signIns.userId))
-    .where(and(eq(signIns.id, signInId), eq(users.disabled, false)));
-  if (!caller) throw unauthorized();
-  return caller;
+    .where(and(eq(signIns.id, sql.placeholder('signInId')), eq(users.disabled, false)))
+    .prepare('');
+
+  return async (authorization) => {
+    const signInId = await signInIdOf(key, /^Bearer (.+)$/i.exec(authorization ?? '')?.[1] ?? '');
+    const [caller] = signInId ? await query.execute({ signInId }) : [];
+    if (!caller) throw unauthorized();
+    return caller;
+  };
 }

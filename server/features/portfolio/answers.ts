@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { MEGABYTE } from '@shared/contracts/fields';
 import { type IsoDate, today } from '@shared/dates';
 import type { Db } from '../../platform/db';
-import { type Account, replayFunds } from '../../valuation';
+import type { Fund } from '../../valuation';
 import { loadFromHeadings } from './ledgers';
 import { type FundHeading, fundHeadings } from './queries';
 
@@ -21,7 +21,7 @@ export async function answerFor(
   db: Db,
   clientId: string,
   question: unknown[],
-  compute: (accounts: Account[], today: IsoDate) => unknown,
+  compute: (funds: Fund[], today: IsoDate) => unknown,
 ): Promise<string> {
   const day = today();
   const key = JSON.stringify([clientId, question]);
@@ -31,7 +31,7 @@ export async function answerFor(
   if (cached?.stamp === stamp) return cached.json;
 
   const { funds, headings } = await loadFromHeadings(db, clientId, current);
-  const json = JSON.stringify(compute(replayFunds(funds), day));
+  const json = JSON.stringify(compute(funds, day));
   if (headings === current) cache.set(key, { stamp, json });
   return json;
 }

@@ -6,13 +6,16 @@ import { found, invalid } from '../../http/errors';
 import {
   type Account,
   fundPerformance,
+  fundsAround,
   listedRows,
   portfolioPerformance,
   realizedGains,
+  replayFunds,
   valuedTransactions,
 } from '../../valuation';
 import { answerFor } from './answers';
 import { gainsCsv } from './gains-csv';
+import { loadLedgers } from './ledgers';
 import { benchmarkScheme, ownerOfFund } from './queries';
 import { benchmarkComparison, loadAccounts, setBenchmark } from './service';
 
@@ -24,7 +27,7 @@ export const portfolioEndpoints = [
       db,
       await resolveClient(db, caller, clientId),
       ['portfolio', range, asOf],
-      (accounts, day) => portfolioPerformance(accounts, { range, asOf, today: day }),
+      (funds, day) => portfolioPerformance(replayFunds(funds), { range, asOf, today: day }),
     );
     return new ReadyJson(json);
   }),
@@ -32,15 +35,16 @@ export const portfolioEndpoints = [
   endpoint(portfolioRoutes.fundPerformance, async ({ db, caller, params: { id }, query }) => {
     const { range, asOf } = query;
     const clientId = await ownerOfFund(db, caller, id, query.clientId);
-    const json = await answerFor(db, clientId, ['fund', id, range, asOf], (accounts, day) => ({
+    const json = await answerFor(db, clientId, ['fund', id, range, asOf], (funds, day) => ({
       clientId,
-      ...fundPerformance(accountOf(accounts, id), { range, asOf, today: day }),
+      ...fundPerformance(accountOf(replayFunds(fundsAround(funds, id)), id), { range, asOf, today: day }),
     }));
     return new ReadyJson(json);
   }),
 
   endpoint(portfolioRoutes.fundTransactions, async ({ db, caller, params: { id }, query }) => {
-    const accounts = await loadAccounts(db, await ownerOfFund(db, caller, id, query.clientId));
+    const funds = await loadLedgers(db, await ownerOfFund(db, caller, id, query.clientId));
+    const accounts = replayFunds(fundsAround(funds, id));
     const account = accountOf(accounts, id);
     const listed = listedRows(account, { asOf: query.asOf, today: today() });
     const from = query.cursor ? listed.findIndex(({ row }) => row.id === query.cursor) : 0;

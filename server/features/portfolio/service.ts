@@ -26,7 +26,7 @@ export async function currentFundValues(db: Db, clientId: string): Promise<Map<s
 
 export async function currentSummary(db: Db, clientId: string): Promise<PortfolioSummary> {
   return JSON.parse(
-    await answerFor(db, clientId, ['summary'], (accounts, day) => portfolioSummary(accounts, { today: day })),
+    await answerFor(db, clientId, ['summary'], (funds, day) => portfolioSummary(replayFunds(funds), { today: day })),
   );
 }
 
