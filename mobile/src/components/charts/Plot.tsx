@@ -5,7 +5,7 @@ import { fonts, useColors } from '../../theme';
 import type { ChartData } from './data';
 import type { ChartLayout } from './geometry/layout';
 import { placeMarks } from './geometry/marks';
-import { useLines } from './linesModule';
+import { Lines } from './Lines';
 import { MarkGlyph } from './Marks';
 
 /** Lets a mark on the first day overhang the plot. */
@@ -14,7 +14,6 @@ const BLEED = 10;
 /** Everything that stays still while the cursor moves, and so is drawn once. */
 export const Plot = memo(function Plot({ data, layout }: { data: ChartData; layout: ChartLayout }): ReactElement {
   const colors = useColors();
-  const lines = useLines();
   const { width, height, plotWidth, scale } = layout;
   const label = { fill: colors.muted, fontSize: 11, fontFamily: fonts.regular };
 
@@ -37,7 +36,7 @@ export const Plot = memo(function Plot({ data, layout }: { data: ChartData; layo
             {tick.label}
           </SvgText>
         ))}
-        {lines && <lines.Lines layout={layout} motion={data.motion} />}
+        <Lines layout={layout} motion={data.motion} />
         {placeMarks(data.marks, layout).map((mark) => (
           <MarkGlyph key={`${mark.kind}${mark.x}`} {...mark} />
         ))}

@@ -45,7 +45,7 @@ export function FundList({ funds, onOpen }: FundListProps): ReactElement {
                   fund={fund}
                   order={order}
                   color={colorOfRank(held.indexOf(fund))}
-                  onPress={() => onOpen(fund.id)}
+                  onOpen={onOpen}
                 />
               ))}
             </Divided>

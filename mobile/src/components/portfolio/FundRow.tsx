@@ -1,7 +1,7 @@
 import type { FundSummary } from '@shared/contracts/portfolio';
 import { formatDate, formatPercent } from '@shared/format';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
 import { type ColorName, space } from '../../theme';
@@ -16,10 +16,19 @@ interface FundRowProps {
   color: ColorName;
   /** The row shows the figure that the list is sorted by. */
   order: FundOrder;
-  onPress: () => void;
+  onOpen: (id: string) => void;
 }
 
-export function FundRow({ fund, color, order, onPress }: FundRowProps): ReactElement {
+/** Each range's answer has its own copy of a fund, which differs only in figures that a row doesn't show. */
+const shownPart = ({ rangeGainInr: _gain, twrPct: _return, ...shown }: FundSummary): string => JSON.stringify(shown);
+
+const looksTheSame = (a: FundRowProps, b: FundRowProps): boolean =>
+  a.color === b.color &&
+  a.order === b.order &&
+  a.onOpen === b.onOpen &&
+  (a.fund === b.fund || shownPart(a.fund) === shownPart(b.fund));
+
+export const FundRow = memo(function FundRow({ fund, color, order, onOpen }: FundRowProps): ReactElement {
   const money = useMoney();
   const result =
     order === 'Gain'
@@ -28,7 +37,7 @@ export function FundRow({ fund, color, order, onPress }: FundRowProps): ReactEle
   const isUnused = fund.firstDate === null;
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => onOpen(fund.id)} style={styles.row}>
       <FundHeading name={fund.name} amount={fund.currentValueInr} />
       <Row>
         <Swatch color={color} />
@@ -60,7 +69,7 @@ export function FundRow({ fund, color, order, onPress }: FundRowProps): ReactEle
       )}
     </Touchable>
   );
-}
+}, looksTheSame);
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingVertical: space.md },

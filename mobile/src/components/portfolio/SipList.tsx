@@ -2,12 +2,17 @@ import { type Sip, SIP_STATUS_LABELS, type SipList as Sips } from '@shared/contr
 import { formatCount, formatDate } from '@shared/format';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useMoney } from '../../hooks/useMoney';
 import { Card, DateTile, ListRow, Pill, Section, Text } from '../ui';
 import { isZero } from './figures/figure';
 
-export function SipList({ sips, onOpenFund }: { sips: Sips; onOpenFund: (id: string) => void }): ReactElement | null {
+interface SipListProps {
+  sips: Sips;
+  onOpenFund: (id: string) => void;
+}
+
+export const SipList = memo(function SipList({ sips, onOpenFund }: SipListProps): ReactElement | null {
   const money = useMoney();
   const { items, monthlyTotalInr } = sips;
   if (items.length === 0) return null;
@@ -28,7 +33,7 @@ export function SipList({ sips, onOpenFund }: { sips: Sips; onOpenFund: (id: str
       </Card>
     </Section>
   );
-}
+});
 
 export function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): ReactElement {
   const money = useMoney();

@@ -1,5 +1,6 @@
 import { type PortfolioPerformance, type Range, RANGES } from '@shared/contracts/portfolio';
 import { DEFAULT_RANGE, useEveryRange, usePerformance } from '../../../api/portfolio';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Query } from '../../../lib/query';
 import { useNav } from '../../../navigation';
 
@@ -24,7 +25,7 @@ export function useView({ clientId, asOf, range: named }: ViewParams): Portfolio
     scope: { clientId, asOf },
     range: range ?? DEFAULT_RANGE,
     setRange: (next) => nav.setParams({ range: next }),
-    openFund: (id) => nav.go('Fund', { id, clientId, asOf, range }),
+    openFund: useStableCallback((id: string) => nav.go('Fund', { id, clientId, asOf, range })),
   };
 }
 
