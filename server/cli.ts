@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { setFlagsFromString } from 'node:v8';
 import { program } from 'commander';
-import { backUp, giveAdminNewPassword, restore } from './commands/store';
+import { backUp, giveAdminNewPassword, restore } from './commands';
 import { startDemo } from './demo';
 import { readConfig, settings } from './platform/config';
 import { outageBehind } from './platform/db/outage';

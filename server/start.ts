@@ -7,7 +7,7 @@ import { type Db, openDatabase } from './platform/db';
 import { startMailWorker } from './platform/mail/worker';
 import { OperatorError } from './platform/operator-error';
 import { startJobs } from './platform/schedule';
-import { upgradeStore } from './store';
+import { upgradeStore } from './upgrade';
 
 export interface RunningServer {
   url: string;

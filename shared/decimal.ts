@@ -51,6 +51,14 @@ export const fromPaise = (paise: Paise): string => fromScaled(paise, AMOUNT_PLAC
 export const fromUnits = (units: Units): string => fromScaled(units, UNIT_PLACES, 3);
 export const fromPrice = (price: Price): string => fromScaled(price, PRICE_PLACES, 2);
 
+/** A stored figure without the zeros that its column pads it with. */
+export const tidyUnits = (text: string): string => fromUnits(toUnits(text));
+export const tidyPrice = (text: string): string => fromPrice(toPrice(text));
+
+/** Adds amounts exactly. One that is missing counts as nothing. */
+export const totalOf = (amounts: readonly (string | null)[]): string =>
+  fromPaise(sum(amounts.map((amount) => toPaise(amount ?? '0'))));
+
 export const amountOf = (units: Units, nav: Price): Paise => divide(units * nav, PAISE_PER_UNIT_PRICE);
 export const unitsOf = (amount: Paise, nav: Price): Units => divide(amount * PAISE_PER_UNIT_PRICE, nav);
 export const navOf = (amount: Paise, units: Units): Price => divide(amount * PAISE_PER_UNIT_PRICE, units);

@@ -1,6 +1,6 @@
 /** Figures and dates as people in India read them. Written out because Hermes's `Intl` has gaps on iOS. */
 import { type Instant, type IsoDate, inIndia } from './dates';
-import { abs, divide, fromPaise, fromScaled, fromUnits, PRICE_PLACES, toPaise, toPrice, toUnits } from './decimal';
+import { abs, divide, fromPaise, fromScaled, PRICE_PLACES, tidyUnits, toPaise, toPrice } from './decimal';
 
 export const NO_FIGURE = '—';
 export const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'] as const;
@@ -49,7 +49,7 @@ export function formatPercent(percent: string | null, option: SignOption = {}): 
 }
 
 /** `17,349.986` */
-export const formatUnits = (units: string): string => groupDigits(fromUnits(toUnits(units)));
+export const formatUnits = (units: string): string => groupDigits(tidyUnits(units));
 
 /** `₹95.9824`, with more decimals where the NAV has them. */
 export const formatNav = (nav: string): string => `₹${groupDigits(fromScaled(toPrice(nav), PRICE_PLACES, 4))}`;

@@ -18,9 +18,6 @@ export interface Services {
   identify(authorization: string | undefined): Promise<Caller>;
 }
 
-// For an answer of a chart's size, a stream or a higher level costs more time than the bytes that it saves.
-const QUICK_GZIP = { zlibOptions: { level: 1 }, syncThreshold: 128 * 1024 };
-
 /** Only the fields that the contract names leave the server. */
 const toJson = (route: Route, answer: unknown): string =>
   answer instanceof ReadyJson ? answer.text : JSON.stringify((route.response as z.ZodType).parse(answer));
@@ -49,7 +46,6 @@ export function mount(
   app.route({
     method: route.method,
     url: `/api${route.path}`,
-    compress: QUICK_GZIP,
     // Before the body is read, so that a stranger cannot make the server take in a large one.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');

@@ -1,7 +1,7 @@
 /** What was booked, by financial year. */
 import type { Booked, Dividend, GainsYear, RealizedGains, Sale } from '@shared/contracts/portfolio';
 import { financialYearOf, fromDayNumber } from '@shared/dates';
-import { divide, fromPaise, fromPrice, fromUnits, sum, toPaise } from '@shared/decimal';
+import { divide, fromPaise, fromPrice, fromUnits, sum, totalOf } from '@shared/decimal';
 import type { Account, Fund } from './accounts';
 import type { Entry } from './book';
 import { costOfLots, shareByUnits } from './lots';
@@ -45,12 +45,11 @@ function saleOf(booking: Booking): Sale {
 }
 
 function bookedIn(sales: readonly Sale[], dividends: readonly Dividend[]): Booked {
-  const total = (amounts: string[]): string => fromPaise(sum(amounts.map(toPaise)));
   return {
-    soldInr: total(sales.map((sale) => sale.amountInr)),
-    realizedGainInr: total(sales.map((sale) => sale.gainInr)),
-    fifoGainInr: total(sales.map((sale) => sale.fifoGainInr)),
-    dividendsInr: total(dividends.map((dividend) => dividend.amountInr)),
+    soldInr: totalOf(sales.map((sale) => sale.amountInr)),
+    realizedGainInr: totalOf(sales.map((sale) => sale.gainInr)),
+    fifoGainInr: totalOf(sales.map((sale) => sale.fifoGainInr)),
+    dividendsInr: totalOf(dividends.map((dividend) => dividend.amountInr)),
   };
 }
 

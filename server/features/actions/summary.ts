@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { ACTION_STATUSES, type ActionStatus, isOpen, OVERDUE_AFTER_DAYS, overdueBefore } from '@shared/actions';
 import type { BoardSummary, Total } from '@shared/contracts/actions';
 import { addDays, today } from '@shared/dates';
-import { fromPaise, sum, toPaise } from '@shared/decimal';
+import { fromPaise, toPaise, totalOf } from '@shared/decimal';
 import type { Caller } from '../../access/scope';
 import type { Db } from '../../platform/db';
 import { actionTallies } from './tables';
@@ -14,13 +14,13 @@ function scopeOf({ role, id, teamEmail }: Caller): string {
 
 const add = (totals: Total[]): Total => ({
   count: totals.reduce((count, total) => count + total.count, 0),
-  amountInr: fromPaise(sum(totals.map((total) => toPaise(total.amountInr)))),
+  amountInr: totalOf(totals.map((total) => total.amountInr)),
 });
 
 const negate = ({ count, amountInr }: Total): Total => ({ count: -count, amountInr: fromPaise(-toPaise(amountInr)) });
 
-const byLane = (totalOf: (lane: ActionStatus) => Total[]): Record<ActionStatus, Total> =>
-  Object.fromEntries(ACTION_STATUSES.map((lane) => [lane, add(totalOf(lane))])) as Record<ActionStatus, Total>;
+const byLane = (totalsIn: (lane: ActionStatus) => Total[]): Record<ActionStatus, Total> =>
+  Object.fromEntries(ACTION_STATUSES.map((lane) => [lane, add(totalsIn(lane))])) as Record<ActionStatus, Total>;
 
 /** Reads a few dozen tallies, however many actions there are. */
 export async function summarizeBoard(db: Db, caller: Caller): Promise<BoardSummary> {

@@ -5,7 +5,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { today } from '@shared/dates';
-import { restore } from '../../commands/store';
+import { restore } from '../../commands';
 import { seedDemo } from '../../demo';
 import { DEMO_PASSWORD } from '../../demo/people';
 import { readConfig } from '../../platform/config';

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { restore } from '../../commands/store';
+import { restore } from '../../commands';
 import { readConfig } from '../../platform/config';
 import { startServer } from '../../start';
 import { installationForTest } from '../../testing/empty-database';

@@ -4,7 +4,7 @@ import { DAY_MS, fromIndianTime } from '@shared/dates';
 import { readConfig } from '../../platform/config';
 import { readMigrations } from '../../platform/db/migrations';
 import { startServer } from '../../start';
-import { upgradeStore } from '../../store';
+import { upgradeStore } from '../../upgrade';
 import { ok } from '../../testing/api-client';
 import { databaseForTest, installationForTest } from '../../testing/empty-database';
 import { ADMIN_EMAIL, signIn } from '../../testing/firm';

@@ -1,6 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { FxRate } from '@shared/contracts/fx';
-import { fromPrice, toPrice } from '@shared/decimal';
+import { tidyPrice } from '@shared/decimal';
 import { BASE_CURRENCY, HOME_CURRENCY, type Rates } from '@shared/fx';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
@@ -8,7 +8,7 @@ import { only } from '../../platform/db/sql';
 import { holdings } from '../holdings/tables';
 import { fxRates } from './tables';
 
-const tidy = (rate: FxRate): FxRate => ({ ...rate, perUsd: fromPrice(toPrice(rate.perUsd)) });
+const tidy = (rate: FxRate): FxRate => ({ ...rate, perUsd: tidyPrice(rate.perUsd) });
 
 export async function loadRates(db: Db): Promise<Rates> {
   const rows = await db.select().from(fxRates).orderBy(fxRates.currency);

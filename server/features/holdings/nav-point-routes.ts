@@ -3,7 +3,7 @@ import { DONE } from '@shared/contracts/answers';
 import { date } from '@shared/contracts/fields';
 import { type NavPoint, navPointRoutes } from '@shared/contracts/nav-points';
 import type { IsoDate } from '@shared/dates';
-import { fromPrice, toPrice } from '@shared/decimal';
+import { tidyPrice } from '@shared/decimal';
 import type { Caller } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
 import { found, invalid } from '../../http/errors';
@@ -39,7 +39,7 @@ export const navPointEndpoints = [
       .where(and(eq(holdingNavs.holdingId, fund.id), page.after))
       .orderBy(...page.orderBy)
       .limit(page.limit);
-    return page.toList(points.map((point) => ({ ...point, nav: fromPrice(toPrice(point.nav)) })));
+    return page.toList(points.map((point) => ({ ...point, nav: tidyPrice(point.nav) })));
   }),
 
   endpoint(navPointRoutes.add, async (call) => {

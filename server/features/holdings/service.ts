@@ -8,7 +8,7 @@ import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { only } from '../../platform/db/sql';
 import { changeLedgers, lockLedger, type TransactionChange, writeLedger } from '../ledger/service';
-import { knownCodes } from '../navs/queries';
+import { isKnownScheme } from '../navs/queries';
 import { loadAccounts } from '../portfolio/service';
 import { findHolding, holdingsOf, type StoredHolding } from './queries';
 import { holdings } from './tables';
@@ -36,7 +36,7 @@ function columnsOf({ clientId, type, name, meta = {}, ...fields }: NewHolding): 
 
 async function checkScheme(db: Db, { clientId, schemeCode, meta }: Columns, ownId?: string): Promise<void> {
   if (!schemeCode) return;
-  if ((await knownCodes(db, [schemeCode])).size === 0)
+  if (!(await isKnownScheme(db, schemeCode)))
     throw invalid({ schemeCode: 'No scheme has this code. Upload a NAV file that lists it first.' });
   // Two holdings whose folios are unknown may well be in different ones.
   if (!meta.folio) return;

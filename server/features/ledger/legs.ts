@@ -1,7 +1,7 @@
 /** Between an entry, as staff type it, and the one or two rows that store it. */
 import { type EntryFields, type Figure, figureNeeds, hasOtherFund, OTHER_SIDE } from '@shared/contracts/entries';
 import type { Entry } from '@shared/contracts/ledger';
-import { amountOf, fromPaise, fromPrice, fromUnits, toPrice, toUnits } from '@shared/decimal';
+import { amountOf, fromPaise, tidyPrice, tidyUnits, toPrice, toUnits } from '@shared/decimal';
 import { eventOf, EVENTS } from '@shared/ledger';
 import type { NewTransaction, StoredTransaction } from './queries';
 
@@ -34,9 +34,6 @@ export function legsOf(holdingId: string, entry: EntryFields): Legs<NewTransacti
   ];
 }
 
-const tidyUnits = (units: string): string => fromUnits(toUnits(units));
-const tidyNav = (nav: string): string => fromPrice(toPrice(nav));
-
 export function entryOf([main, other]: Legs<Omit<StoredTransaction, 'seq' | 'linkId' | 'importId'>>): Entry {
   const inSameFund = other?.holdingId === main.holdingId;
   const shown = main.origin === 'reinvest' ? undefined : other;
@@ -44,11 +41,11 @@ export function entryOf([main, other]: Legs<Omit<StoredTransaction, 'seq' | 'lin
     ...main,
     event: inSameFund && main.origin === 'transfer' ? 'face_value' : eventOf(main),
     units: tidyUnits(main.units),
-    nav: tidyNav(main.nav),
+    nav: tidyPrice(main.nav),
     otherHoldingId: other && !inSameFund ? other.holdingId : null,
     otherDate: other && !inSameFund ? other.date : null,
     otherUnits: shown ? tidyUnits(shown.units) : null,
-    otherNav: shown ? tidyNav(shown.nav) : null,
+    otherNav: shown ? tidyPrice(shown.nav) : null,
     otherAmountInr: shown?.amountInr ?? null,
   };
 }

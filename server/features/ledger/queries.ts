@@ -1,12 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { IsoDate } from '@shared/dates';
 import type { TransactionCause, TransactionKind, TransactionOrigin } from '@shared/ledger';
 import type { Db } from '../../platform/db';
+import { inSlices, isOneOf } from '../../platform/db/sql';
 import { holdings } from '../holdings/tables';
 import { fundTransactions } from './tables';
-
-const ROWS_PER_STATEMENT = 2000;
 
 export type StoredTransaction = typeof fundTransactions.$inferSelect;
 export type ClientTransaction = StoredTransaction & { clientId: string };
@@ -40,17 +38,18 @@ export function transactionsWhere(db: Db, where: SQL | undefined): Promise<Clien
 const ofClient = (clientId: string): SQL =>
   sql`${fundTransactions.holdingId} in (select ${holdings.id} from ${holdings} where ${holdings.clientId} = ${clientId})`;
 
-/** In the order given. Gives way between statements, since one on the embedded database holds up the process. */
-export async function insertTransactions(db: Db, rows: readonly (NewTransaction & { id: string })[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await db.execute(sql`
+/** In the order given. */
+export function insertTransactions(db: Db, rows: readonly (NewTransaction & { id: string })[]): Promise<void> {
+  return inSlices(
+    db,
+    rows,
+    (slice) => sql`
       insert into fund_transactions
         (id, holding_id, date, kind, origin, cause, units, nav, amount_inr, link_id, reversed_on, import_id)
-      select * from json_to_recordset(${JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT))}::text::json) as (
+      select * from json_to_recordset(${JSON.stringify(slice)}::text::json) as (
         id uuid, "holdingId" uuid, date date, kind text, origin text, cause text, units numeric, nav numeric,
-        "amountInr" numeric, "linkId" uuid, "reversedOn" date, "importId" uuid)`);
-    await setImmediate();
-  }
+        "amountInr" numeric, "linkId" uuid, "reversedOn" date, "importId" uuid)`,
+  );
 }
 
 export async function updateTransactions(
@@ -68,7 +67,5 @@ export async function updateTransactions(
 
 export async function deleteTransactions(db: Db, clientId: string, ids: readonly string[]): Promise<void> {
   if (ids.length === 0) return;
-  await db
-    .delete(fundTransactions)
-    .where(and(sql`${fundTransactions.id} = any(${sql.param(ids)}::uuid[])`, ofClient(clientId)));
+  await db.delete(fundTransactions).where(and(isOneOf(fundTransactions.id, ids), ofClient(clientId)));
 }

@@ -1,10 +1,10 @@
 import { and, count, desc, eq, inArray, max, or, type SQL, sql } from 'drizzle-orm';
 import type { Scheme, StaleScheme } from '@shared/contracts/navs';
 import { addDays, type IsoDate, today } from '@shared/dates';
-import { fromPrice, toPrice } from '@shared/decimal';
+import { tidyPrice } from '@shared/decimal';
 import { type Caller, inScope } from '../../access/scope';
 import type { Db } from '../../platform/db';
-import { only } from '../../platform/db/sql';
+import { isOneOf, only } from '../../platform/db/sql';
 import { FRESH_NAV_DAYS } from '../../valuation/navs';
 import { holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
@@ -18,8 +18,6 @@ const hasNavSince = (day: IsoDate | SQL): SQL => sql`exists (
 
 /** AMFI goes on listing schemes for years after they close. */
 export const isOpen = hasNavSince(sql`coalesce(${schemes.describedOn}, current_date) - 30`);
-
-export const codeIsOneOf = (codes: readonly string[]): SQL => sql`${schemes.code} = any(${sql.param(codes)}::text[])`;
 
 /** Schemes by name, each with its latest NAV on or before `day`. */
 export async function schemesWhere(db: Db, condition: SQL | undefined, day: IsoDate = today()): Promise<Scheme[]> {
@@ -37,12 +35,14 @@ export async function schemesWhere(db: Db, condition: SQL | undefined, day: IsoD
     .leftJoinLateral(latest, sql`true`)
     .where(condition)
     .orderBy(name, code);
-  return rows.map((row) => ({ ...row, nav: row.nav && fromPrice(toPrice(row.nav)) }));
+  return rows.map((row) => ({ ...row, nav: row.nav && tidyPrice(row.nav) }));
 }
 
 /** The schemes with these codes, in the same order. */
 export async function schemesByCode(db: Db, codes: readonly string[]): Promise<Scheme[]> {
-  const found = new Map((await schemesWhere(db, codeIsOneOf(codes))).map((scheme) => [scheme.schemeCode, scheme]));
+  const found = new Map(
+    (await schemesWhere(db, isOneOf(schemes.code, codes))).map((scheme) => [scheme.schemeCode, scheme]),
+  );
   return codes.flatMap((code) => found.get(code) ?? []);
 }
 
@@ -74,9 +74,11 @@ export async function searchSchemes(db: Db, query: string): Promise<Scheme[]> {
 }
 
 export async function knownCodes(db: Db, codes: readonly string[]): Promise<Set<string>> {
-  const rows = await db.select({ code: schemes.code }).from(schemes).where(codeIsOneOf(codes));
+  const rows = await db.select({ code: schemes.code }).from(schemes).where(isOneOf(schemes.code, codes));
   return new Set(rows.map(({ code }) => code));
 }
+
+export const isKnownScheme = async (db: Db, code: string): Promise<boolean> => (await knownCodes(db, [code])).has(code);
 
 export async function schemeTotals(db: Db): Promise<{ schemes: number; latestDate: IsoDate | null }> {
   return only(await db.select({ schemes: count(), latestDate: max(schemes.describedOn) }).from(schemes));

@@ -3,7 +3,7 @@ import { type IsoDate, today } from '@shared/dates';
 import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import type { NavFile } from './nav-file';
-import { knownCodes } from './queries';
+import { isKnownScheme, knownCodes } from './queries';
 import { type SchemeNav, storeNavs, storeSchemes } from './store';
 
 const UPLOAD_AMFI_FIRST = "Upload AMFI's daily NAV file first.";
@@ -11,7 +11,7 @@ const UPLOAD_AMFI_FIRST = "Upload AMFI's daily NAV file first.";
 /** The scheme of rows that name none. */
 async function chosenScheme(db: Db, schemeCode: string | undefined): Promise<string> {
   if (!schemeCode) throw invalid({ schemeCode: 'This file does not say which scheme its NAVs are for. Choose one.' });
-  if ((await knownCodes(db, [schemeCode])).size === 0) {
+  if (!(await isKnownScheme(db, schemeCode))) {
     throw invalid({ schemeCode: `No scheme has the code ${schemeCode}. ${UPLOAD_AMFI_FIRST}` });
   }
   return schemeCode;

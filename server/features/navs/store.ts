@@ -1,11 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import { type SQL, sql } from 'drizzle-orm';
 import type { AssetClass } from '@shared/contracts/navs';
 import type { IsoDate } from '@shared/dates';
 import type { Db } from '../../platform/db';
-import { lock } from '../../platform/db/sql';
-
-const ROWS_PER_STATEMENT = 2000;
+import { inSlices, lock } from '../../platform/db/sql';
 
 export interface SchemeFacts {
   code: string;
@@ -29,23 +26,17 @@ function unnest<Row>(rows: readonly Row[], fields: readonly (keyof Row)[]): SQL 
   return sql`unnest(${sql.join(arrays, sql`, `)})`;
 }
 
-/** Gives way between statements, since one on the embedded database holds up the whole process. */
-async function inSlices<Row>(db: Db, rows: readonly Row[], statementFor: (slice: Row[]) => SQL): Promise<void> {
-  // Two uploads at once would otherwise lock the same schemes in different orders.
-  await lock(db, 'navs');
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await db.execute(statementFor(rows.slice(start, start + ROWS_PER_STATEMENT)));
-    await setImmediate();
-  }
-}
+/** Two uploads at once would otherwise lock the same schemes in different orders. */
+const takeTurn = (db: Db): Promise<void> => lock(db, 'navs');
 
 /**
  * Adds schemes, or updates those last described on or before `describedOn`. What is left out stays as it was, and so
  * does a name that the new one merely shortens: AMFI leaves the plan and option of many schemes blank.
  */
-export function storeSchemes(db: Db, facts: readonly SchemeFacts[], describedOn: IsoDate | null): Promise<void> {
+export async function storeSchemes(db: Db, facts: readonly SchemeFacts[], describedOn: IsoDate | null): Promise<void> {
   const fields = ['code', 'name', 'isin', 'reinvestIsin', 'fundHouse', 'assetClass', 'category'] as const;
-  return inSlices(
+  await takeTurn(db);
+  await inSlices(
     db,
     facts,
     (slice) => sql`
@@ -64,8 +55,9 @@ export function storeSchemes(db: Db, facts: readonly SchemeFacts[], describedOn:
 }
 
 /** Stores NAVs of known schemes, at most one for each scheme and day. One for a stored day replaces it. */
-export function storeNavs(db: Db, navs: readonly SchemeNav[]): Promise<void> {
-  return inSlices(
+export async function storeNavs(db: Db, navs: readonly SchemeNav[]): Promise<void> {
+  await takeTurn(db);
+  await inSlices(
     db,
     navs,
     (slice) => sql`

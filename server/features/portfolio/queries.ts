@@ -3,6 +3,7 @@ import type { BenchmarkScheme } from '@shared/contracts/portfolio';
 import { type Caller, inScope } from '../../access/scope';
 import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
+import { isOneOf } from '../../platform/db/sql';
 import type { Fund, StoredRow } from '../../valuation';
 import { holdings } from '../holdings/tables';
 import { schemes } from '../navs/tables';
@@ -68,7 +69,7 @@ export async function navRevisions(db: Db, codes: string[]): Promise<Map<string,
   const rows = await db
     .select({ code: schemes.code, revision: schemes.revision })
     .from(schemes)
-    .where(sql`${schemes.code} = any(${sql.param(codes)}::text[])`);
+    .where(isOneOf(schemes.code, codes));
   return new Map(rows.map(({ code, revision }) => [code, revision]));
 }
 

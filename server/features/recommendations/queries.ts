@@ -1,14 +1,12 @@
 import { and, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 import type { List } from '@shared/contracts/answers';
-import { id } from '@shared/contracts/fields';
 import type { Recommendation, recommendationRoutes, RecommendationSummary } from '@shared/contracts/recommendations';
 import type { ParsedRequestOf } from '@shared/contracts/route';
-import { fromPrice, fromUnits, toPrice, toUnits } from '@shared/decimal';
+import { tidyPrice, tidyUnits } from '@shared/decimal';
 import { type Caller, inScope, ofClientOrScope } from '../../access/scope';
 import { found } from '../../http/errors';
-import { type PageRequest, paging } from '../../http/paging';
+import { type PageRequest, pagingByTime } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { lock, only } from '../../platform/db/sql';
 import { outbox } from '../../platform/mail/tables';
@@ -76,15 +74,13 @@ async function selectSummaries(
     ...row,
     executed: executed && {
       ...executed,
-      units: fromUnits(toUnits(executed.units)),
-      nav: fromPrice(toPrice(executed.nav)),
+      units: tidyUnits(executed.units),
+      nav: tidyPrice(executed.nav),
     },
   }));
 }
 
 export type Order = [by: 'createdAt' | 'decidedAt' | 'closedAt', direction: 'asc' | 'desc'];
-
-const cursorMoment = z.iso.datetime().refine((moment) => moment >= '1900');
 
 export async function pageOfSummaries(
   db: Db,
@@ -92,10 +88,7 @@ export async function pageOfSummaries(
   [by, direction]: Order,
   request: PageRequest,
 ): Promise<List<RecommendationSummary>> {
-  const page = paging<RecommendationSummary>(request, direction, [
-    [recommendations[by], cursorMoment, (row) => row[by] ?? ''],
-    [recommendations.id, id, (row) => row.id],
-  ]);
+  const page = pagingByTime(request, direction, recommendations, by);
   return page.toList(await selectSummaries(db, and(where, page.after), page));
 }
 

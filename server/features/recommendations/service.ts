@@ -5,7 +5,7 @@ import { type Caller, resolveClient } from '../../access/scope';
 import { conflict, invalid, notFound } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
-import { schemes } from '../navs/tables';
+import { isKnownScheme } from '../navs/queries';
 import { holdSession } from '../sessions/queries';
 import { lockRecommendation, saveNextVersion } from './queries';
 import { type RecommendationRow, recommendations } from './tables';
@@ -30,7 +30,7 @@ async function checkLinks(
 ): Promise<void> {
   await resolveClient(db, caller, clientId);
   if (sessionId) await holdSession(db, clientId, sessionId);
-  if (schemeCode && !(await db.$count(schemes, eq(schemes.code, schemeCode)))) {
+  if (schemeCode && !(await isKnownScheme(db, schemeCode))) {
     throw invalid({ schemeCode: 'No scheme has this code. Upload a NAV file that lists it.' });
   }
 }

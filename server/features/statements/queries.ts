@@ -1,6 +1,7 @@
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or, sql } from 'drizzle-orm';
 import type { StatementImport } from '@shared/contracts/statements';
 import type { Db } from '../../platform/db';
+import { isOneOf } from '../../platform/db/sql';
 import { holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
 import { schemes } from '../navs/tables';
@@ -37,10 +38,7 @@ export async function insertAmendments(db: Db, amendments: readonly Amendment[])
 }
 
 export async function rememberedChoices(db: Db, keys: readonly string[]): Promise<Map<string, FundChoice>> {
-  const rows = await db
-    .select()
-    .from(fundChoices)
-    .where(sql`${fundChoices.key} = any(${sql.param(keys)}::text[])`);
+  const rows = await db.select().from(fundChoices).where(isOneOf(fundChoices.key, keys));
   return new Map(rows.map((choice) => [choice.key, choice]));
 }
 
@@ -53,11 +51,10 @@ export async function rememberChoices(db: Db, choices: readonly FundChoice[]): P
 
 /** An ISIN may be either of a scheme's two, and AMFI gives a few to more than one scheme. */
 export async function codesByIsin(db: Db, isins: readonly string[]): Promise<Map<string, string[]>> {
-  const wanted = sql`any(${sql.param(isins)}::text[])`;
   const rows = await db
     .select({ code: schemes.code, isin: schemes.isin, reinvestIsin: schemes.reinvestIsin })
     .from(schemes)
-    .where(sql`${schemes.isin} = ${wanted} or ${schemes.reinvestIsin} = ${wanted}`);
+    .where(or(isOneOf(schemes.isin, isins), isOneOf(schemes.reinvestIsin, isins)));
   const codesOf = (isin: string): string[] =>
     rows.filter((row) => row.isin === isin || row.reinvestIsin === isin).map(({ code }) => code);
   return new Map(isins.map((isin) => [isin, codesOf(isin)]));

@@ -1,6 +1,9 @@
 import { ilike, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { setImmediate } from 'node:timers/promises';
 import type { Db } from '.';
+
+const ROWS_PER_STATEMENT = 2000;
 
 /** The row of a statement that always gives one, such as an insert. */
 export function only<Row>([row]: Row[]): Row {
@@ -18,3 +21,15 @@ export async function lock(db: Db, key: string): Promise<void> {
 }
 
 export const inMilliseconds = (ms: number): SQL<string> => sql`now() + ${ms} * interval '1 millisecond'`;
+
+/** As `inArray`, with the list as one parameter, so that it may be of any length. */
+export const isOneOf = (column: PgColumn, values: readonly string[]): SQL =>
+  sql`${column} = any(${sql.param(values)}::${sql.raw(column.getSQLType())}[])`;
+
+/** Gives way between statements, since one on the embedded database holds up the whole process. */
+export async function inSlices<Row>(db: Db, rows: readonly Row[], statementFor: (slice: Row[]) => SQL): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    await db.execute(statementFor(rows.slice(start, start + ROWS_PER_STATEMENT)));
+    await setImmediate();
+  }
+}

@@ -2,22 +2,22 @@
 import { existsSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { sql } from 'drizzle-orm';
-import { resetAdmin } from '../features/auth/reset-admin';
-import { listTables } from '../features/backups/catalog';
-import { requestBackup } from '../features/backups/handover';
-import { keepBackup } from '../features/backups/kept';
-import { checkBackup } from '../features/backups/read';
-import { restoreBackup } from '../features/backups/restore';
-import { writeBackup } from '../features/backups/write';
-import { users } from '../features/users/tables';
-import type { Config } from '../platform/config';
-import { type Db, openDatabase } from '../platform/db';
-import { databaseFolder } from '../platform/db/embedded';
-import { StoreInUse } from '../platform/db/embedded/directory';
-import { schemaVersion } from '../platform/db/migrations';
-import { APPLICATION_NAME } from '../platform/db/postgres';
-import { OperatorError } from '../platform/operator-error';
-import { upgradeStore } from '../store';
+import { resetAdmin } from './features/auth/reset-admin';
+import { listTables } from './features/backups/catalog';
+import { requestBackup } from './features/backups/handover';
+import { keepBackup } from './features/backups/kept';
+import { checkBackup } from './features/backups/read';
+import { restoreBackup } from './features/backups/restore';
+import { writeBackup } from './features/backups/write';
+import { users } from './features/users/tables';
+import type { Config } from './platform/config';
+import { type Db, openDatabase } from './platform/db';
+import { databaseFolder } from './platform/db/embedded';
+import { StoreInUse } from './platform/db/embedded/directory';
+import { schemaVersion } from './platform/db/migrations';
+import { APPLICATION_NAME } from './platform/db/postgres';
+import { OperatorError } from './platform/operator-error';
+import { upgradeStore } from './upgrade';
 
 async function withDatabase<Result>(config: Config, work: (db: Db) => Promise<Result>): Promise<Result> {
   const { db, close } = await openDatabase(config);
