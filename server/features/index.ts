@@ -10,6 +10,7 @@ import { dashboardEndpoints } from './dashboard/routes';
 import { fxEndpoints } from './fx/routes';
 import { holdingEndpoints } from './holdings/routes';
 import { ledgerEndpoints } from './ledger/routes';
+import { navPointEndpoints } from './nav-points/routes';
 import { navEndpoints } from './navs/routes';
 import { portfolioEndpoints } from './portfolio/routes';
 import { recommendationEndpoints } from './recommendations/routes';
@@ -29,6 +30,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...navEndpoints,
   ...statementEndpoints,
   ...holdingEndpoints,
+  ...navPointEndpoints,
   ...ledgerEndpoints,
   ...sipEndpoints,
   ...fxEndpoints,

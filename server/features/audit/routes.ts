@@ -1,42 +1,11 @@
-import { and, eq, getTableColumns, inArray, isNull, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
-import type { List } from '@shared/contracts/answers';
-import { type AuditEntry, auditRoutes } from '@shared/contracts/audit';
+import { auditRoutes } from '@shared/contracts/audit';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
-import { type PageRequest, paging } from '../../http/paging';
-import type { Db } from '../../platform/db';
-import { users } from '../users/tables';
-import { auditLog } from './tables';
-
-/** Read as JSON numbers, amounts would become floats. */
-const withNumbersAsText = (row: PgColumn): SQL<AuditEntry['before']> => sql`(
-  select jsonb_object_agg(key, case jsonb_typeof(value) when 'number' then to_jsonb(value::text) else value end)
-  from jsonb_each(${row}))`;
-
-async function listEntries(db: Db, where: SQL | undefined, request: PageRequest): Promise<List<AuditEntry>> {
-  const page = paging<{ id: number }>(request, 'desc', [[auditLog.id, z.int(), (row) => row.id]]);
-  const rows = await db
-    .select({
-      ...getTableColumns(auditLog),
-      actorName: users.name,
-      before: withNumbersAsText(auditLog.before),
-      after: withNumbersAsText(auditLog.after),
-    })
-    .from(auditLog)
-    .leftJoin(users, eq(users.id, auditLog.actorId))
-    .where(and(where, page.after))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
-  return page.toList(rows);
-}
+import { listClientChanges, listRateChanges } from './queries';
 
 export const auditEndpoints = [
   endpoint(auditRoutes.ofClient, async ({ db, caller, query }) =>
-    listEntries(db, eq(auditLog.clientId, await resolveClient(db, caller, query.clientId)), query),
+    listClientChanges(db, await resolveClient(db, caller, query.clientId), query),
   ),
-  endpoint(auditRoutes.ofRates, ({ db, query }) =>
-    listEntries(db, and(isNull(auditLog.clientId), inArray(auditLog.record, ['scheme_navs', 'fx_rates'])), query),
-  ),
+  endpoint(auditRoutes.ofRates, ({ db, query }) => listRateChanges(db, query)),
 ];

@@ -1,9 +1,9 @@
-import { and, count, desc, eq } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 import type { Dashboard } from '@shared/contracts/dashboard';
 import { isUpcoming } from '@shared/sessions';
 import type { Db } from '../../platform/db';
 import { recommendations } from '../recommendations/tables';
-import { reports } from '../reports/tables';
+import { listReports } from '../reports/queries';
 import { sessions } from '../sessions/tables';
 import { todos } from '../todos/tables';
 
@@ -36,11 +36,6 @@ export async function nextSession(db: Db, clientId: string): Promise<Dashboard['
 }
 
 export async function latestReport(db: Db, clientId: string): Promise<Dashboard['latestReport']> {
-  const [latest] = await db
-    .select()
-    .from(reports)
-    .where(eq(reports.clientId, clientId))
-    .orderBy(desc(reports.periodEnd), desc(reports.publishedAt))
-    .limit(1);
+  const [latest] = await listReports(db, clientId);
   return latest ?? null;
 }

@@ -1,7 +1,9 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { FxRate } from '@shared/contracts/fx';
 import { tidyPrice } from '@shared/decimal';
 import { BASE_CURRENCY, HOME_CURRENCY, type Rates } from '@shared/fx';
+import { type Caller, inScope } from '../../access/scope';
+import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { only } from '../../platform/db/sql';
@@ -24,12 +26,16 @@ export async function storeRate(db: Db, currency: string, perUsd: string): Promi
   return tidy(only(rows));
 }
 
-/** The rates that it takes to value the forex among some holdings. */
-export async function neededCurrencies(db: Db, where?: SQL): Promise<string[]> {
+export async function deleteRate(db: Db, currency: string): Promise<void> {
+  found(await db.delete(fxRates).where(eq(fxRates.currency, currency)).returning());
+}
+
+/** The rates that it takes to value the forex of the caller's clients or, with no caller, the whole firm's. */
+export async function neededCurrencies(db: Db, caller?: Caller): Promise<string[]> {
   const held = await db
     .selectDistinct({ currency: holdings.currency })
     .from(holdings)
-    .where(and(eq(holdings.type, 'forex'), where))
+    .where(and(eq(holdings.type, 'forex'), caller && inScope(caller, holdings.clientId)))
     .orderBy(holdings.currency);
   if (held.length === 0) return [];
   return [HOME_CURRENCY, ...held.flatMap(({ currency }) => (currency && currency !== BASE_CURRENCY ? currency : []))];

@@ -1,19 +1,15 @@
-import { eq } from 'drizzle-orm';
 import { DONE } from '@shared/contracts/answers';
 import { fxRoutes } from '@shared/contracts/fx';
 import { BASE_CURRENCY } from '@shared/fx';
-import { inScope } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
-import { conflict, found, invalid } from '../../http/errors';
+import { conflict, invalid } from '../../http/errors';
 import { wholeList } from '../../http/paging';
-import { holdings } from '../holdings/tables';
-import { loadRates, neededCurrencies, storeRate } from './queries';
-import { fxRates } from './tables';
+import { deleteRate, loadRates, neededCurrencies, storeRate } from './queries';
 
 export const fxEndpoints = [
   endpoint(fxRoutes.list, async ({ db, caller }) => {
     const rates = await loadRates(db);
-    const needed = await neededCurrencies(db, inScope(caller, holdings.clientId));
+    const needed = await neededCurrencies(db, caller);
     return { ...wholeList([...rates.values()]), missing: needed.filter((currency) => !rates.has(currency)) };
   }),
 
@@ -24,7 +20,7 @@ export const fxEndpoints = [
   }),
 
   endpoint(fxRoutes.remove, async ({ db, params: { currency } }) => {
-    found(await db.delete(fxRates).where(eq(fxRates.currency, currency)).returning());
+    await deleteRate(db, currency);
     if ((await neededCurrencies(db)).includes(currency))
       throw conflict(`Holdings are valued with the ${currency} rate.`);
     return DONE;

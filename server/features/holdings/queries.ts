@@ -1,10 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { HoldingType } from '@shared/contracts/holding-details';
-import type { NavPoint } from '@shared/contracts/nav-points';
 import { type Caller, inScope } from '../../access/scope';
 import { found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
-import { holdingNavs, holdings } from './tables';
+import { holdings } from './tables';
 
 export type StoredHolding = typeof holdings.$inferSelect;
 
@@ -29,14 +28,4 @@ export function holdingsOf(db: Db, clientId: string, type?: HoldingType | null):
     .from(holdings)
     .where(and(eq(holdings.clientId, clientId), type ? eq(holdings.type, type) : undefined))
     .orderBy(holdings.name, holdings.id);
-}
-
-/** The last point for a day stands. Gives how many do. */
-export async function storeNavPoints(db: Db, holdingId: string, points: readonly NavPoint[]): Promise<number> {
-  const byDay = new Map(points.map((point) => [point.date, { holdingId, date: point.date, nav: point.nav }]));
-  await db
-    .insert(holdingNavs)
-    .values([...byDay.values()])
-    .onConflictDoUpdate({ target: [holdingNavs.holdingId, holdingNavs.date], set: { nav: sql`excluded.nav` } });
-  return byDay.size;
 }

@@ -2,7 +2,6 @@ import { DONE } from '@shared/contracts/answers';
 import { holdingRoutes } from '@shared/contracts/holdings';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
-import { navPointEndpoints } from './nav-point-routes';
 import { findHolding, holdingsOf } from './queries';
 import { createHolding, deleteHolding, lockHolding, updateHolding } from './service';
 import { valuedList, valueHolding } from './values';
@@ -29,6 +28,4 @@ export const holdingEndpoints = [
     await deleteHolding(db, await lockHolding(db, caller, params.id));
     return DONE;
   }),
-
-  ...navPointEndpoints,
 ];

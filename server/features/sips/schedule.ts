@@ -36,7 +36,7 @@ export function instalmentsBefore(schedule: Schedule, day: IsoDate): Instalment[
   return [...schedule.earlier, ...dates.map((date) => ({ date, amountInr: schedule.amountInr }))];
 }
 
-type Terms = Partial<Pick<Schedule, 'amountInr' | 'frequency' | 'status'>> & { nextDate?: IsoDate };
+export type Terms = Partial<Pick<Schedule, 'amountInr' | 'frequency' | 'status'>> & { nextDate?: IsoDate };
 
 /** New terms apply from today, or from the next date where one is given. */
 export function withTerms(schedule: Schedule, { nextDate, ...terms }: Terms, today: IsoDate): Schedule {

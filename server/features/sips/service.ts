@@ -1,28 +1,24 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { type Sip, SIP_STATUSES, type SipList } from '@shared/contracts/sips';
+import type { ParsedRequestOf } from '@shared/contracts/route';
+import { and, eq } from 'drizzle-orm';
+import { type Sip, SIP_STATUSES, type SipList, type sipRoutes } from '@shared/contracts/sips';
 import { addDays, type IsoDate, today } from '@shared/dates';
 import { divide, fromPaise, sum, toPaise } from '@shared/decimal';
 import { type Caller, inScope } from '../../access/scope';
-import { conflict, found } from '../../http/errors';
+import { conflict, found, notFound } from '../../http/errors';
 import { wholeList } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import type { Fund } from '../../valuation';
+import { findFund } from '../holdings/queries';
+import { lockHolding } from '../holdings/service';
 import { holdings } from '../holdings/tables';
 import { lockLedger, writeLedger } from '../ledger/service';
 import { loadLedgers } from '../portfolio/ledgers';
 import { allotmentOf, unrecorded } from './matching';
-import { datesAround, instalmentsBefore, MONTHS_APART } from './schedule';
+import { insertSip, saveSip, sipsWhere, type StoredSip } from './queries';
+import { anchoredOn, datesAround, instalmentsBefore, MONTHS_APART, type Terms, withTerms } from './schedule';
 import { sips } from './tables';
 
-type StoredSip = typeof sips.$inferSelect & { clientId: string };
-
-const sipsWhere = (db: Db, where: SQL | undefined): Promise<StoredSip[]> =>
-  db
-    .select({ ...getTableColumns(sips), clientId: holdings.clientId })
-    .from(sips)
-    .innerJoin(holdings, eq(holdings.id, sips.holdingId))
-    .where(where)
-    .orderBy(holdings.name, sips.id);
+type NewSip = ParsedRequestOf<typeof sipRoutes.create>['body'];
 
 /** A fund's SIPs are read together, since they draw on the same rows. */
 function describe(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
@@ -74,14 +70,28 @@ export async function lockSip(db: Db, caller: Caller, id: string): Promise<Store
   return found(await sipsWhere(db, inReach));
 }
 
+export async function startSip(
+  db: Db,
+  caller: Caller,
+  { nextDate, status = 'active', ...fields }: NewSip,
+): Promise<Sip> {
+  await lockHolding(db, caller, fields.holdingId);
+  const { clientId } = await findFund(db, caller, fields.holdingId);
+  if (fields.clientId && fields.clientId !== clientId) throw notFound();
+  return getSip(db, { id: await insertSip(db, { ...fields, status, ...anchoredOn(nextDate) }), clientId });
+}
+
+export async function changeTerms(db: Db, sip: StoredSip, terms: Terms): Promise<void> {
+  // A form sends back the date that it showed, and 28 February must not end a run of 31sts.
+  const nextDate = terms.nextDate === (await getSip(db, sip)).nextDate ? undefined : terms.nextDate;
+  await saveSip(db, sip.id, withTerms(sip, { ...terms, nextDate }, today()));
+}
+
 export async function settleInstalment(db: Db, sip: StoredSip, date: IsoDate, skipped: boolean): Promise<void> {
   const due = (await getSip(db, sip)).due.find((instalment) => instalment.date === date);
   if (!due) throw conflict('This instalment is not due, or is already recorded.');
   if (skipped) {
-    await db
-      .update(sips)
-      .set({ skippedDates: [...sip.skippedDates, date] })
-      .where(eq(sips.id, sip.id));
+    await saveSip(db, sip.id, { skippedDates: [...sip.skippedDates, date] });
     return;
   }
   if (!due.allotment) throw conflict('There is no NAV for this instalment yet. Enter it as a transaction.');

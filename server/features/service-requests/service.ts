@@ -1,0 +1,27 @@
+import { eq } from 'drizzle-orm';
+import type { ServiceRequest } from '@shared/contracts/service-requests';
+import { REQUEST_MOVES, type RequestStatus } from '@shared/service-requests';
+import { requireMove } from '../../access/moves';
+import type { Caller } from '../../access/scope';
+import type { Db } from '../../platform/db';
+import { NOW } from '../../platform/db/columns';
+import { only } from '../../platform/db/sql';
+import { getRequest, lockRequest } from './queries';
+import { serviceRequests } from './tables';
+
+export async function raiseRequest(
+  db: Db,
+  client: Caller,
+  fields: Pick<ServiceRequest, 'category' | 'subject' | 'description'>,
+): Promise<ServiceRequest> {
+  const raised = db.insert(serviceRequests).values({ ...fields, clientId: client.id });
+  return { ...only(await raised.returning()), clientName: client.name };
+}
+
+export async function moveRequest(db: Db, caller: Caller, id: string, status: RequestStatus): Promise<ServiceRequest> {
+  const request = await lockRequest(db, caller, id);
+  requireMove(REQUEST_MOVES, request, status, caller.role);
+  const resolvedAt = { open: null, in_progress: null, resolved: NOW, closed: request.resolvedAt }[status];
+  await db.update(serviceRequests).set({ status, resolvedAt, updatedAt: NOW }).where(eq(serviceRequests.id, id));
+  return getRequest(db, caller, id);
+}
