@@ -12,9 +12,9 @@ async function inEachView(page: Page, check: () => Promise<void>) {
   for (const view of [
     'Kadamba Flexi Cap Fund ₹',
     'What changed?',
-    'Is it any good?',
-    'Where is it?',
-    'What did I book?',
+    'How does it compare?',
+    'How is it spread?',
+    'What gains have I taken?',
     'Does it match',
   ]) {
     await ask(page, view);
@@ -71,7 +71,7 @@ test('is it any good: the firm picks a benchmark, and the client sees the differ
   await expect(screenOf(page).getByText('AMFI code 990501')).toBeVisible();
 
   await signIn(page, firm.client, '/portfolio');
-  await ask(page, 'Is it any good?');
+  await ask(page, 'How does it compare?');
   await expect(screenOf(page).getByText('The benchmark doesn’t cover this range')).toBeVisible();
   await page.getByRole('tab', { name: '1M' }).click();
   await expect(figure(page, 'Behind the benchmark')).toContainText('−₹230.00');
@@ -80,7 +80,7 @@ test('is it any good: the firm picks a benchmark, and the client sees the differ
 });
 
 test('where is it: a share unfolds into its funds', async ({ page }) => {
-  await ask(page, 'Where is it?');
+  await ask(page, 'How is it spread?');
   await page.getByRole('tab', { name: 'Fund house' }).click();
   await ask(page, '100.00%');
   await ask(page, 'Amaltas Fund');
@@ -88,7 +88,7 @@ test('where is it: a share unfolds into its funds', async ({ page }) => {
 });
 
 test('what did I book: each sale by year, its lots, and the spreadsheet', async ({ page }) => {
-  await ask(page, 'What did I book?');
+  await ask(page, 'What gains have I taken?');
   await page.getByRole('radio', { name: '2025-26' }).click();
   await ask(page, '2 Feb 2026 · held 28 days');
   await expect(page.getByRole('dialog')).toContainText('Bought 5 Jan 2026');

@@ -26,6 +26,9 @@
         outline: 2px solid #c78300;
         outline-offset: 1px;
       }
+      h1:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -73,6 +73,8 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 8, card: 12, sheet: 20, round: 999 } as const;
 
 export const TOUCH_TARGET = 44;
+export const SMALL_PHONE_UNDER = 350;
+export const PHONE_UNDER = 600;
 /** From this window width the tab bar becomes a side rail. */
 export const WIDE_FROM = 900;
 export const READABLE_WIDTH = 720;

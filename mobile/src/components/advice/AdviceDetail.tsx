@@ -4,7 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { Card, Money, Notice, Row, Section, Stack, Text, ValueRow } from '../ui';
+import { Card, Headline, Money, Notice, Row, Section, Stack, Text, ValueRow } from '../ui';
 import { sessionLabel } from './wording';
 
 interface Props {
@@ -15,9 +15,7 @@ export function AdviceHeading({ advice, children }: Props & { children: ReactNod
   return (
     <Stack>
       <Row wrap>{children}</Row>
-      <Text role="heading" aria-level={2} variant="heading" selectable>
-        {advice.title}
-      </Text>
+      <Headline>{advice.title}</Headline>
     </Stack>
   );
 }

@@ -12,16 +12,16 @@ export function HoldingRow({ holding, onPress }: { holding: Holding; onPress: ()
   const { icon, tone } = HOLDING_LOOKS[type];
   const oldNavDate = fund?.navStale && !fund.closed ? fund.navDate : null;
   const oldNav = oldNavDate && <Pill tone="accent" label={`NAV of ${formatDate(oldNavDate)}`} />;
+  const units = fund && (fund.closed ? 'No units left' : `${money.units(fund.units)} units`);
   return (
     <ListRow
       icon={icon}
       tone={fund?.closed ? 'neutral' : tone}
+      longTitle
       title={name}
       subtitle={summaryOf(holding, money)}
       value={currentValueInr === null ? <Pill tone="accent" label={NO_RATE} /> : <Money amount={currentValueInr} />}
-      detail={
-        type === 'forex' ? foreignAmountOf(holding, money) : (oldNav ?? (fund && `${money.units(fund.units)} units`))
-      }
+      detail={type === 'forex' ? foreignAmountOf(holding, money) : (oldNav ?? units)}
       onPress={onPress}
     />
   );

@@ -2,7 +2,7 @@ import type { Holding } from '@shared/contracts/holdings';
 import { formatDate } from '@shared/format';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { Card, IconDisc, Money, Notice, Row, Stack, Text } from '../ui';
+import { Card, Headline, IconDisc, Money, Notice, Row, Stack, Text } from '../ui';
 import { HOLDING_LOOKS } from './looks';
 import { RateNotices } from './RateNotices';
 import { NO_RATE } from './wording';
@@ -23,9 +23,7 @@ export function HoldingValue({ holding, subtitle, note }: HoldingValueProps): Re
       <Row gap="md">
         <IconDisc icon={icon} tone={tone} size={44} />
         <Stack gap="none" grow>
-          <Text role="heading" aria-level={2} variant="heading">
-            {name}
-          </Text>
+          <Headline>{name}</Headline>
           <Text color="muted">{subtitle}</Text>
         </Stack>
       </Row>

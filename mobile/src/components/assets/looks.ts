@@ -10,7 +10,8 @@ import type { IconType } from '../ui';
 interface HoldingLook {
   icon: IconType;
   tone: Tone;
-  /** What one of them is called. */
+  /** What one of them is called, in full and in a word. */
+  kind: string;
   noun: string;
   valueLabel: string;
   investedLabel: string;
@@ -20,6 +21,7 @@ export const HOLDING_LOOKS: Record<HoldingType, HoldingLook> = {
   mutual_fund: {
     icon: TrendingUp,
     tone: 'accent',
+    kind: 'Mutual fund',
     noun: 'fund',
     valueLabel: 'Current value',
     investedLabel: 'Total invested',
@@ -27,17 +29,33 @@ export const HOLDING_LOOKS: Record<HoldingType, HoldingLook> = {
   insurance: {
     icon: ShieldCheck,
     tone: 'info',
+    kind: 'Insurance policy',
     noun: 'policy',
     valueLabel: 'Surrender or fund value',
     investedLabel: 'Premiums paid',
   },
-  forex: { icon: Banknote, tone: 'gain', noun: 'forex', valueLabel: 'Value in rupees', investedLabel: 'Bought for' },
+  forex: {
+    icon: Banknote,
+    tone: 'gain',
+    kind: 'Foreign currency',
+    noun: 'forex',
+    valueLabel: 'Value in rupees',
+    investedLabel: 'Bought for',
+  },
   real_estate: {
     icon: House,
     tone: 'info',
+    kind: 'Real estate',
     noun: 'property',
     valueLabel: 'Current value',
     investedLabel: 'Bought for',
   },
-  liability: { icon: Landmark, tone: 'loss', noun: 'liability', valueLabel: 'Outstanding', investedLabel: 'Borrowed' },
+  liability: {
+    icon: Landmark,
+    tone: 'loss',
+    kind: 'Liability',
+    noun: 'liability',
+    valueLabel: 'Outstanding',
+    investedLabel: 'Borrowed',
+  },
 };

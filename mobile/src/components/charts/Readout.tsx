@@ -66,5 +66,11 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: 2 },
   last: { alignItems: 'flex-end' },
   rows: { gap: space.xs },
-  row: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'center', gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
 });

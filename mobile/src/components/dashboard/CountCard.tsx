@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space, type Tone } from '../../theme';
 import { Card, IconDisc, type IconType, Stack, Text } from '../ui';
 
@@ -12,9 +12,11 @@ interface CountCardProps {
   onPress: () => void;
 }
 
+const LEAST_WIDTH = 168;
+
 export function CountCard({ count, subject, icon, tone, onPress }: CountCardProps): ReactElement {
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, { flexBasis: LEAST_WIDTH * useWindowDimensions().fontScale }]}>
       <IconDisc icon={icon} tone={tone} />
       <Stack gap="none">
         <Text variant="prose" weight="semibold">
@@ -31,7 +33,7 @@ export function CountCard({ count, subject, icon, tone, onPress }: CountCardProp
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    flexBasis: 168,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

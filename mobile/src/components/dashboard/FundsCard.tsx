@@ -23,7 +23,7 @@ export function FundsCard({ dashboard, onPress }: { dashboard: Dashboard; onPres
       </View>
       {first && valueTrend.length > 1 && (
         <View style={styles.trend}>
-          <TrendArea values={valueTrend.map(({ valueInr }) => Number(valueInr))} height={isWide ? 132 : 44} />
+          <TrendArea values={valueTrend.map(({ valueInr }) => Number(valueInr))} height={isWide ? 220 : 44} />
         </View>
       )}
       <Row justify="space-between" wrap style={styles.captions}>

@@ -5,7 +5,7 @@ import { formatDateTime } from '@shared/format';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { space, useIsSmallPhone } from '../../theme';
 import { Money, Notice, Row, ShareBar, Stack, Swatch, Text } from '../ui';
 import { LinkCard } from './LinkCard';
 
@@ -33,6 +33,7 @@ function Breakdown({
   netWorthIncomplete,
   ratesAsOf,
 }: Dashboard): ReactElement {
+  const isSmallPhone = useIsSmallPhone();
   const parts = assetsByType.map(({ type, valueInr }) => ({
     label: HOLDING_TYPE_LABELS[type],
     color: COLORS[type],
@@ -60,7 +61,7 @@ function Breakdown({
           <ShareBar parts={parts} />
           <Row wrap justify="space-between" style={styles.halves}>
             {parts.map(({ label, color, valueInr }) => (
-              <Row key={label} style={[styles.half, styles.key]}>
+              <Row key={label} style={[styles.half, styles.key, isSmallPhone && styles.whole]}>
                 <Swatch color={color} />
                 <Text variant="caption" color="muted" style={styles.keyName}>
                   {label}
@@ -84,8 +85,9 @@ function Breakdown({
 const styles = StyleSheet.create({
   nothing: { marginTop: space.sm },
   breakdown: { marginTop: 10 },
-  halves: { columnGap: 0, rowGap: 5, justifyContent: 'space-between' },
+  halves: { columnGap: space.sm, rowGap: 5, justifyContent: 'space-between' },
   half: { minWidth: '47.5%' },
+  whole: { width: '100%' },
   key: { gap: 6 },
   keyName: { flexGrow: 1 },
 });

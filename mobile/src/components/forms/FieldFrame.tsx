@@ -8,11 +8,13 @@ interface FieldFrameProps {
   label: string;
   hint?: string;
   error?: string;
+  /** The id of the error or hint, for the input that it describes. */
+  noteId?: string;
   children: ReactNode;
 }
 
 /** A field's label above it, and its error or hint below. */
-export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({ label, hint, error, noteId, children }: FieldFrameProps): ReactElement {
   return (
     <View style={styles.field}>
       <Text variant="label" aria-hidden>
@@ -20,12 +22,12 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
       </Text>
       {children}
       {error !== undefined ? (
-        <Text role="alert" aria-live="polite" variant="caption" weight="medium" color="loss">
+        <Text id={noteId} role="alert" aria-live="polite" variant="caption" weight="medium" color="loss">
           {error}
         </Text>
       ) : (
         Boolean(hint) && (
-          <Text variant="caption" color="muted">
+          <Text id={noteId} variant="caption" color="muted">
             {hint}
           </Text>
         )
@@ -49,7 +51,7 @@ export function ChoiceBox({ label, text, placeholder, icon, invalid, onPress }: 
   const input = useInputStyles();
   return (
     <Touchable
-      aria-label={text ? `${label}: ${text}` : label}
+      aria-label={`${label}: ${text ?? placeholder}`}
       onPress={onPress}
       style={[input.box, styles.choice, invalid && input.invalid]}
     >

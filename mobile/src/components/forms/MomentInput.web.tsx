@@ -1,8 +1,13 @@
+import { formatDate } from '@shared/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { fonts, radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { Text } from '../ui';
 import { useInputStyles } from '../ui/Input';
 import type { MomentInputProps } from './MomentInput';
+
+/** While a year is being typed, the input gives years like 0020. */
+const FIRST_WHOLE_DATE = '1000-01-01';
 
 /** The browser's own date or time input. */
 export function MomentInput({
@@ -43,6 +48,12 @@ export function MomentInput({
           fontSize: 16,
         }}
       />
+      {/* A browser set to American English writes the month first, and 01/07 must not be read as July. */}
+      {mode === 'date' && value >= FIRST_WHOLE_DATE && (
+        <Text aria-hidden variant="label" color="muted" style={{ flexShrink: 0, paddingRight: space.md }}>
+          {formatDate(value)}
+        </Text>
+      )}
     </View>
   );
 }

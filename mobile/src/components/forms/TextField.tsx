@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useId, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { IconButton, Input, Text } from '../ui';
@@ -36,15 +36,17 @@ type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
 export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactElement {
   const { form, name, label, hint, kind = 'text', onChangeText, ...input } = props;
   const { value, onChange, onBlur, attach, error, submit } = useField<string, Values>(props);
+  const noteId = useId();
   const [isRevealed, setIsRevealed] = useState(false);
   // A phone's return key only puts the keyboard away, since there are usually more fields to fill.
   const submitsOnEnter = kind !== 'multiline' && (Platform.OS === 'web' || input.enterKeyHint === 'go');
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} noteId={noteId}>
       <Input
         ref={attach}
         aria-label={label}
         accessibilityHint={error ?? hint}
+        aria-describedby={(error ?? hint) ? noteId : undefined}
         invalid={error !== undefined}
         value={String(value ?? '')}
         onChangeText={(text) => {

@@ -10,6 +10,7 @@ const held = ({ daysHeld }: { daysHeld: number }): string => `held ${formatCount
 export function DividendRow({ dividend }: { dividend: Dividend }): ReactElement {
   return (
     <ListRow
+      longTitle
       title={dividend.fundName}
       subtitle={formatDate(dividend.date)}
       value={<Money signed amount={dividend.amountInr} />}
@@ -25,6 +26,7 @@ export function SaleRow({ sale }: { sale: Sale }): ReactElement {
   return (
     <>
       <ListRow
+        longTitle
         title={sale.fundName}
         subtitle={`${formatDate(sale.date)} · ${held(sale)}`}
         value={<Money signed amount={sale.gainInr} />}

@@ -102,6 +102,7 @@ function ClosedFunds({ funds, onOpen, startsOpen }: FundListProps & { startsOpen
         funds.map((fund) => (
           <ListRow
             key={fund.id}
+            longTitle
             title={fund.name}
             subtitle={fund.category}
             value={<Money signed amount={fund.totalGainInr} />}

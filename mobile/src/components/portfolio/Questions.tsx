@@ -12,9 +12,9 @@ import { standing } from './figures/range';
 
 const QUESTIONS = [
   { name: 'Changes', title: 'What changed?', icon: Activity },
-  { name: 'Comparison', title: 'Is it any good?', icon: Scale },
-  { name: 'Allocation', title: 'Where is it?', icon: ChartPie },
-  { name: 'Gains', title: 'What did I book?', icon: ReceiptIndianRupee },
+  { name: 'Comparison', title: 'How does it compare?', icon: Scale },
+  { name: 'Allocation', title: 'How is it spread?', icon: ChartPie },
+  { name: 'Gains', title: 'What gains have I taken?', icon: ReceiptIndianRupee },
   { name: 'Statement', title: 'Does it match my statement?', icon: CalendarSearch },
 ] as const;
 type Question = (typeof QUESTIONS)[number]['name'];

@@ -10,7 +10,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
-import { space, type Tone } from '../../theme';
+import { space, type Tone, useIsSmallPhone } from '../../theme';
 import { IconDisc, type IconType, Money, Row, Stack, Text } from '../ui';
 import { isZero } from './figures/figure';
 
@@ -44,12 +44,13 @@ export const TransactionRow = memo(function TransactionRow({
   const money = useMoney();
   const { kind, date, units, nav, counterpart, reversedOn, realizedGainInr, carriedCostInr, runningUnits } =
     transaction;
+  const isSmallPhone = useIsSmallPhone();
   const movesUnits = kind !== 'dividend';
   return (
     <Row gap="md" style={styles.row}>
-      <IconDisc {...discOf(transaction)} />
+      {!isSmallPhone && <IconDisc {...discOf(transaction)} />}
       <Stack grow style={styles.lines}>
-        <Row justify="space-between" align="flex-start">
+        <Row justify="space-between" wrap style={styles.line}>
           <Text variant="strong">{transactionName(transaction)}</Text>
           <Money
             amount={carriedCostInr ?? transaction.amountInr}
@@ -61,7 +62,7 @@ export const TransactionRow = memo(function TransactionRow({
             `${money.units(units)} units${isZero(nav) || carriedCostInr !== null ? '' : ` at ${formatNav(nav)}`}`}
         </Line>
         {counterpart && <Line label={`${kind === 'buy' ? 'From' : 'To'} ${counterpart.name}`} />}
-        {carriedCostInr !== null && <Line label="Moved at cost, with no gain booked" />}
+        {carriedCostInr !== null && <Line label="Moved at cost, with no gain realized" />}
         {realizedGainInr !== null && (
           <Line label="Realized gain">
             <Money signed amount={realizedGainInr} />

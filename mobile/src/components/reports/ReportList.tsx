@@ -29,7 +29,7 @@ export function ReportList({ whenEmpty, onOpen, ...list }: ReportListProps): Rea
           icon={FileText}
           tone={id === latest?.id ? 'accent' : 'neutral'}
           title={title}
-          subtitle={`To ${formatDate(periodEnd)} · Published ${formatDate(inIndia(publishedAt).date)}`}
+          subtitle={`For the period to ${formatDate(periodEnd)}\nPublished ${formatDate(inIndia(publishedAt).date)}`}
           onPress={() => onOpen(id)}
         />
       )}

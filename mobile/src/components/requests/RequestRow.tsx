@@ -37,6 +37,7 @@ export function RequestRow(props: { request: ServiceRequest; inQueue?: boolean; 
       title={request.subject}
       subtitle={inQueue ? `${request.clientName} · ${about}` : about}
       value={inQueue ? undefined : <RequestPill status={request.status} />}
+      chevron={Boolean(inQueue)}
       onPress={onPress}
     />
   );

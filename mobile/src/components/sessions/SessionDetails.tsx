@@ -3,7 +3,7 @@ import { inIndia } from '@shared/dates';
 import { formatDate, formatTime, formatWeekday } from '@shared/format';
 import { hasStarted, SESSION_MODE_LABELS } from '@shared/sessions';
 import type { ReactElement } from 'react';
-import { Card, Row, Section, Text, ValueRow } from '../ui';
+import { Card, Headline, Row, Section, Text, ValueRow } from '../ui';
 import { SessionPill } from './SessionRow';
 
 interface SessionDetailsProps {
@@ -19,7 +19,7 @@ export function SessionDetails({ session, forStaff, now }: SessionDetailsProps):
       <Row>
         <SessionPill status={session.status} />
       </Row>
-      <Text variant="heading">{`${formatWeekday(date)}, ${formatDate(date)}`}</Text>
+      <Headline>{`${formatWeekday(date)}, ${formatDate(date)}`}</Headline>
       {session.status === 'requested' && (
         <Text color="muted">
           {hasStarted(session, now)

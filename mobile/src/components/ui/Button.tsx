@@ -52,6 +52,8 @@ export function Button({
             weight="semibold"
             color={ink}
             align="center"
+            // Half a phone's width would break a larger word in two.
+            maxFontSizeMultiplier={grow ? 1.4 : 2}
           >
             {label}
           </Text>

@@ -2,7 +2,7 @@ import type { IsoDate } from '@shared/dates';
 import { formatMonth } from '@shared/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles, radius } from '../../theme';
+import { makeStyles, radius, space } from '../../theme';
 import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
 
@@ -31,6 +31,7 @@ const useStyles = makeStyles((colors) => ({
   tile: {
     minWidth: 42,
     minHeight: 44,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

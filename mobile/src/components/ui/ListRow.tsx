@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { type ColorName, space, type Tone } from '../../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ColorName, PHONE_UNDER, space, type Tone } from '../../theme';
 import { Icon, IconDisc, type IconType } from './Icon';
 import { Row } from './Stack';
 import { Text, type TextProps } from './Text';
@@ -12,6 +12,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   titleColor?: ColorName;
   /** Never cuts the title short, for a row that has no screen of its own to show the rest. */
   wholeTitle?: boolean;
+  /** For a title as long as a fund's name: on a phone it gets the whole width, and the figures go under it. */
+  longTitle?: boolean;
   subtitle?: ReactNode;
   icon?: IconType;
   tone?: Tone;
@@ -27,6 +29,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   chevron?: boolean;
 }
 
+const LEAST_TITLE_WIDTH = 104;
+
 /** Words get the given style; anything else is shown as it is. */
 export function Slot({ children, ...text }: TextProps): ReactNode {
   if (children === '') return null;
@@ -38,6 +42,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     title,
     titleColor,
     wholeTitle,
+    longTitle,
     subtitle,
     icon,
     tone,
@@ -49,11 +54,13 @@ export function ListRow(props: ListRowProps): ReactElement {
     style,
     ...press
   } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = longTitle && width < PHONE_UNDER * fontScale;
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: isStacked ? '100%' : LEAST_TITLE_WIDTH * fontScale }]}>
           <Text variant="strong" color={titleColor} numberOfLines={wholeTitle ? undefined : 3}>
             {title}
           </Text>
@@ -62,7 +69,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           </Slot>
         </View>
         {(value != null || detail != null) && (
-          <View style={styles.figures}>
+          <View style={isStacked ? styles.figuresBelow : styles.figures}>
             <Slot variant="strong" tabular>
               {value}
             </Slot>
@@ -93,14 +100,12 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
 }
 
-/** A label with its value at the right, as in a record's details. */
+/** A label with its value at the right, or under it if it is long, as in a record's details. */
 export function ValueRow({ label, value }: { label: string; value: ReactNode }): ReactElement {
   return (
     <View style={styles.valueRow}>
-      <Text color="muted" style={styles.label}>
-        {label}
-      </Text>
-      <Slot weight="medium" align="right" selectable>
+      <Text color="muted">{label}</Text>
+      <Slot weight="medium" selectable>
         {value}
       </Slot>
     </View>
@@ -112,8 +117,23 @@ const styles = StyleSheet.create({
   besideAction: { flex: 1 },
   // Where a large figure would squeeze the title, it wraps under it.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: 2 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   figures: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto', maxWidth: '100%' },
-  valueRow: { flexDirection: 'row', justifyContent: 'space-between', gap: space.lg, paddingVertical: 11 },
-  label: { flexShrink: 0, maxWidth: '50%' },
+  figuresBelow: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingTop: 2,
+  },
+  valueRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+    rowGap: 2,
+    paddingVertical: 11,
+  },
 });

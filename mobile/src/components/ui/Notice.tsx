@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space, type Tone, TONES, TOUCH_TARGET, useColors } from '../../theme';
 import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
@@ -14,13 +14,17 @@ interface NoticeProps {
   role?: 'alert' | 'status';
 }
 
+/** With less room than this, the action goes under the words. */
+const LEAST_WORDS_WIDTH = 96;
+
 /** A tinted line of explanation or warning. */
 export function Notice({ children, tone = 'accent', icon, action, role }: NoticeProps): ReactElement {
   const { ink, tint } = TONES[tone];
+  const flexBasis = LEAST_WORDS_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role={role} aria-live={role && 'polite'} style={[styles.notice, { backgroundColor: useColors()[tint] }]}>
       {icon && <Icon icon={icon} size={15} color={ink} />}
-      <Text variant="caption" color={ink} style={styles.words}>
+      <Text variant="caption" color={ink} style={{ flexGrow: 1, flexBasis }}>
         {children}
       </Text>
       {action && (
@@ -37,13 +41,14 @@ export function Notice({ children, tone = 'accent', icon, action, role }: Notice
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: 10,
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
-  words: { flex: 1 },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, marginVertical: -14, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
 });

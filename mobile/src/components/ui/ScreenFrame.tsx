@@ -28,8 +28,14 @@ export interface FrameProps extends HeaderProps {
 interface Parts {
   /** The large title, if the screen has one, and the header. */
   top: ReactNode;
-  scrollProps: Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl' | 'keyboardShouldPersistTaps'>;
+  scrollProps: Pick<
+    ScrollViewProps,
+    'contentContainerStyle' | 'refreshControl' | 'keyboardShouldPersistTaps' | 'tabIndex' | 'style'
+  >;
 }
+
+// Without a tab stop, a screen that has no controls could not be scrolled from a keyboard.
+const KEYBOARD_SCROLLING = Platform.select({ web: { tabIndex: 0, style: { outlineOffset: -2 } } as const });
 
 const MAX_WIDTHS = { readable: READABLE_WIDTH, wide: 1120, full: undefined };
 
@@ -78,7 +84,15 @@ export function ScreenFrame(
     >
       {back && <BackBar title={title} right={right} back={back} isForm={isForm} />}
       <OfflineBanner loadedAt={query?.loadedAt} />
-      {children({ top, scrollProps: { contentContainerStyle, refreshControl, keyboardShouldPersistTaps: 'handled' } })}
+      {children({
+        top,
+        scrollProps: {
+          contentContainerStyle,
+          refreshControl,
+          keyboardShouldPersistTaps: 'handled',
+          ...KEYBOARD_SCROLLING,
+        },
+      })}
       {Boolean(footer) && (
         <View style={[styles.footer, { paddingBottom: bottomInset + space.md }]}>
           <View style={[column, styles.footerColumn]}>{footer}</View>

@@ -1,8 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useArrivalFocus } from '../../hooks/useArrivalFocus';
 import type { WayBack } from '../../navigation/useWayBack';
-import { makeStyles, space, TOUCH_TARGET } from '../../theme';
+import { makeStyles, space, TOUCH_TARGET, useIsSmallPhone } from '../../theme';
 import { Icon } from './Icon';
 import { Slot } from './ListRow';
 import { Row, Stack } from './Stack';
@@ -17,12 +18,25 @@ export interface HeaderProps {
   right?: ReactNode;
 }
 
+// Estimates, in points: a character in the back bar, and its chevron, gaps and padding.
+const CHARACTER_WIDTH = 7.6;
+const BAR_FITTINGS = 72;
+
 export function LargeTitle({ title, subtitle, right }: HeaderProps): ReactElement {
   const styles = useStyles();
+  const heading = useArrivalFocus();
+  const isSmallPhone = useIsSmallPhone();
   return (
-    <Row justify="space-between" wrap style={styles.large}>
+    <Row justify="flex-end" wrap style={styles.large}>
       <Stack gap="none" style={styles.words}>
-        <Text role="heading" aria-level={1} variant="title">
+        <Text
+          ref={heading}
+          role="heading"
+          aria-level={1}
+          variant="title"
+          maxFontSizeMultiplier={1.3}
+          style={isSmallPhone && styles.smallerTitle}
+        >
           {title}
         </Text>
         <Slot color="muted">{subtitle}</Slot>
@@ -41,7 +55,11 @@ export function BackBar({
   isForm,
 }: HeaderProps & { back: WayBack; isForm?: boolean }): ReactElement {
   const styles = useStyles();
+  const heading = useArrivalFocus();
+  const { width, fontScale } = useWindowDimensions();
   const label = isForm ? 'Cancel' : back.label;
+  // The title is centred, so the label's width is needed on both sides of it.
+  const needed = (title.length + 2 * label.length) * CHARACTER_WIDTH * Math.min(fontScale, 1.3) + BAR_FITTINGS;
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -52,11 +70,12 @@ export function BackBar({
         >
           {!isForm && <Icon icon={ChevronLeft} size={22} color="accent" />}
           <Text variant="prose" weight="medium" color="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {label}
+            {isForm || needed <= width ? label : 'Back'}
           </Text>
         </Touchable>
       </View>
       <Text
+        ref={heading}
         role="heading"
         aria-level={1}
         variant="prose"
@@ -77,7 +96,8 @@ export function BackBar({
 
 const useStyles = makeStyles((colors) => ({
   large: { minHeight: TOUCH_TARGET, marginBottom: -space.xs },
-  words: { flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
+  smallerTitle: { fontSize: 24 },
   bar: {
     minHeight: 48,
     flexDirection: 'row',

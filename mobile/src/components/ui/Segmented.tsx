@@ -41,11 +41,12 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
   const isTight = Math.max(...options.map(widthOf)) * fontScale * options.length > room;
 
   const scroller = useRef<ScrollView>(null);
-  const isInSecondHalf = options.findIndex((option) => option.value === value) >= options.length / 2;
+  const [fullWidth, setFullWidth] = useState(0);
+  const howFarAlong = options.findIndex((option) => option.value === value) / Math.max(options.length - 1, 1);
+  const offset = Math.max(fullWidth - room, 0) * howFarAlong;
   useEffect(() => {
-    if (isInSecondHalf) scroller.current?.scrollToEnd();
-    else scroller.current?.scrollTo({ x: 0 });
-  }, [isInSecondHalf, measured]);
+    scroller.current?.scrollTo({ x: offset });
+  }, [offset]);
 
   const segments = (
     <View role="tablist" aria-label={label} style={styles.segments}>
@@ -66,6 +67,7 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
         <ScrollView
           ref={scroller}
           horizontal
+          onContentSizeChange={setFullWidth}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.content}
         >

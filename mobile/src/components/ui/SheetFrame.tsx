@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView } from '../../hooks/useFieldInView';
-import { makeStyles, radius, space } from '../../theme';
+import { makeStyles, PHONE_UNDER, radius, space } from '../../theme';
 import { IconButton } from './Button';
 import { SheetLayer } from './SheetLayer';
 import { Row } from './Stack';
@@ -21,14 +21,12 @@ export interface SheetFrameProps {
   tall?: boolean;
 }
 
-const DIALOG_FROM_WIDTH = 600;
-
 /** Rises from the bottom of a phone, and is a centred dialog on anything wider. */
 export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }): ReactElement {
   const { title, onClose, children, header, footer, tall, above } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isDialog = useWindowDimensions().width >= DIALOG_FROM_WIDTH;
+  const isDialog = useWindowDimensions().width >= PHONE_UNDER;
   const scroller = useRef<ScrollView>(null);
   useFieldInView(scroller);
   return (

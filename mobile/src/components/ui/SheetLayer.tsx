@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { useReturnFocus } from '../../hooks/useReturnFocus';
 import { useIsLocked } from '../../store/hooks';
 
 export interface SheetLayerProps {
@@ -10,6 +11,7 @@ export interface SheetLayerProps {
 
 /** Lifts a sheet above the whole app, though never above the lock screen. */
 export function SheetLayer({ title, onClose, children }: SheetLayerProps): ReactElement {
+  useReturnFocus();
   return (
     <Modal
       visible={!useIsLocked()}

@@ -11,6 +11,7 @@ interface StackProps extends ViewProps {
 }
 
 const GROW = { flex: 1, minWidth: 0 };
+const WRAP = { flexWrap: 'wrap', maxWidth: '100%' } as const;
 
 /** Children one below another. */
 export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: StackProps): ReactElement {
@@ -26,7 +27,5 @@ export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: Stac
 
 /** Children side by side. */
 export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): ReactElement {
-  return (
-    <Stack gap="sm" align="center" {...rest} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} />
-  );
+  return <Stack gap="sm" align="center" {...rest} style={[{ flexDirection: 'row' }, wrap && WRAP, style]} />;
 }

@@ -1,8 +1,9 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import { createContext, type ReactElement, type Ref, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { type ColorName, fonts, type TextVariant, typography, useColors, type Weight } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
   weight?: Weight;

@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignal } from '../../lib/signal';
-import { currentToast } from '../../lib/toast';
+import { currentToast, type ToastMessage } from '../../lib/toast';
 import { PALETTES, radius, SchemeContext, space } from '../../theme';
 import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
@@ -18,7 +18,7 @@ const LIFT = 108;
 
 const dismiss = (): void => currentToast.set(null);
 
-export function Toast(): ReactElement | null {
+export function Toast(): ReactElement {
   const message = useSignal(currentToast);
   const insets = useSafeAreaInsets();
 
@@ -29,23 +29,31 @@ export function Toast(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [message]);
 
-  if (!message) return null;
-  const { text, isError, retry } = message;
+  // A browser reads out only what appears in a live region that was already there.
+  return (
+    <View
+      aria-live={Platform.OS === 'web' ? 'polite' : undefined}
+      style={[styles.lane, { bottom: insets.bottom + LIFT }]}
+    >
+      {message && <ToastCard {...message} />}
+    </View>
+  );
+}
+
+function ToastCard({ text, isError, retry }: ToastMessage): ReactElement {
   const tryAgain = (): void => {
     dismiss();
     retry?.();
   };
   return (
     <SchemeContext value="dark">
-      <View style={[styles.lane, { bottom: insets.bottom + LIFT }]}>
-        <View role={isError ? 'alert' : 'status'} style={[styles.toast, !isError && styles.passive]}>
-          <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'loss' : 'gain'} />
-          <Text weight="medium" style={styles.words}>
-            {text}
-          </Text>
-          {retry && <Button variant="link" label="Retry" onPress={tryAgain} />}
-          {isError && <IconButton icon={X} label="Dismiss" onPress={dismiss} />}
-        </View>
+      <View role={isError ? 'alert' : 'status'} style={[styles.toast, !isError && styles.passive]}>
+        <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'loss' : 'gain'} />
+        <Text weight="medium" style={styles.words}>
+          {text}
+        </Text>
+        {retry && <Button variant="link" label="Retry" onPress={tryAgain} />}
+        {isError && <IconButton icon={X} label="Dismiss" onPress={dismiss} />}
       </View>
     </SchemeContext>
   );

@@ -1,6 +1,7 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { moveWithArrows } from '../../lib/arrowKeys';
 import { useIsOnline } from '../../store/hooks';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children' | 'disabled'> {
@@ -29,6 +30,7 @@ export function Touchable({
 
   // react-native-web presses on Space only for buttons.
   const onKeyDown = (event: KeyboardEvent): void => {
+    moveWithArrows(event);
     if (event.key !== ' ' || isDisabled) return;
     event.preventDefault();
     run();

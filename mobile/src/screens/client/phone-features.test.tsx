@@ -61,7 +61,7 @@ test('the document picker offers PDFs, and one over 20 MB is refused before it i
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets: [file] });
   await signIn(advisor, `/clients/${client.id}/reports/new`);
 
-  await press('PDF');
+  await press('PDF: Choose a file');
   expect(await screen.findByText('scan.pdf')).toBeOnTheScreen();
   expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: ['application/pdf'] }));
   await fill('Title', 'Scanned plan');

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useArticle } from '../../../api/articles';
 import { dayOfArticle } from '../../../components/articles/ArticleRow';
-import { Divider, Pill, Row, Screen, Text } from '../../../components/ui';
+import { Divider, Headline, Pill, Row, Screen, Text } from '../../../components/ui';
 
 export function ArticleScreen({ id }: { id: string }): ReactElement {
   return (
     <Screen title="Article" query={useArticle(id)}>
       {(article) => (
         <>
-          <Text role="heading" aria-level={2} variant="heading">
-            {article.title}
-          </Text>
+          <Headline>{article.title}</Headline>
           <Row wrap>
             <Text variant="caption" color="muted">{`${article.authorName} · ${dayOfArticle(article)}`}</Text>
             {article.tags.map((tag) => (

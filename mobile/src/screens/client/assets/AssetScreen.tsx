@@ -1,8 +1,8 @@
-import { HOLDING_TYPE_LABELS } from '@shared/contracts/holding-details';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { useHolding, useHoldings } from '../../../api/holdings';
 import { HoldingValue } from '../../../components/assets/HoldingValue';
+import { HOLDING_LOOKS } from '../../../components/assets/looks';
 import { detailsOf, figuresOf } from '../../../components/assets/wording';
 import { Button, Card, Screen, Section, ValueRow } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
@@ -22,8 +22,8 @@ export function AssetScreen({ id }: { id: string }): ReactElement {
         <>
           <HoldingValue
             holding={holding}
-            subtitle={HOLDING_TYPE_LABELS[holding.type]}
-            note={holding.type === 'insurance' ? 'Net worth counts this value, and never the cover.' : undefined}
+            subtitle={HOLDING_LOOKS[holding.type].kind}
+            note={holding.type === 'insurance' ? 'Your net worth counts this value, not the cover.' : undefined}
           />
           {holding.fund && (
             <Button

@@ -16,6 +16,7 @@ import {
   Row,
   toast,
 } from '../../../components/ui';
+import { useIsSmallPhone } from '../../../theme';
 
 function byRole(contacts: readonly Contact[]): ListSection<Contact>[] {
   const group = (assigned: boolean): ListSection<Contact>[] =>
@@ -33,9 +34,10 @@ const write = (email: string): Promise<unknown> =>
   openURL(`mailto:${email}`).catch(() => toast(`This device has no mail app. Write to ${email}.`));
 
 function ContactRow({ contact: { id, role, name, email, phone } }: { contact: Contact }): ReactElement {
+  const face = id === role ? <IconDisc icon={Users} tone="info" /> : <Avatar name={name} />;
   return (
     <ListRow
-      leading={id === role ? <IconDisc icon={Users} tone="info" /> : <Avatar name={name} />}
+      leading={useIsSmallPhone() ? undefined : face}
       wholeTitle
       title={name}
       subtitle={phone ? `${email}\n${phone}` : email}

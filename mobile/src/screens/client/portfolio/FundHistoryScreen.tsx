@@ -2,7 +2,7 @@ import { financialYearOf } from '@shared/dates';
 import type { ReactElement } from 'react';
 import { useFundPerformance, useFundTransactions } from '../../../api/portfolio';
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
-import { ListScreen, Text } from '../../../components/ui';
+import { Headline, ListScreen } from '../../../components/ui';
 import { frameOf } from './frame';
 import { useView, type ViewParams } from './view';
 
@@ -18,7 +18,7 @@ export function FundHistoryScreen({ id, ...params }: ViewParams & { id: string }
       header={
         <>
           {frame.header}
-          {name !== undefined && <Text variant="heading">{name}</Text>}
+          {name !== undefined && <Headline>{name}</Headline>}
         </>
       }
       query={useFundTransactions({ params: { id }, query: view.scope })}

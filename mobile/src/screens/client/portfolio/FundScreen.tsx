@@ -9,14 +9,13 @@ import { PerformanceCard } from '../../../components/portfolio/PerformanceCard';
 import { ReturnsSection } from '../../../components/portfolio/ReturnsSection';
 import { StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
-import { Button, Card, QueryState, Screen, Section, Stack, Text } from '../../../components/ui';
+import { Button, Card, Headline, QueryState, Screen, Section, Stack, Text } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../navigation';
 import { frameOf } from './frame';
 import { type PortfolioView, useView, type ViewParams } from './view';
 
 const RECENT_TRANSACTIONS = 5;
-const LONG_NAME = 64;
 
 export function FundScreen({ id, ...params }: ViewParams & { id: string }): ReactElement {
   const view = useView(params);
@@ -39,14 +38,7 @@ function Fund({ fund, view }: { fund: FundPerformance; view: PortfolioView }): R
   return (
     <>
       <Stack gap="none" style={{ paddingHorizontal: 2 }}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant={fund.name.length > LONG_NAME ? 'subheading' : 'heading'}
-          weight="bold"
-        >
-          {fund.name}
-        </Text>
+        <Headline>{fund.name}</Headline>
         {description !== '' && (
           <Text variant="label" weight="regular" color="muted">
             {description}

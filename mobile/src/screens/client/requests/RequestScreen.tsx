@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { useMoveRequest, useRequest } from '../../../api/requests';
 import { MoveButtons } from '../../../components/MoveButtons';
 import { RequestPill } from '../../../components/requests/RequestRow';
-import { Card, confirm, Notice, Row, Screen, Section, Text, ValueRow } from '../../../components/ui';
+import { Card, confirm, Headline, Notice, Row, Screen, Section, Text, ValueRow } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useUser } from '../../../store/hooks';
 
@@ -46,7 +46,7 @@ export function RequestScreen({ id }: { id: string }): ReactElement {
           <Row>
             <RequestPill status={request.status} />
           </Row>
-          <Text variant="heading">{request.subject}</Text>
+          <Headline>{request.subject}</Headline>
           <Card layout="rows">
             {role !== 'client' && <ValueRow label="Client" value={request.clientName} />}
             <ValueRow label="Category" value={REQUEST_CATEGORY_LABELS[request.category]} />

@@ -1,5 +1,6 @@
 import { type Recommendation, recommendationFields } from '@shared/contracts/recommendations';
 import { SESSION_STATUS_LABELS } from '@shared/sessions';
+import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -21,7 +22,7 @@ const useAdviceForm = (start: Partial<Recommendation>): AdviceForm =>
     title: start.title ?? '',
     schemeCode: start.schemeCode ?? '',
     instrument: start.instrument ?? '',
-    amountInr: start.amountInr ?? '',
+    amountInr: groupDigits(start.amountInr ?? ''),
     sessionId: start.sessionId ?? '',
     rationale: start.rationale ?? '',
   });

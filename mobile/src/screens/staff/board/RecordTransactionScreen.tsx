@@ -1,5 +1,6 @@
 import { type Action, type Execution, executionFields, type FolioChoice } from '@shared/contracts/actions';
 import { inIndia, today } from '@shared/dates';
+import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useFolios, useMoveAction, useRecordTransaction } from '../../../api/actions';
@@ -33,7 +34,7 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
     date: today(),
     units: '',
     nav: '',
-    amountInr: action.amountInr ?? '',
+    amountInr: groupDigits(action.amountInr ?? ''),
     holdingId: folios.length === 1 ? folios[0]?.holdingId : '',
     folio: '',
   });

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useClient } from '../../../api/clients';
 import { useHoldings } from '../../../api/holdings';
 import { useSips } from '../../../api/sips';
-import { Avatar, Button, Row, Screen, Stack, Text } from '../../../components/ui';
+import { Avatar, Button, Headline, Row, Screen, Stack, Text } from '../../../components/ui';
 import { allOf } from '../../../lib/query';
 import { useNav } from '../../../navigation';
 import { useIsWide } from '../../../theme';
@@ -62,9 +62,7 @@ function ClientHeading({ client: { id: clientId, name, email, phone } }: { clien
       <Row gap="md" style={NAME}>
         <Avatar name={name} size={48} />
         <Stack gap="none" grow>
-          <Text role="heading" aria-level={2} variant="heading">
-            {name}
-          </Text>
+          <Headline>{name}</Headline>
           <Text selectable color="muted">
             {[email, phone?.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · ')}
           </Text>

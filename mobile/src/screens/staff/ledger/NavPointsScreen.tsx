@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useAddNavPoints, useDeleteNavPoint, useHolding, useNavPoints, useUpdateNavPoint } from '../../../api/holdings';
 import { DateField, FormSheet, TextField, useContractForm } from '../../../components/forms';
-import { Button, confirm, ListRow, ListScreen, Text, toast } from '../../../components/ui';
+import { Button, confirm, Headline, ListRow, ListScreen, toast } from '../../../components/ui';
 import { confirmingJump } from './confirmJump';
 
 export function NavPointsScreen({ id }: { clientId: string; id: string }): ReactElement {
@@ -19,7 +19,7 @@ export function NavPointsScreen({ id }: { clientId: string; id: string }): React
       <ListScreen
         title="NAV points"
         query={useNavPoints({ params: { id } })}
-        header={fund && <Text variant="heading">{fund.name}</Text>}
+        header={fund && <Headline>{fund.name}</Headline>}
         footer={fund && <Button needsNetwork icon={Plus} label="Add NAV" onPress={() => setEditing({})} />}
         keyOf={({ date }) => date}
         renderItem={(point) => (

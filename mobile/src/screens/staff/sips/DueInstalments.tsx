@@ -52,6 +52,7 @@ function DueRow({ clientId, sip, due }: { clientId: string; sip: Sip; due: DueIn
     <View role="group" aria-label={`${sip.fundName}, due ${formatDate(date)}`}>
       <ListRow
         leading={<DateTile date={date} />}
+        longTitle
         title={sip.fundName}
         subtitle={
           allotment
