@@ -1,0 +1,147 @@
+import { DEMO_PASSWORD } from '../../server/demo/people';
+import { ApiClient, ok } from '../../server/testing/api-client';
+
+export const DEMO_ROLES = ['client', 'advisor', 'execution', 'scheduling', 'admin'] as const;
+export type DemoRole = (typeof DEMO_ROLES)[number];
+
+/** Where to find each screen, by the name that the navigation gives it. */
+type Addresses = Record<string, string | string[]>;
+/** The id of the first item in a list of the API, or of the first with these fields. */
+type IdIn = (list: string, fields?: Record<string, unknown>) => Promise<string>;
+
+async function clientScreens(idIn: IdIn): Promise<Addresses> {
+  const fund = await idIn('/holdings?type=mutual_fund');
+  const advice = (fields: Record<string, unknown>): Promise<string> => idIn('/recommendations', fields);
+  const types = ['mutual_fund', 'insurance', 'forex', 'real_estate', 'liability'];
+  return {
+    Dashboard: '/dashboard',
+    Portfolio: '/portfolio',
+    Fund: `/portfolio/funds/${fund}`,
+    FundHistory: `/portfolio/funds/${fund}/transactions`,
+    Changes: '/portfolio/changes',
+    Comparison: '/portfolio/benchmark',
+    Allocation: '/portfolio/allocation',
+    Gains: '/portfolio/gains',
+    Statement: '/portfolio/statement',
+    Assets: ['/assets', '/assets?type=forex'],
+    Asset: await Promise.all(types.map(async (type) => `/assets/${await idIn('/holdings', { type })}`)),
+    Recommendations: ['/advice', '/advice?tab=decided', '/advice?tab=actions'],
+    Recommendation: [
+      `/advice/${await advice({ status: 'pending' })}`,
+      `/advice/${await advice({ actionStatus: 'failed' })}`,
+    ],
+    Sessions: '/sessions',
+    RequestMeeting: '/sessions/request',
+    Session: `/sessions/${await idIn('/sessions')}`,
+    Reports: '/reports',
+    Report: `/reports/${await idIn('/reports')}`,
+    More: '/more',
+    ChangePassword: '/more/password',
+    Requests: '/requests',
+    NewRequest: '/requests/new',
+    Request: `/requests/${await idIn('/service-requests')}`,
+    Todos: '/todos',
+    Articles: '/articles',
+    Article: `/articles/${await idIn('/articles')}`,
+    Contacts: '/contacts',
+  };
+}
+
+async function advisorScreens(idIn: IdIn): Promise<Addresses> {
+  const clientId = await idIn('/clients');
+  const at = `/clients/${clientId}`;
+  const their = (list: string, fields?: Record<string, unknown>): Promise<string> =>
+    idIn(`${list}?clientId=${clientId}`, fields);
+  const fund = await their('/holdings', { type: 'mutual_fund' });
+  const pending = await their('/recommendations', { status: 'pending' });
+  const report = await their('/reports');
+  return {
+    Clients: '/clients',
+    Workspace: at,
+    Portfolio: `${at}/portfolio`,
+    NewHolding: `${at}/holdings/new`,
+    EditHolding: `${at}/holdings/${await their('/holdings', { type: 'insurance' })}`,
+    FundLedger: `${at}/funds/${fund}`,
+    NavPoints: `${at}/funds/${fund}/navs`,
+    NewEntry: `${at}/funds/${fund}/new`,
+    EditEntry: `${at}/transactions/${await idIn(`/funds/${fund}/transactions`)}`,
+    NewSip: `${at}/sips/new`,
+    EditSip: `${at}/sips/${await their('/sips')}`,
+    StatementImport: `${at}/import`,
+    ClientRecommendations: `${at}/recommendations`,
+    NewRecommendation: `${at}/recommendations/new`,
+    Advice: `${at}/recommendations/${pending}`,
+    EditRecommendation: `${at}/recommendations/${pending}/edit`,
+    ReissueRecommendation: `${at}/recommendations/${await their('/recommendations', { status: 'rejected' })}/reissue`,
+    ClientSessions: `${at}/sessions`,
+    NewSession: `${at}/sessions/new`,
+    ClientSession: `${at}/sessions/${await their('/sessions')}`,
+    ClientReports: `${at}/reports`,
+    NewReport: `${at}/reports/new`,
+    ClientReport: `${at}/reports/${report}`,
+    EditReport: `${at}/reports/${report}/edit`,
+    ClientTodos: `${at}/todos`,
+    ClientInterests: `${at}/interests`,
+    AdviceOverview: '/advice',
+    ArticleDesk: '/articles',
+    NewArticle: '/articles/new',
+    EditArticle: `/articles/${await idIn('/articles')}`,
+    MarketData: '/market',
+    FxRates: '/market/fx',
+    Benchmark: '/market/benchmark',
+    More: '/more',
+  };
+}
+
+async function executionScreens(idIn: IdIn): Promise<Addresses> {
+  const action = await idIn('/actions', { actionStatus: 'in_progress', isFund: true });
+  return {
+    Board: '/board',
+    Action: `/board/${action}`,
+    RecordTransaction: `/board/${action}/transaction`,
+    RequestQueue: '/requests',
+    Request: `/requests/${await idIn('/service-requests')}`,
+  };
+}
+
+async function schedulingScreens(idIn: IdIn): Promise<Addresses> {
+  return { SessionQueue: '/sessions', QueuedSession: `/sessions/${await idIn('/sessions', { status: 'requested' })}` };
+}
+
+async function adminScreens(idIn: IdIn): Promise<Addresses> {
+  return {
+    Clients: '/clients',
+    NewClient: '/clients/new',
+    ClientAccount: `/clients/${await idIn('/clients')}/account`,
+    Directory: '/directory',
+    NewStaff: '/directory/new',
+    StaffAccount: `/directory/${await idIn('/staff')}`,
+    Backups: '/backups',
+  };
+}
+
+const SCREENS = {
+  client: clientScreens,
+  advisor: advisorScreens,
+  execution: executionScreens,
+  scheduling: schedulingScreens,
+  admin: adminScreens,
+};
+
+export const demoUser = (role: DemoRole): { email: string; password: string } => ({
+  email: `${role}@demo.example`,
+  password: DEMO_PASSWORD,
+});
+
+/** The screens that a role is shown in the demo at `url`. One that roles share is listed for its main user. */
+export async function demoScreens(url: string, role: DemoRole): Promise<{ name: string; path: string }[]> {
+  const { accessToken } = await ok(new ApiClient(url).post('/auth/login', demoUser(role)));
+  const api = new ApiClient(url, accessToken);
+  const addresses = await SCREENS[role](async (list, fields = {}) => {
+    const { items }: { items: Record<string, unknown>[] } = await ok(api.get(list));
+    const found = items.find((item) => Object.entries(fields).every(([key, value]) => item[key] === value));
+    if (!found) throw new Error(`The demo has nothing like ${JSON.stringify(fields)} in ${list}`);
+    return String(found.id);
+  });
+  return Object.entries(addresses).flatMap(([name, paths]) => [paths].flat().map((path) => ({ name, path })));
+}
