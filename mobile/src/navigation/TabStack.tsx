@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
+import { isBackToOtherTab } from './browserBack';
 import { componentOf, type Tab } from './define';
 import { ScreenBoundary } from './ScreenBoundary';
 
@@ -20,7 +21,13 @@ const identityOf = (path: string, params: object = {}): string =>
 export function TabStack({ tab }: { tab: Tab }): ReactElement {
   return (
     <View style={[{ flex: 1 }, !useIsFocused() && OUT_OF_VIEW]}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        UNSTABLE_router={(router) => ({
+          getStateForAction: (state, action, options) =>
+            isBackToOtherTab(action, tab) ? null : router.getStateForAction(state, action, options),
+        })}
+      >
         {Object.entries(tab.screens).map(([name, entry]) => {
           const Component = componentOf(entry);
           return (

@@ -3,11 +3,11 @@ import { firstScreenOf, routeNameOf, type Tab } from './define';
 import { currentLink } from './location';
 import { screensAbove } from './screensAbove';
 
+export const pathsOf = (tab: Tab): Record<string, string> =>
+  Object.fromEntries(Object.entries(tab.screens).map(([name, { path }]) => [name, path]));
+
 export function linkingFor(tabs: readonly Tab[]): LinkingOptions<ParamListBase> {
-  const stackOf = (tab: Tab): object => ({
-    initialRouteName: firstScreenOf(tab),
-    screens: Object.fromEntries(Object.entries(tab.screens).map(([name, { path }]) => [name, path])),
-  });
+  const stackOf = (tab: Tab): object => ({ initialRouteName: firstScreenOf(tab), screens: pathsOf(tab) });
   return {
     prefixes: ['clientportal://'],
     getInitialURL: currentLink,

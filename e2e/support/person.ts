@@ -1,0 +1,42 @@
+import type { Browser, Locator, Page, ViewportSize } from '@playwright/test';
+import { screenOf } from '.';
+
+/** One person at a browser of their own, who goes by what the screens say. */
+export class Person {
+  private constructor(readonly page: Page) {}
+
+  /** The browser is set to American English, as many in India are. */
+  static async arrive(browser: Browser, viewport: ViewportSize, link: string): Promise<Person> {
+    const page = await (await browser.newContext({ viewport, locale: 'en-US' })).newPage();
+    await page.goto(link);
+    return new Person(page);
+  }
+
+  sees = (text: string | RegExp): Locator => screenOf(this.page).getByText(text).first();
+
+  heading = (name: string): Locator => this.page.getByRole('heading', { name, exact: true, level: 1 });
+
+  field = (label: string): Locator => this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+  tap = (name: string | RegExp): Promise<void> => screenOf(this.page).getByRole('button', { name }).first().click();
+
+  tapInSheet = (name: string | RegExp): Promise<void> =>
+    this.page.getByRole('dialog').getByRole('button', { name }).click();
+
+  /** Fills the fields in turn, and presses Enter in the last. */
+  async enter(values: Record<string, string>): Promise<void> {
+    for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
+    await this.page.keyboard.press('Enter');
+  }
+
+  async chooseFile(button: string, name: string, content: string | Buffer): Promise<void> {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(button);
+    await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  }
+
+  async pickScheme(name: string): Promise<void> {
+    await this.page.getByRole('dialog').getByRole('searchbox').fill(name);
+    await this.tapInSheet(name);
+  }
+}
