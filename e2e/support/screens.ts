@@ -82,6 +82,7 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
     EditReport: `${at}/reports/${report}/edit`,
     ClientTodos: `${at}/todos`,
     ClientInterests: `${at}/interests`,
+    ClientLog: `${at}/log`,
     AdviceOverview: '/advice',
     ArticleDesk: '/articles',
     NewArticle: '/articles/new',
@@ -89,6 +90,7 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
     MarketData: '/market',
     FxRates: '/market/fx',
     Benchmark: '/market/benchmark',
+    RatesLog: '/market/log',
     More: '/more',
   };
 }

@@ -9,6 +9,7 @@ import { Avatar, Button, Headline, Row, Screen, Stack, Text } from '../../../com
 import { allOf } from '../../../lib/query';
 import { useNav } from '../../../navigation';
 import { useIsWide } from '../../../theme';
+import { HistoryGapNotice } from '../market/HistoryGaps';
 import { DueInstalments } from '../sips/DueInstalments';
 import { SipSection } from '../sips/SipSection';
 import { HoldingSections } from './HoldingSections';
@@ -31,6 +32,7 @@ export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElemen
         return (
           <>
             <ClientHeading client={client} />
+            <HistoryGapNotice clientId={clientId} />
             {isWide ? (
               <Row align="flex-start" gap="xl">
                 <Stack grow>{held}</Stack>
