@@ -5,6 +5,7 @@ import { ok } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { addFund, row } from '../../testing/holdings';
 import { uploadNavs } from '../../testing/nav-files';
+import { ImportDesk, TEMPLATE_HEADER } from '../../testing/statements';
 import { startTestServer } from '../../testing/test-server';
 
 const server = await startTestServer();
@@ -84,4 +85,32 @@ test('a trade that is already in the ledger is linked, and one that the advisor 
   expect((await ok(firm.client.get(`/recommendations/${done.id}`))).executed).toBeNull();
   await record(linked.version);
   expect(await fundsOf(firm)).toMatchObject([{ units: '100.000' }]);
+});
+
+const statementOf = (...rows: string[]) =>
+  [TEMPLATE_HEADER, ...rows.map((rest) => `${today()},${schemeCode},Neem Index Fund,11,${rest}`)].join('\n');
+const SALE = { kind: 'sell', units: '7', amountInr: '350' };
+
+test.each([
+  ['a purchase', {}, ['Purchase,99.995,50,4999.75', 'Stamp Duty,,,0.25'], 'buy cash 99.995 5000.00'],
+  ['a sale of units', SALE, ['Redemption,7,51,357'], 'sell cash 7.000 357.00'],
+  ['a sale of an amount', SALE, ['Redemption,6.863,51,350'], 'sell cash 6.863 350.00'],
+])('%s that settles at other figures counts once, whichever is recorded first', async (_, order, rows, settled) => {
+  for (const isStatementFirst of [false, true]) {
+    const firm = await server.newFirm();
+    await addFund(firm, held('11'));
+    const desk = new ImportDesk(firm.advisor, firm.client);
+    const action = await newAction(firm, { schemeCode });
+    if (isStatementFirst) await desk.commit(statementOf(...rows));
+    await ok(finish(firm.execution, action, order));
+    expect((await desk.commit(statementOf(...rows))).added).toBe(0);
+    expect((await desk.ledger()).slice(1)).toEqual([`${today()} ${settled}`]);
+  }
+});
+
+test("a SIP instalment of the same amount is not the action's purchase", async () => {
+  const firm = await server.newFirm();
+  await ok(finish(firm.execution, await newAction(firm, { schemeCode })));
+  await new ImportDesk(firm.advisor, firm.client).commit(statementOf('SIP,99.995,50,4999.75'));
+  expect(await fundsOf(firm)).toMatchObject([{ units: '199.995' }]);
 });

@@ -1,13 +1,16 @@
 /** The one transaction that completes an action. */
-import { and, eq, isNull, notExists } from 'drizzle-orm';
+import { and, eq, gte, isNull, notExists, sql } from 'drizzle-orm';
 import type { Action, Execution } from '@shared/contracts/actions';
-import { inIndia } from '@shared/dates';
+import { inIndia, type IsoDate, toDayNumber } from '@shared/dates';
+import { toPaise, toUnits } from '@shared/decimal';
 import { formatDate } from '@shared/format';
 import type { Caller } from '../../access/scope';
 import { conflict, forbidden, found, HttpError, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
+import { type LedgerRow, toLedgerRow } from '../../valuation';
 import { createHolding, folioKey } from '../holdings/service';
+import { isSameTrade } from '../ledger/same-trade';
 import { lockLedger, type NewTransaction, writeLedger } from '../ledger/service';
 import { fundTransactions } from '../ledger/tables';
 import { schemesByCode } from '../navs/queries';
@@ -31,17 +34,26 @@ async function holdingFor(db: Db, action: Action, execution: Execution): Promise
   return match?.holdingId ?? openHolding(db, action, execution);
 }
 
-/** A statement or the advisor may have brought the same trade in already. */
-async function findRecorded(db: Db, row: NewTransaction): Promise<string | undefined> {
-  const sameFigures = (['holdingId', 'date', 'kind', 'units', 'amountInr'] as const).map((column) =>
-    eq(fundTransactions[column], row[column]),
-  );
+/** The advisor may have entered these very figures already, or a statement may have brought the trade as it settled. */
+async function findRecorded(db: Db, row: NewTransaction, approvedOn: IsoDate): Promise<string | undefined> {
+  const { holdingId, kind, date, reversedOn } = fundTransactions;
   const itsAction = db.select().from(recommendations).where(eq(recommendations.transactionId, fundTransactions.id));
-  const [recorded] = await db
-    .select({ id: fundTransactions.id })
+  const isAlike = and(eq(holdingId, row.holdingId), eq(kind, row.kind), gte(date, approvedOn));
+  const unclaimed = await db
+    .select()
     .from(fundTransactions)
-    .where(and(...sameFigures, isNull(fundTransactions.reversedOn), notExists(itsAction)));
-  return recorded?.id;
+    .where(and(isAlike, isNull(reversedOn), notExists(itsAction)))
+    .orderBy(sql`abs(${date} - ${row.date}::date)`);
+  const ordered = {
+    kind: row.kind,
+    day: toDayNumber(row.date),
+    units: toUnits(row.units),
+    amount: toPaise(row.amountInr),
+  };
+  const isIdentical = ({ day, units, amount }: LedgerRow): boolean =>
+    day === ordered.day && units === ordered.units && amount === ordered.amount;
+  const settled = unclaimed.filter(({ importId, origin }) => importId !== null && origin === 'cash').map(toLedgerRow);
+  return (unclaimed.map(toLedgerRow).find(isIdentical) ?? settled.find((it) => isSameTrade(ordered, it)))?.id;
 }
 
 /** The ledger's refusals tell how many units are held, which is for the advisor alone. */
@@ -68,7 +80,7 @@ export async function recordExecution(db: Db, caller: Caller, action: Action, ex
   const row = { holdingId, kind, origin: 'cash', date, units, nav, amountInr } as const;
   await addEvent(db, caller, action.id, { kind: 'recorded' });
   try {
-    const recordedId = await findRecorded(db, row);
+    const recordedId = await findRecorded(db, row, approvedOn);
     return recordedId ?? only(await writeLedger(db, action.clientId, { add: [row] }, { refuseJumps: true })).id;
   } catch (error) {
     throw withoutFigures(error, caller, execution);

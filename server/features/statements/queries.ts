@@ -1,10 +1,11 @@
-import { and, desc, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, notExists, or, sql } from 'drizzle-orm';
 import type { StatementImport } from '@shared/contracts/statements';
 import type { Db } from '../../platform/db';
 import { isOneOf } from '../../platform/db/sql';
 import { holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
 import { schemes } from '../navs/tables';
+import { recommendations } from '../recommendations/tables';
 import { fundChoices, statementAmendments, statementImports } from './tables';
 
 export type FundChoice = typeof fundChoices.$inferSelect;
@@ -28,6 +29,17 @@ export async function importedRows(db: Db, clientId: string): Promise<Map<string
     .where(and(eq(holdings.clientId, clientId), isNotNull(fundTransactions.importId)))
     .groupBy(fundTransactions.id);
   return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** The transactions that completed the client's actions, and that no statement has corrected. */
+export async function uncorrectedExecutions(db: Db, clientId: string): Promise<Set<string>> {
+  const { transactionId } = recommendations;
+  const corrections = db.select().from(statementAmendments).where(eq(statementAmendments.transactionId, transactionId));
+  const rows = await db
+    .select({ id: transactionId })
+    .from(recommendations)
+    .where(and(eq(recommendations.clientId, clientId), isNotNull(transactionId), notExists(corrections)));
+  return new Set(rows.flatMap(({ id }) => id ?? []));
 }
 
 export async function insertAmendments(db: Db, amendments: readonly Amendment[]): Promise<void> {

@@ -11,7 +11,7 @@ import { type Plan, planImport } from './plan';
 import { toDraft } from './plan/draft';
 import type { IdentifiedFund } from './plan/placement';
 import { previewOf } from './preview';
-import { importedRows, rememberChoices } from './queries';
+import { importedRows, uncorrectedExecutions, rememberChoices } from './queries';
 import type { Statement } from './read/statement';
 
 const MAX_PROBLEMS_IN_ERROR = 50;
@@ -30,7 +30,8 @@ async function planFor(
   const held = await loadLedgers(db, clientId);
   const funds = await identifyFunds(db, clientId, statement.funds, held, settlements);
   const imported = await importedRows(db, clientId);
-  const holdings = held.map((fund) => toDraft(fund, imported));
+  const executions = await uncorrectedExecutions(db, clientId);
+  const holdings = held.map((fund) => toDraft(fund, imported, executions));
   return { held, funds, plan: planImport({ funds, holdings, settlements, isNewestFirst: statement.isNewestFirst }) };
 }
 

@@ -11,6 +11,8 @@ export interface DraftRow extends LedgerRow {
   /** The statement's row that it comes from, or that matched it. */
   source: Movement | null;
   isImported: boolean;
+  /** It completed an action, and no statement has corrected it yet. */
+  isExecution: boolean;
   /** A stamp duty row of an earlier statement, or of this one, is in its amount. */
   hadDuty: boolean;
   gainsDuty: boolean;
@@ -44,10 +46,14 @@ export class Findings {
 // New rows follow every stored row of their day.
 const FIRST_NEW_SEQ = 2 ** 50;
 
-export function toDraft(fund: Fund, imported: ReadonlyMap<string, { hasDuty: boolean }>): DraftHolding {
+export function toDraft(
+  fund: Fund,
+  imported: ReadonlyMap<string, { hasDuty: boolean }>,
+  executions: ReadonlySet<string>,
+): DraftHolding {
   const rows = fund.rows.map((stored) => {
     const history = { isImported: imported.has(stored.id), hadDuty: imported.get(stored.id)?.hasDuty ?? false };
-    return { ...stored, stored, source: null, gainsDuty: false, ...history };
+    return { ...stored, stored, source: null, gainsDuty: false, isExecution: executions.has(stored.id), ...history };
   });
   return { ...fund, rows, isNew: false, takesFolio: false };
 }
@@ -60,7 +66,7 @@ export function addRow(
 ): DraftRow {
   const place = { id: randomUUID(), seq: FIRST_NEW_SEQ + holding.rows.length, date, day: toDayNumber(date) };
   const state = { linkId, reversedOn: null, stored: null, source, isImported: true, hadDuty: false, gainsDuty: false };
-  const row = { kind, origin, cause, units, nav, amount, ...place, ...state };
+  const row = { kind, origin, cause, units, nav, amount, isExecution: false, ...place, ...state };
   holding.rows.push(row);
   return row;
 }

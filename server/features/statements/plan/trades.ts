@@ -1,10 +1,8 @@
 /** Matches a statement's trades with stored rows one for one, and adds the rest. */
 import { randomUUID } from 'node:crypto';
-import { toDayNumber } from '@shared/dates';
-import { formatDate } from '@shared/format';
 import type { Movement } from '../read/movement';
 import { addRow, type DraftHolding, type DraftRow, type Findings, groupBy, type NewRow, sizeOf } from './draft';
-import { instalmentFor, isRecordedByHand } from './instalments';
+import { correctOrder, isOrder, orderFor } from './orders';
 
 /** 0.001 units, the step to which registrars round. */
 export const UNIT_SLACK = 10n;
@@ -37,20 +35,13 @@ export function applyTrades(
   // Exact matches go first, so that a near one never takes another row's place.
   const exact = trades.map((trade) => claim(trade, trade, [0n]));
   const near = trades.map((trade, at) => exact[at] ?? claim(trade, trade, NEAR_BY_KIND[trade.kind]));
-  const recorded = free.filter((row) => !row.source && isRecordedByHand(row));
-  function correctInstalment(trade: Movement): DraftRow | undefined {
-    const row = instalmentFor(trade, recorded);
-    if (!row) return undefined;
-    findings.corrections.set(
-      trade.line,
-      `The instalment recorded on ${formatDate(row.date)} takes this date and these units.`,
-    );
-    const { date, units, nav } = trade;
-    return Object.assign(row, { date, day: toDayNumber(date), units, nav, source: trade });
-  }
+  const orders = free.filter((row) => !row.source && isOrder(row));
 
   for (const [at, trade] of trades.entries()) {
-    const match = near[at] ?? correctInstalment(trade);
+    const match = near[at] ?? orderFor(trade, orders);
+    // A sale of the same units on the same day may still have brought another amount.
+    const isInexact = !near[at] || (trade.kind === 'sell' && match?.amount !== trade.amount);
+    if (match && isOrder(match) && isInexact) correctOrder(match, trade, findings);
     const lacksDividend =
       trade.origin === 'reinvest' && match?.origin !== 'reinvest' && !claim(dividendOf(trade), trade, [0n]);
 
