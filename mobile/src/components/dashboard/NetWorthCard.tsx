@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space, useIsSmallPhone } from '../../theme';
+import { DoubtNotice } from '../portfolio/DoubtNotice';
 import { Money, Notice, Row, ShareBar, Stack, Swatch, Text } from '../ui';
 import { LinkCard } from './LinkCard';
 
@@ -31,6 +32,7 @@ function Breakdown({
   liabilitiesInr,
   assetsByType,
   netWorthIncomplete,
+  valueInDoubt,
   ratesAsOf,
 }: Dashboard): ReactElement {
   const isSmallPhone = useIsSmallPhone();
@@ -72,6 +74,7 @@ function Breakdown({
           </Row>
         </>
       )}
+      {valueInDoubt && <DoubtNotice />}
       {netWorthIncomplete && (
         <Notice icon={TriangleAlert}>Net worth is incomplete: a forex holding has no rate yet, and is left out.</Notice>
       )}

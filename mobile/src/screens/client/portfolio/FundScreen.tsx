@@ -3,6 +3,7 @@ import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useEveryRange, useFundPerformance, useFundTransactions } from '../../../api/portfolio';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
+import { DoubtNotice } from '../../../components/portfolio/DoubtNotice';
 import { FigureGrid } from '../../../components/portfolio/FigureGrid';
 import { describeFund, holdingFigures } from '../../../components/portfolio/figures/holding';
 import { PerformanceCard } from '../../../components/portfolio/PerformanceCard';
@@ -49,6 +50,7 @@ function Fund({ fund, view }: { fund: FundPerformance; view: PortfolioView }): R
         main={
           <>
             <PerformanceCard performance={fund} onRange={view.setRange} isPast={view.scope.asOf !== undefined} />
+            {fund.valueInDoubt && <DoubtNotice name="this fund" />}
             <StaleNavNotice funds={[fund]} />
             {hasColumns && transactions}
           </>

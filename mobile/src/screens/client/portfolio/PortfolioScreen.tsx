@@ -6,6 +6,7 @@ import { useComparison } from '../../../api/portfolio';
 import { useSips } from '../../../api/sips';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
 import { netInvestedNote } from '../../../components/portfolio/figures/returns';
+import { DoubtNotice } from '../../../components/portfolio/DoubtNotice';
 import { Footnote } from '../../../components/portfolio/Footnote';
 import { FundList } from '../../../components/portfolio/FundList';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
@@ -73,6 +74,7 @@ function Portfolio({ performance, view }: { performance: PortfolioPerformance; v
             isPast={isPast}
             showsNavDate={scope.clientId !== undefined}
           />
+          {performance.funds.map(({ id, name, valueInDoubt }) => valueInDoubt && <DoubtNotice key={id} name={name} />)}
           <StaleNavNotice funds={performance.funds} />
           {hasColumns && funds}
         </>
