@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { today } from '@shared/dates';
 import { ok } from '../testing/api-client';
 import { startTestServer } from '../testing/test-server';
 
@@ -21,6 +22,11 @@ describe('Idempotency-Key', () => {
       expect(todo.clientId).toBe(client.id);
     }
   });
+});
+
+test('an empty query parameter counts as left out', async () => {
+  const { client } = await server.newFirm();
+  expect(await ok(client.get('/portfolio/performance?range=1Y&asOf='))).toMatchObject({ range: '1Y', asOf: today() });
 });
 
 describe('bad input', () => {

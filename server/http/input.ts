@@ -60,7 +60,9 @@ async function readForm(request: FastifyRequest, maxBytes: number): Promise<{ bo
 export async function readInput(route: Route, request: FastifyRequest): Promise<Input> {
   const params = route.params?.safeParse(request.params);
   if (params?.error) throw notFound();
-  const query = check(route.query, request.query);
+  // `?range=&asOf=` is how a filled-in template or a form leaves a parameter out.
+  const given = Object.entries(request.query as object).filter(([, value]) => value !== '');
+  const query = check(route.query, Object.fromEntries(given));
   const { body, file } = route.upload
     ? await readForm(request, route.upload.maxBytes)
     : { body: request.body, file: undefined };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { inIndia, today } from '../dates';
 import { done, instant, listOf } from './answers';
-import { idParams, name, pageQuery, text } from './fields';
+import { idParams, moment, name, pageQuery, text } from './fields';
 import { route } from './route';
 import { tags } from './users';
 
@@ -23,6 +24,15 @@ export const articleFields = z.object({
   published: z.boolean().optional().describe('An article starts as a draft unless this is true'),
 });
 export type ArticleFields = z.infer<typeof articleFields>;
+
+const articleInput = articleFields.extend({
+  publishedAt: moment
+    .refine((value) => Number.isNaN(Date.parse(value)) || inIndia(value).date <= today(), 'This cannot be after today.')
+    .nullable()
+    .optional()
+    .describe('In place of `published`: when it was published, or null for a draft'),
+});
+export type ArticleInput = z.infer<typeof articleInput>;
 
 export const articleRoutes = {
   list: route({
@@ -53,7 +63,7 @@ export const articleRoutes = {
     path: '/articles',
     summary: 'Write an article',
     roles: ['advisor'],
-    body: articleFields,
+    body: articleInput,
     response: article,
     status: 201,
   }),
@@ -63,7 +73,7 @@ export const articleRoutes = {
     summary: 'Change, publish or withdraw an article',
     roles: ['advisor'],
     params: idParams,
-    body: articleFields.partial(),
+    body: articleInput.partial(),
     response: article,
   }),
   remove: route({

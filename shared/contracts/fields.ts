@@ -96,3 +96,7 @@ export const pageQuery = z.object({
   cursor: z.string().max(1000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(200).default(50),
 });
+
+export const moment = z.iso
+  .datetime({ offset: true, error: 'Enter a time as 2026-04-01T10:30:00+05:30.' })
+  .refine((value) => date.safeParse(value.slice(0, 10)).success, 'Check the year.');

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { today } from '../dates';
 import { SESSION_MODES, SESSION_STAFF, SESSION_STATUSES } from '../sessions';
 import { done, instant, listOf } from './answers';
-import { clientQuery, clockTime, date, id, idParams, oneOf, optional, pageQuery, text } from './fields';
+import { clientQuery, clockTime, date, id, idParams, moment, oneOf, optional, pageQuery, text } from './fields';
 import { route } from './route';
 
 export const session = z.object({
@@ -34,7 +34,9 @@ export const meetingRequest = sessionFields
   .omit({ durationMin: true })
   .extend({ date: date.refine((value) => value > today(), 'Choose tomorrow or a later day.') });
 
-const sessionChange = sessionFields.partial().extend({ status: oneOf(SESSION_STATUSES).optional() });
+const startsAt = moment.optional().describe('In place of `date` and `time`');
+
+const sessionChange = sessionFields.partial().extend({ startsAt, status: oneOf(SESSION_STATUSES).optional() });
 export type SessionChange = z.infer<typeof sessionChange>;
 
 const sessionQuery = pageQuery.extend({ ...clientQuery.shape, status: oneOf(SESSION_STATUSES).optional() });
@@ -80,7 +82,7 @@ export const sessionRoutes = {
     path: '/sessions',
     summary: 'Schedule a session',
     roles: ['advisor'],
-    body: sessionFields.extend({ clientId: id }),
+    body: sessionFields.partial({ date: true, time: true }).extend({ clientId: id, startsAt }),
     response: session,
     status: 201,
   }),

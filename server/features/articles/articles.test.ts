@@ -51,3 +51,14 @@ test("an advisor changes a colleague's article only after the colleague has left
   await ok(firm.advisor.delete(path));
   expect(await titlesFor(firm.client)).toEqual([]);
 });
+
+test("an article may be published and withdrawn by the record's own publishedAt", async () => {
+  const { advisor, client } = await server.newFirm();
+  const publishedAt = '2024-04-01T04:30:00.000Z';
+  const article = await ok(advisor.post('/articles', { title: 'From the archive', body: 'One.', publishedAt }));
+  expect([article.publishedAt, await titlesFor(client)]).toEqual([publishedAt, ['From the archive']]);
+  for (const refused of ['2999-01-01T00:00:00Z', '0000-01-01T00:00:00Z', 'soon'])
+    expect((await advisor.patch(`/articles/${article.id}`, { publishedAt: refused })).status).toBe(422);
+  await ok(advisor.patch(`/articles/${article.id}`, { publishedAt: null }));
+  expect(await titlesFor(client)).toEqual([]);
+});

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Article, ArticleFields } from '@shared/contracts/articles';
+import type { Article, ArticleInput } from '@shared/contracts/articles';
 import type { Caller } from '../../access/scope';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
@@ -7,8 +7,8 @@ import { only } from '../../platform/db/sql';
 import { getArticle } from './queries';
 import { articles } from './tables';
 
-export async function writeArticle(db: Db, author: Caller, { published, ...fields }: ArticleFields): Promise<Article> {
-  const written = db.insert(articles).values({ ...fields, authorId: author.id, publishedAt: published ? NOW : null });
+export async function writeArticle(db: Db, author: Caller, { published, ...fields }: ArticleInput): Promise<Article> {
+  const written = db.insert(articles).values({ publishedAt: published ? NOW : null, ...fields, authorId: author.id });
   return { ...only(await written.returning()), authorName: author.name };
 }
 
@@ -16,14 +16,14 @@ export async function changeArticle(
   db: Db,
   caller: Caller,
   id: string,
-  { published, ...fields }: Partial<ArticleFields>,
+  { published, ...fields }: Partial<ArticleInput>,
 ): Promise<Article> {
   const article = await getArticle(db, caller, id);
   // A correction keeps the day of first publication.
   const publishedAt = published ? (article.publishedAt ?? NOW) : null;
   await db
     .update(articles)
-    .set({ ...fields, ...(published !== undefined && { publishedAt }) })
+    .set({ ...(published !== undefined && { publishedAt }), ...fields })
     .where(eq(articles.id, id));
   return getArticle(db, caller, id);
 }

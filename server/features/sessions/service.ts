@@ -14,12 +14,19 @@ import { sessions } from './tables';
 
 type SessionRow = typeof sessions.$inferSelect;
 
+/** Staff give the time as India's `date` and `time`, or as the record's own `startsAt`. */
+function startOf({ date, time, startsAt }: SessionChange, before?: { date: string; time: string }): string {
+  const given = startsAt ? inIndia(startsAt) : { date: date ?? before?.date, time: time ?? before?.time };
+  if (!given.date || !given.time) throw invalid({ [given.date ? 'time' : 'date']: 'This is required.' });
+  return fromIndianTime(given.date, given.time);
+}
+
 export async function addSession(
   db: Db,
-  { date, time, ...fields }: SessionFields & { clientId: string; status: SessionStatus },
+  fields: SessionChange & Pick<SessionFields, 'mode'> & { clientId: string; status: SessionStatus },
 ): Promise<SessionRow> {
   const number = await takeNextNumber(db, fields.clientId);
-  const startsAt = fromIndianTime(date, time);
+  const startsAt = startOf(fields);
   return only(
     await db
       .insert(sessions)
@@ -42,14 +49,12 @@ export async function changeSession(db: Db, caller: Caller, id: string, change: 
   const session = await lockSession(db, caller, id);
   if (caller.role === 'client' && Object.keys(change).some((field) => field !== 'status')) throw forbidden();
 
-  const { date, time, ...fields } = change;
-  const before = inIndia(session.startsAt);
-  const startsAt = fromIndianTime(date ?? before.date, time ?? before.time);
+  const startsAt = startOf(change, inIndia(session.startsAt));
   if (startsAt !== session.startsAt) checkNewTime(session, startsAt);
   if (change.status) requireMove(SESSION_MOVES, { ...session, startsAt }, change.status, caller.role);
   await db
     .update(sessions)
-    .set({ ...fields, startsAt })
+    .set({ ...change, startsAt })
     .where(eq(sessions.id, id));
   return session;
 }

@@ -117,3 +117,14 @@ test('a client is emailed what staff do to a coming session, and scheduling that
   const moved = mailsTo(client.email).find(({ subject }) => subject.endsWith('moved'));
   expect(moved.text).toMatch(new RegExp(`Time: .* 3:00 pm IST\\s+In place of: .* 11:00 am IST[^]*/sessions/${id}`));
 });
+
+test("staff may give the time as the record's own startsAt", async () => {
+  const { advisor, client } = await server.newFirm();
+  const fields = { clientId: client.id, mode: 'video' };
+  const { date } = slot(3);
+  const made = await ok(advisor.post('/sessions', { ...fields, startsAt: `${date}T10:00:00+05:30` }));
+  expect(made.startsAt).toBe(`${date}T04:30:00.000Z`);
+  const startsAt = `${date}T20:00:00.000Z`;
+  expect(await ok(advisor.patch(`/sessions/${made.id}`, { startsAt }))).toMatchObject({ startsAt });
+  expect((await advisor.post('/sessions', fields)).body.fields).toHaveProperty('date');
+});
