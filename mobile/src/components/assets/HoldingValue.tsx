@@ -2,6 +2,7 @@ import type { Holding } from '@shared/contracts/holdings';
 import { formatDate } from '@shared/format';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { DoubtNotice } from '../portfolio/DoubtNotice';
 import { Card, Headline, IconDisc, Money, Notice, Row, Stack, Text } from '../ui';
 import { HOLDING_LOOKS } from './looks';
 import { RateNotices } from './RateNotices';
@@ -47,6 +48,7 @@ export function HoldingValue({ holding, subtitle, note }: HoldingValueProps): Re
         </Stack>
       </Card>
       <RateNotices holdings={[holding]} />
+      {fund?.valueInDoubt && <DoubtNotice name="this fund" />}
       {fund?.navStale && !fund.closed && fund.navDate !== null && (
         <Notice icon={Clock}>{`Valued at the NAV of ${formatDate(fund.navDate)}, which is over a week old.`}</Notice>
       )}
