@@ -103,3 +103,15 @@ test('a NAV published with a misplaced point leaves the units as they were', () 
   const navs = { '2026-01-01': 20, '2026-01-02': 2010, '2026-01-05': 20.2 };
   expect(valueFund(fund([buy('2026-01-01', 1000.123, 20)], navs))).toMatchObject({ units: '1000.123', twrPct: '1.00' });
 });
+
+test.each([
+  ['a split of one into two', buy('2024-06-01', 200, 7.5, { origin: 'transfer' }), 8],
+  ['a change whose new units come two days later', buy('2024-06-03', 1, 1500, { origin: 'transfer' }), 1600],
+])('plain transfers of one value out of and into a fund keep its cost: %s', (_, arrival, nav) => {
+  const rows = [buy('2024-01-01', 100, 10), sell('2024-06-01', 100, 15, { origin: 'transfer' }), arrival];
+  expect(valueFund(fund(rows, { '2025-02-28': nav }))).toMatchObject({
+    totalInvestedInr: '1000.00',
+    totalGainInr: '600.00',
+    twrPct: '60.00',
+  });
+});

@@ -2,10 +2,11 @@
 import { sum, type Units } from '@shared/decimal';
 import { deducedJump, gapsIn, isBeyondMarkets, type NavGap } from './gaps';
 import { FACE_VALUE_GAP_DAYS, faceValuePower, indexOn, type NavHistory, type NavJump } from './navs';
-import { type FundLedger, type LedgerRow, unitsAdded } from './rows';
+import { type FundLedger, isSameValue, type LedgerRow, legValueOf, unitsAdded } from './rows';
 
 /** How far a registrar may date its rows from the NAVs' jump, for both to be the one change. */
 const SAME_CHANGE_DAYS = 45;
+const SMALLEST_SPLIT = 1.25;
 
 /** Prices are multiplied by `times ÷ over`, and units by the inverse. */
 export interface FaceValueChange {
@@ -31,6 +32,13 @@ export function isNewPrice(price: number, oldPrice: number, factor: number): boo
   return Math.abs(Math.log(price / oldPrice / factor)) < Math.abs(Math.log(price / oldPrice));
 }
 
+/** Whether two rows are one value in clearly different units, which no move of the market explains. */
+function isRestatement([first, second, another]: readonly LedgerRow[]): boolean {
+  if (!first || !second || another || first.kind === second.kind) return false;
+  const ratio = Number(first.units) / Number(second.units);
+  return Math.max(ratio, 1 / ratio) >= SMALLEST_SPLIT && isSameValue(legValueOf(first), legValueOf(second));
+}
+
 /** Groups the transfers, of rows in date order, that leave a holding only to come back as other units. */
 export function recordedChanges(rows: readonly LedgerRow[]): LedgerRow[][] {
   const transfers = rows.filter((row) => row.origin === 'transfer' && row.kind !== 'dividend');
@@ -43,12 +51,15 @@ export function recordedChanges(rows: readonly LedgerRow[]): LedgerRow[][] {
   for (const row of transfers) {
     if (!isDeclared(row) && (row.cause !== null || row.linkId !== null)) continue;
     const group = groups.at(-1);
-    if (group && row.day - group[0]!.day <= (isDeclared(row) ? FACE_VALUE_GAP_DAYS : 0)) group.push(row);
+    const mayBeLater = isDeclared(row) || (row.kind === 'buy' && isRestatement([...(group ?? []), row]));
+    if (group && row.day - group[0]!.day <= (mayBeLater ? FACE_VALUE_GAP_DAYS : 0)) group.push(row);
     else groups.push([row]);
   }
   return groups.filter((legs) => {
     const ratio = Number(unitsOfKind(legs, 'sell')) / Number(unitsOfKind(legs, 'buy'));
-    return ratio > 0 && ratio < Infinity && (legs.some(isDeclared) || faceValuePower(ratio) !== 0);
+    return (
+      ratio > 0 && ratio < Infinity && (legs.some(isDeclared) || faceValuePower(ratio) !== 0 || isRestatement(legs))
+    );
   });
 }
 

@@ -1,19 +1,9 @@
 /** Finds the two legs of a transfer that was entered as separate rows. */
-import { amountOf } from '@shared/decimal';
 import type { Fund } from './accounts';
-import { byDayEntered, isCounted, type LedgerRow } from './rows';
+import { byDayEntered, isCounted, isSameValue, type LedgerRow, legValueOf } from './rows';
 
 /** How many days after leaving units may arrive. */
 const LEG_GAP_DAYS = 7;
-/** Duty and STT make the two legs' values differ a little. */
-const VALUE_SLACK = 0.02;
-
-export const isSameValue = (leaving: number, arriving: number): boolean =>
-  leaving > 0 && Math.abs(leaving - arriving) <= leaving * VALUE_SLACK;
-
-/** A transfer's amount may be its cost, so its market value is taken where it has a NAV. */
-export const legValueOf = ({ origin, units, nav, amount }: LedgerRow): number =>
-  Number(origin === 'transfer' && nav > 0n ? amountOf(units, nav) : amount);
 
 const isLoose = (row: LedgerRow): boolean =>
   row.origin === 'transfer' && row.linkId === null && row.cause === null && isCounted(row);

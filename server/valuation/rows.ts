@@ -1,5 +1,5 @@
 import { type IsoDate, toDayNumber } from '@shared/dates';
-import { type Paise, type Price, toPaise, toPrice, toUnits, type Units } from '@shared/decimal';
+import { amountOf, type Paise, type Price, toPaise, toPrice, toUnits, type Units } from '@shared/decimal';
 import type { TransactionCause, TransactionKind, TransactionOrigin } from '@shared/ledger';
 import type { NavHistory } from './navs';
 
@@ -60,3 +60,13 @@ export function toLedgerRow(stored: StoredRow): LedgerRow {
 export const isCounted = (row: LedgerRow): boolean => row.reversedOn === null;
 
 export const byDayEntered = (a: LedgerRow, b: LedgerRow): number => a.day - b.day || a.seq - b.seq;
+
+/** Duty and STT make the two legs' values differ a little. */
+const VALUE_SLACK = 0.02;
+
+export const isSameValue = (leaving: number, arriving: number): boolean =>
+  leaving > 0 && Math.abs(leaving - arriving) <= leaving * VALUE_SLACK;
+
+/** A transfer's amount may be its cost, so its market value is taken where it has a NAV. */
+export const legValueOf = ({ origin, units, nav, amount }: LedgerRow): number =>
+  Number(origin === 'transfer' && nav > 0n ? amountOf(units, nav) : amount);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Settlements } from '@shared/contracts/statements';
 import { fromUnits, toPaise } from '@shared/decimal';
 import { formatUnits } from '@shared/format';
-import { isSameValue, legValueOf } from '../../../valuation/matching';
+import { isSameValue, legValueOf } from '../../../valuation/rows';
 import { type DraftHolding, type DraftRow, type Findings, groupBy, leastBy } from './draft';
 
 /** The other leg's distance in days, nearest first. */
