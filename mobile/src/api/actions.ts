@@ -1,8 +1,6 @@
 import { actionRoutes as routes } from '@shared/contracts/actions';
 import { mutation, pagedQuery, query } from './core';
-
-/** How soon a colleague's change shows on the board. */
-export const LIVE = { pollMs: 10_000 };
+import { BOARD_POLLING } from './polling';
 
 export const useActions = pagedQuery(routes.list);
 export const useBoardSummary = query(routes.summary);
@@ -14,3 +12,5 @@ export const useAssignAction = mutation(routes.assign);
 export const useAddActionNote = mutation(routes.addNote);
 export const useResendApproval = mutation(routes.resend);
 export const useRecordTransaction = mutation(routes.record);
+
+export const useOpenCount = (): number | undefined => useBoardSummary({}, BOARD_POLLING).data?.open.count;

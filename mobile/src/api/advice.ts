@@ -1,6 +1,7 @@
 import { recommendationRoutes as routes } from '@shared/contracts/recommendations';
 import type { RequestOf } from '@shared/contracts/route';
 import { download, type FetchAhead, mutation, pagedQuery, query } from './core';
+import { QUEUE_POLLING } from './polling';
 
 export const useRecommendations = pagedQuery(routes.list);
 export const useRecommendation = query(routes.get);
@@ -27,3 +28,6 @@ export const fetchAdviceAhead: FetchAhead = async (load) => {
   const funds = pending.items.filter(({ isFund }) => isFund);
   await Promise.all(funds.map(({ id }) => load.one(routes.positions, { params: { id } })));
 };
+
+export const usePendingCount = (): number | undefined =>
+  useRecommendations(ownAdvice('pending'), QUEUE_POLLING).data?.items.length;

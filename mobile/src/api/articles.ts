@@ -1,6 +1,5 @@
 import { type Article, articleRoutes } from '@shared/contracts/articles';
-import { orListed } from '../lib/listed';
-import type { ListQuery, Query } from '../lib/query';
+import { type ListQuery, orListed, type Query } from '../lib/query';
 import { type FetchAhead, mutation, pagedQuery, query } from './core';
 
 // Each item has its whole text, so a short page keeps the offline copy small.

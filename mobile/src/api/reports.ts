@@ -1,11 +1,10 @@
 import { type Report, reportRoutes } from '@shared/contracts/reports';
 import { useEffect, useState } from 'react';
 import { type Failure, failureOf } from '../lib/errors';
-import { orListed } from '../lib/listed';
 import { fetchRendererAhead } from '../lib/pdf/renderer';
 import { keepReportFiles, loadReportFile } from '../lib/pdf/reportFiles';
 import type { PdfFile } from '../lib/pdf/shelf';
-import type { Query } from '../lib/query';
+import { orListed, type Query } from '../lib/query';
 import { useIsOnline, useUser } from '../store/hooks';
 import { type FetchAhead, mutation, query, upload, useFetchFile } from './core';
 

@@ -1,8 +1,7 @@
 import { type ServiceRequest, serviceRequestRoutes } from '@shared/contracts/service-requests';
-import { orListed } from '../lib/listed';
-import type { Query } from '../lib/query';
+import { orListed, type Query } from '../lib/query';
 import { useUser } from '../store/hooks';
-import { BADGE_POLL_MS } from './badges';
+import { QUEUE_POLLING } from './polling';
 import { type FetchAhead, mutation, pagedQuery, query, skip } from './core';
 
 export const useRequests = pagedQuery(serviceRequestRoutes.list);
@@ -16,6 +15,6 @@ export function useRequest(id: string): Query<ServiceRequest> {
   return orListed(useOneRequest({ params: { id } }), useRequests(useUser().role === 'client' ? {} : skip), id);
 }
 
-export const useOpenRequestCount = (): number | undefined => useRequestCounts({}, { pollMs: BADGE_POLL_MS }).data?.open;
+export const useOpenRequestCount = (): number | undefined => useRequestCounts({}, QUEUE_POLLING).data?.open;
 
 export const fetchRequestsAhead: FetchAhead = (load) => load.pages(serviceRequestRoutes.list);

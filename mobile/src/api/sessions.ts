@@ -1,8 +1,7 @@
 import { type Session, sessionRoutes } from '@shared/contracts/sessions';
-import { orListed } from '../lib/listed';
-import type { Query } from '../lib/query';
+import { orListed, type Query } from '../lib/query';
 import { useUser } from '../store/hooks';
-import { BADGE_POLL_MS } from './badges';
+import { QUEUE_POLLING } from './polling';
 import { type FetchAhead, mutation, pagedQuery, query, skip } from './core';
 
 export const useSessions = pagedQuery(sessionRoutes.list);
@@ -18,7 +17,6 @@ export function useSession(id: string): Query<Session> {
   return orListed(useOneSession({ params: { id } }), useSessions(useUser().role === 'client' ? {} : skip), id);
 }
 
-export const useRequestedCount = (): number | undefined =>
-  useSessionCount({}, { pollMs: BADGE_POLL_MS }).data?.requested;
+export const useRequestedCount = (): number | undefined => useSessionCount({}, QUEUE_POLLING).data?.requested;
 
 export const fetchSessionsAhead: FetchAhead = (load) => load.pages(sessionRoutes.list);

@@ -31,3 +31,10 @@ export function allOf<T extends object>(queries: { [K in keyof T]: Query<T[K]> }
     refetch: () => Promise.all(parts.map((query) => query.refetch())),
   };
 }
+
+/** A record's query that starts from the list's copy, so the record opens at once, and offline. */
+export function orListed<T extends { id: string }>(own: Query<T>, list: Query<{ items: T[] }>, id: string): Query<T> {
+  const listed = list.data?.items.find((item) => item.id === id);
+  const isListNewer = !own.data || (list.loadedAt ?? 0) > (own.loadedAt ?? 0);
+  return listed && isListNewer ? { ...own, data: listed, loadedAt: list.loadedAt } : own;
+}

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { systemRoutes } from '@shared/contracts/system';
 import axios from 'axios';
 import { Platform } from 'react-native';
-import { serverOrigin } from './server';
+import { serverOrigin } from './serverOrigin';
 
 const PATIENCE_MS = 15_000;
 const WHILE_ONLINE_MS = 60_000;

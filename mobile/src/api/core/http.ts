@@ -2,7 +2,7 @@ import type { ErrorBody } from '@shared/contracts/route';
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { ApiError } from '../../lib/errors';
 import { recheckReachability } from '../../lib/reachability';
-import { serverOrigin } from '../../lib/server';
+import { serverOrigin } from '../../lib/serverOrigin';
 
 const TIMEOUT_MS = 20_000;
 /** For uploads and downloads, which may be large and on a slow line. */

@@ -2,7 +2,7 @@ import { MEGABYTE } from '@shared/contracts/fields';
 import type { RequestOf, ResponseOf, Route } from '@shared/contracts/route';
 import { useCallback, useState } from 'react';
 import { ApiError } from '../../lib/errors';
-import { saveFile } from '../../lib/files';
+import { saveFile } from '../../lib/saveFile';
 import type { PickedFile } from '../../lib/pickFile';
 import { useAppStore } from '../../store/hooks';
 import { type RequestParts, TRANSFER_TIMEOUT_MS, urlOf } from './http';

@@ -1,4 +1,4 @@
-import { saveFile } from '../files';
+import { saveFile } from '../saveFile';
 import { onWipe } from '../wipe';
 import type { PdfFile } from './shelf';
 

@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { fetchAdviceAhead } from '../../api/advice';
+import { fetchAdviceAhead, usePendingCount } from '../../api/advice';
 import { RecommendationScreen } from '../../screens/client/advice/RecommendationScreen';
-import { RecommendationsScreen, usePendingCount } from '../../screens/client/advice/RecommendationsScreen';
+import { RecommendationsScreen } from '../../screens/client/advice/RecommendationsScreen';
 import { screen, tab } from '../define';
 
 export const adviceTab = tab({

@@ -1,6 +1,7 @@
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import { useOpenCount } from '../../api/actions';
 import { ActionScreen } from '../../screens/staff/board/ActionScreen';
-import { BoardScreen, useOpenCount } from '../../screens/staff/board/BoardScreen';
+import { BoardScreen } from '../../screens/staff/board/BoardScreen';
 import { RecordTransactionScreen } from '../../screens/staff/board/RecordTransactionScreen';
 import { screen, tab } from '../define';
 

@@ -10,8 +10,7 @@ import { Executed, HistorySection } from '../../../components/advice/Outcome';
 import { ActionPill, DecisionPill } from '../../../components/advice/StatusPill';
 import { Stepper } from '../../../components/advice/Stepper';
 import { Card, Screen, Stack } from '../../../components/ui';
-import { orListed } from '../../../lib/listed';
-import type { Query } from '../../../lib/query';
+import { orListed, type Query } from '../../../lib/query';
 import { useNav } from '../../../navigation';
 import { DecisionBar } from './DecisionBar';
 

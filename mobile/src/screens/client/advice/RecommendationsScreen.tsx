@@ -2,8 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { ownAdvice, useRecommendations } from '../../../api/advice';
-import { BADGE_POLL_MS } from '../../../api/badges';
+import { ownAdvice, usePendingCount, useRecommendations } from '../../../api/advice';
+import { QUEUE_POLLING } from '../../../api/polling';
 import { ActionProgress } from '../../../components/advice/ActionProgress';
 import { AdviceCard } from '../../../components/advice/AdviceCard';
 import { bySession } from '../../../components/advice/sessionGroups';
@@ -30,11 +30,6 @@ const EMPTY = {
   },
 };
 
-const POLL = { pollMs: BADGE_POLL_MS };
-
-export const usePendingCount = (): number | undefined =>
-  useRecommendations(ownAdvice('pending'), POLL).data?.items.length;
-
 export function RecommendationsScreen({ tab: asked }: { tab?: Tab }): ReactElement {
   const nav = useNav();
   const tab = asked === 'decided' || asked === 'actions' ? asked : 'pending';
@@ -48,7 +43,7 @@ export function RecommendationsScreen({ tab: asked }: { tab?: Tab }): ReactEleme
   return (
     <ListScreen
       title="Recommendations"
-      query={useRecommendations(ownAdvice(isActions ? 'approved' : tab), POLL)}
+      query={useRecommendations(ownAdvice(isActions ? 'approved' : tab), QUEUE_POLLING)}
       header={
         <Segmented
           label="Recommendations"

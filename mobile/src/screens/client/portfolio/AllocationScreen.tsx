@@ -6,7 +6,7 @@ import { useHasColumns } from '../../../components/portfolio/Columns';
 import { Footnote } from '../../../components/portfolio/Footnote';
 import { Row, Screen, Section, Segmented, Stack } from '../../../components/ui';
 import { frameOf } from './frame';
-import { usePortfolio, useView, type ViewParams } from './view';
+import { usePortfolio, useView, type ViewParams } from './useView';
 
 type Grouping = keyof PortfolioPerformance['allocation'];
 

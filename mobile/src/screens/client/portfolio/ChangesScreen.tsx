@@ -9,7 +9,7 @@ import { RangeControl } from '../../../components/portfolio/RangeControl';
 import { Card, Screen, Section } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { frameOf } from './frame';
-import { usePortfolio, useView, type ViewParams } from './view';
+import { usePortfolio, useView, type ViewParams } from './useView';
 
 export function ChangesScreen(params: ViewParams): ReactElement {
   const view = useView(params);

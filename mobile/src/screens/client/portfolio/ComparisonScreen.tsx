@@ -12,7 +12,7 @@ import { Screen, Section } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { allOf } from '../../../lib/query';
 import { frameOf } from './frame';
-import { useView, type ViewParams } from './view';
+import { useView, type ViewParams } from './useView';
 
 export function ComparisonScreen(params: ViewParams): ReactElement {
   const view = useView(params);

@@ -4,7 +4,7 @@ import { useFundPerformance, useFundTransactions } from '../../../api/portfolio'
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
 import { Headline, ListScreen } from '../../../components/ui';
 import { frameOf } from './frame';
-import { useView, type ViewParams } from './view';
+import { useView, type ViewParams } from './useView';
 
 export function FundHistoryScreen({ id, ...params }: ViewParams & { id: string }): ReactElement {
   const view = useView(params);

@@ -14,7 +14,7 @@ import { Button, Card, Headline, QueryState, Screen, Section, Stack, Text } from
 import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../navigation';
 import { frameOf } from './frame';
-import { type PortfolioView, useView, type ViewParams } from './view';
+import { type PortfolioView, useView, type ViewParams } from './useView';
 
 const RECENT_TRANSACTIONS = 5;
 

@@ -11,7 +11,7 @@ import { Button, Chip, ListScreen, type ListSection, Money, Row, Text } from '..
 import { useMoney } from '../../../hooks/useMoney';
 import { useIsWide } from '../../../theme';
 import { frameOf } from './frame';
-import { type PortfolioView, useView, type ViewParams } from './view';
+import { type PortfolioView, useView, type ViewParams } from './useView';
 
 type Booking = Sale | Dividend;
 

@@ -18,7 +18,7 @@ import { navDateText, StaleNavNotice } from '../../../components/portfolio/Stale
 import { Row, Screen, Text } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 import { frameOf } from './frame';
-import { type PortfolioView, usePortfolio, useView, type ViewParams } from './view';
+import { type PortfolioView, usePortfolio, useView, type ViewParams } from './useView';
 
 export function PortfolioScreen(params: ViewParams): ReactElement {
   const view = useView(params);

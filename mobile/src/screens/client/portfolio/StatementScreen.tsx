@@ -19,7 +19,7 @@ import { statementDays } from '../../../lib/statementDays';
 import { useNav } from '../../../navigation';
 import { WhoseView } from './frame';
 
-import { useView, type ViewParams } from './view';
+import { useView, type ViewParams } from './useView';
 
 export function StatementScreen(params: ViewParams): ReactElement {
   const [usualDays] = useState(() => statementDays(today()));

@@ -6,7 +6,7 @@ import { useClient } from '../../../api/clients';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
 import { Avatar, Notice, Row, Text } from '../../../components/ui';
 import { useNav } from '../../../navigation';
-import type { PortfolioView } from './view';
+import type { PortfolioView } from './useView';
 
 /** Tells an advisor whose money is on the screen. */
 export function WhoseView({ clientId }: { clientId: string }): ReactElement | null {

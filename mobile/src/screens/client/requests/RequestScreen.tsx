@@ -10,7 +10,7 @@ import {
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useMoveRequest, useRequest } from '../../../api/requests';
-import { MoveButtons } from '../../../components/MoveButtons';
+import { MoveButtons } from '../../../components/status/MoveButtons';
 import { RequestPill } from '../../../components/requests/RequestRow';
 import { Card, confirm, Headline, Notice, Row, Screen, Section, Text, ValueRow } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';

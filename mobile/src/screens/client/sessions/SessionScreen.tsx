@@ -3,7 +3,7 @@ import { openMoves } from '@shared/moves';
 import { SESSION_MOVES, type SessionStatus } from '@shared/sessions';
 import type { ReactElement, ReactNode } from 'react';
 import { useSession, useUpdateSession } from '../../../api/sessions';
-import { MoveButtons } from '../../../components/MoveButtons';
+import { MoveButtons } from '../../../components/status/MoveButtons';
 import { SessionDetails } from '../../../components/sessions/SessionDetails';
 import { confirm, Screen } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';

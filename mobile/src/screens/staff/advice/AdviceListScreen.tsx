@@ -2,7 +2,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useRecommendations } from '../../../api/advice';
-import { BADGE_POLL_MS } from '../../../api/badges';
+import { QUEUE_POLLING } from '../../../api/polling';
 import { useClients } from '../../../api/clients';
 import { AdviceCard } from '../../../components/advice/AdviceCard';
 import { PickerSheet } from '../../../components/forms';
@@ -52,7 +52,7 @@ export function AdviceListScreen({ clientId }: { clientId?: string }): ReactElem
             <Segmented label="Recommendations" options={OPTIONS} value={status} onChange={setStatus} />
           </>
         }
-        query={useRecommendations({ query: { clientId, status } }, { pollMs: BADGE_POLL_MS })}
+        query={useRecommendations({ query: { clientId, status } }, QUEUE_POLLING)}
         layout="cards"
         sections={(items) => [{ title: VIEWS[status].order, items }]}
         renderItem={(advice) => (

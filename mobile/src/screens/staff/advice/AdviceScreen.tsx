@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useDeleteRecommendation, usePositions, useRecommendation } from '../../../api/advice';
-import { BADGE_POLL_MS } from '../../../api/badges';
+import { QUEUE_POLLING } from '../../../api/polling';
 import { AdviceFacts, AdviceHeading, Rationale, ReissueLinks } from '../../../components/advice/AdviceDetail';
 import { FundPlace } from '../../../components/advice/FundPlace';
 import { Executed, HistorySection } from '../../../components/advice/Outcome';
@@ -62,7 +62,7 @@ export function AdviceScreen({ clientId, id }: { clientId: string; id: string })
   return (
     <Screen
       title="Recommendation"
-      query={useRecommendation({ params: { id } }, { pollMs: BADGE_POLL_MS })}
+      query={useRecommendation({ params: { id } }, QUEUE_POLLING)}
       footer={(advice) =>
         advice.status === 'pending' ? <PendingChoices advice={advice} /> : <DecidedChoices advice={advice} />
       }

@@ -3,7 +3,8 @@ import type { Action, BoardFilter } from '@shared/contracts/actions';
 import { formatTime } from '@shared/format';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { LIVE, useBoardSummary } from '../../../api/actions';
+import { useBoardSummary } from '../../../api/actions';
+import { BOARD_POLLING } from '../../../api/polling';
 import { BoardCard } from '../../../components/advice/BoardCard';
 import { BoardFilters, OpenTotal } from '../../../components/advice/BoardFilters';
 import { Lanes } from '../../../components/advice/Lanes';
@@ -19,8 +20,6 @@ import { useLanes } from './useLanes';
 
 const TITLE = 'Action board';
 
-export const useOpenCount = (): number | undefined => useBoardSummary({}, LIVE).data?.open.count;
-
 export function BoardScreen(): ReactElement {
   const nav = useNav();
   const money = useMoney();
@@ -29,7 +28,7 @@ export function BoardScreen(): ReactElement {
   const [filter, setFilter] = useState<BoardFilter>('all');
   const [typed, setTyped] = useState('');
   const [shown, setShown] = useState<ActionStatus>('not_started');
-  const summary = useBoardSummary({}, LIVE);
+  const summary = useBoardSummary({}, BOARD_POLLING);
   const lanes = useLanes({ filter, q: useDebounced(typed.trim()), summary: summary.data });
   const lane = lanes[shown];
 

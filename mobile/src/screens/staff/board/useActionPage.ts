@@ -1,14 +1,14 @@
 import type { Action } from '@shared/contracts/actions';
 import type { Recommendation } from '@shared/contracts/recommendations';
-import { LIVE } from '../../../api/actions';
 import { useRecommendation } from '../../../api/advice';
+import { BOARD_POLLING } from '../../../api/polling';
 import type { Query } from '../../../lib/query';
 
 export type ActionWithHistory = Recommendation & Action;
 
 /** One action, kept current. Advice that is not approved is no action, and so is not found. */
 export function useActionPage(id: string): Query<ActionWithHistory> {
-  const query = useRecommendation({ params: { id } }, LIVE);
+  const query = useRecommendation({ params: { id } }, BOARD_POLLING);
   if (query.data?.actionStatus === null)
     return { ...query, data: undefined, error: { status: 404, message: 'Not found.' } };
   return query as Query<ActionWithHistory>;

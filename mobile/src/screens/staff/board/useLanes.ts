@@ -2,7 +2,8 @@ import type { ActionStatus } from '@shared/actions';
 import type { BoardFilter, BoardSummary } from '@shared/contracts/actions';
 import { fromPaise, sum, toPaise } from '@shared/decimal';
 import { groupDigits } from '@shared/format';
-import { LIVE, useActions } from '../../../api/actions';
+import { useActions } from '../../../api/actions';
+import { BOARD_POLLING } from '../../../api/polling';
 import type { Lane } from '../../../components/advice/Lanes';
 import { useTeamScope } from '../../../hooks/useTeamScope';
 
@@ -31,7 +32,7 @@ function totalOfMatches({ data, hasMore }: Lane['cards']): Pick<Lane, 'count' | 
 
 function useLane(status: ActionStatus, { filter, q, summary }: View): Lane {
   const query = { actionStatus: status, filter, q: q || undefined, limit: PAGE_SIZE };
-  const cards = useActions({ query }, { ...LIVE, keepPrevious: true });
+  const cards = useActions({ query }, { ...BOARD_POLLING, keepPrevious: true });
   const withScope = useTeamScope(WHEN_EMPTY[status]);
   const whenEmpty = status === 'not_started' ? withScope : WHEN_EMPTY[status];
   const total = summary?.lanes[filter][status];

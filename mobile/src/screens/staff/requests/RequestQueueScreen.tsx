@@ -1,9 +1,9 @@
 import { REQUEST_STATUS_LABELS, REQUEST_STATUSES, type RequestStatus } from '@shared/service-requests';
 import type { ReactElement } from 'react';
-import { BADGE_POLL_MS } from '../../../api/badges';
+import { QUEUE_POLLING } from '../../../api/polling';
 import { useRequestCounts, useRequests } from '../../../api/requests';
 import { RequestRow } from '../../../components/requests/RequestRow';
-import { StatusTabs } from '../../../components/StatusTabs';
+import { StatusTabs } from '../../../components/status/StatusTabs';
 import { ListScreen } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 
@@ -21,7 +21,7 @@ export function RequestQueueScreen(params: { status?: RequestStatus }): ReactEle
   return (
     <ListScreen
       title="Requests"
-      query={useRequests({ query: { status } }, { pollMs: BADGE_POLL_MS })}
+      query={useRequests({ query: { status } }, QUEUE_POLLING)}
       header={<StatusTabs labels={REQUEST_STATUS_LABELS} counts={counts} value={status} onChange={nav.setParams} />}
       renderItem={(request) => (
         <RequestRow inQueue request={request} onPress={() => nav.go('Request', { id: request.id })} />

@@ -1,10 +1,10 @@
 import { SESSION_STATUS_LABELS, SESSION_STATUSES, type SessionStatus } from '@shared/sessions';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { BADGE_POLL_MS } from '../../../api/badges';
+import { QUEUE_POLLING } from '../../../api/polling';
 import { useRequestedCount, useSessions } from '../../../api/sessions';
 import { SessionRow } from '../../../components/sessions/SessionRow';
-import { StatusTabs } from '../../../components/StatusTabs';
+import { StatusTabs } from '../../../components/status/StatusTabs';
 import { ListScreen } from '../../../components/ui';
 import { useTeamScope } from '../../../hooks/useTeamScope';
 import { useNav } from '../../../navigation';
@@ -17,7 +17,7 @@ export function SessionQueueScreen(params: { status?: SessionStatus }): ReactEle
   return (
     <ListScreen
       title="Sessions"
-      query={useSessions({ query: { status } }, { pollMs: BADGE_POLL_MS })}
+      query={useSessions({ query: { status } }, QUEUE_POLLING)}
       header={
         <StatusTabs labels={SESSION_STATUS_LABELS} counts={{ requested }} value={status} onChange={nav.setParams} />
       }

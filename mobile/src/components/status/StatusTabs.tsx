@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { optionsOf } from './forms';
-import { Segmented } from './ui';
+import { optionsOf } from '../forms';
+import { Segmented } from '../ui';
 
 interface StatusTabsProps<Status extends string> {
   labels: Record<Status, string>;

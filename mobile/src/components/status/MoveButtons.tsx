@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, Row } from './ui';
+import { Button, Row } from '../ui';
 
 interface MoveButtonsProps<Status> {
   moves: readonly { to: Status; label: string }[];

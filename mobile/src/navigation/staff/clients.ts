@@ -1,0 +1,67 @@
+import Users from 'lucide-react-native/icons/users';
+import { ReportScreen } from '../../screens/client/reports/ReportScreen';
+import { ClientAccountScreen, NewClientScreen, NewStaffScreen } from '../../screens/staff/accounts/AccountScreens';
+import { ClientInterestsScreen } from '../../screens/staff/accounts/ClientInterestsScreen';
+import { AdviceListScreen } from '../../screens/staff/advice/AdviceListScreen';
+import { ClientLogScreen } from '../../screens/staff/audit/AuditLogScreens';
+import { ClientsScreen } from '../../screens/staff/clients/ClientsScreen';
+import { WorkspaceScreen } from '../../screens/staff/clients/WorkspaceScreen';
+import { EditHoldingScreen, NewHoldingScreen } from '../../screens/staff/holdings/HoldingFormScreen';
+import { EditEntryScreen, NewEntryScreen } from '../../screens/staff/ledger/EntryFormScreen';
+import { FundLedgerScreen } from '../../screens/staff/ledger/FundLedgerScreen';
+import { NavPointsScreen } from '../../screens/staff/ledger/NavPointsScreen';
+import { ClientReportsScreen } from '../../screens/staff/reports/ClientReportsScreen';
+import { EditReportScreen } from '../../screens/staff/reports/EditReportScreen';
+import { NewReportScreen } from '../../screens/staff/reports/NewReportScreen';
+import { ClientSessionsScreen } from '../../screens/staff/sessions/ClientSessionsScreen';
+import { NewSessionScreen } from '../../screens/staff/sessions/NewSessionScreen';
+import { StaffSessionScreen } from '../../screens/staff/sessions/StaffSessionScreen';
+import { EditSipScreen, NewSipScreen } from '../../screens/staff/sips/SipFormScreen';
+import { StatementImportScreen } from '../../screens/staff/statements/StatementImportScreen';
+import { ClientTodosScreen } from '../../screens/staff/todos/ClientTodosScreen';
+import { screen, tab } from '../define';
+import { clientPortfolioScreens } from '../portfolioScreens';
+import { adviceScreensAt } from './advice';
+
+export const clientsTab = tab({
+  label: 'Clients',
+  icon: Users,
+  screens: {
+    Clients: screen('clients', ClientsScreen),
+    Workspace: screen('clients/:clientId', WorkspaceScreen),
+    NewHolding: screen('clients/:clientId/holdings/new', NewHoldingScreen),
+    EditHolding: screen('clients/:clientId/holdings/:id', EditHoldingScreen),
+    FundLedger: screen('clients/:clientId/funds/:id', FundLedgerScreen),
+    NavPoints: screen('clients/:clientId/funds/:id/navs', NavPointsScreen),
+    NewEntry: screen('clients/:clientId/funds/:holdingId/new', NewEntryScreen),
+    EditEntry: screen('clients/:clientId/transactions/:id', EditEntryScreen),
+    NewSip: screen('clients/:clientId/sips/new', NewSipScreen),
+    EditSip: screen('clients/:clientId/sips/:id', EditSipScreen),
+    ClientLog: screen('clients/:clientId/log', ClientLogScreen),
+    ...clientPortfolioScreens,
+    StatementImport: screen('clients/:clientId/import', StatementImportScreen),
+    ClientRecommendations: screen('clients/:clientId/recommendations', AdviceListScreen),
+    ...adviceScreensAt('clients/:clientId/recommendations'),
+    ClientSessions: screen('clients/:clientId/sessions', ClientSessionsScreen),
+    NewSession: screen('clients/:clientId/sessions/new', NewSessionScreen),
+    ClientSession: screen('clients/:clientId/sessions/:id', StaffSessionScreen),
+    ClientReports: screen('clients/:clientId/reports', ClientReportsScreen),
+    NewReport: screen('clients/:clientId/reports/new', NewReportScreen),
+    ClientReport: screen('clients/:clientId/reports/:id', ReportScreen),
+    EditReport: screen('clients/:clientId/reports/:id/edit', EditReportScreen),
+    ClientTodos: screen('clients/:clientId/todos', ClientTodosScreen),
+    ClientInterests: screen('clients/:clientId/interests', ClientInterestsScreen),
+  },
+});
+
+/** An admin keeps clients' accounts, and sees none of their records. */
+export const accountsTab = tab({
+  ...clientsTab,
+  screens: {
+    Clients: clientsTab.screens.Clients,
+    ClientAccount: screen('clients/:clientId/account', ClientAccountScreen),
+    NewClient: screen('clients/new', NewClientScreen),
+    // Also here, so that saving one of the first steps leads back to the rest.
+    NewStaff: screen('clients/staff/new', NewStaffScreen),
+  },
+});

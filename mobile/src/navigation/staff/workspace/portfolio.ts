@@ -1,1 +1,0 @@
-export { clientPortfolioScreens as portfolioScreens } from '../../portfolioScreens';
