@@ -22,3 +22,6 @@ export function confirm(question: Question): Promise<boolean> {
     currentQuestion.set({ ...question, answer });
   });
 }
+
+export const confirmDelete = (title: string, message?: string): Promise<boolean> =>
+  confirm({ title, message, action: 'Delete', destructive: true });

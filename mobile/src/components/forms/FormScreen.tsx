@@ -1,8 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useWayBack } from '../../navigation/useWayBack';
-import { Button, confirm, Screen, toast } from '../ui';
+import { Screen, toast } from '../ui';
+import { DeleteButton, type Removal } from './DeleteButton';
 import { Fields, SubmitButton } from './FormParts';
 import type { Form } from './useContractForm';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -18,11 +18,7 @@ interface FormScreenProps<Values extends FieldValues, Parsed, Saved> {
   /** Where to go once it is saved, if not back. */
   onSaved?: (saved: Saved) => void;
   /** Adds a Delete button, which asks first. */
-  remove?: {
-    label: string;
-    question: string;
-    message?: string;
-    run: () => Promise<unknown>;
+  remove?: Removal & {
     /** Where to go afterwards, if not back. */
     onRemoved?: () => void;
   };
@@ -44,17 +40,6 @@ export function FormScreen<Values extends FieldValues, Parsed, Saved>(
     leave(() => (onSaved ? onSaved(saved) : back?.go()));
   });
 
-  async function askAndRemove({
-    question,
-    message = 'This can’t be undone.',
-    run,
-    onRemoved,
-  }: NonNullable<typeof remove>): Promise<void> {
-    if (!(await confirm({ title: question, message, action: 'Delete', destructive: true }))) return;
-    await run();
-    leave(() => (onRemoved ?? back?.go)?.());
-  }
-
   return (
     <Screen
       isForm
@@ -69,12 +54,10 @@ export function FormScreen<Values extends FieldValues, Parsed, Saved>(
       <Fields submission={submission}>
         {children}
         {remove && (
-          <Button
-            needsNetwork
-            variant="danger"
-            icon={Trash}
-            label={remove.label}
-            onPress={() => askAndRemove(remove)}
+          <DeleteButton
+            {...remove}
+            message={remove.message ?? 'This can’t be undone.'}
+            onRemoved={() => leave(() => (remove.onRemoved ?? back?.go)?.())}
           />
         )}
       </Fields>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { Sheet } from '../ui';
+import { DeleteButton, type Removal } from './DeleteButton';
 import { confirmDiscard, Fields, SubmitButton } from './FormParts';
 import type { Form } from './useContractForm';
 import { useSubmit } from './useSubmit';
@@ -13,12 +14,14 @@ interface FormSheetProps<Values extends FieldValues, Parsed> {
   onSubmit: (values: Parsed) => Promise<unknown>;
   /** Called after a save, and when the user backs out. */
   onClose: () => void;
+  /** Adds a Delete button, which asks first. */
+  remove?: Removal;
   children: ReactNode;
 }
 
 /** A short form over the current screen. Mount it, with its form, only while it is open. */
 export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetProps<Values, Parsed>): ReactElement {
-  const { title, form, submitLabel = 'Save', destructive, onSubmit, onClose, children } = props;
+  const { title, form, submitLabel = 'Save', destructive, onSubmit, onClose, remove, children } = props;
   const { isDirty } = useFormState({ control: form.control });
   const submission = useSubmit(form, async (values) => {
     await onSubmit(values);
@@ -33,7 +36,10 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
       onClose={dismiss}
       footer={<SubmitButton submission={submission} label={submitLabel} destructive={destructive} />}
     >
-      <Fields submission={submission}>{children}</Fields>
+      <Fields submission={submission}>
+        {children}
+        {remove && <DeleteButton {...remove} onRemoved={onClose} />}
+      </Fields>
     </Sheet>
   );
 }

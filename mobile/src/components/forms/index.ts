@@ -1,6 +1,7 @@
 export { type PickedFile, pickFile } from '../../lib/pickFile';
 export { ChipsField, type Option, optionsOf, SwitchField } from './ChoiceFields';
 export { DateField, TimeField } from './DateField';
+export { DeleteButton } from './DeleteButton';
 export { FieldFrame } from './FieldFrame';
 export { FileField, pickedFile } from './FileField';
 export { Fields, SubmitButton } from './FormParts';

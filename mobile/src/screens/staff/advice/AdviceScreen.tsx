@@ -8,7 +8,8 @@ import { AdviceFacts, AdviceHeading, Rationale, ReissueLinks } from '../../../co
 import { FundPlace } from '../../../components/advice/FundPlace';
 import { Executed, HistorySection } from '../../../components/advice/Outcome';
 import { ActionPill, DecisionPill } from '../../../components/advice/StatusPill';
-import { Button, confirm, Notice, Row, Screen, toast } from '../../../components/ui';
+import { Button, Notice, Row, Screen, toast } from '../../../components/ui';
+import { confirmDelete } from '../../../lib/confirm';
 import { useNav } from '../../../navigation';
 
 function PendingChoices({ advice: { id, clientId } }: { advice: Recommendation }): ReactElement {
@@ -16,8 +17,7 @@ function PendingChoices({ advice: { id, clientId } }: { advice: Recommendation }
   const remove = useDeleteRecommendation();
   async function confirmAndDelete(): Promise<void> {
     const message = 'The client will no longer see it. This can’t be undone.';
-    if (!(await confirm({ title: 'Delete this recommendation?', message, action: 'Delete', destructive: true })))
-      return;
+    if (!(await confirmDelete('Delete this recommendation?', message))) return;
     await remove({ params: { id } });
     toast('Recommendation deleted');
     nav.back();

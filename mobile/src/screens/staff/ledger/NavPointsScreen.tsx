@@ -3,11 +3,10 @@ import { today } from '@shared/dates';
 import { formatDate, formatNav } from '@shared/format';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useAddNavPoints, useDeleteNavPoint, useHolding, useNavPoints, useUpdateNavPoint } from '../../../api/holdings';
 import { DateField, FormSheet, TextField, useContractForm } from '../../../components/forms';
-import { Button, confirm, Headline, ListRow, ListScreen, toast } from '../../../components/ui';
+import { Button, Headline, ListRow, ListScreen, toast } from '../../../components/ui';
 import { confirmingJump } from './confirmJump';
 
 export function NavPointsScreen({ id }: { clientId: string; id: string }): ReactElement {
@@ -54,26 +53,23 @@ function NavPointSheet({ id, point, onClose }: { id: string; point?: NavPoint; o
     toast('NAV saved');
   }
 
-  async function askAndRemove({ date }: NavPoint): Promise<void> {
-    if (!(await confirm({ title: `Delete the NAV of ${formatDate(date)}?`, action: 'Delete', destructive: true })))
-      return;
-    await remove({ params: { id, date } });
-    onClose();
-  }
-
   return (
     <FormSheet
       title={point ? 'Edit NAV' : 'New NAV'}
       form={form}
       submitLabel="Save NAV"
       onSubmit={save}
+      remove={
+        point && {
+          label: 'Delete NAV',
+          question: `Delete the NAV of ${formatDate(point.date)}?`,
+          run: () => remove({ params: { id, date: point.date } }),
+        }
+      }
       onClose={onClose}
     >
       <DateField form={form} name="date" label="Date" max={today()} />
       <TextField form={form} name="nav" label="NAV" kind="decimal" />
-      {point && (
-        <Button needsNetwork variant="danger" icon={Trash} label="Delete NAV" onPress={() => askAndRemove(point)} />
-      )}
     </FormSheet>
   );
 }

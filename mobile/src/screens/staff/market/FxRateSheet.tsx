@@ -1,12 +1,11 @@
 import { currency as currencyCode, type FxRate, fxRateFields } from '@shared/contracts/fx';
 import { BASE_CURRENCY, HOME_CURRENCY, toRupees } from '@shared/fx';
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDeleteFxRate, useSetFxRate } from '../../../api/fx';
 import { formatRate } from '../../../components/assets/wording';
 import { FormSheet, TextField, useContractForm } from '../../../components/forms';
-import { Button, confirm, toast } from '../../../components/ui';
+import { toast } from '../../../components/ui';
 
 const rateForm = fxRateFields.extend({ currency: currencyCode });
 
@@ -31,11 +30,11 @@ export function FxRateSheet({ draft: { currency = '', perUsd = '' }, rates, onCl
   const form = useContractForm(rateForm, { currency, perUsd });
   const effect = effectOf(useWatch({ control: form.control }), rates);
 
-  async function askAndRemove(): Promise<void> {
-    if (!(await confirm({ title: `Delete the ${currency} rate?`, action: 'Delete', destructive: true }))) return;
-    await remove({ params: { currency } });
-    onClose();
-  }
+  const removal = {
+    label: 'Delete rate',
+    question: `Delete the ${currency} rate?`,
+    run: () => remove({ params: { currency } }),
+  };
 
   return (
     <FormSheet
@@ -43,6 +42,7 @@ export function FxRateSheet({ draft: { currency = '', perUsd = '' }, rates, onCl
       form={form}
       submitLabel="Save rate"
       onClose={onClose}
+      remove={perUsd ? removal : undefined}
       onSubmit={async (rate) => {
         await save({ params: { currency: rate.currency }, body: { perUsd: rate.perUsd } });
         toast('Rate saved');
@@ -56,9 +56,6 @@ export function FxRateSheet({ draft: { currency = '', perUsd = '' }, rates, onCl
         kind="decimal"
         hint={effect ?? 'How much of it one dollar buys.'}
       />
-      {perUsd !== '' && (
-        <Button needsNetwork variant="danger" icon={Trash} label="Delete rate" onPress={askAndRemove} />
-      )}
     </FormSheet>
   );
 }

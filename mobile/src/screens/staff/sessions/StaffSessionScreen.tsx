@@ -2,12 +2,11 @@ import { type Session, sessionFields } from '@shared/contracts/sessions';
 import { inIndia } from '@shared/dates';
 import { isOpenSession } from '@shared/sessions';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useDeleteSession, useUpdateSession } from '../../../api/sessions';
-import { FormSheet, useContractForm } from '../../../components/forms';
+import { DeleteButton, FormSheet, useContractForm } from '../../../components/forms';
 import { SessionFields } from '../../../components/sessions/SessionFields';
-import { Button, confirm, Row } from '../../../components/ui';
+import { Button, Row } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 import { useUser } from '../../../store/hooks';
 import { SessionPage } from '../../client/sessions/SessionScreen';
@@ -23,14 +22,6 @@ function StaffControls({ session }: { session: Session }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const editLabel = isOpenSession(session.status) ? 'Reschedule' : 'Edit';
 
-  async function remove(): Promise<void> {
-    const title = `Delete session ${session.number}?`;
-    const message = 'It leaves the client’s record, and its number is not used again.';
-    if (!(await confirm({ title, message, action: 'Delete', destructive: true }))) return;
-    await deleteSession({ params: { id: session.id } });
-    nav.back();
-  }
-
   return (
     <Row wrap>
       {session.status !== 'cancelled' && (
@@ -44,7 +35,14 @@ function StaffControls({ session }: { session: Session }): ReactElement {
         />
       )}
       {role === 'advisor' && (
-        <Button small needsNetwork variant="danger" icon={Trash} label="Delete session" onPress={remove} />
+        <DeleteButton
+          small
+          label="Delete session"
+          question={`Delete session ${session.number}?`}
+          message="It leaves the client’s record, and its number is not used again."
+          run={() => deleteSession({ params: { id: session.id } })}
+          onRemoved={nav.back}
+        />
       )}
       {isEditing && <EditSheet title={editLabel} session={session} onClose={() => setIsEditing(false)} />}
     </Row>

@@ -1,9 +1,7 @@
 import { type Todo, todoFields } from '@shared/contracts/todos';
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useCreateTodo, useDeleteTodo, useUpdateTodo } from '../../../api/todos';
 import { DateField, FormSheet, SwitchField, TextField, useContractForm } from '../../../components/forms';
-import { Button, confirm } from '../../../components/ui';
 
 interface TodoSheetProps {
   clientId: string;
@@ -17,17 +15,19 @@ export function TodoSheet({ clientId, todo, onClose }: TodoSheetProps): ReactEle
   const deleteTodo = useDeleteTodo();
   const form = useContractForm(todoFields, { text: todo?.text ?? '', dueDate: todo?.dueDate ?? '', done: todo?.done });
 
-  async function remove({ id, text }: Todo): Promise<void> {
-    if (!(await confirm({ title: 'Delete this to-do?', message: text, action: 'Delete', destructive: true }))) return;
-    await deleteTodo({ params: { id } });
-    onClose();
-  }
-
   return (
     <FormSheet
       title={todo ? 'Edit to-do' : 'New to-do'}
       form={form}
       onClose={onClose}
+      remove={
+        todo && {
+          label: 'Delete to-do',
+          question: 'Delete this to-do?',
+          message: todo.text,
+          run: () => deleteTodo({ params: { id: todo.id } }),
+        }
+      }
       onSubmit={({ done, ...fields }) =>
         todo
           ? // The client may have ticked it since this opened, so an untouched switch is not sent.
@@ -38,7 +38,6 @@ export function TodoSheet({ clientId, todo, onClose }: TodoSheetProps): ReactEle
       <TextField form={form} name="text" label="What to do" />
       <DateField form={form} name="dueDate" label="Due date (optional)" clearable />
       {todo && <SwitchField form={form} name="done" label="Done" />}
-      {todo && <Button needsNetwork variant="danger" icon={Trash} label="Delete to-do" onPress={() => remove(todo)} />}
     </FormSheet>
   );
 }
