@@ -8,6 +8,8 @@ export interface Failure {
   body?: unknown;
 }
 
+export const NOT_FOUND: Failure = { status: 404, message: 'Not found.' };
+
 export class ApiError extends Error implements Failure {
   readonly status: number;
   readonly fields?: Record<string, string>;
@@ -31,6 +33,13 @@ export function failureOf(error: unknown): Failure {
 
 /** Whether the same request might work if it is sent again. */
 export const isTransient = ({ status }: Failure): boolean => status === 0 || status >= 500;
+
+/** The server's refusal, for a screen to show. A failure that might pass is thrown on, to become a toast with Retry. */
+export function refusalOf(error: unknown): Failure {
+  const failure = failureOf(error);
+  if (isTransient(failure)) throw error;
+  return failure;
+}
 
 /** Whether the record is gone or out of the caller's reach, so that a cached copy must not be shown. */
 export const isOutOfReach = ({ status }: Failure): boolean => status === 403 || status === 404;

@@ -12,6 +12,7 @@ import {
   portfolioSummary,
   replayFunds,
 } from '../../valuation';
+import { isKnownScheme } from '../navs/queries';
 import { answerFor } from './answers';
 import { loadLedgers, loadSchemeNavs } from './ledgers';
 import { benchmarkScheme, storeBenchmark } from './queries';
@@ -42,7 +43,7 @@ export async function benchmarkComparison(
 }
 
 export async function setBenchmark(db: Db, schemeCode: string | null): Promise<BenchmarkSetting> {
-  if (schemeCode !== null && !(await loadSchemeNavs(db, [schemeCode])).has(schemeCode)) {
+  if (schemeCode !== null && !(await isKnownScheme(db, schemeCode))) {
     throw invalid({ schemeCode: 'No stored scheme has this code.' });
   }
   await storeBenchmark(db, schemeCode);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useAction } from '../../hooks/useAction';
-import { failureOf, isTransient } from '../../lib/errors';
+import { refusalOf } from '../../lib/errors';
 import { useIsOnline } from '../../store/hooks';
 import { type Form, messagesIn } from './useContractForm';
 
@@ -40,8 +40,7 @@ export function useSubmit<Values extends FieldValues, Parsed>(
     try {
       await onSubmit(values);
     } catch (error) {
-      const failure = failureOf(error);
-      if (isTransient(failure)) throw error;
+      const failure = refusalOf(error);
       const fieldErrors = Object.entries(failure.fields ?? {});
       showErrors(fieldErrors.length > 0 ? fieldErrors : [['', failure.message]]);
     }

@@ -1,6 +1,6 @@
 import type { ActionStatus } from '@shared/actions';
 import type { BoardFilter, BoardSummary } from '@shared/contracts/actions';
-import { fromPaise, sum, toPaise } from '@shared/decimal';
+import { totalOf } from '@shared/decimal';
 import { groupDigits } from '@shared/format';
 import { useActions } from '../../../api/actions';
 import { BOARD_POLLING } from '../../../api/polling';
@@ -27,7 +27,7 @@ function totalOfMatches({ data, hasMore }: Lane['cards']): Pick<Lane, 'count' | 
   if (!data) return {};
   const count = groupDigits(data.items.length);
   if (hasMore) return { count: `${count}+` };
-  return { count, amountInr: fromPaise(sum(data.items.map(({ amountInr }) => toPaise(amountInr ?? '0')))) };
+  return { count, amountInr: totalOf(data.items.map(({ amountInr }) => amountInr)) };
 }
 
 function useLane(status: ActionStatus, { filter, q, summary }: View): Lane {

@@ -5,7 +5,7 @@ import { type PickedFile, pickFile } from '../../../components/forms';
 import type { Refusal } from '../../../components/imports/UploadState';
 import { confirm } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
-import { failureOf, isTransient } from '../../../lib/errors';
+import { refusalOf } from '../../../lib/errors';
 
 type Step =
   | { name: 'idle' }
@@ -31,8 +31,7 @@ export function useNavUpload(): NavUpload {
     try {
       setStep({ name: 'loaded', fileName: file.name, summary: await importNavs({ file, query: { schemeCode } }) });
     } catch (error) {
-      const failure = failureOf(error);
-      if (isTransient(failure)) throw error;
+      const failure = refusalOf(error);
       const needsScheme = failure.fields?.schemeCode && !schemeCode;
       setStep(
         needsScheme

@@ -13,6 +13,7 @@ import {
   useContractForm,
 } from '../../../components/forms';
 import { Loaded, Text } from '../../../components/ui';
+import { NOT_FOUND } from '../../../lib/errors';
 import { fundOptions } from '../holdings/fundOptions';
 
 export function NewSipScreen({ clientId }: { clientId: string }): ReactElement {
@@ -22,7 +23,7 @@ export function NewSipScreen({ clientId }: { clientId: string }): ReactElement {
 export function EditSipScreen({ clientId, id }: { clientId: string; id: string }): ReactElement {
   const sips = useSips({ query: { clientId } });
   const data = sips.data?.items.find((sip) => sip.id === id);
-  const error = sips.data && !data && !sips.isFetching ? { status: 404, message: 'Not found.' } : sips.error;
+  const error = sips.data && !data && !sips.isFetching ? NOT_FOUND : sips.error;
   return (
     <Loaded title="Edit SIP" query={{ ...sips, data, error }}>
       {(sip) => <SipForm clientId={clientId} sip={sip} />}

@@ -5,7 +5,7 @@ import { useSendStatement } from '../../../api/statements';
 import { type PickedFile, pickFile } from '../../../components/forms';
 import type { Refusal } from '../../../components/imports/UploadState';
 import { useAction } from '../../../hooks/useAction';
-import { failureOf, isTransient } from '../../../lib/errors';
+import { failureOf, refusalOf } from '../../../lib/errors';
 
 const NO_SETTLEMENTS: Settlements = { funds: {}, transfers: {} };
 
@@ -58,8 +58,7 @@ export function useStatementFlow(clientId: string): StatementFlow {
       setImported(null);
       setReview({ file, settlements, preview, attentionKeys: new Set(preview.problems.map(({ fundKey }) => fundKey)) });
     } catch (error) {
-      const failure = failureOf(error);
-      if (isTransient(failure)) throw error;
+      const failure = refusalOf(error);
       setRefusal({ fileName: file.name, message: failure.message });
     }
   });
