@@ -80,3 +80,6 @@ export const formatTime = (moment: Instant | number): string => `${formatClock(i
 /** `5 Jan 2027, 11:00 am IST` */
 export const formatDateTime = (moment: Instant | number): string =>
   `${formatDate(inIndia(moment).date)}, ${formatTime(moment)}`;
+
+/** The start of a text, never cut through the middle of a character. */
+export const firstCharacters = (text: string, count: number): string => [...text].slice(0, count).join('');

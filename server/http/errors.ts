@@ -20,6 +20,10 @@ export function invalid(fields: Record<string, string>, message?: string): HttpE
   return new HttpError(422, message ?? (first && others.length === 0 ? first : 'Some fields need correcting.'), fields);
 }
 
+export function refuseProblems(problems: Record<string, string>): void {
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+}
+
 /** The row that a scoped query found. A record outside the scope looks the same as one that does not exist. */
 export function found<Row>([row]: Row[]): Row {
   if (row === undefined) throw notFound();

@@ -1,7 +1,7 @@
 /** An entry is one event as staff type it. The server stores it as one row, or as two that stay together. */
 import { z } from 'zod';
 import { EVENTS, LEDGER_EVENTS, type LedgerEvent } from '../ledger';
-import { amount, dateUpToToday, id, oneOf, optional, price, units } from './fields';
+import { amount, dateUpToToday, id, NOT_ABOVE_ZERO, oneOf, optional, price, REQUIRED, units } from './fields';
 import { evenIfFieldsFail, type Problems, reporting } from './problems';
 
 export const entryFields = z.object({
@@ -59,9 +59,8 @@ export function entryProblems(entry: EntryFields): Problems {
   if (!LEDGER_EVENTS.includes(entry.event)) return problems;
   for (const [figure, need] of Object.entries(figureNeeds(entry))) {
     const value = entry[figure as Figure];
-    if (value == null && need !== 'optional') problems[figure] = 'This is required.';
-    else if (need === 'needed' && typeof value === 'string' && Number(value) === 0)
-      problems[figure] = 'This must be above zero.';
+    if (value == null && need !== 'optional') problems[figure] = REQUIRED;
+    else if (need === 'needed' && typeof value === 'string' && Number(value) === 0) problems[figure] = NOT_ABOVE_ZERO;
   }
   if (entry.reversedOn && entry.reversedOn < entry.date) problems.reversedOn = 'This cannot be before the transaction.';
   if (entry.otherDate && hasOtherFund(entry)) {

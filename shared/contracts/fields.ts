@@ -6,7 +6,8 @@ import { groupDigits } from '../format';
 
 export const MEGABYTE = 1024 * 1024;
 
-const REQUIRED = 'This is required.';
+export const REQUIRED = 'This is required.';
+export const NOT_ABOVE_ZERO = 'This must be above zero.';
 const orRequired =
   (message: string) =>
   ({ input }: { input?: unknown }): string =>
@@ -70,7 +71,7 @@ export const units = decimalInput(UNIT_PLACES, 3, WHOLE_DIGITS.units);
 export const price = decimalInput(PRICE_PLACES, 2, WHOLE_DIGITS.price);
 
 export const aboveZero = <T extends z.ZodType<string>>(schema: T): T =>
-  schema.refine((value) => Number(value) > 0, 'This must be above zero.');
+  schema.refine((value) => Number(value) > 0, NOT_ABOVE_ZERO);
 
 export const EARLIEST_DATE = '1960-01-01';
 export const date = z.iso
@@ -80,7 +81,8 @@ export const dateUpToToday = date.refine((value) => value <= today(), 'This cann
 export const clockTime = z.iso.time({ precision: -1, error: orRequired('Enter a time as HH:MM.') });
 
 export const id = z.guid({ error: orRequired('This is not an id.') }).toLowerCase();
-export const name = text(1, 120);
+export const LONGEST_NAME = 120;
+export const name = text(1, LONGEST_NAME);
 export const email = z
   .string({ error: REQUIRED })
   .trim()
@@ -90,7 +92,7 @@ export const email = z
 export const idParams = z.object({ id });
 /** Staff name the client; a client is their own. */
 export const clientQuery = z.object({ clientId: id.optional() });
-export const searchText = text(0, 120).optional();
+export const searchText = text(0, LONGEST_NAME).optional();
 
 export const pageQuery = z.object({
   cursor: z.string().max(1000).optional(),

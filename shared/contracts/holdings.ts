@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, decimal, done, instant, listOf } from './answers';
-import { amount, clientQuery, id, idParams, name, oneOf, optional } from './fields';
+import { amount, clientQuery, id, idParams, name, oneOf, optional, REQUIRED } from './fields';
 import { currency } from './fx';
 import { HOLDING_TYPES, type HoldingType, metaInput } from './holding-details';
 import { schemeCode } from './navs';
@@ -61,7 +61,7 @@ const NEEDED: Partial<Record<HoldingType, (keyof HoldingFields)[]>> = {
 
 export function holdingProblems(fields: HoldingFields & { type: HoldingType }): Problems {
   const needed = HOLDING_TYPES.includes(fields.type) ? (NEEDED[fields.type] ?? []) : [];
-  return Object.fromEntries(needed.filter((key) => fields[key] == null).map((key) => [key, 'This is required.']));
+  return Object.fromEntries(needed.filter((key) => fields[key] == null).map((key) => [key, REQUIRED]));
 }
 
 export const newHolding = holdingFields

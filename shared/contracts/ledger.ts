@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LEDGER_EVENTS, TRANSACTION_KINDS, TRANSACTION_ORIGINS } from '../ledger';
 import { day, decimal, done, listOf } from './answers';
 import { checkedEntry, entryFields } from './entries';
-import { amount, dateUpToToday, idParams, oneOf, price, units } from './fields';
+import { amount, dateUpToToday, idParams, NOT_ABOVE_ZERO, oneOf, price, units } from './fields';
 import { valuedTransaction } from './gains';
 import { type Problems, reporting } from './problems';
 import { route } from './route';
@@ -49,7 +49,7 @@ const ORIGINS_BY_KIND = {
 function rowProblems({ kind, origin, units, nav }: z.infer<typeof rowFields>): Problems {
   if (!ORIGINS_BY_KIND[kind].includes(origin))
     return { origin: `For a ${kind}, choose one of: ${ORIGINS_BY_KIND[kind].join(', ')}.` };
-  if (kind !== 'dividend') return Number(units) > 0 ? {} : { units: 'This must be above zero.' };
+  if (kind !== 'dividend') return Number(units) > 0 ? {} : { units: NOT_ABOVE_ZERO };
   if (Number(units) > 0) return { units: 'A dividend has 0 units. Send reinvested units as a buy.' };
   return Number(nav) > 0 ? { nav: 'A dividend has a NAV of 0.' } : {};
 }

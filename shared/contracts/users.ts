@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { type Role, ROLES, STAFF_ROLES, TEAM_ROLES } from '../roles';
 import { instant, listOf } from './answers';
-import { email, id, idParams, name, oneOf, optional, pageQuery, searchText, text } from './fields';
+import { email, id, idParams, name, oneOf, optional, pageQuery, REQUIRED, searchText, text } from './fields';
+import { type Problems, reporting } from './problems';
 import { route } from './route';
 
 export const newPassword = z
@@ -64,14 +65,13 @@ const REQUIRED_BY_ROLE = {
 
 type RoleField = (typeof REQUIRED_BY_ROLE)[Role][number];
 
-export const missingFields = (fields: { role: Role } & Partial<Record<RoleField, unknown>>): RoleField[] =>
-  REQUIRED_BY_ROLE[fields.role].filter((field) => !fields[field]);
+export function accountProblems(fields: { role: Role } & Partial<Record<RoleField, unknown>>): Problems {
+  const missing = REQUIRED_BY_ROLE[fields.role].filter((field) => !fields[field]);
+  return Object.fromEntries(missing.map((field) => [field, REQUIRED]));
+}
 
 export const newAccount = accountFields.superRefine(
-  (fields, context) => {
-    for (const field of missingFields(fields))
-      context.addIssue({ code: 'custom', path: [field], message: 'This is required.' });
-  },
+  reporting(accountProblems),
   // Also beside other faults, so that a form shows them all at once.
   { when: ({ value }) => ROLES.includes((value as { role: Role }).role) },
 );

@@ -3,7 +3,7 @@ import type { HoldingMeta } from '@shared/contracts/holding-details';
 import { type HoldingFields, holdingProblems, type NewHolding } from '@shared/contracts/holdings';
 import { fromPaise } from '@shared/decimal';
 import type { Caller } from '../../access/scope';
-import { invalid } from '../../http/errors';
+import { invalid, refuseProblems } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { only } from '../../platform/db/sql';
@@ -66,8 +66,7 @@ export async function updateHolding(
   changes: Partial<HoldingFields>,
 ): Promise<StoredHolding> {
   const fields = { ...stored, ...changes, meta: { ...stored.meta, ...changes.meta } };
-  const problems = holdingProblems(fields);
-  if (Object.keys(problems).length > 0) throw invalid(problems);
+  refuseProblems(holdingProblems(fields));
   const columns = columnsOf(fields);
   await checkScheme(db, columns, stored.id);
 

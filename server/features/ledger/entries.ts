@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { type EntryFields, entryProblems, figureNeeds, hasOtherFund } from '@shared/contracts/entries';
 import type { Entry } from '@shared/contracts/ledger';
 import { type Caller, inScope } from '../../access/scope';
-import { found, invalid } from '../../http/errors';
+import { found, refuseProblems } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { holdings } from '../holdings/tables';
 import { looseRowFor, otherHalfOf } from './halves';
@@ -40,7 +40,7 @@ async function storeEntry(
 ): Promise<string> {
   const problems = entryProblems(entry);
   if (entry.otherHoldingId === holdingId) problems.otherHoldingId = 'Choose a different fund.';
-  if (Object.keys(problems).length > 0) throw invalid(problems);
+  refuseProblems(problems);
 
   const legs = legsOf(holdingId, entry).filter((leg) => leg !== undefined);
   await lockLedger(db, clientId);

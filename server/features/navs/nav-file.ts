@@ -2,6 +2,7 @@
 import { WHOLE_DIGITS } from '@shared/contracts/fields';
 import type { IsoDate } from '@shared/dates';
 import { fromPrice, PRICE_PLACES } from '@shared/decimal';
+import { firstCharacters } from '@shared/format';
 import {
   type Layout,
   quote,
@@ -63,7 +64,7 @@ function nameOf({ name, fullName = '', plan = '', option = '' }: Row<Column>['ce
   // A history report's name may already say the plan and the option.
   const isUnsaid = (part: string): boolean => !fullName.toLowerCase().includes(part.toLowerCase().split(' ')[0] ?? '');
   const parts = name ? [name, ...[plan, option].filter(Boolean)] : [fullName, ...[plan, option].filter(isUnsaid)];
-  return [...parts.join(' - ')].slice(0, MAX_NAME_LENGTH).join('');
+  return firstCharacters(parts.join(' - '), MAX_NAME_LENGTH);
 }
 
 export async function readNavFile(file: Buffer): Promise<NavFile> {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
-import { type Account, type AccountChange, missingFields, type NewAccount } from '@shared/contracts/users';
+import { type Account, type AccountChange, accountProblems, type NewAccount } from '@shared/contracts/users';
 import { isTeamRole } from '@shared/roles';
-import { invalid } from '../../http/errors';
+import { invalid, refuseProblems } from '../../http/errors';
 import type { Config } from '../../platform/config';
 import type { Db } from '../../platform/db';
 import { lock, only } from '../../platform/db/sql';
@@ -53,8 +53,7 @@ export async function changeAccount(
 
   if ((next.role === 'client') !== (before.role === 'client'))
     throw invalid({ role: 'A client cannot become staff, nor staff a client. Create a separate account.' });
-  const missing = missingFields(next);
-  if (missing.length > 0) throw invalid(Object.fromEntries(missing.map((field) => [field, 'This is required.'])));
+  refuseProblems(accountProblems(next));
   if (newEmail) await requireFreeEmail(db, next.email);
   if (!before.disabled && (next.disabled || next.role !== before.role)) await requireReplaceable(db, before);
 

@@ -1,4 +1,4 @@
-import { groupDigits } from '@shared/format';
+import { firstCharacters, groupDigits } from '@shared/format';
 import { HttpError } from '../../http/errors';
 
 /** A file that cannot be used at all. The message tells its uploader what to do. */
@@ -15,7 +15,7 @@ export const tooManyRows = (maxRows: number): UnreadableFile =>
   new UnreadableFile(`This file has more than ${groupDigits(maxRows)} rows. Split it by date and upload each part.`);
 
 /** A file's own words, short enough for a message. */
-export const quote = (text: string): string => `“${text.length > 60 ? `${[...text].slice(0, 60).join('')}…` : text}”`;
+export const quote = (text: string): string => `“${text.length > 60 ? `${firstCharacters(text, 60)}…` : text}”`;
 
 /** Reads a cell, and makes a sentence of a refusal: The date “31/02/2025” is not a date. */
 export function readCell<T>(name: string, cell: string | undefined, read: (cell: string | undefined) => T): T {

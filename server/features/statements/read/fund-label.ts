@@ -1,4 +1,6 @@
 /** How a statement names a fund and its folio. */
+import { LONGEST_NAME } from '@shared/contracts/fields';
+import { firstCharacters } from '@shared/format';
 import { createHash } from 'node:crypto';
 import { isBlank, quote, readCode, readIsin, UnreadableCell } from '../../../platform/tabular';
 import type { StatementRow } from './layout';
@@ -20,7 +22,7 @@ const MAX_FOLIO_LENGTH = 40;
 const PAN = /[a-z]{5}\d{4}[a-z](?![a-z\d])/gi;
 
 /** Text that is fit to keep: no longer than a name, and with no PAN, which registrars put even in file names. */
-export const clip = (text: string): string => [...text.slice(0, 300).replace(PAN, '…')].slice(0, 120).join('');
+export const clip = (text: string): string => firstCharacters(text.slice(0, 300).replace(PAN, '…'), LONGEST_NAME);
 
 /** Registrars space a folio in different ways, and spreadsheets drop its leading zeros. */
 export const bareFolio = (folio: string): string =>

@@ -1,3 +1,5 @@
+import { LONGEST_NAME } from '@shared/contracts/fields';
+import { firstCharacters } from '@shared/format';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -10,13 +12,11 @@ import { useUser } from '../../../store/hooks';
 import { MailNotice } from '../accounts/MailNotice';
 import { AdminFirstSteps, AdvisorFirstSteps } from './FirstSteps';
 
-const LONGEST_NAME = 120;
-
 export function ClientsScreen(): ReactElement {
   const nav = useNav();
   const isAdmin = useUser().role === 'admin';
   const [typed, setTyped] = useState('');
-  const q = useDebounced([...typed.trim()].slice(0, LONGEST_NAME).join('')) || undefined;
+  const q = useDebounced(firstCharacters(typed.trim(), LONGEST_NAME)) || undefined;
   const clients = useClients({ query: { q } }, { keepPrevious: true });
   // Remembered, because a search with no matches empties the list too.
   const [hasClients, setHasClients] = useState(false);

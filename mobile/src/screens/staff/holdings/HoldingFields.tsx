@@ -1,6 +1,8 @@
+import { LONGEST_NAME } from '@shared/contracts/fields';
 import { type DetailKey, DETAILS, DETAILS_BY_TYPE, type HoldingType } from '@shared/contracts/holding-details';
 import type { NewHolding, newHolding } from '@shared/contracts/holdings';
 import type { Scheme } from '@shared/contracts/navs';
+import { firstCharacters } from '@shared/format';
 import { type ReactElement, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -13,7 +15,6 @@ import { SchemeField } from '../market/SchemeField';
 
 type HoldingForm = Form<z.input<typeof newHolding>, NewHolding>;
 
-const LONGEST_NAME = 120;
 const INPUT_KINDS = { line: 'text', paragraph: 'multiline', rupees: 'amount', percent: 'decimal' } as const;
 
 export function HoldingFields({ form, type }: { form: HoldingForm; type: HoldingType }): ReactElement {
@@ -49,7 +50,7 @@ function FundScheme({ form }: { form: HoldingForm }): ReactElement {
   /** The scheme names the fund, unless the advisor has. */
   function offerName(picked: Scheme | null): void {
     if (!picked || ![offeredName.current, scheme?.name, ''].includes(form.getValues('name'))) return;
-    offeredName.current = [...picked.name].slice(0, LONGEST_NAME).join('');
+    offeredName.current = firstCharacters(picked.name, LONGEST_NAME);
     form.setValue('name', offeredName.current, { shouldDirty: true, shouldValidate: true });
   }
 
