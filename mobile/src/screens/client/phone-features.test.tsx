@@ -76,7 +76,7 @@ test("a meeting is requested through the phone's date and time pickers, in India
   await signIn(client, '/sessions');
   await press('Request meeting');
   await pickMoment('Preferred date', day);
-  await pickMoment('Time slot \\(IST\\)', '16:30');
+  await pickMoment('Time slot (IST)', '16:30');
   await press('Phone', 'radio');
   await press('Send request');
 
