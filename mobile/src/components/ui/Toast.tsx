@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useSignal } from '../../lib/signal';
 import { currentToast, type ToastMessage } from '../../lib/toast';
 import { PALETTES, radius, SchemeContext, space } from '../../theme';
@@ -21,6 +22,7 @@ const dismiss = (): void => currentToast.set(null);
 export function Toast(): ReactElement {
   const message = useSignal(currentToast);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!message) return undefined;
@@ -33,7 +35,7 @@ export function Toast(): ReactElement {
   return (
     <View
       aria-live={Platform.OS === 'web' ? 'polite' : undefined}
-      style={[styles.lane, { bottom: insets.bottom + LIFT }]}
+      style={[styles.lane, { bottom: keyboardHeight + insets.bottom + LIFT }]}
     >
       {message && <ToastCard {...message} />}
     </View>

@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+const height = (): number => (Keyboard.isVisible() && Keyboard.metrics()?.height) || 0;
+
+/** How much of the screen a phone's keyboard covers, also when it was up before the caller appeared. */
+export const useKeyboardHeight = (): number => useSyncExternalStore(subscribe, height);
