@@ -14,8 +14,20 @@ const RECORDS: Record<string, string> = {
 const OPERATIONS = { insert: 'added', update: 'changed', delete: 'deleted' } as const;
 
 /** What tells an added or deleted record from its neighbours. */
-const KEY_COLUMNS =
-  /^(kind|date|units|navs?|(amount|current_value)_inr|foreign_amount|per_usd|frequency|(first|last)_date)$/;
+const KEY_COLUMNS = [
+  'date',
+  'kind',
+  'units',
+  'nav',
+  'amount_inr',
+  'current_value_inr',
+  'foreign_amount',
+  'per_usd',
+  'frequency',
+  'navs',
+  'first_date',
+  'last_date',
+];
 /** Links between rows, which mean nothing to a reader. */
 const LINK_COLUMNS = /(^id|_ids?|^seq)$/;
 
@@ -49,6 +61,12 @@ function valueOf(column: string, value: unknown, { rupees }: Wording): string {
   return column.endsWith('status') ? text.replaceAll('_', ' ') : text;
 }
 
+/** A corrected NAV names its scheme, and a batch of new ones its lowest and highest code. */
+function schemesOf({ scheme_code, first_scheme_code, last_scheme_code }: Record<string, unknown>): string {
+  const codes = [...new Set([scheme_code, first_scheme_code, last_scheme_code])].filter(Boolean);
+  return codes.length === 0 ? '' : `${codes.length > 1 ? 'Schemes' : 'Scheme'} ${codes.join(' to ')}`;
+}
+
 /** An entry as a title, what it is about, and its figures or each thing that changed. */
 export function entryWording(entry: AuditEntry, wording: Wording): { title: string; lines: string[] } {
   const { record, operation, before, after } = entry;
@@ -56,16 +74,15 @@ export function entryWording(entry: AuditEntry, wording: Wording): { title: stri
   const shown = (column: string, from = row): string => valueOf(column, from[column], wording);
   const columns = Object.keys(row).filter((column) => !LINK_COLUMNS.test(column));
   const subject =
-    row.name ?? row.title ?? row.file_name ?? row.currency ?? wording.holdingName(row.holding_id) ?? row.scheme_code;
+    row.name ?? row.title ?? row.file_name ?? row.currency ?? wording.holdingName(row.holding_id) ?? schemesOf(row);
 
   const changed = before && after && columns.filter((column) => shown(column, before) !== shown(column));
-  const figures = columns
-    .filter((column) => KEY_COLUMNS.test(column) && row[column] !== null && !changed?.includes(column))
+  const figures = KEY_COLUMNS.filter((column) => row[column] != null && !changed?.includes(column))
     .map((column) => `${labelOf(column)} ${shown(column)}`)
     .join(' · ');
   const changes = changed?.map((column) => `${labelOf(column)}: ${shown(column, before!)} → ${shown(column)}`) ?? [];
   return {
     title: `${RECORDS[record] ?? labelOf(record)} ${OPERATIONS[operation]}`,
-    lines: [String(subject ?? ''), figures, ...changes].filter(Boolean),
+    lines: [String(subject), figures, ...changes].filter(Boolean),
   };
 }
