@@ -89,6 +89,7 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
     EditArticle: `/articles/${await idIn('/articles')}`,
     MarketData: '/market',
     FxRates: '/market/fx',
+    RatesLog: '/market/log',
     Benchmark: '/market/benchmark',
     RatesLog: '/market/log',
     More: '/more',

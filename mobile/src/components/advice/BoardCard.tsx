@@ -37,7 +37,7 @@ export function BoardCard({ action, next, onRecord, onOpen, onMenu, onResend }: 
       <Card style={[styles.card, action.emailStatus === 'failed' && !closedAt && styles.flagged]}>
         <Stack gap="sm">
           <Touchable role="link" onPress={onOpen} style={styles.summary}>
-            <Row>
+            <Row wrap style={styles.wraps}>
               <Avatar name={clientName} tone="neutral" size={20} />
               <Text variant="caption" weight="medium" numberOfLines={1} style={styles.grow}>
                 {clientName}
@@ -52,7 +52,7 @@ export function BoardCard({ action, next, onRecord, onOpen, onMenu, onResend }: 
                 {action.instrument}
               </Text>
             </View>
-            <Row justify="space-between">
+            <Row wrap justify="space-between" style={styles.wraps}>
               <Mark icon={UserRound} text={owner?.name ?? 'Unclaimed'} />
               <EmailMark action={action} />
             </Row>
@@ -90,7 +90,8 @@ const useStyles = makeStyles((colors) => ({
   card: { padding: space.md, paddingBottom: 6, gap: space.xs },
   flagged: { borderColor: `${colors.loss}99` },
   summary: { gap: 6 },
-  grow: { flex: 1 },
+  wraps: { rowGap: space.xs },
+  grow: { flexGrow: 1, flexBasis: 84 },
   controls: { marginLeft: 'auto' },
   // Its tap area runs past the card's edge, so that the dots take little of the row.
   menu: { marginRight: -20 },

@@ -25,7 +25,7 @@ function LaneColumn({ lane, renderCard }: { lane: Lane; renderCard: RenderCard }
   const { muted } = useColors();
   return (
     <View role="region" aria-label={ACTION_LABELS[status]} style={styles.lane}>
-      <Row style={styles.header}>
+      <Row wrap style={styles.header}>
         <Icon icon={ACTION_ICONS[status]} size={16} color={TONES[ACTION_TONES[status]].ink} />
         <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
           {ACTION_LABELS[status]}
@@ -60,13 +60,14 @@ function LaneColumn({ lane, renderCard }: { lane: Lane; renderCard: RenderCard }
 }
 
 /** Below this the lanes scroll sideways, since narrower cards would be hard to read. */
-const LEAST_WIDTH = 960;
+const LEAST_WIDTH = 740;
+const ROOMY_FROM = 960;
 
 export function Lanes({ lanes, renderCard }: { lanes: readonly Lane[]; renderCard: RenderCard }): ReactElement {
   const [room, setRoom] = useState(0);
   return (
     <ScrollView horizontal style={{ flex: 1 }} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
-      <Row gap="md" align="stretch" style={{ width: Math.max(room, LEAST_WIDTH) }}>
+      <Row gap={room < ROOMY_FROM ? 'sm' : 'md'} align="stretch" style={{ width: Math.max(room, LEAST_WIDTH) }}>
         {lanes.map((lane) => (
           <LaneColumn key={lane.status} lane={lane} renderCard={renderCard} />
         ))}
@@ -77,8 +78,8 @@ export function Lanes({ lanes, renderCard }: { lanes: readonly Lane[]; renderCar
 
 const useStyles = makeStyles((colors) => ({
   lane: { flex: 1, borderRadius: radius.card, backgroundColor: colors.well, overflow: 'hidden' },
-  header: { padding: space.md, paddingBottom: 10 },
-  title: { flex: 1 },
+  header: { columnGap: 6, rowGap: 0, padding: space.md, paddingBottom: 10 },
+  title: { flexGrow: 1 },
   cards: { gap: space.sm, padding: space.sm, paddingTop: 0 },
   empty: { paddingVertical: space.xl, paddingHorizontal: space.md },
 }));

@@ -55,7 +55,7 @@ function MeasuredChart({ data, width, height }: { data: ChartData; width: number
   const moveTo = (next: number): void => setDay(next >= lastIndex ? undefined : data.points[Math.max(0, next)]?.date);
   const point = data.points[index];
   const reading = data.read(index);
-  const inRows = figureLength * READOUT_CHARACTER_WIDTH * fontScale > width / 3;
+  const inRows = figureLength * READOUT_CHARACTER_WIDTH * fontScale + space.xs > width / 3;
 
   return (
     <ScrubSurface

@@ -3,15 +3,16 @@ import { daysBetween } from '@shared/dates';
 import { formatDate } from '@shared/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, useIsWide } from '../../theme';
+import { space } from '../../theme';
 import { TrendArea } from '../charts/Trend';
+import { useHasColumns } from '../portfolio/Columns';
 import { GainLine } from '../portfolio/GainLine';
 import { navDateText } from '../portfolio/StaleNavNotice';
 import { Money, Row, Text } from '../ui';
 import { LinkCard } from './LinkCard';
 
 export function FundsCard({ dashboard, onPress }: { dashboard: Dashboard; onPress: () => void }): ReactElement {
-  const isWide = useIsWide();
+  const hasColumns = useHasColumns();
   const { mutualFundValueInr, valueTrend, navStale } = dashboard;
   const first = valueTrend[0]?.date;
   const isFullYear = first && daysBetween(first, valueTrend.at(-1)?.date ?? first) >= 365;
@@ -23,7 +24,7 @@ export function FundsCard({ dashboard, onPress }: { dashboard: Dashboard; onPres
       </View>
       {first && valueTrend.length > 1 && (
         <View style={styles.trend}>
-          <TrendArea values={valueTrend.map(({ valueInr }) => Number(valueInr))} height={isWide ? 220 : 44} />
+          <TrendArea values={valueTrend.map(({ valueInr }) => Number(valueInr))} height={hasColumns ? 220 : 44} />
         </View>
       )}
       <Row justify="space-between" wrap style={styles.captions}>

@@ -8,7 +8,7 @@ import { FundHeading } from './FundHeading';
 
 const SIDES = [
   { side: 'added', title: 'Added most', none: 'No fund gained in this range.', color: 'teal' },
-  { side: 'cost', title: 'Cost most', none: 'No fund lost in this range.', color: 'loss' },
+  { side: 'cost', title: 'Lost most', none: 'No fund lost in this range.', color: 'loss' },
 ] as const;
 
 interface ContributorsProps {

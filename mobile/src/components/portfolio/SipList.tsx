@@ -18,12 +18,7 @@ export const SipList = memo(function SipList({ sips, onOpenFund }: SipListProps)
   if (items.length === 0) return null;
   return (
     <Section
-      title={
-        <>
-          SIP<Text style={{ textTransform: 'none' }}>s</Text>
-          {` · ${items.length}`}
-        </>
-      }
+      title={`SIPs · ${items.length}`}
       detail={isZero(monthlyTotalInr) ? 'None active' : `${money.rupees(monthlyTotalInr)} a month`}
     >
       <Card layout="rows">

@@ -12,7 +12,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import IdCard from 'lucide-react-native/icons/id-card';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
-import type { Tone } from '../../theme';
+import { type Tone, useIsSmallPhone } from '../../theme';
 import { type IconType, ListRow, Pill } from '../ui';
 
 const TONES: Record<RequestStatus, Tone> = { open: 'accent', in_progress: 'info', resolved: 'gain', closed: 'neutral' };
@@ -29,6 +29,7 @@ export function RequestPill({ status }: { status: RequestStatus }): ReactElement
 
 export function RequestRow(props: { request: ServiceRequest; inQueue?: boolean; onPress: () => void }): ReactElement {
   const { request, inQueue, onPress } = props;
+  const isSmallPhone = useIsSmallPhone();
   const about = `${REQUEST_CATEGORY_LABELS[request.category]} · ${formatDate(inIndia(request.createdAt).date)}`;
   return (
     <ListRow
@@ -38,6 +39,7 @@ export function RequestRow(props: { request: ServiceRequest; inQueue?: boolean; 
       subtitle={inQueue ? `${request.clientName} · ${about}` : about}
       value={inQueue ? undefined : <RequestPill status={request.status} />}
       chevron={Boolean(inQueue)}
+      longTitle={isSmallPhone}
       onPress={onPress}
     />
   );

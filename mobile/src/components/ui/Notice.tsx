@@ -14,13 +14,15 @@ interface NoticeProps {
   role?: 'alert' | 'status';
 }
 
-/** With less room than this, the action goes under the words. */
-const LEAST_WORDS_WIDTH = 96;
+// The action goes under the words rather than leave them room for fewer characters than this.
+const LEAST_CHARACTERS = 15;
+const CHARACTER_WIDTH = 6.4;
 
 /** A tinted line of explanation or warning. */
 export function Notice({ children, tone = 'accent', icon, action, role }: NoticeProps): ReactElement {
   const { ink, tint } = TONES[tone];
-  const flexBasis = LEAST_WORDS_WIDTH * useWindowDimensions().fontScale;
+  const characters = Math.min(typeof children === 'string' ? children.length : Infinity, LEAST_CHARACTERS);
+  const flexBasis = characters * CHARACTER_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role={role} aria-live={role && 'polite'} style={[styles.notice, { backgroundColor: useColors()[tint] }]}>
       {icon && <Icon icon={icon} size={15} color={ink} />}

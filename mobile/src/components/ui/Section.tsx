@@ -5,15 +5,24 @@ import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 interface SectionHeaderProps {
-  title: ReactNode;
+  title: string;
   /** At the right: a few words, or a control. */
   detail?: ReactNode;
 }
 
+/** In capitals, `SIPs` would read `SIPS`. */
+const PLURAL_ACRONYM = /^[A-Z]{3,}s\b/;
+
 export function SectionHeader({ title, detail }: SectionHeaderProps): ReactElement {
   return (
     <Row justify="space-between" gap="md" style={styles.header}>
-      <Text role="heading" aria-level={2} variant="section" color="muted">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="section"
+        color="muted"
+        style={PLURAL_ACRONYM.test(title) && styles.asWritten}
+      >
         {title}
       </Text>
       {typeof detail === 'string' ? (
@@ -36,4 +45,7 @@ export function Section({ children, ...header }: SectionHeaderProps & { children
   );
 }
 
-const styles = StyleSheet.create({ header: { marginTop: space.md - 2, paddingHorizontal: 2 } });
+const styles = StyleSheet.create({
+  header: { marginTop: space.md - 2, paddingHorizontal: 2 },
+  asWritten: { textTransform: 'none' },
+});

@@ -51,4 +51,4 @@ export function Touchable({
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.55 } });

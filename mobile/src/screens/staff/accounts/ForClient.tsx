@@ -7,7 +7,7 @@ export function ForClient({ clientId }: { clientId: string }): ReactElement {
   const name = useClient({ params: { id: clientId } }).data?.name ?? '';
   return (
     <Row>
-      <Avatar name={name} size={28} />
+      <Avatar name={name} size={32} />
       <Text variant="strong">{name}</Text>
     </Row>
   );

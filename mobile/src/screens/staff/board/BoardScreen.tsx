@@ -55,12 +55,12 @@ export function BoardScreen(): ReactElement {
       query={summary}
       right={
         <Row>
-          <View style={{ width: 264 }}>{search}</View>
+          <View style={{ width: 252 }}>{search}</View>
           <RegisterButton />
         </Row>
       }
       header={
-        <Row gap="lg">
+        <Row wrap gap="lg" style={{ rowGap: 0 }}>
           {filters}
           <Text variant="caption" color="muted" align="right">
             Age counts from the client’s approval{summary.loadedAt && ` · Updated ${formatTime(summary.loadedAt)}`}
