@@ -15,7 +15,7 @@ export function FundPlace({ title, positions = [], onOpenFund }: FundPlaceProps)
   const navDate = positions[0]?.navDate;
   if (positions.length === 0) return null;
   return (
-    <Section title={title} detail={navDate && `NAV of ${formatDate(navDate)}`}>
+    <Section title={title} detail={navDate && `NAV as of ${formatDate(navDate)}`}>
       {positions.map((position) => (
         <Card key={position.holdingId} onPress={() => onOpenFund(position.holdingId)}>
           <Stack gap="sm">

@@ -11,7 +11,7 @@ export function HoldingRow({ holding, onPress }: { holding: Holding; onPress: ()
   const { type, name, currentValueInr, fund } = holding;
   const { icon, tone } = HOLDING_LOOKS[type];
   const oldNavDate = fund?.navStale && !fund.closed ? fund.navDate : null;
-  const oldNav = oldNavDate && <Pill tone="accent" label={`NAV of ${formatDate(oldNavDate)}`} />;
+  const oldNav = oldNavDate && <Pill tone="accent" label={`NAV as of ${formatDate(oldNavDate)}`} />;
   const units = fund && (fund.closed ? 'No units left' : `${money.units(fund.units)} units`);
   return (
     <ListRow

@@ -40,7 +40,7 @@ export function ReportCard({
 }): ReactElement {
   const words = report
     ? { title: report.title, subtitle: `Latest report · to ${formatDate(report.periodEnd)}` }
-    : { title: 'No report yet', subtitle: 'Your advisor’s reports will show here' };
+    : { title: 'No report yet', subtitle: 'Your advisor’s reports will appear here' };
   return (
     <Card layout="bare">
       <ListRow {...words} leading={<DateTile icon={FileText} />} onPress={onPress} style={styles.row} />

@@ -38,7 +38,7 @@ function realizedGain({ realizedGainInr }: Figures, money: MoneyFormat): Figure 
     ...asGain(realizedGainInr, money),
     note: 'On units sold',
     explanation: isZero(realizedGainInr)
-      ? 'You have booked no gain or loss so far. One is booked when units are sold or switched.'
+      ? 'You have realized no gain or loss so far. One is realized when units are sold or switched.'
       : `The units that you sold or switched brought in ${money.rupees(unsigned(realizedGainInr))} ${isNegative(realizedGainInr) ? 'less' : 'more'} than their ` +
         'average cost. That is booked, and the market can no longer change it.',
   };

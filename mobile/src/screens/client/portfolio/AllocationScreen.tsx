@@ -60,7 +60,7 @@ export function AllocationScreen(params: ViewParams): ReactElement {
                 {cardFor(chosen)}
               </>
             )}
-            <Footnote>Each fund counts whole, under its AMFI heading.</Footnote>
+            <Footnote>Each fund is counted in full under one heading, as AMFI lists it.</Footnote>
           </>
         );
       }}

@@ -38,7 +38,7 @@ export function ComparisonScreen(params: ViewParams): ReactElement {
                 <FigureGrid
                   figures={[
                     timeWeightedReturn(performance),
-                    { ...xirr(performance), ...(performance.xirrPct && { note: 'A year, since you began' }) },
+                    { ...xirr(performance), ...(performance.xirrPct && { note: 'Annualized return' }) },
                   ]}
                 />
                 <Footnote>

@@ -49,7 +49,7 @@ export function GainsScreen(params: ViewParams): ReactElement {
       }
       empty={{
         icon: ReceiptIndianRupee,
-        title: 'Nothing booked yet',
+        title: 'No realized gains yet',
         message: 'Sales, switches and dividends will show here, by financial year.',
       }}
     />
