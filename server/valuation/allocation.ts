@@ -1,3 +1,4 @@
+import { groupBy } from '@shared/collections';
 import type { AllocationSlice, FundSummary } from '@shared/contracts/portfolio';
 import { fromPaise, type Paise, percentOf, sum, toPaise } from '@shared/decimal';
 
@@ -22,13 +23,15 @@ export function allocationBy(
   funds: readonly FundSummary[],
   heading: 'assetClass' | 'category' | 'fundHouse',
 ): AllocationSlice[] {
-  const groups = new Map<string, { label: string; value: Paise; fundIds: string[] }>();
-  for (const fund of funds) {
-    const value = toPaise(fund.currentValueInr);
-    if (value === 0n) continue;
-    const label = fund[heading] ?? UNCLASSIFIED;
-    const group = groups.get(label) ?? { label, value: 0n, fundIds: [] };
-    groups.set(label, { label, value: group.value + value, fundIds: [...group.fundIds, fund.id] });
-  }
-  return withShares([...groups.values()]);
+  const valued = funds
+    .map((fund) => ({ fund, value: toPaise(fund.currentValueInr) }))
+    .filter(({ value }) => value !== 0n);
+  const groups = groupBy(valued, ({ fund }) => fund[heading] ?? UNCLASSIFIED);
+  return withShares(
+    [...groups].map(([label, its]) => ({
+      label,
+      value: sum(its.map(({ value }) => value)),
+      fundIds: its.map(({ fund }) => fund.id),
+    })),
+  );
 }

@@ -5,6 +5,6 @@ export { fundPerformance } from './fund';
 export { realizedGains } from './gains';
 export { faceValuePower, type NavHistory, navHistory, NO_NAVS, toNavHistory, withNewTail } from './navs';
 export { type FundValue, fundValues, portfolioPerformance, type PortfolioSummary, portfolioSummary } from './portfolio';
-export { type FundLedger, type LedgerRow, type StoredRow, toLedgerRow } from './rows';
+export { type FundLedger, type LedgerRow, type StoredRow, toLedgerRow, unitsAdded } from './rows';
 export { listedRows, valuedTransactions } from './transactions';
-export { type Oversell, replayUnits, type UnitReplay, type UnitStep } from './units';
+export { type Oversell, replayUnits, type UnitReplay } from './units';

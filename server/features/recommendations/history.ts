@@ -1,3 +1,4 @@
+import { groupBy } from '@shared/collections';
 import { inArray } from 'drizzle-orm';
 import type { HistoryEvent } from '@shared/contracts/recommendations';
 import type { Caller } from '../../access/scope';
@@ -24,14 +25,19 @@ export async function withHistory<Item extends { id: string }>(
   reader: Caller,
   items: Item[],
 ): Promise<(Item & { history: HistoryEvent[] })[]> {
-  const histories = new Map(items.map(({ id }): [string, HistoryEvent[]] => [id, []]));
   const events = await db
     .select()
     .from(recommendationEvents)
-    .where(inArray(recommendationEvents.recommendationId, [...histories.keys()]))
+    .where(
+      inArray(
+        recommendationEvents.recommendationId,
+        items.map(({ id }) => id),
+      ),
+    )
     .orderBy(recommendationEvents.seq);
-  for (const event of events) {
-    histories.get(event.recommendationId)?.push(...(reader.role === 'client' ? asClientSeesIt(event) : [event]));
-  }
-  return items.map((item) => ({ ...item, history: histories.get(item.id) ?? [] }));
+  const histories = groupBy(events, ({ recommendationId }) => recommendationId);
+  return items.map((item) => {
+    const history = histories.get(item.id) ?? [];
+    return { ...item, history: reader.role === 'client' ? history.flatMap(asClientSeesIt) : history };
+  });
 }

@@ -1,4 +1,5 @@
 /** A working copy of a client's funds, which a statement is applied to before anything is stored. */
+import { groupBy } from '@shared/collections';
 import { randomUUID } from 'node:crypto';
 import type { StatementProblem } from '@shared/contracts/statements';
 import { toDayNumber } from '@shared/dates';
@@ -74,16 +75,6 @@ export function addRow(
 /** What two rows must share, beside their kind, to be one: their units or, for dividends, their amount. */
 export const sizeOf = ({ kind, units, amount }: NewRow): bigint => (kind === 'dividend' ? amount : units);
 
-export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
-}
-
 /** Gives a row together with the other leg of its reinvestment, where it has one. */
 export function withReinvestLeg(rows: readonly DraftRow[]): (row: DraftRow) => DraftRow[] {
   const reinvested = rows.filter(({ origin }) => origin === 'reinvest');
@@ -95,11 +86,3 @@ export function withReinvestLeg(rows: readonly DraftRow[]): (row: DraftRow) => D
 /** How many rows above `line` a row came in the file. Any that did not comes last. */
 export const linesBefore = (line: number, { source }: DraftRow): number =>
   source && source.line < line ? line - source.line : Number.MAX_SAFE_INTEGER;
-
-export function leastBy<Item>(items: readonly Item[], ...measures: ((item: Item) => number)[]): Item | undefined {
-  const isLess = (a: Item, b: Item): boolean => {
-    const deciding = measures.find((measure) => measure(a) !== measure(b));
-    return deciding !== undefined && deciding(a) < deciding(b);
-  };
-  return items.reduce<Item | undefined>((least, item) => (!least || isLess(item, least) ? item : least), undefined);
-}

@@ -1,8 +1,9 @@
 /** Adds stamp duty to the purchase that it was charged on, once. */
+import { groupBy, leastBy } from '@shared/collections';
 import { abs, type Paise, sum } from '@shared/decimal';
 import { formatDate } from '@shared/format';
 import type { Movement } from '../read/movement';
-import { type DraftRow, type Findings, groupBy, leastBy, linesBefore, withReinvestLeg } from './draft';
+import { type DraftRow, type Findings, linesBefore, withReinvestLeg } from './draft';
 
 /** Duty is 0.005%. The rate only tells one day's purchases apart; it never adds duty that the file does not show. */
 const RUPEES_PER_RUPEE_OF_DUTY = 20_000n;

@@ -1,10 +1,11 @@
 /** A change of face value is stored as all the units going out and the new ones coming in, however it is shown. */
+import { groupBy } from '@shared/collections';
 import { randomUUID } from 'node:crypto';
 import { toDayNumber } from '@shared/dates';
 import { faceValuePower, replayUnits } from '../../../valuation';
 import { FACE_VALUE_GAP_DAYS } from '../../../valuation/navs';
 import type { Movement } from '../read/movement';
-import { addRow, type DraftHolding, type Findings, groupBy } from './draft';
+import { addRow, type DraftHolding, type Findings } from './draft';
 
 const isChange = (from: bigint, to: bigint): boolean => to > 0n && faceValuePower(Number(from) / Number(to)) !== 0;
 

@@ -1,11 +1,12 @@
 /** Whether a holding's units add up once the statement is applied, and how many are missing if not. */
+import { groupBy } from '@shared/collections';
 import { type IsoDate, toDayNumber } from '@shared/dates';
 import { abs, divide, fromUnits, sum, type Units } from '@shared/decimal';
 import { formatDate, formatUnits } from '@shared/format';
-import { type LedgerRow, replayUnits, type UnitReplay } from '../../../valuation';
+import { replayUnits, type UnitReplay, unitsAdded } from '../../../valuation';
 import { indexOn } from '../../../valuation/navs';
 import type { Movement } from '../read/movement';
-import { type DraftHolding, type Findings, groupBy } from './draft';
+import type { DraftHolding, Findings } from './draft';
 import type { Superseded } from './opening';
 import { UNIT_SLACK } from './trades';
 
@@ -20,7 +21,6 @@ export interface Checkpoint {
 }
 
 const shown = (units: Units): string => formatUnits(fromUnits(units));
-const signedUnits = ({ kind, units }: LedgerRow): Units => (kind === 'sell' ? -units : units);
 
 /** A sale of a rounding step more than is held closes the holding at exactly 0. */
 export function replayTrimmed(holding: DraftHolding): UnitReplay {
@@ -45,8 +45,8 @@ export function balancesOf({ rows }: DraftHolding, movements: readonly Movement[
     if (balance === null) return [];
     // The statement counts a bounced instalment until its reversal, and may end partway through a day.
     const pending = cancelled.filter((row) => row.date <= date && date < (row.reversedOn ?? date));
-    const units = balance - sum(pending.map(signedUnits));
-    const later = sum((notInFile.get(date) ?? []).map(signedUnits));
+    const units = balance - sum(pending.map(unitsAdded));
+    const later = sum((notInFile.get(date) ?? []).map(unitsAdded));
     return { line, date, units: [units, units + later], says: `The statement's balance on ${formatDate(date)} is` };
   });
 }

@@ -1,10 +1,11 @@
 /** Works out what a statement would change. Pure: the preview shows the result, and the commit stores it. */
+import { groupBy } from '@shared/collections';
 import type { Settlements } from '@shared/contracts/statements';
 import type { IsoDate } from '@shared/dates';
 import { sum, type Units } from '@shared/decimal';
 import { quote } from '../../../platform/tabular';
 import type { Movement } from '../read/movement';
-import { type DraftHolding, type DraftRow, Findings, groupBy } from './draft';
+import { type DraftHolding, type DraftRow, Findings } from './draft';
 import { applyDuties } from './duty';
 import { applyNetChange, netChangesIn, withSelfSwitchesAsChanges } from './face-value';
 import { balancesOf, checkHistory, checkpointOf, replayTrimmed } from './history';

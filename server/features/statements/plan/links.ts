@@ -1,10 +1,11 @@
 /** Joins the two legs of each switch and transfer, either of which may have come in an earlier file. */
+import { groupBy, leastBy } from '@shared/collections';
 import { randomUUID } from 'node:crypto';
 import type { Settlements } from '@shared/contracts/statements';
 import { fromUnits, toPaise } from '@shared/decimal';
 import { formatUnits } from '@shared/format';
 import { isSameValue, legValueOf } from '../../../valuation/rows';
-import { type DraftHolding, type DraftRow, type Findings, groupBy, leastBy } from './draft';
+import type { DraftHolding, DraftRow, Findings } from './draft';
 
 /** The other leg's distance in days, nearest first. */
 const DAY_GAPS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7];

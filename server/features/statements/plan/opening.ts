@@ -1,4 +1,5 @@
 /** Opening balances, which stand for the history before a statement until that history is imported. */
+import { leastBy } from '@shared/collections';
 import type { FundSettlement } from '@shared/contracts/statements';
 import { addDays, type IsoDate } from '@shared/dates';
 import { navOf, toPaise, toUnits, type Units } from '@shared/decimal';
@@ -6,7 +7,7 @@ import { EVENTS } from '@shared/ledger';
 import { replayUnits } from '../../../valuation';
 import { MAX_NAV } from '../read/figures';
 import type { Movement } from '../read/movement';
-import { addRow, type DraftHolding, type DraftRow, leastBy } from './draft';
+import { addRow, type DraftHolding, type DraftRow } from './draft';
 
 /** Added before the statement's rows, so that it comes first on its day. */
 export function addOpening(

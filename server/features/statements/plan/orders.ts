@@ -1,9 +1,10 @@
 /** The rows that staff recorded from an order: a SIP's instalment, or the trade that completed an action. */
+import { leastBy } from '@shared/collections';
 import { toDayNumber } from '@shared/dates';
 import { formatDate } from '@shared/format';
 import { isSameTrade } from '../../ledger/same-trade';
 import type { Movement } from '../read/movement';
-import { type DraftRow, type Findings, leastBy } from './draft';
+import type { DraftRow, Findings } from './draft';
 
 export const isOrder = ({ origin, isImported, isExecution, reversedOn }: DraftRow): boolean =>
   (origin === 'sip' || isExecution) && !isImported && reversedOn === null;

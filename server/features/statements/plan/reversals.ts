@@ -1,17 +1,9 @@
 /** Cancels the row that each reversal names, whether it is in the same file or was stored earlier. */
+import { groupBy, leastBy } from '@shared/collections';
 import { fromPaise, fromUnits } from '@shared/decimal';
 import { formatRupees, formatUnits } from '@shared/format';
 import type { Movement } from '../read/movement';
-import {
-  type DraftRow,
-  type Findings,
-  groupBy,
-  leastBy,
-  linesBefore,
-  type NewRow,
-  sizeOf,
-  withReinvestLeg,
-} from './draft';
+import { type DraftRow, type Findings, linesBefore, type NewRow, sizeOf, withReinvestLeg } from './draft';
 
 const keyOf = (row: NewRow): string => `${row.kind}|${sizeOf(row)}`;
 

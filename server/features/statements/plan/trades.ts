@@ -1,7 +1,8 @@
 /** Matches a statement's trades with stored rows one for one, and adds the rest. */
+import { groupBy } from '@shared/collections';
 import { randomUUID } from 'node:crypto';
 import type { Movement } from '../read/movement';
-import { addRow, type DraftHolding, type DraftRow, type Findings, groupBy, type NewRow, sizeOf } from './draft';
+import { addRow, type DraftHolding, type DraftRow, type Findings, type NewRow, sizeOf } from './draft';
 import { correctOrder, isOrder, orderFor } from './orders';
 
 /** 0.001 units, the step to which registrars round. */

@@ -1,3 +1,4 @@
+import { groupBy } from '@shared/collections';
 import { financialYearOf } from '@shared/dates';
 import type { ReactElement } from 'react';
 import { useFundPerformance, useFundTransactions } from '../../../api/portfolio';
@@ -23,9 +24,9 @@ export function FundHistoryScreen({ id, ...params }: ViewParams & { id: string }
       }
       query={useFundTransactions({ params: { id }, query: view.scope })}
       sections={(items) =>
-        [...new Set(items.map(({ date }) => financialYearOf(date)))].map((year) => ({
+        [...groupBy(items, ({ date }) => financialYearOf(date))].map(([year, ofYear]) => ({
           title: `FY ${year}`,
-          items: items.filter(({ date }) => financialYearOf(date) === year),
+          items: ofYear,
         }))
       }
       renderItem={(transaction) => <TransactionRow transaction={transaction} />}
