@@ -9,6 +9,8 @@ const APP = { regex: '(^|/)mobile/', message: 'Only the app imports the app.' };
 const IO = { regex: '^(node:|drizzle-orm|fastify|react)', message: 'This folder is pure: no I/O and no framework.' };
 const ICON_ROOT = { regex: '^lucide-react-native$', allowTypeImports: true, message: 'Import each icon by its path.' };
 
+const LAYERS = 'Routes call services, and services call queries.';
+
 /** Imports run one way; each row names what a folder may not reach. */
 const boundary = (files, ...patterns) => ({
   files,
@@ -58,10 +60,10 @@ export default defineConfig(
   boundary(['shared/**'], SERVER, APP, IO),
   boundary(['server/**'], APP),
   boundary(['server/valuation/**'], APP, IO, { regex: '/(features|platform|http)/', message: 'Valuation is pure.' }),
-  boundary(['server/features/**/*queries.ts'], APP, {
-    regex: '(routes|service)$',
-    message: 'Routes call services, and services call queries.',
-  }),
+  boundary(['server/{platform,http}/**'], APP, { regex: '/features/', message: 'Features stand on the frame.' }),
+  boundary(['server/features/*/routes.ts'], APP, { regex: '^drizzle-orm', message: LAYERS }),
+  boundary(['server/features/*/service.ts'], APP, { regex: 'routes$', message: LAYERS }),
+  boundary(['server/features/*/queries.ts'], APP, { regex: '(routes|service)$', message: LAYERS }),
   boundary(['mobile/**'], SERVER, ICON_ROOT),
   boundary(['mobile/src/components/**'], SERVER, ICON_ROOT, {
     regex: '/(api|screens)/',

@@ -17,7 +17,12 @@ export interface TransactionClass {
   cause: TransactionCause | null;
 }
 
-const stored = (name: string, kind: TransactionKind, origin: TransactionOrigin, cause?: TransactionCause) => ({
+const stored = (
+  name: string,
+  kind: TransactionKind,
+  origin: TransactionOrigin,
+  cause?: TransactionCause,
+): { name: string; row: TransactionClass } => ({
   name,
   row: { kind, origin, cause: cause ?? null },
 });
@@ -41,7 +46,7 @@ export const EVENTS = {
   transfer_out: stored('Transfer out', 'sell', 'transfer'),
   transfer_in: stored('Transfer in', 'buy', 'transfer'),
   face_value: stored('Change of face value', 'sell', 'transfer', 'face_value'),
-} satisfies Record<string, { name: string; row: TransactionClass }>;
+};
 
 export type LedgerEvent = keyof typeof EVENTS;
 export const LEDGER_EVENTS = Object.keys(EVENTS) as LedgerEvent[];

@@ -16,7 +16,7 @@ import { signInCodes, signIns } from './tables';
 const IDLE_LIMIT_MS = 30 * DAY_MS;
 const RESET_WINDOW_MS = 30 * 60_000;
 
-const storedAs = (refreshToken: string) => ({
+const storedAs = (refreshToken: string): { refreshTokenHash: string; expiresAt: SQL<string> } => ({
   refreshTokenHash: digest(refreshToken),
   expiresAt: inMilliseconds(IDLE_LIMIT_MS),
 });

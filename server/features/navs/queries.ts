@@ -3,6 +3,7 @@ import type { Scheme, StaleScheme } from '@shared/contracts/navs';
 import { addDays, type IsoDate, today } from '@shared/dates';
 import { tidyPrice } from '@shared/decimal';
 import { type Caller, inScope } from '../../access/scope';
+import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { isOneOf, only } from '../../platform/db/sql';
 import { FRESH_NAV_DAYS } from '../../valuation/navs';
@@ -38,12 +39,16 @@ export async function schemesWhere(db: Db, condition: SQL | undefined, day: IsoD
   return rows.map((row) => ({ ...row, nav: row.nav && tidyPrice(row.nav) }));
 }
 
+export async function getScheme(db: Db, code: string, day?: IsoDate): Promise<Scheme> {
+  return found(await schemesWhere(db, eq(schemes.code, code), day));
+}
+
 /** The schemes with these codes, in the same order. */
 export async function schemesByCode(db: Db, codes: readonly string[]): Promise<Scheme[]> {
-  const found = new Map(
+  const byCode = new Map(
     (await schemesWhere(db, isOneOf(schemes.code, codes))).map((scheme) => [scheme.schemeCode, scheme]),
   );
-  return codes.flatMap((code) => found.get(code) ?? []);
+  return codes.flatMap((code) => byCode.get(code) ?? []);
 }
 
 export async function searchSchemes(db: Db, query: string): Promise<Scheme[]> {

@@ -1,15 +1,12 @@
-import { eq } from 'drizzle-orm';
 import { navRoutes } from '@shared/contracts/navs';
 import { ofClientOrScope } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
-import { found } from '../../http/errors';
 import { wholeList } from '../../http/paging';
 import { holdings } from '../holdings/tables';
 import { historyGaps } from './history-gaps';
 import { readNavFile } from './nav-file';
-import { schemesWhere, schemeTotals, searchSchemes, staleSchemes } from './queries';
+import { getScheme, schemeTotals, searchSchemes, staleSchemes } from './queries';
 import { importNavs } from './service';
-import { schemes } from './tables';
 
 export const navEndpoints = [
   stagedEndpoint(navRoutes.import, async ({ caller, query, file }, commit) => {
@@ -31,7 +28,5 @@ export const navEndpoints = [
 
   endpoint(navRoutes.searchSchemes, async ({ db, query }) => wholeList(await searchSchemes(db, query.q ?? ''))),
 
-  endpoint(navRoutes.scheme, async ({ db, params, query }) =>
-    found(await schemesWhere(db, eq(schemes.code, params.schemeCode), query.date)),
-  ),
+  endpoint(navRoutes.scheme, ({ db, params, query }) => getScheme(db, params.schemeCode, query.date)),
 ];

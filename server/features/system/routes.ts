@@ -1,13 +1,13 @@
-import { sql } from 'drizzle-orm';
 import { DONE } from '@shared/contracts/answers';
 import { systemRoutes } from '@shared/contracts/system';
 import { type Endpoint, endpoint, ReadyJson } from '../../http/endpoint';
 import { describeApi } from '../../http/openapi';
+import { ping } from '../../platform/db/sql';
 import { VERSION } from '../../platform/paths';
 
 export const systemEndpoints = [
   endpoint(systemRoutes.health, async ({ db }) => {
-    await db.execute(sql`select 1`);
+    await ping(db);
     return DONE;
   }),
 ];

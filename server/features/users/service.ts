@@ -16,7 +16,7 @@ type Settings = Omit<NewAccount, 'interests'> & { interests?: string[] | null };
 /** Changes to accounts take turns, since each rule reads other accounts. */
 const takeTurn = (db: Db): Promise<void> => lock(db, 'accounts');
 
-function userValues({ role, name, email, phone, teamEmail }: Settings) {
+function userValues({ role, name, email, phone, teamEmail }: Settings): typeof users.$inferInsert {
   return { role, name, email, phone, teamEmail: isTeamRole(role) ? teamEmail : null };
 }
 

@@ -33,3 +33,7 @@ export async function inSlices<Row>(db: Db, rows: readonly Row[], statementFor: 
     await setImmediate();
   }
 }
+
+export async function ping(db: Db): Promise<void> {
+  await db.execute(sql`select 1`);
+}
