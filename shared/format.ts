@@ -66,6 +66,8 @@ export const formatDayMonth = (date: IsoDate): string => `${Number(date.slice(8)
 /** `5 Jan 2027` */
 export const formatDate = (date: IsoDate): string => `${formatDayMonth(date)} ${date.slice(0, 4)}`;
 
+/** The day in India on which a moment fell. */
+export const formatDayOf = (moment: Instant | number): string => formatDate(inIndia(moment).date);
 export const formatWeekday = (date: IsoDate): string => WEEKDAYS[new Date(date).getUTCDay()] ?? '';
 
 /** `14:30` → `2:30 pm` */
@@ -78,8 +80,7 @@ export function formatClock(time: string): string {
 export const formatTime = (moment: Instant | number): string => `${formatClock(inIndia(moment).time)} IST`;
 
 /** `5 Jan 2027, 11:00 am IST` */
-export const formatDateTime = (moment: Instant | number): string =>
-  `${formatDate(inIndia(moment).date)}, ${formatTime(moment)}`;
+export const formatDateTime = (moment: Instant | number): string => `${formatDayOf(moment)}, ${formatTime(moment)}`;
 
 /** The start of a text, never cut through the middle of a character. */
 export const firstCharacters = (text: string, count: number): string => [...text].slice(0, count).join('');

@@ -1,7 +1,7 @@
 import type { RecommendationSummary } from '@shared/contracts/recommendations';
 import type { Account } from '@shared/contracts/users';
-import { type Instant, inIndia } from '@shared/dates';
-import { formatDate, formatDateTime, formatRupees } from '@shared/format';
+import type { Instant } from '@shared/dates';
+import { formatDateTime, formatDayOf, formatRupees } from '@shared/format';
 import type { NewMail } from '../../platform/mail/outbox';
 
 // What people typed is kept on its own line, or quoted, so that it cannot pass for another fact or for our link.
@@ -23,7 +23,7 @@ export function approvalMail(
     Instrument: advice.instrument,
     'Scheme code': advice.schemeCode,
     Amount: advice.amountInr === null ? 'None stated' : formatRupees(advice.amountInr),
-    'Review session': session && `${session.number}, on ${formatDate(inIndia(session.startsAt).date)}`,
+    'Review session': session && `${session.number}, on ${formatDayOf(session.startsAt)}`,
     Advisor: advice.advisorName,
     Approved: formatDateTime(advice.decidedAt),
   }).flatMap(([label, value]) => (value ? [`${label}: ${oneLine(value)}`] : []));

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, space, type Tone, TONES, useColors } from '../../theme';
-import { Icon, Row, Stack, Text } from '../ui';
+import { Card, Icon, Row, Section, Stack, Text } from '../ui';
 import { ACTION_TONES } from './status';
 import { describeEvent } from './wording';
 
@@ -78,6 +78,16 @@ export function History({ advice, forStaff }: { advice: Recommendation; forStaff
       ))}
       <Entry isLast title="Recommended" at={advice.createdAt} by={advice.advisorName} tone="accent" />
     </View>
+  );
+}
+
+export function HistorySection(props: { advice: Recommendation; forStaff?: boolean }): ReactElement {
+  return (
+    <Section title="History">
+      <Card>
+        <History {...props} />
+      </Card>
+    </Section>
   );
 }
 

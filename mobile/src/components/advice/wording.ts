@@ -1,7 +1,7 @@
 import { daysSince } from '@shared/actions';
 import type { HistoryEvent, RecommendationSummary } from '@shared/contracts/recommendations';
 import { type Instant, inIndia, today } from '@shared/dates';
-import { formatCount, formatDate, formatDayMonth } from '@shared/format';
+import { formatCount, formatDate, formatDayMonth, formatDayOf } from '@shared/format';
 
 const YEAR_IS_OBVIOUS_DAYS = 300;
 
@@ -23,7 +23,7 @@ export function timeTaken(approvedAt: Instant, closedAt: Instant): string {
 }
 
 export const sessionLabel = ({ number, startsAt }: NonNullable<RecommendationSummary['session']>): string =>
-  `Session ${number} · ${formatDate(inIndia(startsAt).date)}`;
+  `Session ${number} · ${formatDayOf(startsAt)}`;
 
 function describeMove({ fromStatus, toStatus }: HistoryEvent): string {
   if (toStatus === 'done') return 'Marked done';

@@ -1,13 +1,11 @@
 import type { Article } from '@shared/contracts/articles';
-import { inIndia } from '@shared/dates';
-import { formatDate } from '@shared/format';
+import { formatDayOf } from '@shared/format';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { ListRow, Pill } from '../ui';
 
-export const dayOfArticle = ({ publishedAt, createdAt }: Article): string =>
-  formatDate(inIndia(publishedAt ?? createdAt).date);
+export const dayOfArticle = ({ publishedAt, createdAt }: Article): string => formatDayOf(publishedAt ?? createdAt);
 
 export function ArticleRow({ article, onPress }: { article: Article; onPress: () => void }): ReactElement {
   const isDraft = article.publishedAt === null;

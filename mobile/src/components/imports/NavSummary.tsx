@@ -1,11 +1,9 @@
 import type { NavImport } from '@shared/contracts/navs';
-import { formatCount, formatDate } from '@shared/format';
+import { formatDate } from '@shared/format';
 import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement, ReactNode } from 'react';
-import { Card, ListRow, Section, Text } from '../ui';
+import type { ReactElement } from 'react';
+import { Text } from '../ui';
 import { FileCard } from './FileCard';
-import { FirstFew } from './FirstFew';
 import { Tally } from './Tally';
 
 export function NavSummary({ fileName, summary }: { fileName: string; summary: NavImport }): ReactElement {
@@ -31,38 +29,5 @@ export function NavSummary({ fileName, summary }: { fileName: string; summary: N
         </Text>
       )}
     </FileCard>
-  );
-}
-
-interface SchemesToMendProps<Scheme> {
-  title: string;
-  schemes: readonly Scheme[];
-  faultOf: (scheme: Scheme) => string;
-}
-
-export function SchemesToMend<Scheme extends { schemeCode: string; name: string }>({
-  title,
-  schemes,
-  faultOf,
-}: SchemesToMendProps<Scheme>): ReactNode {
-  if (schemes.length === 0) return null;
-  return (
-    <Section title={title} detail={formatCount(schemes.length, 'scheme')}>
-      <FirstFew items={schemes} first={8}>
-        {(shown) => (
-          <Card layout="rows">
-            {shown.map((scheme) => (
-              <ListRow
-                key={scheme.schemeCode}
-                icon={Clock}
-                tone="loss"
-                title={scheme.name}
-                subtitle={`${scheme.schemeCode} · ${faultOf(scheme)}`}
-              />
-            ))}
-          </Card>
-        )}
-      </FirstFew>
-    </Section>
   );
 }

@@ -1,6 +1,5 @@
 import type { Report } from '@shared/contracts/reports';
-import { inIndia } from '@shared/dates';
-import { formatDate } from '@shared/format';
+import { formatDate, formatDayOf } from '@shared/format';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement, ReactNode } from 'react';
 import type { Query } from '../../lib/query';
@@ -29,7 +28,7 @@ export function ReportList({ whenEmpty, onOpen, ...list }: ReportListProps): Rea
           icon={FileText}
           tone={id === latest?.id ? 'accent' : 'neutral'}
           title={title}
-          subtitle={`For the period to ${formatDate(periodEnd)}\nPublished ${formatDate(inIndia(publishedAt).date)}`}
+          subtitle={`For the period to ${formatDate(periodEnd)}\nPublished ${formatDayOf(publishedAt)}`}
           onPress={() => onOpen(id)}
         />
       )}

@@ -6,15 +6,13 @@ import { HOLDING_LOOKS } from '../../../components/assets/looks';
 import { detailsOf, figuresOf } from '../../../components/assets/wording';
 import { Button, Card, Screen, Section, ValueRow } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
+import { orListed } from '../../../lib/query';
 import { useNav } from '../../../navigation';
 
 export function AssetScreen({ id }: { id: string }): ReactElement {
   const nav = useNav();
   const money = useMoney();
-  const asked = useHolding({ params: { id } });
-  // The list has every field too, so a holding opens at once, and offline.
-  const { data: list, loadedAt } = useHoldings();
-  const query = asked.data ? asked : { ...asked, data: list?.items.find((holding) => holding.id === id), loadedAt };
+  const query = orListed(useHolding({ params: { id } }), useHoldings(), id);
 
   return (
     <Screen title="Asset detail" query={query}>

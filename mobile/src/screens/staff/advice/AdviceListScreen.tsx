@@ -3,12 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useRecommendations } from '../../../api/advice';
 import { QUEUE_POLLING } from '../../../api/polling';
-import { useClients } from '../../../api/clients';
 import { AdviceCard } from '../../../components/advice/AdviceCard';
-import { PickerSheet } from '../../../components/forms';
 import { Button, ListScreen, Segmented } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 import { ForClient } from '../accounts/ForClient';
+import { ClientPicker } from '../clients/ClientPicker';
 import { RegisterButton } from './RegisterButton';
 
 const VIEWS = {
@@ -18,21 +17,6 @@ const VIEWS = {
 };
 type View = keyof typeof VIEWS;
 const OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value: value as View, label }));
-
-function ClientPicker({ onPick, onClose }: { onPick: (clientId: string) => void; onClose: () => void }): ReactElement {
-  const [q, setQ] = useState('');
-  const { data, isFetching } = useClients({ query: { q } }, { keepPrevious: true });
-  return (
-    <PickerSheet
-      title="For which client?"
-      options={data?.items.map(({ id, name, email }) => ({ value: id, label: name, detail: email })) ?? []}
-      isLoading={isFetching}
-      onSearch={setQ}
-      onPick={({ value }) => onPick(value)}
-      onClose={onClose}
-    />
-  );
-}
 
 /** An advisor's recommendations: to one client, or to all of them. */
 export function AdviceListScreen({ clientId }: { clientId?: string }): ReactElement {

@@ -6,7 +6,8 @@ import { useDeleteRecommendation, usePositions, useRecommendation } from '../../
 import { QUEUE_POLLING } from '../../../api/polling';
 import { AdviceFacts, AdviceHeading, Rationale, ReissueLinks } from '../../../components/advice/AdviceDetail';
 import { FundPlace } from '../../../components/advice/FundPlace';
-import { Executed, HistorySection } from '../../../components/advice/Outcome';
+import { Executed } from '../../../components/advice/Executed';
+import { HistorySection } from '../../../components/advice/History';
 import { ActionPill, DecisionPill } from '../../../components/advice/StatusPill';
 import { Button, Notice, Row, Screen, toast } from '../../../components/ui';
 import { confirmDelete } from '../../../lib/confirm';

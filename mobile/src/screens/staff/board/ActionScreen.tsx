@@ -3,7 +3,8 @@ import { AgeMark, EmailMark, EmailTrouble } from '../../../components/advice/Act
 import { FailureNotice } from '../../../components/advice/ActionProgress';
 import { AdviceFacts, AdviceHeading, Rationale } from '../../../components/advice/AdviceDetail';
 import type { Command } from '../../../components/advice/BoardCard';
-import { Executed, HistorySection } from '../../../components/advice/Outcome';
+import { Executed } from '../../../components/advice/Executed';
+import { HistorySection } from '../../../components/advice/History';
 import { ActionPill } from '../../../components/advice/StatusPill';
 import { Stepper } from '../../../components/advice/Stepper';
 import { Avatar, Button, Card, Divider, Row, Screen, Stack, Text } from '../../../components/ui';

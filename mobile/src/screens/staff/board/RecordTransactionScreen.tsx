@@ -4,8 +4,7 @@ import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useFolios, useMoveAction, useRecordTransaction } from '../../../api/actions';
-import { skip } from '../../../api/core';
-import { useScheme } from '../../../api/navs';
+import { useNavOn } from '../../../api/navs';
 import { AdviceLine } from '../../../components/advice/AdviceLine';
 import { ChipsField, DateField, FormScreen, optionsOf, TextField, useContractForm } from '../../../components/forms';
 import { TradeFields } from '../../../components/ledger/TradeFields';
@@ -39,7 +38,7 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
     folio: '',
   });
   const [date, holdingId] = useWatch({ control: form.control, name: ['date', 'holdingId'] });
-  const scheme = useScheme(schemeCode && date ? { params: { schemeCode }, query: { date } } : skip).data;
+  const knownNav = useNavOn(schemeCode, date);
   const held = folios.map((it) => ({ value: it.holdingId, label: it.folio ?? it.name }));
 
   const submit = (transaction: Execution): Promise<unknown> =>
@@ -64,11 +63,7 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
       </Card>
       <ChipsField form={form} name="kind" label="Transaction" options={KINDS} />
       <DateField form={form} name="date" label="Trade date" min={inIndia(action.decidedAt).date} max={today()} />
-      <TradeFields
-        form={form}
-        names={{ units: 'units', nav: 'nav', amount: 'amountInr' }}
-        knownNav={scheme?.nav && scheme.navDate ? { nav: scheme.nav, date: scheme.navDate } : null}
-      />
+      <TradeFields form={form} names={{ units: 'units', nav: 'nav', amount: 'amountInr' }} knownNav={knownNav} />
       {isHeld && (
         <ChipsField form={form} name="holdingId" label="Folio" options={schemeCode ? [...held, NEW_FOLIO] : held} />
       )}

@@ -1,9 +1,7 @@
 import type { FigureNeeds } from '@shared/contracts/entries';
-import { date as dateRule } from '@shared/contracts/fields';
 import type { Holding } from '@shared/contracts/holdings';
 import type { ReactElement } from 'react';
-import { skip } from '../../../api/core';
-import { useScheme } from '../../../api/navs';
+import { useNavOn } from '../../../api/navs';
 import { TextField } from '../../../components/forms';
 import { TradeFields } from '../../../components/ledger/TradeFields';
 import { useMoney } from '../../../hooks/useMoney';
@@ -30,13 +28,10 @@ export function SideFields({ form, needs, side, fund, date, labelEnding, offersU
   const money = useMoney();
   const names = NAMES[side];
   const isTrade = needs[names.nav] === 'needed';
-  const { schemeCode } = fund;
-  const canLookUp = isTrade && schemeCode && dateRule.safeParse(date).success;
-  const scheme = useScheme(canLookUp ? { params: { schemeCode }, query: { date } } : skip).data;
+  const knownNav = useNavOn(isTrade ? fund.schemeCode : null, date);
   const held = offersUnits && fund.fund && Number(fund.fund.units) > 0 ? fund.fund.units : null;
 
   if (isTrade) {
-    const knownNav = scheme?.nav && scheme.navDate ? { date: scheme.navDate, nav: scheme.nav } : null;
     return <TradeFields form={form} names={names} labelEnding={labelEnding} knownNav={knownNav} unitsHeld={held} />;
   }
   const label = (words: string): string => [words, labelEnding].filter(Boolean).join(' ');

@@ -3,7 +3,7 @@ import { formatCount, formatDate } from '@shared/format';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { useHistoryGaps } from '../../../api/navs';
-import { SchemesToMend } from '../../../components/imports/NavSummary';
+import { SchemesToMend } from '../../../components/imports/SchemesToMend';
 import { Notice } from '../../../components/ui';
 import { useNav } from '../../../navigation';
 

@@ -1,11 +1,10 @@
-import type { Recommendation, RecommendationSummary } from '@shared/contracts/recommendations';
+import type { RecommendationSummary } from '@shared/contracts/recommendations';
 import { abs, fromPaise, toPaise } from '@shared/decimal';
 import { formatDate, formatNav } from '@shared/format';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useMoney } from '../../hooks/useMoney';
 import { Card, ListRow, Money, Section, ValueRow } from '../ui';
-import { History } from './History';
 
 interface ExecutedProps {
   action: RecommendationSummary;
@@ -39,16 +38,6 @@ export function Executed({
             onPress={() => onOpenFund(executed.holdingId)}
           />
         )}
-      </Card>
-    </Section>
-  );
-}
-
-export function HistorySection(props: { advice: Recommendation; forStaff?: boolean }): ReactElement {
-  return (
-    <Section title="History">
-      <Card>
-        <History {...props} />
       </Card>
     </Section>
   );
