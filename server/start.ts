@@ -9,7 +9,7 @@ import { OperatorError } from './platform/operator-error';
 import { startJobs } from './platform/schedule';
 import { upgradeStore } from './upgrade';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   db: Db;
   /** Finishes the requests, mail and jobs in flight, then closes the database. */

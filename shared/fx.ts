@@ -8,7 +8,7 @@ const ONE = toPrice('1');
 
 export type Rates = ReadonlyMap<string, FxRate>;
 
-export interface Conversion {
+interface Conversion {
   currentValueInr: string;
   rateInr: string;
   /** When the older of the rates in use was entered. */

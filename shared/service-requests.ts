@@ -22,7 +22,7 @@ export const REQUEST_STATUS_LABELS: Record<RequestStatus, string> = {
 export const REQUEST_STAFF = ['advisor', 'execution', 'admin'] as const;
 const REOPEN_DAYS = 7;
 
-export interface TimedRequest {
+interface TimedRequest {
   status: RequestStatus;
   resolvedAt: Instant | null;
 }

@@ -20,7 +20,7 @@ export const SESSION_STATUS_LABELS: Record<SessionStatus, string> = {
 
 export const SESSION_STAFF = ['advisor', 'scheduling', 'admin'] as const;
 
-export interface TimedSession {
+interface TimedSession {
   status: SessionStatus;
   startsAt: Instant;
 }

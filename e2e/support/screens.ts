@@ -2,7 +2,7 @@ import { DEMO_PASSWORD } from '../../server/demo/people';
 import { ApiClient, ok } from '../../server/testing/api-client';
 
 export const DEMO_ROLES = ['client', 'advisor', 'execution', 'scheduling', 'admin'] as const;
-export type DemoRole = (typeof DEMO_ROLES)[number];
+type DemoRole = (typeof DEMO_ROLES)[number];
 
 /** Where to find each screen, by the name that the navigation gives it. */
 type Addresses = Record<string, string | string[]>;

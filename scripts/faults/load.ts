@@ -5,7 +5,7 @@ import { createFirm } from '../../server/testing/firm';
 const WRITERS = 8;
 const ROWS_A_WRITE = 3;
 
-export interface Load {
+interface Load {
   /** Writes from every writer at once, each until it is refused or cut off. Gives the refusals. */
   run(url: string): Promise<Reply[]>;
   /** One write. */

@@ -19,9 +19,9 @@ export class ReadyJson {
   constructor(readonly text: string) {}
 }
 
-export type Answer<R extends Route> = R['response'] extends string ? FileAnswer : ResponseOf<R> | ReadyJson;
+type Answer<R extends Route> = R['response'] extends string ? FileAnswer : ResponseOf<R> | ReadyJson;
 
-export type Call<R extends Route> = ParsedRequestOf<R> & {
+type Call<R extends Route> = ParsedRequestOf<R> & {
   db: Db;
   caller: R['roles'] extends 'public' ? undefined : Caller;
   file: R['upload'] extends object ? UploadedFile : undefined;
@@ -33,7 +33,7 @@ export type Call<R extends Route> = ParsedRequestOf<R> & {
 };
 
 /** Runs the write as one transaction, and only once for an `Idempotency-Key`. */
-export type Commit<R extends Route> = (write: (db: Db) => Promise<Answer<R>>) => Promise<Answer<R>>;
+type Commit<R extends Route> = (write: (db: Db) => Promise<Answer<R>>) => Promise<Answer<R>>;
 
 export interface Endpoint {
   route: Route;

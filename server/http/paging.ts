@@ -8,7 +8,7 @@ export interface PageRequest {
   limit: number;
 }
 
-export interface Paging<Row> {
+interface Paging<Row> {
   /** The condition for rows past the cursor. */
   after: SQL | undefined;
   orderBy: SQL[];
@@ -18,7 +18,7 @@ export interface Paging<Row> {
 }
 
 /** A column to sort by, what its values look like, and how to read one from a row. */
-export type SortKey<Row> = [column: SQLWrapper, shape: z.ZodType, valueIn: (row: Row) => string | number];
+type SortKey<Row> = [column: SQLWrapper, shape: z.ZodType, valueIn: (row: Row) => string | number];
 
 function readCursor(cursor: string, shapes: z.ZodType[]): unknown[] {
   try {

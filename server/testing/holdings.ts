@@ -15,7 +15,7 @@ export const row = (date: string, kind: string, units: number, nav: number, fiel
 export const addHolding = ({ advisor, client }: Staffed, type: string, fields: object = {}): Promise<any> =>
   ok(advisor.post('/holdings', { clientId: client.id, type, name: 'Kadamba Flexi Cap Fund', ...fields }));
 
-export interface FundFields {
+interface FundFields {
   name?: string;
   schemeCode?: string;
   meta?: object;

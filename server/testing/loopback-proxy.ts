@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
-export interface LoopbackProxy {
+interface LoopbackProxy {
   /** The database's address, through the proxy. */
   url: string;
   /** Cutting drops every connection, and each new one until it is mended. */

@@ -8,7 +8,7 @@ import { copyEmptyDatabase } from './empty-database';
 import { createFirm, type Firm } from './firm';
 import { createInstallation } from './installation';
 
-export interface TestServer {
+interface TestServer {
   url: string;
   db: Db;
   inbox: LoopbackInbox;

@@ -28,7 +28,7 @@ export const unitsOfKind = (legs: readonly LedgerRow[], kind: 'buy' | 'sell'): U
   sum(legs.filter((leg) => leg.kind === kind).map((leg) => leg.units));
 
 /** Whether a price lies nearer to `oldPrice × factor` than to `oldPrice`. */
-export function isNewPrice(price: number, oldPrice: number, factor: number): boolean {
+function isNewPrice(price: number, oldPrice: number, factor: number): boolean {
   return Math.abs(Math.log(price / oldPrice / factor)) < Math.abs(Math.log(price / oldPrice));
 }
 

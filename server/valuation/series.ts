@@ -7,7 +7,7 @@ import { netInvestedOf } from './balance';
 import { positionOn } from './position';
 import type { Sweep } from './sweep';
 
-export interface Close {
+interface Close {
   value: Paise;
   netInvested: Paise;
 }

@@ -1,6 +1,6 @@
 /** The yearly rate, Actual/365, at which dated cash flows are worth nothing. */
 
-export interface CashFlows {
+interface CashFlows {
   days: ArrayLike<number>;
   amounts: ArrayLike<number>;
 }

@@ -22,27 +22,27 @@ import { route } from './route';
 
 const DESK = ['advisor', 'execution', 'admin'] as const;
 /** Admins have no part in holdings. */
-export const RECORDING_ROLES = ['advisor', 'execution'] as const;
+const RECORDING_ROLES = ['advisor', 'execution'] as const;
 
 export const BOARD_FILTERS = ['all', 'mine', 'email_failed', 'overdue'] as const;
 export type BoardFilter = (typeof BOARD_FILTERS)[number];
 
-export const action = recommendationSummary.extend({ actionStatus: z.enum(ACTION_STATUSES), decidedAt: instant });
+const action = recommendationSummary.extend({ actionStatus: z.enum(ACTION_STATUSES), decidedAt: instant });
 export type Action = z.infer<typeof action>;
 
 const total = z.object({ count: z.number(), amountInr: decimal });
 export type Total = z.infer<typeof total>;
 
-export const boardSummary = z.object({
+const boardSummary = z.object({
   open: total.extend({ clients: z.number() }),
   lanes: z.record(z.enum(BOARD_FILTERS), z.record(z.enum(ACTION_STATUSES), total)).describe('By filter, then status'),
 });
 export type BoardSummary = z.infer<typeof boardSummary>;
 
-export const assignee = z.object({ id: z.string(), name: z.string(), role: z.enum(ROLES) });
+const assignee = z.object({ id: z.string(), name: z.string(), role: z.enum(ROLES) });
 export type Assignee = z.infer<typeof assignee>;
 
-export const folioChoice = z.object({ holdingId: z.string(), name: z.string(), folio: z.string().nullable() });
+const folioChoice = z.object({ holdingId: z.string(), name: z.string(), folio: z.string().nullable() });
 export type FolioChoice = z.infer<typeof folioChoice>;
 
 export const executionFields = z.object({

@@ -5,7 +5,7 @@ import { idParams, moment, name, pageQuery, text } from './fields';
 import { route } from './route';
 import { tags } from './users';
 
-export const article = z.object({
+const article = z.object({
   id: z.string(),
   authorId: z.string(),
   authorName: z.string(),
@@ -23,7 +23,6 @@ export const articleFields = z.object({
   tags: tags.optional(),
   published: z.boolean().optional().describe('An article starts as a draft unless this is true'),
 });
-export type ArticleFields = z.infer<typeof articleFields>;
 
 const articleInput = articleFields.extend({
   publishedAt: moment

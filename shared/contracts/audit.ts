@@ -7,7 +7,7 @@ export const AUDIT_OPERATIONS = ['insert', 'update', 'delete'] as const;
 
 const storedRow = z.record(z.string(), z.unknown()).nullable().describe('By column, with numbers as exact strings');
 
-export const auditEntry = z.object({
+const auditEntry = z.object({
   id: z.number(),
   at: instant,
   actorId: z.string().nullable().describe('Null for a change made outside the API'),

@@ -5,7 +5,7 @@ import { route } from './route';
 export const BACKUP_REASONS = ['daily', 'before-upgrade', 'before-restore'] as const;
 export type BackupReason = (typeof BACKUP_REASONS)[number];
 
-export const keptBackup = z.object({
+const keptBackup = z.object({
   name: z.string(),
   reason: z.enum(BACKUP_REASONS),
   createdAt: instant,

@@ -3,7 +3,7 @@ import { STAFF_ROLES } from '../roles';
 import { listOf } from './answers';
 import { route } from './route';
 
-export const contact = z.object({
+const contact = z.object({
   id: z.string(),
   role: z.enum(STAFF_ROLES),
   name: z.string(),

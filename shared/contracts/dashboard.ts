@@ -7,7 +7,7 @@ import { route } from './route';
 
 const count = z.number();
 
-export const dashboard = z.object({
+const dashboard = z.object({
   hasHoldings: z.boolean(),
   netWorthInr: decimal,
   assetsInr: decimal,

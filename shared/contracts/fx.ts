@@ -14,7 +14,7 @@ export const currency = z
 export const isRateStale = (fetchedAt: Instant, now: number = Date.now()): boolean =>
   now - Date.parse(fetchedAt) > DAY_MS;
 
-export const fxRate = z.object({ currency: z.string(), perUsd: decimal, fetchedAt: instant });
+const fxRate = z.object({ currency: z.string(), perUsd: decimal, fetchedAt: instant });
 export type FxRate = z.infer<typeof fxRate>;
 
 export const fxRateFields = z.object({ perUsd: aboveZero(price) });

@@ -33,7 +33,6 @@ const soldLot = z.object({
   amountInr: decimal,
   gainInr: decimal,
 });
-export type SoldLot = z.infer<typeof soldLot>;
 
 const booking = z.object({ id: z.string(), fundId: z.string(), fundName: z.string(), date: day, amountInr: decimal });
 

@@ -20,7 +20,7 @@ const FORMATS = {
   percent: amount.refine((value) => Number(value) <= 100, 'Enter at most 100.'),
   date,
 };
-export type DetailFormat = keyof typeof FORMATS;
+type DetailFormat = keyof typeof FORMATS;
 
 export const DETAILS = {
   folio: { label: 'Folio', format: 'line' },

@@ -7,7 +7,7 @@ import { schemeCode } from './navs';
 import { evenIfFieldsFail, type Problems, reporting } from './problems';
 import { route } from './route';
 
-export const holding = z.object({
+const holding = z.object({
   id: z.string(),
   clientId: z.string(),
   type: z.enum(HOLDING_TYPES),
@@ -36,7 +36,7 @@ export const holding = z.object({
 });
 export type Holding = z.infer<typeof holding>;
 
-export const holdingList = listOf(holding).extend({
+const holdingList = listOf(holding).extend({
   totalsInr: z.partialRecord(z.enum(HOLDING_TYPES), decimal).describe('By type, without forex that has no rate'),
 });
 export type HoldingList = z.infer<typeof holdingList>;

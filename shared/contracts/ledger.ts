@@ -7,7 +7,7 @@ import { valuedTransaction } from './gains';
 import { type Problems, reporting } from './problems';
 import { route } from './route';
 
-export const MAX_TRANSACTIONS = 5000;
+const MAX_TRANSACTIONS = 5000;
 
 export const confirmJump = z
   .boolean()
@@ -18,10 +18,10 @@ const recorded = valuedTransaction
   .pick({ date: true, units: true, nav: true, amountInr: true, reversedOn: true })
   .extend({ id: z.string(), holdingId: z.string() });
 
-export const transaction = recorded.extend(valuedTransaction.pick({ kind: true, origin: true, cause: true }).shape);
+const transaction = recorded.extend(valuedTransaction.pick({ kind: true, origin: true, cause: true }).shape);
 export type Transaction = z.infer<typeof transaction>;
 
-export const entry = recorded.extend({
+const entry = recorded.extend({
   event: z.enum(LEDGER_EVENTS),
   otherHoldingId: z.string().nullable(),
   otherDate: day.nullable(),
@@ -54,7 +54,7 @@ function rowProblems({ kind, origin, units, nav }: z.infer<typeof rowFields>): P
   return Number(nav) > 0 ? { nav: 'A dividend has a NAV of 0.' } : {};
 }
 
-export const transactionRow = rowFields.superRefine(reporting(rowProblems));
+const transactionRow = rowFields.superRefine(reporting(rowProblems));
 
 const roles = ['advisor'] as const;
 

@@ -5,9 +5,9 @@ import { aboveZero, date, dateUpToToday, idParams, pageQuery, price } from './fi
 import { confirmJump } from './ledger';
 import { route } from './route';
 
-export const MAX_NAV_POINTS = 10_000;
+const MAX_NAV_POINTS = 10_000;
 
-export const navPoint = z.object({ date: day, nav: decimal });
+const navPoint = z.object({ date: day, nav: decimal });
 export type NavPoint = z.infer<typeof navPoint>;
 
 export const navPointFields = z.object({ date: dateUpToToday, nav: aboveZero(price) });

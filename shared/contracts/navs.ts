@@ -3,10 +3,9 @@ import { day, decimal, listOf } from './answers';
 import { date, id, MEGABYTE, searchText } from './fields';
 import { route } from './route';
 
-export const MAX_NAV_FILE_BYTES = 50 * MEGABYTE;
+const MAX_NAV_FILE_BYTES = 50 * MEGABYTE;
 
-export const ASSET_CLASSES = ['Equity', 'Debt', 'Hybrid', 'Gold and silver', 'International', 'Other'] as const;
-export type AssetClass = (typeof ASSET_CLASSES)[number];
+export type AssetClass = 'Equity' | 'Debt' | 'Hybrid' | 'Gold and silver' | 'International' | 'Other';
 
 const CHOOSE_A_SCHEME = 'Choose a scheme.';
 /** AMFI's code for a scheme. */
@@ -33,7 +32,7 @@ export type StaleScheme = z.infer<typeof staleScheme>;
 
 const staleSchemes = z.array(staleScheme).describe("Held by the caller's clients, with no NAV in the last 7 days");
 
-export const navImport = z.object({
+const navImport = z.object({
   stored: z.number().describe('Rows that now stand'),
   skipped: z.number().describe('Rows with no NAV, and rows that a later one in the file replaced'),
   schemes: z.number(),
@@ -43,7 +42,7 @@ export const navImport = z.object({
 });
 export type NavImport = z.infer<typeof navImport>;
 
-export const navStatus = z.object({ schemes: z.number(), latestDate: day.nullable(), staleSchemes });
+const navStatus = z.object({ schemes: z.number(), latestDate: day.nullable(), staleSchemes });
 export type NavStatus = z.infer<typeof navStatus>;
 
 const historyGap = z.object({ schemeCode: z.string(), name: z.string(), neededFrom: day });

@@ -52,7 +52,7 @@ const fundSummary = figures.extend({
 });
 export type FundSummary = z.infer<typeof fundSummary>;
 
-export const seriesPoint = z.object({ date: day, valueInr: decimal, netInvestedInr: decimal, gainInr: decimal });
+const seriesPoint = z.object({ date: day, valueInr: decimal, netInvestedInr: decimal, gainInr: decimal });
 export type SeriesPoint = z.infer<typeof seriesPoint>;
 
 /** Prices are per unit as units stand on the valuation date, so a change of face value leaves no step. */

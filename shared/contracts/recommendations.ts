@@ -9,7 +9,7 @@ export const RECOMMENDATION_STATUSES = ['pending', 'approved', 'rejected'] as co
 export const EMAIL_STATUSES = ['queued', 'sent', 'failed'] as const;
 export const EVENT_KINDS = ['approved', 'rejected', 'moved', 'assigned', 'noted', 'recorded', 'resent'] as const;
 
-export const historyEvent = z.object({
+const historyEvent = z.object({
   id: z.string(),
   kind: z.enum(EVENT_KINDS),
   at: instant,
@@ -70,7 +70,7 @@ export const recommendation = recommendationSummary.extend({
 });
 export type Recommendation = z.infer<typeof recommendation>;
 
-export const position = z.object({
+const position = z.object({
   holdingId: z.string(),
   name: z.string(),
   folio: z.string().nullable(),

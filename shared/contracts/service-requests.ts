@@ -4,7 +4,7 @@ import { instant, listOf } from './answers';
 import { clientQuery, idParams, name, oneOf, pageQuery, text } from './fields';
 import { route } from './route';
 
-export const serviceRequest = z.object({
+const serviceRequest = z.object({
   id: z.string(),
   clientId: z.string(),
   clientName: z.string(),

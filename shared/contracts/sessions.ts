@@ -5,7 +5,7 @@ import { done, instant, listOf } from './answers';
 import { clientQuery, clockTime, date, id, idParams, moment, oneOf, optional, pageQuery, text } from './fields';
 import { route } from './route';
 
-export const session = z.object({
+const session = z.object({
   id: z.string(),
   clientId: z.string(),
   clientName: z.string(),

@@ -21,7 +21,7 @@ const dueInstalment = z.object({
 });
 export type DueInstalment = z.infer<typeof dueInstalment>;
 
-export const sip = z.object({
+const sip = z.object({
   id: z.string(),
   holdingId: z.string(),
   fundName: z.string(),
@@ -35,12 +35,12 @@ export const sip = z.object({
 });
 export type Sip = z.infer<typeof sip>;
 
-export const sipList = listOf(sip).extend({
+const sipList = listOf(sip).extend({
   monthlyTotalInr: decimal.describe('Of the active SIPs, with a third of each quarterly one'),
 });
 export type SipList = z.infer<typeof sipList>;
 
-export const sipFields = z.object({
+const sipFields = z.object({
   amountInr: aboveZero(amount),
   frequency: oneOf(SIP_FREQUENCIES),
   nextDate: date,

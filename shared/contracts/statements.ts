@@ -4,7 +4,7 @@ import { aboveZero, amount, clientQuery, dateUpToToday, id, idParams, MEGABYTE, 
 import { scheme, schemeCode } from './navs';
 import { route } from './route';
 
-export const MAX_STATEMENT_BYTES = 50 * MEGABYTE;
+const MAX_STATEMENT_BYTES = 50 * MEGABYTE;
 export const MAX_STATEMENT_ROWS = 50_000;
 
 /** What the client held before the statement begins. */
@@ -18,7 +18,7 @@ const fundSettlement = z.object({
 });
 
 /** Staff's answers to a preview's problems. */
-export const settlements = z.object({
+const settlements = z.object({
   funds: z.record(z.string().max(40), fundSettlement).default({}).describe("By the preview's fund key"),
   transfers: z.record(z.string().max(10), transferCost).default({}).describe('By row'),
 });
@@ -83,7 +83,7 @@ const clientFund = z.object({
 });
 export type ClientFund = z.infer<typeof clientFund>;
 
-export const statementPreview = counts.extend({
+const statementPreview = counts.extend({
   corrected: z.number().describe('The duplicates that correct an instalment that staff recorded'),
   problems: z.array(problem),
   investor: z.string().nullable().describe('As the file names them'),

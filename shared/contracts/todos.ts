@@ -3,7 +3,7 @@ import { day, done, listOf } from './answers';
 import { clientQuery, date, id, idParams, optional, text } from './fields';
 import { route } from './route';
 
-export const todo = z.object({
+const todo = z.object({
   id: z.string(),
   clientId: z.string(),
   text: z.string(),

@@ -32,7 +32,7 @@ export const user = z.object({
 export type User = z.infer<typeof user>;
 
 /** A user with, for a client, their assignment. */
-export const account = user.extend({
+const account = user.extend({
   advisorId: z.string().nullable(),
   advisorName: z.string().nullable(),
   executionTeamEmail: z.string().nullable(),
@@ -41,7 +41,7 @@ export const account = user.extend({
 });
 export type Account = z.infer<typeof account>;
 
-export const accountFields = z.object({
+const accountFields = z.object({
   role: oneOf(ROLES),
   name,
   email,
@@ -80,7 +80,7 @@ export type NewAccount = z.infer<typeof newAccount>;
 const accountChange = accountFields.partial().extend({ disabled: z.boolean().optional() });
 export type AccountChange = z.infer<typeof accountChange>;
 
-export const team = z.object({ role: z.enum(TEAM_ROLES), email: z.string(), members: z.number() });
+const team = z.object({ role: z.enum(TEAM_ROLES), email: z.string(), members: z.number() });
 export type Team = z.infer<typeof team>;
 
 export const interestFields = z.object({ interests: tags });

@@ -1,6 +1,6 @@
 import { createSignal } from './signal';
 
-export interface Question {
+interface Question {
   title: string;
   message?: string;
   /** The verb on the button that agrees, such as "Delete". */

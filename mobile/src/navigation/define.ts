@@ -7,7 +7,7 @@ export interface ScreenEntry<Params> {
   path: string;
 }
 
-export type Screens = Record<string, ScreenEntry<never>>;
+type Screens = Record<string, ScreenEntry<never>>;
 
 /**
  * Declares a screen at a URL. Its props are its params, and are strings because they live in that URL: `:name` parts

@@ -6,15 +6,15 @@ import type { StaffScreens } from './staff';
 import { detour, TabsContext } from './tabs';
 
 type AllScreens = ClientScreens & StaffScreens;
-export type ScreenName = keyof AllScreens;
-export type ParamsOf<Name extends ScreenName> = AllScreens[Name] extends ScreenEntry<infer Params> ? Params : never;
+type ScreenName = keyof AllScreens;
+type ParamsOf<Name extends ScreenName> = AllScreens[Name] extends ScreenEntry<infer Params> ? Params : never;
 
 type Open = <Name extends ScreenName>(
   name: Name,
   ...params: object extends ParamsOf<Name> ? [params?: ParamsOf<Name>] : [params: ParamsOf<Name>]
 ) => void;
 
-export interface Nav {
+interface Nav {
   /** Opens a screen: in this stack if it is declared here, and otherwise in the tab that has it. */
   go: Open;
   /** Swaps this screen for another of its stack. */

@@ -14,7 +14,7 @@ export interface Sample {
   body?: object;
   file?: Upload;
 }
-export type Sampler = (my: Records, role: Role, firm: Firm) => Promise<Sample>;
+type Sampler = (my: Records, role: Role, firm: Firm) => Promise<Sample>;
 
 const on =
   (kind: Kind, body?: (my: Records) => Promise<object> | object, params: object = {}): Sampler =>

@@ -15,7 +15,7 @@ import {
 
 export type { NewTransaction, TransactionChange };
 
-export interface LedgerWrite {
+interface LedgerWrite {
   add?: readonly NewTransaction[];
   update?: readonly TransactionChange[];
   /** Row ids. */

@@ -1,7 +1,7 @@
 /** AMFI's category headings, whose spellings differ between fund houses and years, as one set of short names. */
 import type { AssetClass } from '@shared/contracts/navs';
 
-export interface Classification {
+interface Classification {
   assetClass: AssetClass;
   category: string;
 }

@@ -21,7 +21,7 @@ const hasNavSince = (day: IsoDate | SQL): SQL => sql`exists (
 export const isOpen = hasNavSince(sql`coalesce(${schemes.describedOn}, current_date) - 30`);
 
 /** Schemes by name, each with its latest NAV on or before `day`. */
-export async function schemesWhere(db: Db, condition: SQL | undefined, day: IsoDate = today()): Promise<Scheme[]> {
+async function schemesWhere(db: Db, condition: SQL | undefined, day: IsoDate = today()): Promise<Scheme[]> {
   const latest = db
     .select({ nav: schemeNavs.nav, date: schemeNavs.date })
     .from(schemeNavs)

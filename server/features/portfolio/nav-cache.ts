@@ -6,7 +6,7 @@ import type { Db } from '../../platform/db';
 import { navHistory, type NavHistory, NO_NAVS, withNewTail } from '../../valuation';
 import { type PackedNavs, storedNavs } from './queries';
 
-export interface SchemeNavs {
+interface SchemeNavs {
   revision: string;
   settledRevision: string;
   history: NavHistory;

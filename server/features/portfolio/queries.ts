@@ -14,8 +14,8 @@ export type FundHeading = Omit<Fund, 'rows' | 'navs'> & { revision: string; navR
 
 /** Day numbers and NAVs as two comma-separated lists, which cross from the database far faster than rows. */
 export type PackedNavs = { days: string | null; navs: string | null };
-export type StoredLedger = PackedNavs & { id: string; revision: string; rows: StoredRow[] | null };
-export type StoredNavs = PackedNavs & {
+type StoredLedger = PackedNavs & { id: string; revision: string; rows: StoredRow[] | null };
+type StoredNavs = PackedNavs & {
   code: string;
   revision: string;
   settledRevision: string;

@@ -5,7 +5,7 @@ import type { Caller } from '../../access/scope';
 import type { Db } from '../../platform/db';
 import { recommendationEvents } from './tables';
 
-export type NewEvent = Omit<typeof recommendationEvents.$inferInsert, 'recommendationId' | 'actorId' | 'actorName'>;
+type NewEvent = Omit<typeof recommendationEvents.$inferInsert, 'recommendationId' | 'actorId' | 'actorName'>;
 
 export async function addEvent(db: Db, actor: Caller, recommendationId: string, event: NewEvent): Promise<void> {
   await db

@@ -98,7 +98,7 @@ export const isAction = isNotNull(recommendations.actionStatus);
 export const sharedWith = ({ role }: Caller): SQL | undefined =>
   role === 'client' || role === 'advisor' ? undefined : isAction;
 
-export const byId = (caller: Caller, recommendationId: string): SQL | undefined =>
+const byId = (caller: Caller, recommendationId: string): SQL | undefined =>
   and(eq(recommendations.id, recommendationId), inScope(caller, recommendations.clientId), sharedWith(caller));
 
 export async function getSummary(db: Db, caller: Caller, recommendationId: string): Promise<RecommendationSummary> {
@@ -115,7 +115,7 @@ export async function lockRecommendation(db: Db, caller: Caller, recommendationI
   return found(await db.select().from(recommendations).where(byId(caller, recommendationId)));
 }
 
-export type Changes = { [Column in keyof RecommendationRow]?: RecommendationRow[Column] | SQL };
+type Changes = { [Column in keyof RecommendationRow]?: RecommendationRow[Column] | SQL };
 
 export async function saveNextVersion(db: Db, row: { id: string; version: number }, changes: Changes): Promise<void> {
   await db

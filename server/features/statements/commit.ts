@@ -13,7 +13,7 @@ import { statementImports } from './tables';
 
 type Fields = Omit<NewTransaction, 'id' | 'holdingId' | 'importId'>;
 
-export interface ImportHeading {
+interface ImportHeading {
   clientId: string;
   fileName: string;
   added: number;

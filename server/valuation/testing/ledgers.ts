@@ -13,7 +13,7 @@ import {
 export const TODAY = '2026-12-31';
 
 export type Row = Omit<StoredRow, 'id' | 'seq'>;
-export type Navs = Record<string, number | string>;
+type Navs = Record<string, number | string>;
 type Figure = number | string;
 
 const rowOf =
@@ -57,7 +57,7 @@ export function fund(rows: Row[], navs: Navs = {}, more: Partial<Fund> = {}): Fu
   };
 }
 
-export interface Asked {
+interface Asked {
   range?: Range;
   asOf?: string;
   today?: string;

@@ -7,7 +7,7 @@ import { type AuthState, type Session, sessionRenewed, signedIn, signedOut } fro
 import { IS_SESSION_SHARED, readSession, withSessionLock, writeSession } from '../../store/vault';
 import { send, urlOf } from './http';
 
-export interface SessionStore {
+interface SessionStore {
   getState: () => unknown;
   dispatch: (action: UnknownAction) => unknown;
 }

@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { type Form, TextField } from '../forms';
 import { Chip, Row, Stack } from '../ui';
 
-export type AccountFormState = Form<z.input<typeof newAccount>, z.output<typeof newAccount>>;
+type AccountFormState = Form<z.input<typeof newAccount>, z.output<typeof newAccount>>;
 
 interface TeamFieldProps {
   form: AccountFormState;

@@ -28,7 +28,7 @@ export function summaryOf(holding: Holding, money: MoneyFormat): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export type Fact = [label: string, value: string];
+type Fact = [label: string, value: string];
 type MaybeFact = [label: string, value: string | false | null | undefined];
 
 const known = (facts: MaybeFact[]): Fact[] => facts.filter((fact): fact is Fact => Boolean(fact[1]));

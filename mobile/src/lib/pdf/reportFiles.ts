@@ -3,7 +3,7 @@ import { ApiError } from '../errors';
 import { onWipe } from '../wipe';
 import { findPdf, keepOnlyPdfs, type PdfFile, shelvePdf } from './shelf';
 
-export type ReportRef = Pick<Report, 'id' | 'fileUrl'>;
+type ReportRef = Pick<Report, 'id' | 'fileUrl'>;
 type Download = (url: string) => Promise<ArrayBuffer>;
 
 /** Loads under way. A sign-out starts a new map, by which a load can tell that it has outlived its user. */

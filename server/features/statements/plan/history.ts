@@ -11,7 +11,7 @@ import type { Superseded } from './opening';
 import { UNIT_SLACK } from './trades';
 
 /** A day at whose close the units are known from outside the ledger. */
-export interface Checkpoint {
+interface Checkpoint {
   line: number;
   date: IsoDate;
   /** Any one of these will do. */

@@ -16,7 +16,7 @@ import { applyReversals } from './reversals';
 import { applyTrades } from './trades';
 import { warningsAbout } from './warnings';
 
-export interface PlanInput {
+interface PlanInput {
   funds: readonly IdentifiedFund[];
   isNewestFirst: boolean;
   settlements: Settlements;
@@ -24,7 +24,7 @@ export interface PlanInput {
   holdings: DraftHolding[];
 }
 
-export interface HoldingPlan {
+interface HoldingPlan {
   holding: DraftHolding;
   closingUnits: Units;
   missing: { units: Units; date: IsoDate } | null;

@@ -5,12 +5,12 @@ import { type AxisUnit, type ValueTick, valueTicks } from './value-axis';
 
 /** Room above the plot for the cursor's label, and below it for the dates. */
 export const HEADROOM = 34;
-export const FOOTROOM = 24;
+const FOOTROOM = 24;
 const AXIS_GAP = 17;
 const STEP_HEIGHT = 27;
 const MOST_STEPS = 6;
 
-export interface ChartShape {
+interface ChartShape {
   width: number;
   height: number;
   unit: AxisUnit;

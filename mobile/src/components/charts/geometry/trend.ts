@@ -1,4 +1,4 @@
-export interface TrendPoint {
+interface TrendPoint {
   x: number;
   y: number;
 }

@@ -39,7 +39,7 @@ function labelOf(column: string): string {
   return column === 'meta' ? 'Details' : words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-export interface Wording {
+interface Wording {
   rupees: (amount: string) => string;
   holdingName: (id: unknown) => string | undefined;
 }

@@ -6,7 +6,7 @@ import { groupDigits } from '@shared/format';
 import type { z } from 'zod';
 import type { Form } from '../../../components/forms';
 
-export type EntryValues = z.input<typeof checkedEntry>;
+type EntryValues = z.input<typeof checkedEntry>;
 export type EntryForm = Form<EntryValues, z.output<typeof checkedEntry>>;
 
 const FIGURES: Figure[] = ['units', 'nav', 'amountInr', 'otherUnits', 'otherNav', 'otherAmountInr'];
