@@ -78,7 +78,7 @@ export function Lanes({ lanes, renderCard }: { lanes: readonly Lane[]; renderCar
 
 const useStyles = makeStyles((colors) => ({
   lane: { flex: 1, borderRadius: radius.card, backgroundColor: colors.well, overflow: 'hidden' },
-  header: { columnGap: 6, rowGap: 0, padding: space.md, paddingBottom: 10 },
+  header: { columnGap: 5, rowGap: 0, paddingTop: space.md, paddingHorizontal: 10, paddingBottom: 10 },
   title: { flexGrow: 1 },
   cards: { gap: space.sm, padding: space.sm, paddingTop: 0 },
   empty: { paddingVertical: space.xl, paddingHorizontal: space.md },

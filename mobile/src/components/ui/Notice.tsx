@@ -25,10 +25,12 @@ export function Notice({ children, tone = 'accent', icon, action, role }: Notice
   const flexBasis = characters * CHARACTER_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role={role} aria-live={role && 'polite'} style={[styles.notice, { backgroundColor: useColors()[tint] }]}>
-      {icon && <Icon icon={icon} size={15} color={ink} />}
-      <Text variant="caption" color={ink} style={{ flexGrow: 1, flexBasis }}>
-        {children}
-      </Text>
+      <View style={[styles.words, { flexBasis }]}>
+        {icon && <Icon icon={icon} size={15} color={ink} />}
+        <Text variant="caption" color={ink}>
+          {children}
+        </Text>
+      </View>
       {action && (
         <Touchable onPress={action.onPress} needsNetwork={action.needsNetwork} style={styles.action}>
           <Text variant="caption" weight="semibold" color={ink} style={styles.actionLabel}>
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
+  words: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, marginVertical: -14, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
 });

@@ -55,7 +55,7 @@ export function BoardScreen(): ReactElement {
       query={summary}
       right={
         <Row>
-          <View style={{ width: 252 }}>{search}</View>
+          <View style={{ width: 264 }}>{search}</View>
           <RegisterButton />
         </Row>
       }
