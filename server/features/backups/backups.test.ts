@@ -35,6 +35,8 @@ const file = join(folder, 'firm.pfd');
 await writeFile(file, await ok(admin.get('/backups/current')));
 
 const records = (db) => fingerprint(db, ['outbox']);
+const indexes = async (db) =>
+  (await db.execute(sql`select indexdef from pg_indexes where schemaname = current_schema() order by indexname`)).rows;
 const text = async () => gunzipSync(await readFile(file)).toString();
 
 test('a backup moves every record to the embedded database and back, over what was there', async () => {
@@ -45,6 +47,7 @@ test('a backup moves every record to the embedded database and back, over what w
   await restoreBackup(back.db, file);
   await restoreBackup(back.db, second);
   expect(await records(back.db)).toEqual(await records(source.db));
+  expect(await indexes(back.db)).toEqual(await indexes(source.db));
 });
 
 test('a restored installation shows the same figures, takes new writes, and has no mail waiting', async () => {

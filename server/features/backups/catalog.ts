@@ -70,3 +70,14 @@ export async function withoutTriggersOrReferences(db: Db, load: () => Promise<vo
   await load();
   await runAll(db, putBack);
 }
+
+/** Builds indexes after `load`, several times faster than row by row: those whose name is `like` this, unless unique. */
+export async function withoutIndexes(db: Db, load: () => Promise<unknown>, like = '%'): Promise<void> {
+  const forEach = (statement: SQL): SQL => sql`
+    select ${statement} as format from pg_index join pg_class on oid = indexrelid
+    where relnamespace = ${OURS} and not indisunique and relname like ${like}`;
+  const putBack = await statementsFrom(db, forEach(sql`pg_get_indexdef(oid)`));
+  await runAll(db, await statementsFrom(db, forEach(sql`format('drop index %I', relname)`)));
+  await load();
+  await runAll(db, putBack);
+}

@@ -4,7 +4,7 @@ import { migrate, readMigrations } from '../../platform/db/migrations';
 import { lock } from '../../platform/db/sql';
 import { abandonQueuedMail } from '../../platform/mail/outbox';
 import { OperatorError } from '../../platform/operator-error';
-import { dropEverything, listTables, type TableInfo, withoutTriggersOrReferences } from './catalog';
+import { dropEverything, listTables, type TableInfo, withoutIndexes, withoutTriggersOrReferences } from './catalog';
 import { checkBackup, readBackup } from './read';
 
 async function insertRows(db: Db, table: TableInfo, rows: string): Promise<void> {
@@ -40,7 +40,7 @@ export async function restoreBackup(db: Db, path: string, migrations = readMigra
     await lock(tx, 'migrations');
     await dropEverything(tx);
     await migrate(tx, migrations.slice(0, version));
-    await withoutTriggersOrReferences(tx, () => load(tx, path));
+    await withoutTriggersOrReferences(tx, () => withoutIndexes(tx, () => load(tx, path)));
     await migrate(tx, migrations);
     await abandonQueuedMail(tx);
     for (const { name } of await listTables(tx)) await tx.execute(sql`analyze ${sql.identifier(name)}`);
