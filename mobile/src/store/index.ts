@@ -15,10 +15,11 @@ import { auth, SIGNED_OUT } from './auth';
 import { connection } from './connection';
 import { lock } from './lock';
 import { preferences } from './preferences';
-import { boundedCache } from './savedCache';
+import { cacheStorage } from './savedCache';
 import { readSession } from './vault';
 
 const onDevice = { storage: AsyncStorage, timeout: 0 };
+const unserialized = { serialize: false, deserialize: false };
 
 const reducer = combineReducers({
   auth: auth.reducer,
@@ -31,7 +32,8 @@ const reducer = combineReducers({
       ...onDevice,
       key: SAVED_CACHE_KEY,
       whitelist: ['queries'],
-      transforms: [boundedCache],
+      ...unserialized,
+      storage: cacheStorage(AsyncStorage),
       stateReconciler: false,
       throttle: 500,
     },

@@ -1,4 +1,4 @@
-import { entriesToSave, SAVED_CACHE_BYTES } from './savedCache';
+import { cacheStorage, entriesToSave, SAVED_CACHE_BYTES } from './savedCache';
 
 const entry = (url, data, more = {}) => ({
   status: 'fulfilled',
@@ -16,7 +16,7 @@ test('what is saved fits Android’s limit, and main screens outlast single reco
   ]);
   const saved = entriesToSave({ portfolio: entry('/api/portfolio', large()), ...Object.fromEntries(funds) });
 
-  const bytes = Buffer.byteLength(JSON.stringify({ queries: JSON.stringify(saved) }));
+  const bytes = Buffer.byteLength(JSON.stringify({ queries: saved }));
   expect(bytes).toBeLessThan(SAVED_CACHE_BYTES);
   expect(bytes).toBeGreaterThan(SAVED_CACHE_BYTES * 0.9);
   expect(Object.keys(saved).slice(0, 3)).toEqual(['portfolio', 'fund 59', 'fund 58']);
@@ -30,4 +30,21 @@ test('an answer is kept through a failed reload, but not once its record is gone
     neverLoaded: entry('/d', undefined, { status: 'pending' }),
   });
   expect(saved).toEqual({ reloading: entry('/a', { n: 1 }), failed: entry('/b', { n: 2 }) });
+});
+
+test('the device is written to when an answer changes, goes or grows newer, and not for a mere reload', async () => {
+  const writes = [];
+  const device = { setItem: async (_key, text) => writes.push(text), getItem: async () => writes.at(-1) };
+  const storage = cacheStorage(device);
+  const writesAfter = (queries) => storage.setItem('cache', { queries }).then(() => writes.length);
+  const data = { items: [{ nav: '10.00' }, { nav: '10.00' }] };
+
+  expect(await writesAfter({ a: entry('/a', data) })).toBe(1);
+  expect(await storage.getItem('cache')).toEqual({ queries: { a: entry('/a', data) } });
+  expect(await writesAfter({ a: entry('/a', data, { status: 'pending' }) })).toBe(1);
+  expect(await writesAfter({ a: entry('/a', data, { fulfilledTimeStamp: 5000 }) })).toBe(1);
+  expect(await writesAfter({ a: entry('/a', data, { fulfilledTimeStamp: 90_000 }) })).toBe(2);
+  expect(await writesAfter({ a: entry('/a', { items: [] }, { fulfilledTimeStamp: 90_001 }) })).toBe(3);
+  expect(await writesAfter({})).toBe(4);
+  expect(await storage.getItem('cache')).toEqual({ queries: {} });
 });
