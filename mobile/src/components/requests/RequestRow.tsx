@@ -1,6 +1,5 @@
 import type { ServiceRequest } from '@shared/contracts/service-requests';
-import { inIndia } from '@shared/dates';
-import { formatDate } from '@shared/format';
+import { formatDayOf } from '@shared/format';
 import {
   REQUEST_CATEGORY_LABELS,
   REQUEST_STATUS_LABELS,
@@ -30,7 +29,7 @@ export function RequestPill({ status }: { status: RequestStatus }): ReactElement
 export function RequestRow(props: { request: ServiceRequest; inQueue?: boolean; onPress: () => void }): ReactElement {
   const { request, inQueue, onPress } = props;
   const isSmallPhone = useIsSmallPhone();
-  const about = `${REQUEST_CATEGORY_LABELS[request.category]} · ${formatDate(inIndia(request.createdAt).date)}`;
+  const about = `${REQUEST_CATEGORY_LABELS[request.category]} · ${formatDayOf(request.createdAt)}`;
   return (
     <ListRow
       icon={ICONS[request.category]}
