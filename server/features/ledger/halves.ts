@@ -1,6 +1,7 @@
 /** Finds the second row of an event. */
 import { and, eq, isNull } from 'drizzle-orm';
 import { daysBetween } from '@shared/dates';
+import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { FACE_VALUE_GAP_DAYS, faceValuePower } from '../../valuation/navs';
 import { holdings } from '../holdings/tables';
@@ -42,4 +43,16 @@ export async function looseRowFor(db: Db, clientId: string, leg: NewTransaction)
   const isSame = [eq(date, leg.date), eq(kind, leg.kind), eq(origin, leg.origin), eq(units, leg.units)];
   const inFund = [eq(holdings.clientId, clientId), eq(holdingId, leg.holdingId)];
   return (await transactionsWhere(db, and(...inFund, ...isSame, isNull(linkId), isNull(reversedOn))))[0];
+}
+
+/** Units bought with a dividend that is not recorded would understate the gain by that dividend. */
+export async function requireReinvestedDividends(db: Db, holdingId: string, addedIds: string[]): Promise<void> {
+  const { holdingId: inHolding, origin } = fundTransactions;
+  const rows = await transactionsWhere(db, and(eq(inHolding, holdingId), eq(origin, 'reinvest')));
+  const dividendDays = new Set(rows.filter(({ kind }) => kind === 'dividend').map(({ date }) => date));
+  const lone = rows.find(({ id, date }) => !dividendDays.has(date) && addedIds.includes(id));
+  if (!lone) return;
+  throw invalid({
+    [`transactions.${addedIds.indexOf(lone.id)}.origin`]: 'Send the reinvested dividend too, on the same date.',
+  });
 }

@@ -5,6 +5,7 @@ import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { findFund } from '../holdings/queries';
 import { addEntry, deleteEntry, getEntry, updateEntry } from './entries';
+import { requireReinvestedDividends } from './halves';
 import { writeLedger } from './service';
 
 export const ledgerEndpoints = [
@@ -17,11 +18,13 @@ export const ledgerEndpoints = [
       cause: null,
       reversedOn: null,
     }));
+    const addedIds = add.map(({ id }) => id);
     const fieldOf = (rowId: string): string => {
-      const index = add.findIndex(({ id }) => id === rowId);
+      const index = addedIds.indexOf(rowId);
       return index < 0 ? 'transactions' : `transactions.${index}.units`;
     };
     await writeLedger(db, clientId, { add }, { fieldOf });
+    await requireReinvestedDividends(db, holdingId, addedIds);
     return wholeList(add);
   }),
 

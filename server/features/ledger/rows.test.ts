@@ -88,3 +88,16 @@ test('only a fund has a ledger', async () => {
   const policy = await addHolding(firm, 'insurance');
   expect((await send(policy.id, row('2026-01-05', 'buy', 1, 10))).status).toBe(422);
 });
+
+test('reinvested units are refused without their dividend', async () => {
+  const fund = await addFund(firm);
+  const bought = row('2026-02-02', 'buy', 2, 50, { origin: 'reinvest' });
+  const refused = await send(fund, row('2026-01-05', 'buy', 100, 50), bought);
+  expect([refused.status, Object.keys(refused.body.fields)]).toEqual([422, ['transactions.1.origin']]);
+  expect(await unitsOf(fund)).toBe('0.000');
+
+  const dividend = row('2026-02-02', 'dividend', 0, 0, { origin: 'reinvest', amountInr: '100' });
+  await ok(send(fund, row('2026-01-05', 'buy', 100, 50), dividend));
+  await ok(send(fund, bought));
+  expect((await ok(client.get(`/holdings/${fund}`))).fund.totalGainInr).toBe('100.00');
+});
