@@ -30,8 +30,10 @@ test('Acceptance check 11: access isolation', async ({ page, firm }) => {
   await signIn(page, clientB, `/assets/${id}`);
   await expect(screenOf(page)).toContainText('₹76,54,321.00');
 
+  // B's own request may still be under way, so A signs in elsewhere before the answer is listened for.
+  await signIn(page, firm.client);
   const answer = page.waitForResponse(`**/api/holdings/${id}`);
-  await signIn(page, firm.client, `/assets/${id}`);
+  await page.goto(`/assets/${id}`);
   expect((await answer).status()).toBe(404);
   await expect(screenOf(page).getByText('Not found')).toBeVisible();
   await expect(page.locator('body')).not.toContainText(/House of client B|76,54,321/);
