@@ -52,7 +52,7 @@ test('funds sort by value and gain, closed ones are folded away, and an old NAV 
 
   const names = screenOf(page).getByText(/^(Kadamba Flexi Cap|Amaltas|Neem) Fund$/);
   await expect(names).toHaveText([/Amaltas/, /Kadamba/]);
-  await expect(screenOf(page).getByText('NAV as of 2 Mar 2026')).toHaveCount(2);
+  await expect(screenOf(page).getByText('Old NAV · 2 Mar 2026')).toHaveCount(2);
   await page.getByRole('radio', { name: 'Gain' }).click();
   await expect(names).toHaveText([/Kadamba/, /Amaltas/]);
   await page.getByRole('button', { name: '1 closed fund' }).click();

@@ -63,7 +63,7 @@ export const FundRow = memo(function FundRow({ fund, color, order, onOpen }: Fun
           <Pill
             tone="accent"
             icon={Clock}
-            label={fund.navDate ? `NAV as of ${formatDate(fund.navDate)}` : 'No NAV yet'}
+            label={fund.navDate ? `Old NAV · ${formatDate(fund.navDate)}` : 'No NAV yet'}
           />
         </Row>
       )}
