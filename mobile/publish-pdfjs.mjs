@@ -6,5 +6,12 @@ const manifest = new URL(import.meta.resolve('pdfjs-dist/package.json'));
 const { version } = JSON.parse(readFileSync(manifest, 'utf8'));
 const served = new URL(`../dist/web/_expo/pdfjs-${version}/`, import.meta.url);
 
-const PARTS = ['legacy/build/pdf.min.mjs', 'legacy/build/pdf.worker.min.mjs', 'cmaps', 'standard_fonts', 'wasm', 'LICENSE'];
+const PARTS = [
+  'legacy/build/pdf.min.mjs',
+  'legacy/build/pdf.worker.min.mjs',
+  'cmaps',
+  'standard_fonts',
+  'wasm',
+  'LICENSE',
+];
 for (const part of PARTS) cpSync(new URL(part, manifest), new URL(basename(part), served), { recursive: true });

@@ -18,7 +18,7 @@ export const ledgerEndpoints = [
       cause: null,
       reversedOn: null,
     }));
-    const addedIds = add.map(({ id }) => id);
+    const addedIds: string[] = add.map(({ id }) => id);
     const fieldOf = (rowId: string): string => {
       const index = addedIds.indexOf(rowId);
       return index < 0 ? 'transactions' : `transactions.${index}.units`;
