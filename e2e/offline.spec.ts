@@ -57,8 +57,16 @@ test('a save whose answer is lost keeps its text, and Retry makes one record', a
 
 test('a write reloads a list that was restored from the device, but not a client’s figures', async ({ page, firm }) => {
   await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
+  const figures: string[] = [];
+  page.on('request', (request) => figures.push(...(request.url().match(/\/api\/portfolio.*/) ?? [])));
   await signIn(page, firm.client, '/todos');
-  await page.waitForFunction(() => /^(?=.*nomination)(?=.*\/api\/portfolio)/.test(localStorage['persist:cache']));
+  // Any figure that was not saved yet would be fetched ahead after the reload, and look like the write's doing.
+  await expect
+    .poll(async () => {
+      const saved = await page.evaluate(() => localStorage['persist:cache'] ?? '');
+      return ['nomination', '/api/portfolio/gains', ...figures].filter((part) => !saved.includes(part));
+    })
+    .toEqual([]);
   await page.reload();
   await page.waitForLoadState('networkidle');
   const requested: string[] = [];

@@ -103,3 +103,13 @@ test('an advisor sees the same screens, with the client’s name and unrecorded 
   await page.getByRole('button', { name: 'What gains have I taken?' }).click();
   await expect(figure(page, 'Sold for')).toContainText('₹2,200.00');
 });
+
+test('a value that may hide a change of face value says so wherever it is shown', async ({ page, firm }) => {
+  const id = await addFund(firm, { transactions: [row('2025-01-06', 'buy', 100, 10)] });
+  await ok(firm.advisor.post(`/holdings/${id}/navs`, { navs: [{ date: '2026-03-02', nav: '1100' }] }));
+  await signIn(page, firm.client);
+  for (const path of ['/dashboard', '/portfolio', `/portfolio/funds/${id}`, `/assets/${id}`]) {
+    await page.goto(new URL(path, page.url()).href);
+    await expect(screenOf(page).getByText(/may be far out/)).toBeVisible();
+  }
+});
