@@ -1,12 +1,11 @@
 import { OVERDUE_AFTER_DAYS } from '@shared/actions';
 import { BOARD_FILTERS, type BoardFilter, type BoardSummary } from '@shared/contracts/actions';
-import { formatCount } from '@shared/format';
 import Clock from 'lucide-react-native/icons/clock';
 import MailX from 'lucide-react-native/icons/mail-x';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Chip, Money, Row, Text } from '../ui';
+import { Chip, Row } from '../ui';
 
 const CHIPS: Record<BoardFilter, ComponentProps<typeof Chip>> = {
   all: { label: 'All' },
@@ -38,20 +37,5 @@ export function BoardFilters({ summary, value, onChange }: BoardFiltersProps): R
         ))}
       </Row>
     </ScrollView>
-  );
-}
-
-/** `6 open actions worth ₹14,23,400.00 across 5 clients` */
-export function OpenTotal({ open }: { open: BoardSummary['open'] | undefined }): ReactElement {
-  if (!open?.count) return <Text color="muted">{open ? 'No open actions' : ' '}</Text>;
-  return (
-    <Text color="muted">
-      <Text weight="semibold" color="text">
-        {formatCount(open.count, 'open action')}
-      </Text>
-      {' worth '}
-      <Money amount={open.amountInr} color="text" />
-      {` ${open.clients === 1 ? 'for' : 'across'} ${formatCount(open.clients, 'client')}`}
-    </Text>
   );
 }

@@ -12,7 +12,7 @@ import { sessionLabel } from '../../../components/advice/wording';
 import { type Form, FormScreen, PickerField, TextField, useContractForm } from '../../../components/forms';
 import { Loaded, Notice } from '../../../components/ui';
 import { useNav } from '../../../navigation';
-import { ForClient } from '../accounts/ForClient';
+import { ForClient } from '../clients/ForClient';
 import { SchemeField } from '../market/SchemeField';
 
 type AdviceForm = Form<z.input<typeof recommendationFields>, z.output<typeof recommendationFields>>;

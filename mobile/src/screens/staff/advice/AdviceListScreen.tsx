@@ -6,7 +6,7 @@ import { QUEUE_POLLING } from '../../../api/polling';
 import { AdviceCard } from '../../../components/advice/AdviceCard';
 import { Button, ListScreen, Segmented } from '../../../components/ui';
 import { useNav } from '../../../navigation';
-import { ForClient } from '../accounts/ForClient';
+import { ForClient } from '../clients/ForClient';
 import { ClientPicker } from '../clients/ClientPicker';
 import { RegisterButton } from './RegisterButton';
 

@@ -10,7 +10,7 @@ import { useHoldings } from '../../../api/holdings';
 import { ListRow, ListScreen } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import type { ListQuery } from '../../../lib/query';
-import { ForClient } from '../accounts/ForClient';
+import { ForClient } from '../clients/ForClient';
 import { entryWording } from './entryWording';
 
 const LOOKS = {

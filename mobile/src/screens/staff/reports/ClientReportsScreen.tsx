@@ -4,7 +4,7 @@ import { useReports } from '../../../api/reports';
 import { ReportList } from '../../../components/reports/ReportList';
 import { Button } from '../../../components/ui';
 import { useNav } from '../../../navigation';
-import { ForClient } from '../accounts/ForClient';
+import { ForClient } from '../clients/ForClient';
 
 export function ClientReportsScreen({ clientId }: { clientId: string }): ReactElement {
   const nav = useNav();

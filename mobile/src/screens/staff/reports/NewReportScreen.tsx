@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { usePublishReport } from '../../../api/reports';
 import { DateField, FileField, FormScreen, pickedFile, TextField, useContractForm } from '../../../components/forms';
 import { ProgressBar } from '../../../components/ui';
-import { ForClient } from '../accounts/ForClient';
+import { ForClient } from '../clients/ForClient';
 
 const reportUpload = reportFields.extend({ file: pickedFile });
 

@@ -6,7 +6,7 @@ import { SessionRow, sessionSections } from '../../../components/sessions/Sessio
 import { Button, ListScreen } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useNav } from '../../../navigation';
-import { ForClient } from '../accounts/ForClient';
+import { ForClient } from '../clients/ForClient';
 
 export function ClientSessionsScreen({ clientId }: { clientId: string }): ReactElement {
   const nav = useNav();

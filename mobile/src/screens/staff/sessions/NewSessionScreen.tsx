@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useCreateSession } from '../../../api/sessions';
 import { FormScreen, useContractForm } from '../../../components/forms';
 import { SessionFields } from '../../../components/sessions/SessionFields';
-import { ForClient } from '../accounts/ForClient';
+import { ForClient } from '../clients/ForClient';
 
 export function NewSessionScreen({ clientId }: { clientId: string }): ReactElement {
   const create = useCreateSession();

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTodos } from '../../../api/todos';
 import { TodoRow, todoSections } from '../../../components/todos/TodoRow';
 import { Button, ListScreen } from '../../../components/ui';
-import { ForClient } from '../accounts/ForClient';
+import { ForClient } from '../clients/ForClient';
 import { TodoSheet } from './TodoSheet';
 
 export function ClientTodosScreen({ clientId }: { clientId: string }): ReactElement {
