@@ -83,3 +83,17 @@ test.describe('on a touch screen', () => {
     await expectReading(page, LAST_DAY);
   });
 });
+
+test('large text makes the chart taller, and does not push it over the ranges', async ({ page }) => {
+  await page.addStyleTag({
+    content: '[data-testid="chart-readout"] div { font-size: 26px !important; line-height: 36px !important; }',
+  });
+  const plot = page.getByTestId('chart-plot');
+  await expect(plot).toBeVisible();
+  await expect
+    .poll(async () => {
+      const [drawn, ranges] = await Promise.all([plot.boundingBox(), screenOf(page).getByText('6M').boundingBox()]);
+      return ranges!.y - (drawn!.y + drawn!.height);
+    })
+    .toBeGreaterThan(0);
+});

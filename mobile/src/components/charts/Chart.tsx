@@ -11,7 +11,7 @@ import { Readout } from './Readout';
 import { ScrubSurface } from './ScrubSurface';
 
 const HEIGHT = { phone: 224, wide: 296 };
-const READOUT_HEIGHT = { columns: 37, rows: 62 };
+const USUAL_READOUT_HEIGHT = 37;
 const READOUT_CHARACTER_WIDTH = 7.2;
 
 /** Two lines over time with a cursor, which rests on the last day. Keep `data` memoized: a new one is drawn afresh. */
@@ -22,7 +22,7 @@ export function Chart({ data }: { data: ChartData }): ReactElement {
     <View
       testID="chart"
       onLayout={onLayout}
-      style={{ minHeight: READOUT_HEIGHT.columns + space.sm + height, marginBottom: space.sm }}
+      style={{ minHeight: USUAL_READOUT_HEIGHT + space.sm + height, marginBottom: space.sm }}
     >
       {width > 0 && <MeasuredChart data={data} width={width} height={height} />}
     </View>
@@ -37,6 +37,8 @@ function longestFigure({ points, read }: ChartData): number {
 
 function MeasuredChart({ data, width, height }: { data: ChartData; width: number; height: number }): ReactElement {
   const { fontScale } = useWindowDimensions();
+  // Measured, since long figures and large text make it taller. A hidden screen measures 0, which is ignored.
+  const [readoutHeight, setReadoutHeight] = useState(USUAL_READOUT_HEIGHT);
   const { layout, magnets, figureLength } = useMemo(() => {
     const placed = layOut(data.points, { width, height, unit: data.unit, motion: data.motion });
     const discs = placeMarks(data.marks, placed).filter(({ isLarge }) => isLarge);
@@ -59,7 +61,7 @@ function MeasuredChart({ data, width, height }: { data: ChartData; width: number
 
   return (
     <ScrubSurface
-      height={READOUT_HEIGHT[inRows ? 'rows' : 'columns'] + space.sm + height}
+      height={readoutHeight + space.sm + height}
       label={data.summary}
       valueText={speak(data, reading)}
       index={index}
@@ -67,7 +69,9 @@ function MeasuredChart({ data, width, height }: { data: ChartData; width: number
       onPoint={(x, reach) => moveTo(snapIndex(layout.xs, magnets, x, reach))}
       onIndex={moveTo}
     >
-      <Readout data={data} reading={reading} inRows={inRows} />
+      <View onLayout={({ nativeEvent }) => setReadoutHeight(nativeEvent.layout.height || readoutHeight)}>
+        <Readout data={data} reading={reading} inRows={inRows} />
+      </View>
       <View testID="chart-plot" style={styles.plot}>
         <Plot data={data} layout={layout} />
         {point && (
