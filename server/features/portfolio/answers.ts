@@ -1,9 +1,9 @@
 /** Finished answers, kept for as long as nothing that they rest on has changed. */
-import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { MEGABYTE } from '@shared/contracts/fields';
 import { type IsoDate, today } from '@shared/dates';
 import type { Db } from '../../platform/db';
+import { digest } from '../../platform/digest';
 import type { Fund } from '../../valuation';
 import { loadFromHeadings } from './ledgers';
 import { type FundHeading, fundHeadings } from './queries';
@@ -14,7 +14,7 @@ const cache = new LRUCache<string, { stamp: string; json: string }>({
 });
 
 // The day is part of it, since midnight ages NAVs and brings tomorrow's into use.
-const stampOf = (headings: FundHeading[], day: IsoDate): string => hash('sha256', JSON.stringify([day, headings]));
+const stampOf = (headings: FundHeading[], day: IsoDate): string => digest(JSON.stringify([day, headings]));
 
 /** The JSON of `compute`'s result. `question` must hold all that it depends on, besides the client's funds and today. */
 export async function answerFor(
