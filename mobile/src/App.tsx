@@ -7,8 +7,9 @@ import { Provider } from 'react-redux';
 import { Overlays } from './components/ui/Overlays';
 import { GestureRoot } from './navigation/GestureRoot';
 import { Root } from './navigation/Root';
-import { type AppStore, openStore } from './store';
-import { startWatchers } from './store/watchers';
+import { openStore } from './startup/openStore';
+import { startWatchers } from './startup/watchers';
+import type { AppStore } from './store';
 import { FONT_FILES } from './theme';
 import { ThemeProvider } from './theme/ThemeProvider';
 

@@ -1,7 +1,7 @@
 import { authRoutes, type SignedIn } from '@shared/contracts/auth';
 import type { ResponseOf, Route } from '@shared/contracts/route';
 import type { z } from 'zod';
-import { forgetLocation } from '../navigation/location';
+import { forgetLocation } from '../lib/location';
 import { passwordSettled, signedIn } from '../store/auth';
 import { useAppStore } from '../store/hooks';
 import { writeSession } from '../store/vault';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/ui';
 import { makeStyles, radius, space } from '../theme';
 import { TabButton, type TabItem } from './TabButton';
-import { useIsTabBarCovered } from './tabBarCover';
+import { useIsTabBarCovered } from '../routing/tabBarCover';
 
 export function BottomBar({ items }: { items: TabItem[] }): ReactElement {
   const styles = useStyles();

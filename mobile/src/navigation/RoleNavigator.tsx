@@ -6,10 +6,10 @@ import { useFetchAhead } from '../api/core/ahead';
 import { APP_NAME } from '../components/ui';
 import { keepAppFiles } from '../lib/offlineShell';
 import { SchemeContext, useColors, useIsWide } from '../theme';
-import { routeNameOf, type Tab } from './define';
+import { routeNameOf, type Tab } from '../routing/define';
 import { linkingFor } from './linking';
 import { TabBar } from './TabBar';
-import { TabsContext } from './tabs';
+import { TabsContext } from '../routing/tabs';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();

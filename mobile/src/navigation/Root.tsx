@@ -3,9 +3,16 @@ import { ChoosePasswordScreen } from '../screens/auth/ChoosePasswordScreen';
 import { LockGate } from '../screens/auth/LockGate';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useAppSelector } from '../store/hooks';
-import { CLIENT_TABS } from './client';
+import { CLIENT_TABS, type ClientScreens } from './client';
 import { RoleNavigator } from './RoleNavigator';
+import type { StaffScreens } from './staff';
 import { StaffApp } from './StaffApp';
+
+declare module '../routing/useNav' {
+  interface ScreenRegistry {
+    screens: ClientScreens & StaffScreens;
+  }
+}
 
 export function Root(): ReactElement {
   const { session, isChoosingPassword } = useAppSelector((state) => state.auth);

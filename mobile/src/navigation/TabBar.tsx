@@ -4,7 +4,7 @@ import { SchemeContext, useIsWide } from '../theme';
 import { BottomBar } from './BottomBar';
 import { SideRail } from './SideRail';
 import type { TabItem } from './TabButton';
-import { detour, TabsContext, useOverflowTabs } from './tabs';
+import { detour, TabsContext, useOverflowTabs } from '../routing/tabs';
 
 /** The tab bar of a phone or the side rail of a wide screen. Both are dark in either theme. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, Touchable } from '../components/ui';
 import type { ColorName } from '../theme';
-import { useBadgeText } from './badge';
-import type { Tab } from './define';
+import { useBadgeText } from '../routing/badge';
+import type { Tab } from '../routing/define';
 
 export interface TabItem {
   tab: Tab;

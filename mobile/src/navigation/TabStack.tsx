@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { isBackToOtherTab } from './browserBack';
-import { componentOf, type Tab } from './define';
+import { componentOf, type Tab } from '../routing/define';
 import { ScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator();

@@ -1,6 +1,6 @@
 import { getStateFromPath, type NavigationAction } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import type { Tab } from './define';
+import type { Tab } from '../routing/define';
 import { pathsOf } from './linking';
 
 /**

@@ -1,6 +1,6 @@
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
-import { firstScreenOf, routeNameOf, type Tab } from './define';
-import { currentLink } from './location';
+import { firstScreenOf, routeNameOf, type Tab } from '../routing/define';
+import { currentLink } from '../lib/location';
 import { screensAbove } from './screensAbove';
 
 export const pathsOf = (tab: Tab): Record<string, string> =>

@@ -1,79 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  combineReducers,
-  configureStore,
-  type EnhancedStore,
-  type ThunkDispatch,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
-import { cache, SAVED_CACHE_KEY } from '../api/core/cache';
-import { currentQuestion } from '../lib/confirm';
-import { currentToast } from '../lib/toast';
-import { runWipers } from '../lib/wipe';
-import { auth, SIGNED_OUT } from './auth';
+import type { EnhancedStore, StateFromReducersMapObject, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import { auth } from './auth';
 import { connection } from './connection';
 import { lock } from './lock';
 import { preferences } from './preferences';
-import { cacheStorage } from './savedCache';
-import { readSession } from './vault';
 
-const onDevice = { storage: AsyncStorage, timeout: 0 };
-const unserialized = { serialize: false, deserialize: false };
+export const PERSIST_OPTIONS = { storage: AsyncStorage, timeout: 0 };
 
-const reducer = combineReducers({
+/** The app's own state. The API's cache reads it, so the two are joined a layer higher, in `startup/openStore`. */
+export const reducers = {
   auth: auth.reducer,
   connection: connection.reducer,
   lock: lock.reducer,
-  preferences: persistReducer({ ...onDevice, key: 'preferences' }, preferences.reducer),
-  // The cache takes the saved answers in by itself, so nothing is merged over it.
-  cache: persistReducer(
-    {
-      ...onDevice,
-      key: SAVED_CACHE_KEY,
-      whitelist: ['queries'],
-      ...unserialized,
-      storage: cacheStorage(AsyncStorage),
-      stateReconciler: false,
-      throttle: 500,
-    },
-    cache.reducer,
-  ),
-});
+  preferences: persistReducer({ ...PERSIST_OPTIONS, key: 'preferences' }, preferences.reducer),
+};
 
-export type RootState = ReturnType<typeof reducer>;
+export type RootState = StateFromReducersMapObject<typeof reducers>;
 export type AppStore = { dispatch: ThunkDispatch<RootState, unknown, UnknownAction> } & EnhancedStore<RootState>;
-
-/** Creates the store, filled with what the device kept from the last launch. */
-export async function openStore(): Promise<AppStore> {
-  const session = await readSession();
-  const store = configureStore({
-    reducer,
-    preloadedState: { auth: { ...SIGNED_OUT, session } },
-    // These checks walk the whole cache at every action, and uploads pass files through.
-    middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }).concat(cache.middleware),
-    devTools: false,
-  });
-  const persistor = await new Promise<ReturnType<typeof persistStore>>((resolve) => {
-    const started = persistStore(store, null, () => resolve(started));
-  });
-
-  function wipe(): void {
-    store.dispatch(cache.util.resetApiState());
-    currentToast.set(null);
-    currentQuestion.get()?.answer(false);
-    void persistor.flush();
-    void runWipers();
-  }
-
-  let owner = session?.id;
-  store.subscribe(() => {
-    const previous = owner;
-    owner = store.getState().auth.session?.id;
-    if (previous && previous !== owner) wipe();
-  });
-  // The app may have been killed halfway through a sign-out.
-  if (!session) wipe();
-
-  return store;
-}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { useWayBack } from '../../navigation/useWayBack';
+import { useWayBack } from '../../routing/useWayBack';
 import { Screen, toast } from '../ui';
 import { DeleteButton, type Removal } from './DeleteButton';
 import { Fields, SubmitButton } from './FormParts';

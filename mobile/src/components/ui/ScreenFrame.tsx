@@ -6,8 +6,8 @@ import { KeyboardAvoidingView, Platform, RefreshControl, type ScrollViewProps, V
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import type { Query } from '../../lib/query';
-import { useCoverTabBar } from '../../navigation/tabBarCover';
-import { useWayBack } from '../../navigation/useWayBack';
+import { useCoverTabBar } from '../../routing/tabBarCover';
+import { useWayBack } from '../../routing/useWayBack';
 import { useIsLocked, useIsOnline } from '../../store/hooks';
 import { makeStyles, READABLE_WIDTH, space, useColors, useIsWide } from '../../theme';
 import { Icon } from './Icon';

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useArrivalFocus } from '../../hooks/useArrivalFocus';
-import type { WayBack } from '../../navigation/useWayBack';
+import type { WayBack } from '../../routing/useWayBack';
 import { makeStyles, space, TOUCH_TARGET, useIsSmallPhone } from '../../theme';
 import { Icon } from './Icon';
 import { Slot } from './ListRow';

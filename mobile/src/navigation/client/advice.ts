@@ -2,7 +2,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { fetchAdviceAhead, usePendingCount } from '../../api/advice';
 import { RecommendationScreen } from '../../screens/client/advice/RecommendationScreen';
 import { RecommendationsScreen } from '../../screens/client/advice/RecommendationsScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const adviceTab = tab({
   label: 'Advice',

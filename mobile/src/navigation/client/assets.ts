@@ -4,7 +4,7 @@ import { AssetScreen } from '../../screens/client/assets/AssetScreen';
 import { AssetsScreen } from '../../screens/client/assets/AssetsScreen';
 import { FundHistoryScreen } from '../../screens/client/portfolio/FundHistoryScreen';
 import { FundScreen } from '../../screens/client/portfolio/FundScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const assetsTab = tab({
   label: 'Assets',

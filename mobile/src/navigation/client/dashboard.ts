@@ -1,7 +1,7 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import { fetchDashboardAhead } from '../../api/dashboard';
 import { DashboardScreen } from '../../screens/client/dashboard/DashboardScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const dashboardTab = tab({
   label: 'Dashboard',

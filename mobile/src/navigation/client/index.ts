@@ -1,5 +1,5 @@
-import { type ScreensOf, tab } from '../define';
-import { moreTab } from '../more';
+import { type ScreensOf, tab } from '../../routing/define';
+import { moreTab } from '../common/more';
 import { adviceTab } from './advice';
 import { assetsTab } from './assets';
 import { dashboardTab } from './dashboard';

@@ -1,7 +1,7 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { fetchPortfolioAhead } from '../../api/portfolio';
-import { tab } from '../define';
-import { ownPortfolioScreens } from '../portfolioScreens';
+import { tab } from '../../routing/define';
+import { ownPortfolioScreens } from '../common/portfolio';
 
 export const portfolioTab = tab({
   label: 'Portfolio',

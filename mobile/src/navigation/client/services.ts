@@ -10,7 +10,7 @@ import { NewRequestScreen } from '../../screens/client/requests/NewRequestScreen
 import { RequestScreen } from '../../screens/client/requests/RequestScreen';
 import { RequestsScreen } from '../../screens/client/requests/RequestsScreen';
 import { TodosScreen } from '../../screens/client/todos/TodosScreen';
-import { screen } from '../define';
+import { screen } from '../../routing/define';
 
 export const serviceScreens = {
   Requests: screen('requests', RequestsScreen),

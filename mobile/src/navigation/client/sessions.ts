@@ -3,7 +3,7 @@ import { fetchSessionsAhead } from '../../api/sessions';
 import { RequestMeetingScreen } from '../../screens/client/sessions/RequestMeetingScreen';
 import { SessionScreen } from '../../screens/client/sessions/SessionScreen';
 import { SessionsScreen } from '../../screens/client/sessions/SessionsScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const sessionsTab = tab({
   label: 'Sessions',

@@ -6,7 +6,7 @@ import {
 } from '../../screens/staff/advice/AdviceForm';
 import { AdviceListScreen } from '../../screens/staff/advice/AdviceListScreen';
 import { AdviceScreen } from '../../screens/staff/advice/AdviceScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 /** An advisor reaches these both from a client's workspace and from the Advice tab, each with its own URLs. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- navigation is typed from these entries

@@ -1,7 +1,7 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { ArticleDeskScreen } from '../../screens/staff/articles/ArticleDeskScreen';
 import { EditArticleScreen, NewArticleScreen } from '../../screens/staff/articles/ArticleEditor';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const articlesTab = tab({
   label: 'Articles',

@@ -1,6 +1,6 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import { BackupsScreen } from '../../screens/staff/backups/BackupsScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const backupsTab = tab({
   label: 'Backups',

@@ -3,7 +3,7 @@ import { useOpenCount } from '../../api/actions';
 import { ActionScreen } from '../../screens/staff/board/ActionScreen';
 import { BoardScreen } from '../../screens/staff/board/BoardScreen';
 import { RecordTransactionScreen } from '../../screens/staff/board/RecordTransactionScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const boardTab = tab({
   label: 'Action board',

@@ -19,8 +19,8 @@ import { StaffSessionScreen } from '../../screens/staff/sessions/StaffSessionScr
 import { EditSipScreen, NewSipScreen } from '../../screens/staff/sips/SipFormScreen';
 import { StatementImportScreen } from '../../screens/staff/statements/StatementImportScreen';
 import { ClientTodosScreen } from '../../screens/staff/todos/ClientTodosScreen';
-import { screen, tab } from '../define';
-import { clientPortfolioScreens } from '../portfolioScreens';
+import { screen, tab } from '../../routing/define';
+import { clientPortfolioScreens } from '../common/portfolio';
 import { adviceScreensAt } from './advice';
 
 export const clientsTab = tab({

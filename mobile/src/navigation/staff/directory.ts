@@ -1,7 +1,7 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import { AccountScreen, NewStaffScreen } from '../../screens/staff/accounts/AccountScreens';
 import { DirectoryScreen } from '../../screens/staff/accounts/DirectoryScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const directoryTab = tab({
   label: 'Directory',

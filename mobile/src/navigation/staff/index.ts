@@ -1,5 +1,5 @@
-import type { ScreensOf } from '../define';
-import { moreTab } from '../more';
+import type { ScreensOf } from '../../routing/define';
+import { moreTab } from '../common/more';
 import { adviceTab } from './advice';
 import { articlesTab } from './articles';
 import { backupsTab } from './backups';

@@ -3,7 +3,7 @@ import { RatesLogScreen } from '../../screens/staff/audit/AuditLogScreens';
 import { BenchmarkScreen } from '../../screens/staff/market/BenchmarkScreen';
 import { FxRatesScreen } from '../../screens/staff/market/FxRatesScreen';
 import { MarketDataScreen } from '../../screens/staff/market/MarketDataScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const marketTab = tab({
   label: 'Market data',

@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useRequestedCount } from '../../api/sessions';
 import { SessionQueueScreen } from '../../screens/staff/sessions/SessionQueueScreen';
 import { StaffSessionScreen } from '../../screens/staff/sessions/StaffSessionScreen';
-import { screen, tab } from '../define';
+import { screen, tab } from '../../routing/define';
 
 export const sessionsTab = tab({
   label: 'Sessions',

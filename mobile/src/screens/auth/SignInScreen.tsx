@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useSystemBack } from '../../hooks/useSystemBack';
-import { currentLink } from '../../navigation/location';
+import { currentLink } from '../../lib/location';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { PasswordStep } from './PasswordStep';

@@ -8,10 +8,10 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useSignOut } from '../../api/auth';
 import { Avatar, Card, ListRow, Pill, Screen, Section } from '../../components/ui';
-import { useNav } from '../../navigation';
-import { useBadgeText } from '../../navigation/badge';
-import { firstScreenOf, type Tab } from '../../navigation/define';
-import { useOverflowTabs } from '../../navigation/tabs';
+import { useNav } from '../../routing';
+import { useBadgeText } from '../../routing/badge';
+import { firstScreenOf, type Tab } from '../../routing/define';
+import { useOverflowTabs } from '../../routing/tabs';
 import { useUser } from '../../store/hooks';
 import { DeviceSettings } from './DeviceSettings';
 

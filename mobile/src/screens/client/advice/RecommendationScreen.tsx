@@ -12,7 +12,7 @@ import { ActionPill, DecisionPill } from '../../../components/advice/StatusPill'
 import { Stepper } from '../../../components/advice/Stepper';
 import { Card, Screen, Stack } from '../../../components/ui';
 import { orListed, type Query } from '../../../lib/query';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { DecisionBar } from './DecisionBar';
 
 function useOwnRecommendation(id: string): Query<Recommendation> {

@@ -8,7 +8,7 @@ import { ActionProgress } from '../../../components/advice/ActionProgress';
 import { AdviceCard } from '../../../components/advice/AdviceCard';
 import { bySession } from '../../../components/advice/sessionGroups';
 import { ListScreen, Segmented } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 type Tab = 'pending' | 'decided' | 'actions';
 

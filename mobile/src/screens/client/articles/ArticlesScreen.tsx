@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useArticles } from '../../../api/articles';
 import { ArticleRow } from '../../../components/articles/ArticleRow';
 import { ListScreen } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function ArticlesScreen(): ReactElement {
   const nav = useNav();

@@ -7,7 +7,7 @@ import { detailsOf, figuresOf } from '../../../components/assets/wording';
 import { Button, Card, Screen, Section, ValueRow } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { orListed } from '../../../lib/query';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function AssetScreen({ id }: { id: string }): ReactElement {
   const nav = useNav();

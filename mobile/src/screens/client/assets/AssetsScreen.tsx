@@ -6,7 +6,7 @@ import { HOLDING_LOOKS } from '../../../components/assets/looks';
 import { RateNotices } from '../../../components/assets/RateNotices';
 import { optionsOf } from '../../../components/forms';
 import { Card, ListScreen, Money, Segmented, Stack, Text } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 const WORDS: Record<HoldingType, { total: string; none: string }> = {
   mutual_fund: { total: 'Value of your funds', none: 'No mutual funds' },

@@ -12,7 +12,7 @@ import { NetWorthCard } from '../../../components/dashboard/NetWorthCard';
 import { Columns } from '../../../components/portfolio/Columns';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
 import { Avatar, Row, Screen, Touchable } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
 
 export function DashboardScreen(): ReactElement {

@@ -12,7 +12,7 @@ import { StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
 import { Button, Card, Headline, QueryState, Screen, Section, Stack, Text } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { frameOf } from './frame';
 import { type PortfolioView, useView, type ViewParams } from './useView';
 

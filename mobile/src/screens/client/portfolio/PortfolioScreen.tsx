@@ -16,7 +16,7 @@ import { ReturnsSection } from '../../../components/portfolio/ReturnsSection';
 import { SipList } from '../../../components/portfolio/SipList';
 import { navDateText, StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
 import { Row, Screen, Text } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { frameOf } from './frame';
 import { type PortfolioView, usePortfolio, useView, type ViewParams } from './useView';
 

@@ -16,7 +16,7 @@ import { StatementLine } from '../../../components/portfolio/StatementLine';
 import { Button, Card, Chip, EmptyState, Row, Screen, Section, Stack } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { statementDays } from '../../../lib/statementDays';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { WhoseView } from './frame';
 
 import { useView, type ViewParams } from './useView';

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useClient } from '../../../api/clients';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
 import { Avatar, Notice, Row, Text } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import type { PortfolioView } from './useView';
 
 /** Tells an advisor whose money is on the screen. */

@@ -2,7 +2,7 @@ import { type PortfolioPerformance, type Range, RANGES } from '@shared/contracts
 import { DEFAULT_RANGE, useEveryRange, usePerformance } from '../../../api/portfolio';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Query } from '../../../lib/query';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 /** The params of every portfolio screen. An advisor names the client; `asOf` turns the figures back to an earlier day. */
 export interface ViewParams {

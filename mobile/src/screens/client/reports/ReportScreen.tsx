@@ -8,7 +8,7 @@ import { PdfView } from '../../../components/reports/PdfView';
 import { Button, EmptyState, QueryState, Row, Screen, Stack, Text } from '../../../components/ui';
 import { printPdf } from '../../../lib/pdf/print';
 import type { PdfFile } from '../../../lib/pdf/shelf';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 /** With a `clientId`, the advisor's view of that client's report. */
 export function ReportScreen({ id, clientId }: { id: string; clientId?: string }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useReports } from '../../../api/reports';
 import { ReportList } from '../../../components/reports/ReportList';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function ReportsScreen(): ReactElement {
   const nav = useNav();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useRequests } from '../../../api/requests';
 import { RequestRow } from '../../../components/requests/RequestRow';
 import { Button, ListScreen } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function RequestsScreen(): ReactElement {
   const nav = useNav();

@@ -5,7 +5,7 @@ import { useSessions } from '../../../api/sessions';
 import { SessionRow, sessionSections } from '../../../components/sessions/SessionRow';
 import { Button, ListScreen } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function SessionsScreen(): ReactElement {
   const nav = useNav();

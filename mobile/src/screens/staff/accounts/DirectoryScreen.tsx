@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useStaff } from '../../../api/accounts';
 import { Avatar, Button, ListRow, ListScreen, Pill } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { MailNotice } from './MailNotice';
 
 function stateOf({ disabled, hasPassword }: Account): ReactElement | undefined {

@@ -11,7 +11,7 @@ import { useSessions } from '../../../api/sessions';
 import { sessionLabel } from '../../../components/advice/wording';
 import { type Form, FormScreen, PickerField, TextField, useContractForm } from '../../../components/forms';
 import { Loaded, Notice } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { ForClient } from '../clients/ForClient';
 import { SchemeField } from '../market/SchemeField';
 

@@ -5,7 +5,7 @@ import { useRecommendations } from '../../../api/advice';
 import { QUEUE_POLLING } from '../../../api/polling';
 import { AdviceCard } from '../../../components/advice/AdviceCard';
 import { Button, ListScreen, Segmented } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { ForClient } from '../clients/ForClient';
 import { ClientPicker } from '../clients/ClientPicker';
 import { RegisterButton } from './RegisterButton';

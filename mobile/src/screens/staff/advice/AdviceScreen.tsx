@@ -11,7 +11,7 @@ import { HistorySection } from '../../../components/advice/History';
 import { ActionPill, DecisionPill } from '../../../components/advice/StatusPill';
 import { Button, Notice, Row, Screen, toast } from '../../../components/ui';
 import { confirmDelete } from '../../../lib/confirm';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 function PendingChoices({ advice: { id, clientId } }: { advice: Recommendation }): ReactElement {
   const nav = useNav();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useArticles } from '../../../api/articles';
 import { ArticleRow } from '../../../components/articles/ArticleRow';
 import { Button, ListScreen } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function ArticleDeskScreen(): ReactElement {
   const nav = useNav();

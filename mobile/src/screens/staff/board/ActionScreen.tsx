@@ -8,7 +8,7 @@ import { HistorySection } from '../../../components/advice/History';
 import { ActionPill } from '../../../components/advice/StatusPill';
 import { Stepper } from '../../../components/advice/Stepper';
 import { Avatar, Button, Card, Divider, Row, Screen, Stack, Text } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
 import { useIsWide } from '../../../theme';
 import { type ActionWithHistory, useActionPage } from './useActionPage';

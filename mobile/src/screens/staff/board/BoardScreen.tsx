@@ -13,7 +13,7 @@ import { ACTION_ICONS, ACTION_TONES } from '../../../components/advice/status';
 import { ListScreen, Row, Screen, SearchField, Segmented, Stack, Text } from '../../../components/ui';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useMoney } from '../../../hooks/useMoney';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { useIsWide } from '../../../theme';
 import { RegisterButton } from '../advice/RegisterButton';
 import { useDesk } from './useDesk';

@@ -10,7 +10,7 @@ import type { Command } from '../../../components/advice/BoardCard';
 import { ACTION_ICONS } from '../../../components/advice/status';
 import { toast } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
 import { AssignSheet, MenuSheet, MoveSheet, NoteSheet } from './DeskSheets';
 

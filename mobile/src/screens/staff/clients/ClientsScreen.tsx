@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useClients } from '../../../api/clients';
 import { Avatar, Button, ListRow, ListScreen, Pill, SearchField } from '../../../components/ui';
 import { useDebounced } from '../../../hooks/useDebounced';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
 import { MailNotice } from '../accounts/MailNotice';
 import { AdminFirstSteps, AdvisorFirstSteps } from './FirstSteps';

@@ -9,7 +9,7 @@ import { useStaff } from '../../../api/accounts';
 import { useNavStatus } from '../../../api/navs';
 import { useBenchmarkSetting } from '../../../api/portfolio';
 import { Card, type IconType, ListRow, Pill, Section } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 interface Step {
   icon: IconType;

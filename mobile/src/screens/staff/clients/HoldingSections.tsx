@@ -6,7 +6,7 @@ import { HoldingRow } from '../../../components/assets/HoldingRow';
 import { HOLDING_LOOKS } from '../../../components/assets/looks';
 import { RateNotices } from '../../../components/assets/RateNotices';
 import { Card, Money, Section } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function HoldingSections({ clientId, holdings }: { clientId: string; holdings: HoldingList }): ReactElement[] {
   const nav = useNav();

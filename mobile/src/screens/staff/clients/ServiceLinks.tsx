@@ -7,7 +7,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import { Card, Chip, ListRow, Row, Section } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 const LINKS = [
   { screen: 'ClientRecommendations', title: 'Recommendations', icon: Lightbulb },

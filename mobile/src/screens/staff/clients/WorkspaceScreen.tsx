@@ -7,7 +7,7 @@ import { useHoldings } from '../../../api/holdings';
 import { useSips } from '../../../api/sips';
 import { Avatar, Button, Headline, Row, Screen, Stack, Text } from '../../../components/ui';
 import { allOf } from '../../../lib/query';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { useIsWide } from '../../../theme';
 import { HistoryGapNotice } from '../market/HistoryGaps';
 import { DueInstalments } from '../sips/DueInstalments';

@@ -12,7 +12,7 @@ import { useAddHolding, useDeleteHolding, useHolding, useUpdateHolding } from '.
 import { HOLDING_LOOKS } from '../../../components/assets/looks';
 import { FormScreen, useContractForm } from '../../../components/forms';
 import { Loaded } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { HoldingFields } from './HoldingFields';
 
 const FUND_DELETION =

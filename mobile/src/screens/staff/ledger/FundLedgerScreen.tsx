@@ -12,7 +12,7 @@ import { HoldingValue } from '../../../components/assets/HoldingValue';
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
 import { Button, Chip, ListScreen, Row, Touchable } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function FundLedgerScreen({ clientId, id }: { clientId: string; id: string }): ReactElement {
   const nav = useNav();

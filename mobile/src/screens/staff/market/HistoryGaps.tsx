@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useHistoryGaps } from '../../../api/navs';
 import { SchemesToMend } from '../../../components/imports/SchemesToMend';
 import { Notice } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function HistoryGaps(): ReactNode {
   const gaps = useHistoryGaps({ query: {} }).data?.items ?? [];

@@ -13,7 +13,7 @@ import { NavSummary } from '../../../components/imports/NavSummary';
 import { SchemesToMend } from '../../../components/imports/SchemesToMend';
 import { RefusalNotice, UploadProgress } from '../../../components/imports/UploadState';
 import { Button, Card, ListRow, Screen, Text } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { HistoryGaps } from './HistoryGaps';
 import { useNavUpload } from './useNavUpload';
 import { useSchemeSearch } from './useSchemeSearch';

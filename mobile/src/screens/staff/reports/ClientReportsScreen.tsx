@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useReports } from '../../../api/reports';
 import { ReportList } from '../../../components/reports/ReportList';
 import { Button } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { ForClient } from '../clients/ForClient';
 
 export function ClientReportsScreen({ clientId }: { clientId: string }): ReactElement {

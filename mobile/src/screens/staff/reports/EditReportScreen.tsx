@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useDeleteReport, useReport, useUpdateReport } from '../../../api/reports';
 import { DateField, FormScreen, TextField, useContractForm } from '../../../components/forms';
 import { Loaded } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function EditReportScreen({ clientId, id }: { clientId: string; id: string }): ReactElement {
   return (

@@ -5,7 +5,7 @@ import { useRequestCounts, useRequests } from '../../../api/requests';
 import { RequestRow } from '../../../components/requests/RequestRow';
 import { StatusTabs } from '../../../components/status/StatusTabs';
 import { ListScreen } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 const WHEN_EMPTY: Record<RequestStatus, string> = {
   open: 'No open requests',

@@ -7,7 +7,7 @@ import { SessionRow } from '../../../components/sessions/SessionRow';
 import { StatusTabs } from '../../../components/status/StatusTabs';
 import { ListScreen } from '../../../components/ui';
 import { useTeamScope } from '../../../hooks/useTeamScope';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function SessionQueueScreen(params: { status?: SessionStatus }): ReactElement {
   const nav = useNav();

@@ -7,7 +7,7 @@ import { useDeleteSession, useUpdateSession } from '../../../api/sessions';
 import { DeleteButton, FormSheet, useContractForm } from '../../../components/forms';
 import { SessionFields } from '../../../components/sessions/SessionFields';
 import { Button, Row } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
 import { SessionPage } from '../../client/sessions/SessionScreen';
 

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSettleInstalment } from '../../../api/sips';
 import { Button, Card, confirm, DateTile, ListRow, Money, Row, Section, toast } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { space } from '../../../theme';
 
 /** The rest move up as these are settled. */

@@ -4,7 +4,7 @@ import { AddRow } from '../../../components/assets/AddRow';
 import { SipRow } from '../../../components/portfolio/SipList';
 import { Card, Section } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 
 export function SipSection({ clientId, sips }: { clientId: string; sips: SipList }): ReactElement {
   const nav = useNav();

@@ -12,7 +12,7 @@ import { confirmDiscard } from '../../../components/forms/FormParts';
 import { FileCard } from '../../../components/imports/FileCard';
 import { RefusalNotice, UploadProgress } from '../../../components/imports/UploadState';
 import { Button, Notice, Row, Screen, Stack, Text } from '../../../components/ui';
-import { useNav } from '../../../navigation';
+import { useNav } from '../../../routing';
 import { HistoryGapNotice } from '../market/HistoryGaps';
 import { PastImports, rowsInFunds } from './PastImports';
 import { StatementReview } from './StatementReview';

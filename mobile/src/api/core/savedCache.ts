@@ -1,6 +1,6 @@
 /** Which of the cache's answers are kept on the device. */
 import type { Storage } from 'redux-persist';
-import { type Failure, isOutOfReach } from '../lib/errors';
+import { type Failure, isOutOfReach } from '../../lib/errors';
 import { pack, unpack } from './packing';
 
 interface Entry {

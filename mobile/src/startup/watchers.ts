@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
-import type { AppStore } from '.';
 import { adoptSession } from '../api/core/session';
 import { recheckReachability, watchReachability } from '../lib/reachability';
-import { reachabilityChanged, wokeUp } from './connection';
-import { watchSession } from './vault';
+import type { AppStore } from '../store';
+import { reachabilityChanged, wokeUp } from '../store/connection';
+import { watchSession } from '../store/vault';
 
 /** Keeps the store told of the network, the foreground and other browser tabs. Returns how to stop. */
 export function startWatchers(store: AppStore): () => void {

@@ -1,12 +1,12 @@
-import { AllocationScreen } from '../screens/client/portfolio/AllocationScreen';
-import { ChangesScreen } from '../screens/client/portfolio/ChangesScreen';
-import { ComparisonScreen } from '../screens/client/portfolio/ComparisonScreen';
-import { FundHistoryScreen } from '../screens/client/portfolio/FundHistoryScreen';
-import { FundScreen } from '../screens/client/portfolio/FundScreen';
-import { GainsScreen } from '../screens/client/portfolio/GainsScreen';
-import { PortfolioScreen } from '../screens/client/portfolio/PortfolioScreen';
-import { StatementScreen } from '../screens/client/portfolio/StatementScreen';
-import { screen } from './define';
+import { AllocationScreen } from '../../screens/client/portfolio/AllocationScreen';
+import { ChangesScreen } from '../../screens/client/portfolio/ChangesScreen';
+import { ComparisonScreen } from '../../screens/client/portfolio/ComparisonScreen';
+import { FundHistoryScreen } from '../../screens/client/portfolio/FundHistoryScreen';
+import { FundScreen } from '../../screens/client/portfolio/FundScreen';
+import { GainsScreen } from '../../screens/client/portfolio/GainsScreen';
+import { PortfolioScreen } from '../../screens/client/portfolio/PortfolioScreen';
+import { StatementScreen } from '../../screens/client/portfolio/StatementScreen';
+import { screen } from '../../routing/define';
 
 const screensUnder = (root: string) => ({
   Portfolio: screen(root, PortfolioScreen),

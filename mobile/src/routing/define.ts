@@ -1,6 +1,6 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType, ReactNode } from 'react';
 import type { FetchAhead } from '../api/core';
-import type { IconType } from '../components/ui';
 
 export interface ScreenEntry<Params> {
   component: (params: Params) => ReactNode;
@@ -26,7 +26,7 @@ export interface Tab<S extends Screens = Screens> {
   label: string;
   /** For a phone's tab bar, where the label is too long. */
   shortLabel?: string;
-  icon: IconType;
+  icon: LucideIcon;
   /** The tab's stack, starting with its first screen. */
   screens: S;
   useBadge?: () => number | undefined;

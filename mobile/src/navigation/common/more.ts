@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { ChangePasswordScreen } from '../screens/more/ChangePasswordScreen';
-import { MoreScreen } from '../screens/more/MoreScreen';
-import { screen, tab } from './define';
+import { ChangePasswordScreen } from '../../screens/more/ChangePasswordScreen';
+import { MoreScreen } from '../../screens/more/MoreScreen';
+import { screen, tab } from '../../routing/define';
 
 export const moreTab = tab({
   label: 'More',

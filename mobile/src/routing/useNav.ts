@@ -1,11 +1,13 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
-import type { ClientScreens } from './client';
 import { firstScreenOf, routeNameOf, type ScreenEntry } from './define';
-import type { StaffScreens } from './staff';
 import { detour, TabsContext } from './tabs';
 
-type AllScreens = ClientScreens & StaffScreens;
+/** `navigation/Root` adds `screens` to this, which types `useNav` without an import of the screens that call it. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by declaration merging
+export interface ScreenRegistry {}
+
+type AllScreens = ScreenRegistry['screens'];
 type ScreenName = keyof AllScreens;
 type ParamsOf<Name extends ScreenName> = AllScreens[Name] extends ScreenEntry<infer Params> ? Params : never;
 
