@@ -1,9 +1,9 @@
 import { actionRoutes as routes } from '@shared/contracts/actions';
 import { mutation, pagedQuery, query } from './core';
-import { BOARD_POLLING } from './polling';
+import { ACTION_POLLING } from './polling';
 
 export const useActions = pagedQuery(routes.list);
-export const useBoardSummary = query(routes.summary);
+export const useActionSummary = query(routes.summary);
 export const useAssignees = query(routes.assignees);
 export const useFolios = query(routes.folios);
 
@@ -13,4 +13,4 @@ export const useAddActionNote = mutation(routes.addNote);
 export const useResendApproval = mutation(routes.resend);
 export const useRecordTransaction = mutation(routes.record);
 
-export const useOpenCount = (): number | undefined => useBoardSummary({}, BOARD_POLLING).data?.open.count;
+export const useOpenActionCount = (): number | undefined => useActionSummary({}, ACTION_POLLING).data?.open.count;

@@ -1,6 +1,6 @@
 import { type Article, articleRoutes } from '@shared/contracts/articles';
-import { type ListQuery, orListed, type Query } from '../lib/query';
-import { type FetchAhead, mutation, pagedQuery, query } from './core';
+import { type ListQuery, withListFallback, type Query } from '../lib/query';
+import { type Prefetch, mutation, pagedQuery, query } from './core';
 
 // Each item has its whole text, so a short page keeps the offline copy small.
 const PAGE = { query: { limit: 20 } };
@@ -10,10 +10,10 @@ const useOneArticle = query(articleRoutes.get);
 
 export const useArticles = (): ListQuery<{ items: Article[] }> => useArticlePages(PAGE);
 export const useArticle = (id: string): Query<Article> =>
-  orListed(useOneArticle({ params: { id } }), useArticles(), id);
+  withListFallback(useOneArticle({ params: { id } }), useArticles(), id);
 export const useArticleTags = query(articleRoutes.tags);
 export const useCreateArticle = mutation(articleRoutes.create);
 export const useUpdateArticle = mutation(articleRoutes.update);
 export const useDeleteArticle = mutation(articleRoutes.remove);
 
-export const fetchArticlesAhead: FetchAhead = (load) => load.pages(articleRoutes.list, PAGE);
+export const prefetchArticles: Prefetch = (load) => load.pages(articleRoutes.list, PAGE);

@@ -4,10 +4,10 @@ import type { z } from 'zod';
 import { forgetLocation } from '../lib/location';
 import { passwordSettled, signedIn } from '../store/auth';
 import { useAppStore } from '../store/hooks';
-import { writeSession } from '../store/vault';
+import { writeSignIn } from '../store/secureStore';
 import { mutation } from './core';
 import { send, urlOf } from './core/http';
-import { endSession, sessionFrom, updateSession } from './core/session';
+import { endSignIn, createSignIn, updateSignIn } from './core/signIn';
 
 type Body<Name extends keyof typeof authRoutes> = z.input<(typeof authRoutes)[Name]['body']>;
 
@@ -16,23 +16,23 @@ const sendSignedOut = <R extends Route>(route: R, data: unknown): Promise<Respon
 
 export const requestCode = (body: Body<'requestCode'>): Promise<unknown> => sendSignedOut(authRoutes.requestCode, body);
 
-interface SignIn {
+interface SignInMethods {
   withPassword: (body: Body<'login'>) => Promise<void>;
   withCode: (body: Body<'verifyCode'>, options: { resetPassword: boolean }) => Promise<void>;
 }
 
-export function useSignIn(): SignIn {
+export function useSignIn(): SignInMethods {
   const store = useAppStore();
-  const begin = async (answer: SignedIn, isChoosingPassword: boolean): Promise<void> => {
-    const session = sessionFrom(answer);
-    await writeSession(session);
-    store.dispatch(signedIn({ session, isChoosingPassword }));
+  const begin = async (response: SignedIn, isChoosingPassword: boolean): Promise<void> => {
+    const signIn = createSignIn(response);
+    await writeSignIn(signIn);
+    store.dispatch(signedIn({ signIn, isChoosingPassword }));
   };
   return {
     withPassword: async (body) => begin(await sendSignedOut(authRoutes.login, body), false),
     async withCode(body, { resetPassword }) {
-      const answer = await sendSignedOut(authRoutes.verifyCode, body);
-      await begin(answer, resetPassword || !answer.user.hasPassword);
+      const response = await sendSignedOut(authRoutes.verifyCode, body);
+      await begin(response, resetPassword || !response.user.hasPassword);
     },
   };
 }
@@ -40,8 +40,8 @@ export function useSignIn(): SignIn {
 export function useSignOut(): () => Promise<void> {
   const store = useAppStore();
   return async () => {
-    const refreshToken = store.getState().auth.session?.refreshToken;
-    await endSession(store, { hasExpired: false });
+    const refreshToken = store.getState().auth.signIn?.refreshToken;
+    await endSignIn(store, { hasExpired: false });
     forgetLocation();
     // Signing out must work offline too, where the forgotten token is left to lapse.
     sendSignedOut(authRoutes.logout, { refreshToken }).catch(() => undefined);
@@ -55,8 +55,8 @@ export function useSetPassword(): (body: Body<'setPassword'>) => Promise<void> {
   const setPassword = usePasswordRoute();
   return async (body) => {
     const user = await setPassword({ body });
-    const { session } = store.getState().auth;
-    if (session) await updateSession(store, session.id, { user });
+    const { signIn } = store.getState().auth;
+    if (signIn) await updateSignIn(store, signIn.id, { user });
     store.dispatch(passwordSettled());
   };
 }

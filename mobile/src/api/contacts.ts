@@ -1,6 +1,6 @@
 import { contactRoutes } from '@shared/contracts/contacts';
-import { type FetchAhead, query } from './core';
+import { type Prefetch, query } from './core';
 
 export const useContacts = query(contactRoutes.list);
 
-export const fetchContactsAhead: FetchAhead = (load) => load.one(contactRoutes.list);
+export const prefetchContacts: Prefetch = (load) => load.one(contactRoutes.list);

@@ -1,6 +1,6 @@
 import { dashboardRoutes } from '@shared/contracts/dashboard';
-import { type FetchAhead, query } from './core';
+import { type Prefetch, query } from './core';
 
 export const useDashboard = query(dashboardRoutes.get);
 
-export const fetchDashboardAhead: FetchAhead = (load) => load.one(dashboardRoutes.get);
+export const prefetchDashboard: Prefetch = (load) => load.one(dashboardRoutes.get);

@@ -2,4 +2,4 @@
 export const QUEUE_POLLING = { pollMs: 30_000 };
 
 /** How soon a colleague's change shows on the board. */
-export const BOARD_POLLING = { pollMs: 10_000 };
+export const ACTION_POLLING = { pollMs: 10_000 };

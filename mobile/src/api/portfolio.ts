@@ -3,7 +3,7 @@ import { sipRoutes } from '@shared/contracts/sips';
 import { today } from '@shared/dates';
 import type { Query } from '../lib/query';
 import { statementDays } from '../lib/statementDays';
-import { download, type FetchAhead, mutation, pagedQuery, query } from './core';
+import { download, type Prefetch, mutation, pagedQuery, query } from './core';
 
 export const DEFAULT_RANGE: Range = '1Y';
 /** A statement shows no chart, so it asks for the shortest. */
@@ -31,13 +31,13 @@ export function useEveryRange<T>(chosen: Range, useRange: (range: Range) => Quer
 }
 
 // The device keeps under 2 MB of answers, so a large portfolio saves less of each fund.
-const MOST_FUNDS_IN_EVERY_RANGE = 12;
-const MOST_FUNDS = 50;
+const MAX_FUNDS_IN_EVERY_RANGE = 12;
+const MAX_PREFETCHED_FUNDS = 50;
 
 /** A fund whose saved answer agrees with the portfolio's on these is not fetched ahead again. Its screen reloads it. */
-const SIGNS_OF_CHANGE = ['name', 'navDate', 'nav', 'units', 'totalInvestedInr', 'totalGainInr'] as const;
+const CHANGE_FIELDS = ['name', 'navDate', 'nav', 'units', 'totalInvestedInr', 'totalGainInr'] as const;
 
-export const fetchPortfolioAhead: FetchAhead = async (load) => {
+export const prefetchPortfolio: Prefetch = async (load) => {
   const { funds } = await load.one(portfolioRoutes.performance, { query: { range: DEFAULT_RANGE } });
   await Promise.all([
     load.one(sipRoutes.list),
@@ -48,15 +48,15 @@ export const fetchPortfolioAhead: FetchAhead = async (load) => {
     ...RANGES.map((range) => load.one(portfolioRoutes.performance, { query: { range } })),
     ...RANGES.map((range) => load.one(portfolioRoutes.benchmark, { query: { range } })),
   ]);
-  const ranges = funds.length <= MOST_FUNDS_IN_EVERY_RANGE ? RANGES : [DEFAULT_RANGE];
+  const ranges = funds.length <= MAX_FUNDS_IN_EVERY_RANGE ? RANGES : [DEFAULT_RANGE];
   // One fund at a time, so that what the client opens meanwhile isn't kept waiting.
-  for (const fund of funds.slice(0, MOST_FUNDS)) {
+  for (const fund of funds.slice(0, MAX_PREFETCHED_FUNDS)) {
     const params = { id: fund.id };
     const saved = await load.ifMissing.one(portfolioRoutes.fundPerformance, {
       params,
       query: { range: DEFAULT_RANGE },
     });
-    const { one, pages } = SIGNS_OF_CHANGE.every((field) => saved[field] === fund[field]) ? load.ifMissing : load;
+    const { one, pages } = CHANGE_FIELDS.every((field) => saved[field] === fund[field]) ? load.ifMissing : load;
     await Promise.all([
       pages(portfolioRoutes.fundTransactions, { params }),
       ...ranges.map((range) => one(portfolioRoutes.fundPerformance, { params, query: { range } })),

@@ -1,12 +1,12 @@
 import { type Report, reportRoutes } from '@shared/contracts/reports';
 import { useEffect, useState } from 'react';
 import { type Failure, failureOf } from '../lib/errors';
-import { fetchRendererAhead } from '../lib/pdf/renderer';
-import { keepReportFiles, loadReportFile } from '../lib/pdf/reportFiles';
-import type { PdfFile } from '../lib/pdf/shelf';
-import { orListed, type Query } from '../lib/query';
+import { prefetchRenderer } from '../lib/pdf/renderer';
+import { pruneReportFiles, loadReportFile } from '../lib/pdf/reportFiles';
+import type { PdfFile } from '../lib/pdf/pdfCache';
+import { withListFallback, type Query } from '../lib/query';
 import { useIsOnline, useUser } from '../store/hooks';
-import { type FetchAhead, mutation, query, upload, useFetchFile } from './core';
+import { type Prefetch, mutation, query, upload, useFetchFile } from './core';
 
 export const useReports = query(reportRoutes.list);
 export const usePublishReport = upload(reportRoutes.create);
@@ -16,7 +16,7 @@ export const useDeleteReport = mutation(reportRoutes.remove);
 const useOneReport = query(reportRoutes.get);
 
 export function useReport(id: string, clientId?: string): Query<Report> {
-  return orListed(useOneReport({ params: { id } }), useReports({ query: { clientId } }), id);
+  return withListFallback(useOneReport({ params: { id } }), useReports({ query: { clientId } }), id);
 }
 
 export function useReportFile(report: Report | undefined): Query<PdfFile> {
@@ -49,9 +49,9 @@ export function useReportFile(report: Report | undefined): Query<PdfFile> {
 }
 
 /** The list and the latest report's PDF. An older one is kept once it has been opened. */
-export const fetchReportsAhead: FetchAhead = async (load) => {
+export const prefetchReports: Prefetch = async (load) => {
   const { items } = await load.one(reportRoutes.list);
   const [latest] = items;
-  await Promise.all([keepReportFiles(items), latest && loadReportFile(latest.clientId, latest, load.file)]);
-  if (latest) await fetchRendererAhead();
+  await Promise.all([pruneReportFiles(items), latest && loadReportFile(latest.clientId, latest, load.file)]);
+  if (latest) await prefetchRenderer();
 };

@@ -1,11 +1,11 @@
 import { type Session, sessionRoutes } from '@shared/contracts/sessions';
-import { orListed, type Query } from '../lib/query';
+import { withListFallback, type Query } from '../lib/query';
 import { useUser } from '../store/hooks';
 import { QUEUE_POLLING } from './polling';
-import { type FetchAhead, mutation, pagedQuery, query, skip } from './core';
+import { type Prefetch, mutation, pagedQuery, query, skip } from './core';
 
 export const useSessions = pagedQuery(sessionRoutes.list);
-export const useRequestMeeting = mutation(sessionRoutes.request);
+export const useRequestSession = mutation(sessionRoutes.request);
 export const useCreateSession = mutation(sessionRoutes.create);
 export const useUpdateSession = mutation(sessionRoutes.update);
 export const useDeleteSession = mutation(sessionRoutes.remove);
@@ -14,9 +14,9 @@ const useOneSession = query(sessionRoutes.get);
 const useSessionCount = query(sessionRoutes.count);
 
 export function useSession(id: string): Query<Session> {
-  return orListed(useOneSession({ params: { id } }), useSessions(useUser().role === 'client' ? {} : skip), id);
+  return withListFallback(useOneSession({ params: { id } }), useSessions(useUser().role === 'client' ? {} : skip), id);
 }
 
-export const useRequestedCount = (): number | undefined => useSessionCount({}, QUEUE_POLLING).data?.requested;
+export const useRequestedSessionCount = (): number | undefined => useSessionCount({}, QUEUE_POLLING).data?.requested;
 
-export const fetchSessionsAhead: FetchAhead = (load) => load.pages(sessionRoutes.list);
+export const prefetchSessions: Prefetch = (load) => load.pages(sessionRoutes.list);

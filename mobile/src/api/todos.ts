@@ -1,9 +1,9 @@
 import { todoRoutes } from '@shared/contracts/todos';
-import { type FetchAhead, mutation, query } from './core';
+import { type Prefetch, mutation, query } from './core';
 
 export const useTodos = query(todoRoutes.list);
 export const useCreateTodo = mutation(todoRoutes.create);
 export const useUpdateTodo = mutation(todoRoutes.update);
 export const useDeleteTodo = mutation(todoRoutes.remove);
 
-export const fetchTodosAhead: FetchAhead = (load) => load.one(todoRoutes.list);
+export const prefetchTodos: Prefetch = (load) => load.one(todoRoutes.list);

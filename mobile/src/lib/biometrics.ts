@@ -4,5 +4,5 @@ import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 export const hasBiometrics = (): Promise<boolean> => isEnrolledAsync();
 
 /** Asks for the owner's face or fingerprint, or failing that the device's passcode. */
-export const askForOwner = async (promptMessage: string): Promise<boolean> =>
+export const promptBiometrics = async (promptMessage: string): Promise<boolean> =>
   (await authenticateAsync({ promptMessage })).success;

@@ -9,17 +9,17 @@ interface Question {
   destructive?: boolean;
 }
 
-export const currentQuestion = createSignal<(Question & { answer: (agreed: boolean) => void }) | null>(null);
+export const currentQuestion = createSignal<(Question & { respond: (agreed: boolean) => void }) | null>(null);
 
 /** Asks in a sheet, and resolves to whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {
-  currentQuestion.get()?.answer(false);
+  currentQuestion.get()?.respond(false);
   return new Promise((resolve) => {
-    const answer = (agreed: boolean): void => {
+    const respond = (agreed: boolean): void => {
       currentQuestion.set(null);
       resolve(agreed);
     };
-    currentQuestion.set({ ...question, answer });
+    currentQuestion.set({ ...question, respond });
   });
 }
 

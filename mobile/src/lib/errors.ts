@@ -42,4 +42,4 @@ export function refusalOf(error: unknown): Failure {
 }
 
 /** Whether the record is gone or out of the caller's reach, so that a cached copy must not be shown. */
-export const isOutOfReach = ({ status }: Failure): boolean => status === 403 || status === 404;
+export const isGoneOrForbidden = ({ status }: Failure): boolean => status === 403 || status === 404;

@@ -1,2 +1,2 @@
 /** A phone app's files are already on the device. */
-export function keepAppFiles(): void {}
+export function cacheAppFiles(): void {}

@@ -1,4 +1,4 @@
-import { type Failure, isOutOfReach } from './errors';
+import { type Failure, isGoneOrForbidden } from './errors';
 
 /** Server data as screens see it. */
 export interface Query<T> {
@@ -18,14 +18,14 @@ export interface ListQuery<T> extends Query<T> {
 }
 
 /** Several queries as one, which has data once they all do. */
-export function allOf<T extends object>(queries: { [K in keyof T]: Query<T[K]> }): Query<T> {
+export function combineQueries<T extends object>(queries: { [K in keyof T]: Query<T[K]> }): Query<T> {
   const named = Object.entries<Query<unknown>>(queries);
   const parts = named.map(([, query]) => query);
   const errors = parts.flatMap(({ error }) => error ?? []);
   const isLoaded = parts.every(({ data }) => data !== undefined);
   return {
     data: isLoaded ? (Object.fromEntries(named.map(([name, { data }]) => [name, data])) as T) : undefined,
-    error: errors.find(isOutOfReach) ?? errors[0],
+    error: errors.find(isGoneOrForbidden) ?? errors[0],
     isFetching: parts.some(({ isFetching }) => isFetching),
     loadedAt: isLoaded ? Math.min(...parts.map(({ loadedAt }) => loadedAt ?? Infinity)) : undefined,
     refetch: () => Promise.all(parts.map((query) => query.refetch())),
@@ -33,7 +33,11 @@ export function allOf<T extends object>(queries: { [K in keyof T]: Query<T[K]> }
 }
 
 /** A record's query that starts from the list's copy, so the record opens at once, and offline. */
-export function orListed<T extends { id: string }>(own: Query<T>, list: Query<{ items: T[] }>, id: string): Query<T> {
+export function withListFallback<T extends { id: string }>(
+  own: Query<T>,
+  list: Query<{ items: T[] }>,
+  id: string,
+): Query<T> {
   const listed = list.data?.items.find((item) => item.id === id);
   const isListNewer = !own.data || (list.loadedAt ?? 0) > (own.loadedAt ?? 0);
   return listed && isListNewer ? { ...own, data: listed, loadedAt: list.loadedAt } : own;

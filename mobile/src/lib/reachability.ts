@@ -9,7 +9,7 @@ const WHILE_ONLINE_MS = 60_000;
 const WHILE_OFFLINE_MS = 3000;
 
 /** Any answer counts: a server that says it has a problem is an error to retry, not a lost network. */
-const serverAnswers = (): Promise<boolean> =>
+const isServerReachable = (): Promise<boolean> =>
   axios.get(`${serverOrigin()}/api${systemRoutes.health.path}`, { timeout: PATIENCE_MS, validateStatus: null }).then(
     () => true,
     () => false,
@@ -27,7 +27,7 @@ export function watchReachability(report: (isReachable: boolean) => void): () =>
   let timer: ReturnType<typeof setTimeout> | undefined;
   const stopNetInfo = NetInfo.addEventListener(async ({ isConnected }) => {
     const check = ++started;
-    const isReachable = isConnected !== false && (await serverAnswers());
+    const isReachable = isConnected !== false && (await isServerReachable());
     if (check < newestReported) return;
     newestReported = check;
     clearTimeout(timer);

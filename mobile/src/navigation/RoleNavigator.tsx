@@ -2,9 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useContext, useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
-import { useFetchAhead } from '../api/core/ahead';
+import { usePrefetch } from '../api/core/prefetch';
 import { APP_NAME } from '../components/ui';
-import { keepAppFiles } from '../lib/offlineShell';
+import { cacheAppFiles } from '../lib/offlineShell';
 import { SchemeContext, useColors, useIsWide } from '../theme';
 import { routeNameOf, type Tab } from '../routing/define';
 import { linkingFor } from './linking';
@@ -31,8 +31,8 @@ export function RoleNavigator({ tabs }: { tabs: readonly Tab[] }): ReactElement 
     [dark, page],
   );
   const linking = useMemo(() => linkingFor(tabs), [tabs]);
-  useEffect(() => keepAppFiles(), []);
-  useFetchAhead(useMemo(() => tabs.flatMap(({ fetchAhead }) => fetchAhead ?? []), [tabs]));
+  useEffect(() => cacheAppFiles(), []);
+  usePrefetch(useMemo(() => tabs.flatMap(({ prefetch }) => prefetch ?? []), [tabs]));
 
   return (
     <TabsContext value={tabs}>

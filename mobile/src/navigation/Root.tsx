@@ -15,12 +15,12 @@ declare module '../routing/useNav' {
 }
 
 export function Root(): ReactElement {
-  const { session, isChoosingPassword } = useAppSelector((state) => state.auth);
-  if (!session) return <SignInScreen />;
+  const { signIn, isChoosingPassword } = useAppSelector((state) => state.auth);
+  if (!signIn) return <SignInScreen />;
   if (isChoosingPassword) return <ChoosePasswordScreen />;
-  const { role } = session.user;
+  const { role } = signIn.user;
   return (
-    <LockGate key={`${session.id} ${role}`}>
+    <LockGate key={`${signIn.id} ${role}`}>
       <Suspense>{role === 'client' ? <RoleNavigator tabs={CLIENT_TABS} /> : <StaffApp role={role} />}</Suspense>
     </LockGate>
   );

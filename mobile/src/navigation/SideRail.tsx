@@ -38,7 +38,7 @@ export function SideRail({ items }: { items: TabItem[] }): ReactElement {
         </View>
       </ScrollView>
       <Divider style={styles.divider} />
-      <Row style={styles.account}>
+      <Row style={styles.userRow}>
         <Avatar name={name} tone="info" size={32} />
         <Stack gap="none" grow>
           <Text variant="label" weight="semibold" numberOfLines={1}>
@@ -82,6 +82,6 @@ const useStyles = makeStyles((colors) => ({
   selected: { backgroundColor: colors.accentTint },
   label: { flex: 1 },
   divider: { marginHorizontal: space.md },
-  account: { paddingLeft: space.lg, paddingVertical: space.md },
+  userRow: { paddingLeft: space.lg, paddingVertical: space.md },
   signOut: { marginLeft: -space.sm },
 }));

@@ -28,10 +28,10 @@ export function TabStack({ tab }: { tab: Tab }): ReactElement {
             isBackToOtherTab(action, tab) ? null : router.getStateForAction(state, action, options),
         })}
       >
-        {Object.entries(tab.screens).map(([name, entry]) => {
-          const Component = componentOf(entry);
+        {Object.entries(tab.screens).map(([name, definition]) => {
+          const Component = componentOf(definition);
           return (
-            <Stack.Screen key={name} name={name} getId={({ params }) => identityOf(entry.path, params)}>
+            <Stack.Screen key={name} name={name} getId={({ params }) => identityOf(definition.path, params)}>
               {({ route }) => (
                 <ScreenBoundary>
                   <Component {...route.params} />

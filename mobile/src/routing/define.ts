@@ -1,24 +1,24 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType, ReactNode } from 'react';
-import type { FetchAhead } from '../api/core';
+import type { Prefetch } from '../api/core';
 
-export interface ScreenEntry<Params> {
+export interface ScreenDefinition<Params> {
   component: (params: Params) => ReactNode;
   path: string;
 }
 
-type Screens = Record<string, ScreenEntry<never>>;
+type Screens = Record<string, ScreenDefinition<never>>;
 
 /**
  * Declares a screen at a URL. Its props are its params, and are strings because they live in that URL: `:name` parts
  * in the path, and the rest in the query.
  */
-export function screen(path: string, component: () => ReactNode): ScreenEntry<object>;
+export function screen(path: string, component: () => ReactNode): ScreenDefinition<object>;
 export function screen<Params extends { [K in keyof Params]: string | undefined }>(
   path: string,
   component: (params: Params) => ReactNode,
-): ScreenEntry<Params>;
-export function screen(path: string, component: ScreenEntry<never>['component']): ScreenEntry<never> {
+): ScreenDefinition<Params>;
+export function screen(path: string, component: ScreenDefinition<never>['component']): ScreenDefinition<never> {
   return { path, component };
 }
 
@@ -30,7 +30,7 @@ export interface Tab<S extends Screens = Screens> {
   /** The tab's stack, starting with its first screen. */
   screens: S;
   useBadge?: () => number | undefined;
-  fetchAhead?: FetchAhead;
+  prefetch?: Prefetch;
 }
 
 export const tab = <S extends Screens>(definition: Tab<S>): Tab<S> => definition;
@@ -39,8 +39,8 @@ export const firstScreenOf = ({ screens }: Tab): string => Object.keys(screens)[
 
 export const routeNameOf = ({ label }: Tab): string => `${label} tab`;
 
-export const componentOf = (entry: ScreenEntry<never>): ComponentType<object> =>
-  entry.component as ComponentType<object>;
+export const componentOf = (definition: ScreenDefinition<never>): ComponentType<object> =>
+  definition.component as ComponentType<object>;
 
 /** All the screens of a union of tabs. */
 export type ScreensOf<T> = (T extends Tab<infer S> ? (screens: S) => void : never) extends (screens: infer All) => void

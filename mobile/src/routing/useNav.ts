@@ -1,6 +1,6 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
-import { firstScreenOf, routeNameOf, type ScreenEntry } from './define';
+import { firstScreenOf, routeNameOf, type ScreenDefinition } from './define';
 import { detour, TabsContext } from './tabs';
 
 /** `navigation/Root` adds `screens` to this, which types `useNav` without an import of the screens that call it. */
@@ -9,7 +9,7 @@ export interface ScreenRegistry {}
 
 type AllScreens = ScreenRegistry['screens'];
 type ScreenName = keyof AllScreens;
-type ParamsOf<Name extends ScreenName> = AllScreens[Name] extends ScreenEntry<infer Params> ? Params : never;
+type ParamsOf<Name extends ScreenName> = AllScreens[Name] extends ScreenDefinition<infer Params> ? Params : never;
 
 type Open = <Name extends ScreenName>(
   name: Name,

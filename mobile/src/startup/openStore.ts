@@ -8,7 +8,7 @@ import { currentToast } from '../lib/toast';
 import { runWipers } from '../lib/wipe';
 import { type AppStore, PERSIST_OPTIONS, reducers } from '../store';
 import { SIGNED_OUT } from '../store/auth';
-import { readSession } from '../store/vault';
+import { readSignIn } from '../store/secureStore';
 
 const unserialized = { serialize: false, deserialize: false };
 
@@ -31,10 +31,10 @@ const reducer = combineReducers({
 
 /** Creates the store, filled with what the device kept from the last launch. */
 export async function openStore(): Promise<AppStore> {
-  const session = await readSession();
+  const signIn = await readSignIn();
   const store = configureStore({
     reducer,
-    preloadedState: { auth: { ...SIGNED_OUT, session } },
+    preloadedState: { auth: { ...SIGNED_OUT, signIn } },
     // These checks walk the whole cache at every action, and uploads pass files through.
     middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }).concat(cache.middleware),
     devTools: false,
@@ -46,19 +46,19 @@ export async function openStore(): Promise<AppStore> {
   function wipe(): void {
     store.dispatch(cache.util.resetApiState());
     currentToast.set(null);
-    currentQuestion.get()?.answer(false);
+    currentQuestion.get()?.respond(false);
     void persistor.flush();
     void runWipers();
   }
 
-  let owner = session?.id;
+  let owner = signIn?.id;
   store.subscribe(() => {
     const previous = owner;
-    owner = store.getState().auth.session?.id;
+    owner = store.getState().auth.signIn?.id;
     if (previous && previous !== owner) wipe();
   });
   // The app may have been killed halfway through a sign-out.
-  if (!session) wipe();
+  if (!signIn) wipe();
 
   return store;
 }

@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
-import { adoptSession } from '../api/core/session';
+import { adoptSignIn } from '../api/core/signIn';
 import { recheckReachability, watchReachability } from '../lib/reachability';
 import type { AppStore } from '../store';
 import { reachabilityChanged, wokeUp } from '../store/connection';
-import { watchSession } from '../store/vault';
+import { watchSignIn } from '../store/secureStore';
 
 /** Keeps the store told of the network, the foreground and other browser tabs. Returns how to stop. */
 export function startWatchers(store: AppStore): () => void {
@@ -14,11 +14,11 @@ export function startWatchers(store: AppStore): () => void {
     recheckReachability();
     store.dispatch(wokeUp());
   });
-  const stopSession = watchSession((session) => adoptSession(store, session));
+  const stopSignIn = watchSignIn((signIn) => adoptSignIn(store, signIn));
 
   return () => {
     stopReachability();
     foreground.remove();
-    stopSession();
+    stopSignIn();
   };
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '@shared/contracts/users';
 
-export interface Session {
+export interface SignIn {
   /** Names one sign-in, and stays the same while its tokens rotate. */
   id: string;
   accessToken: string;
@@ -12,25 +12,25 @@ export interface Session {
 }
 
 export interface AuthState {
-  session: Session | null;
+  signIn: SignIn | null;
   /** The server ended the last session, rather than the user. */
   hasExpired: boolean;
   /** The user came in by a code and is being asked for a password. */
   isChoosingPassword: boolean;
 }
 
-export const SIGNED_OUT: AuthState = { session: null, hasExpired: false, isChoosingPassword: false };
+export const SIGNED_OUT: AuthState = { signIn: null, hasExpired: false, isChoosingPassword: false };
 
 export const auth = createSlice({
   name: 'auth',
   initialState: SIGNED_OUT,
   reducers: {
-    signedIn: (_state, { payload }: PayloadAction<{ session: Session; isChoosingPassword?: boolean }>) => ({
+    signedIn: (_state, { payload }: PayloadAction<{ signIn: SignIn; isChoosingPassword?: boolean }>) => ({
       ...SIGNED_OUT,
       ...payload,
     }),
-    sessionRenewed(state, { payload }: PayloadAction<Session>) {
-      state.session = payload;
+    signInRenewed(state, { payload }: PayloadAction<SignIn>) {
+      state.signIn = payload;
     },
     passwordSettled(state) {
       state.isChoosingPassword = false;
@@ -39,4 +39,4 @@ export const auth = createSlice({
   },
 });
 
-export const { signedIn, sessionRenewed, passwordSettled, signedOut } = auth.actions;
+export const { signedIn, signInRenewed, passwordSettled, signedOut } = auth.actions;

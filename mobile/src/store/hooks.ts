@@ -11,11 +11,13 @@ export const useAppStore = useStore.withTypes<AppStore>();
 export const useIsOnline = (): boolean => useAppSelector((state) => state.connection.isOnline);
 
 export const useIsLocked = (): boolean =>
-  useAppSelector(({ auth, lock, preferences }) => Boolean(auth.session) && preferences.biometricLock && !lock.isProven);
+  useAppSelector(
+    ({ auth, lock, preferences }) => Boolean(auth.signIn) && preferences.biometricLock && !lock.isUnlocked,
+  );
 
 /** The signed-in user, for anything shown after sign-in. */
 export function useUser(): User {
-  const user = useAppSelector((state) => state.auth.session?.user);
+  const user = useAppSelector((state) => state.auth.signIn?.user);
   // A screen can render once more between a sign-out and its own removal.
   const [userAtMount] = useState(user);
   const known = user ?? userAtMount;

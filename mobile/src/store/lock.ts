@@ -4,12 +4,12 @@ import { signedIn } from './auth';
 /** Whether the owner has shown who they are since the app was launched or last left alone. */
 export const lock = createSlice({
   name: 'lock',
-  initialState: { isProven: false },
+  initialState: { isUnlocked: false },
   reducers: {
-    ownerProven: () => ({ isProven: true }),
-    leftAlone: () => ({ isProven: false }),
+    unlocked: () => ({ isUnlocked: true }),
+    lockTimedOut: () => ({ isUnlocked: false }),
   },
-  extraReducers: (builder) => builder.addCase(signedIn, () => ({ isProven: true })),
+  extraReducers: (builder) => builder.addCase(signedIn, () => ({ isUnlocked: true })),
 });
 
-export const { ownerProven, leftAlone } = lock.actions;
+export const { unlocked, lockTimedOut } = lock.actions;

@@ -7,14 +7,14 @@ import { REHYDRATE } from 'redux-persist';
 import { ApiError, type Failure, failureOf, isTransient } from '../../lib/errors';
 import { toastError } from '../../lib/toast';
 import { wokeUp } from '../../store/connection';
-import { sendSignedIn } from './session';
+import { sendSignedIn } from './signIn';
 
 export const SAVED_CACHE_KEY = 'cache';
 
-const TAGS = ['Figures', 'Records'] as const;
+const TAGS = ['Portfolio', 'Records'] as const;
 type Tag = (typeof TAGS)[number];
 
-const tagOf = (url: string): Tag => (/^\/api\/(portfolio|funds)\//.test(url) ? 'Figures' : 'Records');
+const tagOf = (url: string): Tag => (/^\/api\/(portfolio|funds)\//.test(url) ? 'Portfolio' : 'Records');
 
 /**
  * What a write makes out of date: answers in use are reloaded and the rest dropped. A write by staff can change
@@ -40,7 +40,7 @@ const read: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = async (request, 
   }
 };
 
-function savedAnswersIn(action: UnknownAction): object | undefined {
+function readSavedResponses(action: UnknownAction): object | undefined {
   if (action.type !== REHYDRATE || action.key !== SAVED_CACHE_KEY) return undefined;
   const { queries = {} } = (action.payload ?? {}) as { queries?: Record<string, { originalArgs: CacheKey }> };
   const tagged = Object.entries(queries).map(([key, { originalArgs }]) => ({ key, type: tagOf(originalArgs.url) }));
@@ -53,7 +53,7 @@ function savedAnswersIn(action: UnknownAction): object | undefined {
   return { queries, mutations: {}, provided };
 }
 
-const providesTags = (_answer: unknown, _error: unknown, { url }: CacheKey): Tag[] => [tagOf(url)];
+const providesTags = (_response: unknown, _error: unknown, { url }: CacheKey): Tag[] => [tagOf(url)];
 
 export const cache = createApi({
   reducerPath: 'cache',
@@ -61,7 +61,7 @@ export const cache = createApi({
   tagTypes: TAGS,
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
-  extractRehydrationInfo: (action) => savedAnswersIn(action) as never,
+  extractRehydrationInfo: (action) => readSavedResponses(action) as never,
   endpoints: (build) => ({
     one: build.query<unknown, CacheKey>({ query: ({ url }) => ({ url }), providesTags }),
     pages: build.infiniteQuery<List<unknown>, CacheKey, string | null>({

@@ -35,7 +35,7 @@ interface CacheResult<T> {
 }
 
 function useCacheKey(route: Route, request: RequestParts | typeof skip | undefined): CacheKey | typeof skip {
-  const owner = useAppSelector((state) => state.auth.session?.user.id);
+  const owner = useAppSelector((state) => state.auth.signIn?.user.id);
   return owner && request !== skip ? { owner, url: urlOf(route.path, request) } : skip;
 }
 

@@ -6,7 +6,7 @@ import { saveFile } from '../../lib/saveFile';
 import type { PickedFile } from '../../lib/pickFile';
 import { useAppStore } from '../../store/hooks';
 import { type RequestParts, TRANSFER_TIMEOUT_MS, urlOf } from './http';
-import { sendSignedIn } from './session';
+import { sendSignedIn } from './signIn';
 import { type RequestArguments, useWriter } from './writes';
 
 type Upload<R extends Route> = (request: RequestOf<R> & { file: PickedFile }) => Promise<ResponseOf<R>>;

@@ -6,7 +6,7 @@ import { failureOf, isTransient } from '../../lib/errors';
 import { useAppStore } from '../../store/hooks';
 import { cache, tagsChangedBy } from './cache';
 import { type RequestParts, urlOf } from './http';
-import { sendSignedIn } from './session';
+import { sendSignedIn } from './signIn';
 
 export type RequestArguments<R extends Route> =
   object extends RequestOf<R> ? [request?: RequestOf<R>] : [request: RequestOf<R>];
@@ -17,24 +17,24 @@ const OUT_OF_DATE = [404, 409];
 /** Sends writes. One that is sent again before the server has answered it keeps its key, and so happens once. */
 export function useWriter(): <T>(request: AxiosRequestConfig, content: unknown) => Promise<T> {
   const store = useAppStore();
-  const unansweredKeys = useRef(new Map<string, string>());
+  const pendingKeys = useRef(new Map<string, string>());
 
   return useCallback(
     async <T>(request: AxiosRequestConfig, content: unknown) => {
       const identity = JSON.stringify([request.url, content]);
-      const key = unansweredKeys.current.get(identity) ?? randomUUID();
-      unansweredKeys.current.set(identity, key);
+      const key = pendingKeys.current.get(identity) ?? randomUUID();
+      pendingKeys.current.set(identity, key);
       const headers = { ...request.headers, ...(request.method === 'POST' && { 'Idempotency-Key': key }) };
-      const changed = tagsChangedBy(store.getState().auth.session?.user.role, request.url ?? '');
+      const changed = tagsChangedBy(store.getState().auth.signIn?.user.role, request.url ?? '');
       const reload = (): unknown => store.dispatch(cache.util.invalidateTags(changed));
       try {
-        const answer = await sendSignedIn<T>(store, { ...request, headers });
-        unansweredKeys.current.delete(identity);
+        const response = await sendSignedIn<T>(store, { ...request, headers });
+        pendingKeys.current.delete(identity);
         reload();
-        return answer;
+        return response;
       } catch (error) {
         const failure = failureOf(error);
-        if (!isTransient(failure)) unansweredKeys.current.delete(identity);
+        if (!isTransient(failure)) pendingKeys.current.delete(identity);
         if (OUT_OF_DATE.includes(failure.status)) reload();
         throw error;
       }

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWidth } from '../../hooks/useWidth';
 import { space, useIsWide } from '../../theme';
 import { Cursor } from './Cursor';
-import { type ChartData, speak } from './data';
-import { layOut, snapIndex } from './geometry/layout';
+import { type ChartData, describeReading } from './data';
+import { layOutChart, snapIndex } from './geometry/layout';
 import { placeMarks } from './geometry/marks';
 import { Plot } from './Plot';
 import { Readout } from './Readout';
@@ -40,7 +40,7 @@ function MeasuredChart({ data, width, height }: { data: ChartData; width: number
   // Measured, since long figures and large text make it taller. A hidden screen measures 0, which is ignored.
   const [readoutHeight, setReadoutHeight] = useState(USUAL_READOUT_HEIGHT);
   const { layout, magnets, figureLength } = useMemo(() => {
-    const placed = layOut(data.points, { width, height, unit: data.unit, motion: data.motion });
+    const placed = layOutChart(data.points, { width, height, unit: data.unit, motion: data.motion });
     const discs = placeMarks(data.marks, placed).filter(({ isLarge }) => isLarge);
     return {
       layout: placed,
@@ -63,7 +63,7 @@ function MeasuredChart({ data, width, height }: { data: ChartData; width: number
     <ScrubSurface
       height={readoutHeight + space.sm + height}
       label={data.summary}
-      valueText={speak(data, reading)}
+      valueText={describeReading(data, reading)}
       index={index}
       lastIndex={lastIndex}
       onPoint={(x, reach) => moveTo(snapIndex(layout.xs, magnets, x, reach))}

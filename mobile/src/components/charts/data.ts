@@ -30,7 +30,7 @@ export interface ChartData {
   hidesAxis: boolean;
 }
 
-export const speak = ({ names }: ChartData, { caption, line, base, gap }: Reading): string =>
+export const describeReading = ({ names }: ChartData, { caption, line, base, gap }: Reading): string =>
   `${caption}. ${names.line} ${line}. ${names.base} ${base}. ${names.gap} ${gap}.`;
 
 /** A base that drifts is another investment, so it is drawn as one: solid, and in a colour of its own. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { useAction } from '../../hooks/useAction';
+import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { refusalOf } from '../../lib/errors';
 import { useIsOnline } from '../../store/hooks';
 import { type Form, messagesIn } from './useContractForm';
@@ -46,7 +46,7 @@ export function useSubmit<Values extends FieldValues, Parsed>(
     }
   }
 
-  const [run, isBusy] = useAction(() => {
+  const [run, isBusy] = useAsyncPress(() => {
     setProblem(undefined);
     return form.handleSubmit(send, (errors) =>
       setProblem(messagesIn(errors).find(([path]) => !fieldFor(path, shownFields))?.[1]),

@@ -6,7 +6,7 @@ import { type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
 import { useMoney } from '../../hooks/useMoney';
 import { type Form, TextField } from '../forms';
 import { Chip, Notice, Row, Stack, Text } from '../ui';
-import { TRADE_PARTS, type TradePart, type TypedTrade, unlikeAmount, workOut } from './trade';
+import { TRADE_PARTS, type TradePart, type TypedTrade, findAmountMismatch, deriveTradePart } from './trade';
 
 interface TradeFieldsProps<Values extends FieldValues, Parsed> {
   form: Form<Values, Parsed>;
@@ -26,7 +26,7 @@ export function TradeFields<Values extends FieldValues, Parsed>(props: TradeFiel
   const money = useMoney();
   const filled = useRef<TradePart>(undefined);
   const [units, nav, amount] = useWatch({ control: form.control, name: TRADE_PARTS.map((part) => names[part]) });
-  const product = unlikeAmount({ units, nav, amount });
+  const product = findAmountMismatch({ units, nav, amount });
 
   function put(part: TradePart, text: string): void {
     const shouldValidate = form.getFieldState(names[part]).invalid;
@@ -38,7 +38,7 @@ export function TradeFields<Values extends FieldValues, Parsed>(props: TradeFiel
     const blanks = TRADE_PARTS.filter((part) => !typed[part]);
     if (filled.current === justTyped) filled.current = undefined;
     if (!filled.current && blanks.length === 1 && blanks[0] !== justTyped) filled.current = blanks[0];
-    if (filled.current) put(filled.current, workOut(filled.current, typed));
+    if (filled.current) put(filled.current, deriveTradePart(filled.current, typed));
   }
 
   const field = (part: TradePart): ReactElement => (

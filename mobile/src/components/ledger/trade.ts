@@ -30,7 +30,7 @@ const figuresOf = (typed: TypedTrade): Record<TradePart, bigint> => ({
 });
 
 /** One figure from the other two, or blank until both can be read. */
-export function workOut(part: TradePart, typed: TypedTrade): string {
+export function deriveTradePart(part: TradePart, typed: TypedTrade): string {
   const known = figuresOf(typed);
   if (TRADE_PARTS.some((other) => other !== part && known[other] === 0n)) return '';
   if (part === 'amount') return fromPaise(amountOf(known.units, known.nav));
@@ -39,7 +39,7 @@ export function workOut(part: TradePart, typed: TypedTrade): string {
 }
 
 /** Units × NAV, where the amount is further from it than duty or an exit load would explain. */
-export function unlikeAmount(typed: TypedTrade): string | null {
+export function findAmountMismatch(typed: TypedTrade): string | null {
   const known = figuresOf(typed);
   const product = amountOf(known.units, known.nav);
   return product > 0n && known.amount > 0n && abs(product - known.amount) * 50n > product ? fromPaise(product) : null;

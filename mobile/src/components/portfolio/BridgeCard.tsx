@@ -8,10 +8,10 @@ import { bridgeSpans } from '../charts/geometry/bridge';
 import { SpanBar } from '../charts/SpanBar';
 import { Card, Row, Text } from '../ui';
 import { Explained } from './Explained';
-import { type Figure, isNegative, isZero } from './figures/figure';
-import { rangeGain, sinceStart } from './figures/range';
+import { type Metric, isNegative, isZero } from './metrics/metric';
+import { rangeGain, sinceStart } from './metrics/range';
 
-type Step = Figure & { part: keyof Bridge; bar: ColorName };
+type Step = Metric & { part: keyof Bridge; bar: ColorName };
 
 function stepsOf(performance: Performance, money: MoneyFormat): Step[] {
   const { bridge, start, asOf } = performance;
@@ -63,7 +63,7 @@ export function BridgeCard({ performance }: { performance: Performance }): React
   return (
     <Card style={styles.card}>
       {stepsOf(performance, useMoney()).map((step) => (
-        <Explained key={step.part} figure={step} style={styles.step}>
+        <Explained key={step.part} metric={step} style={styles.step}>
           <Row justify="space-between">
             <Text weight={step.part === 'closingInr' ? 'semibold' : 'regular'}>{step.label}</Text>
             <Text variant="strong" color={step.color} tabular>

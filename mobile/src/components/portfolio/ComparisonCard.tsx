@@ -5,7 +5,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { Chart } from '../charts/Chart';
 import { Card, Divider, EmptyState, Stack, Text } from '../ui';
 import { benchmarkChart } from './chartData';
-import { benchmarkDifference, missingBenchmark, type ReadyComparison, sinceStart } from './figures/range';
+import { benchmarkDifference, missingBenchmark, type ReadyComparison, sinceStart } from './metrics/range';
 import { HeadlineGain } from './HeadlineGain';
 
 /** The portfolio beside the benchmark, or why they can't be compared. */
@@ -26,7 +26,7 @@ function Compared({ comparison }: { comparison: ReadyComparison }): ReactElement
   const chart = useMemo(() => benchmarkChart(comparison, money), [comparison, money]);
   return (
     <Stack>
-      <HeadlineGain figure={benchmarkDifference(comparison, money)} />
+      <HeadlineGain metric={benchmarkDifference(comparison, money)} />
       <Text variant="caption" color="muted">
         {`The benchmark is your own payments, on the same days, in ${comparison.scheme.name} ${sinceStart(comparison)}.`}
       </Text>

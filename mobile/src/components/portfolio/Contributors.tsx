@@ -4,7 +4,7 @@ import { space } from '../../theme';
 import { SpanBar } from '../charts/SpanBar';
 import { Card, Section, Text, Touchable } from '../ui';
 
-import { FundHeading } from './FundHeading';
+import { FundTitle } from './FundTitle';
 
 const SIDES = [
   { side: 'added', title: 'Added most', none: 'No fund gained in this range.', color: 'teal' },
@@ -30,7 +30,7 @@ export function Contributors({ contributors, onOpenFund }: ContributorsProps): R
         )}
         {contributors[side].map((fund) => (
           <Touchable key={fund.id} onPress={() => onOpenFund(fund.id)} style={{ gap: 6, paddingVertical: 10 }}>
-            <FundHeading signed name={fund.name} amount={fund.gainInr} />
+            <FundTitle signed name={fund.name} amount={fund.gainInr} />
             <SpanBar from={0} size={sizeOf(fund) / largest} color={color} />
           </Touchable>
         ))}

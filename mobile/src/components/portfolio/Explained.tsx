@@ -1,18 +1,18 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Sheet, Text, Touchable } from '../ui';
-import type { Figure } from './figures/figure';
+import type { Metric } from './metrics/metric';
 
 interface ExplainedProps {
-  figure: Figure;
+  metric: Metric;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A figure that says how it was worked out when tapped. */
-export function Explained({ figure, children, style }: ExplainedProps): ReactElement {
+export function Explained({ metric, children, style }: ExplainedProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { label, text, color, explanation } = figure;
+  const { label, text, color, explanation } = metric;
   return (
     <>
       <Touchable accessibilityHint="Explains this figure" onPress={() => setIsOpen(true)} style={style}>

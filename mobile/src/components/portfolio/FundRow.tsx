@@ -7,8 +7,8 @@ import { useMoney } from '../../hooks/useMoney';
 import { type ColorName, space } from '../../theme';
 import { Sparkline } from '../charts/Trend';
 import { gainColor, Pill, Row, Swatch, Text, Touchable } from '../ui';
-import { asReturn } from './figures/figure';
-import { FundHeading } from './FundHeading';
+import { displayReturn } from './metrics/metric';
+import { FundTitle } from './FundTitle';
 import type { FundOrder } from './fundOrder';
 
 interface FundRowProps {
@@ -33,12 +33,12 @@ export const FundRow = memo(function FundRow({ fund, color, order, onOpen }: Fun
   const result =
     order === 'Gain'
       ? { text: money.short(fund.totalGainInr, { signed: true }), color: gainColor(fund.totalGainInr) }
-      : asReturn(order === 'XIRR' ? fund.xirrPct : fund.absoluteReturnPct);
+      : displayReturn(order === 'XIRR' ? fund.xirrPct : fund.absoluteReturnPct);
   const isUnused = fund.firstDate === null;
 
   return (
     <Touchable onPress={() => onOpen(fund.id)} style={styles.row}>
-      <FundHeading name={fund.name} amount={fund.currentValueInr} />
+      <FundTitle name={fund.name} amount={fund.currentValueInr} />
       <Row>
         <Swatch color={color} />
         <Row grow gap="none">

@@ -3,7 +3,7 @@ import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
 import { Money, Pill, Row, Text } from '../ui';
-import { isNegative, isZero } from './figures/figure';
+import { isNegative, isZero } from './metrics/metric';
 
 export function ReturnPill({ percent }: { percent: string | null }): ReactElement | null {
   if (percent === null) return null;

@@ -10,9 +10,9 @@ import { MarkLegend } from '../charts/Marks';
 import { Button, Card, Divider, Money, Row, Text } from '../ui';
 import { navChart, valueChart } from './chartData';
 import { Explained } from './Explained';
-import { currentValue } from './figures/holding';
-import { rangeGain } from './figures/range';
-import { totalGain } from './figures/returns';
+import { currentValue } from './metrics/holding';
+import { rangeGain } from './metrics/range';
+import { totalGain } from './metrics/returns';
 import { GainLine } from './GainLine';
 import { navDateText } from './StaleNavNotice';
 import { RangeControl } from './RangeControl';
@@ -48,7 +48,7 @@ export function PerformanceCard({
 
   return (
     <Card style={chart ? styles.card : undefined}>
-      <Explained figure={value}>
+      <Explained metric={value}>
         <Row justify="space-between" wrap style={styles.labels}>
           <Text variant="label" color="muted">
             {value.label}
@@ -61,7 +61,7 @@ export function PerformanceCard({
         </Row>
         <Money variant="hero" amount={performance.currentValueInr} />
       </Explained>
-      <Explained figure={totalGain(performance, money)} style={styles.gain}>
+      <Explained metric={totalGain(performance, money)} style={styles.gain}>
         <GainLine {...performance} />
       </Explained>
       {chart && (
@@ -82,7 +82,7 @@ export function PerformanceCard({
             </Row>
           )}
           <RangeControl performance={performance} onChange={onRange} />
-          <Explained figure={gain} style={styles.rangeGain}>
+          <Explained metric={gain} style={styles.rangeGain}>
             <Text variant="label" weight="regular" color="muted">
               {gain.label}
             </Text>

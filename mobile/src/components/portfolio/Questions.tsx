@@ -8,7 +8,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useMoney } from '../../hooks/useMoney';
 import { Card, ListRow, Section } from '../ui';
-import { standing } from './figures/range';
+import { summarizeComparison } from './metrics/range';
 
 const QUESTIONS = [
   { name: 'Changes', title: 'What changed?', icon: Activity },
@@ -37,7 +37,7 @@ export function Questions({ performance, comparison, onOpen }: QuestionsProps): 
       : 'Money in, money out and gain',
     Comparison:
       comparison?.status === 'ready'
-        ? `${standing(comparison, money)} · ${performance.range}`
+        ? `${summarizeComparison(comparison, money)} · ${performance.range}`
         : 'Returns, and the benchmark',
     Allocation: classes.join(' · ') || 'Nothing is held',
     Gains: `${signed(realizedGainInr)} realized, year by year`,

@@ -3,14 +3,14 @@ import { formatDate } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useMoney } from '../../hooks/useMoney';
 import { Section } from '../ui';
-import { FigureGrid } from './FigureGrid';
-import { returnFigures } from './figures/returns';
+import { MetricGrid } from './MetricGrid';
+import { buildReturnMetrics } from './metrics/returns';
 import { Footnote } from './Footnote';
 
 export function ReturnsSection({ figures }: { figures: Figures }): ReactElement {
   return (
     <Section title="Returns" detail={figures.firstDate && `Since ${formatDate(figures.firstDate)}`}>
-      <FigureGrid figures={returnFigures(figures, useMoney())} />
+      <MetricGrid metrics={buildReturnMetrics(figures, useMoney())} />
       <Footnote>Select any figure to see how it is worked out.</Footnote>
     </Section>
   );

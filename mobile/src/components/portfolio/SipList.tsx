@@ -5,7 +5,7 @@ import Square from 'lucide-react-native/icons/square';
 import { memo, type ReactElement } from 'react';
 import { useMoney } from '../../hooks/useMoney';
 import { Card, DateTile, ListRow, Pill, Section, Text } from '../ui';
-import { isZero } from './figures/figure';
+import { isZero } from './metrics/metric';
 
 interface SipListProps {
   sips: Sips;

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
 import { space } from '../../theme';
 import { Row, Text, Touchable } from '../ui';
-import { navText } from './figures/holding';
+import { navText } from './metrics/holding';
 
-import { FundHeading } from './FundHeading';
+import { FundTitle } from './FundTitle';
 
 /** A fund as a registrar's statement lists it. */
 export function StatementLine({ fund, onPress }: { fund: FundSummary; onPress: () => void }): ReactElement {
@@ -25,7 +25,7 @@ export function StatementLine({ fund, onPress }: { fund: FundSummary; onPress: (
   return (
     <Touchable onPress={onPress} style={styles.line}>
       <View>
-        <FundHeading name={fund.name} amount={fund.currentValueInr} />
+        <FundTitle name={fund.name} amount={fund.currentValueInr} />
         {fund.folio ? <Text variant="caption" color="muted">{`Folio ${fund.folio}`}</Text> : null}
       </View>
       <Row wrap align="flex-start">

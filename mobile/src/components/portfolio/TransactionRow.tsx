@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
 import { space, type Tone, useIsSmallPhone } from '../../theme';
 import { IconDisc, type IconType, Money, Row, Stack, Text } from '../ui';
-import { isZero } from './figures/figure';
+import { isZero } from './metrics/metric';
 
 function discOf({ kind, origin, reversedOn }: ValuedTransaction): { icon: IconType; tone: Tone } {
   if (reversedOn) return { icon: Undo, tone: 'neutral' };

@@ -3,9 +3,9 @@ import { formatDate } from '@shared/format';
 import type { MoneyFormat } from '../../hooks/useMoney';
 import type { ChartData } from '../charts/data';
 import type { ChartPoint } from '../charts/geometry/outline';
-import { asGain, isZero } from './figures/figure';
-import { navText } from './figures/holding';
-import type { ReadyComparison } from './figures/range';
+import { displayGain, isZero } from './metrics/metric';
+import { navText } from './metrics/holding';
+import type { ReadyComparison } from './metrics/range';
 
 type MarkFacts = Pick<ChartMark, 'kind' | 'moved' | 'amountInr'>;
 
@@ -55,7 +55,7 @@ function build<Day extends { date: string }>(source: Source<Day>, money: MoneyFo
     read(index) {
       const day = days[index] ?? last;
       const [line, base, gap] = figuresOf(day);
-      const { text, color = 'text' } = asGain(gap, money);
+      const { text, color = 'text' } = displayGain(gap, money);
       const events = marks.filter(({ date }) => date === day.date).map((mark) => describeMark(mark, money));
       const caption = [...events, formatDate(day.date)].join(' · ');
       return { caption, line: write(line), base: write(base), gap: text, gapColor: color };

@@ -4,7 +4,7 @@ import { useColors } from '../../theme';
 
 /** Sharp in the widest column on a dense screen, and when a phone is pinched to zoom. */
 const DRAWN_WIDTH = 1500;
-const A_SCREEN_AHEAD = { rootMargin: '100% 0px', scrollMargin: '100% 0px' };
+const PRERENDER_MARGIN = { rootMargin: '100% 0px', scrollMargin: '100% 0px' };
 
 interface PdfPageProps {
   page: PDFPageProxy;
@@ -22,7 +22,7 @@ export function PdfPage({ page, count, onError }: PdfPageProps): ReactElement {
   useEffect(() => {
     const observer = new IntersectionObserver(
       (seen) => setIsNear(Boolean(seen.at(-1)?.isIntersecting)),
-      A_SCREEN_AHEAD,
+      PRERENDER_MARGIN,
     );
     if (paper.current) observer.observe(paper.current);
     return () => observer.disconnect();

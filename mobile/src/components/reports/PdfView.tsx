@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Pdf from 'react-native-pdf';
-import type { PdfFile } from '../../lib/pdf/shelf';
+import type { PdfFile } from '../../lib/pdf/pdfCache';
 import { space, useColors } from '../../theme';
 
 export interface PdfViewProps {

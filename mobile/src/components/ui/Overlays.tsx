@@ -33,15 +33,15 @@ export function Overlays(): ReactElement | null {
 function ConfirmSheet(): ReactElement | null {
   const question = useSignal(currentQuestion);
   if (!question) return null;
-  const { title, message, action, cancel = 'Cancel', destructive, answer } = question;
+  const { title, message, action, cancel = 'Cancel', destructive, respond } = question;
   return (
     <SheetFrame
       title={title}
-      onClose={() => answer(false)}
+      onClose={() => respond(false)}
       footer={
         <Row>
-          <Button grow variant="secondary" label={cancel} onPress={() => answer(false)} />
-          <Button grow variant={destructive ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} />
+          <Button grow variant="secondary" label={cancel} onPress={() => respond(false)} />
+          <Button grow variant={destructive ? 'danger' : 'primary'} label={action} onPress={() => respond(true)} />
         </Row>
       }
     >

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { isOutOfReach } from '../../lib/errors';
+import { isGoneOrForbidden } from '../../lib/errors';
 import type { Query } from '../../lib/query';
 import { useIsOnline } from '../../store/hooks';
 import { makeStyles, radius, space } from '../../theme';
@@ -12,7 +12,7 @@ import { EmptyState } from './EmptyState';
 
 /** A query's data, unless the server has since said that the record is gone. */
 export const shownData = <T,>({ data, error }: Query<T>): T | undefined =>
-  error && isOutOfReach(error) ? undefined : data;
+  error && isGoneOrForbidden(error) ? undefined : data;
 
 /** A query's data once there is some, and until then why there isn't. */
 export function QueryState<T>({ query, children }: { query: Query<T>; children?: (data: T) => ReactNode }): ReactNode {
@@ -22,7 +22,7 @@ export function QueryState<T>({ query, children }: { query: Query<T>; children?:
 
   if (data !== undefined) return children?.(data);
   // A read gets a 422 only from a mistyped link.
-  if (error && (isOutOfReach(error) || error.status === 422)) {
+  if (error && (isGoneOrForbidden(error) || error.status === 422)) {
     const message = 'It may have been removed, or the link may be wrong.';
     return <EmptyState icon={SearchX} tone="neutral" title="Not found" message={message} />;
   }

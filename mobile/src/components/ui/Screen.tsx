@@ -28,8 +28,8 @@ export function Screen<T>({ query, children, footer, empty, scroll = true, ...fr
   const data = query && shownData(query);
   const resolve = (part: ScreenProps<T>['children']): ReactNode =>
     typeof part === 'function' ? data !== undefined && part(data) : part;
-  const loaded = (answer: T): ReactNode => {
-    const nothing = empty?.(answer);
+  const loaded = (response: T): ReactNode => {
+    const nothing = empty?.(response);
     return nothing ? <EmptyState {...nothing} /> : resolve(children);
   };
   const content = (

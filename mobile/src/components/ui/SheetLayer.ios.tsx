@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { Animated, Keyboard, StyleSheet, useAnimatedValue, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useIsVeiled } from '../../hooks/useIsVeiled';
+import { useIsPrivacyCoverShown } from '../../hooks/useIsPrivacyCoverShown';
 import { useIsLocked } from '../../store/hooks';
 import type { SheetLayerProps } from './SheetLayer';
 
@@ -13,7 +13,7 @@ const FADE_IN = { toValue: 1, duration: 180, useNativeDriver: true };
  */
 export function SheetLayer({ onClose, children }: SheetLayerProps): ReactElement {
   const isLocked = useIsLocked();
-  const isHidden = useIsVeiled() || isLocked;
+  const isHidden = useIsPrivacyCoverShown() || isLocked;
   const opacity = useAnimatedValue(0);
   useEffect(() => Animated.timing(opacity, FADE_IN).start(), [opacity]);
   // A keyboard that is already up would cover the sheet.

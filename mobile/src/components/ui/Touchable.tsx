@@ -1,6 +1,6 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { useAction } from '../../hooks/useAction';
+import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { moveWithArrows } from '../../lib/arrowKeys';
 import { useIsOnline } from '../../store/hooks';
 
@@ -24,7 +24,7 @@ export function Touchable({
   children,
   ...rest
 }: TouchableProps): ReactElement {
-  const [run, isBusy] = useAction(onPress);
+  const [run, isBusy] = useAsyncPress(onPress);
   const isOnline = useIsOnline();
   const isDisabled = Boolean(disabled || (needsNetwork && !isOnline));
 

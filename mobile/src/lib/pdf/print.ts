@@ -1,5 +1,5 @@
 import { printAsync } from 'expo-print';
-import type { PdfFile } from './shelf';
+import type { PdfFile } from './pdfCache';
 
 export async function printPdf({ uri }: PdfFile): Promise<void> {
   try {

@@ -1,6 +1,6 @@
 import { saveFile } from '../saveFile';
 import { onWipe } from '../wipe';
-import type { PdfFile } from './shelf';
+import type { PdfFile } from './pdfCache';
 
 // The frame must outlive the dialog, whose end a page cannot see; so it stays until the next print.
 let frame: HTMLIFrameElement | undefined;

@@ -1,2 +1,2 @@
 /** A phone's renderer is built into the app. */
-export async function fetchRendererAhead(): Promise<void> {}
+export async function prefetchRenderer(): Promise<void> {}

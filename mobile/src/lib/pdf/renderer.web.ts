@@ -8,7 +8,7 @@ const WORKER = `${FOLDER}pdf.worker.min.mjs`;
 let failedLoads = 0;
 
 /** Puts the renderer in the browser's cache without running it, so that a saved report opens offline. */
-export async function fetchRendererAhead(): Promise<void> {
+export async function prefetchRenderer(): Promise<void> {
   await Promise.all([LIBRARY, WORKER].map(async (url) => (await fetch(url, { priority: 'low' })).blob()));
 }
 

@@ -1,7 +1,7 @@
 import type { Report } from '@shared/contracts/reports';
 import { ApiError } from '../errors';
 import { onWipe } from '../wipe';
-import { findPdf, keepOnlyPdfs, type PdfFile, shelvePdf } from './shelf';
+import { findCachedPdf, prunePdfCache, type PdfFile, cachePdf } from './pdfCache';
 
 type ReportRef = Pick<Report, 'id' | 'fileUrl'>;
 type Download = (url: string) => Promise<ArrayBuffer>;
@@ -11,7 +11,7 @@ let loads = new Map<string, Promise<PdfFile>>();
 
 onWipe(() => {
   loads = new Map();
-  return keepOnlyPdfs([]);
+  return prunePdfCache([]);
 });
 
 const nameOf = (userId: string, report: ReportRef): string => `report-${report.id}-${userId}.pdf`;
@@ -22,11 +22,11 @@ export function loadReportFile(userId: string, report: ReportRef, download: Down
   const ownLoads = loads;
 
   async function load(): Promise<PdfFile> {
-    const saved = await findPdf(name);
+    const saved = await findCachedPdf(name);
     if (saved) return saved;
     const bytes = await download(report.fileUrl);
     if (ownLoads !== loads) throw new ApiError({ status: 401, message: 'Sign in again.' });
-    return shelvePdf(name, bytes);
+    return cachePdf(name, bytes);
   }
 
   const loading = ownLoads.get(name) ?? load().finally(() => ownLoads.delete(name));
@@ -35,5 +35,5 @@ export function loadReportFile(userId: string, report: ReportRef, download: Down
 }
 
 /** Erases the PDFs of reports that have been deleted. */
-export const keepReportFiles = (reports: readonly Report[]): Promise<void> =>
-  keepOnlyPdfs(reports.map((report) => nameOf(report.clientId, report)));
+export const pruneReportFiles = (reports: readonly Report[]): Promise<void> =>
+  prunePdfCache(reports.map((report) => nameOf(report.clientId, report)));

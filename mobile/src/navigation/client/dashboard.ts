@@ -1,5 +1,5 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import { fetchDashboardAhead } from '../../api/dashboard';
+import { prefetchDashboard } from '../../api/dashboard';
 import { DashboardScreen } from '../../screens/client/dashboard/DashboardScreen';
 import { screen, tab } from '../../routing/define';
 
@@ -9,5 +9,5 @@ export const dashboardTab = tab({
   screens: {
     Dashboard: screen('dashboard', DashboardScreen),
   },
-  fetchAhead: fetchDashboardAhead,
+  prefetch: prefetchDashboard,
 });

@@ -1,21 +1,21 @@
 import { type ScreensOf, tab } from '../../routing/define';
 import { moreTab } from '../common/more';
-import { adviceTab } from './advice';
-import { assetsTab } from './assets';
+import { recommendationsTab } from './recommendations';
+import { holdingsTab } from './holdings';
 import { dashboardTab } from './dashboard';
 import { portfolioTab } from './portfolio';
 import { reportsTab } from './reports';
-import { fetchServicesAhead, serviceScreens } from './services';
+import { prefetchServices, serviceScreens } from './services';
 import { sessionsTab } from './sessions';
 
 export const CLIENT_TABS = [
   dashboardTab,
   portfolioTab,
-  assetsTab,
-  adviceTab,
+  holdingsTab,
+  recommendationsTab,
   sessionsTab,
   reportsTab,
-  tab({ ...moreTab, screens: { ...moreTab.screens, ...serviceScreens }, fetchAhead: fetchServicesAhead }),
+  tab({ ...moreTab, screens: { ...moreTab.screens, ...serviceScreens }, prefetch: prefetchServices }),
 ] as const;
 
 export type ClientScreens = ScreensOf<(typeof CLIENT_TABS)[number]>;

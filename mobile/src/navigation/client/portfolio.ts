@@ -1,5 +1,5 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { fetchPortfolioAhead } from '../../api/portfolio';
+import { prefetchPortfolio } from '../../api/portfolio';
 import { tab } from '../../routing/define';
 import { ownPortfolioScreens } from '../common/portfolio';
 
@@ -7,5 +7,5 @@ export const portfolioTab = tab({
   label: 'Portfolio',
   icon: TrendingUp,
   screens: ownPortfolioScreens,
-  fetchAhead: fetchPortfolioAhead,
+  prefetch: prefetchPortfolio,
 });

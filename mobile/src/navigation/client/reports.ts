@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { fetchReportsAhead } from '../../api/reports';
-import { ReportScreen } from '../../screens/client/reports/ReportScreen';
+import { prefetchReports } from '../../api/reports';
+import { ReportScreen } from '../../screens/common/reports/ReportScreen';
 import { ReportsScreen } from '../../screens/client/reports/ReportsScreen';
 import { screen, tab } from '../../routing/define';
 
@@ -11,5 +11,5 @@ export const reportsTab = tab({
     Reports: screen('reports', ReportsScreen),
     Report: screen('reports/:id', ReportScreen),
   },
-  fetchAhead: fetchReportsAhead,
+  prefetch: prefetchReports,
 });

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { fetchSessionsAhead } from '../../api/sessions';
-import { RequestMeetingScreen } from '../../screens/client/sessions/RequestMeetingScreen';
+import { prefetchSessions } from '../../api/sessions';
+import { RequestSessionScreen } from '../../screens/client/sessions/RequestSessionScreen';
 import { SessionScreen } from '../../screens/client/sessions/SessionScreen';
 import { SessionsScreen } from '../../screens/client/sessions/SessionsScreen';
 import { screen, tab } from '../../routing/define';
@@ -10,8 +10,8 @@ export const sessionsTab = tab({
   icon: CalendarDays,
   screens: {
     Sessions: screen('sessions', SessionsScreen),
-    RequestMeeting: screen('sessions/request', RequestMeetingScreen),
+    RequestSession: screen('sessions/request', RequestSessionScreen),
     Session: screen('sessions/:id', SessionScreen),
   },
-  fetchAhead: fetchSessionsAhead,
+  prefetch: prefetchSessions,
 });

@@ -1,11 +1,11 @@
-import { AllocationScreen } from '../../screens/client/portfolio/AllocationScreen';
-import { ChangesScreen } from '../../screens/client/portfolio/ChangesScreen';
-import { ComparisonScreen } from '../../screens/client/portfolio/ComparisonScreen';
-import { FundHistoryScreen } from '../../screens/client/portfolio/FundHistoryScreen';
-import { FundScreen } from '../../screens/client/portfolio/FundScreen';
-import { GainsScreen } from '../../screens/client/portfolio/GainsScreen';
-import { PortfolioScreen } from '../../screens/client/portfolio/PortfolioScreen';
-import { StatementScreen } from '../../screens/client/portfolio/StatementScreen';
+import { AllocationScreen } from '../../screens/common/portfolio/AllocationScreen';
+import { ChangesScreen } from '../../screens/common/portfolio/ChangesScreen';
+import { ComparisonScreen } from '../../screens/common/portfolio/ComparisonScreen';
+import { FundHistoryScreen } from '../../screens/common/portfolio/FundHistoryScreen';
+import { FundScreen } from '../../screens/common/portfolio/FundScreen';
+import { GainsScreen } from '../../screens/common/portfolio/GainsScreen';
+import { PortfolioScreen } from '../../screens/common/portfolio/PortfolioScreen';
+import { StatementScreen } from '../../screens/common/portfolio/StatementScreen';
 import { screen } from '../../routing/define';
 
 const screensUnder = (root: string) => ({

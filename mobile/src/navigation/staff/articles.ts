@@ -1,5 +1,5 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { ArticleDeskScreen } from '../../screens/staff/articles/ArticleDeskScreen';
+import { StaffArticlesScreen } from '../../screens/staff/articles/StaffArticlesScreen';
 import { EditArticleScreen, NewArticleScreen } from '../../screens/staff/articles/ArticleEditor';
 import { screen, tab } from '../../routing/define';
 
@@ -7,7 +7,7 @@ export const articlesTab = tab({
   label: 'Articles',
   icon: Newspaper,
   screens: {
-    ArticleDesk: screen('articles', ArticleDeskScreen),
+    StaffArticles: screen('articles', StaffArticlesScreen),
     NewArticle: screen('articles/new', NewArticleScreen),
     EditArticle: screen('articles/:id', EditArticleScreen),
   },

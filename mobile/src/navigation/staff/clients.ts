@@ -1,13 +1,13 @@
 import Users from 'lucide-react-native/icons/users';
-import { ReportScreen } from '../../screens/client/reports/ReportScreen';
-import { ClientAccountScreen, NewClientScreen, NewStaffScreen } from '../../screens/staff/accounts/AccountScreens';
-import { ClientInterestsScreen } from '../../screens/staff/accounts/ClientInterestsScreen';
-import { AdviceListScreen } from '../../screens/staff/advice/AdviceListScreen';
+import { ReportScreen } from '../../screens/common/reports/ReportScreen';
+import { ClientUserScreen, NewClientScreen, NewStaffScreen } from '../../screens/staff/users/UserScreens';
+import { ClientInterestsScreen } from '../../screens/staff/users/ClientInterestsScreen';
+import { StaffRecommendationsScreen } from '../../screens/staff/recommendations/StaffRecommendationsScreen';
 import { ClientLogScreen } from '../../screens/staff/audit/AuditLogScreens';
 import { ClientsScreen } from '../../screens/staff/clients/ClientsScreen';
 import { WorkspaceScreen } from '../../screens/staff/clients/WorkspaceScreen';
 import { EditHoldingScreen, NewHoldingScreen } from '../../screens/staff/holdings/HoldingFormScreen';
-import { EditEntryScreen, NewEntryScreen } from '../../screens/staff/ledger/EntryFormScreen';
+import { EditLedgerEventScreen, NewLedgerEventScreen } from '../../screens/staff/ledger/LedgerEventFormScreen';
 import { FundLedgerScreen } from '../../screens/staff/ledger/FundLedgerScreen';
 import { NavPointsScreen } from '../../screens/staff/ledger/NavPointsScreen';
 import { ClientReportsScreen } from '../../screens/staff/reports/ClientReportsScreen';
@@ -21,7 +21,7 @@ import { StatementImportScreen } from '../../screens/staff/statements/StatementI
 import { ClientTodosScreen } from '../../screens/staff/todos/ClientTodosScreen';
 import { screen, tab } from '../../routing/define';
 import { clientPortfolioScreens } from '../common/portfolio';
-import { adviceScreensAt } from './advice';
+import { recommendationScreensAt } from './recommendations';
 
 export const clientsTab = tab({
   label: 'Clients',
@@ -33,15 +33,15 @@ export const clientsTab = tab({
     EditHolding: screen('clients/:clientId/holdings/:id', EditHoldingScreen),
     FundLedger: screen('clients/:clientId/funds/:id', FundLedgerScreen),
     NavPoints: screen('clients/:clientId/funds/:id/navs', NavPointsScreen),
-    NewEntry: screen('clients/:clientId/funds/:holdingId/new', NewEntryScreen),
-    EditEntry: screen('clients/:clientId/transactions/:id', EditEntryScreen),
+    NewLedgerEvent: screen('clients/:clientId/funds/:holdingId/new', NewLedgerEventScreen),
+    EditLedgerEvent: screen('clients/:clientId/transactions/:id', EditLedgerEventScreen),
     NewSip: screen('clients/:clientId/sips/new', NewSipScreen),
     EditSip: screen('clients/:clientId/sips/:id', EditSipScreen),
     ClientLog: screen('clients/:clientId/log', ClientLogScreen),
     ...clientPortfolioScreens,
     StatementImport: screen('clients/:clientId/import', StatementImportScreen),
-    ClientRecommendations: screen('clients/:clientId/recommendations', AdviceListScreen),
-    ...adviceScreensAt('clients/:clientId/recommendations'),
+    ClientRecommendations: screen('clients/:clientId/recommendations', StaffRecommendationsScreen),
+    ...recommendationScreensAt('clients/:clientId/recommendations'),
     ClientSessions: screen('clients/:clientId/sessions', ClientSessionsScreen),
     NewSession: screen('clients/:clientId/sessions/new', NewSessionScreen),
     ClientSession: screen('clients/:clientId/sessions/:id', StaffSessionScreen),
@@ -55,11 +55,11 @@ export const clientsTab = tab({
 });
 
 /** An admin keeps clients' accounts, and sees none of their records. */
-export const accountsTab = tab({
+export const adminClientsTab = tab({
   ...clientsTab,
   screens: {
     Clients: clientsTab.screens.Clients,
-    ClientAccount: screen('clients/:clientId/account', ClientAccountScreen),
+    ClientUser: screen('clients/:clientId/account', ClientUserScreen),
     NewClient: screen('clients/new', NewClientScreen),
     // Also here, so that saving one of the first steps leads back to the rest.
     NewStaff: screen('clients/staff/new', NewStaffScreen),

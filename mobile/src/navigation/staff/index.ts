@@ -1,20 +1,20 @@
 import type { ScreensOf } from '../../routing/define';
 import { moreTab } from '../common/more';
-import { adviceTab } from './advice';
+import { recommendationsTab } from './recommendations';
 import { articlesTab } from './articles';
 import { backupsTab } from './backups';
-import { boardTab } from './board';
-import { accountsTab, clientsTab } from './clients';
-import { directoryTab } from './directory';
-import { marketTab } from './market';
-import { requestsTab } from './requests';
+import { actionsTab } from './actions';
+import { adminClientsTab, clientsTab } from './clients';
+import { usersTab } from './users';
+import { navsTab } from './navs';
+import { serviceRequestsTab } from './service-requests';
 import { sessionsTab } from './sessions';
 
 export const STAFF_TABS = {
-  advisor: [clientsTab, adviceTab, boardTab, requestsTab, sessionsTab, articlesTab, marketTab, moreTab],
-  execution: [boardTab, requestsTab, moreTab],
+  advisor: [clientsTab, recommendationsTab, actionsTab, serviceRequestsTab, sessionsTab, articlesTab, navsTab, moreTab],
+  execution: [actionsTab, serviceRequestsTab, moreTab],
   scheduling: [sessionsTab, moreTab],
-  admin: [accountsTab, directoryTab, boardTab, requestsTab, sessionsTab, marketTab, backupsTab, moreTab],
+  admin: [adminClientsTab, usersTab, actionsTab, serviceRequestsTab, sessionsTab, navsTab, backupsTab, moreTab],
 } as const;
 
 export type StaffScreens = ScreensOf<(typeof STAFF_TABS)[keyof typeof STAFF_TABS][number]>;

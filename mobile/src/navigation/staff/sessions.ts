@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useRequestedCount } from '../../api/sessions';
+import { useRequestedSessionCount } from '../../api/sessions';
 import { SessionQueueScreen } from '../../screens/staff/sessions/SessionQueueScreen';
 import { StaffSessionScreen } from '../../screens/staff/sessions/StaffSessionScreen';
 import { screen, tab } from '../../routing/define';
@@ -11,5 +11,5 @@ export const sessionsTab = tab({
     SessionQueue: screen('sessions', SessionQueueScreen),
     QueuedSession: screen('sessions/:id', StaffSessionScreen),
   },
-  useBadge: useRequestedCount,
+  useBadge: useRequestedSessionCount,
 });

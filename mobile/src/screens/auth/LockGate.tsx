@@ -3,11 +3,11 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 're
 import { AppState, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSignOut } from '../../api/auth';
 import { APP_NAME, BrandMark, Button, Stack } from '../../components/ui';
-import { useIsVeiled } from '../../hooks/useIsVeiled';
+import { useIsPrivacyCoverShown } from '../../hooks/useIsPrivacyCoverShown';
 import { useSystemBack } from '../../hooks/useSystemBack';
-import { askForOwner } from '../../lib/biometrics';
+import { promptBiometrics } from '../../lib/biometrics';
 import { useAppDispatch, useIsLocked } from '../../store/hooks';
-import { leftAlone, ownerProven } from '../../store/lock';
+import { lockTimedOut, unlocked } from '../../store/lock';
 import { makeStyles } from '../../theme';
 import { AuthPage } from './AuthPage';
 
@@ -17,7 +17,7 @@ const GRACE_MS = 60_000;
 /** The optional biometric lock. The app stays mounted behind it, so nothing that was typed is lost. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const isVeiled = useIsVeiled();
+  const isCovered = useIsPrivacyCoverShown();
   const isLocked = useIsLocked();
   useLockWhenLeftAlone();
   return (
@@ -27,7 +27,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
         {children}
       </View>
       {isLocked && <LockScreen />}
-      {isVeiled && !isLocked && (
+      {isCovered && !isLocked && (
         <View style={styles.cover}>
           <BrandMark size={72} />
         </View>
@@ -43,7 +43,7 @@ function useLockWhenLeftAlone(): void {
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'background') leftAt = Date.now();
       if (status === 'active' && leftAt !== undefined) {
-        if (Math.abs(Date.now() - leftAt) > GRACE_MS) dispatch(leftAlone());
+        if (Math.abs(Date.now() - leftAt) > GRACE_MS) dispatch(lockTimedOut());
         leftAt = undefined;
       }
     });
@@ -55,7 +55,7 @@ function LockScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const signOut = useSignOut();
   const unlock = async (): Promise<void> => {
-    if (await askForOwner(`Unlock ${APP_NAME}`)) dispatch(ownerProven());
+    if (await promptBiometrics(`Unlock ${APP_NAME}`)) dispatch(unlocked());
   };
   useSystemBack(() => BackHandler.exitApp());
   const askAtOnce = useEffectEvent(unlock);

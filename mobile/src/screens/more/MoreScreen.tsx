@@ -16,7 +16,7 @@ import { useUser } from '../../store/hooks';
 import { DeviceSettings } from './DeviceSettings';
 
 const CLIENT_SERVICES = [
-  { screen: 'Requests', title: 'Service requests', icon: MessageSquareText },
+  { screen: 'ServiceRequests', title: 'Service requests', icon: MessageSquareText },
   { screen: 'Todos', title: 'To-dos', icon: ListChecks },
   { screen: 'Articles', title: 'Articles', icon: Newspaper },
   { screen: 'Contacts', title: 'Contacts', icon: Phone },

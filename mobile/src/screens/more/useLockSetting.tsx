@@ -1,9 +1,9 @@
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import { type ReactElement, useEffect, useState } from 'react';
 import { SwitchRow } from '../../components/ui';
-import { askForOwner, hasBiometrics } from '../../lib/biometrics';
+import { promptBiometrics, hasBiometrics } from '../../lib/biometrics';
 import { useAppDispatch, usePreference } from '../../store/hooks';
-import { ownerProven } from '../../store/lock';
+import { unlocked } from '../../store/lock';
 
 /** The switch for the biometric lock, or null on a device that can't offer one. */
 export function useLockSetting(): ReactElement | null {
@@ -13,8 +13,8 @@ export function useLockSetting(): ReactElement | null {
   useEffect(() => void hasBiometrics().then(setIsAvailable), []);
 
   async function change(turnOn: boolean): Promise<void> {
-    if (turnOn && !(await askForOwner('Turn on the lock'))) return;
-    dispatch(ownerProven());
+    if (turnOn && !(await promptBiometrics('Turn on the lock'))) return;
+    dispatch(unlocked());
     setIsEnabled(turnOn);
   }
 

@@ -2,7 +2,7 @@ import { addDays } from '@shared/dates';
 import fc from 'fast-check';
 import { bridgeSpans } from './bridge';
 import { dateTicks, LABEL_CHARACTER_WIDTH } from './date-axis';
-import { HEADROOM, layOut, nearestIndex, snapIndex } from './layout';
+import { HEADROOM, layOutChart, nearestIndex, snapIndex } from './layout';
 import { placeMarks } from './marks';
 import { outline } from './outline';
 import { trendPoints } from './trend';
@@ -97,7 +97,7 @@ describe('the layout', () => {
     ['a loss', days([5000, 5000], [3100, 5000])],
     ['negative net invested', days([5000, 5000], [0, -2500])],
   ])('keeps %s inside the plot', (_, points) => {
-    const { vertices, scale, plotWidth, plotBottom } = layOut(points, SHAPE);
+    const { vertices, scale, plotWidth, plotBottom } = layOutChart(points, SHAPE);
     for (const { day, line, base } of vertices) {
       expect(scale.x(day) >= 0 && scale.x(day) <= plotWidth).toBe(true);
       for (const y of [scale.y(line), scale.y(base ?? line)]) expect(y >= HEADROOM && y <= plotBottom).toBe(true);

@@ -31,7 +31,7 @@ export interface ChartLayout {
 }
 
 /** Places one or more points, in date order, in a box. */
-export function layOut(points: readonly ChartPoint[], { width, height, unit, motion }: ChartShape): ChartLayout {
+export function layOutChart(points: readonly ChartPoint[], { width, height, unit, motion }: ChartShape): ChartLayout {
   const vertices = outline(points, motion);
   const levels = vertices.flatMap(({ line, base }) => (base === null ? [line] : [line, base]));
   const plotBottom = height - FOOTROOM;

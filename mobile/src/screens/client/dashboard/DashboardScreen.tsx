@@ -42,7 +42,7 @@ function Cards({ dashboard }: { dashboard: Dashboard }): ReactElement {
       hasHeading={false}
       main={
         <>
-          <NetWorthCard dashboard={dashboard} onPress={() => go('Assets')} />
+          <NetWorthCard dashboard={dashboard} onPress={() => go('Holdings')} />
           {dashboard.hasFunds && <FundsCard dashboard={dashboard} onPress={() => go('Portfolio')} />}
         </>
       }

@@ -21,7 +21,7 @@ export function SessionsScreen(): ReactElement {
         title: 'No sessions yet',
         message: 'Request a meeting to review your plan with your advisor.',
       }}
-      footer={<Button needsNetwork icon={Plus} label="Request meeting" onPress={() => nav.go('RequestMeeting')} />}
+      footer={<Button needsNetwork icon={Plus} label="Request meeting" onPress={() => nav.go('RequestSession')} />}
     />
   );
 }

@@ -11,7 +11,7 @@ import { ListRow, ListScreen } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import type { ListQuery } from '../../../lib/query';
 import { ForClient } from '../clients/ForClient';
-import { entryWording } from './entryWording';
+import { describeAuditRecord } from './describeAuditRecord';
 
 const LOOKS = {
   insert: { icon: Plus, tone: 'gain' },
@@ -34,10 +34,10 @@ function Log({ log, holdings, header }: LogProps): ReactElement {
       header={header}
       query={log}
       keyOf={({ id }) => String(id)}
-      renderItem={(entry) => {
-        const { title, lines } = entryWording(entry, { rupees, holdingName });
-        const signature = `${entry.actorName ?? 'Outside the app'} · ${formatDateTime(entry.at)}`;
-        return <ListRow {...LOOKS[entry.operation]} title={title} subtitle={[...lines, signature].join('\n')} />;
+      renderItem={(auditRecord) => {
+        const { title, lines } = describeAuditRecord(auditRecord, { rupees, holdingName });
+        const signature = `${auditRecord.actorName ?? 'Outside the app'} · ${formatDateTime(auditRecord.at)}`;
+        return <ListRow {...LOOKS[auditRecord.operation]} title={title} subtitle={[...lines, signature].join('\n')} />;
       }}
       empty={{ title: 'No changes yet', message: 'Each change is kept here, with who made it and when.' }}
     />

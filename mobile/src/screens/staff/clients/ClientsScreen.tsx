@@ -9,7 +9,7 @@ import { Avatar, Button, ListRow, ListScreen, Pill, SearchField } from '../../..
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
-import { MailNotice } from '../accounts/MailNotice';
+import { MailNotice } from '../users/MailNotice';
 import { AdminFirstSteps, AdvisorFirstSteps } from './FirstSteps';
 
 export function ClientsScreen(): ReactElement {
@@ -44,7 +44,7 @@ export function ClientsScreen(): ReactElement {
           title={name}
           subtitle={isAdmin ? `${email}\nAdvised by ${advisorName}` : email}
           value={disabled ? <Pill label="Disabled" /> : undefined}
-          onPress={() => nav.go(isAdmin ? 'ClientAccount' : 'Workspace', { clientId })}
+          onPress={() => nav.go(isAdmin ? 'ClientUser' : 'Workspace', { clientId })}
         />
       )}
       empty={

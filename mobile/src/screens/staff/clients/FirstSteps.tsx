@@ -5,7 +5,7 @@ import Target from 'lucide-react-native/icons/target';
 import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement, ReactNode } from 'react';
-import { useStaff } from '../../../api/accounts';
+import { useStaff } from '../../../api/users';
 import { useNavStatus } from '../../../api/navs';
 import { useBenchmarkSetting } from '../../../api/portfolio';
 import { Card, type IconType, ListRow, Pill, Section } from '../../../components/ui';
@@ -87,7 +87,7 @@ export function AdvisorFirstSteps({ hasClients }: { hasClients: boolean }): Reac
           title: 'Load AMFI’s daily NAV file',
           subtitle: 'It lists the schemes that statements are matched with',
           isDone: schemes > 0,
-          onPress: () => nav.go('MarketData'),
+          onPress: () => nav.go('Navs'),
         },
         {
           icon: Target,

@@ -1,10 +1,10 @@
 import { HOLDING_TYPE_LABELS, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
 import type { HoldingList } from '@shared/contracts/holdings';
 import type { ReactElement } from 'react';
-import { AddRow } from '../../../components/assets/AddRow';
-import { HoldingRow } from '../../../components/assets/HoldingRow';
-import { HOLDING_LOOKS } from '../../../components/assets/looks';
-import { RateNotices } from '../../../components/assets/RateNotices';
+import { AddRow } from '../../../components/holdings/AddRow';
+import { HoldingRow } from '../../../components/holdings/HoldingRow';
+import { HOLDING_LOOKS } from '../../../components/holdings/looks';
+import { RateNotices } from '../../../components/holdings/RateNotices';
 import { Card, Money, Section } from '../../../components/ui';
 import { useNav } from '../../../routing';
 

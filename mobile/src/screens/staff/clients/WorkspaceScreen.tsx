@@ -6,10 +6,10 @@ import { useClient } from '../../../api/clients';
 import { useHoldings } from '../../../api/holdings';
 import { useSips } from '../../../api/sips';
 import { Avatar, Button, Headline, Row, Screen, Stack, Text } from '../../../components/ui';
-import { allOf } from '../../../lib/query';
+import { combineQueries } from '../../../lib/query';
 import { useNav } from '../../../routing';
 import { useIsWide } from '../../../theme';
-import { HistoryGapNotice } from '../market/HistoryGaps';
+import { HistoryGapNotice } from '../navs/HistoryGaps';
 import { DueInstalments } from '../sips/DueInstalments';
 import { SipSection } from '../sips/SipSection';
 import { HoldingSections } from './HoldingSections';
@@ -17,7 +17,7 @@ import { ServiceChips, ServiceRows } from './ServiceLinks';
 
 export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElement {
   const isWide = useIsWide();
-  const records = allOf({
+  const records = combineQueries({
     client: useClient({ params: { id: clientId } }),
     holdings: useHoldings({ query: { clientId } }),
     sips: useSips({ query: { clientId } }),
@@ -31,7 +31,7 @@ export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElemen
         const plans = holdings.items.some(({ fund }) => fund) && <SipSection clientId={clientId} sips={sips} />;
         return (
           <>
-            <ClientHeading client={client} />
+            <ClientHeader client={client} />
             <HistoryGapNotice clientId={clientId} />
             {isWide ? (
               <Row align="flex-start" gap="xl">
@@ -57,7 +57,7 @@ export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElemen
   );
 }
 
-function ClientHeading({ client: { id: clientId, name, email, phone } }: { client: Account }): ReactElement {
+function ClientHeader({ client: { id: clientId, name, email, phone } }: { client: Account }): ReactElement {
   const nav = useNav();
   return (
     <Row wrap gap="md">

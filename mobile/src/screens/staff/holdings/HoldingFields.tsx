@@ -8,10 +8,10 @@ import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { skip } from '../../../api/core';
 import { useScheme } from '../../../api/navs';
-import { HOLDING_LOOKS } from '../../../components/assets/looks';
+import { HOLDING_LOOKS } from '../../../components/holdings/looks';
 import { DateField, type Form, TextField } from '../../../components/forms';
 import { SectionHeader } from '../../../components/ui';
-import { SchemeField } from '../market/SchemeField';
+import { SchemeField } from '../navs/SchemeField';
 
 type HoldingForm = Form<z.input<typeof newHolding>, NewHolding>;
 

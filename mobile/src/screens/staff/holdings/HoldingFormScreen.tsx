@@ -9,7 +9,7 @@ import { type Holding, newHolding } from '@shared/contracts/holdings';
 import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useAddHolding, useDeleteHolding, useHolding, useUpdateHolding } from '../../../api/holdings';
-import { HOLDING_LOOKS } from '../../../components/assets/looks';
+import { HOLDING_LOOKS } from '../../../components/holdings/looks';
 import { FormScreen, useContractForm } from '../../../components/forms';
 import { Loaded } from '../../../components/ui';
 import { useNav } from '../../../routing';

@@ -8,7 +8,7 @@ import Receipt from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactElement } from 'react';
 import { useHolding } from '../../../api/holdings';
 import { useFundTransactions } from '../../../api/portfolio';
-import { HoldingValue } from '../../../components/assets/HoldingValue';
+import { HoldingValue } from '../../../components/holdings/HoldingValue';
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
 import { Button, Chip, ListScreen, Row, Touchable } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
@@ -19,13 +19,13 @@ export function FundLedgerScreen({ clientId, id }: { clientId: string; id: strin
   const { data: holding, error } = useHolding({ params: { id } });
   const transactions = useFundTransactions({ params: { id } });
   const isShown = holding && error?.status !== 404;
-  const add = (): void => nav.go('NewEntry', { clientId, holdingId: id });
+  const add = (): void => nav.go('NewLedgerEvent', { clientId, holdingId: id });
 
   return (
     <ListScreen
       title="Fund"
       query={transactions}
-      header={isShown && <FundHeading holding={holding} />}
+      header={isShown && <FundSummary holding={holding} />}
       footer={isShown && <Button needsNetwork icon={Plus} label="Add transaction" onPress={add} />}
       sections={(items) => [
         { title: `Transactions · ${groupDigits(transactions.data?.total ?? 0)}`, detail: 'Newest first', items },
@@ -36,7 +36,7 @@ export function FundLedgerScreen({ clientId, id }: { clientId: string; id: strin
         ) : (
           <Touchable
             accessibilityHint="Opens it for editing"
-            onPress={() => nav.go('EditEntry', { clientId, id: transaction.id })}
+            onPress={() => nav.go('EditLedgerEvent', { clientId, id: transaction.id })}
           >
             <TransactionRow transaction={transaction} />
           </Touchable>
@@ -47,7 +47,7 @@ export function FundLedgerScreen({ clientId, id }: { clientId: string; id: strin
   );
 }
 
-function FundHeading({ holding }: { holding: Holding }): ReactElement {
+function FundSummary({ holding }: { holding: Holding }): ReactElement {
   const { id, clientId, schemeCode, meta, fund } = holding;
   const nav = useNav();
   const money = useMoney();

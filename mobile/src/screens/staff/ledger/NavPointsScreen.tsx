@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useAddNavPoints, useDeleteNavPoint, useHolding, useNavPoints, useUpdateNavPoint } from '../../../api/holdings';
 import { DateField, FormSheet, TextField, useContractForm } from '../../../components/forms';
 import { Button, Headline, ListRow, ListScreen, toast } from '../../../components/ui';
-import { confirmingJump } from './confirmJump';
+import { saveConfirmingNavJump } from './confirmJump';
 
 export function NavPointsScreen({ id }: { clientId: string; id: string }): ReactElement {
   const fund = useHolding({ params: { id } }).data;
@@ -45,7 +45,7 @@ function NavPointSheet({ id, point, onClose }: { id: string; point?: NavPoint; o
   const form = useContractForm(navPointFields, point ?? { date: today(), nav: '' });
 
   async function save(typed: NavPoint): Promise<void> {
-    await confirmingJump<unknown>((confirmJump) =>
+    await saveConfirmingNavJump<unknown>((confirmJump) =>
       point
         ? update({ params: { id, date: point.date }, body: { ...typed, confirmJump } })
         : add({ params: { id }, body: { navs: [typed], confirmJump } }),

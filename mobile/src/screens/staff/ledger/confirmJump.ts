@@ -2,7 +2,7 @@ import { confirm } from '../../../components/ui';
 import { failureOf } from '../../../lib/errors';
 
 /** Saves, and asks first if the server finds that a NAV would read as a change of face value. */
-export async function confirmingJump<Saved>(save: (confirmJump: boolean) => Promise<Saved>): Promise<Saved> {
+export async function saveConfirmingNavJump<Saved>(save: (confirmJump: boolean) => Promise<Saved>): Promise<Saved> {
   try {
     return await save(false);
   } catch (error) {

@@ -2,7 +2,7 @@ import { SESSION_STATUS_LABELS, SESSION_STATUSES, type SessionStatus } from '@sh
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { QUEUE_POLLING } from '../../../api/polling';
-import { useRequestedCount, useSessions } from '../../../api/sessions';
+import { useRequestedSessionCount, useSessions } from '../../../api/sessions';
 import { SessionRow } from '../../../components/sessions/SessionRow';
 import { StatusTabs } from '../../../components/status/StatusTabs';
 import { ListScreen } from '../../../components/ui';
@@ -12,7 +12,7 @@ import { useNav } from '../../../routing';
 export function SessionQueueScreen(params: { status?: SessionStatus }): ReactElement {
   const nav = useNav();
   const status = SESSION_STATUSES.find((known) => known === params.status) ?? 'requested';
-  const requested = useRequestedCount();
+  const requested = useRequestedSessionCount();
   const whatComes = useTeamScope('A client’s meeting request will appear here.');
   return (
     <ListScreen

@@ -9,7 +9,7 @@ import { SessionFields } from '../../../components/sessions/SessionFields';
 import { Button, Row } from '../../../components/ui';
 import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
-import { SessionPage } from '../../client/sessions/SessionScreen';
+import { SessionPage } from '../../common/sessions/SessionPage';
 
 export function StaffSessionScreen({ id }: { id: string; clientId?: string }): ReactElement {
   return <SessionPage id={id} extras={(session) => <StaffControls session={session} />} />;

@@ -46,7 +46,8 @@ function DueRow({ clientId, sip, due }: { clientId: string; sip: Sip; due: DueIn
       await settle({ params, body: { date, skipped: true } });
   }
 
-  const enter = (): void => nav.go('NewEntry', { clientId, holdingId: sip.holdingId, sipId: sip.id, dueDate: date });
+  const enter = (): void =>
+    nav.go('NewLedgerEvent', { clientId, holdingId: sip.holdingId, sipId: sip.id, dueDate: date });
 
   return (
     <View role="group" aria-label={`${sip.fundName}, due ${formatDate(date)}`}>

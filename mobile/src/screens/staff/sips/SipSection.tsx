@@ -1,6 +1,6 @@
 import type { SipList } from '@shared/contracts/sips';
 import type { ReactElement } from 'react';
-import { AddRow } from '../../../components/assets/AddRow';
+import { AddRow } from '../../../components/holdings/AddRow';
 import { SipRow } from '../../../components/portfolio/SipList';
 import { Card, Section } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';

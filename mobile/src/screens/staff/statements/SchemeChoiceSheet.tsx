@@ -1,8 +1,8 @@
 import type { ClientFund, FundSettlement, PreviewFund } from '@shared/contracts/statements';
 import type { ReactElement } from 'react';
 import { type Option, PickerSheet } from '../../../components/forms';
-import { schemeOption } from '../../../components/imports/schemeOption';
-import { useSchemeSearch } from '../market/useSchemeSearch';
+import { schemeOption } from '../../../components/navs/schemeOption';
+import { useSchemeSearch } from '../navs/useSchemeSearch';
 
 interface SchemeChoiceSheetProps {
   fund: PreviewFund;

@@ -9,11 +9,11 @@ import { useNavStatus } from '../../../api/navs';
 import { useStatementImports, useStatementTemplate } from '../../../api/statements';
 import { useLeaveGuard } from '../../../components/forms';
 import { confirmDiscard } from '../../../components/forms/FormParts';
-import { FileCard } from '../../../components/imports/FileCard';
-import { RefusalNotice, UploadProgress } from '../../../components/imports/UploadState';
+import { FileCard } from '../../../components/uploads/FileCard';
+import { RefusalNotice, UploadProgress } from '../../../components/uploads/UploadState';
 import { Button, Notice, Row, Screen, Stack, Text } from '../../../components/ui';
 import { useNav } from '../../../routing';
-import { HistoryGapNotice } from '../market/HistoryGaps';
+import { HistoryGapNotice } from '../navs/HistoryGaps';
 import { PastImports, rowsInFunds } from './PastImports';
 import { StatementReview } from './StatementReview';
 import { type StatementFlow, useStatementFlow } from './useStatementFlow';
@@ -98,7 +98,7 @@ export function StatementImportScreen({ clientId }: { clientId: string }): React
       title="Import statement"
       header={
         hasNoSchemes && (
-          <Notice action={{ label: 'Upload NAVs', onPress: () => nav.go('MarketData') }}>
+          <Notice action={{ label: 'Upload NAVs', onPress: () => nav.go('Navs') }}>
             No schemes are loaded yet, so a statement’s funds can’t be matched. Start with AMFI’s daily file.
           </Notice>
         )

@@ -2,15 +2,15 @@ import type { FundSettlement, PreviewFund } from '@shared/contracts/statements';
 import { formatCount } from '@shared/format';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { FileCard } from '../../../components/imports/FileCard';
-import { FundCard, type FundSheet } from '../../../components/imports/FundCard';
-import { ProblemList } from '../../../components/imports/ProblemList';
-import { RowsSheet } from '../../../components/imports/RowsSheet';
-import { CostSheet, OpeningSheet } from '../../../components/imports/SettleSheets';
-import { Tally } from '../../../components/imports/Tally';
-import { RefusalNotice } from '../../../components/imports/UploadState';
+import { FileCard } from '../../../components/uploads/FileCard';
+import { FundCard, type FundSheet } from '../../../components/statements/FundCard';
+import { ProblemList } from '../../../components/uploads/ProblemList';
+import { RowsSheet } from '../../../components/statements/RowsSheet';
+import { CostSheet, OpeningSheet } from '../../../components/statements/SettleSheets';
+import { Tally } from '../../../components/uploads/Tally';
+import { RefusalNotice } from '../../../components/uploads/UploadState';
 import { Button, Row, Section, Text } from '../../../components/ui';
-import { useAction } from '../../../hooks/useAction';
+import { useAsyncPress } from '../../../hooks/useAsyncPress';
 import { SchemeChoiceSheet } from './SchemeChoiceSheet';
 import type { Review, StatementFlow } from './useStatementFlow';
 
@@ -28,7 +28,7 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
 
   const choose = ({ key }: PreviewFund, choice: FundSettlement): Promise<void> =>
     flow.settleFund(key, { schemeCode: undefined, holdingId: undefined, ...choice });
-  const [chooseFromSheet] = useAction(choose);
+  const [chooseFromSheet] = useAsyncPress(choose);
   const funds = [true, false].flatMap((isOnTop) =>
     preview.funds.filter(({ key }) => attentionKeys.has(key) === isOnTop),
   );

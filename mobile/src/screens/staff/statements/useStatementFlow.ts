@@ -3,8 +3,8 @@ import type { FundSettlement, Settlements, StatementPreview } from '@shared/cont
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSendStatement } from '../../../api/statements';
 import { type PickedFile, pickFile } from '../../../components/forms';
-import type { Refusal } from '../../../components/imports/UploadState';
-import { useAction } from '../../../hooks/useAction';
+import type { Refusal } from '../../../components/uploads/UploadState';
+import { useAsyncPress } from '../../../hooks/useAsyncPress';
 import { failureOf, refusalOf } from '../../../lib/errors';
 
 const NO_SETTLEMENTS: Settlements = { funds: {}, transfers: {} };
@@ -46,7 +46,7 @@ export function useStatementFlow(clientId: string): StatementFlow {
     for (const clear of [setReview, setRefusal, setImported]) clear(null);
   }
 
-  const [open] = useAction(async (file: PickedFile) => {
+  const [open] = useAsyncPress(async (file: PickedFile) => {
     // A file that was mended keeps what was settled by fund. Its row numbers may have moved.
     const settlements = {
       ...NO_SETTLEMENTS,
@@ -72,7 +72,7 @@ export function useStatementFlow(clientId: string): StatementFlow {
 
   // Staff leave to settle a problem elsewhere, as by uploading NAVs, and come back to the preview.
   const isFocused = useIsFocused();
-  const [previewAgain] = useAction(() => settle(() => ({})));
+  const [previewAgain] = useAsyncPress(() => settle(() => ({})));
   const onReturn = useEffectEvent(() => void (review?.preview.problems.length && previewAgain()));
   useEffect(() => {
     if (isFocused) onReturn();

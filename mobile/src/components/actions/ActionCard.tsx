@@ -1,0 +1,98 @@
+import type { Action } from '@shared/contracts/actions';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMoney } from '../../hooks/useMoney';
+import { makeStyles, space } from '../../theme';
+import { Avatar, Button, Card, IconButton, type IconType, Money, Notice, Row, Stack, Text, Touchable } from '../ui';
+import { AgeMark, EmailMark, EmailTrouble, Mark } from './ActionMarks';
+import { FailureNotice } from './ActionProgress';
+import { timeTaken } from '../recommendations/wording';
+
+export interface Command {
+  label: string;
+  icon: IconType;
+  run: () => unknown;
+}
+
+export interface ActionCardProps {
+  action: Action;
+  /** The usual next move. A card that is done has none. */
+  next: Command | undefined;
+  /** Offered for a fund action that is done with nothing in the client's ledger. */
+  onRecord: (() => void) | undefined;
+  onOpen: () => void;
+  onMenu: () => void;
+  onResend: () => unknown;
+}
+
+export function ActionCard({ action, next, onRecord, onOpen, onMenu, onResend }: ActionCardProps): ReactElement {
+  const { title, clientName, amountInr, owner, executed, failureReason, closedAt } = action;
+  const styles = useStyles();
+  const { rupees } = useMoney();
+  return (
+    <View role="article" aria-label={`${title}, ${clientName}`}>
+      <Card style={[styles.card, action.emailStatus === 'failed' && !closedAt && styles.flagged]}>
+        <Stack gap="sm">
+          <Touchable role="link" onPress={onOpen} style={styles.summary}>
+            <Row wrap style={styles.wraps}>
+              <Avatar name={clientName} tone="neutral" size={20} />
+              <Text variant="caption" weight="medium" numberOfLines={1} style={styles.grow}>
+                {clientName}
+              </Text>
+              <AgeMark action={action} />
+            </Row>
+            <View>
+              <Text variant="strong" numberOfLines={3}>
+                {title}
+              </Text>
+              <Text variant="caption" color="muted" numberOfLines={2}>
+                {action.instrument}
+              </Text>
+            </View>
+            <Row wrap justify="space-between" style={styles.wraps}>
+              <Mark icon={UserRound} text={owner?.name ?? 'Unclaimed'} />
+              <EmailMark action={action} />
+            </Row>
+          </Touchable>
+          <EmailTrouble action={action} onResend={onResend} />
+          {failureReason !== null && <FailureNotice reason={failureReason} />}
+          {executed && <Mark icon={ReceiptIndianRupee} text={`Executed ${rupees(executed.amountInr)}`} />}
+          {onRecord && (
+            <Notice tone="neutral" action={{ label: 'Record', onPress: onRecord, needsNetwork: true }}>
+              No transaction yet
+            </Notice>
+          )}
+        </Stack>
+        <Row wrap gap="none">
+          {amountInr === null ? (
+            <Mark text="No amount" />
+          ) : (
+            <Money variant="label" weight="semibold" tabular={false} amount={amountInr} />
+          )}
+          <Row gap="none" style={styles.controls}>
+            {next ? (
+              <Button small needsNetwork variant="secondary" label={next.label} onPress={next.run} />
+            ) : (
+              closedAt && <Mark text={timeTaken(action.decidedAt, closedAt)} />
+            )}
+            <IconButton icon={EllipsisVertical} label="More options" onPress={onMenu} style={styles.menu} />
+          </Row>
+        </Row>
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { padding: space.md, paddingBottom: 6, gap: space.xs },
+  flagged: { borderColor: `${colors.loss}99` },
+  summary: { gap: 6 },
+  wraps: { rowGap: space.xs },
+  grow: { flexGrow: 1, flexBasis: 84 },
+  controls: { marginLeft: 'auto' },
+  // Its tap area runs past the card's edge, so that the dots take little of the row.
+  menu: { marginRight: -20 },
+}));

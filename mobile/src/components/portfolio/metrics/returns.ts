@@ -1,0 +1,106 @@
+import type { Figures } from '@shared/contracts/portfolio';
+import { formatDate, formatPercent } from '@shared/format';
+import type { MoneyFormat } from '../../../hooks/useMoney';
+import { displayGain, displayReturn, type Metric, describeGainOrLoss, isNegative, isZero, unsigned } from './metric';
+
+const since = ({ firstDate }: Figures): string => (firstDate ? ` since ${formatDate(firstDate)}` : '');
+
+function totalInvested(figures: Figures, money: MoneyFormat): Metric {
+  const { totalInvestedInr, redeemedInr, costInr } = figures;
+  const hasRedeemed = !isZero(redeemedInr);
+  return {
+    label: 'Total invested',
+    text: money.rupees(totalInvestedInr),
+    note: hasRedeemed ? `Before ${money.short(redeemedInr)} redeemed` : 'All that you put in',
+    explanation:
+      `You have put in ${money.rupees(totalInvestedInr)}${since(figures)}. ` +
+      (hasRedeemed ? `The ${money.rupees(redeemedInr)} that you took out doesn’t reduce it. ` : '') +
+      (isZero(costInr) ? '' : `The units that you still hold cost ${money.rupees(costInr)}.`),
+  };
+}
+
+function unrealizedGain({ unrealizedGainInr, currentValueInr, costInr }: Figures, money: MoneyFormat): Metric {
+  const holdsNothing = isZero(currentValueInr) && isZero(costInr);
+  return {
+    label: 'Unrealized gain',
+    ...displayGain(unrealizedGainInr, money),
+    note: holdsNothing ? 'No units held' : 'On units you still hold',
+    explanation: holdsNothing
+      ? 'You hold no units, so nothing is left to rise or fall.'
+      : `The units that you hold are worth ${money.rupees(currentValueInr)} and cost ${money.rupees(costInr)}, which is ` +
+        `${describeGainOrLoss(unrealizedGainInr, money)}. It moves with the NAV until you sell.`,
+  };
+}
+
+function realizedGain({ realizedGainInr }: Figures, money: MoneyFormat): Metric {
+  return {
+    label: 'Realized gain',
+    ...displayGain(realizedGainInr, money),
+    note: 'On units sold',
+    explanation: isZero(realizedGainInr)
+      ? 'You have realized no gain or loss so far. One is realized when units are sold or switched.'
+      : `The units that you sold or switched brought in ${money.rupees(unsigned(realizedGainInr))} ${isNegative(realizedGainInr) ? 'less' : 'more'} than their ` +
+        'average cost. That is booked, and the market can no longer change it.',
+  };
+}
+
+function dividends({ dividendsInr, reinvestedDividendsInr }: Figures, money: MoneyFormat): Metric {
+  const shown = { label: 'Dividends', ...displayGain(dividendsInr, money) };
+  if (isZero(dividendsInr)) {
+    const explanation = 'No dividend (IDCW) has been paid. A growth plan keeps its earnings in the NAV instead.';
+    return { ...shown, note: 'None paid', explanation };
+  }
+  const [note, use] = isZero(reinvestedDividendsInr)
+    ? ['Paid out to you', 'all of it paid out to you']
+    : reinvestedDividendsInr === dividendsInr
+      ? ['Reinvested', 'all of which bought more units']
+      : ['Paid out and reinvested', `of which ${money.rupees(reinvestedDividendsInr)} bought more units`];
+  const explanation = `Dividends (IDCW) come to ${money.rupees(dividendsInr)}, ${use}. They count in your total gain.`;
+  return { ...shown, note, explanation };
+}
+
+function absoluteReturn({ absoluteReturnPct, totalGainInr, totalInvestedInr }: Figures, money: MoneyFormat): Metric {
+  return {
+    label: 'Absolute return',
+    ...displayReturn(absoluteReturnPct),
+    note: 'Total gain ÷ invested',
+    explanation:
+      absoluteReturnPct === null
+        ? 'Nothing was paid in, so there is no amount to measure a return against.'
+        : `You have ${describeGainOrLoss(totalGainInr, money)} on ${money.rupees(totalInvestedInr)} invested, which is ` +
+          `${formatPercent(absoluteReturnPct)}. It takes no account of how long the money has been in; XIRR does.`,
+  };
+}
+
+export function xirr(figures: Figures): Metric {
+  const { xirrPct, firstDate } = figures;
+  const shown = { label: 'XIRR', ...displayReturn(xirrPct) };
+  if (xirrPct === null) {
+    const explanation =
+      'XIRR is a yearly rate. It shows once money has been in for a full year, and where a rate fits the payments.' +
+      (firstDate ? ` Your first was on ${formatDate(firstDate)}.` : '');
+    return { ...shown, note: 'Needs a year invested', explanation };
+  }
+  const explanation =
+    `Your money has ${isNegative(xirrPct) ? 'shrunk' : 'grown'} by ${formatPercent(unsigned(xirrPct))} for each year that it was invested, ` +
+    'counting the day on which each rupee went in or came out. It is the figure to hold beside a deposit’s interest rate.';
+  return { ...shown, note: 'Annualized return', explanation };
+}
+
+export function totalGain(figures: Figures, money: MoneyFormat): Metric {
+  const signed = (amount: string): string => money.rupees(amount, { signed: true });
+  return {
+    label: 'Total gain',
+    ...displayGain(figures.totalGainInr, money),
+    explanation:
+      `It adds up ${signed(figures.unrealizedGainInr)} on the units that you hold, ${signed(figures.realizedGainInr)} ` +
+      `on units sold and ${money.rupees(figures.dividendsInr)} of dividends: ${describeGainOrLoss(figures.totalGainInr, money)}${since(figures)}.`,
+  };
+}
+
+export const buildReturnMetrics = (figures: Figures, money: MoneyFormat): Metric[] =>
+  [totalInvested, unrealizedGain, realizedGain, dividends, absoluteReturn, xirr].map((build) => build(figures, money));
+
+export const netInvestedNote = ({ netInvestedInr }: Figures): string =>
+  'Net invested is purchases less redemptions and dividends, so the gap between the two lines is your total gain.' +
+  (isNegative(netInvestedInr) ? ' It is below zero because you have taken out more than you put in.' : '');

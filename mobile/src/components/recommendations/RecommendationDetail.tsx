@@ -1,0 +1,75 @@
+/** The parts of a recommendation's page that the client, the advisor and the desk all see. */
+import type { RecommendationSummary } from '@shared/contracts/recommendations';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import { Card, Headline, Money, Notice, Row, Section, Stack, Text, ValueRow } from '../ui';
+import { sessionLabel } from './wording';
+
+interface Props {
+  recommendation: RecommendationSummary;
+}
+
+export function RecommendationHeader({ recommendation, children }: Props & { children: ReactNode }): ReactElement {
+  return (
+    <Stack>
+      <Row wrap>{children}</Row>
+      <Headline>{recommendation.title}</Headline>
+    </Stack>
+  );
+}
+
+export function RecommendationFacts({ recommendation, forStaff }: Props & { forStaff?: boolean }): ReactElement {
+  return (
+    <Card layout="rows">
+      {recommendation.amountInr !== null && (
+        <Stack gap="none" style={styles.amount}>
+          <Text variant="label" color="muted">
+            Amount
+          </Text>
+          <Money variant="hero" amount={recommendation.amountInr} />
+        </Stack>
+      )}
+      {forStaff && <ValueRow label="Client" value={recommendation.clientName} />}
+      <ValueRow label="Instrument" value={recommendation.instrument} />
+      {forStaff && recommendation.schemeCode !== null && (
+        <ValueRow label="Scheme code" value={recommendation.schemeCode} />
+      )}
+      {recommendation.session && <ValueRow label="Review session" value={sessionLabel(recommendation.session)} />}
+      <ValueRow label="Advisor" value={recommendation.advisorName} />
+    </Card>
+  );
+}
+
+export function Rationale({ recommendation, title }: Props & { title: string }): ReactElement {
+  return (
+    <Section title={title}>
+      {recommendation.rationale.split(/\n\s*\n/).map((paragraph, index) => (
+        <Text key={index} variant="prose" selectable style={styles.paragraph}>
+          {paragraph}
+        </Text>
+      ))}
+    </Section>
+  );
+}
+
+export function ReissueLinks({ recommendation, onOpen }: Props & { onOpen: (id: string) => void }): ReactElement {
+  const link = (id: string | null, text: string, label: string): ReactNode =>
+    id !== null && (
+      <Notice tone="info" icon={RotateCcw} action={{ label, onPress: () => onOpen(id) }}>
+        {text}
+      </Notice>
+    );
+  return (
+    <>
+      {link(recommendation.reissuedFromId, 'This replaces an earlier recommendation.', 'See earlier')}
+      {link(recommendation.reissuedAsId, 'This was reissued as a new recommendation.', 'See new')}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { paddingTop: space.md, paddingBottom: space.lg },
+  paragraph: { paddingHorizontal: 2 },
+});

@@ -1,0 +1,52 @@
+import type { newAccount, Team } from '@shared/contracts/users';
+import { formatCount } from '@shared/format';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { type Form, TextField } from '../forms';
+import { Chip, Row, Stack } from '../ui';
+
+type UserFormState = Form<z.input<typeof newAccount>, z.output<typeof newAccount>>;
+
+interface TeamFieldProps {
+  form: UserFormState;
+  name: 'teamEmail' | 'executionTeamEmail' | 'schedulingTeamEmail';
+  label: string;
+  teams: readonly Team[];
+}
+
+function hintFor(address: string, team: Team | undefined): string {
+  if (!address) return 'Members see the clients whose team has this address.';
+  if (!team) return 'No team has this address yet, so it starts a new one. Check the spelling.';
+  return team.members > 0 ? `This team has ${formatCount(team.members, 'member')}.` : 'This team has no members yet.';
+}
+
+/** A team's address, with the existing teams to tap: a mistyped one would leave a client's work unseen. */
+export function TeamField({ teams, ...field }: TeamFieldProps): ReactElement {
+  const { form, name, label } = field;
+  const address = (useWatch({ control: form.control, name }) ?? '').trim().toLowerCase();
+  const others = teams.filter(({ email }) => email !== address);
+  return (
+    <Stack gap="none">
+      <TextField
+        {...field}
+        kind="email"
+        autoComplete="off"
+        hint={hintFor(
+          address,
+          teams.find(({ email }) => email === address),
+        )}
+      />
+      <Row wrap style={{ rowGap: 0 }}>
+        {others.map(({ email }) => (
+          <Chip
+            key={email}
+            label={email}
+            aria-label={`Use ${email} as ${label.toLowerCase()}`}
+            onPress={() => form.setValue(name, email, { shouldDirty: true, shouldValidate: true })}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { usePreference } from '../store/hooks';
+
+/** Whether figures must be out of sight: the lock is on and the app switcher may be taking its picture. */
+export function useIsPrivacyCoverShown(): boolean {
+  const [isLockOn] = usePreference('biometricLock');
+  const [isAway, setIsAway] = useState(false);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => setIsAway(status !== 'active'));
+    return () => subscription.remove();
+  }, []);
+  return isLockOn && isAway;
+}

@@ -1,0 +1,28 @@
+/** The PDFs that this device keeps. They are in the cache folder, which no phone backs up to a cloud. */
+import { Directory, File, Paths } from 'expo-file-system';
+
+export interface PdfFile {
+  uri: string;
+  arrayBuffer: () => Promise<ArrayBuffer>;
+}
+
+const folder = (): Directory => new Directory(Paths.cache, 'reports');
+
+export async function findCachedPdf(name: string): Promise<PdfFile | undefined> {
+  const file = new File(folder(), name);
+  return file.exists ? file : undefined;
+}
+
+export async function cachePdf(name: string, bytes: ArrayBuffer): Promise<PdfFile> {
+  folder().create({ idempotent: true });
+  // Written under another name first, so that a crash or a full disk never leaves half a report.
+  const partial = new File(folder(), `${name}.part`);
+  partial.write(new Uint8Array(bytes));
+  partial.rename(name);
+  return new File(folder(), name);
+}
+
+export async function prunePdfCache(names: readonly string[]): Promise<void> {
+  if (!folder().exists) return;
+  for (const file of folder().list()) if (!names.includes(file.name)) file.delete();
+}

@@ -1,0 +1,16 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { prefetchRecommendations, usePendingRecommendationCount } from '../../api/recommendations';
+import { RecommendationScreen } from '../../screens/client/recommendations/RecommendationScreen';
+import { RecommendationsScreen } from '../../screens/client/recommendations/RecommendationsScreen';
+import { screen, tab } from '../../routing/define';
+
+export const recommendationsTab = tab({
+  label: 'Advice',
+  icon: Lightbulb,
+  screens: {
+    Recommendations: screen('advice', RecommendationsScreen),
+    Recommendation: screen('advice/:id', RecommendationScreen),
+  },
+  useBadge: usePendingRecommendationCount,
+  prefetch: prefetchRecommendations,
+});

@@ -1,0 +1,61 @@
+import { HOLDING_TYPE_LABELS, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
+import type { ReactElement } from 'react';
+import { useHoldings } from '../../../api/holdings';
+import { HoldingRow } from '../../../components/holdings/HoldingRow';
+import { HOLDING_LOOKS } from '../../../components/holdings/looks';
+import { RateNotices } from '../../../components/holdings/RateNotices';
+import { optionsOf } from '../../../components/forms';
+import { Card, ListScreen, Money, Segmented, Stack, Text } from '../../../components/ui';
+import { useNav } from '../../../routing';
+
+const WORDS: Record<HoldingType, { total: string; none: string }> = {
+  mutual_fund: { total: 'Value of your funds', none: 'No mutual funds' },
+  insurance: { total: 'Surrender value of your policies', none: 'No insurance policies' },
+  forex: { total: 'Your forex in rupees', none: 'No foreign currency' },
+  real_estate: { total: 'Value of your property', none: 'No real estate' },
+  liability: { total: 'What you owe', none: 'No liabilities' },
+};
+
+export function HoldingsScreen({ type: wanted }: { type?: string }): ReactElement {
+  const nav = useNav();
+  const holdings = useHoldings();
+  const type = HOLDING_TYPES.find((known) => known === wanted) ?? 'mutual_fund';
+  const shown = holdings.data?.items.filter((holding) => holding.type === type) ?? [];
+  const isValued = shown.some(({ currentValueInr }) => currentValueInr !== null);
+  const open = shown.filter(({ fund }) => !fund?.closed);
+
+  return (
+    <ListScreen
+      title="Assets"
+      query={holdings}
+      header={
+        <>
+          <Segmented
+            label="Type of asset"
+            options={optionsOf(HOLDING_TYPE_LABELS)}
+            value={type}
+            onChange={(picked) => nav.setParams({ type: picked })}
+          />
+          {isValued && (
+            <Card>
+              <Stack gap="xs">
+                <Text variant="label" color="muted">
+                  {WORDS[type].total}
+                </Text>
+                <Money variant="hero" amount={holdings.data?.totalsInr[type] ?? null} />
+              </Stack>
+            </Card>
+          )}
+          <RateNotices holdings={shown} />
+        </>
+      }
+      sections={() => [{ items: open }, { title: 'Closed funds', items: shown.filter(({ fund }) => fund?.closed) }]}
+      renderItem={(holding) => <HoldingRow holding={holding} onPress={() => nav.go('Holding', { id: holding.id })} />}
+      empty={{
+        icon: HOLDING_LOOKS[type].icon,
+        title: WORDS[type].none,
+        message: 'Your advisor keeps this list. If something is missing, let them know.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { type Recommendation, rejection } from '@shared/contracts/recommendations';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+import { useApproveRecommendation, useRejectRecommendation } from '../../../api/recommendations';
+import { FormSheet, TextField, useContractForm } from '../../../components/forms';
+import { Button, confirm, Row, Text, toast } from '../../../components/ui';
+import { useMoney } from '../../../hooks/useMoney';
+import { useIsOnline } from '../../../store/hooks';
+
+interface DecisionProps {
+  recommendation: Recommendation;
+  /** With the tab where the recommendation now is. */
+  onDecided: (tab: 'actions' | 'decided') => void;
+}
+
+function RejectSheet({ recommendation, onDecided, onClose }: DecisionProps & { onClose: () => void }): ReactElement {
+  const form = useContractForm(rejection, { reason: '' });
+  const reject = useRejectRecommendation();
+  async function submit({ reason }: { reason: string }): Promise<void> {
+    await reject({ params: { id: recommendation.id }, body: { reason, version: recommendation.version } });
+    toast('Rejected. Your advisor can see your reason.');
+    onDecided('decided');
+  }
+  return (
+    <FormSheet
+      destructive
+      title="Reject this recommendation?"
+      submitLabel="Reject"
+      form={form}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <Text color="muted">
+        This is final. Your reason helps your advisor to suggest something that suits you better.
+      </Text>
+      <TextField autoFocus form={form} name="reason" label="Reason" kind="multiline" />
+    </FormSheet>
+  );
+}
+
+export function DecisionBar({ recommendation, onDecided }: DecisionProps): ReactElement {
+  const { id, version, title, instrument, amountInr } = recommendation;
+  const { rupees } = useMoney();
+  const approve = useApproveRecommendation();
+  // As it read when Reject was pressed, so that words which change behind the sheet are not decided unseen.
+  const [rejecting, setRejecting] = useState<Recommendation>();
+
+  async function confirmAndApprove(): Promise<void> {
+    const what = amountInr === null ? instrument : `${rupees(amountInr)} · ${instrument}`;
+    const message = `${title}\n${what}\n\nWe will email your execution team to carry it out. This is final.`;
+    if (!(await confirm({ title: 'Approve this recommendation?', message, action: 'Approve' }))) return;
+    await approve({ params: { id }, body: { version } });
+    toast('Approved. We are emailing your execution team.');
+    onDecided('actions');
+  }
+
+  return (
+    <>
+      <Text variant="caption" color="muted" align="center">
+        {useIsOnline()
+          ? 'Decisions are final. You will be asked to confirm.'
+          : 'You can decide once you are back online.'}
+      </Text>
+      <Row>
+        <Button grow needsNetwork variant="secondary" label="Reject" onPress={() => setRejecting(recommendation)} />
+        <Button grow needsNetwork icon={Check} label="Approve" onPress={confirmAndApprove} />
+      </Row>
+      {rejecting && (
+        <RejectSheet recommendation={rejecting} onDecided={onDecided} onClose={() => setRejecting(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { PortfolioPerformance } from '@shared/contracts/portfolio';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactElement } from 'react';
+import { skip } from '../../../api/core';
+import { useComparison } from '../../../api/portfolio';
+import { useSips } from '../../../api/sips';
+import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
+import { netInvestedNote } from '../../../components/portfolio/metrics/returns';
+import { DoubtNotice } from '../../../components/portfolio/DoubtNotice';
+import { Footnote } from '../../../components/portfolio/Footnote';
+import { FundList } from '../../../components/portfolio/FundList';
+import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
+import { PerformanceCard } from '../../../components/portfolio/PerformanceCard';
+import { Questions } from '../../../components/portfolio/Questions';
+import { ReturnsSection } from '../../../components/portfolio/ReturnsSection';
+import { SipList } from '../../../components/portfolio/SipList';
+import { navDateText, StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
+import { Row, Screen, Text } from '../../../components/ui';
+import { useNav } from '../../../routing';
+import { frameOf } from './frame';
+import { type PortfolioView, usePortfolio, useView, type ViewParams } from './useView';
+
+export function PortfolioScreen(params: ViewParams): ReactElement {
+  const view = useView(params);
+  const query = usePortfolio(view);
+  const isOwn = params.clientId === undefined;
+  const navDate = isOwn && query.data && navDateText(query.data);
+  const right = (
+    <Row gap="none">
+      {Boolean(navDate) && (
+        <Text variant="caption" color="muted">
+          {navDate}
+        </Text>
+      )}
+      <HideAmountsButton />
+    </Row>
+  );
+  const message = params.asOf
+    ? 'No fund had been bought by this day.'
+    : isOwn
+      ? 'Your funds will show here once your advisor adds them.'
+      : 'Add a fund or import a statement, and it will show here.';
+
+  return (
+    <Screen
+      {...frameOf(view)}
+      title="Portfolio"
+      right={right}
+      query={query}
+      empty={({ funds }) => funds.length === 0 && { icon: TrendingUp, title: 'No mutual funds yet', message }}
+    >
+      {(performance) => <Portfolio performance={performance} view={view} />}
+    </Screen>
+  );
+}
+
+function Portfolio({ performance, view }: { performance: PortfolioPerformance; view: PortfolioView }): ReactElement {
+  const { scope, range, setRange, openFund } = view;
+  const nav = useNav();
+  const hasColumns = useHasColumns();
+  const isPast = scope.asOf !== undefined;
+  // A SIP has no history, so an earlier day shows none.
+  const sips = useSips(isPast ? skip : { query: { clientId: scope.clientId } }).data;
+  const comparison = useComparison({ query: { ...scope, range: performance.range } }).data;
+
+  const funds = <FundList funds={performance.funds} onOpen={openFund} />;
+  return (
+    <Columns
+      main={
+        <>
+          <PerformanceCard
+            performance={performance}
+            onRange={setRange}
+            isPast={isPast}
+            showsNavDate={scope.clientId !== undefined}
+          />
+          {performance.funds.map(({ id, name, valueInDoubt }) => valueInDoubt && <DoubtNotice key={id} name={name} />)}
+          <StaleNavNotice funds={performance.funds} />
+          {hasColumns && funds}
+        </>
+      }
+      side={
+        <>
+          <ReturnsSection figures={performance} />
+          {!hasColumns && funds}
+          <Questions
+            performance={performance}
+            comparison={comparison}
+            onOpen={(name) => nav.go(name, { ...scope, range })}
+          />
+          {sips && <SipList sips={sips} onOpenFund={openFund} />}
+          <Footnote>{netInvestedNote(performance)}</Footnote>
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import type { AuditEntry } from '@shared/contracts/audit';
+import { formatDate, formatDateTime, formatNav, formatUnits } from '@shared/format';
+
+const RECORDS: Record<string, string> = {
+  holdings: 'Holding',
+  fund_transactions: 'Transaction',
+  holding_navs: 'NAV point',
+  sips: 'SIP',
+  statement_imports: 'Statement import',
+  recommendations: 'Recommendation',
+  scheme_navs: 'NAVs',
+  fx_rates: 'FX rate',
+};
+const OPERATIONS = { insert: 'added', update: 'changed', delete: 'deleted' } as const;
+
+/** What tells an added or deleted record from its neighbours. */
+const KEY_COLUMNS = [
+  'date',
+  'kind',
+  'units',
+  'nav',
+  'amount_inr',
+  'current_value_inr',
+  'foreign_amount',
+  'per_usd',
+  'frequency',
+  'navs',
+  'first_date',
+  'last_date',
+];
+/** Links between rows, which mean nothing to a reader. */
+const LINK_COLUMNS = /(^id|_ids?|^seq)$/;
+
+function labelOf(column: string): string {
+  const words = column
+    .replace(/_inr$/, '')
+    .replaceAll('_', ' ')
+    .replace(/\b(nav|usd)/, (short) => short.toUpperCase());
+  return column === 'meta' ? 'Details' : words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+interface Wording {
+  rupees: (amount: string) => string;
+  holdingName: (id: unknown) => string | undefined;
+}
+
+function valueOf(column: string, value: unknown, { rupees }: Wording): string {
+  if (value === null || value === undefined) return 'none';
+  if (typeof value === 'object')
+    return (
+      Object.values(value)
+        .map((part: unknown) => (part && typeof part === 'object' ? Object.values(part).join(' ') : part))
+        .join(', ') || 'none'
+    );
+  const text = String(value);
+  if (column.endsWith('_inr')) return rupees(text);
+  if (column.endsWith('_at')) return formatDateTime(text);
+  if (/(date|_on)$/.test(column)) return formatDate(text);
+  if (column === 'units') return formatUnits(text);
+  if (column === 'nav') return formatNav(text);
+  return column.endsWith('status') ? text.replaceAll('_', ' ') : text;
+}
+
+/** A corrected NAV names its scheme, and a batch of new ones its lowest and highest code. */
+function schemesOf({ scheme_code, first_scheme_code, last_scheme_code }: Record<string, unknown>): string {
+  const codes = [...new Set([scheme_code, first_scheme_code, last_scheme_code])].filter(Boolean);
+  return codes.length === 0 ? '' : `${codes.length > 1 ? 'Schemes' : 'Scheme'} ${codes.join(' to ')}`;
+}
+
+/** An entry as a title, what it is about, and its figures or each thing that changed. */
+export function describeAuditRecord(auditRecord: AuditEntry, wording: Wording): { title: string; lines: string[] } {
+  const { record, operation, before, after } = auditRecord;
+  const row = after ?? before ?? {};
+  const shown = (column: string, from = row): string => valueOf(column, from[column], wording);
+  const columns = Object.keys(row).filter((column) => !LINK_COLUMNS.test(column));
+  const subject =
+    row.name ?? row.title ?? row.file_name ?? row.currency ?? wording.holdingName(row.holding_id) ?? schemesOf(row);
+
+  const changed = before && after && columns.filter((column) => shown(column, before) !== shown(column));
+  const figures = KEY_COLUMNS.filter((column) => row[column] != null && !changed?.includes(column))
+    .map((column) => `${labelOf(column)} ${shown(column)}`)
+    .join(' · ');
+  const changes = changed?.map((column) => `${labelOf(column)}: ${shown(column, before!)} → ${shown(column)}`) ?? [];
+  return {
+    title: `${RECORDS[record] ?? labelOf(record)} ${OPERATIONS[operation]}`,
+    lines: [String(subject), figures, ...changes].filter(Boolean),
+  };
+}

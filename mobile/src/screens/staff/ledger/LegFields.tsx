@@ -1,0 +1,70 @@
+import type { FigureNeeds } from '@shared/contracts/entries';
+import type { Holding } from '@shared/contracts/holdings';
+import type { ReactElement } from 'react';
+import { useNavOn } from '../../../api/navs';
+import { TextField } from '../../../components/forms';
+import { TradeFields } from '../../../components/ledger/TradeFields';
+import { useMoney } from '../../../hooks/useMoney';
+import type { LedgerEventForm } from './eventValues';
+
+const NAMES = {
+  own: { units: 'units', nav: 'nav', amount: 'amountInr' },
+  other: { units: 'otherUnits', nav: 'otherNav', amount: 'otherAmountInr' },
+} as const;
+
+interface LegFieldsProps {
+  form: LedgerEventForm;
+  needs: FigureNeeds;
+  leg: keyof typeof NAMES;
+  fund: Holding;
+  date: string;
+  labelEnding?: string;
+  /** Whether to offer all the units that the fund holds. */
+  offersUnits?: boolean;
+}
+
+/** The figures of one of an event's two rows. */
+export function LegFields({ form, needs, leg, fund, date, labelEnding, offersUnits }: LegFieldsProps): ReactElement {
+  const money = useMoney();
+  const names = NAMES[leg];
+  const isTrade = needs[names.nav] === 'needed';
+  const knownNav = useNavOn(isTrade ? fund.schemeCode : null, date);
+  const held = offersUnits && fund.fund && Number(fund.fund.units) > 0 ? fund.fund.units : null;
+
+  if (isTrade) {
+    return <TradeFields form={form} names={names} labelEnding={labelEnding} knownNav={knownNav} unitsHeld={held} />;
+  }
+  const label = (words: string): string => [words, labelEnding].filter(Boolean).join(' ');
+  const isCost = needs[names.amount] === 'cost';
+  return (
+    <>
+      {needs[names.units] && (
+        <TextField
+          form={form}
+          name={names.units}
+          label={label('Units')}
+          kind="decimal"
+          hint={held ? `The fund holds ${money.units(held)} now.` : undefined}
+        />
+      )}
+      {needs[names.nav] && (
+        <TextField
+          form={form}
+          name={names.nav}
+          label={label('NAV')}
+          kind="decimal"
+          hint="On the day, if you know it."
+        />
+      )}
+      {needs[names.amount] && (
+        <TextField
+          form={form}
+          name={names.amount}
+          label={isCost ? 'Cost' : 'Amount'}
+          kind="amount"
+          hint={isCost ? 'What was first paid for these units. Gains are measured from it.' : undefined}
+        />
+      )}
+    </>
+  );
+}

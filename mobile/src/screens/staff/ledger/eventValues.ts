@@ -1,0 +1,56 @@
+import { type checkedEntry, type Figure, figureNeeds, OTHER_SIDE } from '@shared/contracts/entries';
+import type { Entry } from '@shared/contracts/ledger';
+import type { DueInstalment } from '@shared/contracts/sips';
+import { today } from '@shared/dates';
+import { groupDigits } from '@shared/format';
+import type { z } from 'zod';
+import type { Form } from '../../../components/forms';
+
+type LedgerEventValues = z.input<typeof checkedEntry>;
+export type LedgerEventForm = Form<LedgerEventValues, z.output<typeof checkedEntry>>;
+
+const NUMBER_FIELDS: Figure[] = ['units', 'nav', 'amountInr', 'otherUnits', 'otherNav', 'otherAmountInr'];
+
+export const blankEventValues = (): LedgerEventValues => ({
+  ...Object.fromEntries(NUMBER_FIELDS.map((field) => [field, ''])),
+  event: 'purchase',
+  date: today(),
+  reversedOn: '',
+  otherHoldingId: '',
+  otherDate: '',
+});
+
+export const instalmentToEventValues = ({ date, amountInr, allotment }: DueInstalment): LedgerEventValues => ({
+  ...blankEventValues(),
+  event: 'sip',
+  date,
+  amountInr,
+  ...allotment,
+});
+
+export function toEventValues(ledgerEvent: Entry): LedgerEventValues {
+  const needs = figureNeeds(ledgerEvent);
+  const shown = NUMBER_FIELDS.filter(
+    (field) => needs[field] === 'cost' || (needs[field] && Number(ledgerEvent[field]) > 0),
+  );
+  return {
+    ...blankEventValues(),
+    ...Object.fromEntries(shown.map((field) => [field, groupDigits(ledgerEvent[field] ?? '')])),
+    event: ledgerEvent.event,
+    date: ledgerEvent.date,
+    reversedOn: ledgerEvent.reversedOn ?? '',
+    otherHoldingId: ledgerEvent.otherHoldingId ?? '',
+    otherDate: ledgerEvent.otherDate === ledgerEvent.date ? '' : (ledgerEvent.otherDate ?? ''),
+  };
+}
+
+/** Empties the fields that are no longer on screen, where a slip could not be corrected. */
+export function clearUnusedFields(form: LedgerEventForm): void {
+  const { event } = form.getValues();
+  if (!OTHER_SIDE[event]) form.setValue('otherHoldingId', '', { shouldDirty: true });
+  const otherHoldingId = form.getValues('otherHoldingId');
+  if (!otherHoldingId) form.setValue('otherDate', '', { shouldDirty: true });
+  const needs = figureNeeds({ event, otherHoldingId });
+  for (const field of NUMBER_FIELDS) if (!needs[field]) form.setValue(field, '', { shouldDirty: true });
+  form.clearErrors();
+}

@@ -1,0 +1,109 @@
+import { type Account, type NewAccount, newAccount } from '@shared/contracts/users';
+import { isTeamRole, type Role, ROLE_LABELS, STAFF_ROLES, type TeamRole } from '@shared/roles';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useCreateUser, useMailStatus, useStaff, useTeams, useUpdateUser } from '../../../api/users';
+import { useArticleTags } from '../../../api/articles';
+import { TeamField } from '../../../components/users/TeamField';
+import { ChipsField, FormScreen, PickerField, TagsField, TextField, useContractForm } from '../../../components/forms';
+import { toast } from '../../../components/ui';
+import { DisableButton } from './DisableButton';
+
+const ROLE_OPTIONS = STAFF_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
+
+/** Where there is only one to choose, it is chosen. */
+const soleOf = <T,>(choices: readonly T[]): T | undefined => (choices.length === 1 ? choices[0] : undefined);
+
+interface UserFormProps {
+  title: string;
+  role: Role;
+  user?: Account;
+}
+
+export function UserForm({ title, role: startingRole, user }: UserFormProps): ReactElement {
+  const create = useCreateUser();
+  const update = useUpdateUser();
+  const tagsInUse = useArticleTags().data?.items;
+  const staff = useStaff();
+  const canEmail = useMailStatus().data?.hasServer ?? true;
+  const advisors = staff.data?.items.filter(({ role, disabled }) => role === 'advisor' && !disabled) ?? [];
+  const teams = useTeams().data?.items ?? [];
+  const teamsOf = (kind: TeamRole): typeof teams => teams.filter((team) => team.role === kind);
+
+  const form = useContractForm(newAccount, {
+    role: startingRole,
+    name: user?.name ?? '',
+    email: user?.email ?? '',
+    phone: user?.phone ?? '',
+    password: '',
+    ...(startingRole === 'client'
+      ? {
+          advisorId: user?.advisorId ?? soleOf(advisors)?.id ?? '',
+          executionTeamEmail: user?.executionTeamEmail ?? soleOf(teamsOf('execution'))?.email ?? '',
+          schedulingTeamEmail: user?.schedulingTeamEmail ?? soleOf(teamsOf('scheduling'))?.email ?? '',
+          interests: user?.interests ?? [],
+        }
+      : { teamEmail: user?.teamEmail ?? '' }),
+  });
+  const role = useWatch({ control: form.control, name: 'role' });
+
+  function changeRole(next: Role): void {
+    if (next === role) return;
+    const teamEmail = next === user?.role ? user.teamEmail : isTeamRole(next) && soleOf(teamsOf(next))?.email;
+    form.setValue('teamEmail', teamEmail || '', { shouldDirty: true });
+  }
+
+  async function save(body: NewAccount): Promise<void> {
+    const saved = await (user ? update({ params: { id: user.id }, body }) : create({ body }));
+    const isInvited = canEmail && !saved.hasPassword && !saved.disabled && saved.email !== user?.email;
+    toast(isInvited ? `Saved. An invitation is on its way to ${saved.email}` : 'Account saved');
+  }
+
+  return (
+    <FormScreen title={title} form={form} submitLabel={user ? 'Save' : 'Create account'} onSubmit={save}>
+      {role !== 'client' && (
+        <ChipsField form={form} name="role" label="Role" options={ROLE_OPTIONS} onPick={changeRole} />
+      )}
+      <TextField form={form} name="name" label="Name" autoComplete="off" autoCapitalize="words" />
+      <TextField form={form} name="email" label="Email" kind="email" autoComplete="off" />
+      <TextField form={form} name="phone" label="Phone (optional)" kind="phone" autoComplete="off" />
+      {isTeamRole(role) && <TeamField form={form} name="teamEmail" label="Team email" teams={teamsOf(role)} />}
+      {role === 'client' && (
+        <>
+          <PickerField
+            form={form}
+            name="advisorId"
+            label="Advisor"
+            options={advisors.map(({ id, name, email }) => ({ value: id, label: name, detail: email }))}
+            valueLabel={user?.advisorName}
+            isLoading={!staff.data && staff.isFetching}
+            hint={staff.data && advisors.length === 0 ? 'Add an advisor in the Directory first.' : undefined}
+          />
+          <TeamField form={form} name="executionTeamEmail" label="Execution team email" teams={teamsOf('execution')} />
+          <TeamField
+            form={form}
+            name="schedulingTeamEmail"
+            label="Scheduling team email"
+            teams={teamsOf('scheduling')}
+          />
+          <TagsField form={form} name="interests" label="Interests (optional)" suggestions={tagsInUse} />
+        </>
+      )}
+      <TextField
+        form={form}
+        name="password"
+        kind="password"
+        autoComplete="new-password"
+        label={user ? 'New password (optional)' : 'First password (optional)'}
+        hint={
+          user
+            ? 'A new password or email signs them out everywhere.'
+            : canEmail
+              ? 'Leave it blank to email an invitation instead.'
+              : 'No mail server is set, so they can sign in only with a password that you give them.'
+        }
+      />
+      {user && <DisableButton user={user} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+/** Where the session is kept between launches: on a phone, the keychain or keystore. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import type { SignIn } from './auth';
+
+// Devices already hold a sign-in under this key, so changing it would sign everyone out.
+const KEY = 'session';
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+/** The iOS keychain outlives the app, and the lock's setting doesn't. This mark goes when the app is deleted. */
+const SAME_INSTALLATION = 'hasSignedIn';
+
+export async function readSignIn(): Promise<SignIn | null> {
+  try {
+    if (await AsyncStorage.getItem(SAME_INSTALLATION)) {
+      return JSON.parse((await SecureStore.getItemAsync(KEY, OPTIONS)) ?? 'null');
+    }
+    await writeSignIn(null);
+    return null;
+  } catch {
+    // A keystore that was reset can't decrypt what it wrote, and signing in again is the only way on.
+    return null;
+  }
+}
+
+async function storeSignIn(signIn: SignIn | null): Promise<void> {
+  if (!signIn) return SecureStore.deleteItemAsync(KEY, OPTIONS);
+  await SecureStore.setItemAsync(KEY, JSON.stringify(signIn), OPTIONS);
+  await AsyncStorage.setItem(SAME_INSTALLATION, 'true');
+}
+
+let lastWrite = Promise.resolve();
+
+/** Writes take turns, so that a slow renewal can't land after the sign-out that followed it. */
+export function writeSignIn(signIn: SignIn | null): Promise<void> {
+  lastWrite = lastWrite.catch(() => undefined).then(() => storeSignIn(signIn));
+  return lastWrite;
+}
+
+/** A phone runs one copy of the app, so nothing else changes the session or competes for it. */
+export const IS_SIGN_IN_SHARED: boolean = false;
+
+export const watchSignIn =
+  (_onChange: (signIn: SignIn | null) => void): (() => void) =>
+  () =>
+    undefined;
+
+export const withSignInLock = <T>(work: () => Promise<T>): Promise<T> => work();
