@@ -22,7 +22,7 @@ export async function cachePdf(name: string, bytes: ArrayBuffer): Promise<PdfFil
   return new File(folder(), name);
 }
 
-export async function prunePdfCache(names: readonly string[]): Promise<void> {
+export async function prunePdfCache(namesToKeep: readonly string[]): Promise<void> {
   if (!folder().exists) return;
-  for (const file of folder().list()) if (!names.includes(file.name)) file.delete();
+  for (const file of folder().list()) if (!namesToKeep.includes(file.name)) file.delete();
 }
