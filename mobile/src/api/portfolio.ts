@@ -20,8 +20,8 @@ export const useBenchmarkSetting = query(portfolioRoutes.benchmarkSetting);
 export const useSetBenchmark = mutation(portfolioRoutes.setBenchmark);
 
 /**
- * Loads all four ranges and gives the chosen one, so that switching never waits. Offline, a range that was never
- * saved gives way to one that was.
+ * Loads all four ranges and gives the chosen one, so that switching never waits. Offline, it falls back to
+ * any cached range.
  */
 export function useEveryRange<T>(chosen: Range, useRange: (range: Range) => Query<T>): Query<T> {
   const queries = { '1M': useRange('1M'), '6M': useRange('6M'), '1Y': useRange('1Y'), All: useRange('All') };
@@ -30,11 +30,11 @@ export function useEveryRange<T>(chosen: Range, useRange: (range: Range) => Quer
   return { ...shown, refetch: () => Promise.all(all.map(({ refetch }) => refetch())) };
 }
 
-// The device keeps under 2 MB of answers, so a large portfolio saves less of each fund.
+// The device keeps under 2 MB of responses, so a large portfolio saves less of each fund.
 const MAX_FUNDS_IN_EVERY_RANGE = 12;
 const MAX_PREFETCHED_FUNDS = 50;
 
-/** A fund whose saved answer agrees with the portfolio's on these is not fetched ahead again. Its screen reloads it. */
+/** A cached fund is prefetched again only if one of these fields differs from the portfolio's copy. */
 const CHANGE_FIELDS = ['name', 'navDate', 'nav', 'units', 'totalInvestedInr', 'totalGainInr'] as const;
 
 export const prefetchPortfolio: Prefetch = async (load) => {

@@ -5,13 +5,13 @@ function withdrawRetry(retry: unknown): void {
   if (retry && currentToast.get()?.retry === retry) currentToast.set(null);
 }
 
-/** Runs what a tap starts. While it is under way, further taps are ignored; if it fails, a toast says why. */
+/** Wraps a press handler. Further taps are ignored while it runs, and a failure becomes a toast with Retry. */
 export function useAsyncPress<Args extends unknown[]>(
   action: ((...args: Args) => unknown) | undefined,
 ): [run: (...args: Args) => void, isBusy: boolean] {
   const [isBusy, setIsBusy] = useState(false);
   const isRunning = useRef(false);
-  // A Retry that outlived a second try, or its own screen, would do the thing twice.
+  // Retry is withdrawn on the next try and on unmount, or it could run the handler twice.
   const offeredRetry = useRef<() => void>(undefined);
   useEffect(() => () => withdrawRetry(offeredRetry.current), []);
 

@@ -15,7 +15,7 @@ export function useFieldInView(scroller: RefObject<ScrollView | null>): void {
       view.measureInWindow((_x, viewTop, _width, viewHeight) =>
         field.measureInWindow((_x, fieldTop, _width, fieldHeight) => {
           if (fieldTop + fieldHeight + MARGIN <= viewTop + viewHeight) return;
-          // Measured without the scrolling so far. It has no answer for a field that is somewhere else.
+          // The position ignores the scroll offset. Measuring fails for a field outside this scroll view.
           field.measureLayout(view, (_x, y) =>
             scroller.current?.scrollTo({ y: y + fieldHeight + MARGIN - viewHeight }),
           );

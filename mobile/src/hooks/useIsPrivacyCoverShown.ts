@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { usePreference } from '../store/hooks';
 
-/** Whether figures must be out of sight: the lock is on and the app switcher may be taking its picture. */
+/** Whether to cover the screen: the lock is on and the app switcher may be taking a screenshot. */
 export function useIsPrivacyCoverShown(): boolean {
   const [isLockOn] = usePreference('biometricLock');
   const [isAway, setIsAway] = useState(false);

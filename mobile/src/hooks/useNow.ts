@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const TICK_MS = 30_000;
 
-/** The time, near enough for what a screen shows or hides as it passes. */
+/** The current time, refreshed on a timer, for controls that appear or go as time passes. */
 export function useNow(): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {

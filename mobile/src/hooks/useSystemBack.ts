@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's Back for as long as there is a `go`. */
+/** Handles Android's Back button with `go`, while `go` is given. */
 export function useSystemBack(go: (() => void) | false | undefined): void {
   const isWanted = Boolean(go) && Platform.OS === 'android';
   const onBack = useEffectEvent(() => go && go());

@@ -1,10 +1,10 @@
-/** Why a request failed, as plain data that the store can hold. `status` is 0 where no answer came. */
+/** Why a request failed, as plain data that the store can hold. `status` is 0 where no response came. */
 export interface Failure {
   status: number;
   message: string;
   /** On a 422, what is wrong with each field. */
   fields?: Record<string, string>;
-  /** The server's whole answer, for refusals that carry more than a message. */
+  /** The server's whole response, for refusals that carry more than a message. */
   body?: unknown;
 }
 
@@ -34,7 +34,7 @@ export function failureOf(error: unknown): Failure {
 /** Whether the same request might work if it is sent again. */
 export const isTransient = ({ status }: Failure): boolean => status === 0 || status >= 500;
 
-/** The server's refusal, for a screen to show. A failure that might pass is thrown on, to become a toast with Retry. */
+/** The server's rejection, for a screen to show. A transient failure is rethrown, to become a toast with Retry. */
 export function refusalOf(error: unknown): Failure {
   const failure = failureOf(error);
   if (isTransient(failure)) throw error;

@@ -10,7 +10,7 @@ export interface Query<T> {
   refetch: () => Promise<unknown>;
 }
 
-/** A list that may come in pages: `data` is the first page's answer with the items of every page so far. */
+/** A list that may come in pages: `data` is the first page's response with the items of every page so far. */
 export interface ListQuery<T> extends Query<T> {
   loadMore?: () => void;
   hasMore?: boolean;

@@ -8,7 +8,7 @@ const PATIENCE_MS = 15_000;
 const WHILE_ONLINE_MS = 60_000;
 const WHILE_OFFLINE_MS = 3000;
 
-/** Any answer counts: a server that says it has a problem is an error to retry, not a lost network. */
+/** Any response counts: a server that says it has a problem is an error to retry, not a lost network. */
 const isServerReachable = (): Promise<boolean> =>
   axios.get(`${serverOrigin()}/api${systemRoutes.health.path}`, { timeout: PATIENCE_MS, validateStatus: null }).then(
     () => true,
@@ -35,7 +35,7 @@ export function watchReachability(report: (isReachable: boolean) => void): () =>
     report(isReachable);
   });
 
-  // In Chromium netinfo hears only of a changed connection, which going offline not always is.
+  // In Chromium netinfo listens only for a change of connection, which doesn't always fire on going offline.
   const browserEvents = Platform.OS === 'web' ? ['online', 'offline'] : [];
   browserEvents.forEach((event) => window.addEventListener(event, recheckReachability));
 

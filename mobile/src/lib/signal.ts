@@ -6,7 +6,7 @@ interface Signal<T> {
   subscribe: (listener: () => void) => () => void;
 }
 
-/** Passing UI state that holds callbacks, and so has no place in the Redux store. */
+/** An observable value, for short-lived UI state that holds callbacks and so can't go in the Redux store. */
 export function createSignal<T>(initial: T): Signal<T> {
   let current = initial;
   const listeners = new Set<() => void>();

@@ -1,6 +1,6 @@
 const wipers = new Set<() => unknown>();
 
-/** Registers, as a module loads, how to erase what it keeps on the device for the signed-in user. */
+/** Registers a function that erases a module's data from the device at sign-out. Call it as the module loads. */
 export function onWipe(wipe: () => unknown): void {
   wipers.add(wipe);
 }

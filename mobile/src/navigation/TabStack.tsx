@@ -14,7 +14,7 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 // On the web a tab that is out of view stays in the page, where the keyboard would still reach it.
 const OUT_OF_VIEW = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
-/** Two visits are the same screen if the params in their path are the same. */
+/** Two routes are the same screen if the params in their path are the same. */
 const identityOf = (path: string, params: object = {}): string =>
   path.replace(/:(\w+)/g, (_, name: string) => String((params as Record<string, string>)[name]));
 

@@ -14,7 +14,7 @@ const unserialized = { serialize: false, deserialize: false };
 
 const reducer = combineReducers({
   ...reducers,
-  // The cache takes the saved answers in by itself, so nothing is merged over it.
+  // RTK Query rehydrates itself in `extractRehydrationInfo`, so redux-persist must not merge over it.
   cache: persistReducer(
     {
       ...PERSIST_OPTIONS,

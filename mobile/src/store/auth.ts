@@ -13,7 +13,7 @@ export interface SignIn {
 
 export interface AuthState {
   signIn: SignIn | null;
-  /** The server ended the last session, rather than the user. */
+  /** The server ended the last sign-in, rather than the user. */
   hasExpired: boolean;
   /** The user came in by a code and is being asked for a password. */
   isChoosingPassword: boolean;

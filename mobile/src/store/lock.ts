@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { signedIn } from './auth';
 
-/** Whether the owner has shown who they are since the app was launched or last left alone. */
+/** Whether the user has unlocked the app since it was launched or the lock last timed out. */
 export const lock = createSlice({
   name: 'lock',
   initialState: { isUnlocked: false },

@@ -1,4 +1,4 @@
-/** Where the session is kept between launches: on a phone, the keychain or keystore. */
+/** Where the sign-in is kept between launches: on a phone, the keychain or keystore. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import type { SignIn } from './auth';
@@ -6,7 +6,7 @@ import type { SignIn } from './auth';
 // Devices already hold a sign-in under this key, so changing it would sign everyone out.
 const KEY = 'session';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
-/** The iOS keychain outlives the app, and the lock's setting doesn't. This mark goes when the app is deleted. */
+/** The iOS keychain survives an uninstall but the lock setting doesn't, so a sign-in counts only with this flag. */
 const SAME_INSTALLATION = 'hasSignedIn';
 
 export async function readSignIn(): Promise<SignIn | null> {
@@ -30,13 +30,13 @@ async function storeSignIn(signIn: SignIn | null): Promise<void> {
 
 let lastWrite = Promise.resolve();
 
-/** Writes take turns, so that a slow renewal can't land after the sign-out that followed it. */
+/** Writes are queued, so that a slow renewal can't land after the sign-out that followed it. */
 export function writeSignIn(signIn: SignIn | null): Promise<void> {
   lastWrite = lastWrite.catch(() => undefined).then(() => storeSignIn(signIn));
   return lastWrite;
 }
 
-/** A phone runs one copy of the app, so nothing else changes the session or competes for it. */
+/** A phone runs one copy of the app, so nothing else changes the sign-in or competes for it. */
 export const IS_SIGN_IN_SHARED: boolean = false;
 
 export const watchSignIn =

@@ -1,4 +1,4 @@
-/** Where the session is kept between visits. Every tab of the browser shares it. */
+/** Where the sign-in is kept between visits. Every tab of the browser shares it. */
 import type { SignIn } from './auth';
 
 // Devices already hold a sign-in under this key, so changing it would sign everyone out.

@@ -17,13 +17,13 @@ type Tag = (typeof TAGS)[number];
 const tagOf = (url: string): Tag => (/^\/api\/(portfolio|funds)\//.test(url) ? 'Portfolio' : 'Records');
 
 /**
- * What a write makes out of date: answers in use are reloaded and the rest dropped. A write by staff can change
- * anything. A client's can't change their funds' figures, which are most of the cache.
+ * What a write makes out of date: responses in use are reloaded and the rest dropped. A write by staff can change
+ * anything. A client's write can't change their portfolio, which is most of the cache.
  */
 export const tagsChangedBy = (role: Role | undefined, url: string): Tag[] =>
   role === 'client' ? ['Records', tagOf(url)] : [...TAGS];
 
-/** An answer's place in the cache. With the owner in it, one user's answer can never be read as another's. */
+/** A response's place in the cache. With the owner in it, one user's response can never be read as another's. */
 export interface CacheKey {
   owner: string;
   url: string;
@@ -45,7 +45,7 @@ function readSavedResponses(action: UnknownAction): object | undefined {
   const { queries = {} } = (action.payload ?? {}) as { queries?: Record<string, { originalArgs: CacheKey }> };
   const tagged = Object.entries(queries).map(([key, { originalArgs }]) => ({ key, type: tagOf(originalArgs.url) }));
   const keysWith = (tag: Tag): string[] => tagged.filter(({ type }) => type === tag).map(({ key }) => key);
-  // RTK Query's own index of tags, which it expects to find beside the answers.
+  // RTK Query's own index of tags, which it expects to find beside the responses.
   const provided = {
     tags: Object.fromEntries(TAGS.map((tag) => [tag, { __internal_without_id: keysWith(tag) }])),
     keys: Object.fromEntries(tagged.map(({ key, type }) => [key, [{ type }]])),

@@ -1,7 +1,7 @@
 /** JSON with its lists of like records turned into columns, which takes a chart's points to a third of their size. */
 
 type Fields = Record<string, unknown>;
-/** Its cells, or their texts joined by commas. There, an empty text repeats the one before. */
+/** An array of cells, or strings joined by commas, in which an empty string repeats the previous one. */
 type Column = unknown[] | string;
 
 const COLUMNS = '$columns';

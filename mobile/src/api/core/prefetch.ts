@@ -18,7 +18,7 @@ interface Loaders {
 /** Loads what a screen will ask for, so that it opens at once and offline. The request must equal the screen's. */
 export type Prefetch = (
   load: Loaders & {
-    /** These give the cache's answer, however old, and ask the server only where there is none. */
+    /** These return the cached response, however old, and fetch only if there is none. */
     ifMissing: Loaders;
     file: (url: string) => Promise<ArrayBuffer>;
   },
@@ -26,7 +26,7 @@ export type Prefetch = (
 
 /** Lets the first screen's own requests go first. */
 const HEAD_START_MS = 300;
-/** An answer newer than this many seconds is left alone; its screen reloads it on opening anyway. */
+/** A response newer than this many seconds is left alone; its screen reloads it on opening anyway. */
 const RECENT_SECONDS = 30;
 
 /** Runs each plan after sign-in, and again on returning to the network or the foreground. */
@@ -37,7 +37,7 @@ export function usePrefetch(plans: readonly Prefetch[]): void {
   const wakeUps = useAppSelector((state) => state.connection.wakeUps);
 
   useEffect(() => {
-    // Staying subscribed makes a write reload these answers, where it would otherwise drop them.
+    // Staying subscribed makes a write reload these responses, where it would otherwise drop them.
     const subscriptions: { unsubscribe: () => void }[] = [];
     const hold = <T extends { unsubscribe: () => void }>(started: T): T => (subscriptions.push(started), started);
     let isCancelled = false;

@@ -12,7 +12,7 @@ import { type RequestParts, urlOf } from './http';
 export const skip: typeof skipToken = skipToken;
 
 interface ReadOptions {
-  /** Shows the previous request's answer until this one's arrives, as a search does. */
+  /** Shows the previous request's response until this one's arrives, as a search does. */
   keepPrevious?: boolean;
   /** Reloads this often while the screen is in view. */
   pollMs?: number;

@@ -1,4 +1,4 @@
-/** Which of the cache's answers are kept on the device. */
+/** Which of the cache's responses are kept on the device. */
 import type { Storage } from 'redux-persist';
 import { type Failure, isGoneOrForbidden } from '../../lib/errors';
 import { pack, unpack } from './packing';
@@ -15,7 +15,7 @@ export type CacheItems = Record<string, CacheItem>;
 // Android's AsyncStorage can't read back a value over 2 MB.
 export const SAVED_CACHE_BYTES = 1_800_000;
 const ITEM_OVERHEAD_BYTES = 300;
-/** How far a saved answer's time may lag, where a reload brought the same answer. */
+/** An unchanged response is saved again only once its saved timestamp is this far behind. */
 const TIME_SLACK_MS = 60_000;
 
 const storedForms = new WeakMap<object, { packed: unknown; bytes: number }>();
@@ -35,7 +35,7 @@ const isForOneRecord = ({ originalArgs }: CacheItem): number => Number(RECORD_ID
 const comparePriority = (a: CacheItem, b: CacheItem): number =>
   isForOneRecord(a) - isForOneRecord(b) || (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0);
 
-/** The answers most worth keeping that fit, each as it last arrived, whatever has failed since. */
+/** The items to save, by priority until the size limit. Each keeps its last good response if a reload failed. */
 export function selectItemsToSave(items: CacheItems): CacheItems {
   const ranked = Object.entries(items).sort(([, a], [, b]) => comparePriority(a, b));
   const saved: CacheItems = {};
@@ -59,7 +59,7 @@ const areAsSaved = (items: CacheItems, saved: CacheItems): boolean =>
   Object.entries(items).every(([key, item]) => isAsSaved(item, saved[key]));
 
 /**
- * Takes the cache's state from redux-persist unserialized. Most reloads change no answer, and those are not written:
+ * Takes the cache's state from redux-persist unserialized. Most reloads change no response, and those are not written:
  * a large portfolio's would hold up several frames.
  */
 export function cacheStorage(device: Storage): Storage {

@@ -21,7 +21,7 @@ export function createSignIn({ expiresIn, ...response }: SignedIn, id: string = 
   return { id, ...response, renewAt: Date.now() + expiresIn * 1000 * RENEW_AFTER };
 }
 
-/** The current session, which must still be the sign-in `id` where one is given. */
+/** The current sign-in. Throws a 401 if there is none, or if it is no longer the one with this `id`. */
 function requireSignIn(store: AuthStore, id?: string): SignIn {
   const signIn = getSignIn(store);
   if (!signIn || (id && signIn.id !== id)) throw new ApiError({ status: 401, message: 'Sign in again.' });
@@ -33,7 +33,7 @@ export async function endSignIn(store: AuthStore, { hasExpired }: { hasExpired: 
   await writeSignIn(null);
 }
 
-/** Follows what another browser tab did to the stored session. */
+/** Follows what another browser tab did to the stored sign-in. */
 export function adoptSignIn(store: AuthStore, stored: SignIn | null): void {
   if (!stored) store.dispatch(signedOut({ hasExpired: false }));
   else if (stored.id === getSignIn(store)?.id) store.dispatch(signInRenewed(stored));
@@ -78,7 +78,7 @@ function renewTokensOnce(store: AuthStore, signIn: SignIn): Promise<void> {
   return renewal;
 }
 
-/** Sends a request as the signed-in user. An answer that outlives its sign-in is dropped, and a 401 ends the sign-in. */
+/** Sends a request as the signed-in user. A response after sign-out is dropped, and a 401 ends the sign-in. */
 export async function sendSignedIn<T>(store: AuthStore, request: AxiosRequestConfig): Promise<T> {
   const signIn = requireSignIn(store);
   try {

@@ -11,10 +11,10 @@ import { sendSignedIn } from './signIn';
 export type RequestArguments<R extends Route> =
   object extends RequestOf<R> ? [request?: RequestOf<R>] : [request: RequestOf<R>];
 
-/** These refusals mean that the screen is behind the server. */
+/** These statuses mean that the screen's data is stale. */
 const OUT_OF_DATE = [404, 409];
 
-/** Sends writes. One that is sent again before the server has answered it keeps its key, and so happens once. */
+/** Sends writes. A retry of one that got no response reuses its Idempotency-Key, so it is applied once. */
 export function useWriter(): <T>(request: AxiosRequestConfig, content: unknown) => Promise<T> {
   const store = useAppStore();
   const pendingKeys = useRef(new Map<string, string>());
@@ -43,7 +43,7 @@ export function useWriter(): <T>(request: AxiosRequestConfig, content: unknown) 
   );
 }
 
-/** The hook that writes to a route. Its function resolves to the answer, or throws an `ApiError`. */
+/** The hook that writes to a route. Its function resolves to the response, or throws an `ApiError`. */
 export function mutation<R extends Route>(route: R): () => (...args: RequestArguments<R>) => Promise<ResponseOf<R>> {
   return function useMutation() {
     const write = useWriter();

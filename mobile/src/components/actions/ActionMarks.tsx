@@ -1,4 +1,4 @@
-/** What the desk needs to know of an action at a glance. */
+/** The marks on an action's card, such as its age and the state of its email. */
 import { isOverdue } from '@shared/actions';
 import type { Action } from '@shared/contracts/actions';
 import { today } from '@shared/dates';
@@ -40,7 +40,7 @@ export function AgeMark({ action }: { action: Action }): ReactElement {
   );
 }
 
-/** An email that has gone, or is going, as it should. */
+/** Shown while the approval email is sent or queued without trouble. */
 export function EmailMark({ action: { emailStatus, emailRetrying } }: { action: Action }): ReactElement | null {
   if (emailStatus === 'failed' || emailRetrying) return null;
   const isSent = emailStatus === 'sent';

@@ -11,7 +11,7 @@ import { ACTION_ICONS, ACTION_TONES } from '../recommendations/actionStatus';
 export interface Lane {
   status: ActionStatus;
   cards: ListQuery<ResponseOf<typeof actionRoutes.list>>;
-  /** As it is shown: `3`, or `25+` while a search has pages left, when there is no sum either. */
+  /** The count as text: `3`, or `25+` while a search has more pages. The total is then unknown too. */
   count?: string;
   amountInr?: string;
   emptyText: string;

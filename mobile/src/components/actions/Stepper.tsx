@@ -19,7 +19,7 @@ function stepsOf({ actionStatus, decidedAt, startedAt, closedAt }: Recommendatio
   const color = TONES[ACTION_TONES[status === 'failed' ? 'not_started' : status]].ink;
   const on = (word: string, moment: string | null): string =>
     moment ? `${word} ${shortDay(moment).replace(' ', '\u00a0')}` : word;
-  // One that went straight to done was started and finished at once.
+  // An action that went straight to done has no start time, so its end time serves for both.
   const started = startedAt ?? (status === 'done' ? closedAt : null);
   return [
     { label: on('Approved', decidedAt), state: 'passed', color },

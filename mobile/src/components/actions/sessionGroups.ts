@@ -3,7 +3,7 @@ import type { RecommendationSummary } from '@shared/contracts/recommendations';
 import type { ListSection } from '../ui';
 import { sessionLabel } from '../recommendations/wording';
 
-/** Actions by their review session, latest first. Advice from outside any session takes its place by date. */
+/** Actions by their review session, latest first. An action with no session is placed by its own date. */
 export function groupBySession<Item extends RecommendationSummary>(actions: readonly Item[]): ListSection<Item>[] {
   const groups = [...groupBy(actions, ({ sessionId }) => sessionId).values()].map((items) => {
     const { session, createdAt } = items[0]!;

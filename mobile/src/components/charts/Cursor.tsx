@@ -31,7 +31,7 @@ const centredAt = (x: number, y: number, size: number): ViewStyle => ({
   transform: [{ translateX: x - size / 2 }, { translateY: y - size / 2 }],
 });
 
-/** The day being read. It is made of views above the drawing, so that moving it redraws no line. */
+/** The cursor on the selected day. It is made of views above the drawing, so that moving it redraws no line. */
 export function Cursor({ layout, x, point, caption, isOnMark }: CursorProps): ReactElement {
   const styles = useStyles();
   const { scale, width, plotBottom } = layout;

@@ -11,11 +11,11 @@ const GAP = 2.5;
 
 interface DonutProps {
   parts: readonly { size: number; color: ColorName }[];
-  /** In the hole. */
+  /** Shown in the centre of the ring. */
   children: ReactNode;
 }
 
-/** A whole as a ring, clockwise from the top. A legend must stand beside it. */
+/** A donut chart, drawn clockwise from the top. It has no labels, so it needs a legend. */
 export function Donut({ parts, children }: DonutProps): ReactElement {
   const colors = useColors();
   const sizeOf = (some: DonutProps['parts']): number => some.reduce((total, { size }) => total + size, 0);

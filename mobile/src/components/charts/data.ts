@@ -16,7 +16,7 @@ export interface Reading {
   gapColor: ColorName;
 }
 
-/** A line measured against another. The points draw it; everything in words comes from exact figures. */
+/** A line measured against another. The points are floats for drawing; all text comes from exact decimals. */
 export interface ChartData {
   /** One or more, in date order. */
   points: ChartPoint[];
@@ -33,6 +33,6 @@ export interface ChartData {
 export const describeReading = ({ names }: ChartData, { caption, line, base, gap }: Reading): string =>
   `${caption}. ${names.line} ${line}. ${names.base} ${base}. ${names.gap} ${gap}.`;
 
-/** A base that drifts is another investment, so it is drawn as one: solid, and in a colour of its own. */
+/** A drifting base line is a benchmark, so it is drawn solid and in its own colour. */
 export const baseLook = (motion: BaseMotion): { color: ColorName; dashes?: string } =>
   motion === 'drifts' ? { color: 'blue' } : { color: 'muted', dashes: '3 2.5' };

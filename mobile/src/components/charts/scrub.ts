@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 export interface ScrubSurfaceProps {
   children: ReactNode;
-  /** Of the children, at the usual text size. */
+  /** The children's height at the default text size. */
   height: number;
   /** The chart in words. */
   label: string;
@@ -12,7 +12,7 @@ export interface ScrubSurfaceProps {
   lastIndex: number;
   /** `reach` is how far off the pointer may be from a mark that it aims at. */
   onPoint: (x: number, reach: number) => void;
-  /** May be past either end. */
+  /** The index may be out of range, so the receiver clamps it. */
   onIndex: (index: number) => void;
 }
 

@@ -5,7 +5,7 @@ import { useColors } from '../../theme';
 /** The amber that fades downwards under a line: a fill, and its definition to put in the same `Svg`. */
 export function useFade(lowestOpacity: number): [fill: string, definition: ReactElement] {
   const { amber } = useColors();
-  // A page's drawings share their ids, and one in a hidden screen paints nothing.
+  // SVG ids are global to a page, and a gradient in a hidden screen paints nothing, so each needs its own id.
   const id = `fade${useId().replace(/\W/g, '')}`;
   const definition = (
     <Defs>

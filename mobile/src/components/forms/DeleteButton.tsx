@@ -15,7 +15,7 @@ interface DeleteButtonProps extends Removal {
   small?: boolean;
 }
 
-/** Asks first. */
+/** Asks for confirmation before it deletes. */
 export function DeleteButton({ question, message, run, onRemoved, ...button }: DeleteButtonProps): ReactElement {
   async function remove(): Promise<void> {
     if (!(await confirmDelete(question, message))) return;

@@ -30,7 +30,7 @@ interface SubmitButtonProps {
   destructive?: boolean;
 }
 
-/** A form's one button, under any refusal that has no field to stand beside. */
+/** The submit button, under any server error that belongs to no field. */
 export function SubmitButton({ submission, label, destructive }: SubmitButtonProps): ReactElement {
   const { submit, isBusy, problem } = submission;
   const isOnline = useIsOnline();

@@ -62,7 +62,7 @@ export function MomentInput({
 
   function open(): void {
     Keyboard.dismiss();
-    // A picker moves a start that is out of range without saying so, and Done would then give a day that it never showed.
+    // Clamped here because the picker clamps silently, and Done would then return a day that it never showed.
     const start = toPicker(mode === 'date' ? within(value || today(), min, max) : value);
     if (Platform.OS !== 'android') return setDraft(start);
     DateTimePickerAndroid.open({ mode, value: start, ...limits, onValueChange: (_, at) => onChange(fromPicker(at)) });

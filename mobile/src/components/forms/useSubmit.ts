@@ -8,7 +8,7 @@ import { type Form, messagesIn } from './useContractForm';
 export interface Submission {
   submit: () => void;
   isBusy: boolean;
-  /** A refusal that belongs to no field on screen. */
+  /** A server error that belongs to no field on screen. */
   problem: string | undefined;
   shownFields: Set<string>;
 }
@@ -19,7 +19,7 @@ function fieldFor(path: string, shownFields: Set<string>): string | undefined {
   return [...shownFields].find((name) => `.${path}.`.includes(`.${name}.`));
 }
 
-/** Checks the form, sends it once however often it is tapped, and puts each refusal where it belongs. */
+/** Validates the form, ignores repeated taps while it is sent, and shows each server error by its field. */
 export function useSubmit<Values extends FieldValues, Parsed>(
   form: Form<Values, Parsed>,
   onSubmit: (values: Parsed) => Promise<unknown>,

@@ -8,7 +8,7 @@ import { Notice } from '../ui';
 
 interface RateNoticesProps {
   holdings: readonly Holding[];
-  /** For staff, who can put it right. */
+  /** For staff, who can update the rates. */
   onUpdate?: () => void;
 }
 

@@ -10,7 +10,7 @@ import type { IconType } from '../ui';
 interface HoldingLook {
   icon: IconType;
   tone: Tone;
-  /** What one of them is called, in full and in a word. */
+  /** The name of one holding of this type, in full and in short. */
   kind: string;
   noun: string;
   valueLabel: string;

@@ -13,7 +13,7 @@ interface TradeFieldsProps<Values extends FieldValues, Parsed> {
   names: Record<TradePart, NoInfer<FieldPath<Values>>>;
   /** Tells a second set of these fields from the first, such as "in the other fund". */
   labelEnding?: string;
-  /** Each of these is offered for one tap. */
+  /** Known values, each offered as a one-tap shortcut. */
   knownNav?: NavPoint | null;
   unitsHeld?: string | null;
 }

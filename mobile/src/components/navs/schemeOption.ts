@@ -6,7 +6,7 @@ export interface SchemeOption extends Option {
   scheme: Scheme;
 }
 
-/** What tells apart schemes of one name: hundreds share theirs. */
+/** A detail line that tells schemes apart, since hundreds of them share a name. */
 export function schemeDetail({ schemeCode, isin, nav, navDate }: Scheme): string {
   const latest = nav && navDate ? `${formatNav(nav)} on ${formatDate(navDate)}` : 'No NAV';
   return [schemeCode, isin, latest].filter(Boolean).join(' · ');

@@ -19,7 +19,7 @@ export function DividendRow({ dividend }: { dividend: Dividend }): ReactElement 
   );
 }
 
-/** A sale and its gain both ways. A tap shows the purchases that it used up. */
+/** A sale and its gain by each cost method. A tap shows the lots that it sold. */
 export function SaleRow({ sale }: { sale: Sale }): ReactElement {
   const money = useMoney();
   const [isOpen, setIsOpen] = useState(false);

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Notice } from '../ui';
 
-/** For a value that rests on units which may have changed their face value unseen. */
+/** Warns that a value may be wrong because a change of face value may not have been recorded. */
 export function DoubtNotice({ name = 'a fund' }: { name?: string }): ReactElement {
   return (
     <Notice icon={TriangleAlert}>

@@ -9,7 +9,7 @@ interface ExplainedProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A figure that says how it was worked out when tapped. */
+/** A metric that shows how it was calculated when tapped. */
 export function Explained({ metric, children, style }: ExplainedProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { label, text, color, explanation } = metric;

@@ -19,7 +19,7 @@ interface FundRowProps {
   onOpen: (id: string) => void;
 }
 
-/** Each range's answer has its own copy of a fund, which differs only in figures that a row doesn't show. */
+/** Each range's response has its own copy of a fund, which differs only in figures that a row doesn't show. */
 const shownPart = ({ rangeGainInr: _gain, twrPct: _return, ...shown }: FundSummary): string => JSON.stringify(shown);
 
 const looksTheSame = (a: FundRowProps, b: FundRowProps): boolean =>

@@ -4,7 +4,7 @@ import { Explained } from './Explained';
 import type { Metric } from './metrics/metric';
 import { ReturnPill } from './GainLine';
 
-/** The one figure that answers a screen's question. */
+/** The main metric at the top of a screen. */
 export function HeadlineGain({ metric, percent = null }: { metric: Metric; percent?: string | null }): ReactElement {
   return (
     <Explained metric={metric} style={{ gap: 2 }}>

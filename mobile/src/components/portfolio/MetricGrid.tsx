@@ -7,7 +7,7 @@ import type { Metric } from './metrics/metric';
 
 const CHARACTER_WIDTH = 8.9;
 
-/** Figures two to a row, or one to a row where the longest would not fit in half of it. */
+/** Metrics two to a row, or one to a row where the longest would not fit in half of it. */
 export function MetricGrid({ metrics }: { metrics: readonly Metric[] }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();

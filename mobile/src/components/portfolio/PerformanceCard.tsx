@@ -20,7 +20,7 @@ import { RangeControl } from './RangeControl';
 interface PerformanceCardProps {
   performance: PortfolioPerformance | FundPerformance;
   onRange: (range: Range) => void;
-  /** True where the screen is turned back to an earlier day. */
+  /** True when the screen shows a past date. */
   isPast: boolean;
   /** False where the screen's title already gives it. */
   showsNavDate?: boolean;
@@ -97,7 +97,7 @@ export function PerformanceCard({
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },
   labels: { rowGap: 0 },
-  // As tall as a thumb needs, without pushing the line away from the value.
+  // A full-size tap target that adds no space between this line and the value.
   gain: { minHeight: TOUCH_TARGET, marginTop: -space.xs, paddingTop: 6, paddingBottom: space.md },
   divider: { marginBottom: space.md },
   legend: { marginTop: -space.md, marginBottom: -space.xs },

@@ -25,7 +25,7 @@ interface QuestionsProps {
   onOpen: (question: Question) => void;
 }
 
-/** What a client asks at a review, each with the start of its answer. */
+/** Links to the detail screens, each worded as a client's question with a one-line summary. */
 export function Questions({ performance, comparison, onOpen }: QuestionsProps): ReactElement {
   const money = useMoney();
   const { dayChange, allocation, realizedGainInr } = performance;

@@ -14,5 +14,5 @@ export function sortFunds(funds: readonly FundSummary[], order: FundOrder): Fund
   return [...funds].sort((a, b) => rank(b) - rank(a));
 }
 
-/** The largest parts of a whole have a colour each, and the rest share grey. */
+/** The largest slices each get a colour, and the rest are grey. */
 export const colorOfRank = (rank: number): ColorName => SERIES[rank] ?? 'grey';

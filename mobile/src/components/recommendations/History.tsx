@@ -14,7 +14,7 @@ function toneOf({ kind, toStatus }: HistoryEvent): Tone {
   return kind === 'approved' ? 'gain' : kind === 'rejected' ? 'loss' : 'neutral';
 }
 
-/** Someone's own words. */
+/** A note or a reason, quoted as it was typed. */
 export function Quote({ text, children }: { text: string; children?: ReactNode }): ReactElement {
   return (
     <Stack gap="xs" style={useStyles().quote}>

@@ -1,4 +1,4 @@
-/** The parts of a recommendation's page that the client, the advisor and the desk all see. */
+/** The parts of a recommendation's page that the client, the advisor and the execution team all see. */
 import type { RecommendationSummary } from '@shared/contracts/recommendations';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement, ReactNode } from 'react';

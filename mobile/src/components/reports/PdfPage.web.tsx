@@ -12,7 +12,7 @@ interface PdfPageProps {
   onError: () => void;
 }
 
-/** Holds a picture only while it is near the view, so a long report does not fill the memory. */
+/** Renders its page only while it is near the viewport, so a long report does not fill the memory. */
 export function PdfPage({ page, count, onError }: PdfPageProps): ReactElement {
   const { hairline } = useColors();
   const paper = useRef<HTMLElement>(null);

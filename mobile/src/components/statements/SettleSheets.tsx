@@ -12,7 +12,7 @@ import { Button, Text } from '../ui';
 
 interface SheetProps<Value> {
   entered: Value | undefined;
-  /** With undefined, takes back what was entered. */
+  /** Passing undefined clears what was entered. */
   onSave: (value: Value | undefined) => Promise<void>;
   onClose: () => void;
 }

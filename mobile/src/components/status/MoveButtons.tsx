@@ -3,12 +3,12 @@ import { Button, Row } from '../ui';
 
 interface MoveButtonsProps<Status> {
   moves: readonly { to: Status; label: string }[];
-  /** The status that the amber button leads to. */
+  /** The statuses that get the primary button. */
   forward: readonly Status[];
   onMove: (to: Status) => Promise<unknown>;
 }
 
-/** The moves that are open on a record, with the one that carries it forward last and in amber. */
+/** A button for each allowed status move. The forward move comes last, as the primary button. */
 export function MoveButtons<Status extends string>({ moves, forward, onMove }: MoveButtonsProps<Status>): ReactElement {
   const rank = (status: Status): number => Number(forward.includes(status));
   return (

@@ -52,7 +52,7 @@ export function Button({
             weight="semibold"
             color={ink}
             align="center"
-            // Half a phone's width would break a larger word in two.
+            // With larger text, a word would break in a button of half a phone's width.
             maxFontSizeMultiplier={grow ? 1.4 : 2}
           >
             {label}

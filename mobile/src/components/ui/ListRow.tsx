@@ -31,7 +31,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 
 const LEAST_TITLE_WIDTH = 104;
 
-/** Words get the given style; anything else is shown as it is. */
+/** A string gets the given style; any other node is rendered as it is. */
 export function Slot({ children, ...text }: TextProps): ReactNode {
   if (children === '') return null;
   return typeof children === 'string' || typeof children === 'number' ? <Text {...text}>{children}</Text> : children;

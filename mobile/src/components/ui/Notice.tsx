@@ -14,7 +14,7 @@ interface NoticeProps {
   role?: 'alert' | 'status';
 }
 
-// The action goes under the words rather than leave them room for fewer characters than this.
+// The action wraps below the message when the message would get fewer characters a line than this.
 const LEAST_CHARACTERS = 15;
 const CHARACTER_WIDTH = 6.4;
 

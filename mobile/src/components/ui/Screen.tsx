@@ -61,7 +61,7 @@ interface LoadedProps<T> {
   children: (data: T) => ReactElement;
 }
 
-/** For a screen that can't start without its record, such as an edit form: stands in for it until the record is here. */
+/** Shows the loading and error states until the record is loaded, for a screen such as an edit form. */
 export function Loaded<T>({ title, query, children }: LoadedProps<T>): ReactElement {
   const data = shownData(query);
   return data === undefined ? <Screen title={title} query={query} /> : children(data);

@@ -6,7 +6,7 @@ import { findCachedPdf, prunePdfCache, type PdfFile, cachePdf } from './pdfCache
 type ReportRef = Pick<Report, 'id' | 'fileUrl'>;
 type Download = (url: string) => Promise<ArrayBuffer>;
 
-/** Loads under way. A sign-out starts a new map, by which a load can tell that it has outlived its user. */
+/** Loads in flight. A sign-out replaces the map, so a load that ends later knows not to cache its file. */
 let loads = new Map<string, Promise<PdfFile>>();
 
 onWipe(() => {

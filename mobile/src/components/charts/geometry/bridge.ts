@@ -10,7 +10,7 @@ export interface Span {
 export function bridgeSpans(bridge: Bridge): Record<keyof Bridge, Span> {
   const opening = Number(bridge.openingInr);
   const afterIn = opening + Number(bridge.moneyInInr);
-  // Taking out more than went in leaves this below zero, until the gain makes it up.
+  // Negative when withdrawals exceed the opening value plus purchases, before the gain is added.
   const afterOut = afterIn - Number(bridge.moneyOutInr);
   const closing = Number(bridge.closingInr);
   const low = Math.min(0, afterOut);

@@ -42,7 +42,7 @@ function everyFewMonths(first: IsoDate, last: IsoDate, daysPerTick: number): Can
   return found;
 }
 
-/** Both ends of a span drawn `width` wide, and as many round dates between as fit without touching. */
+/** Ticks for an axis `width` wide: the first and last date, and as many round dates as fit between. */
 export function dateTicks(first: IsoDate, last: IsoDate, width: number): DateTick[] {
   const span = daysBetween(first, last);
   if (span === 0) return [{ x: width / 2, label: formatDate(first), anchor: 'middle' }];

@@ -72,7 +72,7 @@ export function nearestIndex(xs: readonly number[], x: number): number {
   return x - (xs[after - 1] ?? -Infinity) < (xs[after] ?? x) - x ? after - 1 : after;
 }
 
-/** Like `nearestIndex`, but drawn to any of `magnets` within `reach`, so that a finger can land on a marked day. */
+/** Like `nearestIndex`, but snaps to any of `magnets` within `reach`, so that a finger can land on a marked day. */
 export function snapIndex(xs: readonly number[], magnets: readonly number[], x: number, reach: number): number {
   const positions = magnets.map((index) => xs[index] ?? Infinity);
   const closest = nearestIndex(positions, x);

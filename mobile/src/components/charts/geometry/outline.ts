@@ -37,7 +37,7 @@ function beforeStep(previous: Vertex, next: Vertex, motion: BaseMotion): Vertex[
   return [{ day: next.day, line: Math.max(0, next.line - flow), base: previous.base }];
 }
 
-/** The corners of both lines, such that the gap between two neighbours is all gain or all loss. */
+/** The vertices of both lines, split where they cross, so that each shaded area is all gain or all loss. */
 export function outline(points: readonly ChartPoint[], motion: BaseMotion): Vertex[] {
   const vertices: Vertex[] = [];
   for (const { date, line, base } of points) {

@@ -3,7 +3,7 @@ import type { MoneyFormat } from '../../../hooks/useMoney';
 import type { ColorName } from '../../../theme';
 import { gainColor } from '../../ui/Money';
 
-/** A number as a client reads it, with the sentence that a tap on it shows. */
+/** A labelled number for a tile, with the explanation that a tap on it shows. */
 export interface Metric {
   label: string;
   text: string;

@@ -42,7 +42,7 @@ export function DecisionBar({ recommendation, onDecided }: DecisionProps): React
   const { id, version, title, instrument, amountInr } = recommendation;
   const { rupees } = useMoney();
   const approve = useApproveRecommendation();
-  // As it read when Reject was pressed, so that words which change behind the sheet are not decided unseen.
+  // A copy from when Reject was pressed, so that an edit arriving behind the sheet is not rejected unseen.
   const [rejecting, setRejecting] = useState<Recommendation>();
 
   async function confirmAndApprove(): Promise<void> {

@@ -26,7 +26,7 @@ export function WhoseView({ clientId }: { clientId: string }): ReactElement | nu
   );
 }
 
-/** Says that a screen is turned back to an earlier day, and offers the way to the present. */
+/** Says that the screen shows a past date, and offers a way back to today. */
 function PastNotice({ asOf }: { asOf: string }): ReactElement {
   const nav = useNav();
   return (

@@ -4,7 +4,7 @@ import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Query } from '../../../lib/query';
 import { useNav } from '../../../routing';
 
-/** The params of every portfolio screen. An advisor names the client; `asOf` turns the figures back to an earlier day. */
+/** The params of every portfolio screen. An advisor names the client; `asOf` values it on a past date. */
 export interface ViewParams {
   clientId?: string;
   asOf?: string;

@@ -57,7 +57,7 @@ function Progress({ action, actionCommands }: PartProps): ReactElement {
 
 const SHARES_ROW = { flexGrow: 1, flexShrink: 1 };
 
-/** The usual next move is the amber one, at the right. */
+/** The usual next move is the primary button, at the right. */
 function Moves({ action, actionCommands }: PartProps): ReactElement {
   const buttons = actionCommands.listMoveCommands(action).map(({ label, run }, index) => {
     const variant = index === 0 && action.actionStatus !== 'done' ? 'primary' : 'secondary';

@@ -35,7 +35,7 @@ export function MoveSheet({ action, move, onClose }: SheetProps & { move: Move }
   const isFailing = move.to === 'failed';
   const form = useContractForm(reasonFields, { note: '', noteForClient: false });
   const send = useMoveAction();
-  // Once told that a colleague got there first, they may send the same reason again, on the card as it is now.
+  // After a version conflict, a second submit uses the action's current version, so the reason needn't be retyped.
   const [isTold, setIsTold] = useState(false);
   const latest = useActionPage(action.id).data;
   const seen = (isTold && latest) || action;

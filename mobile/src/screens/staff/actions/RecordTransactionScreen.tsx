@@ -28,7 +28,7 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
   const isHeld = folios.length > 0;
   const isDone = action.actionStatus === 'done';
   const form = useContractForm(isHeld ? besideOthers : executionFields, {
-    // Nothing is chosen for them: a sale stored as a purchase is a wrong portfolio.
+    // No default, because a sale saved as a purchase by mistake would make the portfolio wrong.
     kind: undefined,
     date: today(),
     units: '',

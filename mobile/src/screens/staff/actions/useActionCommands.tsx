@@ -33,7 +33,7 @@ export function useActionCommands(): ActionCommands {
   const [sendMove, sendOwner, sendAgain] = [useMoveAction(), useAssignAction(), useResendApproval()];
   const [sheet, setSheet] = useState<ReactNode>();
   const close = (): void => setSheet(undefined);
-  // A sheet closes on a choice, so the work and its failure must outlive it.
+  // A sheet closes on a choice, so the command runs here, where its error and Retry survive that.
   const [runChosen] = useAsyncPress((work: () => unknown) => work());
 
   async function move(action: Action, chosen: Move): Promise<void> {

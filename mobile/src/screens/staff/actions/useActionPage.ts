@@ -7,7 +7,7 @@ import type { Query } from '../../../lib/query';
 
 export type ActionWithHistory = Recommendation & Action;
 
-/** One action, kept current. Advice that is not approved is no action, and so is not found. */
+/** Polls one action. A recommendation that is not approved has no action, and is reported as not found. */
 export function useActionPage(id: string): Query<ActionWithHistory> {
   const query = useRecommendation({ params: { id } }, ACTION_POLLING);
   if (query.data?.actionStatus === null) return { ...query, data: undefined, error: NOT_FOUND };

@@ -13,7 +13,7 @@ const RECORDS: Record<string, string> = {
 };
 const OPERATIONS = { insert: 'added', update: 'changed', delete: 'deleted' } as const;
 
-/** What tells an added or deleted record from its neighbours. */
+/** The columns that identify an added or deleted row to a reader. */
 const KEY_COLUMNS = [
   'date',
   'kind',
@@ -67,7 +67,7 @@ function schemesOf({ scheme_code, first_scheme_code, last_scheme_code }: Record<
   return codes.length === 0 ? '' : `${codes.length > 1 ? 'Schemes' : 'Scheme'} ${codes.join(' to ')}`;
 }
 
-/** An entry as a title, what it is about, and its figures or each thing that changed. */
+/** An audit record in words: a title, its subject, and its key values or each changed column. */
 export function describeAuditRecord(auditRecord: AuditEntry, wording: Wording): { title: string; lines: string[] } {
   const { record, operation, before, after } = auditRecord;
   const row = after ?? before ?? {};

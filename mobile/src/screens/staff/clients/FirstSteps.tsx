@@ -1,4 +1,4 @@
-/** What to do first on a new installation. Each list goes once the work that it leads to has begun. */
+/** What to do first on a new installation. Each list is hidden once that work has begun. */
 import Check from 'lucide-react-native/icons/check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Target from 'lucide-react-native/icons/target';

@@ -47,7 +47,7 @@ function FundScheme({ form }: { form: HoldingForm }): ReactElement {
   const scheme = useScheme(schemeCode ? { params: { schemeCode } } : skip).data;
   const offeredName = useRef('');
 
-  /** The scheme names the fund, unless the advisor has. */
+  /** Picking a scheme fills in the fund's name, unless the advisor has typed one. */
   function offerName(picked: Scheme | null): void {
     if (!picked || ![offeredName.current, scheme?.name, ''].includes(form.getValues('name'))) return;
     offeredName.current = firstCharacters(picked.name, LONGEST_NAME);

@@ -23,7 +23,7 @@ interface LegFieldsProps {
   offersUnits?: boolean;
 }
 
-/** The figures of one of an event's two rows. */
+/** The units, NAV and amount of one leg of a ledger event. */
 export function LegFields({ form, needs, leg, fund, date, labelEnding, offersUnits }: LegFieldsProps): ReactElement {
   const money = useMoney();
   const names = NAMES[leg];

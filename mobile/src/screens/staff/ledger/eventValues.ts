@@ -44,7 +44,7 @@ export function toEventValues(ledgerEvent: Entry): LedgerEventValues {
   };
 }
 
-/** Empties the fields that are no longer on screen, where a slip could not be corrected. */
+/** Empties the fields that are no longer on screen, where a validation error could not be fixed. */
 export function clearUnusedFields(form: LedgerEventForm): void {
   const { event } = form.getValues();
   if (!OTHER_SIDE[event]) form.setValue('otherHoldingId', '', { shouldDirty: true });

@@ -74,7 +74,7 @@ function RecommendationFields({ form, clientId }: { form: RecommendationForm; cl
 function NewRecommendationForm({ clientId, original }: { clientId: string; original?: Recommendation }): ReactElement {
   const nav = useNav();
   const add = useAddRecommendation();
-  // Advice usually follows the latest review.
+  // A recommendation usually follows the latest session.
   const latestReview = useSessions({ query: { clientId, status: 'completed', limit: 1 } }).data?.items[0];
   const form = useRecommendationForm({ ...original, sessionId: latestReview?.id ?? original?.sessionId });
   return (

@@ -5,7 +5,7 @@ import { useRecommendationRegister } from '../../../api/recommendations';
 import { Button, IconButton } from '../../../components/ui';
 import { useIsWide } from '../../../theme';
 
-/** Saves the register of advice as CSV: one client's, or everyone's in scope. */
+/** Saves the register of recommendations as CSV: one client's, or everyone's in scope. */
 export function RegisterButton({ clientId }: { clientId?: string }): ReactElement {
   const save = useRecommendationRegister();
   const control = {

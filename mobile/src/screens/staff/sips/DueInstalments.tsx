@@ -9,7 +9,7 @@ import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../routing';
 import { space } from '../../../theme';
 
-/** The rest move up as these are settled. */
+/** How many instalments are shown. Later ones appear as these are settled. */
 const MOST_SHOWN = 4;
 
 export function DueInstalments({ clientId, sips }: { clientId: string; sips: readonly Sip[] }): ReactElement | null {

@@ -47,7 +47,7 @@ export function useStatementFlow(clientId: string): StatementFlow {
   }
 
   const [open] = useAsyncPress(async (file: PickedFile) => {
-    // A file that was mended keeps what was settled by fund. Its row numbers may have moved.
+    // A corrected file keeps the choices made by fund, but not those by row, since row numbers may have moved.
     const settlements = {
       ...NO_SETTLEMENTS,
       ...(review?.file.name === file.name && { funds: review.settlements.funds }),

@@ -11,7 +11,7 @@ import { DisableButton } from './DisableButton';
 
 const ROLE_OPTIONS = STAFF_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 
-/** Where there is only one to choose, it is chosen. */
+/** The only item of a list, so that a single option is preselected. */
 const soleOf = <T,>(choices: readonly T[]): T | undefined => (choices.length === 1 ? choices[0] : undefined);
 
 interface UserFormProps {
