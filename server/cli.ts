@@ -2,7 +2,6 @@
 import { setFlagsFromString } from 'node:v8';
 import { program } from 'commander';
 import { backUp, giveAdminNewPassword, restore } from './commands';
-import { startDemo } from './demo';
 import { readConfig, settings } from './platform/config';
 import { outageBehind } from './platform/db/outage';
 import { OperatorError } from './platform/operator-error';
@@ -57,6 +56,8 @@ program
   .command('demo')
   .description('serve an invented firm from a store of its own')
   .action(async () => {
+    // Loaded here, so that no other command pays for the demo's PDF writer and mail server.
+    const { startDemo } = await import('./demo');
     const demo = await startDemo(process.env);
     stopOnSignal(demo);
     console.log(demo.welcome);
