@@ -1,18 +1,10 @@
 /** The one check of whose records a caller may reach. Which operations a role has is in each route's contract. */
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Role } from '@shared/roles';
 import { clientProfiles } from '../features/users/tables';
+import type { Caller } from '../http/caller';
 import { found, invalid } from '../http/errors';
 import type { Db } from '../platform/db';
-
-export interface Caller {
-  id: string;
-  role: Role;
-  name: string;
-  teamEmail: string | null;
-  signInId: string;
-}
 
 type Scoped = Pick<Caller, 'id' | 'role' | 'teamEmail'>;
 
@@ -40,7 +32,7 @@ export function inScope(caller: Scoped, clientId: PgColumn): SQL {
 }
 
 /** The client whom a request is about: the one that staff name, or the caller. A 404 if out of scope. */
-export async function resolveClient(db: Db, caller: Scoped, clientId: string | undefined): Promise<string> {
+export async function resolveClient(db: Db, caller: Scoped, clientId?: string): Promise<string> {
   if (caller.role === 'client' && (clientId ?? caller.id) === caller.id) return caller.id;
   if (!clientId) throw invalid({ clientId: 'Name the client.' });
   const rows = await db

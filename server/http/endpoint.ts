@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { ParsedRequestOf, ResponseOf, Route } from '@shared/contracts/route';
-import type { Caller } from '../access/scope';
+import type { Caller } from './caller';
 import type { Config } from '../platform/config';
 import type { Db } from '../platform/db';
 

@@ -2,7 +2,8 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorBody } from '@shared/contracts/route';
 import { outageBehind } from '../platform/db/outage';
 import { withoutValues } from '../platform/logging';
-import { HttpError, TryLater } from './errors';
+import { UnreadableFile } from '../platform/tabular';
+import { HttpError, invalid, TryLater } from './errors';
 
 const OUTAGES = {
   'disk full': new TryLater(507, "The server's disk is full. Tell the firm, and try again later.", 60),
@@ -10,8 +11,9 @@ const OUTAGES = {
 };
 const UNEXPECTED = new HttpError(500, 'Something went wrong on the server. Please try again.');
 
-function toRefusal(error: FastifyError, request: FastifyRequest): HttpError {
+function toRefusal(error: Error & { statusCode?: number }, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
+  if (error instanceof UnreadableFile) return invalid({ file: error.message });
   if (error.statusCode && error.statusCode < 500) return new HttpError(error.statusCode, error.message);
   const outage = outageBehind(error);
   request.log.error({ ...withoutValues(error), outage }, 'A request failed');

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Route } from '@shared/contracts/route';
-import type { Caller } from '../access/scope';
+import type { Caller } from './caller';
 import type { Config } from '../platform/config';
 import type { Db } from '../platform/db';
 import { type Endpoint, type FileAnswer, ReadyJson } from './endpoint';

@@ -4,7 +4,7 @@ import type { Action, Execution } from '@shared/contracts/actions';
 import { inIndia, type IsoDate, toDayNumber } from '@shared/dates';
 import { toPaise, toUnits } from '@shared/decimal';
 import { formatDate } from '@shared/format';
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { conflict, forbidden, found, HttpError, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';

@@ -1,7 +1,7 @@
 import { ACTION_LABELS, findMove, isOpen } from '@shared/actions';
 import type { Action, Execution, MoveRequest } from '@shared/contracts/actions';
 import { reason } from '@shared/contracts/recommendations';
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { conflict, found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';

@@ -3,7 +3,7 @@ import { ACTION_STATUSES, type ActionStatus, isOpen, OVERDUE_AFTER_DAYS, overdue
 import type { BoardSummary, Total } from '@shared/contracts/actions';
 import { addDays, today } from '@shared/dates';
 import { fromPaise, toPaise, totalOf } from '@shared/decimal';
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import type { Db } from '../../platform/db';
 import { actionTallies } from './tables';
 

@@ -1,7 +1,8 @@
 import { and, arrayOverlaps, desc, eq, getTableColumns, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { List } from '@shared/contracts/answers';
 import type { Article } from '@shared/contracts/articles';
-import type { Caller } from '../../access/scope';
+import { resolveClient } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
 import { type PageRequest, pagingByTime } from '../../http/paging';
 import type { Db } from '../../platform/db';
@@ -16,8 +17,8 @@ const published = isNotNull(articles.publishedAt);
 const editableBy = (caller: Caller): SQL | undefined =>
   or(eq(users.id, caller.id), eq(users.disabled, true), ne(users.role, 'advisor'));
 
-async function relevantTo(db: Db, client: Caller): Promise<SQL | undefined> {
-  const { interests } = await getAccount(db, client.id);
+async function relevantTo(db: Db, clientId: string): Promise<SQL | undefined> {
+  const { interests } = await getAccount(db, clientId);
   if (!interests?.length) return published;
   const matching = and(published, arrayOverlaps(articles.tags, interests));
   return (await db.$count(articles, matching)) > 0 ? matching : published;
@@ -39,7 +40,7 @@ export async function getArticle(db: Db, caller: Caller, id: string): Promise<Ar
 export async function listArticles(db: Db, caller: Caller, query: PageRequest): Promise<List<Article>> {
   const forClient = caller.role === 'client';
   const page = pagingByTime(query, 'desc', articles, forClient ? 'publishedAt' : 'createdAt');
-  const visible = forClient ? await relevantTo(db, caller) : editableBy(caller);
+  const visible = forClient ? await relevantTo(db, await resolveClient(db, caller)) : editableBy(caller);
   return page.toList(
     await selectArticles(db, and(visible, page.after))
       .orderBy(...page.orderBy)

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Article, ArticleInput } from '@shared/contracts/articles';
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { only } from '../../platform/db/sql';

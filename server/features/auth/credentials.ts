@@ -1,5 +1,5 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { invalid, unauthorized } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { users } from '../users/tables';

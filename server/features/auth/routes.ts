@@ -3,7 +3,7 @@ import { DONE } from '@shared/contracts/answers';
 import { authRoutes } from '@shared/contracts/auth';
 import { type Endpoint, endpoint, stagedEndpoint } from '../../http/endpoint';
 import { type HttpError, unauthorized } from '../../http/errors';
-import { getUser } from '../users/queries';
+import { getUser } from './queries';
 import type { SigningKey } from './access-tokens';
 import { sendCode, tryCode, useUpCode } from './codes';
 import { changePassword, confirmMayChangePassword, isStillCurrent, tryPassword } from './credentials';

@@ -1,12 +1,13 @@
 import { type Contact, contactRoutes } from '@shared/contracts/contacts';
 import { ROLE_LABELS, TEAM_FIELDS, TEAM_ROLES } from '@shared/roles';
+import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { getAccount, listStaff } from '../users/queries';
 
 export const contactEndpoints = [
   endpoint(contactRoutes.list, async ({ db, caller }) => {
-    const client = await getAccount(db, caller.id);
+    const client = await getAccount(db, await resolveClient(db, caller));
     const teams = TEAM_ROLES.map((role): Contact => {
       const email = client[TEAM_FIELDS[role]]!;
       return { id: role, role, name: ROLE_LABELS[role], email, phone: null, assigned: true };

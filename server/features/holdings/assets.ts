@@ -3,7 +3,7 @@ import type { Holding } from '@shared/contracts/holdings';
 import { toRupees } from '@shared/fx';
 import type { Db } from '../../platform/db';
 import { loadRates } from '../fx/queries';
-import type { StoredHolding } from './queries';
+import type { StoredHolding } from '../ledger/holding-queries';
 
 /** Gives forex its rupee value, or null where it has no rate. The other types keep the value that staff entered. */
 export async function valueAssets(db: Db, stored: readonly StoredHolding[]): Promise<Holding[]> {

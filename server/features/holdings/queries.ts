@@ -1,26 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { HoldingType } from '@shared/contracts/holding-details';
-import { type Caller, inScope } from '../../access/scope';
-import { found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
+import type { StoredHolding } from '../ledger/holding-queries';
 import { holdings } from './tables';
-
-export type StoredHolding = typeof holdings.$inferSelect;
-
-export async function findHolding(db: Db, caller: Caller, id: string): Promise<StoredHolding> {
-  return found(
-    await db
-      .select()
-      .from(holdings)
-      .where(and(eq(holdings.id, id), inScope(caller, holdings.clientId))),
-  );
-}
-
-export async function findFund(db: Db, caller: Caller, id: string): Promise<StoredHolding> {
-  const holding = await findHolding(db, caller, id);
-  if (holding.type !== 'mutual_fund') throw invalid({ holdingId: 'This holding is not a mutual fund.' });
-  return holding;
-}
 
 export function holdingsOf(db: Db, clientId: string, type?: HoldingType | null): Promise<StoredHolding[]> {
   return db

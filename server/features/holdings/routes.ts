@@ -2,7 +2,8 @@ import { DONE } from '@shared/contracts/answers';
 import { holdingRoutes } from '@shared/contracts/holdings';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
-import { findHolding, holdingsOf } from './queries';
+import { findHolding } from '../ledger/holding-queries';
+import { holdingsOf } from './queries';
 import { createHolding, deleteHolding, lockHolding, updateHolding } from './service';
 import { valuedList, valueHolding } from './values';
 

@@ -5,7 +5,7 @@ import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
 import { currentFundValues } from '../portfolio/service';
 import { valueAssets } from './assets';
-import type { StoredHolding } from './queries';
+import type { StoredHolding } from '../ledger/holding-queries';
 
 /** Values holdings of one client. */
 async function valueHoldings(db: Db, stored: readonly StoredHolding[]): Promise<Holding[]> {

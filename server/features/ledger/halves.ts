@@ -5,9 +5,9 @@ import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { FACE_VALUE_GAP_DAYS, faceValuePower } from '../../valuation/navs';
 import { holdings } from '../holdings/tables';
-import { loadAccounts } from '../portfolio/service';
-import { type ClientTransaction as Row, type NewTransaction, transactionsWhere } from './queries';
-import { fundTransactions } from './tables';
+import { loadAccounts } from './funds';
+import { type ClientTransaction as Row, transactionsWhere } from './queries';
+import { fundTransactions, type NewTransaction } from './tables';
 
 /** Rows sent in bulk have no link, so the halves of an event within one fund are known by their figures. */
 function belongTogether(row: Row, other: Row): boolean {

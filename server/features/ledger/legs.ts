@@ -3,7 +3,8 @@ import { type EntryFields, type Figure, figureNeeds, hasOtherFund, OTHER_SIDE } 
 import type { Entry } from '@shared/contracts/ledger';
 import { amountOf, fromPaise, tidyPrice, tidyUnits, toPrice, toUnits } from '@shared/decimal';
 import { eventOf, EVENTS } from '@shared/ledger';
-import type { NewTransaction, StoredTransaction } from './queries';
+import type { StoredTransaction } from './queries';
+import type { NewTransaction } from './tables';
 
 /** The row that the entry is named after, then its other half. */
 export type Legs<Row> = [main: Row, other?: Row];

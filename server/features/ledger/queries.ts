@@ -1,28 +1,11 @@
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { IsoDate } from '@shared/dates';
-import type { TransactionCause, TransactionKind, TransactionOrigin } from '@shared/ledger';
 import type { Db } from '../../platform/db';
 import { inSlices, isOneOf } from '../../platform/db/sql';
 import { holdings } from '../holdings/tables';
-import { fundTransactions } from './tables';
+import { fundTransactions, type NewTransaction } from './tables';
 
 export type StoredTransaction = typeof fundTransactions.$inferSelect;
 export type ClientTransaction = StoredTransaction & { clientId: string };
-
-export interface NewTransaction {
-  id?: string;
-  holdingId: string;
-  date: IsoDate;
-  kind: TransactionKind;
-  origin: TransactionOrigin;
-  cause?: TransactionCause | null;
-  units: string;
-  nav: string;
-  amountInr: string;
-  linkId?: string | null;
-  reversedOn?: IsoDate | null;
-  importId?: string | null;
-}
 
 export type TransactionChange = Partial<NewTransaction> & { id: string };
 

@@ -3,7 +3,7 @@ import { DONE } from '@shared/contracts/answers';
 import { ledgerRoutes } from '@shared/contracts/ledger';
 import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
-import { findFund } from '../holdings/queries';
+import { findFund } from './holding-queries';
 import { addEntry, deleteEntry, getEntry, updateEntry } from './entries';
 import { requireReinvestedDividends } from './halves';
 import { writeLedger } from './service';

@@ -3,15 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { notFound } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { lock } from '../../platform/db/sql';
-import { loadLedgers } from '../portfolio/ledgers';
+import { loadLedgers } from './funds';
 import { checkLedger, type LedgerChecks } from './checks';
-import {
-  deleteTransactions,
-  insertTransactions,
-  type NewTransaction,
-  type TransactionChange,
-  updateTransactions,
-} from './queries';
+import { deleteTransactions, insertTransactions, type TransactionChange, updateTransactions } from './queries';
+import type { NewTransaction } from './tables';
 
 export type { NewTransaction, TransactionChange };
 

@@ -1,9 +1,35 @@
 import { sql } from 'drizzle-orm';
-import { bigint, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { TRANSACTION_CAUSES, TRANSACTION_KINDS, TRANSACTION_ORIGINS } from '@shared/ledger';
-import { amount, price, primaryId, units } from '../../platform/db/columns';
+import { bigint, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { IsoDate } from '@shared/dates';
+import {
+  TRANSACTION_CAUSES,
+  TRANSACTION_KINDS,
+  TRANSACTION_ORIGINS,
+  type TransactionCause,
+  type TransactionKind,
+  type TransactionOrigin,
+} from '@shared/ledger';
+import { amount, instantNow, price, primaryId, units } from '../../platform/db/columns';
 import { holdings } from '../holdings/tables';
-import { statementImports } from '../statements/tables';
+import { clientId } from '../users/tables';
+
+/** A file that brought rows into a client's ledger. */
+export const statementImports = pgTable(
+  'statement_imports',
+  {
+    id: primaryId(),
+    clientId: clientId(),
+    fileName: text().notNull(),
+    /** How many of the statement's rows were new, and in how many funds. */
+    added: integer().notNull(),
+    funds: integer().notNull(),
+    createdHoldingIds: jsonb().$type<string[]>().notNull(),
+    /** The holdings that had no folio and took the statement's. */
+    folioHoldingIds: jsonb().$type<string[]>().notNull(),
+    createdAt: instantNow(),
+  },
+  (table) => [index().on(table.clientId)],
+);
 
 export const fundTransactions = pgTable(
   'fund_transactions',
@@ -37,3 +63,18 @@ export const fundTransactions = pgTable(
       .where(sql`${table.importId} is not null`),
   ],
 );
+
+export interface NewTransaction {
+  id?: string;
+  holdingId: string;
+  date: IsoDate;
+  kind: TransactionKind;
+  origin: TransactionOrigin;
+  cause?: TransactionCause | null;
+  units: string;
+  nav: string;
+  amountInr: string;
+  linkId?: string | null;
+  reversedOn?: IsoDate | null;
+  importId?: string | null;
+}

@@ -1,7 +1,7 @@
 import { DONE } from '@shared/contracts/answers';
 import { navPointRoutes } from '@shared/contracts/nav-points';
 import { endpoint } from '../../http/endpoint';
-import { findFund } from '../holdings/queries';
+import { findFund } from '../ledger/holding-queries';
 import { deleteNavPoint, listNavPoints, replaceNavPoint, storeNavPoints } from './queries';
 import { changeNavPoints } from './service';
 

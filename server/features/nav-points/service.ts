@@ -1,4 +1,4 @@
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { changeLedgers } from '../ledger/service';

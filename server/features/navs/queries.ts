@@ -2,7 +2,8 @@ import { and, count, desc, eq, inArray, max, or, type SQL, sql } from 'drizzle-o
 import type { Scheme, StaleScheme } from '@shared/contracts/navs';
 import { addDays, type IsoDate, today } from '@shared/dates';
 import { tidyPrice } from '@shared/decimal';
-import { type Caller, inScope } from '../../access/scope';
+import { inScope } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { isOneOf, only } from '../../platform/db/sql';

@@ -5,8 +5,8 @@ import { type IsoDate, today } from '@shared/dates';
 import type { Db } from '../../platform/db';
 import { digest } from '../../platform/digest';
 import type { Fund } from '../../valuation';
-import { loadFromHeadings } from './ledgers';
-import { type FundHeading, fundHeadings } from './queries';
+import { loadFromHeadings } from '../ledger/funds';
+import { type FundHeading, fundHeadings } from '../ledger/fund-queries';
 
 const cache = new LRUCache<string, { stamp: string; json: string }>({
   maxSize: 24 * MEGABYTE,

@@ -9,7 +9,7 @@ import { startTestServer } from '../../testing/test-server';
 import { holdingNavs, holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
 import { storeNavs, storeSchemes } from '../navs/store';
-import { loadFromHeadings } from './ledgers';
+import { loadFromHeadings } from '../ledger/funds';
 import { fundHeadings } from './queries';
 import { currentFundValues } from './service';
 

@@ -15,9 +15,9 @@ import {
 } from '../../valuation';
 import { answerFor } from './answers';
 import { gainsCsv } from './gains-csv';
-import { loadLedgers } from './ledgers';
+import { loadAccounts, loadLedgers } from '../ledger/funds';
 import { benchmarkScheme, ownerOfFund } from './queries';
-import { benchmarkComparison, loadAccounts, setBenchmark } from './service';
+import { benchmarkComparison, setBenchmark } from './service';
 
 const accountOf = (accounts: Account[], id: string): Account => found(accounts.filter(({ fund }) => fund.id === id));
 

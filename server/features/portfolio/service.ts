@@ -3,7 +3,6 @@ import { type IsoDate, today } from '@shared/dates';
 import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import {
-  type Account,
   compareWithBenchmark,
   type FundValue,
   fundValues,
@@ -14,11 +13,8 @@ import {
 } from '../../valuation';
 import { isKnownScheme } from '../navs/queries';
 import { answerFor } from './answers';
-import { loadLedgers, loadSchemeNavs } from './ledgers';
+import { loadAccounts, loadSchemeNavs } from '../ledger/funds';
 import { benchmarkScheme, storeBenchmark } from './queries';
-
-export const loadAccounts = async (db: Db, clientId: string): Promise<Account[]> =>
-  replayFunds(await loadLedgers(db, clientId));
 
 /** What each of a client's funds is worth now, by holding id. */
 export async function currentFundValues(db: Db, clientId: string): Promise<Map<string, FundValue>> {

@@ -1,4 +1,4 @@
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import type { Db } from '../../platform/db';
 import { queueMail } from '../../platform/mail/outbox';
 import { getAccount } from '../users/queries';
@@ -16,7 +16,7 @@ export async function approve(db: Db, client: Caller, { id, version }: Decision,
   const row = await lockPending(db, client, id, version);
   const decidedAt = new Date().toISOString();
   const approved = { ...(await getSummary(db, client, id)), decidedAt };
-  const emailId = await queueMail(db, approvalMail(approved, await getAccount(db, client.id), appUrl));
+  const emailId = await queueMail(db, approvalMail(approved, await getAccount(db, row.clientId), appUrl));
   await saveNextVersion(db, row, {
     status: 'approved',
     decidedAt,

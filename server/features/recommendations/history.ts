@@ -1,7 +1,7 @@
 import { groupBy } from '@shared/collections';
 import { inArray } from 'drizzle-orm';
 import type { HistoryEvent } from '@shared/contracts/recommendations';
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import type { Db } from '../../platform/db';
 import { recommendationEvents } from './tables';
 

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { recommendationRoutes } from '@shared/contracts/recommendations';
 import type { ParsedRequestOf } from '@shared/contracts/route';
-import { type Caller, resolveClient } from '../../access/scope';
+import { resolveClient } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { conflict, invalid, notFound } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';

@@ -1,5 +1,6 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
-import { type Caller, inScope } from '../../access/scope';
+import { inScope } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { reportFiles, reports } from './tables';

@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 import type { ServiceRequest } from '@shared/contracts/service-requests';
 import { REQUEST_MOVES, type RequestStatus } from '@shared/service-requests';
 import { requireMove } from '../../access/moves';
-import type { Caller } from '../../access/scope';
+import { resolveClient } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { only } from '../../platform/db/sql';
@@ -11,11 +12,11 @@ import { serviceRequests } from './tables';
 
 export async function raiseRequest(
   db: Db,
-  client: Caller,
+  caller: Caller,
   fields: Pick<ServiceRequest, 'category' | 'subject' | 'description'>,
 ): Promise<ServiceRequest> {
-  const raised = db.insert(serviceRequests).values({ ...fields, clientId: client.id });
-  return { ...only(await raised.returning()), clientName: client.name };
+  const raised = db.insert(serviceRequests).values({ ...fields, clientId: await resolveClient(db, caller) });
+  return getRequest(db, caller, only(await raised.returning()).id);
 }
 
 export async function moveRequest(db: Db, caller: Caller, id: string, status: RequestStatus): Promise<ServiceRequest> {

@@ -1,7 +1,7 @@
 import type { Session } from '@shared/contracts/sessions';
 import { formatDateTime } from '@shared/format';
 import { isOpenSession, SESSION_MODE_LABELS } from '@shared/sessions';
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { tooManyAttempts } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { queueMail } from '../../platform/mail/outbox';

@@ -12,7 +12,8 @@ export const sessionEndpoints = [
   endpoint(sessionRoutes.get, ({ db, caller, params }) => getSession(db, caller, params.id)),
 
   endpoint(sessionRoutes.request, async ({ db, caller, body, appUrl }) => {
-    const { id } = await addSession(db, { ...body, clientId: caller.id, status: 'requested' });
+    const clientId = await resolveClient(db, caller);
+    const { id } = await addSession(db, { ...body, clientId, status: 'requested' });
     const session = await getSession(db, caller, id);
     await mailSchedulingTeam(db, session, appUrl);
     return session;

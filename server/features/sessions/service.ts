@@ -4,7 +4,7 @@ import { fromIndianTime, inIndia } from '@shared/dates';
 import { formatCount } from '@shared/format';
 import { isOpenSession, SESSION_MOVES, type SessionStatus } from '@shared/sessions';
 import { requireMove } from '../../access/moves';
-import type { Caller } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { conflict, forbidden, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';

@@ -5,7 +5,7 @@ import { abs, fromPrice, fromUnits, toPaise } from '@shared/decimal';
 import { unitsAllotted } from '@shared/ledger';
 import type { LedgerRow, NavHistory } from '../../valuation';
 import { FRESH_NAV_DAYS, indexOn } from '../../valuation/navs';
-import type { Instalment } from './schedule';
+import type { Instalment } from './tables';
 
 /** Holidays and slow debits move an allotment from its due day. The window is under a month, so it holds one instalment. */
 const DAYS_EARLY = 7;

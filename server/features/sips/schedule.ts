@@ -1,13 +1,9 @@
 /** When a SIP's instalments fall due. */
 import type { SipFrequency, SipStatus } from '@shared/contracts/sips';
 import { addMonths, type IsoDate } from '@shared/dates';
+import type { Instalment } from './tables';
 
 export const MONTHS_APART: Record<SipFrequency, number> = { monthly: 1, quarterly: 3 };
-
-export interface Instalment {
-  date: IsoDate;
-  amountInr: string;
-}
 
 export interface Schedule {
   amountInr: string;

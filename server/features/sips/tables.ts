@@ -1,8 +1,13 @@
 import { date, index, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { SIP_FREQUENCIES, SIP_STATUSES } from '@shared/contracts/sips';
+import type { IsoDate } from '@shared/dates';
 import { amount, primaryId } from '../../platform/db/columns';
 import { holdings } from '../holdings/tables';
-import type { Instalment } from './schedule';
+
+export interface Instalment {
+  date: IsoDate;
+  amountInr: string;
+}
 
 export const sips = pgTable(
   'sips',

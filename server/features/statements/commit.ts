@@ -6,10 +6,10 @@ import type { LedgerRow } from '../../valuation';
 import { holdingsOf } from '../holdings/queries';
 import { createHolding, updateHolding } from '../holdings/service';
 import { type NewTransaction, writeLedger } from '../ledger/service';
+import { statementImports } from '../ledger/tables';
 import type { DraftHolding, DraftRow } from './plan/draft';
 import { type Amendment, insertAmendments } from './queries';
 import { clip } from './read/fund-label';
-import { statementImports } from './tables';
 
 type Fields = Omit<NewTransaction, 'id' | 'holdingId' | 'importId'>;
 

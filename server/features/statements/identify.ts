@@ -6,7 +6,7 @@ import { found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { type Fund, NO_NAVS } from '../../valuation';
 import { knownCodes, schemesByCode } from '../navs/queries';
-import { loadSchemeNavs } from '../portfolio/ledgers';
+import { loadSchemeNavs } from '../ledger/funds';
 import type { Plan } from './plan';
 import type { IdentifiedFund } from './plan/placement';
 import { codesByIsin, type FundChoice, rememberedChoices, schemeNames } from './queries';

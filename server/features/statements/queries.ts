@@ -3,10 +3,10 @@ import type { StatementImport } from '@shared/contracts/statements';
 import type { Db } from '../../platform/db';
 import { isOneOf } from '../../platform/db/sql';
 import { holdings } from '../holdings/tables';
-import { fundTransactions } from '../ledger/tables';
+import { fundTransactions, statementImports } from '../ledger/tables';
 import { schemes } from '../navs/tables';
 import { recommendations } from '../recommendations/tables';
-import { fundChoices, statementAmendments, statementImports } from './tables';
+import { fundChoices, statementAmendments } from './tables';
 
 export type FundChoice = typeof fundChoices.$inferSelect;
 export type Amendment = typeof statementAmendments.$inferSelect;

@@ -4,7 +4,7 @@ import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import type { Fund } from '../../valuation';
 import { lockLedger } from '../ledger/service';
-import { loadLedgers } from '../portfolio/ledgers';
+import { loadLedgers } from '../ledger/funds';
 import { storeImport } from './commit';
 import { choicesIn, identifyFunds, suggestSchemes } from './identify';
 import { type Plan, planImport } from './plan';

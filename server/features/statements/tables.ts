@@ -1,27 +1,7 @@
-import { type AnyPgColumn, boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instantNow, primaryId } from '../../platform/db/columns';
+import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { holdings } from '../holdings/tables';
-import type { NewTransaction } from '../ledger/queries';
-import { fundTransactions } from '../ledger/tables';
+import { fundTransactions, type NewTransaction, statementImports } from '../ledger/tables';
 import { schemes } from '../navs/tables';
-import { clientId } from '../users/tables';
-
-export const statementImports = pgTable(
-  'statement_imports',
-  {
-    id: primaryId(),
-    clientId: clientId(),
-    fileName: text().notNull(),
-    /** How many of the statement's rows were new, and in how many funds. */
-    added: integer().notNull(),
-    funds: integer().notNull(),
-    createdHoldingIds: jsonb().$type<string[]>().notNull(),
-    /** The holdings that had no folio and took the statement's. */
-    folioHoldingIds: jsonb().$type<string[]>().notNull(),
-    createdAt: instantNow(),
-  },
-  (table) => [index().on(table.clientId)],
-);
 
 /** What an import did to a transaction, other than add it. */
 export const statementAmendments = pgTable(
@@ -32,7 +12,7 @@ export const statementAmendments = pgTable(
       .references(() => statementImports.id, { onDelete: 'cascade' }),
     transactionId: uuid()
       .notNull()
-      .references((): AnyPgColumn => fundTransactions.id, { onDelete: 'cascade' }),
+      .references(() => fundTransactions.id, { onDelete: 'cascade' }),
     addedDuty: boolean().notNull(),
     /** The fields that it changed in a row that was already stored. */
     before: jsonb().$type<Partial<NewTransaction>>().notNull(),

@@ -1,16 +1,17 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { type Caller, inScope } from '../../access/scope';
+import { inScope } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { conflict, found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { quote } from '../../platform/tabular';
 import { holdingsOf } from '../holdings/queries';
 import { deleteHolding, updateHolding } from '../holdings/service';
 import { lockLedger, type TransactionChange, writeLedger } from '../ledger/service';
-import { fundTransactions } from '../ledger/tables';
-import { loadLedgers } from '../portfolio/ledgers';
+import { fundTransactions, statementImports } from '../ledger/tables';
+import { loadLedgers } from '../ledger/funds';
 import { sips } from '../sips/tables';
 import { fieldsOf } from './commit';
-import { statementAmendments, statementImports } from './tables';
+import { statementAmendments } from './tables';
 
 type StoredImport = typeof statementImports.$inferSelect;
 

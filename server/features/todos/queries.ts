@@ -1,6 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Todo } from '@shared/contracts/todos';
-import { type Caller, inScope } from '../../access/scope';
+import { inScope } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';

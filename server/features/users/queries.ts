@@ -2,21 +2,21 @@ import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { List } from '@shared/contracts/answers';
 import { id, text } from '@shared/contracts/fields';
-import type { Account, User } from '@shared/contracts/users';
+import type { Account } from '@shared/contracts/users';
 import type { Role } from '@shared/roles';
-import { type Caller, profileInScope } from '../../access/scope';
+import { profileInScope } from '../../access/scope';
+import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
 import { type PageRequest, paging } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { contains } from '../../platform/db/sql';
+import { userColumns } from '../auth/queries';
 import { clientProfiles, users } from './tables';
 
 const advisors = alias(users, 'advisors');
 const sortName = sql<string>`lower(${users.name})`;
 
-const { passwordHash, ...openColumns } = getTableColumns(users);
 const { userId, ...profileColumns } = getTableColumns(clientProfiles);
-const userColumns = { ...openColumns, hasPassword: sql<boolean>`${passwordHash} is not null` };
 
 function selectAccounts(db: Db, where: SQL | undefined) {
   return db
@@ -28,10 +28,6 @@ function selectAccounts(db: Db, where: SQL | undefined) {
 }
 
 const clientInScope = (caller: Caller): SQL | undefined => and(eq(users.role, 'client'), profileInScope(caller));
-
-export async function getUser(db: Db, id: string): Promise<User> {
-  return found(await db.select(userColumns).from(users).where(eq(users.id, id)));
-}
 
 export async function getAccount(db: Db, id: string): Promise<Account> {
   return found(await selectAccounts(db, eq(users.id, id)));

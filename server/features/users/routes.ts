@@ -3,8 +3,9 @@ import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { lastUnreached } from '../../platform/mail/status';
 import { hashPassword } from '../auth/passwords';
+import { getUser } from '../auth/queries';
 import { invite } from './invitation';
-import { getAccount, getClient, getUser, listClients, listStaff } from './queries';
+import { getAccount, getClient, listClients, listStaff } from './queries';
 import { changeAccount, createAccount } from './service';
 import { listTeams } from './teams';
 

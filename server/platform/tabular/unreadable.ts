@@ -1,12 +1,7 @@
 import { firstCharacters, groupDigits } from '@shared/format';
-import { HttpError } from '../../http/errors';
 
 /** A file that cannot be used at all. The message tells its uploader what to do. */
-export class UnreadableFile extends HttpError {
-  constructor(message: string) {
-    super(422, message, { file: message });
-  }
-}
+export class UnreadableFile extends Error {}
 
 /** A cell that does not hold what its column should. */
 export class UnreadableCell extends Error {}

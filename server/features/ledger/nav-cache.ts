@@ -4,7 +4,7 @@ import { MEGABYTE } from '@shared/contracts/fields';
 import { PRICE_PLACES } from '@shared/decimal';
 import type { Db } from '../../platform/db';
 import { navHistory, type NavHistory, NO_NAVS, withNewTail } from '../../valuation';
-import { type PackedNavs, storedNavs } from './queries';
+import { type PackedNavs, storedNavs } from './fund-queries';
 
 interface SchemeNavs {
   revision: string;

@@ -2,9 +2,9 @@
 import { LRUCache } from 'lru-cache';
 import { MEGABYTE } from '@shared/contracts/fields';
 import type { Db } from '../../platform/db';
-import { type Fund, type FundLedger, type NavHistory, toLedgerRow } from '../../valuation';
+import { type Account, type Fund, type FundLedger, type NavHistory, replayFunds, toLedgerRow } from '../../valuation';
 import { bytesOfNavs, navsAt, unpackNavs } from './nav-cache';
-import { type FundHeading, fundHeadings, navRevisions, storedLedgers } from './queries';
+import { type FundHeading, fundHeadings, navRevisions, storedLedgers } from './fund-queries';
 
 const BYTES_PER_ROW = 320;
 
@@ -64,6 +64,9 @@ export async function loadFromHeadings(
 export async function loadLedgers(db: Db, clientId: string): Promise<Fund[]> {
   return (await loadFromHeadings(db, clientId, await fundHeadings(db, clientId))).funds;
 }
+
+export const loadAccounts = async (db: Db, clientId: string): Promise<Account[]> =>
+  replayFunds(await loadLedgers(db, clientId));
 
 /** The NAVs of each of the codes that is a known scheme. */
 export async function loadSchemeNavs(db: Db, codes: readonly string[]): Promise<Map<string, NavHistory>> {
