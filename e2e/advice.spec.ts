@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { ADVICE, move, newAction, recommend } from '../server/testing/advice';
+import { ADVICE, move, newAction, recommend } from '../server/testing/recommendations';
 import { expect, ok, openTab, screenOf, signIn, test } from './support';
 
 const press = (page: Page, name: string) => screenOf(page).getByRole('button', { name }).click();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
-import { ADVICE, move, newAction } from '../server/testing/advice';
+import { ADVICE, move, newAction } from '../server/testing/recommendations';
 import { addPerson } from '../server/testing/firm';
 import { uploadNavs } from '../server/testing/nav-files';
 import { DESK, expect, ok, PHONE, screenOf, signIn, test } from './support';

@@ -1,4 +1,4 @@
-import { ADVICE, recommend } from '../server/testing/advice';
+import { ADVICE, recommend } from '../server/testing/recommendations';
 import { accessibilityFaults, expect, screenOf, signIn, test } from './support';
 
 test('focus moves to a screen that opens, and returns to what opened it', async ({ page, firm }) => {

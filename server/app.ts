@@ -6,7 +6,7 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { MEGABYTE } from '@shared/contracts/fields';
 import { allEndpoints } from './features';
 import { loadSigningKey } from './features/auth/access-tokens';
-import { callerIdentifier } from './features/auth/sign-ins';
+import { createCallerLookup } from './features/auth/sign-ins';
 import { openApiEndpoint } from './features/system/routes';
 import { drainOnClose } from './http/draining';
 import { handleError } from './http/error-handler';
@@ -22,7 +22,7 @@ const MAX_JSON_BYTES = 2 * MEGABYTE;
 /** Room for the largest upload on a slow line. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
-/** Quick, and in one step for answers the size of a portfolio. The web app's files are compressed when they are built. */
+/** Quick, and in one step for responses the size of a portfolio. The web app's files are compressed when they are built. */
 const API_COMPRESSION: FastifyCompressOptions = {
   encodings: ['gzip'],
   zlibOptions: { level: constants.Z_BEST_SPEED },
@@ -61,7 +61,7 @@ export async function buildApp(db: Db, config: Config): Promise<FastifyInstance>
     db,
     config,
     appUrl: () => config.PUBLIC_URL?.replace(/\/$/, '') ?? origin,
-    identify: callerIdentifier(db, key),
+    identify: createCallerLookup(db, key),
   };
   const endpoints = allEndpoints(key);
   await app.register(async (api) => {

@@ -1,32 +1,32 @@
 import { forgetExpiredSignIns } from './features/auth/housekeeping';
-import { answerBackupRequests, HANDOVER_POLL_MS } from './features/backups/handover';
+import { serveBackupRequests, HANDOVER_POLL_MS } from './features/backups/handover';
 import { keepDailyBackup } from './features/backups/kept';
 import { forgetOldKeys } from './http/idempotency';
 import type { Config } from './platform/config';
 import type { Db } from './platform/db';
-import { keepUp } from './platform/db/embedded/upkeep';
+import { vacuumAndCheckpoint } from './platform/db/embedded/upkeep';
 import type { Job } from './platform/schedule';
 
 const MINUTE_MS = 60_000;
 
-export async function keepHouse(db: Db): Promise<void> {
+export async function deleteExpiredRecords(db: Db): Promise<void> {
   await forgetOldKeys(db);
   await forgetExpiredSignIns(db);
 }
 
 /** What a server does by the clock. Each job is safe for several servers to repeat. */
-export function jobsFor(db: Db, { DATABASE_URL, DATA_DIR }: Config): Job[] {
-  const housekeeping = { name: 'Housekeeping', everyMs: 10 * MINUTE_MS, run: () => keepHouse(db) };
+export function listJobs(db: Db, { DATABASE_URL, DATA_DIR }: Config): Job[] {
+  const housekeeping = { name: 'Housekeeping', everyMs: 10 * MINUTE_MS, run: () => deleteExpiredRecords(db) };
   if (DATABASE_URL) return [housekeeping];
   return [
     housekeeping,
-    { name: 'Database upkeep', everyMs: MINUTE_MS, firstAfterMs: 10_000, run: () => keepUp(db) },
+    { name: 'Database upkeep', everyMs: MINUTE_MS, firstAfterMs: 10_000, run: () => vacuumAndCheckpoint(db) },
     {
       name: 'The daily backup',
       everyMs: 15 * MINUTE_MS,
       firstAfterMs: MINUTE_MS,
       run: () => keepDailyBackup(db, DATA_DIR),
     },
-    { name: 'A requested backup', everyMs: HANDOVER_POLL_MS, run: () => answerBackupRequests(db, DATA_DIR) },
+    { name: 'A requested backup', everyMs: HANDOVER_POLL_MS, run: () => serveBackupRequests(db, DATA_DIR) },
   ];
 }

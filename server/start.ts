@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { ensureFirstAdmin } from './features/users/service';
-import { jobsFor } from './jobs';
+import { listJobs } from './jobs';
 import type { Config } from './platform/config';
 import { type Db, openDatabase } from './platform/db';
 import { startMailWorker } from './platform/mail/worker';
@@ -41,7 +41,7 @@ export async function startServer(config: Config, prepare?: (db: Db) => Promise<
     if (!config.SMTP_URL) app.log.warn('SMTP_URL is not set, so no email or sign-in code can be sent.');
     await listen(app, config);
     const stopMail = startMailWorker(db, config, app.log);
-    const stopJobs = startJobs(jobsFor(db, config), app.log);
+    const stopJobs = startJobs(listJobs(db, config), app.log);
 
     async function stop(): Promise<void> {
       await app.close();

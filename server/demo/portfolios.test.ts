@@ -2,7 +2,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { today } from '@shared/dates';
 import { replayUnits, toLedgerRow, toNavHistory } from '../valuation';
 import { FundStory, type Story } from './fund-story';
-import { navsOf } from './market';
+import { navsOf } from './navs';
 import { PORTFOLIOS } from './portfolios';
 
 afterAll(() => void vi.useRealTimers());

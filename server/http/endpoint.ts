@@ -9,17 +9,17 @@ export interface UploadedFile {
   content: Buffer;
 }
 
-export interface FileAnswer {
+export interface FileResponse {
   name: string;
   content: Buffer | string | Readable;
 }
 
-/** An answer that is already JSON text, as a cache keeps it. */
+/** A response that is already JSON text, as a cache keeps it. */
 export class ReadyJson {
   constructor(readonly text: string) {}
 }
 
-type Answer<R extends Route> = R['response'] extends string ? FileAnswer : ResponseOf<R> | ReadyJson;
+type HandlerResult<R extends Route> = R['response'] extends string ? FileResponse : ResponseOf<R> | ReadyJson;
 
 type Call<R extends Route> = ParsedRequestOf<R> & {
   db: Db;
@@ -33,7 +33,7 @@ type Call<R extends Route> = ParsedRequestOf<R> & {
 };
 
 /** Runs the write as one transaction, and only once for an `Idempotency-Key`. */
-type Commit<R extends Route> = (write: (db: Db) => Promise<Answer<R>>) => Promise<Answer<R>>;
+type Commit<R extends Route> = (write: (db: Db) => Promise<HandlerResult<R>>) => Promise<HandlerResult<R>>;
 
 export interface Endpoint {
   route: Route;
@@ -43,13 +43,13 @@ export interface Endpoint {
 /** For a route with slow work, such as reading a file or hashing a password, to do before it commits its write. */
 export function stagedEndpoint<R extends Route>(
   route: R,
-  handle: (call: Call<R>, commit: Commit<R>) => Promise<Answer<R>>,
+  handle: (call: Call<R>, commit: Commit<R>) => Promise<HandlerResult<R>>,
 ): Endpoint {
   return { route, handle };
 }
 
 /** Serves a route. For anything but a GET, `db` is a transaction: the whole handler is stored, or none of it. */
-export function endpoint<R extends Route>(route: R, handle: (call: Call<R>) => Promise<Answer<R>>): Endpoint {
+export function endpoint<R extends Route>(route: R, handle: (call: Call<R>) => Promise<HandlerResult<R>>): Endpoint {
   return stagedEndpoint(route, (call, commit) =>
     route.method === 'GET' ? handle(call) : commit((db) => handle({ ...call, db })),
   );

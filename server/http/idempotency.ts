@@ -7,8 +7,8 @@ import { idempotencyKeys } from './tables';
 
 const KEPT_MS = 7 * DAY_MS;
 
-/** Runs `write` unless this key already has, and gives the first answer either way. Both are in one transaction. */
-export async function once(
+/** Runs `write` unless this key already has, and gives the first response either way. Both are in one transaction. */
+export async function writeOncePerKey(
   db: Db,
   request: { userId: string; url: string; key: string },
   write: () => Promise<string>,
@@ -17,14 +17,14 @@ export async function once(
   const key = digest(`${request.url} ${request.key}`);
   await lock(db, `idempotency ${userId} ${key}`);
   const [earlier] = await db
-    .select({ answer: idempotencyKeys.answer })
+    .select({ response: idempotencyKeys.response })
     .from(idempotencyKeys)
     .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key)));
-  if (earlier) return earlier.answer;
+  if (earlier) return earlier.response;
 
-  const answer = await write();
-  await db.insert(idempotencyKeys).values({ userId, key, answer });
-  return answer;
+  const response = await write();
+  await db.insert(idempotencyKeys).values({ userId, key, response });
+  return response;
 }
 
 export async function forgetOldKeys(db: Db): Promise<void> {

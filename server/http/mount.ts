@@ -5,9 +5,9 @@ import type { Route } from '@shared/contracts/route';
 import type { Caller } from './caller';
 import type { Config } from '../platform/config';
 import type { Db } from '../platform/db';
-import { type Endpoint, type FileAnswer, ReadyJson } from './endpoint';
+import { type Endpoint, type FileResponse, ReadyJson } from './endpoint';
 import { forbidden } from './errors';
-import { once } from './idempotency';
+import { writeOncePerKey } from './idempotency';
 import { readInput } from './input';
 
 export interface Services {
@@ -19,8 +19,8 @@ export interface Services {
 }
 
 /** Only the fields that the contract names leave the server. */
-const toJson = (route: Route, answer: unknown): string =>
-  answer instanceof ReadyJson ? answer.text : JSON.stringify((route.response as z.ZodType).parse(answer));
+const toJson = (route: Route, response: unknown): string =>
+  response instanceof ReadyJson ? response.text : JSON.stringify((route.response as z.ZodType).parse(response));
 
 /** Gives an endpoint what every route needs: sign-in, its role check, checked input and one transaction for a write. */
 export function mount(
@@ -38,7 +38,9 @@ export function mount(
       if (caller) await tx.execute(sql`select set_config('pfd.actor', ${caller.id}, true)`);
       const run = async (): Promise<string> => toJson(route, await write(tx));
       return new ReadyJson(
-        await (caller && key ? once(tx, { userId: caller.id, url: request.url, key: String(key) }, run) : run()),
+        await (caller && key
+          ? writeOncePerKey(tx, { userId: caller.id, url: request.url, key: String(key) }, run)
+          : run()),
       );
     });
   }
@@ -63,15 +65,15 @@ export function mount(
         caller: callers.get(request),
         ip: request.ip,
       };
-      const answer = await handle(call as never, ((write: never) => commit(request, write)) as never);
+      const response = await handle(call as never, ((write: never) => commit(request, write)) as never);
 
       if (typeof route.response !== 'string') {
         return reply
           .status(route.status ?? 200)
           .type('application/json; charset=utf-8')
-          .send(toJson(route, answer));
+          .send(toJson(route, response));
       }
-      const { name, content } = answer as FileAnswer;
+      const { name, content } = response as FileResponse;
       return reply
         .type(route.response)
         .header('content-disposition', `attachment; filename="${name.replace(/[^\w .-]+/g, '_')}"`)

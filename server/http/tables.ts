@@ -7,7 +7,7 @@ export const idempotencyKeys = pgTable(
     userId: uuid().notNull(),
     /** A hash of the key and the address that it was sent to. */
     key: text().notNull(),
-    answer: text().notNull(),
+    response: text('answer').notNull(),
     createdAt: instantNow(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.createdAt)],

@@ -1,10 +1,10 @@
 import { stringify } from 'csv-stringify/sync';
 
 /** A figure of ours, which a spreadsheet should read as a number even when it starts with a minus. */
-export interface Figure {
+export interface NumberCell {
   figure: string;
 }
-export type CsvCell = string | number | Figure | null;
+export type CsvCell = string | number | NumberCell | null;
 
 /** CSV for a spreadsheet: text that looks like a formula stays text. */
 export function toCsv(rows: CsvCell[][]): string {

@@ -21,12 +21,12 @@ export function withShares<Part extends { value: Paise }>(
 
 export function allocationBy(
   funds: readonly FundSummary[],
-  heading: 'assetClass' | 'category' | 'fundHouse',
+  grouping: 'assetClass' | 'category' | 'fundHouse',
 ): AllocationSlice[] {
   const valued = funds
     .map((fund) => ({ fund, value: toPaise(fund.currentValueInr) }))
     .filter(({ value }) => value !== 0n);
-  const groups = groupBy(valued, ({ fund }) => fund[heading] ?? UNCLASSIFIED);
+  const groups = groupBy(valued, ({ fund }) => fund[grouping] ?? UNCLASSIFIED);
   return withShares(
     [...groups].map(([label, its]) => ({
       label,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { faceValuePower, listedRows, realizedGains, replayFunds, replayUnits, valuedTransactions } from '.';
+import { faceValuePower, listRows, listRealizedGains, replayFunds, replayUnits, describeTransactions } from '.';
 import { asked, buy, fund, sell, valueFund } from './testing/ledgers';
 
 const NAVS = { '2015-08-20': 28.52, '2015-08-28': 28.5603, '2015-08-30': 2857.24, '2015-09-01': 2858.4264 };
@@ -78,9 +78,11 @@ test('the old number of units cannot be sold afterwards', () => {
 
 test('a split multiplies the units, and their lots keep their dates', () => {
   const rows = [buy('2026-01-01', 10, 1000), sell('2026-01-09', 50, 110)];
-  const accounts = replayFunds([fund(rows, { '2026-01-01': 1000, '2026-01-05': 101 })]);
-  expect(realizedGains(accounts, asked()).years[0].sales[0].lots).toMatchObject([{ daysHeld: 8, gainInr: '500.00' }]);
-  expect(valuedTransactions(listedRows(accounts[0], asked()), accounts[0], accounts)).toMatchObject([
+  const fundHistories = replayFunds([fund(rows, { '2026-01-01': 1000, '2026-01-05': 101 })]);
+  expect(listRealizedGains(fundHistories, asked()).years[0].sales[0].lots).toMatchObject([
+    { daysHeld: 8, gainInr: '500.00' },
+  ]);
+  expect(describeTransactions(listRows(fundHistories[0], asked()), fundHistories[0], fundHistories)).toMatchObject([
     { implied: false, runningUnits: '50.000' },
     { implied: true, kind: 'buy', cause: 'face_value', runningUnits: '100.000' },
     { implied: true, kind: 'sell', cause: 'face_value', units: '10.000' },

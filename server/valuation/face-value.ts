@@ -1,6 +1,11 @@
-/** Changes of face value, whether the ledger records them, the NAVs show them, or both. */
+/**
+ * Changes of face value, whether the ledger records them, the NAVs show them, or both.
+ *
+ * A change multiplies the NAV by `times ÷ over` and the units by the inverse, so value, cost and gain stay as they were.
+ * Rows and a jump in the NAVs that describe the same change count as one.
+ */
 import { sum, type Units } from '@shared/decimal';
-import { deducedJump, gapsIn, isBeyondMarkets, type NavGap } from './gaps';
+import { deduceNavJump, findNavGaps, isBeyondMarkets, type NavGap } from './gaps';
 import { FACE_VALUE_GAP_DAYS, faceValuePower, indexOn, type NavHistory, type NavJump } from './navs';
 import { type FundLedger, isSameValue, type LedgerRow, legValueOf, unitsAdded } from './rows';
 
@@ -32,15 +37,15 @@ function isNewPrice(price: number, oldPrice: number, factor: number): boolean {
   return Math.abs(Math.log(price / oldPrice / factor)) < Math.abs(Math.log(price / oldPrice));
 }
 
-/** Whether two rows are one value in clearly different units, which no move of the market explains. */
+/** Whether a way out and a way in have the same value and very different units, as in a split. */
 function isRestatement([first, second, another]: readonly LedgerRow[]): boolean {
   if (!first || !second || another || first.kind === second.kind) return false;
   const ratio = Number(first.units) / Number(second.units);
   return Math.max(ratio, 1 / ratio) >= SMALLEST_SPLIT && isSameValue(legValueOf(first), legValueOf(second));
 }
 
-/** Groups the transfers, of rows in date order, that leave a holding only to come back as other units. */
-export function recordedChanges(rows: readonly LedgerRow[]): LedgerRow[][] {
+/** The legs of each change that the ledger records: old units out and new units in. `rows` are in date order. */
+export function findRecordedChanges(rows: readonly LedgerRow[]): LedgerRow[][] {
   const transfers = rows.filter((row) => row.origin === 'transfer' && row.kind !== 'dividend');
   const leaving = new Set(transfers.filter((row) => row.kind === 'sell').map((row) => row.linkId));
   const arriving = new Set(transfers.filter((row) => row.kind === 'buy').map((row) => row.linkId));
@@ -115,7 +120,7 @@ function isPaidInUnits(span: Span, fall: number, rows: readonly LedgerRow[]): bo
 }
 
 /** Every change once, in date order. `ledger` has the other rows, in date order too. */
-export function faceValueChanges(recorded: LedgerRow[][], ledger: FundLedger): FaceValueChange[] {
+export function findFaceValueChanges(recorded: LedgerRow[][], ledger: FundLedger): FaceValueChange[] {
   const { rows, navs } = ledger;
   const unrecorded = new Set(navs.jumps);
   const changes = recorded.map((legs) => {
@@ -126,8 +131,8 @@ export function faceValueChanges(recorded: LedgerRow[][], ledger: FundLedger): F
     unrecorded.delete(jump);
     return { ...shownByNavs(jump), day: change.day, legs };
   });
-  for (const gap of gapsIn(navs)) {
-    const jump = deducedJump(gap, ledger);
+  for (const gap of findNavGaps(navs)) {
+    const jump = deduceNavJump(gap, ledger);
     if (jump && !changes.some(({ day }) => isNear(day, gap))) unrecorded.add(jump);
   }
   for (const jump of unrecorded) {
@@ -137,8 +142,8 @@ export function faceValueChanges(recorded: LedgerRow[][], ledger: FundLedger): F
 }
 
 /** The moves that only a change of face value could make, and that none of `changes` accounts for. */
-export function unexplainedGaps(changes: readonly FaceValueChange[], ledger: FundLedger): NavGap[] {
-  return gapsIn(ledger.navs).filter(
+export function findUnexplainedGaps(changes: readonly FaceValueChange[], ledger: FundLedger): NavGap[] {
+  return findNavGaps(ledger.navs).filter(
     (gap) =>
       isBeyondMarkets(gap, ledger) &&
       !changes.some(({ day }) => isNear(day, gap)) &&

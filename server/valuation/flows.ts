@@ -1,7 +1,7 @@
 /** Money into and out of funds, as the client's pocket sees it. */
 import { amountOf, type Paise } from '@shared/decimal';
-import type { Account } from './accounts';
-import type { Entry } from './book';
+import type { FundHistory } from './fund-history';
+import type { BookedRow } from './booking';
 import { heldOn, valueOn } from './position';
 import { priceOn } from './quotes';
 import { xirr } from './xirr';
@@ -9,7 +9,7 @@ import { xirr } from './xirr';
 const SHORTEST_ANNUALIZED_DAYS = 365;
 
 /** Below zero for money put in. A transfer counts at its market value on its day. */
-export function flowOf({ row, change, cost }: Entry, { quotes }: Account): Paise {
+export function cashFlowOf({ row, change, cost }: BookedRow, { quotes }: FundHistory): Paise {
   if (change) return 0n;
   let amount = row.amount;
   if (row.origin === 'transfer' && row.kind !== 'dividend') {
@@ -20,7 +20,7 @@ export function flowOf({ row, change, cost }: Entry, { quotes }: Account): Paise
 }
 
 /** XIRR up to a day. Null where the money was in for less than a year. */
-export function annualReturn(accounts: readonly Account[], end: number): number | null {
+export function calculateXirr(fundHistories: readonly FundHistory[], end: number): number | null {
   const byDay = new Map<number, number>();
   let [first, last] = [Infinity, -Infinity];
   const add = (day: number, amount: Paise): void => {
@@ -29,11 +29,12 @@ export function annualReturn(accounts: readonly Account[], end: number): number 
     first = Math.min(first, day);
     last = Math.max(last, day);
   };
-  for (const account of accounts) {
-    for (const entry of account.entries) if (entry.row.day <= end) add(entry.row.day, flowOf(entry, account));
-    add(end, valueOn(account, end));
+  for (const fundHistory of fundHistories) {
+    for (const booked of fundHistory.bookedRows)
+      if (booked.row.day <= end) add(booked.row.day, cashFlowOf(booked, fundHistory));
+    add(end, valueOn(fundHistory, end));
   }
-  const until = heldOn(accounts, end).length > 0 ? end : last;
+  const until = heldOn(fundHistories, end).length > 0 ? end : last;
   if (until - first < SHORTEST_ANNUALIZED_DAYS) return null;
   return xirr({ days: [...byDay.keys()], amounts: [...byDay.values()] });
 }

@@ -5,16 +5,16 @@ import {
   MAX_SERIES_POINTS,
 } from '@shared/contracts/portfolio';
 import { fromPaise, type Paise, sum } from '@shared/decimal';
-import type { Account } from './accounts';
-import { costPerUnit, quoted } from './figures';
-import { flowOf } from './flows';
-import { fundPositionOf, measure, priceOrNull, type RangeQuery } from './performance';
+import type { FundHistory } from './fund-history';
+import { costPerUnit, roundLikeNav } from './figures';
+import { cashFlowOf } from './flows';
+import { fundPositionOf, calculatePerformance, priceOrNull, type RangeQuery } from './performance';
 import type { Period } from './period';
 import { balanceOn } from './position';
-import { priceOn, restated } from './quotes';
-import { chartDays, closeOn, pointOf } from './series';
-import type { Sweep } from './sweep';
-import { listedRows } from './transactions';
+import { priceOn, restatePrice } from './quotes';
+import { pickChartDays, closeOn, toSeriesPoint } from './series';
+import type { DailyValues } from './daily-values';
+import { listRows } from './transactions';
 
 interface Mark {
   day: number;
@@ -23,14 +23,14 @@ interface Mark {
   moved: boolean;
 }
 
-/** One for each day and kind, the most telling first: buys and sales before instalments, then the largest. */
-function marksIn(account: Account, { start, end }: Period): Mark[] {
+/** One mark for each day and kind. Purchases and sales come before instalments, then larger amounts first. */
+function marksIn(fundHistory: FundHistory, { start, end }: Period): Mark[] {
   const marks = new Map<string, Mark>();
-  for (const entry of account.entries) {
-    const { day, kind: rowKind, origin } = entry.row;
-    if (day < start || day > end || entry.change || rowKind === 'dividend' || origin === 'reinvest') continue;
+  for (const booked of fundHistory.bookedRows) {
+    const { day, kind: rowKind, origin } = booked.row;
+    if (day < start || day > end || booked.change || rowKind === 'dividend' || origin === 'reinvest') continue;
     const kind = rowKind === 'buy' && origin === 'sip' ? 'sip' : rowKind;
-    const flow = flowOf(entry, account);
+    const flow = cashFlowOf(booked, fundHistory);
     const key = `${day} ${kind}`;
     const mark = marks.get(key) ?? { day, kind, amount: 0n, moved: false };
     mark.amount += rowKind === 'buy' ? -flow : flow;
@@ -42,38 +42,38 @@ function marksIn(account: Account, { start, end }: Period): Mark[] {
     .slice(0, MAX_SERIES_POINTS);
 }
 
-function chartOf(account: Account, swept: Sweep): Pick<FundPerformance, 'series' | 'marks'> {
-  const { quotes } = account;
-  const { end } = swept.period;
+function chartOf(fundHistory: FundHistory, dailyValues: DailyValues): Pick<FundPerformance, 'series' | 'marks'> {
+  const { quotes } = fundHistory;
+  const { end } = dailyValues.period;
   const pointOn = (day: number): FundSeriesPoint => {
     const nav = priceOn(quotes, day);
-    const averageCost = costPerUnit(balanceOn(account, day));
+    const averageCost = costPerUnit(balanceOn(fundHistory, day));
     return {
-      ...pointOf(day, closeOn([account], swept, day)),
-      nav: priceOrNull(nav && restated(nav, quotes, day, end)),
-      averageCost: priceOrNull(averageCost && quoted(restated(averageCost, quotes, day, end))),
+      ...toSeriesPoint(day, closeOn([fundHistory], dailyValues, day)),
+      nav: priceOrNull(nav && restatePrice(nav, quotes, day, end)),
+      averageCost: priceOrNull(averageCost && roundLikeNav(restatePrice(averageCost, quotes, day, end))),
     };
   };
-  const marks = marksIn(account, swept.period);
+  const marks = marksIn(fundHistory, dailyValues.period);
   const markedDays = marks.map(({ day }) => day);
   return {
-    series: chartDays(swept, MAX_SERIES_POINTS, markedDays).map(pointOn),
+    series: pickChartDays(dailyValues, MAX_SERIES_POINTS, markedDays).map(pointOn),
     marks: marks
       .sort((a, b) => a.day - b.day)
       .map(({ day, amount, ...mark }) => ({ ...pointOn(day), ...mark, amountInr: fromPaise(amount) })),
   };
 }
 
-export function fundPerformance(account: Account, query: RangeQuery): Omit<FundPerformance, 'clientId'> {
-  const { date, swept, performance } = measure([account], 'fund', query);
-  const instalments = account.entries
+export function fundPerformance(fundHistory: FundHistory, query: RangeQuery): Omit<FundPerformance, 'clientId'> {
+  const { date, dailyValues, performance } = calculatePerformance([fundHistory], 'fund', query);
+  const instalments = fundHistory.bookedRows
     .filter(({ row }) => row.kind === 'buy' && row.origin === 'sip' && row.day <= date.day)
     .map(({ row }) => row.amount);
   return {
-    ...fundPositionOf(account, date.day),
+    ...fundPositionOf(fundHistory, date.day),
     ...performance,
-    ...(swept ? chartOf(account, swept) : { series: [], marks: [] }),
-    transactionCount: listedRows(account, query).length,
+    ...(dailyValues ? chartOf(fundHistory, dailyValues) : { series: [], marks: [] }),
+    transactionCount: listRows(fundHistory, query).length,
     sipInstalments: { count: instalments.length, amountInr: fromPaise(sum(instalments)) },
   };
 }

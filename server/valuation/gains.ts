@@ -2,29 +2,29 @@
 import type { Booked, Dividend, GainsYear, RealizedGains, Sale } from '@shared/contracts/portfolio';
 import { financialYearOf, fromDayNumber } from '@shared/dates';
 import { divide, fromPaise, fromPrice, fromUnits, sum, totalOf } from '@shared/decimal';
-import type { Account, Fund } from './accounts';
-import type { Entry } from './book';
+import type { FundHistory, Fund } from './fund-history';
+import type { BookedRow } from './booking';
 import { costOfLots, shareByUnits } from './lots';
 import { type Moment, valuationDate } from './period';
 import { isSale } from './transactions';
 
-interface Booking {
+interface GainEvent {
   fund: Fund;
-  entry: Entry;
+  booked: BookedRow;
 }
 
-function bookingOf({ fund, entry: { row } }: Booking): Omit<Dividend, 'reinvested'> {
+function describeGainEvent({ fund, booked: { row } }: GainEvent): Omit<Dividend, 'reinvested'> {
   return { id: row.id, fundId: fund.id, fundName: fund.name, date: row.date, amountInr: fromPaise(row.amount) };
 }
 
-function saleOf(booking: Booking): Sale {
-  const { row, cost, lots } = booking.entry;
+function describeSale(gainEvent: GainEvent): Sale {
+  const { row, cost, lots } = gainEvent.booked;
   const fifoCost = costOfLots(lots);
   const proceeds = shareByUnits(row.amount, lots);
   const lotUnits = sum(lots.map((lot) => lot.units));
   const unitDays = sum(lots.map((lot) => lot.units * BigInt(row.day - lot.day)));
   return {
-    ...bookingOf(booking),
+    ...describeGainEvent(gainEvent),
     origin: row.origin,
     units: fromUnits(row.units),
     nav: fromPrice(row.nav),
@@ -44,7 +44,7 @@ function saleOf(booking: Booking): Sale {
   };
 }
 
-function bookedIn(sales: readonly Sale[], dividends: readonly Dividend[]): Booked {
+function totalGains(sales: readonly Sale[], dividends: readonly Dividend[]): Booked {
   return {
     soldInr: totalOf(sales.map((sale) => sale.amountInr)),
     realizedGainInr: totalOf(sales.map((sale) => sale.gainInr)),
@@ -53,31 +53,34 @@ function bookedIn(sales: readonly Sale[], dividends: readonly Dividend[]): Booke
   };
 }
 
-export function realizedGains(accounts: readonly Account[], query: Moment & { financialYear?: string }): RealizedGains {
-  const { day } = valuationDate(accounts, query);
-  const bookings = accounts
-    .flatMap(({ fund, entries }) => entries.map((entry) => ({ fund, entry })))
-    .filter(({ entry: { row } }) => row.day <= day && (row.kind === 'dividend' || isSale(row)))
-    .sort((a, b) => b.entry.row.day - a.entry.row.day || b.entry.row.seq - a.entry.row.seq);
+export function listRealizedGains(
+  fundHistories: readonly FundHistory[],
+  query: Moment & { financialYear?: string },
+): RealizedGains {
+  const { day } = valuationDate(fundHistories, query);
+  const gainEvents = fundHistories
+    .flatMap(({ fund, bookedRows }) => bookedRows.map((booked) => ({ fund, booked })))
+    .filter(({ booked: { row } }) => row.day <= day && (row.kind === 'dividend' || isSale(row)))
+    .sort((a, b) => b.booked.row.day - a.booked.row.day || b.booked.row.seq - a.booked.row.seq);
 
   const byYear = new Map<string, Pick<GainsYear, 'sales' | 'dividends'>>();
-  for (const booking of bookings) {
-    const { date, kind, origin } = booking.entry.row;
+  for (const gainEvent of gainEvents) {
+    const { date, kind, origin } = gainEvent.booked.row;
     const financialYear = financialYearOf(date);
     if (query.financialYear && query.financialYear !== financialYear) continue;
     const year = byYear.get(financialYear) ?? { sales: [], dividends: [] };
     byYear.set(financialYear, year);
-    if (kind === 'sell') year.sales.push(saleOf(booking));
-    else year.dividends.push({ ...bookingOf(booking), reinvested: origin === 'reinvest' });
+    if (kind === 'sell') year.sales.push(describeSale(gainEvent));
+    else year.dividends.push({ ...describeGainEvent(gainEvent), reinvested: origin === 'reinvest' });
   }
 
   const years = [...byYear].map(([financialYear, { sales, dividends }]) => ({
     financialYear,
-    ...bookedIn(sales, dividends),
+    ...totalGains(sales, dividends),
     sales,
     dividends,
   }));
   const allSales = years.flatMap((year) => year.sales);
   const allDividends = years.flatMap((year) => year.dividends);
-  return { asOf: fromDayNumber(day), ...bookedIn(allSales, allDividends), years };
+  return { asOf: fromDayNumber(day), ...totalGains(allSales, allDividends), years };
 }

@@ -16,7 +16,7 @@ export interface NavGap extends Omit<NavJump, 'power'> {
   price: number;
 }
 
-export function gapsIn({ days, prices }: NavHistory): NavGap[] {
+export function findNavGaps({ days, prices }: NavHistory): NavGap[] {
   const gaps: NavGap[] = [];
   for (let index = 1; index < days.length; index++) {
     const previousDay = days[index - 1]!;
@@ -30,13 +30,13 @@ export function gapsIn({ days, prices }: NavHistory): NavGap[] {
 const yearsOf = ({ previousDay, day }: NavGap): number => (day - previousDay) / 365;
 
 /** Whether a row's amount bears out its NAV, so that it is known which units the row counts. */
-function isBorneOut({ units, nav, amount }: LedgerRow): boolean {
+function amountFitsNav({ units, nav, amount }: LedgerRow): boolean {
   const worth = amountOf(units, nav);
   return units === 0n || (worth < amount * 2n && amount < worth * 2n);
 }
 
-/** The change in a cash fund's gap, where just one power of ten brings the move inside its band. */
-export function deducedJump(gap: NavGap, { category, rows }: FundLedger): NavJump | null {
+/** A cash fund's NAV grows slowly. If exactly one power of ten makes its move across a gap plausible, that is a change. */
+export function deduceNavJump(gap: NavGap, { category, rows }: FundLedger): NavJump | null {
   if (!CASH_CATEGORIES.includes(category ?? '')) return null;
   const most = CASH_BAND.most * CASH_BAND.yearly ** yearsOf(gap);
   const [power, another] = [0, ...FACE_VALUE_POWERS].filter((candidate) => {
@@ -44,7 +44,7 @@ export function deducedJump(gap: NavGap, { category, rows }: FundLedger): NavJum
     return growth >= CASH_BAND.least && growth <= most;
   });
   if (!power || another !== undefined) return null;
-  return rows.every((row) => row.day < gap.previousDay || row.day > gap.day || isBorneOut(row))
+  return rows.every((row) => row.day < gap.previousDay || row.day > gap.day || amountFitsNav(row))
     ? { ...gap, power }
     : null;
 }

@@ -1,10 +1,16 @@
-export { type Account, type Fund, fundsAround, replayFunds } from './accounts';
+export { type FundHistory, type Fund, selectLinkedFunds, replayFunds } from './fund-history';
 export { withShares } from './allocation';
 export { compareWithBenchmark } from './benchmark';
 export { fundPerformance } from './fund';
-export { realizedGains } from './gains';
+export { listRealizedGains } from './gains';
 export { faceValuePower, type NavHistory, navHistory, NO_NAVS, toNavHistory, withNewTail } from './navs';
-export { type FundValue, fundValues, portfolioPerformance, type PortfolioSummary, portfolioSummary } from './portfolio';
+export {
+  type FundValue,
+  valueFunds,
+  portfolioPerformance,
+  type PortfolioSummary,
+  summarizePortfolio,
+} from './portfolio';
 export { type FundLedger, type LedgerRow, type StoredRow, toLedgerRow, unitsAdded } from './rows';
-export { listedRows, valuedTransactions } from './transactions';
+export { listRows, describeTransactions } from './transactions';
 export { type Oversell, replayUnits, type UnitReplay } from './units';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listedRows, realizedGains, replayFunds, replayUnits, valuedTransactions } from '.';
+import { listRows, listRealizedGains, replayFunds, replayUnits, describeTransactions } from '.';
 import { asked, buy, dividend, fund, sell, valueFund, valuePortfolio } from './testing/ledgers';
 
 test('a sale books its gain over average cost, and does not reduce what was invested', () => {
@@ -117,8 +117,8 @@ test('a bounced instalment is listed, and never counted', () => {
     transactionCount: 2,
     sipInstalments: { count: 0 },
   });
-  const accounts = replayFunds([holding]);
-  expect(valuedTransactions(listedRows(accounts[0], asked()), accounts[0], accounts)).toMatchObject([
+  const fundHistories = replayFunds([holding]);
+  expect(describeTransactions(listRows(fundHistories[0], asked()), fundHistories[0], fundHistories)).toMatchObject([
     { reversedOn: '2026-02-03', runningUnits: '100.000' },
     { reversedOn: null, runningUnits: '100.000' },
   ]);
@@ -131,7 +131,7 @@ test('sales and dividends fall in April-to-March years, each sale with its lots'
     dividend('2025-03-31', 70),
     sell('2025-04-01', 150, 30),
   ];
-  const { years, ...totals } = realizedGains(replayFunds([fund(rows)]), asked());
+  const { years, ...totals } = listRealizedGains(replayFunds([fund(rows)]), asked());
   expect(totals).toMatchObject({ realizedGainInr: '2250.00', fifoGainInr: '2500.00', dividendsInr: '70.00' });
   expect(years).toMatchObject([
     { financialYear: '2025-26', soldInr: '4500.00', sales: [{ costInr: '2250.00', daysHeld: 334 }], dividends: [] },

@@ -10,7 +10,7 @@ export interface Lot {
 export const costOfLots = (lots: readonly Lot[]): Paise => sum(lots.map((lot) => lot.cost));
 
 /** Removes the oldest units from `lots`, and returns them. */
-export function takeOldest(lots: Lot[], units: Units): Lot[] {
+export function takeOldestLots(lots: Lot[], units: Units): Lot[] {
   let wanted = units;
   let whole = 0;
   while (whole < lots.length && lots[whole]!.units <= wanted) wanted -= lots[whole++]!.units;
@@ -38,7 +38,7 @@ export function shareByUnits(total: bigint, lots: readonly Lot[]): bigint[] {
 }
 
 /** The same lots, with their dates and costs, as another number of units. */
-export function asUnits(lots: readonly Lot[], units: Units): Lot[] {
+export function rescaleLots(lots: readonly Lot[], units: Units): Lot[] {
   const parts = shareByUnits(units, lots);
   return lots.map((lot, index) => ({ ...lot, units: parts[index]! }));
 }

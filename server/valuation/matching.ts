@@ -1,5 +1,5 @@
 /** Finds the two legs of a transfer that was entered as separate rows. */
-import type { Fund } from './accounts';
+import type { Fund } from './fund-history';
 import { byDayEntered, isCounted, isSameValue, type LedgerRow, legValueOf } from './rows';
 
 /** How many days after leaving units may arrive. */
@@ -8,7 +8,7 @@ const LEG_GAP_DAYS = 7;
 const isLoose = (row: LedgerRow): boolean =>
   row.origin === 'transfer' && row.linkId === null && row.cause === null && isCounted(row);
 
-/** Pairs rows of one day that have the same amount, and then the two that are left, if no more are. */
+/** Pairs one day's rows by equal amounts. If exactly one way out and one way in remain, they are a pair too. */
 function pairsAmong(rows: readonly LedgerRow[]): LedgerRow[][] {
   const arriving = new Set(rows.filter(({ kind }) => kind === 'buy'));
   const unpaired: LedgerRow[] = [];

@@ -113,8 +113,10 @@ test('funds are grouped by their headings, and ranked by what they added and cos
 });
 
 const compare = (navs) => {
-  const accounts = replayFunds([fund([buy('2026-01-01', 100, 10), sell('2026-01-20', 50, 12)], { '2026-01-25': 13 })]);
-  return compareWithBenchmark(accounts, { schemeCode: '1', name: 'Neem Index Fund' }, historyOf(navs), asked());
+  const fundHistories = replayFunds([
+    fund([buy('2026-01-01', 100, 10), sell('2026-01-20', 50, 12)], { '2026-01-25': 13 }),
+  ]);
+  return compareWithBenchmark(fundHistories, { schemeCode: '1', name: 'Neem Index Fund' }, historyOf(navs), asked());
 };
 
 test('the benchmark takes the same cash flows, also across its own change of face value', () => {

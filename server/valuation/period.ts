@@ -1,7 +1,7 @@
 /** The valuation date, and the ranges that end on it. */
 import type { Range } from '@shared/contracts/portfolio';
 import { addMonths, fromDayNumber, type IsoDate, toDayNumber } from '@shared/dates';
-import type { Account } from './accounts';
+import type { FundHistory } from './fund-history';
 import { indexOn } from './navs';
 import { latestNavDay, latestOf } from './position';
 
@@ -26,15 +26,15 @@ export interface Period {
   opening: number;
 }
 
-export function valuationDate(accounts: readonly Account[], { today, asOf }: Moment): ValuationDate {
+export function valuationDate(fundHistories: readonly FundHistory[], { today, asOf }: Moment): ValuationDate {
   const judgedOn = toDayNumber(asOf ?? today);
   if (asOf) return { day: judgedOn, judgedOn };
-  const lastRows = accounts.map(({ days }) => days[indexOn(days, judgedOn)]);
-  return { day: latestOf([latestNavDay(accounts, judgedOn), ...lastRows]) ?? judgedOn, judgedOn };
+  const lastRows = fundHistories.map(({ days }) => days[indexOn(days, judgedOn)]);
+  return { day: latestOf([latestNavDay(fundHistories, judgedOn), ...lastRows]) ?? judgedOn, judgedOn };
 }
 
-export function firstDay(accounts: readonly Account[], end: number): number | null {
-  const first = accounts.reduce((earliest, { days }) => Math.min(earliest, days[0] ?? Infinity), Infinity);
+export function firstDay(fundHistories: readonly FundHistory[], end: number): number | null {
+  const first = fundHistories.reduce((earliest, { days }) => Math.min(earliest, days[0] ?? Infinity), Infinity);
   return first <= end ? first : null;
 }
 
@@ -42,8 +42,8 @@ export const monthsBefore = (day: number, months: number): number =>
   toDayNumber(addMonths(fromDayNumber(day), -months));
 
 /** Null where nothing has happened by `end`. */
-export function periodOf(accounts: readonly Account[], range: Range, end: number): Period | null {
-  const first = firstDay(accounts, end);
+export function periodOf(fundHistories: readonly FundHistory[], range: Range, end: number): Period | null {
+  const first = firstDay(fundHistories, end);
   if (first === null) return null;
   const start = range === 'All' ? -Infinity : monthsBefore(end, MONTHS_BACK[range]);
   return start < first ? { start: first, end, opening: first - 1 } : { start, end, opening: start };

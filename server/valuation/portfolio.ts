@@ -6,28 +6,28 @@ import {
   type SeriesPoint,
 } from '@shared/contracts/portfolio';
 import { type Paise, percentOf, PRICE_PLACES, toPaise } from '@shared/decimal';
-import type { Account } from './accounts';
+import type { FundHistory } from './fund-history';
 import { allocationBy, largestFirst } from './allocation';
 import { factorOf } from './face-value';
-import { figuresOf, type Standing, standingOf } from './figures';
+import { calculateFigures, type ValueSummary, summarizeValue } from './figures';
 import { indexOn } from './navs';
-import { type FundPosition, fundPositionOf, measure, type RangeQuery } from './performance';
+import { type FundPosition, fundPositionOf, calculatePerformance, type RangeQuery } from './performance';
 import { firstDay, type Moment, monthsBefore, periodOf, valuationDate } from './period';
 import { positionOn, valueOn } from './position';
-import { chartDays, closeOn, evenDays, pointOf } from './series';
-import { sweep, type Sweep } from './sweep';
+import { pickChartDays, closeOn, spreadDaysEvenly, toSeriesPoint } from './series';
+import { valueEachDay, type DailyValues } from './daily-values';
 
 const NAV_TREND_POINTS = 27;
 const VALUE_TREND_POINTS = 90;
 const TOP_CONTRIBUTORS = 3;
 
-export type PortfolioSummary = Standing & { trend: SeriesPoint[] };
-export type FundValue = FundPosition & Standing & { sharePct: string | null };
+export type PortfolioSummary = ValueSummary & { trend: SeriesPoint[] };
+export type FundValue = FundPosition & ValueSummary & { sharePct: string | null };
 
-function navTrend({ quotes: { days, prices, changes } }: Account, yearAgo: number, end: number): number[] {
+function navTrend({ quotes: { days, prices, changes } }: FundHistory, yearAgo: number, end: number): number[] {
   const start = Math.max(yearAgo, days[0] ?? Infinity);
   if (start > end) return [];
-  return evenDays(start, end, NAV_TREND_POINTS).map((day) => {
+  return spreadDaysEvenly(start, end, NAV_TREND_POINTS).map((day) => {
     let price = prices[indexOn(days, day)]!;
     for (const change of changes) if (change.day > day && change.day <= end) price *= factorOf(change);
     return Math.round(price) / 10 ** PRICE_PLACES;
@@ -44,29 +44,39 @@ function topContributors(funds: readonly FundSummary[], sign: 1n | -1n): Contrib
     .map(({ fund }) => ({ id: fund.id, name: fund.name, gainInr: fund.rangeGainInr }));
 }
 
-function seriesOf(accounts: readonly Account[], swept: Sweep | null, room: number): SeriesPoint[] {
-  return swept ? chartDays(swept, room).map((day) => pointOf(day, closeOn(accounts, swept, day))) : [];
+function seriesOf(
+  fundHistories: readonly FundHistory[],
+  dailyValues: DailyValues | null,
+  maxPoints: number,
+): SeriesPoint[] {
+  return dailyValues
+    ? pickChartDays(dailyValues, maxPoints).map((day) => toSeriesPoint(day, closeOn(fundHistories, dailyValues, day)))
+    : [];
 }
 
-export function portfolioPerformance(accounts: readonly Account[], query: RangeQuery): PortfolioPerformance {
-  const { date, swept, performance } = measure(accounts, 'portfolio', query);
+export function portfolioPerformance(fundHistories: readonly FundHistory[], query: RangeQuery): PortfolioPerformance {
+  const { date, dailyValues, performance } = calculatePerformance(fundHistories, 'portfolio', query);
   const { day } = date;
   const total = toPaise(performance.currentValueInr);
   const yearAgo = monthsBefore(day, 12);
-  const funds = accounts
+  const funds = fundHistories
     // On an earlier day, a fund that was bought since is no part of the portfolio.
-    .filter((account) => !query.asOf || firstDay([account], day) !== null)
-    .map((account) => ({ account, value: valueOn(account, day), position: fundPositionOf(account, day) }))
+    .filter((fundHistory) => !query.asOf || firstDay([fundHistory], day) !== null)
+    .map((fundHistory) => ({
+      fundHistory,
+      value: valueOn(fundHistory, day),
+      position: fundPositionOf(fundHistory, day),
+    }))
     .sort((a, b) => Number(a.position.closed) - Number(b.position.closed) || largestFirst(a.value, b.value))
-    .map(({ account, value, position }) => ({
+    .map(({ fundHistory, value, position }) => ({
       ...position,
-      ...figuresOf([account], 'fund', date, query.range, swept?.growthOf.get(account)),
+      ...calculateFigures([fundHistory], 'fund', date, query.range, dailyValues?.growthOf.get(fundHistory)),
       sharePct: percentOf(value, total),
-      navTrend: navTrend(account, yearAgo, day),
+      navTrend: navTrend(fundHistory, yearAgo, day),
     }));
   return {
     ...performance,
-    series: seriesOf(accounts, swept, MAX_SERIES_POINTS),
+    series: seriesOf(fundHistories, dailyValues, MAX_SERIES_POINTS),
     funds,
     contributors: { added: topContributors(funds, 1n), cost: topContributors(funds, -1n) },
     allocation: {
@@ -78,19 +88,19 @@ export function portfolioPerformance(accounts: readonly Account[], query: RangeQ
 }
 
 /** The portfolio at a glance, with its value over the past year. */
-export function portfolioSummary(accounts: readonly Account[], moment: Moment): PortfolioSummary {
-  const date = valuationDate(accounts, moment);
-  const period = periodOf(accounts, '1Y', date.day);
-  const trend = seriesOf(accounts, period && sweep(accounts, period), VALUE_TREND_POINTS);
-  return { ...standingOf(accounts, 'portfolio', date), trend };
+export function summarizePortfolio(fundHistories: readonly FundHistory[], moment: Moment): PortfolioSummary {
+  const date = valuationDate(fundHistories, moment);
+  const period = periodOf(fundHistories, '1Y', date.day);
+  const trend = seriesOf(fundHistories, period && valueEachDay(fundHistories, period), VALUE_TREND_POINTS);
+  return { ...summarizeValue(fundHistories, 'portfolio', date), trend };
 }
 
-export function fundValues(accounts: readonly Account[], moment: Moment): FundValue[] {
-  const date = valuationDate(accounts, moment);
-  const total = positionOn(accounts, date.day).value;
-  return accounts.map((account) => ({
-    ...fundPositionOf(account, date.day),
-    ...standingOf([account], 'fund', date),
-    sharePct: percentOf(valueOn(account, date.day), total),
+export function valueFunds(fundHistories: readonly FundHistory[], moment: Moment): FundValue[] {
+  const date = valuationDate(fundHistories, moment);
+  const total = positionOn(fundHistories, date.day).value;
+  return fundHistories.map((fundHistory) => ({
+    ...fundPositionOf(fundHistory, date.day),
+    ...summarizeValue([fundHistory], 'fund', date),
+    sharePct: percentOf(valueOn(fundHistory, date.day), total),
   }));
 }

@@ -1,6 +1,6 @@
 /** Funds at the close of one day. */
 import { amountOf, type Paise, sum } from '@shared/decimal';
-import type { Account } from './accounts';
+import type { FundHistory } from './fund-history';
 import { type Balance, EMPTY_BALANCE, netInvestedOf } from './balance';
 import { FRESH_NAV_DAYS, indexOn } from './navs';
 import { navDayOn, priceOn } from './quotes';
@@ -9,24 +9,24 @@ export interface Position extends Balance {
   value: Paise;
 }
 
-/** Whether switches and transfers cross the edge of the view, or stay inside it as far as they match. */
+/** To one fund, a switch or transfer is money in or out. To a portfolio, its two legs cancel each other. */
 export type View = 'fund' | 'portfolio';
 
-export function balanceOn({ entries, days }: Account, day: number): Readonly<Balance> {
-  return entries[indexOn(days, day)]?.balance ?? EMPTY_BALANCE;
+export function balanceOn({ bookedRows, days }: FundHistory, day: number): Readonly<Balance> {
+  return bookedRows[indexOn(days, day)]?.balance ?? EMPTY_BALANCE;
 }
 
 /** Units that have had no NAV at all yet stand at their cost. */
-export function valueOn(account: Account, day: number): Paise {
-  const { units, cost } = balanceOn(account, day);
-  const price = priceOn(account.quotes, day);
+export function valueOn(fundHistory: FundHistory, day: number): Paise {
+  const { units, cost } = balanceOn(fundHistory, day);
+  const price = priceOn(fundHistory.quotes, day);
   return price === null ? cost : amountOf(units, price);
 }
 
-export function positionOn(accounts: readonly Account[], day: number): Position {
+export function positionOn(fundHistories: readonly FundHistory[], day: number): Position {
   const total = { ...EMPTY_BALANCE, value: 0n };
-  for (const account of accounts) {
-    const balance = balanceOn(account, day);
+  for (const fundHistory of fundHistories) {
+    const balance = balanceOn(fundHistory, day);
     total.units += balance.units;
     total.cost += balance.cost;
     total.fifoCost += balance.fifoCost;
@@ -38,34 +38,38 @@ export function positionOn(accounts: readonly Account[], day: number): Position 
     total.movedIn += balance.movedIn;
     total.switchedOut += balance.switchedOut;
     total.transferredOut += balance.transferredOut;
-    total.value += valueOn(account, day);
+    total.value += valueOn(fundHistory, day);
   }
   return total;
 }
 
 export const totalGainOf = (position: Position): Paise => position.value - netInvestedOf(position);
 
-export function totalGainOn(accounts: readonly Account[], day: number): Paise {
-  return sum(accounts.map((account) => valueOn(account, day) - netInvestedOf(balanceOn(account, day))));
+export function totalGainOn(fundHistories: readonly FundHistory[], day: number): Paise {
+  return sum(
+    fundHistories.map((fundHistory) => valueOn(fundHistory, day) - netInvestedOf(balanceOn(fundHistory, day))),
+  );
 }
 
-export const heldOn = (accounts: readonly Account[], day: number): Account[] =>
-  accounts.filter((account) => balanceOn(account, day).units > 0n);
+export const heldOn = (fundHistories: readonly FundHistory[], day: number): FundHistory[] =>
+  fundHistories.filter((fundHistory) => balanceOn(fundHistory, day).units > 0n);
 
 export function latestOf(days: readonly (number | null | undefined)[]): number | null {
   return days.reduce<number | null>((latest, day) => (day == null ? latest : Math.max(day, latest ?? day)), null);
 }
 
-export const latestNavDay = (accounts: readonly Account[], day: number): number | null =>
-  latestOf(accounts.map(({ quotes }) => navDayOn(quotes, day)));
+export const latestNavDay = (fundHistories: readonly FundHistory[], day: number): number | null =>
+  latestOf(fundHistories.map(({ quotes }) => navDayOn(quotes, day)));
 
-export function hasStaleNav(accounts: readonly Account[], day: number, judgedOn: number): boolean {
-  return heldOn(accounts, day).some(({ quotes }) => judgedOn - (navDayOn(quotes, day) ?? -Infinity) > FRESH_NAV_DAYS);
+export function hasStaleNav(fundHistories: readonly FundHistory[], day: number, judgedOn: number): boolean {
+  return heldOn(fundHistories, day).some(
+    ({ quotes }) => judgedOn - (navDayOn(quotes, day) ?? -Infinity) > FRESH_NAV_DAYS,
+  );
 }
 
-/** Whether units that were held through a leap in the NAV, which nothing explains, are valued after it. */
-export function hasDoubtfulUnits(accounts: readonly Account[], day: number): boolean {
-  return heldOn(accounts, day).some((account) =>
-    account.unexplained.some((gap) => gap.day <= day && balanceOn(account, gap.day - 1).units > 0n),
+/** True where units were held through an unexplained leap in the NAV, so that later NAVs may be for other units. */
+export function hasDoubtfulUnits(fundHistories: readonly FundHistory[], day: number): boolean {
+  return heldOn(fundHistories, day).some((fundHistory) =>
+    fundHistory.unexplained.some((gap) => gap.day <= day && balanceOn(fundHistory, gap.day - 1).units > 0n),
   );
 }

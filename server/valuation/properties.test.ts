@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MAX_SERIES_POINTS, RANGES } from '@shared/contracts/portfolio';
 import { amountOf, fromPaise, fromPrice, fromUnits, sum, toPaise } from '@shared/decimal';
-import { compareWithBenchmark, fundPerformance, fundsAround, realizedGains, replayFunds } from '.';
+import { compareWithBenchmark, fundPerformance, selectLinkedFunds, listRealizedGains, replayFunds } from '.';
 import { ALL_EVENTS, CASH_EVENTS, fundsOf, histories, INSIDE_EVENTS } from './testing/histories';
 import { asked, buy, fund, historyOf, valueFund, valuePortfolio } from './testing/ledgers';
 import { dailyCloses, nextDay, presentValue } from './testing/reference';
@@ -44,10 +44,10 @@ test('the figures are those of a slow day-by-day calculation', () => {
 });
 
 test('a fund is booked the same among only the funds around it as among all', () => {
-  const booked = (funds, id) => replayFunds(funds).find((account) => account.fund.id === id)!.entries;
+  const booked = (funds, id) => replayFunds(funds).find((fundHistory) => fundHistory.fund.id === id)!.bookedRows;
   forAnyQuery(histories(ALL_EVENTS), (history) => {
     const funds = fundsOf(history);
-    for (const { id } of funds) expect(booked(fundsAround(funds, id), id)).toEqual(booked(funds, id));
+    for (const { id } of funds) expect(booked(selectLinkedFunds(funds, id), id)).toEqual(booked(funds, id));
   });
 });
 
@@ -77,7 +77,7 @@ test('a series has true closing figures, in order, with its first, last, highest
 test('the bridge adds up, for the portfolio and for each fund, and the funds add up to the portfolio', () => {
   forAnyQuery(histories(ALL_EVENTS), (history, query) => {
     const portfolio = valuePortfolio(fundsOf(history), query);
-    const funds = replayFunds(fundsOf(history)).map((account) => fundPerformance(account, asked(query)));
+    const funds = replayFunds(fundsOf(history)).map((fundHistory) => fundPerformance(fundHistory, asked(query)));
     for (const { bridge, rangeGainInr, currentValueInr } of [portfolio, ...funds]) {
       const parts = [bridge.openingInr, bridge.moneyInInr, bridge.gainInr].map(toPaise);
       expect(fromPaise(sum(parts) - toPaise(bridge.moneyOutInr))).toBe(currentValueInr);
@@ -92,7 +92,7 @@ test('the bridge adds up, for the portfolio and for each fund, and the funds add
 test('total gain is the same under FIFO and average cost', () => {
   forAnyQuery(histories(INSIDE_EVENTS), (history, query) => {
     const { currentValueInr, fifoCostInr, totalGainInr, realizedGainInr } = valuePortfolio(fundsOf(history), query);
-    const booked = realizedGains(replayFunds(fundsOf(history)), asked(query));
+    const booked = listRealizedGains(replayFunds(fundsOf(history)), asked(query));
     const byFifo = sum([currentValueInr, booked.fifoGainInr, booked.dividendsInr].map(toPaise)) - toPaise(fifoCostInr);
     expect(fromPaise(byFifo)).toBe(totalGainInr);
     expect(booked.realizedGainInr).toBe(realizedGainInr);
@@ -110,8 +110,8 @@ test('a portfolio holding only the benchmark matches it, but for the rounding of
   forAnyQuery(ofOneFund, (history, query) => {
     const scheme = { schemeCode: '1', name: 'Neem Index Fund' };
     const asOf = [query.asOf, Object.keys(history.navs[0]).at(-1)].sort()[0];
-    const accounts = replayFunds(fundsOf(history));
-    const result = compareWithBenchmark(accounts, scheme, historyOf(history.navs[0]), asked({ ...query, asOf }));
+    const fundHistories = replayFunds(fundsOf(history));
+    const result = compareWithBenchmark(fundHistories, scheme, historyOf(history.navs[0]), asked({ ...query, asOf }));
     expect(result.status).not.toBe('not_covered');
     if (result.status !== 'ready') return;
     compared++;

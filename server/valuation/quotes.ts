@@ -8,19 +8,19 @@ import type { LedgerRow } from './rows';
 export interface Quotes {
   days: Int32Array;
   prices: Float64Array;
-  /** The day that each price is from. Earlier than its place only where a price was carried over a change. */
+  /** The day on which each NAV was published. It differs from `days` only for a NAV carried over a change. */
   quotedOn: Int32Array;
   changes: readonly FaceValueChange[];
 }
 
 /** Adds the NAV of each row that has no real point on its day or in the week before. */
-export function withStandIns(navs: NavHistory, rows: readonly LedgerRow[]): NavHistory {
+export function withTransactionNavs(navs: NavHistory, rows: readonly LedgerRow[]): NavHistory {
   const standIns = new Map<number, number>();
   for (const { day, nav } of rows) if (nav > 0n && !hasFreshNav(navs, day)) standIns.set(day, Number(nav));
   return withPrices(navs, standIns);
 }
 
-/** Converts the prices of the days on which the ledger and the NAVs disagree about what a unit is. */
+/** The ledger and the NAVs may date a change of face value differently. NAVs between the two dates are converted. */
 function alignedWith(quotes: Quotes, { day, navDay, times, over }: FaceValueChange): Quotes {
   const index = indexOn(quotes.days, day);
   const needsCarry = index >= 0 && quotes.days[index] !== day;
@@ -40,7 +40,7 @@ function alignedWith(quotes: Quotes, { day, navDay, times, over }: FaceValueChan
   return { ...quotes, days: Int32Array.from(days), prices: converted, quotedOn: Int32Array.from(quotedOn) };
 }
 
-export function quotesOf({ days, prices }: NavHistory, changes: readonly FaceValueChange[]): Quotes {
+export function buildQuotes({ days, prices }: NavHistory, changes: readonly FaceValueChange[]): Quotes {
   return changes.reduce(alignedWith, { days, prices, quotedOn: days, changes });
 }
 
@@ -53,7 +53,7 @@ export const navDayOn = ({ days, quotedOn }: Quotes, day: number): number | null
   quotedOn[indexOn(days, day)] ?? null;
 
 /** A price of one day, for the units as they stand on a later one. */
-export function restated(price: Price, { changes }: Quotes, from: number, to: number): Price {
+export function restatePrice(price: Price, { changes }: Quotes, from: number, to: number): Price {
   return changes.reduce(
     (result, { day, times, over }) => (day > from && day <= to ? divide(result * times, over) : result),
     price,

@@ -2,36 +2,36 @@
 import type { ValuedTransaction } from '@shared/contracts/portfolio';
 import { toDayNumber } from '@shared/dates';
 import { fromPaise, fromPrice, fromUnits } from '@shared/decimal';
-import type { Account } from './accounts';
-import type { Entry } from './book';
+import type { FundHistory } from './fund-history';
+import type { BookedRow } from './booking';
 import type { Moment } from './period';
 import { balanceOn } from './position';
 import { isCounted, type LedgerRow } from './rows';
 
-type ListedRow = Pick<Entry, 'row' | 'units'> & Partial<Entry>;
+type ListedRow = Pick<BookedRow, 'row' | 'units'> & Partial<BookedRow>;
 
 export const isSale = ({ kind, origin }: LedgerRow): boolean => kind === 'sell' && origin !== 'transfer';
 
 /** Newest first, with the cancelled rows among them. */
-export function listedRows(account: Account, { today, asOf }: Moment): ListedRow[] {
+export function listRows(fundHistory: FundHistory, { today, asOf }: Moment): ListedRow[] {
   const end = toDayNumber(asOf ?? today);
-  const cancelled = account.fund.rows
+  const cancelled = fundHistory.fund.rows
     .filter((row) => !isCounted(row))
-    .map((row) => ({ row, units: balanceOn(account, row.day).units }));
-  return [...account.entries, ...cancelled]
+    .map((row) => ({ row, units: balanceOn(fundHistory, row.day).units }));
+  return [...fundHistory.bookedRows, ...cancelled]
     .filter(({ row }) => row.day <= end)
     .sort((a, b) => a.row.day - b.row.day)
     .reverse();
 }
 
-export function valuedTransactions(
+export function describeTransactions(
   listed: readonly ListedRow[],
-  account: Account,
-  accounts: readonly Account[],
+  fundHistory: FundHistory,
+  fundHistories: readonly FundHistory[],
 ): ValuedTransaction[] {
   const otherFunds = new Map<string | null, ValuedTransaction['counterpart']>();
-  for (const { fund } of accounts) {
-    if (fund === account.fund) continue;
+  for (const { fund } of fundHistories) {
+    if (fund === fundHistory.fund) continue;
     for (const { linkId } of fund.rows) if (linkId) otherFunds.set(linkId, { id: fund.id, name: fund.name });
   }
   return listed.map(({ row, units, cost, change }) => ({

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listedRows, realizedGains, replayFunds, valuedTransactions } from '.';
+import { listRows, listRealizedGains, replayFunds, describeTransactions } from '.';
 import { asked, buy, fund, merger, sell, valueFund, valuePortfolio } from './testing/ledgers';
 
 const gift = { origin: 'transfer', cause: 'gift' } as const;
@@ -21,8 +21,8 @@ test('a merger carries the cost, and the gain is booked only at the sale', () =>
 });
 
 test("a merger's carried cost follows an edit to the old fund", () => {
-  const accounts = replayFunds(mergedFunds(12));
-  expect(valuedTransactions(listedRows(accounts[0], asked()), accounts[0], accounts)).toMatchObject([
+  const fundHistories = replayFunds(mergedFunds(12));
+  expect(describeTransactions(listRows(fundHistories[0], asked()), fundHistories[0], fundHistories)).toMatchObject([
     { realizedGainInr: '400.00', carriedCostInr: null },
     { realizedGainInr: null, carriedCostInr: '1200.00', counterpart: { name: 'A' } },
   ]);
@@ -48,7 +48,7 @@ test('lots keep their dates and costs along a chain of mergers, in whatever orde
     named('A', [buy('2020-01-01', 100, 10), buy('2022-01-01', 100, 20), sell('2025-01-01', 200, 20, merger('ab'))]),
   ];
   for (const order of [funds, funds.toReversed()]) {
-    const [sale] = realizedGains(replayFunds(order), asked()).years[0].sales;
+    const [sale] = listRealizedGains(replayFunds(order), asked()).years[0].sales;
     expect(sale).toMatchObject({ costInr: '2250.00', fifoCostInr: '2000.00' });
     expect(sale.lots).toMatchObject([
       { boughtOn: '2020-01-01', units: '200.000' },

@@ -1,16 +1,22 @@
-/** Puts one holding's rows in the order in which they apply, and counts its units. */
+/**
+ * Puts one holding's rows in the order in which they apply, and counts its units.
+ *
+ * Rows apply by date, then in the order entered. Where that would sell more than is held, the day's purchases go first.
+ * A change of face value divides the rows into those in old units and those in new ones, and restates what is held
+ * between them. Units never go below 0: a sale of too many leaves 0 and is listed in `oversells`.
+ */
 import { fromDayNumber, type IsoDate } from '@shared/dates';
 import { divide, type Units } from '@shared/decimal';
 import {
   type FaceValueChange,
-  faceValueChanges,
+  findFaceValueChanges,
   followsChange,
-  recordedChanges,
-  unexplainedGaps,
+  findRecordedChanges,
+  findUnexplainedGaps,
   unitsOfKind,
 } from './face-value';
 import type { NavGap } from './gaps';
-import { priceOn, type Quotes, quotesOf, withStandIns } from './quotes';
+import { priceOn, type Quotes, buildQuotes, withTransactionNavs } from './quotes';
 import { byDayEntered, type FundLedger, isCounted, type LedgerRow, unitsAdded } from './rows';
 
 export interface UnitStep {
@@ -39,7 +45,7 @@ export interface UnitReplay {
   unexplained: NavGap[];
 }
 
-function apply(replay: UnitReplay, row: LedgerRow, change: FaceValueChange | null): void {
+function applyRow(replay: UnitReplay, row: LedgerRow, change: FaceValueChange | null): void {
   const held = replay.closingUnits;
   const units = held + unitsAdded(row);
   if (units < 0n) replay.oversells.push({ rowId: row.id, date: row.date, held, shortBy: -units });
@@ -56,7 +62,7 @@ function inWorkingOrder(dayRows: LedgerRow[], opening: Units): LedgerRow[] {
 function applyRows(replay: UnitReplay, rows: readonly LedgerRow[]): void {
   for (let from = 0, to = 1; from < rows.length; from = to++) {
     while (rows[to]?.day === rows[from]!.day) to++;
-    for (const row of inWorkingOrder(rows.slice(from, to), replay.closingUnits)) apply(replay, row, null);
+    for (const row of inWorkingOrder(rows.slice(from, to), replay.closingUnits)) applyRow(replay, row, null);
   }
 }
 
@@ -94,7 +100,7 @@ function applyChange(replay: UnitReplay, change: FaceValueChange): void {
   const leftOver = replay.closingUnits - unitsOfKind(legs, 'sell');
   const applyLegs = (kind: 'buy' | 'sell'): void => {
     for (const leg of legs)
-      if (leg.kind === kind) apply(replay, { ...leg, day: change.day, cause: 'face_value' }, change);
+      if (leg.kind === kind) applyRow(replay, { ...leg, day: change.day, cause: 'face_value' }, change);
   };
   applyLegs('sell');
   // Units that the rows leave out, such as a purchase entered later, change all the same.
@@ -105,11 +111,11 @@ function applyChange(replay: UnitReplay, change: FaceValueChange): void {
 export function replayUnits(ledger: FundLedger): UnitReplay {
   const { navs } = ledger;
   const counted = ledger.rows.filter(isCounted).sort(byDayEntered);
-  const recorded = recordedChanges(counted);
+  const recorded = findRecordedChanges(counted);
   const legs = new Set(recorded.flat());
   let rows = legs.size === 0 ? counted : counted.filter((row) => !legs.has(row));
 
-  const priced = withStandIns(
+  const priced = withTransactionNavs(
     navs,
     legs.size === 0 ? counted : counted.filter((row) => row.kind === 'buy' || !legs.has(row)),
   );
@@ -117,13 +123,13 @@ export function replayUnits(ledger: FundLedger): UnitReplay {
   const traded =
     priced === navs
       ? navs
-      : withStandIns(
+      : withTransactionNavs(
           navs,
           rows.filter((row) => row.origin !== 'transfer'),
         );
-  const changes = faceValueChanges(recorded, { ...ledger, rows, navs: traded });
+  const changes = findFaceValueChanges(recorded, { ...ledger, rows, navs: traded });
   // A debt fund's cost per unit is never far from its NAV, so there it is reason enough to doubt.
-  const unexplained = unexplainedGaps(changes, {
+  const unexplained = findUnexplainedGaps(changes, {
     ...ledger,
     rows,
     navs: ledger.assetClass === 'Debt' ? priced : traded,
@@ -133,7 +139,7 @@ export function replayUnits(ledger: FundLedger): UnitReplay {
     steps: [],
     closingUnits: 0n,
     oversells: [],
-    quotes: quotesOf(priced, changes),
+    quotes: buildQuotes(priced, changes),
     unexplained,
   };
   for (const change of changes) {

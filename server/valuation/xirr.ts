@@ -1,4 +1,9 @@
-/** The yearly rate, Actual/365, at which dated cash flows are worth nothing. */
+/**
+ * XIRR: the yearly rate r, Actual/365, that solves Σ amount × (1 + r)^(−days since the first flow ÷ 365) = 0.
+ *
+ * The search steps outwards from r = 0 until the sum changes sign, then narrows that bracket. It assumes nothing about
+ * the order or the signs of the flows, and gives null where it finds no change of sign.
+ */
 
 interface CashFlows {
   days: ArrayLike<number>;
@@ -24,7 +29,7 @@ function sampler({ days, amounts }: CashFlows): (at: number) => Sample {
     last = Math.max(last, days[index]!);
   }
   return (at) => {
-    // Valuing on whichever end keeps every exponent below zero cannot overflow, and moves no root.
+    // Discounting to the first day or to the last gives the same roots. This choice keeps exp() from overflowing.
     const origin = at >= 0 ? first : last;
     let worth = 0;
     let slope = 0;

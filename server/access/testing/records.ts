@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { addDays, today } from '@shared/dates';
 import type { Db } from '../../platform/db';
 import { outbox } from '../../platform/mail/tables';
-import { move, newAction, recommend } from '../../testing/advice';
+import { move, newAction, recommend } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { addFund, row } from '../../testing/holdings';

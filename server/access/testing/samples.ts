@@ -1,7 +1,7 @@
 /** A request that succeeds, for each route that takes an id. The walk then swaps each id in it for a neighbour's. */
 import type { Role } from '@shared/roles';
 import { today } from '@shared/dates';
-import { ADVICE } from '../../testing/advice';
+import { ADVICE } from '../../testing/recommendations';
 import type { Upload } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { row } from '../../testing/holdings';

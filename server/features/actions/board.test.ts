@@ -4,7 +4,7 @@ import { ACTION_STATUSES, isOpen } from '@shared/actions';
 import { BOARD_FILTERS } from '@shared/contracts/actions';
 import { addDays, fromIndianTime, today } from '@shared/dates';
 import { fromPaise, sum, toPaise } from '@shared/decimal';
-import { ADVICE, move, newAction } from '../../testing/advice';
+import { ADVICE, move, newAction } from '../../testing/recommendations';
 import { ok, type Reply } from '../../testing/api-client';
 import type { Firm, Person } from '../../testing/firm';
 import { startTestServer } from '../../testing/test-server';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { addDays, today } from '@shared/dates';
-import { move, newAction } from '../../testing/advice';
+import { move, newAction } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { addFund, row } from '../../testing/holdings';

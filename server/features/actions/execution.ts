@@ -13,15 +13,15 @@ import { createHolding, folioKey } from '../holdings/service';
 import { isSameTrade } from '../ledger/same-trade';
 import { lockLedger, type NewTransaction, writeLedger } from '../ledger/service';
 import { fundTransactions } from '../ledger/tables';
-import { schemesByCode } from '../navs/queries';
-import { addEvent } from '../recommendations/history';
+import { listSchemesByCode } from '../navs/queries';
+import { addHistoryEvent } from '../recommendations/history';
 import { listFolios } from '../recommendations/positions';
 import { recommendations } from '../recommendations/tables';
 
 async function openHolding(db: Db, { clientId, schemeCode }: Action, { kind, folio }: Execution): Promise<string> {
   if (kind === 'sell') throw invalid({ kind: 'The client has no such holding to sell from.' });
   if (!schemeCode) throw invalid({ folio: 'This fund has no scheme code, so the advisor must add the folio first.' });
-  const { name } = only(await schemesByCode(db, [schemeCode]));
+  const { name } = only(await listSchemesByCode(db, [schemeCode]));
   return (await createHolding(db, { clientId, type: 'mutual_fund', name, schemeCode, meta: { folio } })).id;
 }
 
@@ -78,7 +78,7 @@ export async function recordExecution(db: Db, caller: Caller, action: Action, ex
   await lockLedger(db, action.clientId);
   const holdingId = await holdingFor(db, action, execution);
   const row = { holdingId, kind, origin: 'cash', date, units, nav, amountInr } as const;
-  await addEvent(db, caller, action.id, { kind: 'recorded' });
+  await addHistoryEvent(db, caller, action.id, { kind: 'recorded' });
   try {
     const recordedId = await findRecorded(db, row, approvedOn);
     return recordedId ?? only(await writeLedger(db, action.clientId, { add: [row] }, { refuseJumps: true })).id;

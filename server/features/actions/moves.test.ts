@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { ACTION_STATUSES } from '@shared/actions';
-import { move, newAction, recommend } from '../../testing/advice';
+import { move, newAction, recommend } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import { addPerson, uniqueEmail } from '../../testing/firm';
 import { startTestServer } from '../../testing/test-server';

@@ -8,7 +8,7 @@ import type { Caller } from '../../http/caller';
 import { notFound } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { contains } from '../../platform/db/sql';
-import { getSummary, isAction, type Order, pageOfSummaries } from '../recommendations/queries';
+import { getRecommendationSummary, isAction, type Order, listSummaries } from '../recommendations/queries';
 import { recommendations } from '../recommendations/tables';
 import { users } from '../users/tables';
 
@@ -36,11 +36,11 @@ export async function listActions(db: Db, caller: Caller, query: BoardQuery): Pr
   );
   // The closed lanes only ever grow, so their oldest cards are the least wanted.
   const order: Order = actionStatus && !isOpen(actionStatus) ? ['closedAt', 'desc'] : ['decidedAt', 'asc'];
-  return (await pageOfSummaries(db, where, order, query)) as List<Action>;
+  return (await listSummaries(db, where, order, query)) as List<Action>;
 }
 
 export async function getAction(db: Db, caller: Caller, id: string): Promise<Action> {
-  const summary = await getSummary(db, caller, id);
+  const summary = await getRecommendationSummary(db, caller, id);
   if (!summary.actionStatus) throw notFound();
   return summary as Action;
 }

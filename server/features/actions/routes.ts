@@ -1,7 +1,7 @@
 import { actionRoutes as routes } from '@shared/contracts/actions';
 import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
-import { addEvent } from '../recommendations/history';
+import { addHistoryEvent } from '../recommendations/history';
 import { listFolios } from '../recommendations/positions';
 import { getRecommendation } from '../recommendations/queries';
 import { getAction, listActions, listAssignees } from './queries';
@@ -40,7 +40,7 @@ export const actionEndpoints = [
 
   endpoint(routes.addNote, async ({ db, caller, params, body }) => {
     const { id } = await getAction(db, caller, params.id);
-    await addEvent(db, caller, id, { kind: 'noted', ...body });
+    await addHistoryEvent(db, caller, id, { kind: 'noted', ...body });
     return getRecommendation(db, caller, id);
   }),
 

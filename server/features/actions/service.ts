@@ -7,9 +7,9 @@ import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { requeueMail } from '../../platform/mail/outbox';
 import { approvalMail } from '../recommendations/approval-mail';
-import { addEvent } from '../recommendations/history';
+import { addHistoryEvent } from '../recommendations/history';
 import { lockRecommendation, saveNextVersion } from '../recommendations/queries';
-import { getAccount } from '../users/queries';
+import { getUserProfile } from '../users/queries';
 import { recordExecution } from './execution';
 import { getAction, listAssignees } from './queries';
 
@@ -47,7 +47,7 @@ export async function moveAction(db: Db, caller: Caller, id: string, request: Mo
     failureReason: to === 'failed' ? note : null,
     transactionId: transaction && (await recordExecution(db, caller, action, transaction)),
   });
-  await addEvent(db, caller, id, {
+  await addHistoryEvent(db, caller, id, {
     kind: 'moved',
     fromStatus: action.actionStatus,
     toStatus: to,
@@ -79,13 +79,13 @@ export async function assignAction(
   if (action.actionStatus === 'done') throw conflict('This action is done. Reopen it to change its owner.');
   if (ownerId === (action.owner?.id ?? null)) return;
   await saveNextVersion(db, action, { ownerId });
-  await addEvent(db, caller, id, { kind: 'assigned', ownerName: owner?.name });
+  await addHistoryEvent(db, caller, id, { kind: 'assigned', ownerName: owner?.name });
 }
 
 export async function resendApproval(db: Db, caller: Caller, id: string, appUrl: string): Promise<void> {
   const { emailId } = await lockRecommendation(db, caller, id);
   const action = await getAction(db, caller, id);
-  const mail = approvalMail(action, await getAccount(db, action.clientId), appUrl);
+  const mail = approvalMail(action, await getUserProfile(db, action.clientId), appUrl);
   if (!emailId || !(await requeueMail(db, emailId, mail))) throw conflict('This email is already sent or on its way.');
-  await addEvent(db, caller, id, { kind: 'resent', note: `To ${mail.recipient}` });
+  await addHistoryEvent(db, caller, id, { kind: 'resent', note: `To ${mail.recipient}` });
 }

@@ -6,7 +6,7 @@ import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
 import { type PageRequest, pagingByTime } from '../../http/paging';
 import type { Db } from '../../platform/db';
-import { getAccount } from '../users/queries';
+import { getUserProfile } from '../users/queries';
 import { users } from '../users/tables';
 import { articles } from './tables';
 
@@ -18,7 +18,7 @@ const editableBy = (caller: Caller): SQL | undefined =>
   or(eq(users.id, caller.id), eq(users.disabled, true), ne(users.role, 'advisor'));
 
 async function relevantTo(db: Db, clientId: string): Promise<SQL | undefined> {
-  const { interests } = await getAccount(db, clientId);
+  const { interests } = await getUserProfile(db, clientId);
   if (!interests?.length) return published;
   const matching = and(published, arrayOverlaps(articles.tags, interests));
   return (await db.$count(articles, matching)) > 0 ? matching : published;

@@ -13,7 +13,7 @@ const withNumbersAsText = (row: PgColumn): SQL<AuditEntry['before']> => sql`(
   select jsonb_object_agg(key, case jsonb_typeof(value) when 'number' then to_jsonb(value::text) else value end)
   from jsonb_each(${row}))`;
 
-async function listEntries(db: Db, where: SQL | undefined, request: PageRequest): Promise<List<AuditEntry>> {
+async function listAuditRecords(db: Db, where: SQL | undefined, request: PageRequest): Promise<List<AuditEntry>> {
   const page = paging<{ id: number }>(request, 'desc', [[auditLog.id, z.int(), (row) => row.id]]);
   const rows = await db
     .select({
@@ -31,7 +31,7 @@ async function listEntries(db: Db, where: SQL | undefined, request: PageRequest)
 }
 
 export const listClientChanges = (db: Db, clientId: string, request: PageRequest): Promise<List<AuditEntry>> =>
-  listEntries(db, eq(auditLog.clientId, clientId), request);
+  listAuditRecords(db, eq(auditLog.clientId, clientId), request);
 
 export const listRateChanges = (db: Db, request: PageRequest): Promise<List<AuditEntry>> =>
-  listEntries(db, and(isNull(auditLog.clientId), inArray(auditLog.record, ['scheme_navs', 'fx_rates'])), request);
+  listAuditRecords(db, and(isNull(auditLog.clientId), inArray(auditLog.record, ['scheme_navs', 'fx_rates'])), request);

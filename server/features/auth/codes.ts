@@ -5,7 +5,7 @@ import { NOW } from '../../platform/db/columns';
 import { inMilliseconds } from '../../platform/db/sql';
 import { queueMail } from '../../platform/mail/outbox';
 import { users } from '../users/tables';
-import { activeAccount } from './credentials';
+import { isActiveUser } from './credentials';
 import { hashPassword, passwordMatches } from './passwords';
 import { signInCodes } from './tables';
 
@@ -29,7 +29,7 @@ export async function sendCode(db: Db, email: string): Promise<void> {
     expiresAt: inMilliseconds(CODE_MINUTES * 60_000),
   };
   await db.transaction(async (tx) => {
-    const [user] = await tx.select({ id: users.id }).from(users).where(activeAccount(email)).for('share');
+    const [user] = await tx.select({ id: users.id }).from(users).where(isActiveUser(email)).for('share');
     if (!user) return;
     await tx
       .insert(signInCodes)
@@ -41,7 +41,7 @@ export async function sendCode(db: Db, email: string): Promise<void> {
 
 /** Spends a try before it compares, so that simultaneous guesses cannot share one. */
 export async function tryCode(db: Db, email: string, code: string): Promise<StoredCode | undefined> {
-  const owner = db.select({ id: users.id }).from(users).where(activeAccount(email));
+  const owner = db.select({ id: users.id }).from(users).where(isActiveUser(email));
   const [stored] = await db
     .update(signInCodes)
     .set({ triesLeft: sql`${signInCodes.triesLeft} - 1` })

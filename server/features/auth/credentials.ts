@@ -10,11 +10,11 @@ import { signIns } from './tables';
 
 type Credential = Pick<typeof users.$inferSelect, 'id' | 'passwordHash'>;
 
-export const activeAccount = (email: string): SQL | undefined => and(eq(users.email, email), eq(users.disabled, false));
+export const isActiveUser = (email: string): SQL | undefined => and(eq(users.email, email), eq(users.disabled, false));
 
 export function tryPassword(db: Db, claimant: Claimant, password: string): Promise<Credential | undefined> {
   return limitGuesses(db, 'password', claimant, async () => {
-    const [user] = await db.select().from(users).where(activeAccount(claimant.email));
+    const [user] = await db.select().from(users).where(isActiveUser(claimant.email));
     return (await passwordMatches(user?.passwordHash, password)) ? user : undefined;
   });
 }
@@ -32,7 +32,7 @@ export async function confirmMayChangePassword(
   ip: string,
   current?: string | null,
 ): Promise<void> {
-  const [account] = await db
+  const [user] = await db
     .select({
       email: users.email,
       isExcused: sql<boolean | null>`${users.passwordHash} is null or ${signIns.mayResetUntil} > now()`,
@@ -40,10 +40,10 @@ export async function confirmMayChangePassword(
     .from(signIns)
     .innerJoin(users, eq(users.id, signIns.userId))
     .where(eq(signIns.id, caller.signInId));
-  if (!account) throw unauthorized();
-  if (account.isExcused) return;
+  if (!user) throw unauthorized();
+  if (user.isExcused) return;
   if (!current) throw invalid({ currentPassword: 'Enter your current password.' });
-  if (!(await tryPassword(db, { email: account.email, ip }, current))) {
+  if (!(await tryPassword(db, { email: user.email, ip }, current))) {
     throw invalid({ currentPassword: 'This is not your current password.' });
   }
 }

@@ -53,13 +53,13 @@ function countersFor(
   ];
 }
 
-async function takeTurn(db: Db, { email, ip }: Claimant): Promise<void> {
+async function lockAttempts(db: Db, { email, ip }: Claimant): Promise<void> {
   await lock(db, `attempts at ${email}`);
   await lock(db, `attempts from ${networkOf(ip)}`);
 }
 
-/** Throws a 429 if the claimant may not try. Otherwise gives the wait that they were spared, or 0. */
-async function admit(db: Db, claimant: Claimant, counters: [Counter, ...Counter[]]): Promise<number> {
+/** Throws a 429 past a limit, unless the network is familiar. It then returns the wait that it waived, in seconds. */
+async function requireAttemptsLeft(db: Db, claimant: Claimant, counters: [Counter, ...Counter[]]): Promise<number> {
   const wait = await secondsToWait(db, counters);
   if (wait === 0) return 0;
   const isFamiliar = (await db.$count(familiarNetworks, eq(familiarNetworks.key, digest(pairOf(claimant))))) > 0;
@@ -87,15 +87,15 @@ export async function limitGuesses<Proof>(
   check: () => Promise<Proof | undefined>,
 ): Promise<Proof | undefined> {
   const counters = countersFor(kind, claimant);
-  await admit(db, claimant, counters);
+  await requireAttemptsLeft(db, claimant, counters);
   const proof = await check();
   const sparedWait = await db.transaction(async (tx) => {
-    await takeTurn(tx, claimant);
-    const wait = await admit(tx, claimant, counters);
+    await lockAttempts(tx, claimant);
+    const wait = await requireAttemptsLeft(tx, claimant, counters);
     await (proof === undefined ? countAttempt(tx, counters) : recordSuccess(tx, claimant));
     return wait;
   });
-  // A wrong guess that was spared gets the same answer as one that was not, or it would show that the account exists.
+  // A wrong guess that was spared gets the same response as one that was not, or it would show that the account exists.
   if (proof === undefined && sparedWait > 0) throw tooManyAttempts(sparedWait);
   return proof;
 }
@@ -103,7 +103,7 @@ export async function limitGuesses<Proof>(
 export function limitCodeRequests(db: Db, claimant: Claimant): Promise<void> {
   const counters = countersFor('codeRequest', claimant);
   return db.transaction(async (tx) => {
-    await takeTurn(tx, claimant);
+    await lockAttempts(tx, claimant);
     const wait = await secondsToWait(tx, counters);
     if (wait > 0) throw tooManyAttempts(wait);
     await countAttempt(tx, counters);

@@ -11,7 +11,7 @@ import { limitCodeRequests, limitGuesses } from './limits';
 import { hashPassword } from './passwords';
 import { endSignIn, renewSignIn, startSignIn } from './sign-ins';
 
-/** Longer than the work takes with or without an account, so that the time of an answer does not tell which it was. */
+/** Longer than the work takes with or without an account, so that the time of a response does not tell which it was. */
 const EVEN_TIME_MS = 250;
 
 const wrongPassword = (): HttpError => unauthorized('The email or password is wrong.');

@@ -83,7 +83,7 @@ export async function endSignInsAndCodes(db: Db, userId: string, keptSignInId?: 
 }
 
 /** Reads the caller afresh, so a change of role or team, or a disabled account, counts from the next request. */
-export function callerIdentifier(db: Db, key: SigningKey): (authorization: string | undefined) => Promise<Caller> {
+export function createCallerLookup(db: Db, key: SigningKey): (authorization: string | undefined) => Promise<Caller> {
   // Every request runs this, so its SQL is built once. It has no name, which a connection pooler could lose.
   const query = db
     .select({ id: users.id, role: users.role, name: users.name, teamEmail: users.teamEmail, signInId: signIns.id })

@@ -1,6 +1,6 @@
 /**
  * Only the server can read an embedded database that it holds, so `pfd backup` leaves a request in the backups folder
- * and collects the answer there. That needs no port and no password: access to the folder is the permission.
+ * and collects the backup there. That needs no port and no password: access to the folder is the permission.
  */
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
@@ -18,13 +18,13 @@ export const HANDOVER_POLL_MS = 500;
 const REQUEST_SUFFIX = '.request';
 
 // Named as a draft, so that the next start removes one that was never collected.
-const answerTo = (request: string): string => `${request}${DRAFT_SUFFIX}`;
+const backupPathFor = (request: string): string => `${request}${DRAFT_SUFFIX}`;
 
-export async function answerBackupRequests(db: Db, dataDir: string): Promise<void> {
+export async function serveBackupRequests(db: Db, dataDir: string): Promise<void> {
   for (const name of await readdir(backupsFolder(dataDir))) {
     if (!name.endsWith(REQUEST_SUFFIX)) continue;
     const request = join(backupsFolder(dataDir), name);
-    await writeBackup(db, answerTo(request)).finally(() => rm(request, { force: true }));
+    await writeBackup(db, backupPathFor(request)).finally(() => rm(request, { force: true }));
   }
 }
 
@@ -36,14 +36,14 @@ const isHeld = (dataDir: string): Promise<boolean> =>
 
 export async function requestBackup(dataDir: string, path: string): Promise<void> {
   const request = join(backupsFolder(dataDir), `${randomUUID()}${REQUEST_SUFFIX}`);
-  const answer = answerTo(request);
+  const backup = backupPathFor(request);
   try {
     await writeFile(request, '');
     while (existsSync(request) && (await isHeld(dataDir))) await sleep(HANDOVER_POLL_MS);
-    if (!existsSync(answer))
+    if (!existsSync(backup))
       throw new OperatorError('The running server did not make the backup. See its log, and try again.');
-    await writeWhole(path, (draft) => copyFile(answer, draft));
+    await writeWhole(path, (draft) => copyFile(backup, draft));
   } finally {
-    for (const leftover of [request, answer]) await rm(leftover, { force: true });
+    for (const leftover of [request, backup]) await rm(leftover, { force: true });
   }
 }

@@ -8,7 +8,7 @@ import { upgradeStore } from '../../upgrade';
 import { ok } from '../../testing/api-client';
 import { databaseForTest, installationForTest } from '../../testing/empty-database';
 import { ADMIN_EMAIL, signIn } from '../../testing/firm';
-import { backupsFolder, keepDailyBackup, listKept } from './kept';
+import { backupsFolder, keepDailyBackup, listKeptBackups } from './kept';
 import { checkBackup } from './read';
 
 test('the embedded store backs up once a day and keeps two weeks, which an admin can download', async () => {
@@ -34,7 +34,7 @@ test('it backs up before a migration, and an older release refuses the result', 
   await upgradeStore(db, config);
   await upgradeStore(db, config);
 
-  const kept = await listKept(config.DATA_DIR);
+  const kept = await listKeptBackups(config.DATA_DIR);
   expect(kept).toMatchObject([{ reason: 'before-upgrade' }]);
   expect(await checkBackup(join(backupsFolder(config.DATA_DIR), kept[0].name))).toBe(older.length);
   await expect(upgradeStore(db, config, older)).rejects.toThrow('newer release');

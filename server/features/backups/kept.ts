@@ -23,7 +23,7 @@ async function namesIn(dataDir: string): Promise<string[]> {
 }
 
 /** Newest first. */
-export async function listKept(dataDir: string): Promise<KeptBackup[]> {
+export async function listKeptBackups(dataDir: string): Promise<KeptBackup[]> {
   const kept: KeptBackup[] = [];
   for (const name of await namesIn(dataDir)) {
     const [, reason, hour, minute, second] = NAME.exec(name) ?? [];
@@ -41,7 +41,7 @@ export async function keepBackup(
   reason: BackupReason,
   now: number = Date.now(),
 ): Promise<string> {
-  const earlier = (await listKept(dataDir)).filter((backup) => backup.reason === reason);
+  const earlier = (await listKeptBackups(dataDir)).filter((backup) => backup.reason === reason);
   const path = join(backupsFolder(dataDir), backupName(reason, now));
   await writeBackup(db, path);
   for (const { name } of earlier.slice(KEPT[reason] - 1)) await rm(join(backupsFolder(dataDir), name));
@@ -50,7 +50,7 @@ export async function keepBackup(
 
 export async function keepDailyBackup(db: Db, dataDir: string, now: number = Date.now()): Promise<void> {
   const dayOf = (moment: number): string => inIndia(moment - DUE_AFTER_MIDNIGHT_MS).date;
-  const isDone = (await listKept(dataDir)).some(
+  const isDone = (await listKeptBackups(dataDir)).some(
     ({ reason, createdAt }) => reason === 'daily' && dayOf(Date.parse(createdAt)) === dayOf(now),
   );
   if (!isDone) await keepBackup(db, dataDir, 'daily', now);

@@ -7,7 +7,7 @@ import { FORMAT, type Marker, marker } from './format';
 const BATCH_CHARACTERS = 1_000_000;
 
 /** A marker, or a run of rows as the text of a JSON array. */
-export type Entry = Marker | ['rows', string];
+export type BackupLine = Marker | ['rows', string];
 
 // Not readline, which reads a thousand lines ahead, and one line here can be a whole PDF.
 async function* linesOf(path: string): AsyncGenerator<string> {
@@ -22,7 +22,7 @@ async function* linesOf(path: string): AsyncGenerator<string> {
   }
 }
 
-async function* parse(path: string): AsyncGenerator<Entry> {
+async function* parse(path: string): AsyncGenerator<BackupLine> {
   let batch: string[] = [];
   let characters = 0;
   let rows = 0;
@@ -47,7 +47,7 @@ async function* parse(path: string): AsyncGenerator<Entry> {
 }
 
 /** Ends without an error only if the file was whole. */
-export async function* readBackup(path: string): AsyncGenerator<Entry> {
+export async function* readBackup(path: string): AsyncGenerator<BackupLine> {
   try {
     yield* parse(path);
   } catch (error) {
@@ -60,6 +60,6 @@ export async function* readBackup(path: string): AsyncGenerator<Entry> {
 /** Reads the file to its end, and gives the number of migrations that its database had. */
 export async function checkBackup(path: string): Promise<number> {
   let version = 0;
-  for await (const entry of readBackup(path)) if (entry[0] === FORMAT) version = entry[1].schemaVersion;
+  for await (const backupLine of readBackup(path)) if (backupLine[0] === FORMAT) version = backupLine[1].schemaVersion;
   return version;
 }

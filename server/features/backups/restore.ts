@@ -19,14 +19,17 @@ async function load(db: Db, path: string): Promise<void> {
   // The backup has its own copy of any rows that a migration put there.
   for (const { name } of tables) await db.execute(sql`delete from ${sql.identifier(name)}`);
   let table: TableInfo | undefined;
-  for await (const entry of readBackup(path)) {
-    if (entry[0] === 'table') {
-      table = tables.find(({ name }) => name === entry[1]);
+  for await (const backupLine of readBackup(path)) {
+    if (backupLine[0] === 'table') {
+      table = tables.find(({ name }) => name === backupLine[1]);
       if (!table)
-        throw new OperatorError(`${path} has a table, ${entry[1]}, that is not the portal's. Nothing was changed.`);
+        throw new OperatorError(
+          `${path} has a table, ${backupLine[1]}, that is not the portal's. Nothing was changed.`,
+        );
     }
-    if (entry[0] === 'rows' && table) await insertRows(db, table, entry[1]);
-    if (entry[0] === 'sequence') await db.execute(sql`select setval(quote_ident(${entry[1]}), ${entry[2]}::bigint)`);
+    if (backupLine[0] === 'rows' && table) await insertRows(db, table, backupLine[1]);
+    if (backupLine[0] === 'sequence')
+      await db.execute(sql`select setval(quote_ident(${backupLine[1]}), ${backupLine[2]}::bigint)`);
   }
 }
 

@@ -2,16 +2,17 @@ import { mkdtemp, open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { backupRoutes, type KeptBackup } from '@shared/contracts/backups';
-import { endpoint, type FileAnswer } from '../../http/endpoint';
+import { endpoint, type FileResponse } from '../../http/endpoint';
 import { found } from '../../http/errors';
 import { wholeList } from '../../http/paging';
 import type { Config } from '../../platform/config';
-import { backupName, backupsFolder, listKept } from './kept';
+import { backupName, backupsFolder, listKeptBackups } from './kept';
 import { writeBackup } from './write';
 
-const keptBy = async (config: Config): Promise<KeptBackup[]> => (config.DATABASE_URL ? [] : listKept(config.DATA_DIR));
+const keptBy = async (config: Config): Promise<KeptBackup[]> =>
+  config.DATABASE_URL ? [] : listKeptBackups(config.DATA_DIR);
 
-async function fileIn(folder: string, name: string): Promise<FileAnswer> {
+async function fileIn(folder: string, name: string): Promise<FileResponse> {
   return { name, content: (await open(join(folder, name))).createReadStream() };
 }
 

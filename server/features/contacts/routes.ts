@@ -3,11 +3,11 @@ import { ROLE_LABELS, TEAM_FIELDS, TEAM_ROLES } from '@shared/roles';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
-import { getAccount, listStaff } from '../users/queries';
+import { getUserProfile, listStaff } from '../users/queries';
 
 export const contactEndpoints = [
   endpoint(contactRoutes.list, async ({ db, caller }) => {
-    const client = await getAccount(db, await resolveClient(db, caller));
+    const client = await getUserProfile(db, await resolveClient(db, caller));
     const teams = TEAM_ROLES.map((role): Contact => {
       const email = client[TEAM_FIELDS[role]]!;
       return { id: role, role, name: ROLE_LABELS[role], email, phone: null, assigned: true };

@@ -7,7 +7,7 @@ import { listReports } from '../reports/queries';
 import { sessions } from '../sessions/tables';
 import { todos } from '../todos/tables';
 
-export async function adviceCounts(
+export async function countRecommendations(
   db: Db,
   clientId: string,
 ): Promise<Pick<Dashboard, 'pendingRecommendations' | 'actions'>> {
@@ -22,10 +22,10 @@ export async function adviceCounts(
   return { pendingRecommendations: groups.find((group) => group.status === 'pending')?.count ?? 0, actions };
 }
 
-export const openTodoCount = (db: Db, clientId: string): Promise<number> =>
+export const countOpenTodos = (db: Db, clientId: string): Promise<number> =>
   db.$count(todos, and(eq(todos.clientId, clientId), eq(todos.done, false)));
 
-export async function nextSession(db: Db, clientId: string): Promise<Dashboard['nextSession']> {
+export async function findNextSession(db: Db, clientId: string): Promise<Dashboard['nextSession']> {
   const all = await db.select().from(sessions).where(eq(sessions.clientId, clientId)).orderBy(sessions.startsAt);
   const upcoming = all.filter((session) => isUpcoming(session, Date.now()));
   for (const status of ['scheduled', 'requested'] as const) {
@@ -35,7 +35,7 @@ export async function nextSession(db: Db, clientId: string): Promise<Dashboard['
   return null;
 }
 
-export async function latestReport(db: Db, clientId: string): Promise<Dashboard['latestReport']> {
+export async function findLatestReport(db: Db, clientId: string): Promise<Dashboard['latestReport']> {
   const [latest] = await listReports(db, clientId);
   return latest ?? null;
 }

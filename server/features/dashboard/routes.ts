@@ -1,10 +1,10 @@
 import { dashboardRoutes } from '@shared/contracts/dashboard';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
-import { dashboardOf } from './service';
+import { loadDashboard } from './service';
 
 export const dashboardEndpoints = [
   endpoint(dashboardRoutes.get, async ({ db, caller, query }) =>
-    dashboardOf(db, await resolveClient(db, caller, query.clientId)),
+    loadDashboard(db, await resolveClient(db, caller, query.clientId)),
   ),
 ];

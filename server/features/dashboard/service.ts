@@ -4,20 +4,20 @@ import { fromPaise, type Paise, sum, toPaise } from '@shared/decimal';
 import type { Db } from '../../platform/db';
 import { withShares } from '../../valuation';
 import { valueAssets } from '../holdings/assets';
-import { holdingsOf } from '../holdings/queries';
-import { currentSummary } from '../portfolio/service';
-import { adviceCounts, latestReport, nextSession, openTodoCount } from './queries';
+import { listHoldings } from '../holdings/queries';
+import { loadPortfolioSummary } from '../portfolio/service';
+import { countRecommendations, findLatestReport, findNextSession, countOpenTodos } from './queries';
 
 const OTHER_ASSET_TYPES = ['insurance', 'forex', 'real_estate'] as const;
 
-export async function dashboardOf(db: Db, clientId: string): Promise<Dashboard> {
-  const [holdings, funds, advice, openTodos, session, report] = await Promise.all([
-    holdingsOf(db, clientId).then((stored) => valueAssets(db, stored)),
-    currentSummary(db, clientId),
-    adviceCounts(db, clientId),
-    openTodoCount(db, clientId),
-    nextSession(db, clientId),
-    latestReport(db, clientId),
+export async function loadDashboard(db: Db, clientId: string): Promise<Dashboard> {
+  const [holdings, funds, recommendationCounts, openTodos, session, report] = await Promise.all([
+    listHoldings(db, clientId).then((stored) => valueAssets(db, stored)),
+    loadPortfolioSummary(db, clientId),
+    countRecommendations(db, clientId),
+    countOpenTodos(db, clientId),
+    findNextSession(db, clientId),
+    findLatestReport(db, clientId),
   ]);
 
   const ofType = (type: Holding['type']): Holding[] => holdings.filter((holding) => holding.type === type);
@@ -49,7 +49,7 @@ export async function dashboardOf(db: Db, clientId: string): Promise<Dashboard> 
     valueInDoubt: funds.valueInDoubt,
     valueTrend: funds.trend,
 
-    ...advice,
+    ...recommendationCounts,
     openTodos,
     nextSession: session,
     latestReport: report,

@@ -32,7 +32,7 @@ export async function deleteRate(db: Db, currency: string): Promise<void> {
 }
 
 /** The rates that it takes to value the forex of the caller's clients or, with no caller, the whole firm's. */
-export async function neededCurrencies(db: Db, caller?: Caller): Promise<string[]> {
+export async function listNeededCurrencies(db: Db, caller?: Caller): Promise<string[]> {
   const held = await db
     .selectDistinct({ currency: holdings.currency })
     .from(holdings)

@@ -4,12 +4,12 @@ import { BASE_CURRENCY } from '@shared/fx';
 import { endpoint } from '../../http/endpoint';
 import { conflict, invalid } from '../../http/errors';
 import { wholeList } from '../../http/paging';
-import { deleteRate, loadRates, neededCurrencies, storeRate } from './queries';
+import { deleteRate, loadRates, listNeededCurrencies, storeRate } from './queries';
 
 export const fxEndpoints = [
   endpoint(fxRoutes.list, async ({ db, caller }) => {
     const rates = await loadRates(db);
-    const needed = await neededCurrencies(db, caller);
+    const needed = await listNeededCurrencies(db, caller);
     return { ...wholeList([...rates.values()]), missing: needed.filter((currency) => !rates.has(currency)) };
   }),
 
@@ -21,7 +21,7 @@ export const fxEndpoints = [
 
   endpoint(fxRoutes.remove, async ({ db, params: { currency } }) => {
     await deleteRate(db, currency);
-    if ((await neededCurrencies(db)).includes(currency))
+    if ((await listNeededCurrencies(db)).includes(currency))
       throw conflict(`Holdings are valued with the ${currency} rate.`);
     return DONE;
   }),

@@ -4,7 +4,7 @@ import type { Db } from '../../platform/db';
 import type { StoredHolding } from '../ledger/holding-queries';
 import { holdings } from './tables';
 
-export function holdingsOf(db: Db, clientId: string, type?: HoldingType | null): Promise<StoredHolding[]> {
+export function listHoldings(db: Db, clientId: string, type?: HoldingType | null): Promise<StoredHolding[]> {
   return db
     .select()
     .from(holdings)

@@ -1,7 +1,7 @@
 /** Holdings and rows that other records point at. */
 import { expect, test } from 'vitest';
 import { today } from '@shared/dates';
-import { move, newAction } from '../../testing/advice';
+import { move, newAction } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import { addFund, row } from '../../testing/holdings';
 import { ImportDesk, listSchemes, SCHEMES, statementOf } from '../../testing/statements';

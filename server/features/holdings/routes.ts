@@ -3,13 +3,13 @@ import { holdingRoutes } from '@shared/contracts/holdings';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
 import { findHolding } from '../ledger/holding-queries';
-import { holdingsOf } from './queries';
+import { listHoldings } from './queries';
 import { createHolding, deleteHolding, lockHolding, updateHolding } from './service';
-import { valuedList, valueHolding } from './values';
+import { valueHoldingList, valueHolding } from './values';
 
 export const holdingEndpoints = [
   endpoint(holdingRoutes.list, async ({ db, caller, query }) =>
-    valuedList(db, await holdingsOf(db, await resolveClient(db, caller, query.clientId), query.type)),
+    valueHoldingList(db, await listHoldings(db, await resolveClient(db, caller, query.clientId), query.type)),
   ),
 
   endpoint(holdingRoutes.get, async ({ db, caller, params }) =>

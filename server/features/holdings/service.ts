@@ -9,9 +9,9 @@ import { NOW } from '../../platform/db/columns';
 import { only } from '../../platform/db/sql';
 import { changeLedgers, lockLedger, type TransactionChange, writeLedger } from '../ledger/service';
 import { isKnownScheme } from '../navs/queries';
-import { loadAccounts } from '../ledger/funds';
+import { loadFundHistories } from '../ledger/funds';
 import { findHolding, type StoredHolding } from '../ledger/holding-queries';
-import { holdingsOf } from './queries';
+import { listHoldings } from './queries';
 import { holdings } from './tables';
 
 type Columns = Omit<StoredHolding, 'id' | 'revision' | 'updatedAt'>;
@@ -41,7 +41,7 @@ async function checkScheme(db: Db, { clientId, schemeCode, meta }: Columns, ownI
     throw invalid({ schemeCode: 'No scheme has this code. Upload a NAV file that lists it first.' });
   // Two holdings whose folios are unknown may well be in different ones.
   if (!meta.folio) return;
-  const twin = (await holdingsOf(db, clientId, 'mutual_fund')).find(
+  const twin = (await listHoldings(db, clientId, 'mutual_fund')).find(
     (fund) => fund.id !== ownId && fund.schemeCode === schemeCode && folioKey(fund.meta.folio) === folioKey(meta.folio),
   );
   if (twin) throw invalid({ 'meta.folio': `The client already holds this scheme in this folio, as ${twin.name}.` });
@@ -84,17 +84,19 @@ export async function updateHolding(
   return changeLedgers(db, stored.clientId, write, { fieldOf: () => 'schemeCode' });
 }
 
-/** Lets the other funds' halves of switches and mergers stand alone, each with the cost that it carried. */
+/** Lets the other funds' legs of switches and mergers stand alone, each with the cost that it carried. */
 async function detachOtherFunds(db: Db, { id, clientId }: StoredHolding): Promise<void> {
-  const accounts = await loadAccounts(db, clientId);
-  const links = new Set(accounts.find(({ fund }) => fund.id === id)?.fund.rows.flatMap(({ linkId }) => linkId ?? []));
+  const fundHistories = await loadFundHistories(db, clientId);
+  const links = new Set(
+    fundHistories.find(({ fund }) => fund.id === id)?.fund.rows.flatMap(({ linkId }) => linkId ?? []),
+  );
   if (links.size === 0) return;
-  const update = accounts.flatMap(({ fund, entries }) => {
-    const halves = fund.id === id ? [] : fund.rows.filter(({ linkId }) => linkId && links.has(linkId));
-    return halves.map((half): TransactionChange => {
-      const carriesCost = half.origin === 'transfer' && half.kind === 'buy';
-      const cost = carriesCost ? entries.find(({ row }) => row.id === half.id)?.cost : undefined;
-      return { id: half.id, linkId: null, amountInr: fromPaise(cost ?? half.amount) };
+  const update = fundHistories.flatMap(({ fund, bookedRows }) => {
+    const legs = fund.id === id ? [] : fund.rows.filter(({ linkId }) => linkId && links.has(linkId));
+    return legs.map((leg): TransactionChange => {
+      const carriesCost = leg.origin === 'transfer' && leg.kind === 'buy';
+      const cost = carriesCost ? bookedRows.find(({ row }) => row.id === leg.id)?.cost : undefined;
+      return { id: leg.id, linkId: null, amountInr: fromPaise(cost ?? leg.amount) };
     });
   });
   await writeLedger(db, clientId, { update });

@@ -3,14 +3,14 @@ import { fromPaise, toPaise } from '@shared/decimal';
 import { wholeList } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
-import { currentFundValues } from '../portfolio/service';
+import { loadFundValues } from '../portfolio/service';
 import { valueAssets } from './assets';
 import type { StoredHolding } from '../ledger/holding-queries';
 
 /** Values holdings of one client. */
 async function valueHoldings(db: Db, stored: readonly StoredHolding[]): Promise<Holding[]> {
   const someFund = stored.find(({ type }) => type === 'mutual_fund');
-  const funds = someFund && (await currentFundValues(db, someFund.clientId));
+  const funds = someFund && (await loadFundValues(db, someFund.clientId));
   return (await valueAssets(db, stored)).map((holding) => {
     const fund = funds?.get(holding.id);
     return fund
@@ -22,7 +22,7 @@ async function valueHoldings(db: Db, stored: readonly StoredHolding[]): Promise<
 export const valueHolding = async (db: Db, stored: StoredHolding): Promise<Holding> =>
   only(await valueHoldings(db, [stored]));
 
-export async function valuedList(db: Db, stored: readonly StoredHolding[]): Promise<HoldingList> {
+export async function valueHoldingList(db: Db, stored: readonly StoredHolding[]): Promise<HoldingList> {
   const paiseOf = ({ currentValueInr }: Holding): bigint => toPaise(currentValueInr ?? '0');
   const items = (await valueHoldings(db, stored)).sort((a, b) => Number(paiseOf(b) - paiseOf(a)));
   const totalsInr: HoldingList['totalsInr'] = {};

@@ -6,7 +6,7 @@ import type { Fund, StoredRow } from '../../valuation';
 import { schemes } from '../navs/tables';
 
 /** A fund without its history, and the tokens that tell whether that has changed. */
-export type FundHeading = Omit<Fund, 'rows' | 'navs'> & { revision: string; navRevision: string | null };
+export type FundInfo = Omit<Fund, 'rows' | 'navs'> & { revision: string; navRevision: string | null };
 
 /** Day numbers and NAVs as two comma-separated lists, which cross from the database far faster than rows. */
 export type PackedNavs = { days: string | null; navs: string | null };
@@ -21,8 +21,8 @@ type StoredNavs = PackedNavs & {
 const PACKED_NAVS: SQL = sql`
   string_agg((date - date '1970-01-01')::text, ',' order by date) as days, string_agg(nav::text, ',' order by date) as navs`;
 
-export async function fundHeadings(db: Db, clientId: string): Promise<FundHeading[]> {
-  const { rows } = await db.execute<FundHeading>(sql`
+export async function readFundInfos(db: Db, clientId: string): Promise<FundInfo[]> {
+  const { rows } = await db.execute<FundInfo>(sql`
     select h.id, h.name, h.scheme_code as "schemeCode", h.meta ->> 'folio' as folio, h.revision,
       s.asset_class as "assetClass", s.category, s.fund_house as "fundHouse", s.revision as "navRevision"
     from holdings h left join schemes s on s.code = h.scheme_code
@@ -32,7 +32,7 @@ export async function fundHeadings(db: Db, clientId: string): Promise<FundHeadin
 }
 
 /** One statement, so that each token belongs to the rows beside it. */
-export async function storedLedgers(db: Db, holdingIds: string[]): Promise<StoredLedger[]> {
+export async function readLedgers(db: Db, holdingIds: string[]): Promise<StoredLedger[]> {
   const { rows } = await db.execute<StoredLedger>(sql`
     select h.id, h.revision, own.days, own.navs, (
       select json_agg(t) from (
@@ -47,7 +47,11 @@ export async function storedLedgers(db: Db, holdingIds: string[]): Promise<Store
 }
 
 /** Where the caller's `settledRevisions` entry for a scheme still stands, only its NAVs after `settledDay`. */
-export async function storedNavs(db: Db, codes: string[], settledRevisions: (string | null)[]): Promise<StoredNavs[]> {
+export async function readSchemeNavs(
+  db: Db,
+  codes: string[],
+  settledRevisions: (string | null)[],
+): Promise<StoredNavs[]> {
   const { rows } = await db.execute<StoredNavs>(sql`
     select s.code, s.revision, s.settled_revision as "settledRevision",
       s.settled_through - date '1970-01-01' as "settledDay", packed.days, packed.navs
@@ -61,7 +65,7 @@ export async function storedNavs(db: Db, codes: string[], settledRevisions: (str
   return rows;
 }
 
-export async function navRevisions(db: Db, codes: string[]): Promise<Map<string, string>> {
+export async function readNavRevisions(db: Db, codes: string[]): Promise<Map<string, string>> {
   const rows = await db
     .select({ code: schemes.code, revision: schemes.revision })
     .from(schemes)

@@ -1,4 +1,4 @@
-/** Between an entry, as staff type it, and the one or two rows that store it. */
+/** Converts between an event, as staff type it, and the one or two rows that store it. */
 import { type EntryFields, type Figure, figureNeeds, hasOtherFund, OTHER_SIDE } from '@shared/contracts/entries';
 import type { Entry } from '@shared/contracts/ledger';
 import { amountOf, fromPaise, tidyPrice, tidyUnits, toPrice, toUnits } from '@shared/decimal';
@@ -6,12 +6,12 @@ import { eventOf, EVENTS } from '@shared/ledger';
 import type { StoredTransaction } from './queries';
 import type { NewTransaction } from './tables';
 
-/** The row that the entry is named after, then its other half. */
+/** The row that the event is named after, then its other leg. */
 export type Legs<Row> = [main: Row, other?: Row];
 
-export function legsOf(holdingId: string, entry: EntryFields): Legs<NewTransaction> {
-  const needs = figureNeeds(entry);
-  const figure = (name: Figure): string => (needs[name] && entry[name]) || '0';
+export function toLegs(holdingId: string, ledgerEvent: EntryFields): Legs<NewTransaction> {
+  const needs = figureNeeds(ledgerEvent);
+  const figure = (name: Figure): string => (needs[name] && ledgerEvent[name]) || '0';
   // Where the cost travels with the units, the amount only notes their value on the day.
   const figures = (
     units: Figure,
@@ -23,19 +23,24 @@ export function legsOf(holdingId: string, entry: EntryFields): Legs<NewTransacti
     amountInr: needs[amount] ? figure(amount) : fromPaise(amountOf(toUnits(figure(units)), toPrice(figure(nav)))),
   });
 
-  const { event, date, reversedOn = null } = entry;
+  const { event, date, reversedOn = null } = ledgerEvent;
   const main = { holdingId, date, reversedOn, ...EVENTS[event].row, ...figures('units', 'nav', 'amountInr') };
   const other = { ...main, ...figures('otherUnits', 'otherNav', 'otherAmountInr') };
   if (event === 'dividend_reinvest') return [main, { ...main, kind: 'dividend', units: '0', nav: '0' }];
   if (event === 'face_value') return [main, { ...other, kind: 'buy' }];
-  if (!hasOtherFund(entry)) return [main];
+  if (!hasOtherFund(ledgerEvent)) return [main];
   return [
     main,
-    { ...other, ...EVENTS[OTHER_SIDE[event]!].row, holdingId: entry.otherHoldingId!, date: entry.otherDate ?? date },
+    {
+      ...other,
+      ...EVENTS[OTHER_SIDE[event]!].row,
+      holdingId: ledgerEvent.otherHoldingId!,
+      date: ledgerEvent.otherDate ?? date,
+    },
   ];
 }
 
-export function entryOf([main, other]: Legs<Omit<StoredTransaction, 'seq' | 'linkId' | 'importId'>>): Entry {
+export function toLedgerEvent([main, other]: Legs<Omit<StoredTransaction, 'seq' | 'linkId' | 'importId'>>): Entry {
   const inSameFund = other?.holdingId === main.holdingId;
   const shown = main.origin === 'reinvest' ? undefined : other;
   return {

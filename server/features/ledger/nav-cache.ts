@@ -4,7 +4,7 @@ import { MEGABYTE } from '@shared/contracts/fields';
 import { PRICE_PLACES } from '@shared/decimal';
 import type { Db } from '../../platform/db';
 import { navHistory, type NavHistory, NO_NAVS, withNewTail } from '../../valuation';
-import { type PackedNavs, storedNavs } from './fund-queries';
+import { type PackedNavs, readSchemeNavs } from './fund-queries';
 
 interface SchemeNavs {
   revision: string;
@@ -27,7 +27,7 @@ export function unpackNavs({ days, navs }: PackedNavs): NavHistory {
 }
 
 /** Each scheme's NAVs at the given revision or, if they have changed since, at a later one. */
-export async function navsAt(db: Db, revisions: ReadonlyMap<string, string>): Promise<Map<string, SchemeNavs>> {
+export async function loadCachedNavs(db: Db, revisions: ReadonlyMap<string, string>): Promise<Map<string, SchemeNavs>> {
   const result = new Map<string, SchemeNavs>();
   const outdated = new Map<string, SchemeNavs | undefined>();
   for (const [code, revision] of revisions) {
@@ -38,7 +38,7 @@ export async function navsAt(db: Db, revisions: ReadonlyMap<string, string>): Pr
   if (outdated.size === 0) return result;
 
   const settledRevisions = [...outdated.values()].map((cached) => cached?.settledRevision ?? null);
-  for (const stored of await storedNavs(db, [...outdated.keys()], settledRevisions)) {
+  for (const stored of await readSchemeNavs(db, [...outdated.keys()], settledRevisions)) {
     const { code, revision, settledRevision, settledDay } = stored;
     const cached = outdated.get(code);
     const loaded = unpackNavs(stored);

@@ -9,7 +9,7 @@ export type ClientTransaction = StoredTransaction & { clientId: string };
 
 export type TransactionChange = Partial<NewTransaction> & { id: string };
 
-export function transactionsWhere(db: Db, where: SQL | undefined): Promise<ClientTransaction[]> {
+export function selectTransactions(db: Db, where: SQL | undefined): Promise<ClientTransaction[]> {
   return db
     .select({ ...getTableColumns(fundTransactions), clientId: holdings.clientId })
     .from(fundTransactions)

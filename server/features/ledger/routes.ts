@@ -4,8 +4,8 @@ import { ledgerRoutes } from '@shared/contracts/ledger';
 import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { findFund } from './holding-queries';
-import { addEntry, deleteEntry, getEntry, updateEntry } from './entries';
-import { requireReinvestedDividends } from './halves';
+import { addLedgerEvent, deleteLedgerEvent, getLedgerEvent, updateLedgerEvent } from './events';
+import { requireReinvestedDividends } from './other-leg';
 import { writeLedger } from './service';
 
 export const ledgerEndpoints = [
@@ -29,15 +29,15 @@ export const ledgerEndpoints = [
   }),
 
   endpoint(ledgerRoutes.addEntry, async ({ db, caller, params, body }) =>
-    addEntry(db, caller, await findFund(db, caller, params.id), body),
+    addLedgerEvent(db, caller, await findFund(db, caller, params.id), body),
   ),
 
-  endpoint(ledgerRoutes.entry, ({ db, caller, params }) => getEntry(db, caller, params.id)),
+  endpoint(ledgerRoutes.entry, ({ db, caller, params }) => getLedgerEvent(db, caller, params.id)),
 
-  endpoint(ledgerRoutes.update, ({ db, caller, params, body }) => updateEntry(db, caller, params.id, body)),
+  endpoint(ledgerRoutes.update, ({ db, caller, params, body }) => updateLedgerEvent(db, caller, params.id, body)),
 
   endpoint(ledgerRoutes.remove, async ({ db, caller, params }) => {
-    await deleteEntry(db, caller, params.id);
+    await deleteLedgerEvent(db, caller, params.id);
     return DONE;
   }),
 ];

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { notFound } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { lock } from '../../platform/db/sql';
-import { loadLedgers } from './funds';
+import { loadFunds } from './funds';
 import { checkLedger, type LedgerChecks } from './checks';
 import { deleteTransactions, insertTransactions, type TransactionChange, updateTransactions } from './queries';
 import type { NewTransaction } from './tables';
@@ -28,9 +28,9 @@ export async function changeLedgers<Result>(
   checks: LedgerChecks = {},
 ): Promise<Result> {
   await lockLedger(db, clientId);
-  const before = new Map((await loadLedgers(db, clientId)).map((fund) => [fund.id, fund]));
+  const before = new Map((await loadFunds(db, clientId)).map((fund) => [fund.id, fund]));
   const result = await change(new Set(before.keys()));
-  for (const fund of await loadLedgers(db, clientId)) checkLedger(fund, before.get(fund.id), checks);
+  for (const fund of await loadFunds(db, clientId)) checkLedger(fund, before.get(fund.id), checks);
   return result;
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { categoryWordsOf, classify, fundHouseOf } from './categories';
+import { categoryWordsOf, classifyScheme, fundHouseOf } from './categories';
 
 test.each([
   ['Equity Scheme - ELSS', 'Equity', 'ELSS'],
@@ -18,7 +18,10 @@ test.each([
   [' Liquid ', 'Debt', 'Liquid'],
   ['New Schemes - Moonshot Fund', 'Other', 'Moonshot'],
 ])('%s', (words, assetClass, category) => {
-  expect(classify(categoryWordsOf(`Open Ended Schemes (${words})`), 'Kadamba Fund')).toEqual({ assetClass, category });
+  expect(classifyScheme(categoryWordsOf(`Open Ended Schemes (${words})`), 'Kadamba Fund')).toEqual({
+    assetClass,
+    category,
+  });
 });
 
 test.each([
@@ -27,7 +30,7 @@ test.each([
   ['Kadamba Gold Fund', 'Gold and silver'],
   ['Kadamba Nasdaq 100 Index Fund', 'International'],
 ])('where the heading does not say what %s holds, its name does', (name, assetClass) => {
-  expect(classify('Other Scheme - Index Funds', name)).toEqual({ assetClass, category: 'Index' });
+  expect(classifyScheme('Other Scheme - Index Funds', name)).toEqual({ assetClass, category: 'Index' });
 });
 
 test('a fund house is named without “Mutual Fund”', () => {

@@ -46,7 +46,7 @@ const shortName = (words: string): string =>
 /** The words between the brackets of `Open Ended Schemes(Equity Scheme - ELSS)`, or null for any other line. */
 export const categoryWordsOf = (line: string): string | null => HEADING.exec(line)?.[1]?.trim() ?? null;
 
-export function classify(categoryWords: string, schemeName: string): Classification {
+export function classifyScheme(categoryWords: string, schemeName: string): Classification {
   const category = SPELLINGS.find(([pattern]) => pattern.test(categoryWords))?.[1] ?? shortName(categoryWords);
   // An index fund, ETF or fund of funds may hold anything, and its heading often does not say what.
   // The option is left off the name, because IDCW is spelled out as “Income Distribution …”.

@@ -11,7 +11,7 @@ const FIRST_PUBLISHED_DAY = '2006-04-01';
 const GRACE_DAYS = 30;
 
 /** The schemes among these holdings whose stored NAVs start well after the first transaction in them. */
-export async function historyGaps(db: Db, ofHoldings: SQL): Promise<HistoryGap[]> {
+export async function listHistoryGaps(db: Db, ofHoldings: SQL): Promise<HistoryGap[]> {
   const first = db
     .select({ date: min(fundTransactions.date).as('first_date') })
     .from(fundTransactions)

@@ -17,7 +17,7 @@ import {
   UnreadableCell,
   UnreadableFile,
 } from '../../platform/tabular';
-import { categoryWordsOf, classify, fundHouseOf } from './categories';
+import { categoryWordsOf, classifyScheme, fundHouseOf } from './categories';
 import type { SchemeFacts } from './store';
 
 const TITLES = {
@@ -86,7 +86,13 @@ export async function readNavFile(file: Buffer): Promise<NavFile> {
   function describe(code: string, cells: Row<Column>['cells']): void {
     const name = nameOf(cells);
     const isins = { isin: readIsin(cells.isin), reinvestIsin: readIsin(cells.reinvestIsin) };
-    schemes.set(code, { code, name, ...isins, fundHouse, ...(categoryWords ? classify(categoryWords, name) : {}) });
+    schemes.set(code, {
+      code,
+      name,
+      ...isins,
+      fundHouse,
+      ...(categoryWords ? classifyScheme(categoryWords, name) : {}),
+    });
   }
 
   function takeRow({ cells, isShifted }: Row<Column>): void {

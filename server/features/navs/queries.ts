@@ -19,10 +19,10 @@ const hasNavSince = (day: IsoDate | SQL): SQL => sql`exists (
   select from ${schemeNavs} where ${schemeNavs.schemeCode} = ${schemes.code} and ${schemeNavs.date} >= ${day})`;
 
 /** AMFI goes on listing schemes for years after they close. */
-export const isOpen = hasNavSince(sql`coalesce(${schemes.describedOn}, current_date) - 30`);
+export const isOpenScheme = hasNavSince(sql`coalesce(${schemes.describedOn}, current_date) - 30`);
 
 /** Schemes by name, each with its latest NAV on or before `day`. */
-async function schemesWhere(db: Db, condition: SQL | undefined, day: IsoDate = today()): Promise<Scheme[]> {
+async function selectSchemes(db: Db, condition: SQL | undefined, day: IsoDate = today()): Promise<Scheme[]> {
   const latest = db
     .select({ nav: schemeNavs.nav, date: schemeNavs.date })
     .from(schemeNavs)
@@ -41,13 +41,13 @@ async function schemesWhere(db: Db, condition: SQL | undefined, day: IsoDate = t
 }
 
 export async function getScheme(db: Db, code: string, day?: IsoDate): Promise<Scheme> {
-  return found(await schemesWhere(db, eq(schemes.code, code), day));
+  return found(await selectSchemes(db, eq(schemes.code, code), day));
 }
 
 /** The schemes with these codes, in the same order. */
-export async function schemesByCode(db: Db, codes: readonly string[]): Promise<Scheme[]> {
+export async function listSchemesByCode(db: Db, codes: readonly string[]): Promise<Scheme[]> {
   const byCode = new Map(
-    (await schemesWhere(db, isOneOf(schemes.code, codes))).map((scheme) => [scheme.schemeCode, scheme]),
+    (await selectSchemes(db, isOneOf(schemes.code, codes))).map((scheme) => [scheme.schemeCode, scheme]),
   );
   return codes.flatMap((code) => byCode.get(code) ?? []);
 }
@@ -69,29 +69,30 @@ export async function searchSchemes(db: Db, query: string): Promise<Scheme[]> {
     .where(or(isNamed, hasWords))
     .orderBy(
       desc(eq(schemes.code, query)),
-      desc(isOpen),
+      desc(isOpenScheme),
       desc(sql`starts_with(${runTogether}, ${words.join('')})`),
       sql`length(${schemes.name})`,
       schemes.name,
     )
     .limit(SEARCH_RESULTS);
   const codes = best.map(({ code }) => code);
-  return schemesByCode(db, codes);
+  return listSchemesByCode(db, codes);
 }
 
-export async function knownCodes(db: Db, codes: readonly string[]): Promise<Set<string>> {
+export async function findKnownCodes(db: Db, codes: readonly string[]): Promise<Set<string>> {
   const rows = await db.select({ code: schemes.code }).from(schemes).where(isOneOf(schemes.code, codes));
   return new Set(rows.map(({ code }) => code));
 }
 
-export const isKnownScheme = async (db: Db, code: string): Promise<boolean> => (await knownCodes(db, [code])).has(code);
+export const isKnownScheme = async (db: Db, code: string): Promise<boolean> =>
+  (await findKnownCodes(db, [code])).has(code);
 
-export async function schemeTotals(db: Db): Promise<{ schemes: number; latestDate: IsoDate | null }> {
+export async function countSchemes(db: Db): Promise<{ schemes: number; latestDate: IsoDate | null }> {
   return only(await db.select({ schemes: count(), latestDate: max(schemes.describedOn) }).from(schemes));
 }
 
 /** Schemes that the caller's clients have not left, and that have no recent NAV. */
-export async function staleSchemes(db: Db, caller: Caller): Promise<StaleScheme[]> {
+export async function listStaleSchemes(db: Db, caller: Caller): Promise<StaleScheme[]> {
   const { kind, units, holdingId, reversedOn } = fundTransactions;
   const inReach = inScope(caller, holdings.clientId);
   const isStillHeld = sql`exists (
@@ -101,5 +102,5 @@ export async function staleSchemes(db: Db, caller: Caller): Promise<StaleScheme[
     ) is distinct from 0 offset 0)`;
   const everHeld = db.selectDistinct({ code: holdings.schemeCode }).from(holdings).where(inReach);
   const isStale = sql`case when ${hasNavSince(addDays(today(), -FRESH_NAV_DAYS))} then false else ${isStillHeld} end`;
-  return schemesWhere(db, and(inArray(schemes.code, everHeld), isStale));
+  return selectSchemes(db, and(inArray(schemes.code, everHeld), isStale));
 }

@@ -3,9 +3,9 @@ import { ofClientOrScope } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { holdings } from '../holdings/tables';
-import { historyGaps } from './history-gaps';
+import { listHistoryGaps } from './history-gaps';
 import { readNavFile } from './nav-file';
-import { getScheme, schemeTotals, searchSchemes, staleSchemes } from './queries';
+import { getScheme, countSchemes, searchSchemes, listStaleSchemes } from './queries';
 import { importNavs } from './service';
 
 export const navEndpoints = [
@@ -13,17 +13,17 @@ export const navEndpoints = [
     const navFile = await readNavFile(file.content);
     return commit(async (db) => ({
       ...(await importNavs(db, navFile, query.schemeCode)),
-      staleSchemes: await staleSchemes(db, caller),
+      staleSchemes: await listStaleSchemes(db, caller),
     }));
   }),
 
   endpoint(navRoutes.status, async ({ db, caller }) => ({
-    ...(await schemeTotals(db)),
-    staleSchemes: await staleSchemes(db, caller),
+    ...(await countSchemes(db)),
+    staleSchemes: await listStaleSchemes(db, caller),
   })),
 
   endpoint(navRoutes.gaps, async ({ db, caller, query }) =>
-    wholeList(await historyGaps(db, await ofClientOrScope(db, caller, holdings.clientId, query.clientId))),
+    wholeList(await listHistoryGaps(db, await ofClientOrScope(db, caller, holdings.clientId, query.clientId))),
   ),
 
   endpoint(navRoutes.searchSchemes, async ({ db, query }) => wholeList(await searchSchemes(db, query.q ?? ''))),

@@ -3,7 +3,7 @@ import { type IsoDate, today } from '@shared/dates';
 import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import type { NavFile } from './nav-file';
-import { isKnownScheme, knownCodes } from './queries';
+import { isKnownScheme, findKnownCodes } from './queries';
 import { type SchemeNav, storeNavs, storeSchemes } from './store';
 
 const UPLOAD_AMFI_FIRST = "Upload AMFI's daily NAV file first.";
@@ -20,7 +20,7 @@ async function chosenScheme(db: Db, schemeCode: string | undefined): Promise<str
 async function refuseUnknownCodes(db: Db, { schemes, navs }: NavFile): Promise<void> {
   const named = new Set(schemes.map(({ code }) => code));
   const unnamed = [...navs.keys()].filter((code): code is string => code !== null && !named.has(code));
-  const known = await knownCodes(db, unnamed);
+  const known = await findKnownCodes(db, unnamed);
   const unknown = unnamed.find((code) => !known.has(code));
   if (unknown)
     throw invalid({ file: `Scheme ${unknown} is new, and this file has no name for it. ${UPLOAD_AMFI_FIRST}` });

@@ -27,7 +27,7 @@ function unnest<Row>(rows: readonly Row[], fields: readonly (keyof Row)[]): SQL 
 }
 
 /** Two uploads at once would otherwise lock the same schemes in different orders. */
-const takeTurn = (db: Db): Promise<void> => lock(db, 'navs');
+const lockNavs = (db: Db): Promise<void> => lock(db, 'navs');
 
 /**
  * Adds schemes, or updates those last described on or before `describedOn`. What is left out stays as it was, and so
@@ -35,7 +35,7 @@ const takeTurn = (db: Db): Promise<void> => lock(db, 'navs');
  */
 export async function storeSchemes(db: Db, facts: readonly SchemeFacts[], describedOn: IsoDate | null): Promise<void> {
   const fields = ['code', 'name', 'isin', 'reinvestIsin', 'fundHouse', 'assetClass', 'category'] as const;
-  await takeTurn(db);
+  await lockNavs(db);
   await inSlices(
     db,
     facts,
@@ -56,7 +56,7 @@ export async function storeSchemes(db: Db, facts: readonly SchemeFacts[], descri
 
 /** Stores NAVs of known schemes, at most one for each scheme and day. One for a stored day replaces it. */
 export async function storeNavs(db: Db, navs: readonly SchemeNav[]): Promise<void> {
-  await takeTurn(db);
+  await lockNavs(db);
   await inSlices(
     db,
     navs,

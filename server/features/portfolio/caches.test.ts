@@ -9,9 +9,9 @@ import { startTestServer } from '../../testing/test-server';
 import { holdingNavs, holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
 import { storeNavs, storeSchemes } from '../navs/store';
-import { loadFromHeadings } from '../ledger/funds';
-import { fundHeadings } from './queries';
-import { currentFundValues } from './service';
+import { loadFundsFromInfos } from '../ledger/funds';
+import { readFundInfos } from '../ledger/fund-queries';
+import { loadFundValues } from './service';
 
 const server = await startTestServer();
 const { db } = server;
@@ -75,7 +75,7 @@ test('a transaction sees its own writes, and they leave no trace once it is roll
   const fund = await addFund(firm, { transactions: [BUY] });
   const attempt = db.transaction(async (tx) => {
     await setUnits(tx, fund, '999');
-    expect((await currentFundValues(tx, firm.client.id)).get(fund)?.units).toBe('999.000');
+    expect((await loadFundValues(tx, firm.client.id)).get(fund)?.units).toBe('999.000');
     throw new Error('Refused');
   });
   await expect(attempt).rejects.toThrow('Refused');
@@ -88,9 +88,9 @@ test('a write that lands in the middle of a read is seen whole', async () => {
   const funds = [await addFund(firm, { transactions: [BUY] }), await addFund(firm, { transactions: [BUY] })];
   await valueOf(firm.client);
   await setUnits(db, funds[0], '1');
-  const headings = await fundHeadings(db, firm.client.id);
+  const infos = await readFundInfos(db, firm.client.id);
   for (const fund of funds) await setUnits(db, fund, '7');
-  const loaded = await loadFromHeadings(db, firm.client.id, headings);
+  const loaded = await loadFundsFromInfos(db, firm.client.id, infos);
   expect(loaded.funds.map(({ rows }) => rows[0].units)).toEqual([7_0000n, 7_0000n]);
 });
 

@@ -9,7 +9,12 @@ import { schemes } from '../navs/tables';
 import { benchmark } from './tables';
 
 /** A 404 unless the holding is a fund in the caller's scope. */
-export async function ownerOfFund(db: Db, caller: Caller, id: string, clientId: string | undefined): Promise<string> {
+export async function findClientOfFund(
+  db: Db,
+  caller: Caller,
+  id: string,
+  clientId: string | undefined,
+): Promise<string> {
   const rows = await db
     .select({ clientId: holdings.clientId })
     .from(holdings)
@@ -17,7 +22,7 @@ export async function ownerOfFund(db: Db, caller: Caller, id: string, clientId: 
   return found(rows.filter((row) => (clientId ?? row.clientId) === row.clientId)).clientId;
 }
 
-export async function benchmarkScheme(db: Db): Promise<BenchmarkScheme | null> {
+export async function getBenchmarkScheme(db: Db): Promise<BenchmarkScheme | null> {
   const [scheme] = await db
     .select({ schemeCode: schemes.code, name: schemes.name })
     .from(benchmark)

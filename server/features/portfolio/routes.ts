@@ -4,26 +4,27 @@ import { resolveClient } from '../../access/scope';
 import { endpoint, ReadyJson } from '../../http/endpoint';
 import { found, invalid } from '../../http/errors';
 import {
-  type Account,
+  type FundHistory,
   fundPerformance,
-  fundsAround,
-  listedRows,
+  selectLinkedFunds,
+  listRows,
   portfolioPerformance,
-  realizedGains,
+  listRealizedGains,
   replayFunds,
-  valuedTransactions,
+  describeTransactions,
 } from '../../valuation';
-import { answerFor } from './answers';
+import { getCachedResponse } from './response-cache';
 import { gainsCsv } from './gains-csv';
-import { loadAccounts, loadLedgers } from '../ledger/funds';
-import { benchmarkScheme, ownerOfFund } from './queries';
-import { benchmarkComparison, setBenchmark } from './service';
+import { loadFundHistories, loadFunds } from '../ledger/funds';
+import { getBenchmarkScheme, findClientOfFund } from './queries';
+import { loadBenchmarkComparison, setBenchmark } from './service';
 
-const accountOf = (accounts: Account[], id: string): Account => found(accounts.filter(({ fund }) => fund.id === id));
+const findFundHistory = (fundHistories: FundHistory[], id: string): FundHistory =>
+  found(fundHistories.filter(({ fund }) => fund.id === id));
 
 export const portfolioEndpoints = [
   endpoint(portfolioRoutes.performance, async ({ db, caller, query: { clientId, range, asOf } }) => {
-    const json = await answerFor(
+    const json = await getCachedResponse(
       db,
       await resolveClient(db, caller, clientId),
       ['portfolio', range, asOf],
@@ -34,44 +35,44 @@ export const portfolioEndpoints = [
 
   endpoint(portfolioRoutes.fundPerformance, async ({ db, caller, params: { id }, query }) => {
     const { range, asOf } = query;
-    const clientId = await ownerOfFund(db, caller, id, query.clientId);
-    const json = await answerFor(db, clientId, ['fund', id, range, asOf], (funds, day) => ({
+    const clientId = await findClientOfFund(db, caller, id, query.clientId);
+    const json = await getCachedResponse(db, clientId, ['fund', id, range, asOf], (funds, day) => ({
       clientId,
-      ...fundPerformance(accountOf(replayFunds(fundsAround(funds, id)), id), { range, asOf, today: day }),
+      ...fundPerformance(findFundHistory(replayFunds(selectLinkedFunds(funds, id)), id), { range, asOf, today: day }),
     }));
     return new ReadyJson(json);
   }),
 
   endpoint(portfolioRoutes.fundTransactions, async ({ db, caller, params: { id }, query }) => {
-    const funds = await loadLedgers(db, await ownerOfFund(db, caller, id, query.clientId));
-    const accounts = replayFunds(fundsAround(funds, id));
-    const account = accountOf(accounts, id);
-    const listed = listedRows(account, { asOf: query.asOf, today: today() });
+    const funds = await loadFunds(db, await findClientOfFund(db, caller, id, query.clientId));
+    const fundHistories = replayFunds(selectLinkedFunds(funds, id));
+    const fundHistory = findFundHistory(fundHistories, id);
+    const listed = listRows(fundHistory, { asOf: query.asOf, today: today() });
     const from = query.cursor ? listed.findIndex(({ row }) => row.id === query.cursor) : 0;
     if (from < 0) throw invalid({ cursor: 'The list has changed. Load it again from the start.' });
     return {
-      items: valuedTransactions(listed.slice(from, from + query.limit), account, accounts),
+      items: describeTransactions(listed.slice(from, from + query.limit), fundHistory, fundHistories),
       nextCursor: listed[from + query.limit]?.row.id ?? null,
       total: listed.length,
     };
   }),
 
   endpoint(portfolioRoutes.benchmark, async ({ db, caller, query }) =>
-    benchmarkComparison(db, await resolveClient(db, caller, query.clientId), query),
+    loadBenchmarkComparison(db, await resolveClient(db, caller, query.clientId), query),
   ),
 
   endpoint(portfolioRoutes.gains, async ({ db, caller, query }) => {
-    const accounts = await loadAccounts(db, await resolveClient(db, caller, query.clientId));
-    return realizedGains(accounts, { ...query, today: today() });
+    const fundHistories = await loadFundHistories(db, await resolveClient(db, caller, query.clientId));
+    return listRealizedGains(fundHistories, { ...query, today: today() });
   }),
 
   endpoint(portfolioRoutes.gainsCsv, async ({ db, caller, query }) => {
-    const accounts = await loadAccounts(db, await resolveClient(db, caller, query.clientId));
-    const gains = realizedGains(accounts, { ...query, today: today() });
+    const fundHistories = await loadFundHistories(db, await resolveClient(db, caller, query.clientId));
+    const gains = listRealizedGains(fundHistories, { ...query, today: today() });
     return { name: `gains-${query.financialYear ?? `to-${gains.asOf}`}.csv`, content: gainsCsv(gains) };
   }),
 
-  endpoint(portfolioRoutes.benchmarkSetting, async ({ db }) => ({ scheme: await benchmarkScheme(db) })),
+  endpoint(portfolioRoutes.benchmarkSetting, async ({ db }) => ({ scheme: await getBenchmarkScheme(db) })),
 
   endpoint(portfolioRoutes.setBenchmark, ({ db, body }) => setBenchmark(db, body.schemeCode)),
 ];

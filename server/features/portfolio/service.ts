@@ -5,37 +5,39 @@ import type { Db } from '../../platform/db';
 import {
   compareWithBenchmark,
   type FundValue,
-  fundValues,
+  valueFunds,
   NO_NAVS,
   type PortfolioSummary,
-  portfolioSummary,
+  summarizePortfolio,
   replayFunds,
 } from '../../valuation';
 import { isKnownScheme } from '../navs/queries';
-import { answerFor } from './answers';
-import { loadAccounts, loadSchemeNavs } from '../ledger/funds';
-import { benchmarkScheme, storeBenchmark } from './queries';
+import { getCachedResponse } from './response-cache';
+import { loadFundHistories, loadSchemeNavs } from '../ledger/funds';
+import { getBenchmarkScheme, storeBenchmark } from './queries';
 
 /** What each of a client's funds is worth now, by holding id. */
-export async function currentFundValues(db: Db, clientId: string): Promise<Map<string, FundValue>> {
-  return new Map(fundValues(await loadAccounts(db, clientId), { today: today() }).map((fund) => [fund.id, fund]));
+export async function loadFundValues(db: Db, clientId: string): Promise<Map<string, FundValue>> {
+  return new Map(valueFunds(await loadFundHistories(db, clientId), { today: today() }).map((fund) => [fund.id, fund]));
 }
 
-export async function currentSummary(db: Db, clientId: string): Promise<PortfolioSummary> {
+export async function loadPortfolioSummary(db: Db, clientId: string): Promise<PortfolioSummary> {
   return JSON.parse(
-    await answerFor(db, clientId, ['summary'], (funds, day) => portfolioSummary(replayFunds(funds), { today: day })),
+    await getCachedResponse(db, clientId, ['summary'], (funds, day) =>
+      summarizePortfolio(replayFunds(funds), { today: day }),
+    ),
   );
 }
 
-export async function benchmarkComparison(
+export async function loadBenchmarkComparison(
   db: Db,
   clientId: string,
   query: { range: Range; asOf?: IsoDate },
 ): Promise<BenchmarkComparison> {
-  const scheme = await benchmarkScheme(db);
+  const scheme = await getBenchmarkScheme(db);
   if (!scheme) return { status: 'not_set' };
   const navs = (await loadSchemeNavs(db, [scheme.schemeCode])).get(scheme.schemeCode) ?? NO_NAVS;
-  return compareWithBenchmark(await loadAccounts(db, clientId), scheme, navs, { ...query, today: today() });
+  return compareWithBenchmark(await loadFundHistories(db, clientId), scheme, navs, { ...query, today: today() });
 }
 
 export async function setBenchmark(db: Db, schemeCode: string | null): Promise<BenchmarkSetting> {
@@ -43,5 +45,5 @@ export async function setBenchmark(db: Db, schemeCode: string | null): Promise<B
     throw invalid({ schemeCode: 'No stored scheme has this code.' });
   }
   await storeBenchmark(db, schemeCode);
-  return { scheme: await benchmarkScheme(db) };
+  return { scheme: await getBenchmarkScheme(db) };
 }

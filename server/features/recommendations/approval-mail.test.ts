@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { LEASE_MS } from '../../platform/mail/outbox';
-import { newAction, recommend } from '../../testing/advice';
+import { newAction, recommend } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import { createFirm, signIn, uniqueEmail } from '../../testing/firm';
 import { createInstallation } from '../../testing/installation';

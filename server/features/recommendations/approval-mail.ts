@@ -8,34 +8,34 @@ import type { NewMail } from '../../platform/mail/outbox';
 const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
 const quoted = (text: string): string => text.replace(/^/gm, '> ');
 
-/** All that the desk needs to act, addressed to the client's execution team as it is now. */
+/** All that it takes to act, addressed to the client's execution team as it is now. */
 export function approvalMail(
-  advice: RecommendationSummary & { decidedAt: Instant },
+  recommendation: RecommendationSummary & { decidedAt: Instant },
   client: Account,
   appUrl: string,
 ): NewMail {
   if (!client.executionTeamEmail) throw new Error('Only a client has an execution team');
-  const { session } = advice;
+  const { session } = recommendation;
   const facts = Object.entries({
     Client: client.name,
     Contact: [client.email, client.phone].filter(Boolean).join(', '),
-    Recommendation: advice.title,
-    Instrument: advice.instrument,
-    'Scheme code': advice.schemeCode,
-    Amount: advice.amountInr === null ? 'None stated' : formatRupees(advice.amountInr),
+    Recommendation: recommendation.title,
+    Instrument: recommendation.instrument,
+    'Scheme code': recommendation.schemeCode,
+    Amount: recommendation.amountInr === null ? 'None stated' : formatRupees(recommendation.amountInr),
     'Review session': session && `${session.number}, on ${formatDayOf(session.startsAt)}`,
-    Advisor: advice.advisorName,
-    Approved: formatDateTime(advice.decidedAt),
+    Advisor: recommendation.advisorName,
+    Approved: formatDateTime(recommendation.decidedAt),
   }).flatMap(([label, value]) => (value ? [`${label}: ${oneLine(value)}`] : []));
 
   return {
     recipient: client.executionTeamEmail,
-    subject: oneLine(`Approved by ${client.name}: ${advice.title}`),
+    subject: oneLine(`Approved by ${client.name}: ${recommendation.title}`),
     body: [
       'A client has approved a recommendation. Please carry it out.',
       facts.join('\n'),
-      `The advisor's reasons:\n${quoted(advice.rationale)}`,
-      `Open it on the action board:\n${appUrl}/board/${advice.id}\n`,
+      `The advisor's reasons:\n${quoted(recommendation.rationale)}`,
+      `Open it on the action board:\n${appUrl}/board/${recommendation.id}\n`,
     ].join('\n\n'),
   };
 }

@@ -7,19 +7,19 @@ import { recommendationEvents } from './tables';
 
 type NewEvent = Omit<typeof recommendationEvents.$inferInsert, 'recommendationId' | 'actorId' | 'actorName'>;
 
-export async function addEvent(db: Db, actor: Caller, recommendationId: string, event: NewEvent): Promise<void> {
+export async function addHistoryEvent(db: Db, actor: Caller, recommendationId: string, event: NewEvent): Promise<void> {
   await db
     .insert(recommendationEvents)
     .values({ ...event, recommendationId, actorId: actor.id, actorName: actor.name });
 }
 
-/** A client sees every step, but only the notes that were written for them, and nothing of the desk's own mail. */
+/** A client sees every step, but only the notes that were written for them, and nothing of the execution team's mail. */
 function asClientSeesIt(event: HistoryEvent): HistoryEvent[] {
   if (event.noteForClient) return [event];
   return event.kind === 'noted' || event.kind === 'resent' ? [] : [{ ...event, note: null }];
 }
 
-/** The only reader of history, so no answer can miss the rule for internal notes. */
+/** The only reader of history, so no response can miss the rule for internal notes. */
 export async function withHistory<Item extends { id: string }>(
   db: Db,
   reader: Caller,

@@ -3,7 +3,7 @@ import type { FolioChoice } from '@shared/contracts/actions';
 import type { Position } from '@shared/contracts/recommendations';
 import type { Db } from '../../platform/db';
 import { holdings } from '../holdings/tables';
-import { currentFundValues } from '../portfolio/service';
+import { loadFundValues } from '../portfolio/service';
 import { holdsRecommendedFund } from './queries';
 import { recommendations } from './tables';
 
@@ -21,7 +21,7 @@ export function listFolios(db: Db, recommendationId: string): Promise<FolioChoic
 export async function listPositions(db: Db, { id, clientId }: { id: string; clientId: string }): Promise<Position[]> {
   const folios = await listFolios(db, id);
   if (folios.length === 0) return [];
-  const values = await currentFundValues(db, clientId);
+  const values = await loadFundValues(db, clientId);
   return folios.flatMap((folio) => {
     const value = values.get(folio.holdingId);
     return value && Number(value.units) > 0 ? [{ ...value, ...folio }] : [];

@@ -83,7 +83,7 @@ async function selectSummaries(
 
 export type Order = [by: 'createdAt' | 'decidedAt' | 'closedAt', direction: 'asc' | 'desc'];
 
-export async function pageOfSummaries(
+export async function listSummaries(
   db: Db,
   where: SQL | undefined,
   [by, direction]: Order,
@@ -102,12 +102,16 @@ export const sharedWith = ({ role }: Caller): SQL | undefined =>
 const byId = (caller: Caller, recommendationId: string): SQL | undefined =>
   and(eq(recommendations.id, recommendationId), inScope(caller, recommendations.clientId), sharedWith(caller));
 
-export async function getSummary(db: Db, caller: Caller, recommendationId: string): Promise<RecommendationSummary> {
+export async function getRecommendationSummary(
+  db: Db,
+  caller: Caller,
+  recommendationId: string,
+): Promise<RecommendationSummary> {
   return found(await selectSummaries(db, byId(caller, recommendationId), { orderBy: [], limit: 1 }));
 }
 
 export async function getRecommendation(db: Db, caller: Caller, recommendationId: string): Promise<Recommendation> {
-  return only(await withHistory(db, caller, [await getSummary(db, caller, recommendationId)]));
+  return only(await withHistory(db, caller, [await getRecommendationSummary(db, caller, recommendationId)]));
 }
 
 /** Reads a recommendation that nobody else can change until this transaction ends. The triggers take the same lock. */
@@ -136,6 +140,6 @@ function selectionFor(status: ListQuery['status']): [where: SQL | undefined, ord
 export async function listRecommendations(db: Db, caller: Caller, query: ListQuery): Promise<List<Recommendation>> {
   const [ofStatus, order] = selectionFor(query.status);
   const ofClients = await ofClientOrScope(db, caller, recommendations.clientId, query.clientId);
-  const { items, nextCursor } = await pageOfSummaries(db, and(ofClients, ofStatus), order, query);
+  const { items, nextCursor } = await listSummaries(db, and(ofClients, ofStatus), order, query);
   return { items: await withHistory(db, caller, items), nextCursor };
 }

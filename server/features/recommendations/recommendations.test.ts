@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { ADVICE, move, newAction, recommend } from '../../testing/advice';
+import { ADVICE, move, newAction, recommend } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import { uploadNavs } from '../../testing/nav-files';
 import { startTestServer } from '../../testing/test-server';

@@ -6,7 +6,7 @@ import { ofClientOrScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { type CsvCell, toCsv } from '../../platform/csv';
 import type { Db } from '../../platform/db';
-import { pageOfSummaries, sharedWith } from './queries';
+import { listSummaries, sharedWith } from './queries';
 import { recommendations } from './tables';
 
 /** Read in slices, since a query on the embedded database holds up every other request. */
@@ -53,7 +53,7 @@ export async function registerCsv(db: Db, caller: Caller, clientId: string | und
   const rows: CsvCell[][] = [Object.keys(COLUMNS)];
   let cursor: string | undefined;
   do {
-    const page = await pageOfSummaries(db, where, ['createdAt', 'asc'], { cursor, limit: SLICE });
+    const page = await listSummaries(db, where, ['createdAt', 'asc'], { cursor, limit: SLICE });
     rows.push(...page.items.map((row) => Object.values(COLUMNS).map((cellOf) => cellOf(row) ?? null)));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -3,9 +3,9 @@ import { recommendationRoutes as routes } from '@shared/contracts/recommendation
 import { today } from '@shared/dates';
 import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
-import { approve, reject } from './decisions';
+import { approveRecommendation, rejectRecommendation } from './decisions';
 import { listPositions } from './positions';
-import { getRecommendation, getSummary, listRecommendations } from './queries';
+import { getRecommendation, getRecommendationSummary, listRecommendations } from './queries';
 import { registerCsv } from './register';
 import { createRecommendation, deleteRecommendation, editRecommendation } from './service';
 
@@ -15,7 +15,7 @@ export const recommendationEndpoints = [
   endpoint(routes.get, ({ db, caller, params }) => getRecommendation(db, caller, params.id)),
 
   endpoint(routes.positions, async ({ db, caller, params }) =>
-    wholeList(await listPositions(db, await getSummary(db, caller, params.id))),
+    wholeList(await listPositions(db, await getRecommendationSummary(db, caller, params.id))),
   ),
 
   endpoint(routes.register, async ({ db, caller, query }) => ({
@@ -38,12 +38,12 @@ export const recommendationEndpoints = [
   }),
 
   endpoint(routes.approve, async ({ db, caller, params, body, appUrl }) => {
-    await approve(db, caller, { ...params, ...body }, appUrl);
+    await approveRecommendation(db, caller, { ...params, ...body }, appUrl);
     return getRecommendation(db, caller, params.id);
   }),
 
   endpoint(routes.reject, async ({ db, caller, params, body }) => {
-    await reject(db, caller, { ...params, ...body }, body.reason);
+    await rejectRecommendation(db, caller, { ...params, ...body }, body.reason);
     return getRecommendation(db, caller, params.id);
   }),
 ];

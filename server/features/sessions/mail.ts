@@ -6,7 +6,7 @@ import { tooManyAttempts } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { queueMail } from '../../platform/mail/outbox';
 import { countAttempt, secondsToWait } from '../auth/counters';
-import { getAccount } from '../users/queries';
+import { getUserProfile } from '../users/queries';
 
 /** Far above real use, so that one stuck device cannot flood the team's inbox. */
 const MOST_REQUESTS = { most: 100, minutes: 60 };
@@ -17,7 +17,7 @@ export async function mailSchedulingTeam(db: Db, session: Session, appUrl: strin
   if (wait > 0) throw tooManyAttempts(wait);
   await countAttempt(db, [counter]);
 
-  const client = await getAccount(db, session.clientId);
+  const client = await getUserProfile(db, session.clientId);
   await queueMail(db, {
     recipient: client.schedulingTeamEmail!,
     subject: `Meeting request from ${client.name}`,
@@ -56,7 +56,7 @@ export async function mailSessionNews(
 ): Promise<void> {
   const news = newsOf(before, after);
   if (!news) return;
-  const client = await getAccount(db, after.clientId);
+  const client = await getUserProfile(db, after.clientId);
   if (client.disabled) return;
 
   const isByClient = caller.role === 'client';

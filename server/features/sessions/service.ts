@@ -61,8 +61,10 @@ export async function changeSession(db: Db, caller: Caller, id: string, change: 
 
 export async function deleteSession(db: Db, caller: Caller, id: string): Promise<void> {
   await lockSession(db, caller, id);
-  const advice = await db.$count(recommendations, eq(recommendations.sessionId, id));
-  if (advice > 0)
-    throw conflict(`This session has ${formatCount(advice, 'recommendation')}, so it stays on the client's record.`);
+  const recommendationCount = await db.$count(recommendations, eq(recommendations.sessionId, id));
+  if (recommendationCount > 0)
+    throw conflict(
+      `This session has ${formatCount(recommendationCount, 'recommendation')}, so it stays on the client's record.`,
+    );
   await db.delete(sessions).where(eq(sessions.id, id));
 }

@@ -12,7 +12,10 @@ const DAYS_EARLY = 7;
 const DAYS_LATE = 20;
 
 /** The instalments that no row accounts for. A row stands for one at most, and a bounced one counts: nothing is owed. */
-export function unrecorded<Due extends Instalment>(instalments: readonly Due[], rows: readonly LedgerRow[]): Due[] {
+export function findUnrecordedInstalments<Due extends Instalment>(
+  instalments: readonly Due[],
+  rows: readonly LedgerRow[],
+): Due[] {
   const purchases = rows
     .filter(({ kind, origin }) => kind === 'buy' && (origin === 'sip' || origin === 'cash'))
     .sort((a, b) => a.day - b.day);

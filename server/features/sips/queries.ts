@@ -6,7 +6,7 @@ import { sips } from './tables';
 
 export type StoredSip = typeof sips.$inferSelect & { clientId: string };
 
-export const sipsWhere = (db: Db, where: SQL | undefined): Promise<StoredSip[]> =>
+export const selectSips = (db: Db, where: SQL | undefined): Promise<StoredSip[]> =>
   db
     .select({ ...getTableColumns(sips), clientId: holdings.clientId })
     .from(sips)

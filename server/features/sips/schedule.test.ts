@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { toLedgerRow } from '../../valuation';
-import { unrecorded } from './matching';
+import { findUnrecordedInstalments } from './matching';
 import { anchoredOn, datesAround, instalmentsBefore, type Schedule, withTerms } from './schedule';
 
 const from31st: Schedule = {
@@ -56,11 +56,13 @@ test('of two SIPs in one fund, a row settles the one with its amount', () => {
     { date: '2026-01-05', amountInr: '500' },
     { date: '2026-01-07', amountInr: '2000' },
   ];
-  expect(unrecorded([small, large], [bought('2026-01-07', '499.98')])).toEqual([large]);
+  expect(findUnrecordedInstalments([small, large], [bought('2026-01-07', '499.98')])).toEqual([large]);
 });
 
 test('a plain purchase settles an instalment only if it is for the same amount', () => {
   const due = [{ date: '2026-01-05', amountInr: '500' }];
-  expect(unrecorded(due, [bought('2026-01-06', '500', 'cash')])).toEqual([]);
-  expect(unrecorded(due, [bought('2026-01-06', '90000', 'cash'), bought('2026-02-05', '500')])).toEqual(due);
+  expect(findUnrecordedInstalments(due, [bought('2026-01-06', '500', 'cash')])).toEqual([]);
+  expect(findUnrecordedInstalments(due, [bought('2026-01-06', '90000', 'cash'), bought('2026-02-05', '500')])).toEqual(
+    due,
+  );
 });

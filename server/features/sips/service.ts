@@ -13,23 +13,23 @@ import { findFund } from '../ledger/holding-queries';
 import { lockHolding } from '../holdings/service';
 import { holdings } from '../holdings/tables';
 import { lockLedger, writeLedger } from '../ledger/service';
-import { loadLedgers } from '../ledger/funds';
-import { allotmentOf, unrecorded } from './matching';
-import { insertSip, saveSip, sipsWhere, type StoredSip } from './queries';
+import { loadFunds } from '../ledger/funds';
+import { allotmentOf, findUnrecordedInstalments } from './matching';
+import { insertSip, saveSip, selectSips, type StoredSip } from './queries';
 import { anchoredOn, datesAround, instalmentsBefore, MONTHS_APART, type Terms, withTerms } from './schedule';
 import { sips } from './tables';
 
 type NewSip = ParsedRequestOf<typeof sipRoutes.create>['body'];
 
 /** A fund's SIPs are read together, since they draw on the same rows. */
-function describe(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
+function describeSips(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
   const tomorrow = addDays(now, 1);
   const expected = stored.flatMap((sip) =>
     instalmentsBefore(sip, tomorrow)
       .filter(({ date }) => !sip.skippedDates.includes(date))
       .map((instalment) => ({ ...instalment, sip })),
   );
-  const open = unrecorded(expected, fund.rows);
+  const open = findUnrecordedInstalments(expected, fund.rows);
   const paid = fund.rows.filter((row) => row.kind === 'buy' && row.origin === 'sip' && !row.reversedOn);
 
   return stored.map((sip) => {
@@ -47,12 +47,12 @@ function describe(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
 }
 
 export async function listSips(db: Db, clientId: string): Promise<SipList> {
-  const stored = await sipsWhere(db, eq(holdings.clientId, clientId));
-  const funds = stored.length > 0 ? await loadLedgers(db, clientId) : [];
+  const stored = await selectSips(db, eq(holdings.clientId, clientId));
+  const funds = stored.length > 0 ? await loadFunds(db, clientId) : [];
   const ofFund = (fund: Fund): StoredSip[] => stored.filter(({ holdingId }) => holdingId === fund.id);
   const rank = ({ status }: Sip): number => SIP_STATUSES.indexOf(status);
   const items = funds
-    .flatMap((fund) => describe(fund, ofFund(fund), today()))
+    .flatMap((fund) => describeSips(fund, ofFund(fund), today()))
     .sort((a, b) => rank(a) - rank(b) || a.nextDate.localeCompare(b.nextDate));
 
   const active = items.filter(({ status }) => status === 'active');
@@ -67,8 +67,8 @@ export async function getSip(db: Db, { id, clientId }: { id: string; clientId: s
 /** Finds a SIP and keeps it, and its client's ledger, from changing until the transaction ends. */
 export async function lockSip(db: Db, caller: Caller, id: string): Promise<StoredSip> {
   const inReach = and(eq(sips.id, id), inScope(caller, holdings.clientId));
-  await lockLedger(db, found(await sipsWhere(db, inReach)).clientId);
-  return found(await sipsWhere(db, inReach));
+  await lockLedger(db, found(await selectSips(db, inReach)).clientId);
+  return found(await selectSips(db, inReach));
 }
 
 export async function startSip(

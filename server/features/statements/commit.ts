@@ -3,17 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { fromPaise, fromPrice, fromUnits } from '@shared/decimal';
 import type { Db } from '../../platform/db';
 import type { LedgerRow } from '../../valuation';
-import { holdingsOf } from '../holdings/queries';
+import { listHoldings } from '../holdings/queries';
 import { createHolding, updateHolding } from '../holdings/service';
 import { type NewTransaction, writeLedger } from '../ledger/service';
 import { statementImports } from '../ledger/tables';
 import type { DraftHolding, DraftRow } from './plan/draft';
 import { type Amendment, insertAmendments } from './queries';
-import { clip } from './read/fund-label';
+import { clipAndHidePan } from './read/fund-label';
 
 type Fields = Omit<NewTransaction, 'id' | 'holdingId' | 'importId'>;
 
-interface ImportHeading {
+interface ImportInfo {
   clientId: string;
   fileName: string;
   added: number;
@@ -36,7 +36,7 @@ function amendmentOf(row: DraftRow, importId: string): Amendment[] {
 
 /** Creates the new holdings and gives folios to those that take one. A new holding's draft then has its stored id. */
 async function storeHoldings(db: Db, clientId: string, drafts: readonly DraftHolding[]): Promise<void> {
-  const stored = await holdingsOf(db, clientId, 'mutual_fund');
+  const stored = await listHoldings(db, clientId, 'mutual_fund');
   for (const draft of drafts) {
     const { name, schemeCode, folio } = draft;
     const holding = stored.find(({ id }) => id === draft.id);
@@ -47,25 +47,21 @@ async function storeHoldings(db: Db, clientId: string, drafts: readonly DraftHol
 }
 
 /** Gives the import's id, or null if the statement changes nothing. */
-export async function storeImport(
-  db: Db,
-  heading: ImportHeading,
-  planned: readonly DraftHolding[],
-): Promise<string | null> {
+export async function storeImport(db: Db, info: ImportInfo, planned: readonly DraftHolding[]): Promise<string | null> {
   const importId = randomUUID();
   const holdings = planned.filter(({ rows, takesFolio }) => rows.length > 0 || takesFolio);
   const amendments = holdings.flatMap(({ rows }) => rows.flatMap((row) => amendmentOf(row, importId)));
   if (amendments.length === 0 && holdings.every(({ rows }) => rows.every(({ stored }) => stored))) return null;
 
-  await storeHoldings(db, heading.clientId, holdings);
+  await storeHoldings(db, info.clientId, holdings);
   await db.insert(statementImports).values({
-    ...heading,
+    ...info,
     id: importId,
-    fileName: clip(heading.fileName.replace(/[\p{Cc}\p{Surrogate}]/gu, '')) || 'Statement',
+    fileName: clipAndHidePan(info.fileName.replace(/[\p{Cc}\p{Surrogate}]/gu, '')) || 'Statement',
     createdHoldingIds: holdings.filter(({ isNew }) => isNew).map(({ id }) => id),
     folioHoldingIds: holdings.filter(({ takesFolio }) => takesFolio).map(({ id }) => id),
   });
-  await writeLedger(db, heading.clientId, {
+  await writeLedger(db, info.clientId, {
     add: holdings.flatMap(({ id: holdingId, rows }) =>
       rows.filter(({ stored }) => !stored).map((row) => ({ ...fieldsOf(row), id: row.id, holdingId, importId })),
     ),

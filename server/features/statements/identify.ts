@@ -5,13 +5,13 @@ import type { FundSettlement, Settlements } from '@shared/contracts/statements';
 import { found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { type Fund, NO_NAVS } from '../../valuation';
-import { knownCodes, schemesByCode } from '../navs/queries';
+import { findKnownCodes, listSchemesByCode } from '../navs/queries';
 import { loadSchemeNavs } from '../ledger/funds';
 import type { Plan } from './plan';
 import type { IdentifiedFund } from './plan/placement';
-import { codesByIsin, type FundChoice, rememberedChoices, schemeNames } from './queries';
+import { findCodesByIsin, type FundChoice, findRememberedChoices, listSchemeNames } from './queries';
 import type { StatementFund } from './read/statement';
-import { suggester } from './suggestions';
+import { createSchemeSuggester } from './suggestions';
 
 type Match = [schemeCode: string | null, matchedBy: IdentifiedFund['matchedBy'], holdingId?: string];
 
@@ -29,9 +29,9 @@ export async function identifyFunds(
   settlements: Settlements,
 ): Promise<IdentifiedFund[]> {
   const choiceFor = ({ key }: StatementFund): FundSettlement => settlements.funds[key] ?? {};
-  const known = await knownCodes(db, present(funds.flatMap((fund) => [fund.code, choiceFor(fund).schemeCode])));
-  const byIsin = await codesByIsin(db, present(funds.map(({ isin }) => isin)));
-  const remembered = await rememberedChoices(
+  const known = await findKnownCodes(db, present(funds.flatMap((fund) => [fund.code, choiceFor(fund).schemeCode])));
+  const byIsin = await findCodesByIsin(db, present(funds.map(({ isin }) => isin)));
+  const remembered = await findRememberedChoices(
     db,
     funds.flatMap((fund) => [fund.schemeKey, ownKey(clientId, fund)]),
   );
@@ -52,7 +52,7 @@ export async function identifyFunds(
 
   const matches = funds.map(match);
   const codes = present(matches.map(([code]) => code));
-  const schemes = new Map((await schemesByCode(db, codes)).map((scheme) => [scheme.schemeCode, scheme]));
+  const schemes = new Map((await listSchemesByCode(db, codes)).map((scheme) => [scheme.schemeCode, scheme]));
   const navs = await loadSchemeNavs(db, codes);
   return funds.map((fund, at) => {
     const [code, matchedBy, holdingId] = matches[at] as Match;
@@ -89,11 +89,11 @@ export async function suggestSchemes(
   const suggestions = new Map<string, Scheme[]>();
   if (unsettled.length === 0) return suggestions;
 
-  const byIsin = await codesByIsin(db, present(unsettled.map(({ isin }) => isin)));
-  const byName = suggester(await schemeNames(db), new Set(held.map(({ schemeCode }) => schemeCode)));
+  const byIsin = await findCodesByIsin(db, present(unsettled.map(({ isin }) => isin)));
+  const byName = createSchemeSuggester(await listSchemeNames(db), new Set(held.map(({ schemeCode }) => schemeCode)));
   for (const { key, isin, name } of unsettled) {
     const sharingIsin = byIsin.get(isin ?? '') ?? [];
-    suggestions.set(key, await schemesByCode(db, sharingIsin.length > 0 ? sharingIsin : byName(name)));
+    suggestions.set(key, await listSchemesByCode(db, sharingIsin.length > 0 ? sharingIsin : byName(name)));
     await setImmediate();
   }
   return suggestions;

@@ -69,7 +69,7 @@ function schemeProblem({ key, name, code, isin, movements }: IdentifiedFund): St
   return { row: movements[0]?.line ?? 0, message, fundKey: key, settleWith: 'scheme' };
 }
 
-export function previewOf(
+export function buildPreview(
   { otherReadings, investor, investorProblem }: Statement,
   identified: readonly IdentifiedFund[],
   plan: Plan,

@@ -11,7 +11,7 @@ import { fundChoices, statementAmendments } from './tables';
 export type FundChoice = typeof fundChoices.$inferSelect;
 export type Amendment = typeof statementAmendments.$inferSelect;
 
-export const importsOf = (db: Db, clientId: string): Promise<StatementImport[]> =>
+export const listImports = (db: Db, clientId: string): Promise<StatementImport[]> =>
   db
     .select()
     .from(statementImports)
@@ -19,7 +19,7 @@ export const importsOf = (db: Db, clientId: string): Promise<StatementImport[]> 
     .orderBy(desc(statementImports.createdAt));
 
 /** The client's imported transactions, and whether a stamp duty row has been added to each. */
-export async function importedRows(db: Db, clientId: string): Promise<Map<string, { hasDuty: boolean }>> {
+export async function findImportedRows(db: Db, clientId: string): Promise<Map<string, { hasDuty: boolean }>> {
   const { transactionId, addedDuty } = statementAmendments;
   const rows = await db
     .select({ id: fundTransactions.id, hasDuty: sql<boolean>`coalesce(bool_or(${addedDuty}), false)` })
@@ -32,7 +32,7 @@ export async function importedRows(db: Db, clientId: string): Promise<Map<string
 }
 
 /** The transactions that completed the client's actions, and that no statement has corrected. */
-export async function uncorrectedExecutions(db: Db, clientId: string): Promise<Set<string>> {
+export async function findUncorrectedExecutions(db: Db, clientId: string): Promise<Set<string>> {
   const { transactionId } = recommendations;
   const corrections = db.select().from(statementAmendments).where(eq(statementAmendments.transactionId, transactionId));
   const rows = await db
@@ -49,7 +49,7 @@ export async function insertAmendments(db: Db, amendments: readonly Amendment[])
       as ("importId" uuid, "transactionId" uuid, "addedDuty" boolean, before jsonb, after jsonb)`);
 }
 
-export async function rememberedChoices(db: Db, keys: readonly string[]): Promise<Map<string, FundChoice>> {
+export async function findRememberedChoices(db: Db, keys: readonly string[]): Promise<Map<string, FundChoice>> {
   const rows = await db.select().from(fundChoices).where(isOneOf(fundChoices.key, keys));
   return new Map(rows.map((choice) => [choice.key, choice]));
 }
@@ -62,7 +62,7 @@ export async function rememberChoices(db: Db, choices: readonly FundChoice[]): P
 }
 
 /** An ISIN may be either of a scheme's two, and AMFI gives a few to more than one scheme. */
-export async function codesByIsin(db: Db, isins: readonly string[]): Promise<Map<string, string[]>> {
+export async function findCodesByIsin(db: Db, isins: readonly string[]): Promise<Map<string, string[]>> {
   const rows = await db
     .select({ code: schemes.code, isin: schemes.isin, reinvestIsin: schemes.reinvestIsin })
     .from(schemes)
@@ -72,5 +72,5 @@ export async function codesByIsin(db: Db, isins: readonly string[]): Promise<Map
   return new Map(isins.map((isin) => [isin, codesOf(isin)]));
 }
 
-export const schemeNames = (db: Db): Promise<{ code: string; name: string }[]> =>
+export const listSchemeNames = (db: Db): Promise<{ code: string; name: string }[]> =>
   db.select({ code: schemes.code, name: schemes.name }).from(schemes);

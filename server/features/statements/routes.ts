@@ -3,7 +3,7 @@ import { statementRoutes } from '@shared/contracts/statements';
 import { resolveClient } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
-import { importsOf } from './queries';
+import { listImports } from './queries';
 import { TEMPLATE } from './read/layout';
 import { readStatement } from './read/statement';
 import { commitStatement, previewStatement } from './service';
@@ -19,7 +19,7 @@ export const statementEndpoints = [
   endpoint(statementRoutes.template, async () => ({ name: 'statement-template.csv', content: TEMPLATE })),
 
   endpoint(statementRoutes.list, async ({ db, caller, query }) =>
-    wholeList(await importsOf(db, await resolveClient(db, caller, query.clientId))),
+    wholeList(await listImports(db, await resolveClient(db, caller, query.clientId))),
   ),
 
   endpoint(statementRoutes.undo, async ({ db, caller, params }) => {

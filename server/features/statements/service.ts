@@ -4,14 +4,14 @@ import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import type { Fund } from '../../valuation';
 import { lockLedger } from '../ledger/service';
-import { loadLedgers } from '../ledger/funds';
+import { loadFunds } from '../ledger/funds';
 import { storeImport } from './commit';
 import { choicesIn, identifyFunds, suggestSchemes } from './identify';
 import { type Plan, planImport } from './plan';
 import { toDraft } from './plan/draft';
 import type { IdentifiedFund } from './plan/placement';
-import { previewOf } from './preview';
-import { importedRows, uncorrectedExecutions, rememberChoices } from './queries';
+import { buildPreview } from './preview';
+import { findImportedRows, findUncorrectedExecutions, rememberChoices } from './queries';
 import type { Statement } from './read/statement';
 
 const MAX_PROBLEMS_IN_ERROR = 50;
@@ -27,10 +27,10 @@ async function planFor(
   db: Db,
   { clientId, statement, settlements }: Upload,
 ): Promise<{ held: Fund[]; funds: IdentifiedFund[]; plan: Plan }> {
-  const held = await loadLedgers(db, clientId);
+  const held = await loadFunds(db, clientId);
   const funds = await identifyFunds(db, clientId, statement.funds, held, settlements);
-  const imported = await importedRows(db, clientId);
-  const executions = await uncorrectedExecutions(db, clientId);
+  const imported = await findImportedRows(db, clientId);
+  const executions = await findUncorrectedExecutions(db, clientId);
   const holdings = held.map((fund) => toDraft(fund, imported, executions));
   return { held, funds, plan: planImport({ funds, holdings, settlements, isNewestFirst: statement.isNewestFirst }) };
 }
@@ -39,7 +39,7 @@ const asClientFund = ({ id, name, folio, schemeCode }: Fund): ClientFund => ({ i
 
 export async function previewStatement(db: Db, upload: Upload): Promise<StatementPreview> {
   const { held, funds, plan } = await planFor(db, upload);
-  const preview = previewOf(upload.statement, funds, plan, await suggestSchemes(db, funds, held));
+  const preview = buildPreview(upload.statement, funds, plan, await suggestSchemes(db, funds, held));
   return { ...preview, clientFunds: held.map(asClientFund), importId: null };
 }
 
@@ -48,7 +48,7 @@ export async function commitStatement(db: Db, upload: Upload): Promise<Statement
   // Planned under the lock, so that the second of two commits of one file finds the first one's rows.
   await lockLedger(db, clientId);
   const { held, funds, plan } = await planFor(db, upload);
-  const preview = previewOf(statement, funds, plan);
+  const preview = buildPreview(statement, funds, plan);
   const { problems, added } = preview;
   if (problems[0]) {
     const byRow = problems.slice(0, MAX_PROBLEMS_IN_ERROR).map(({ row, message }) => [`rows.${row}`, message]);
@@ -59,7 +59,7 @@ export async function commitStatement(db: Db, upload: Upload): Promise<Statement
   const changedFunds = preview.funds.filter((fund) => fund.added > 0).length;
   const importId = await storeImport(db, { clientId, fileName, added, funds: changedFunds }, plan.holdings);
   await rememberChoices(db, choicesIn(plan, clientId, importId));
-  // The answer is kept for a repeat of the request, and the file's own rows should not be.
+  // The response is kept for a repeat of the request, and the file's own rows should not be.
   const withoutRows = { funds: preview.funds.map((fund) => ({ ...fund, rows: [] })), otherRows: [] };
   return { ...preview, ...withoutRows, clientFunds: held.map(asClientFund), importId };
 }

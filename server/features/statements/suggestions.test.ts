@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { suggester } from './suggestions';
+import { createSchemeSuggester } from './suggestions';
 
 const NAMES = ['Kadamba', 'Palash'].flatMap((house) =>
   ['Flexi Cap', 'Healthcare Opportunities', 'Liquid'].flatMap((fund) =>
@@ -9,7 +9,7 @@ const NAMES = ['Kadamba', 'Palash'].flatMap((house) =>
   ),
 );
 const SCHEMES = NAMES.map((name) => ({ code: name, name }));
-const suggest = suggester(SCHEMES, new Set());
+const suggest = createSchemeSuggester(SCHEMES, new Set());
 
 test.each([
   ['PALASH FLEXICAP Growth Direct Plan', 'Palash Flexi Cap Fund - Direct Plan - Growth'],
@@ -24,5 +24,5 @@ test('a name like no other suggests nothing', () => expect(suggest('Banyan Gold 
 
 test('a scheme that the client holds wins where the name does not say', () => {
   const held = 'Kadamba Liquid Fund - Direct Plan - IDCW';
-  expect(suggester(SCHEMES, new Set([held]))('Kadamba Liquid Fu')[0]).toBe(held);
+  expect(createSchemeSuggester(SCHEMES, new Set([held]))('Kadamba Liquid Fu')[0]).toBe(held);
 });

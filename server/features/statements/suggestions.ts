@@ -34,22 +34,22 @@ function termsOf(name: string): Set<string> {
 }
 
 /** Gives a function from a name to the codes of the likeliest schemes. Those in `held` win a close call. */
-export function suggester(
+export function createSchemeSuggester(
   schemes: readonly { code: string; name: string }[],
   held: ReadonlySet<string | null>,
 ): (name: string) => string[] {
-  const entries = schemes.map(({ code, name }) => ({ code, terms: termsOf(name) }));
-  const having = new Map<string, typeof entries>();
-  for (const entry of entries) {
-    for (const term of entry.terms) (having.get(term) ?? having.set(term, []).get(term))?.push(entry);
+  const candidates = schemes.map(({ code, name }) => ({ code, terms: termsOf(name) }));
+  const having = new Map<string, typeof candidates>();
+  for (const candidate of candidates) {
+    for (const term of candidate.terms) (having.get(term) ?? having.set(term, []).get(term))?.push(candidate);
   }
   // A rare word says more than a common one.
-  const weightOf = (count: number): number => Math.log(1 + entries.length / Math.max(1, count));
+  const weightOf = (count: number): number => Math.log(1 + candidates.length / Math.max(1, count));
   const weightOfTerm = (term: string): number => weightOf(having.get(term)?.length ?? 0);
   const vocabulary = [...having.keys()];
 
   return (name) => {
-    const fits = new Map<(typeof entries)[number], number>();
+    const fits = new Map<(typeof candidates)[number], number>();
     const terms = termsOf(name);
     // A name starts with its fund house, and no other house's scheme is worth suggesting.
     const [house = ''] = terms;
@@ -61,10 +61,10 @@ export function suggester(
       const matches = new Set(forms.flatMap((form) => having.get(form) ?? []));
       const weight = weightOf(matches.size);
       total += weight;
-      for (const entry of matches) fits.set(entry, (fits.get(entry) ?? 0) + weight);
+      for (const candidate of matches) fits.set(candidate, (fits.get(candidate) ?? 0) + weight);
     }
     return [...fits]
-      .filter(([entry, fit]) => fit >= total * LEAST_FIT && (entry.terms.has(house) || !having.has(house)))
+      .filter(([candidate, fit]) => fit >= total * LEAST_FIT && (candidate.terms.has(house) || !having.has(house)))
       .map(([{ code, terms: its }, fit]) => {
         const extra = [...its].reduce((weight, term) => weight + weightOfTerm(term), 0) - fit;
         return { code, score: fit - extra * EXTRA_WORD_COST + (held.has(code) ? HELD_BONUS : 0) };

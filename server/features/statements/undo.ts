@@ -4,11 +4,11 @@ import type { Caller } from '../../http/caller';
 import { conflict, found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { quote } from '../../platform/tabular';
-import { holdingsOf } from '../holdings/queries';
+import { listHoldings } from '../holdings/queries';
 import { deleteHolding, updateHolding } from '../holdings/service';
 import { lockLedger, type TransactionChange, writeLedger } from '../ledger/service';
 import { fundTransactions, statementImports } from '../ledger/tables';
-import { loadLedgers } from '../ledger/funds';
+import { loadFunds } from '../ledger/funds';
 import { sips } from '../sips/tables';
 import { fieldsOf } from './commit';
 import { statementAmendments } from './tables';
@@ -29,7 +29,7 @@ async function refuseIfBuiltOn(db: Db, importId: string): Promise<void> {
 
 /** Puts back each field that the import changed, unless staff have changed it again since. */
 async function restorations(db: Db, { id, clientId }: StoredImport): Promise<TransactionChange[]> {
-  const rows = new Map((await loadLedgers(db, clientId)).flatMap((fund) => fund.rows).map((row) => [row.id, row]));
+  const rows = new Map((await loadFunds(db, clientId)).flatMap((fund) => fund.rows).map((row) => [row.id, row]));
   const amendments = await db.select().from(statementAmendments).where(eq(statementAmendments.importId, id));
   return amendments.flatMap(({ transactionId, before, after }) => {
     const row = rows.get(transactionId);
@@ -42,12 +42,12 @@ async function restorations(db: Db, { id, clientId }: StoredImport): Promise<Tra
 /** A holding that the import created stays if anything has been added to it since. */
 async function restoreHoldings(db: Db, { clientId, createdHoldingIds, folioHoldingIds }: StoredImport): Promise<void> {
   const withSips = await db.select({ id: sips.holdingId }).from(sips).where(inArray(sips.holdingId, createdHoldingIds));
-  const funds = await loadLedgers(db, clientId);
+  const funds = await loadFunds(db, clientId);
   const withData = funds.filter(
     ({ rows, schemeCode, navs }) => rows.length > 0 || (!schemeCode && navs.days.length > 0),
   );
   const inUse = new Set([...withSips, ...withData].map(({ id }) => id));
-  for (const holding of await holdingsOf(db, clientId, 'mutual_fund')) {
+  for (const holding of await listHoldings(db, clientId, 'mutual_fund')) {
     if (createdHoldingIds.includes(holding.id) && !inUse.has(holding.id)) await deleteHolding(db, holding);
     else if (folioHoldingIds.includes(holding.id)) await updateHolding(db, holding, { meta: { folio: null } });
   }

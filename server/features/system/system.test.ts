@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { idempotencyKeys } from '../../http/tables';
-import { keepHouse } from '../../jobs';
+import { deleteExpiredRecords } from '../../jobs';
 import { NOW } from '../../platform/db/columns';
 import { ok } from '../../testing/api-client';
 import { startTestServer } from '../../testing/test-server';
@@ -43,7 +43,7 @@ test('housekeeping removes what has expired, and nothing else', async () => {
   await db.update(idempotencyKeys).set({ createdAt: '2020-01-01T00:00:00Z' });
   const recent = await create('recent');
   await db.update(signIns).set({ expiresAt: NOW }).where(eq(signIns.userId, client.id));
-  await keepHouse(db);
+  await deleteExpiredRecords(db);
 
   expect(await db.$count(idempotencyKeys)).toBe(1);
   expect(await db.$count(signIns, eq(signIns.userId, client.id))).toBe(0);

@@ -3,7 +3,7 @@ import type { Db } from '../../platform/db';
 import { queueMail } from '../../platform/mail/outbox';
 
 /** Holds no secret: the sign-in code is asked for, and mailed, only when the link is followed. */
-export async function invite(db: Db, user: User, appUrl: string): Promise<void> {
+export async function queueInvitation(db: Db, user: User, appUrl: string): Promise<void> {
   await queueMail(db, {
     recipient: user.email,
     subject: 'Your account is ready',

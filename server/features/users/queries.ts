@@ -18,7 +18,7 @@ const sortName = sql<string>`lower(${users.name})`;
 
 const { userId, ...profileColumns } = getTableColumns(clientProfiles);
 
-function selectAccounts(db: Db, where: SQL | undefined) {
+function selectUserProfiles(db: Db, where: SQL | undefined) {
   return db
     .select({ ...userColumns, ...profileColumns, advisorName: advisors.name, sortName })
     .from(users)
@@ -29,16 +29,16 @@ function selectAccounts(db: Db, where: SQL | undefined) {
 
 const clientInScope = (caller: Caller): SQL | undefined => and(eq(users.role, 'client'), profileInScope(caller));
 
-export async function getAccount(db: Db, id: string): Promise<Account> {
-  return found(await selectAccounts(db, eq(users.id, id)));
+export async function getUserProfile(db: Db, id: string): Promise<Account> {
+  return found(await selectUserProfiles(db, eq(users.id, id)));
 }
 
 export async function getClient(db: Db, caller: Caller, id: string): Promise<Account> {
-  return found(await selectAccounts(db, and(eq(users.id, id), clientInScope(caller))));
+  return found(await selectUserProfiles(db, and(eq(users.id, id), clientInScope(caller))));
 }
 
 export function listStaff(db: Db, role: Role | undefined): Promise<Account[]> {
-  return selectAccounts(db, role ? eq(users.role, role) : ne(users.role, 'client')).orderBy(sortName);
+  return selectUserProfiles(db, role ? eq(users.role, role) : ne(users.role, 'client')).orderBy(sortName);
 }
 
 export async function listClients(db: Db, caller: Caller, query: PageRequest & { q?: string }): Promise<List<Account>> {
@@ -48,7 +48,7 @@ export async function listClients(db: Db, caller: Caller, query: PageRequest & {
   ]);
   const matching = query.q ? contains(users.name, query.q) : undefined;
   return page.toList(
-    await selectAccounts(db, and(clientInScope(caller), matching, page.after))
+    await selectUserProfiles(db, and(clientInScope(caller), matching, page.after))
       .orderBy(...page.orderBy)
       .limit(page.limit),
   );

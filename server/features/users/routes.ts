@@ -1,47 +1,48 @@
 import { userRoutes } from '@shared/contracts/users';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
-import { lastUnreached } from '../../platform/mail/status';
+import { findLastUnreached } from '../../platform/mail/status';
 import { hashPassword } from '../auth/passwords';
 import { getUser } from '../auth/queries';
-import { invite } from './invitation';
-import { getAccount, getClient, listClients, listStaff } from './queries';
-import { changeAccount, createAccount } from './service';
+import { queueInvitation } from './invitation';
+import { getUserProfile, getClient, listClients, listStaff } from './queries';
+import { changeUser, createUser } from './service';
 import { listTeams } from './teams';
 
 export const userEndpoints = [
   endpoint(userRoutes.me, ({ db, caller }) => getUser(db, caller.id)),
-  endpoint(userRoutes.get, ({ db, params }) => getAccount(db, params.id)),
+  endpoint(userRoutes.get, ({ db, params }) => getUserProfile(db, params.id)),
   endpoint(userRoutes.staff, async ({ db, query }) => wholeList(await listStaff(db, query.role))),
   endpoint(userRoutes.clients, ({ db, caller, query }) => listClients(db, caller, query)),
   endpoint(userRoutes.client, ({ db, caller, params }) => getClient(db, caller, params.id)),
   endpoint(userRoutes.teams, async ({ db }) => wholeList(await listTeams(db))),
   endpoint(userRoutes.mailStatus, async ({ db, config }) => ({
     hasServer: Boolean(config.SMTP_URL),
-    lastUnreached: await lastUnreached(db),
+    lastUnreached: await findLastUnreached(db),
   })),
 
   stagedEndpoint(userRoutes.create, async ({ body, appUrl }, commit) => {
     const passwordHash = body.password ? await hashPassword(body.password) : null;
     return commit(async (db) => {
-      const account = await createAccount(db, body, passwordHash);
-      if (!account.hasPassword) await invite(db, account, appUrl);
-      return account;
+      const user = await createUser(db, body, passwordHash);
+      if (!user.hasPassword) await queueInvitation(db, user, appUrl);
+      return user;
     });
   }),
 
   stagedEndpoint(userRoutes.update, async ({ params, body, appUrl }, commit) => {
     const passwordHash = body.password ? await hashPassword(body.password) : undefined;
     return commit(async (db) => {
-      const { before, after } = await changeAccount(db, params.id, body, passwordHash);
+      const { before, after } = await changeUser(db, params.id, body, passwordHash);
       // The first invitation went to an address that has now been corrected.
-      if (after.email !== before.email && !after.hasPassword && !after.disabled) await invite(db, after, appUrl);
+      if (after.email !== before.email && !after.hasPassword && !after.disabled)
+        await queueInvitation(db, after, appUrl);
       return after;
     });
   }),
 
   endpoint(userRoutes.setInterests, async ({ db, caller, params, body }) => {
     await getClient(db, caller, params.id);
-    return (await changeAccount(db, params.id, body)).after;
+    return (await changeUser(db, params.id, body)).after;
   }),
 ];

@@ -7,14 +7,14 @@ import type { Db } from '../../platform/db';
 import { lock, only } from '../../platform/db/sql';
 import { hashPassword } from '../auth/passwords';
 import { endSignInsAndCodes } from '../auth/sign-ins';
-import { getAccount } from './queries';
+import { getUserProfile } from './queries';
 import { requireAdvisor, requireFreeEmail, requireReplaceable } from './rules';
 import { clientProfiles, users } from './tables';
 
 type Settings = Omit<NewAccount, 'interests'> & { interests?: string[] | null };
 
 /** Changes to accounts take turns, since each rule reads other accounts. */
-const takeTurn = (db: Db): Promise<void> => lock(db, 'accounts');
+const lockUsers = (db: Db): Promise<void> => lock(db, 'accounts');
 
 function userValues({ role, name, email, phone, teamEmail }: Settings): typeof users.$inferInsert {
   return { role, name, email, phone, teamEmail: isTeamRole(role) ? teamEmail : null };
@@ -31,23 +31,23 @@ async function saveProfile(db: Db, userId: string, settings: Settings): Promise<
     .onConflictDoUpdate({ target: clientProfiles.userId, set: profile });
 }
 
-export async function createAccount(db: Db, fields: NewAccount, passwordHash: string | null): Promise<Account> {
-  await takeTurn(db);
+export async function createUser(db: Db, fields: NewAccount, passwordHash: string | null): Promise<Account> {
+  await lockUsers(db);
   await requireFreeEmail(db, fields.email);
   const created = db.insert(users).values({ ...userValues(fields), passwordHash });
   const { id } = only(await created.returning({ id: users.id }));
   await saveProfile(db, id, fields);
-  return getAccount(db, id);
+  return getUserProfile(db, id);
 }
 
-export async function changeAccount(
+export async function changeUser(
   db: Db,
   id: string,
   change: AccountChange,
   passwordHash?: string,
 ): Promise<{ before: Account; after: Account }> {
-  await takeTurn(db);
-  const before = await getAccount(db, id);
+  await lockUsers(db);
+  const before = await getUserProfile(db, id);
   const next = { ...before, ...change };
   const newEmail = next.email !== before.email;
 
@@ -63,16 +63,16 @@ export async function changeAccount(
     .where(eq(users.id, id));
   await saveProfile(db, id, next);
   if (passwordHash || newEmail || next.disabled) await endSignInsAndCodes(db, id);
-  return { before, after: await getAccount(db, id) };
+  return { before, after: await getUserProfile(db, id) };
 }
 
 /** Creates the admin that the settings name, on an installation with no user. False if nobody can sign in. */
 export function ensureFirstAdmin(db: Db, { ADMIN_EMAIL, ADMIN_PASSWORD }: Config): Promise<boolean> {
   return db.transaction(async (tx) => {
-    await takeTurn(tx);
+    await lockUsers(tx);
     if ((await tx.$count(users)) > 0) return true;
     if (!ADMIN_EMAIL || !ADMIN_PASSWORD) return false;
-    await createAccount(tx, { role: 'admin', name: 'Admin', email: ADMIN_EMAIL }, await hashPassword(ADMIN_PASSWORD));
+    await createUser(tx, { role: 'admin', name: 'Admin', email: ADMIN_EMAIL }, await hashPassword(ADMIN_PASSWORD));
     return true;
   });
 }

@@ -8,7 +8,7 @@ import { AMOUNT_PLACES, PRICE_PLACES, UNIT_PLACES } from '@shared/decimal';
 
 export const primaryId = () => uuid().primaryKey().defaultRandom();
 
-/** A moment, read as ISO 8601 so that a row can be an answer as it stands. */
+/** A moment, read as ISO 8601 so that a row can be sent as it stands. */
 export const instant = customType<{ data: Instant; driverData: string }>({
   dataType: () => 'timestamp (3) with time zone',
   fromDriver: (value) => new Date(value).toISOString(),

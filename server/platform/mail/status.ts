@@ -3,7 +3,7 @@ import type { Db } from '../db';
 import { outbox } from './tables';
 
 /** The recipient of the latest mail to be tried, if it has not got through. */
-export async function lastUnreached(db: Db): Promise<string | null> {
+export async function findLastUnreached(db: Db): Promise<string | null> {
   const [latest] = await db
     .select({ recipient: outbox.recipient, status: outbox.status })
     .from(outbox)

@@ -51,7 +51,7 @@ export function balancesOf({ rows }: DraftHolding, movements: readonly Movement[
   });
 }
 
-/** The history that replaces an opening balance has to account for it. It may come to more: staff enter the least that fits. */
+/** History that replaces an opening balance must give at least its units. More is allowed: the balance was a minimum. */
 export const checkpointOf = ({ date, units }: Superseded, line: number): Checkpoint => ({
   line,
   date,

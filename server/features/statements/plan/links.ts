@@ -24,11 +24,11 @@ function looseLegs(holdings: readonly DraftHolding[]): Leg[] {
   );
 }
 
-function fits(way: Leg, arrival: Leg): boolean {
-  if (way.row.cause === 'gift') {
-    return way.holding.schemeCode === arrival.holding.schemeCode && way.row.units === arrival.row.units;
+function fits(departure: Leg, arrival: Leg): boolean {
+  if (departure.row.cause === 'gift') {
+    return departure.holding.schemeCode === arrival.holding.schemeCode && departure.row.units === arrival.row.units;
   }
-  return isSameValue(way.value, arrival.value);
+  return isSameValue(departure.value, arrival.value);
 }
 
 export function linkLegs(holdings: readonly DraftHolding[]): void {
@@ -44,18 +44,18 @@ export function linkLegs(holdings: readonly DraftHolding[]): void {
 
   const arrivals = legs.filter(({ row }) => row.kind === 'buy');
   for (const arrival of arrivals) {
-    const way = leastBy(
+    const departure = leastBy(
       othersNear(arrival).filter((other) => fits(other, arrival)),
       ({ row }) => Math.abs(arrival.row.day - row.day),
       ({ value }) => Math.abs(arrival.value - value),
       ({ holding }) => Number(holding.folio !== arrival.holding.folio),
     );
-    if (way) link(way, arrival);
+    if (departure) link(departure, arrival);
   }
   // A merger's rows may carry no values. They pair where there is just one way out and one way in.
   for (const arrival of arrivals.filter(({ row }) => row.cause === 'merger' && row.linkId === null)) {
-    const [way, another] = othersNear(arrival);
-    if (way && !another && othersNear(way).length === 1) link(way, arrival);
+    const [departure, another] = othersNear(arrival);
+    if (departure && !another && othersNear(departure).length === 1) link(departure, arrival);
   }
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Scheme } from '@shared/contracts/navs';
 import type { PreviewFund } from '@shared/contracts/statements';
 import type { NavHistory } from '../../../valuation';
-import { clip, bareFolio } from '../read/fund-label';
+import { clipAndHidePan, bareFolio } from '../read/fund-label';
 import type { StatementFund } from '../read/statement';
 import { wordsOf } from '../read/wording';
 import type { DraftHolding } from './draft';
@@ -53,7 +53,12 @@ function inFolio(holdings: readonly DraftHolding[], folio: string): DraftHolding
 /** Adds the holdings that the statement needs to `holdings`. */
 export function placeFunds(funds: readonly IdentifiedFund[], holdings: DraftHolding[]): Map<IdentifiedFund, Placement> {
   function create({ scheme, name, folio, navs }: IdentifiedFund): DraftHolding {
-    const fund = { id: randomUUID(), name: clip(scheme?.name ?? name), schemeCode: scheme?.schemeCode ?? null, folio };
+    const fund = {
+      id: randomUUID(),
+      name: clipAndHidePan(scheme?.name ?? name),
+      schemeCode: scheme?.schemeCode ?? null,
+      folio,
+    };
     const kind = { assetClass: scheme?.assetClass ?? null, category: scheme?.category ?? null };
     const holding = { ...fund, ...kind, navs, rows: [], isNew: true, takesFolio: false };
     holdings.push(holding);

@@ -16,7 +16,7 @@ import type { TransactionClass } from '@shared/ledger';
 import { readNumber, UnreadableCell } from '../../../platform/tabular';
 import type { StatementRow } from './layout';
 
-export interface Figures {
+export interface RowFigures {
   units: Units;
   nav: Price;
   amount: Paise | null;
@@ -30,9 +30,9 @@ export const readNav = (cell?: string): Price | null => readNumber(cell, PRICE_P
 export const readAmount = (cell?: string): Paise | null => readNumber(cell, AMOUNT_PLACES, WHOLE_DIGITS.amount);
 
 /** Fills in the NAV or the amount from the other two figures, and compares the three where all are given. */
-export function priced(
+export function completePrices(
   trade: TransactionClass,
-  { units, nav, amount }: Figures,
+  { units, nav, amount }: RowFigures,
   cells: StatementRow['cells'],
 ): { nav: Price; amount: Paise; warning: string | null } {
   if (trade.cause === 'bonus' || trade.cause === 'segregation') return { nav, amount: 0n, warning: null };

@@ -22,7 +22,8 @@ const MAX_FOLIO_LENGTH = 40;
 const PAN = /[a-z]{5}\d{4}[a-z](?![a-z\d])/gi;
 
 /** Text that is fit to keep: no longer than a name, and with no PAN, which registrars put even in file names. */
-export const clip = (text: string): string => firstCharacters(text.slice(0, 300).replace(PAN, '…'), LONGEST_NAME);
+export const clipAndHidePan = (text: string): string =>
+  firstCharacters(text.slice(0, 300).replace(PAN, '…'), LONGEST_NAME);
 
 /** Registrars space a folio in different ways, and spreadsheets drop its leading zeros. */
 export const bareFolio = (folio: string): string =>
@@ -50,7 +51,7 @@ export function readFundLabel({ cells }: StatementRow): FundLabel | null {
   const code = isAmfiCode ? readCode(cells.code) : null;
   const isin = readIsin(cells.isin) ?? readIsin(cells.code);
   const productCode = cells.productCode || (isBlank(cells.code) ? '' : (cells.code ?? ''));
-  const name = clip(cells.name || (code ?? isin ?? productCode));
+  const name = clipAndHidePan(cells.name || (code ?? isin ?? productCode));
   if (!name) return null;
 
   const schemeKey = digest(code ?? isin ?? `${wordsOf(productCode)}|${wordsOf(cells.name ?? '')}`);

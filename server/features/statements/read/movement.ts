@@ -3,7 +3,7 @@ import { type IsoDate, today } from '@shared/dates';
 import { abs, type Paise, type Price, type Units } from '@shared/decimal';
 import { EVENTS, type TransactionClass } from '@shared/ledger';
 import { isBlank, quote, readCell, readDate, UnreadableCell } from '../../../platform/tabular';
-import { type Figures, priced, readAmount, readNav, readUnits } from './figures';
+import { type RowFigures, completePrices, readAmount, readNav, readUnits } from './figures';
 import type { StatementRow } from './layout';
 import type { Meaning } from './wording';
 
@@ -55,7 +55,7 @@ function withUnits(
 
 function interpret(
   meaning: Meaning,
-  signed: Figures,
+  signed: RowFigures,
   cells: StatementRow['cells'],
 ): Omit<Movement, 'line' | 'date' | 'balance'> {
   const isKnown = meaning.trade !== null || meaning.isReversal || (meaning.charge !== null && signed.units === 0n);
@@ -77,7 +77,7 @@ function interpret(
   }
   const action = withUnits(meaning, signed.units);
   if (action.effect === 'reversal') return { ...action, ...size, amount: size.amount ?? 0n, warning: null };
-  return { ...action, units: size.units, ...priced(action, size, cells) };
+  return { ...action, units: size.units, ...completePrices(action, size, cells) };
 }
 
 /** The row's movement, or the reason why it is skipped. Throws `UnreadableCell` for a row with a problem. */

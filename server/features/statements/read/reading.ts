@@ -1,6 +1,6 @@
 import type { IsoDate } from '@shared/dates';
 import { quote, readDate, SHIFTED_ROW, UnreadableCell } from '../../../platform/tabular';
-import { clip, type FundLabel, readFundLabel } from './fund-label';
+import { clipAndHidePan, type FundLabel, readFundLabel } from './fund-label';
 import type { StatementRow } from './layout';
 import { type Movement, readMovement } from './movement';
 import { type Meaning, meaningOf } from './wording';
@@ -47,7 +47,7 @@ interface Readers {
 
 function readRow(row: StatementRow, { labelOf, meaningIn }: Readers): { label: FundLabel | null; reading: Reading } {
   const { line, cells, loneText } = row;
-  const shown = { line, date: null, wording: clip(loneText ?? (cells.description || cells.type || '')) };
+  const shown = { line, date: null, wording: clipAndHidePan(loneText ?? (cells.description || cells.type || '')) };
   let label: FundLabel | null = null;
   try {
     if (row.isShifted) throw new UnreadableCell(SHIFTED_ROW);
@@ -68,7 +68,7 @@ function readRow(row: StatementRow, { labelOf, meaningIn }: Readers): { label: F
 }
 
 /** Gives a reader for the rows of one file. */
-export function rowReader(): (row: StatementRow) => ReturnType<typeof readRow> {
+export function createRowReader(): (row: StatementRow) => ReturnType<typeof readRow> {
   const readers: Readers = {
     labelOf: oncePer(
       ({ code, isin, name, productCode, folio }) => [code, isin, name, productCode, folio],

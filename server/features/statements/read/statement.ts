@@ -1,12 +1,12 @@
 /** Reads a statement in any of its layouts into each fund's movements, with no look at what is stored. */
 import { setImmediate } from 'node:timers/promises';
 import { readTable, UnreadableFile } from '../../../platform/tabular';
-import { clip, type FundLabel } from './fund-label';
+import { clipAndHidePan, type FundLabel } from './fund-label';
 import { investorsOf, severalInvestors } from './investors';
 import { STATEMENT_LAYOUT, type StatementRow } from './layout';
 import { MAX_FUNDS, refuseExcess, tooMany } from './limits';
 import type { Movement } from './movement';
-import { type Reading, rowReader } from './reading';
+import { type Reading, createRowReader } from './reading';
 
 const ROWS_PER_SLICE = 1000;
 
@@ -37,7 +37,7 @@ export async function readStatement(file: Buffer): Promise<Statement> {
   await readTable(file, STATEMENT_LAYOUT, (row) => rows.push(row));
   if (rows.length === 0) throw new UnreadableFile('This file has a header and no transactions.');
 
-  const readRow = rowReader();
+  const readRow = createRowReader();
   const funds = new Map<string, StatementFund>();
   const otherReadings: Reading[] = [];
   const fundRows: StatementRow[] = [];
@@ -62,7 +62,7 @@ export async function readStatement(file: Buffer): Promise<Statement> {
     funds: [...funds.values()],
     otherReadings,
     isNewestFirst: runsBackwards([...funds.values()]),
-    investor: clip(first?.name ?? '') || null,
+    investor: clipAndHidePan(first?.name ?? '') || null,
     investorProblem: second ? { row: second.line, message: severalInvestors(investors) } : null,
   };
 }

@@ -5,7 +5,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { databaseForTest, installationForTest } from '../../../testing/empty-database';
 import { outageBehind } from '../outage';
 import { databaseFolder, openEmbedded } from '.';
-import { keepUp } from './upkeep';
+import { vacuumAndCheckpoint } from './upkeep';
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -68,7 +68,7 @@ test('upkeep vacuums and analyzes a table that has changed much', async () => {
   const { db } = await withNotes();
   await db.execute(sql`insert into notes select generate_series(1, 1000)`);
   await db.execute(sql`delete from notes where n > 10`);
-  await keepUp(db);
+  await vacuumAndCheckpoint(db);
   const { rows } = await db.execute(sql`select reltuples, relpages from pg_class where relname = 'notes'`);
   expect(rows).toEqual([{ reltuples: 10, relpages: 1 }]);
 });

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '..';
 
 /** Does what a PostgreSQL server's background processes would, one table at a time and by autovacuum's thresholds. */
-export async function keepUp(db: Db): Promise<void> {
+export async function vacuumAndCheckpoint(db: Db): Promise<void> {
   await db.execute(sql`select pg_stat_force_next_flush()`);
   const { rows } = await db.execute<{ name: string }>(sql`
     select relid::regclass::text as name from pg_stat_user_tables

@@ -1,5 +1,10 @@
-/** Replays a client's funds together, since a transfer carries cost from one into another. */
-import { type Book, type Entry, post } from './book';
+/**
+ * Replays a client's funds together, since a transfer carries its cost and lots from one fund into another.
+ *
+ * Each fund is booked in its own order. When one meets a transfer in, it waits while the other fund is booked as far as
+ * the linked transfer out. Every row is booked once, and a transfer in always after its transfer out.
+ */
+import { type RunningLedger, type BookedRow, bookRow } from './booking';
 import type { NavGap } from './gaps';
 import { withMatchedTransfers } from './matching';
 import type { Quotes } from './quotes';
@@ -15,16 +20,16 @@ export interface Fund extends FundLedger {
 }
 
 /** A fund with its whole history booked. No figure in it depends on the valuation date. */
-export interface Account {
+export interface FundHistory {
   fund: Fund;
-  entries: readonly Entry[];
-  /** Each entry's day. */
+  bookedRows: readonly BookedRow[];
+  /** The day of each booked row. */
   days: readonly number[];
   quotes: Quotes;
   unexplained: readonly NavGap[];
 }
 
-interface Run extends Book {
+interface FundReplay extends RunningLedger {
   /** The steps still to book, the next one last. */
   waiting: UnitStep[];
   /** The step being booked, while it waits for another fund. */
@@ -35,7 +40,7 @@ interface Run extends Book {
 interface Departure {
   fundIndex: number;
   row: LedgerRow;
-  entry?: Entry;
+  booked?: BookedRow;
 }
 
 const transferLink = (row: LedgerRow): string | null =>
@@ -53,12 +58,12 @@ function departuresByLink(funds: readonly Fund[]): Map<string | null, Departure>
 const hasLinks = ({ rows }: Fund): boolean => rows.some((row) => row.linkId !== null || row.origin === 'transfer');
 
 /** One fund, with any others that its figures or the other legs of its rows could be in. */
-export function fundsAround(funds: readonly Fund[], id: string): Fund[] {
+export function selectLinkedFunds(funds: readonly Fund[], id: string): Fund[] {
   const isLinked = funds.some((fund) => fund.id === id && hasLinks(fund));
   return funds.filter((fund) => fund.id === id || (isLinked && hasLinks(fund)));
 }
 
-export function replayFunds(stored: readonly Fund[]): Account[] {
+export function replayFunds(stored: readonly Fund[]): FundHistory[] {
   const funds = withMatchedTransfers(stored);
   const departures = departuresByLink(funds);
   const departureFor = (row: LedgerRow, fundIndex: number): Departure | undefined => {
@@ -74,36 +79,36 @@ export function replayFunds(stored: readonly Fund[]): Account[] {
     };
     return replayUnits(departures.size === 0 ? fund : { ...fund, rows: fund.rows.map(withoutDelay) });
   });
-  const runs = replays.map(({ steps }): Run => ({ entries: [], lots: [], waiting: steps.reverse() }));
+  const fundReplays = replays.map(({ steps }): FundReplay => ({ bookedRows: [], lots: [], waiting: steps.reverse() }));
 
-  function book(fundIndex: number, step: UnitStep): void {
+  function bookStep(fundIndex: number, step: UnitStep): void {
     const arriving = step.change ? undefined : departureFor(step.row, fundIndex);
-    if (arriving && !arriving.entry) reach(arriving);
-    const entry = post(runs[fundIndex]!, step, arriving?.entry);
+    if (arriving && !arriving.booked) bookDeparture(arriving);
+    const booked = bookRow(fundReplays[fundIndex]!, step, arriving?.booked);
     const leaving = departures.get(transferLink(step.row));
-    if (leaving?.row.id === step.row.id && !step.change) leaving.entry = entry;
+    if (leaving?.row.id === step.row.id && !step.change) leaving.booked = booked;
   }
 
-  function advance(fundIndex: number, until?: Departure): void {
-    const run = runs[fundIndex]!;
-    while (!until?.entry && (run.current = run.waiting.pop())) book(fundIndex, run.current);
-    run.current = undefined;
+  function bookUntil(fundIndex: number, until?: Departure): void {
+    const replay = fundReplays[fundIndex]!;
+    while (!until?.booked && (replay.current = replay.waiting.pop())) bookStep(fundIndex, replay.current);
+    replay.current = undefined;
   }
 
-  function reach(departure: Departure): void {
-    const { current, waiting } = runs[departure.fundIndex]!;
-    if (!current) return advance(departure.fundIndex, departure);
+  function bookDeparture(departure: Departure): void {
+    const { current, waiting } = fundReplays[departure.fundIndex]!;
+    if (!current) return bookUntil(departure.fundIndex, departure);
     // Two funds wait for each other, as in a swap on one day: this one's units leave first.
     const index = waiting.findIndex(({ row, change }) => row.id === departure.row.id && !change);
     for (const step of index < 0 ? [] : waiting.splice(index, 1)) {
-      book(departure.fundIndex, { ...step, row: { ...step.row, day: current.row.day } });
+      bookStep(departure.fundIndex, { ...step, row: { ...step.row, day: current.row.day } });
     }
   }
 
-  funds.forEach((_, fundIndex) => advance(fundIndex));
+  funds.forEach((_, fundIndex) => bookUntil(fundIndex));
   return funds.map((fund, index) => {
-    const { entries } = runs[index]!;
+    const { bookedRows } = fundReplays[index]!;
     const { quotes, unexplained } = replays[index]!;
-    return { fund, entries, days: entries.map(({ row }) => row.day), quotes, unexplained };
+    return { fund, bookedRows, days: bookedRows.map(({ row }) => row.day), quotes, unexplained };
   });
 }

@@ -1,12 +1,12 @@
-/** Finished answers, kept for as long as nothing that they rest on has changed. */
+/** Finished responses, kept for as long as nothing that they rest on has changed. */
 import { LRUCache } from 'lru-cache';
 import { MEGABYTE } from '@shared/contracts/fields';
 import { type IsoDate, today } from '@shared/dates';
 import type { Db } from '../../platform/db';
 import { digest } from '../../platform/digest';
 import type { Fund } from '../../valuation';
-import { loadFromHeadings } from '../ledger/funds';
-import { type FundHeading, fundHeadings } from '../ledger/fund-queries';
+import { loadFundsFromInfos } from '../ledger/funds';
+import { type FundInfo, readFundInfos } from '../ledger/fund-queries';
 
 const cache = new LRUCache<string, { stamp: string; json: string }>({
   maxSize: 24 * MEGABYTE,
@@ -14,24 +14,24 @@ const cache = new LRUCache<string, { stamp: string; json: string }>({
 });
 
 // The day is part of it, since midnight ages NAVs and brings tomorrow's into use.
-const stampOf = (headings: FundHeading[], day: IsoDate): string => digest(JSON.stringify([day, headings]));
+const stampOf = (infos: FundInfo[], day: IsoDate): string => digest(JSON.stringify([day, infos]));
 
-/** The JSON of `compute`'s result. `question` must hold all that it depends on, besides the client's funds and today. */
-export async function answerFor(
+/** The JSON of `compute`'s result. `request` must hold all that it depends on, besides the client's funds and today. */
+export async function getCachedResponse(
   db: Db,
   clientId: string,
-  question: unknown[],
+  request: unknown[],
   compute: (funds: Fund[], today: IsoDate) => unknown,
 ): Promise<string> {
   const day = today();
-  const key = JSON.stringify([clientId, question]);
-  const current = await fundHeadings(db, clientId);
+  const key = JSON.stringify([clientId, request]);
+  const current = await readFundInfos(db, clientId);
   const stamp = stampOf(current, day);
   const cached = cache.get(key);
   if (cached?.stamp === stamp) return cached.json;
 
-  const { funds, headings } = await loadFromHeadings(db, clientId, current);
+  const { funds, infos } = await loadFundsFromInfos(db, clientId, current);
   const json = JSON.stringify(compute(funds, day));
-  if (headings === current) cache.set(key, { stamp, json });
+  if (infos === current) cache.set(key, { stamp, json });
   return json;
 }

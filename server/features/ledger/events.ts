@@ -8,17 +8,17 @@ import type { Caller } from '../../http/caller';
 import { found, refuseProblems } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { holdings } from '../holdings/tables';
-import { looseRowFor, otherHalfOf } from './halves';
-import { entryOf, type Legs, legsOf } from './legs';
-import { type ClientTransaction as Row, transactionsWhere } from './queries';
+import { findUnlinkedLeg, findOtherLeg } from './other-leg';
+import { toLedgerEvent, type Legs, toLegs } from './legs';
+import { type ClientTransaction as Row, selectTransactions } from './queries';
 import { lockLedger, writeLedger } from './service';
 import { fundTransactions } from './tables';
 
 type Confirmable<Fields> = Fields & { confirmJump?: boolean };
 
 async function findLegs(db: Db, caller: Caller, id: string): Promise<Legs<Row>> {
-  const row = found(await transactionsWhere(db, and(eq(fundTransactions.id, id), inScope(caller, holdings.clientId))));
-  const other = await otherHalfOf(db, row);
+  const row = found(await selectTransactions(db, and(eq(fundTransactions.id, id), inScope(caller, holdings.clientId))));
+  const other = await findOtherLeg(db, row);
   if (!other) return [row];
   const leads = other.holdingId !== row.holdingId || row.kind === (row.origin === 'reinvest' ? 'buy' : 'sell');
   return leads ? [row, other] : [other, row];
@@ -30,22 +30,25 @@ async function lockLegs(db: Db, caller: Caller, id: string): Promise<Legs<Row>> 
   return findLegs(db, caller, id);
 }
 
-export const getEntry = async (db: Db, caller: Caller, id: string): Promise<Entry> =>
-  entryOf(await findLegs(db, caller, id));
+export const getLedgerEvent = async (db: Db, caller: Caller, id: string): Promise<Entry> =>
+  toLedgerEvent(await findLegs(db, caller, id));
 
-async function storeEntry(
+async function storeLedgerEvent(
   db: Db,
   { clientId, holdingId }: { clientId: string; holdingId: string },
-  entry: Confirmable<EntryFields>,
+  ledgerEvent: Confirmable<EntryFields>,
   [main, other]: Partial<Legs<Row>> = [],
 ): Promise<string> {
-  const problems = entryProblems(entry);
-  if (entry.otherHoldingId === holdingId) problems.otherHoldingId = 'Choose a different fund.';
+  const problems = entryProblems(ledgerEvent);
+  if (ledgerEvent.otherHoldingId === holdingId) problems.otherHoldingId = 'Choose a different fund.';
   refuseProblems(problems);
 
-  const legs = legsOf(holdingId, entry).filter((leg) => leg !== undefined);
+  const legs = toLegs(holdingId, ledgerEvent).filter((leg) => leg !== undefined);
   await lockLedger(db, clientId);
-  const replaced = [main, other ?? (hasOtherFund(entry) ? await looseRowFor(db, clientId, legs[1]!) : undefined)];
+  const replaced = [
+    main,
+    other ?? (hasOtherFund(ledgerEvent) ? await findUnlinkedLeg(db, clientId, legs[1]!) : undefined),
+  ];
   const linkId = legs.length === 2 ? (replaced[0]?.linkId ?? randomUUID()) : null;
   // A corrected row keeps its id, and with it its place in the day, its import and the action that it completed.
   const rows = legs.map((leg, index) => ({ ...leg, linkId, id: replaced[index]?.id ?? randomUUID() }));
@@ -59,37 +62,45 @@ async function storeEntry(
       remove: replaced[1] && !rows[1] ? [replaced[1].id] : [],
     },
     {
-      refuseJumps: !entry.confirmJump,
+      refuseJumps: !ledgerEvent.confirmJump,
       fieldOf: (rowId) => (rowId === rows[1]?.id ? 'otherUnits' : 'units'),
     },
   );
   return rows[0]!.id;
 }
 
-export async function addEntry(
+export async function addLedgerEvent(
   db: Db,
   caller: Caller,
   fund: { id: string; clientId: string },
-  entry: Confirmable<EntryFields>,
+  ledgerEvent: Confirmable<EntryFields>,
 ): Promise<Entry> {
-  return getEntry(db, caller, await storeEntry(db, { clientId: fund.clientId, holdingId: fund.id }, entry));
+  return getLedgerEvent(
+    db,
+    caller,
+    await storeLedgerEvent(db, { clientId: fund.clientId, holdingId: fund.id }, ledgerEvent),
+  );
 }
 
-export async function updateEntry(
+export async function updateLedgerEvent(
   db: Db,
   caller: Caller,
   id: string,
   changes: Confirmable<Partial<EntryFields>>,
 ): Promise<Entry> {
   const legs = await lockLegs(db, caller, id);
-  const stored = entryOf(legs);
+  const stored = toLedgerEvent(legs);
   const otherDate = stored.otherDate === stored.date ? null : stored.otherDate;
   // A linked transfer's amount is a market value, which must not become its cost when the link goes.
   const amountInr = figureNeeds(stored).amountInr ? stored.amountInr : null;
-  return getEntry(db, caller, await storeEntry(db, legs[0], { ...stored, otherDate, amountInr, ...changes }, legs));
+  return getLedgerEvent(
+    db,
+    caller,
+    await storeLedgerEvent(db, legs[0], { ...stored, otherDate, amountInr, ...changes }, legs),
+  );
 }
 
-export async function deleteEntry(db: Db, caller: Caller, id: string): Promise<void> {
+export async function deleteLedgerEvent(db: Db, caller: Caller, id: string): Promise<void> {
   const [main, other] = await lockLegs(db, caller, id);
   await writeLedger(db, main.clientId, { remove: other ? [main.id, other.id] : [main.id] });
 }

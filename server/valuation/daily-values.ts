@@ -1,6 +1,18 @@
-/** One pass over a period's days, for the daily value and the time-weighted return. */
+/**
+ * One pass over a period's days, for each day's closing value and the time-weighted return.
+ *
+ *   value(d)  = Σ over funds of units(d) × NAV(d), each fund rounded to the paisa
+ *   growth    = Π over days of (Σ units(d−1) × NAV(d) + income(d)) ÷ (Σ units(d−1) × NAV(d−1))
+ *
+ * Income is the day's dividends, and its bonus or segregated units at the day's NAV. A day that opens with nothing held
+ * is skipped, so deposits and withdrawals never move the growth.
+ *
+ * The loop uses doubles for speed, and each `value` still equals what `positionOn` gives with exact integers:
+ * - a product that lies too near half a paisa for a double to round is worked out again exactly;
+ * - sums of whole paise are exact below 2^53, and `exact` is false when one may have passed that.
+ */
 import { AMOUNT_PLACES, amountOf, PRICE_PLACES, UNIT_PLACES } from '@shared/decimal';
-import type { Account } from './accounts';
+import type { FundHistory } from './fund-history';
 import { EMPTY_BALANCE, netInvestedOf } from './balance';
 import { factorOf } from './face-value';
 import { indexOn } from './navs';
@@ -11,7 +23,7 @@ const TO_PAISE = 10 ** (AMOUNT_PLACES - UNIT_PLACES - PRICE_PLACES);
 const DOUBLE_ERROR = 1e-15;
 
 /** Each array has a place for every day of the period, and holds paise. */
-export interface Sweep {
+export interface DailyValues {
   period: Period;
   value: Float64Array;
   netInvested: Float64Array;
@@ -19,10 +31,10 @@ export interface Sweep {
   exact: boolean;
   /** What 1 grew to, with deposits and withdrawals left out. */
   growth: number;
-  growthOf: Map<Account, number>;
+  growthOf: Map<FundHistory, number>;
 }
 
-interface Totals extends Pick<Sweep, 'value' | 'netInvested'> {
+interface Totals extends Pick<DailyValues, 'value' | 'netInvested'> {
   /** The units of the previous close, at the previous NAVs. */
   opening: Float64Array;
   /** The same units at the day's NAVs, and the day's income. */
@@ -31,14 +43,18 @@ interface Totals extends Pick<Sweep, 'value' | 'netInvested'> {
 }
 
 /** Adds a fund to the totals, and returns its own growth. */
-function addAccount(totals: Totals, { entries, days: entryDays, quotes }: Account, { start, end }: Period): number {
+function addFundToTotals(
+  totals: Totals,
+  { bookedRows, days: bookedDays, quotes }: FundHistory,
+  { start, end }: Period,
+): number {
   const { value, netInvested, opening, closing } = totals;
   const { days, prices } = quotes;
-  const from = Math.max(start, entryDays[0] ?? end + 1);
-  let nextEntry = indexOn(entryDays, from - 1) + 1;
+  const from = Math.max(start, bookedDays[0] ?? end + 1);
+  let nextBooked = indexOn(bookedDays, from - 1) + 1;
   let nextQuote = indexOn(days, from - 1) + 1;
-  let balance = entries[nextEntry - 1]?.balance ?? EMPTY_BALANCE;
-  let entryDay = entryDays[nextEntry] ?? end + 1;
+  let balance = bookedRows[nextBooked - 1]?.balance ?? EMPTY_BALANCE;
+  let bookedDay = bookedDays[nextBooked] ?? end + 1;
   let price = nextQuote > 0 ? prices[nextQuote - 1]! : 0;
   let units = Number(balance.units);
   let invested = Number(netInvestedOf(balance));
@@ -50,18 +66,18 @@ function addAccount(totals: Totals, { entries, days: entryDays, quotes }: Accoun
     if (nextQuote < days.length && days[nextQuote] === day) price = prices[nextQuote++]!;
     let carried = units;
     let income = 0;
-    if (day === entryDay) {
-      for (; nextEntry < entries.length && entryDays[nextEntry] === day; nextEntry++) {
-        const { row, change } = entries[nextEntry]!;
-        if (change) carried /= change === entries[nextEntry - 1]?.change ? 1 : factorOf(change);
+    if (day === bookedDay) {
+      for (; nextBooked < bookedRows.length && bookedDays[nextBooked] === day; nextBooked++) {
+        const { row, change } = bookedRows[nextBooked]!;
+        if (change) carried /= change === bookedRows[nextBooked - 1]?.change ? 1 : factorOf(change);
         else if (row.kind === 'dividend') income += Number(row.amount);
         // Bonus and segregated units make up for the fall in the NAV that they come with.
         else if (row.kind === 'buy' && row.amount === 0n && row.origin !== 'transfer') {
           income += Number(row.units) * price * TO_PAISE;
         }
       }
-      balance = entries[nextEntry - 1]!.balance;
-      entryDay = entryDays[nextEntry] ?? end + 1;
+      balance = bookedRows[nextBooked - 1]!.balance;
+      bookedDay = bookedDays[nextBooked] ?? end + 1;
       units = Number(balance.units);
       invested = Number(netInvestedOf(balance));
       largest = Math.max(largest, Math.abs(invested));
@@ -87,11 +103,13 @@ function addAccount(totals: Totals, { entries, days: entryDays, quotes }: Accoun
   return growth;
 }
 
-export function sweep(accounts: readonly Account[], period: Period): Sweep {
+export function valueEachDay(fundHistories: readonly FundHistory[], period: Period): DailyValues {
   const length = period.end - period.start + 1;
   const column = (): Float64Array => new Float64Array(length);
   const totals = { value: column(), netInvested: column(), opening: column(), closing: column(), largest: 0 };
-  const growthOf = new Map(accounts.map((account) => [account, addAccount(totals, account, period)]));
+  const growthOf = new Map(
+    fundHistories.map((fundHistory) => [fundHistory, addFundToTotals(totals, fundHistory, period)]),
+  );
 
   const { value, netInvested, opening, closing } = totals;
   let growth = 1;
