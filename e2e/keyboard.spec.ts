@@ -1,10 +1,10 @@
-import { ADVICE, recommend } from '../server/testing/recommendations';
+import { RECOMMENDATION, recommend } from '../server/testing/recommendations';
 import { accessibilityFaults, expect, screenOf, signIn, test } from './support';
 
 test('focus moves to a screen that opens, and returns to what opened it', async ({ page, firm }) => {
   await recommend(firm);
   await signIn(page, firm.client, '/advice');
-  const card = screenOf(page).getByRole('button', { name: ADVICE.title });
+  const card = screenOf(page).getByRole('button', { name: RECOMMENDATION.title });
   await card.press('Enter');
   await expect(screenOf(page).getByRole('heading', { name: 'Recommendation', exact: true })).toBeFocused();
 

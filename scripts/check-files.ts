@@ -14,7 +14,7 @@ import type { Settlements, StatementPreview } from '@shared/contracts/statements
 import { type ApiClient, ok } from '../server/testing/api-client';
 import { withBuiltServer } from '../server/testing/built-server';
 import { createFirm, type Firm } from '../server/testing/firm';
-import { ImportDesk } from '../server/testing/statements';
+import { StatementImporter } from '../server/testing/statements';
 
 interface Sample {
   name: string;
@@ -83,7 +83,7 @@ function leastSettlements({ funds }: StatementPreview): Partial<Settlements> {
 }
 
 async function checkStatement(firm: Firm, sample: Sample): Promise<string> {
-  const desk = await ImportDesk.forNewClient(firm);
+  const desk = await StatementImporter.forNewClient(firm);
   const preview: StatementPreview = await desk.preview(sample.content);
   const read = preview.funds.flatMap(({ rows }) => rows).sort((a, b) => a.row - b.row);
 

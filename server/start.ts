@@ -24,7 +24,7 @@ async function listen(app: FastifyInstance, { PORT, HOST }: Config): Promise<voi
   });
 }
 
-function reportNoAccount(app: FastifyInstance, { ADMIN_EMAIL, ADMIN_PASSWORD }: Config): void {
+function reportNoUser(app: FastifyInstance, { ADMIN_EMAIL, ADMIN_PASSWORD }: Config): void {
   if (ADMIN_EMAIL) throw new OperatorError('ADMIN_PASSWORD: the first admin needs one.');
   if (ADMIN_PASSWORD) throw new OperatorError('ADMIN_EMAIL: the first admin needs one.');
   app.log.warn('There is no account yet. Set ADMIN_EMAIL and ADMIN_PASSWORD, and start again.');
@@ -37,7 +37,7 @@ export async function startServer(config: Config, prepare?: (db: Db) => Promise<
     await upgradeStore(db, config);
     await prepare?.(db);
     const app = await buildApp(db, config);
-    if (!(await ensureFirstAdmin(db, config))) reportNoAccount(app, config);
+    if (!(await ensureFirstAdmin(db, config))) reportNoUser(app, config);
     if (!config.SMTP_URL) app.log.warn('SMTP_URL is not set, so no email or sign-in code can be sent.');
     await listen(app, config);
     const stopMail = startMailWorker(db, config, app.log);

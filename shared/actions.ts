@@ -1,5 +1,6 @@
 /** An approved recommendation becomes an action. These are its states and the moves between them. */
 import { addDays, daysBetween, inIndia, type Instant, type IsoDate } from './dates';
+import type { Move } from './moves';
 
 export const ACTION_STATUSES = ['not_started', 'in_progress', 'done', 'failed'] as const;
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
@@ -11,25 +12,18 @@ export const ACTION_LABELS: Record<ActionStatus, string> = {
   failed: 'Failed',
 };
 
-export interface Move {
-  to: ActionStatus;
-  label: string;
-  needsNote: boolean;
-}
+export const ACTION_STAFF = ['advisor', 'execution', 'admin'] as const;
 
-const FINISH: Move = { to: 'done', label: 'Mark done', needsNote: false };
-const FAIL: Move = { to: 'failed', label: 'Mark failed', needsNote: true };
+export type ActionMove = Move<{ status: ActionStatus }>;
 
-/** The usual next move comes first. */
-export const MOVES: Record<ActionStatus, readonly [Move, ...Move[]]> = {
-  not_started: [{ to: 'in_progress', label: 'Start', needsNote: false }, FINISH, FAIL],
-  in_progress: [FINISH, FAIL],
-  done: [{ to: 'in_progress', label: 'Reopen', needsNote: true }],
-  failed: [{ to: 'in_progress', label: 'Try again', needsNote: false }],
-};
-
-export const findMove = (from: ActionStatus, to: ActionStatus): Move | undefined =>
-  MOVES[from].find((move) => move.to === to);
+/** From each status, the usual next move comes first. */
+export const ACTION_MOVES: readonly ActionMove[] = [
+  { from: ['not_started'], to: 'in_progress', by: ACTION_STAFF, label: 'Start' },
+  { from: ['done'], to: 'in_progress', by: ACTION_STAFF, label: 'Reopen', needsNote: true },
+  { from: ['failed'], to: 'in_progress', by: ACTION_STAFF, label: 'Try again' },
+  { from: ['not_started', 'in_progress'], to: 'done', by: ACTION_STAFF, label: 'Mark done' },
+  { from: ['not_started', 'in_progress'], to: 'failed', by: ACTION_STAFF, label: 'Mark failed', needsNote: true },
+];
 
 export const OPEN_STATUSES: readonly ActionStatus[] = ['not_started', 'in_progress'];
 export const isOpen = (status: ActionStatus): boolean => OPEN_STATUSES.includes(status);

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { eventOf, EVENTS, LEDGER_EVENTS, transactionName } from './ledger';
+import { eventKindOf, EVENTS, LEDGER_EVENT_KINDS, transactionName } from './ledger';
 
-test.each(LEDGER_EVENTS)('the row that stores a %s is read back as one', (event) => {
-  expect(eventOf({ ...EVENTS[event].row, amountInr: '100.00' })).toBe(event);
+test.each(LEDGER_EVENT_KINDS)('the row that stores a %s is read back as one', (event) => {
+  expect(eventKindOf({ ...EVENTS[event].row, amountInr: '100.00' })).toBe(event);
 });
 
 test('units that cost nothing are a bonus, and a cancelled row says so', () => {

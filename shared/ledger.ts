@@ -48,13 +48,13 @@ export const EVENTS = {
   face_value: stored('Change of face value', 'sell', 'transfer', 'face_value'),
 };
 
-export type LedgerEvent = keyof typeof EVENTS;
-export const LEDGER_EVENTS = Object.keys(EVENTS) as LedgerEvent[];
+export type LedgerEventKind = keyof typeof EVENTS;
+export const LEDGER_EVENT_KINDS = Object.keys(EVENTS) as LedgerEventKind[];
 
 type Classified = TransactionClass & { amountInr: string };
 
 /** What a stored row records. */
-export function eventOf({ kind, origin, cause, amountInr }: Classified): LedgerEvent {
+export function eventKindOf({ kind, origin, cause, amountInr }: Classified): LedgerEventKind {
   if (origin === 'reinvest') return 'dividend_reinvest';
   if (kind === 'dividend') return 'dividend_payout';
   const way = kind === 'buy' ? 'in' : 'out';
@@ -67,7 +67,7 @@ export function eventOf({ kind, origin, cause, amountInr }: Classified): LedgerE
 
 /** A row in plain words, such as `SIP instalment, reversed`. The two rows of one event are told apart. */
 export function transactionName(row: Classified & { reversedOn?: string | null }): string {
-  const event = eventOf(row);
+  const event = eventKindOf(row);
   let name = EVENTS[event].name;
   if (event === 'dividend_reinvest' && row.kind === 'dividend') name = 'Dividend declared';
   if (event === 'face_value') name = `Face value change, ${row.kind === 'sell' ? 'old' : 'new'} units`;

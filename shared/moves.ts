@@ -6,6 +6,7 @@ export interface Move<Item extends { status: string }> {
   to: Item['status'];
   by: readonly Role[];
   label: string;
+  needsNote?: boolean;
   /** Why the move cannot be made at this time, if it cannot. */
   obstacle?(item: Item, now: number): string | undefined;
 }
@@ -14,7 +15,7 @@ export function openMoves<Item extends { status: string }>(
   moves: readonly Move<Item>[],
   item: Item,
   role: Role,
-  now: number,
+  now: number = Date.now(),
 ): Move<Item>[] {
   return moves.filter(
     (move) => move.by.includes(role) && move.from.includes(item.status) && !move.obstacle?.(item, now),

@@ -1,6 +1,6 @@
 import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import type { List } from '@shared/contracts/answers';
+import type { List } from '@shared/contracts/responses';
 import { invalid } from './errors';
 
 export interface PageRequest {

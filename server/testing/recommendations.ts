@@ -1,7 +1,7 @@
 import { ok } from './api-client';
 import type { Firm } from './firm';
 
-export const ADVICE = {
+export const RECOMMENDATION = {
   title: 'Add to your large-cap core',
   rationale: 'This fund is below the share that we agreed.',
   instrument: 'Neem Large Cap Index Fund',
@@ -11,7 +11,7 @@ export const ADVICE = {
 type Pair = Pick<Firm, 'advisor' | 'client'>;
 
 export const recommend = ({ advisor, client }: Pair, fields: object = {}): Promise<any> =>
-  ok(advisor.post('/recommendations', { clientId: client.id, ...ADVICE, ...fields }));
+  ok(advisor.post('/recommendations', { clientId: client.id, ...RECOMMENDATION, ...fields }));
 
 /** A recommendation that the client has approved. */
 export async function newAction(pair: Pair, fields: object = {}): Promise<any> {

@@ -26,14 +26,14 @@ export function statementOf(...rows: string[]): string {
 type Content = string | Uint8Array;
 
 /** An advisor at work on one client's statements. */
-export class ImportDesk {
+export class StatementImporter {
   constructor(
     readonly advisor: ApiClient,
     readonly client: ApiClient & { id: string },
   ) {}
 
-  static async forNewClient(firm: Firm): Promise<ImportDesk> {
-    return new ImportDesk(firm.advisor, await firm.addClient());
+  static async forNewClient(firm: Firm): Promise<StatementImporter> {
+    return new StatementImporter(firm.advisor, await firm.addClient());
   }
 
   send(content: Content, commit: boolean, settlements?: object, name = 'statement.csv'): Promise<Reply> {

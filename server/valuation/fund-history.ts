@@ -8,16 +8,8 @@ import { type RunningLedger, type BookedRow, bookRow } from './booking';
 import type { NavGap } from './gaps';
 import { withMatchedTransfers } from './matching';
 import type { Quotes } from './quotes';
-import { type FundLedger, isCounted, type LedgerRow } from './rows';
+import { type Fund, isCounted, type LedgerRow } from './rows';
 import { replayUnits, type UnitStep } from './units';
-
-export interface Fund extends FundLedger {
-  id: string;
-  name: string;
-  schemeCode: string | null;
-  folio: string | null;
-  fundHouse: string | null;
-}
 
 /** A fund with its whole history booked. No figure in it depends on the valuation date. */
 export interface FundHistory {

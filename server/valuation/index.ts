@@ -1,4 +1,4 @@
-export { type FundHistory, type Fund, selectLinkedFunds, replayFunds } from './fund-history';
+export { type FundHistory, selectLinkedFunds, replayFunds } from './fund-history';
 export { withShares } from './allocation';
 export { compareWithBenchmark } from './benchmark';
 export { fundPerformance } from './fund';
@@ -11,6 +11,6 @@ export {
   type PortfolioSummary,
   summarizePortfolio,
 } from './portfolio';
-export { type FundLedger, type LedgerRow, type StoredRow, toLedgerRow, unitsAdded } from './rows';
+export { type Fund, type FundLedger, type LedgerRow, type StoredRow, toLedgerRow, unitsAdded } from './rows';
 export { listRows, describeTransactions } from './transactions';
 export { type Oversell, replayUnits, type UnitReplay } from './units';

@@ -1,6 +1,5 @@
 /** Finds the two legs of a transfer that was entered as separate rows. */
-import type { Fund } from './fund-history';
-import { byDayEntered, isCounted, isSameValue, type LedgerRow, legValueOf } from './rows';
+import { byDayEntered, type Fund, isCounted, isSameValue, type LedgerRow, legValueOf } from './rows';
 
 /** How many days after leaving units may arrive. */
 const LEG_GAP_DAYS = 7;

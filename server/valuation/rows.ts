@@ -37,6 +37,14 @@ export interface FundLedger {
   category: string | null;
 }
 
+export interface Fund extends FundLedger {
+  id: string;
+  name: string;
+  schemeCode: string | null;
+  folio: string | null;
+  fundHouse: string | null;
+}
+
 export const unitsAdded = ({ kind, units }: LedgerRow): Units =>
   kind === 'buy' ? units : kind === 'sell' ? -units : 0n;
 

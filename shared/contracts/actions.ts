@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { ACTION_STATUSES } from '../actions';
+import { ACTION_STAFF, ACTION_STATUSES } from '../actions';
 import { ROLES } from '../roles';
-import { decimal, instant, listOf } from './answers';
+import { decimal, instant, listOf } from './responses';
 import {
   aboveZero,
   amount,
@@ -20,7 +20,6 @@ import {
 import { recommendation, recommendationSummary, version } from './recommendations';
 import { route } from './route';
 
-const DESK = ['advisor', 'execution', 'admin'] as const;
 /** Admins have no part in holdings. */
 const RECORDING_ROLES = ['advisor', 'execution'] as const;
 
@@ -81,7 +80,7 @@ export const actionRoutes = {
     method: 'GET',
     path: '/actions',
     summary: 'Approved recommendations, oldest first. The done and failed lanes give the latest closed first',
-    roles: ['client', ...DESK],
+    roles: ['client', ...ACTION_STAFF],
     query: boardQuery,
     response: listOf(action),
   }),
@@ -89,14 +88,14 @@ export const actionRoutes = {
     method: 'GET',
     path: '/actions/summary',
     summary: "The board's counts and sums",
-    roles: DESK,
+    roles: ACTION_STAFF,
     response: boardSummary,
   }),
   move: route({
     method: 'PATCH',
     path: '/actions/:id',
     summary: 'Move an action. A move to done may carry the transaction that completed it',
-    roles: DESK,
+    roles: ACTION_STAFF,
     params: idParams,
     body: moveFields,
     response: recommendation,
@@ -105,7 +104,7 @@ export const actionRoutes = {
     method: 'GET',
     path: '/actions/:id/assignees',
     summary: 'Who may own an action',
-    roles: DESK,
+    roles: ACTION_STAFF,
     params: idParams,
     response: listOf(assignee),
   }),
@@ -113,7 +112,7 @@ export const actionRoutes = {
     method: 'PUT',
     path: '/actions/:id/owner',
     summary: 'Claim, reassign or release an action',
-    roles: DESK,
+    roles: ACTION_STAFF,
     params: idParams,
     body: z.object({ ownerId: id.nullable(), version }),
     response: recommendation,
@@ -122,7 +121,7 @@ export const actionRoutes = {
     method: 'POST',
     path: '/actions/:id/notes',
     summary: 'Add a note, which is internal unless it is marked for the client',
-    roles: DESK,
+    roles: ACTION_STAFF,
     params: idParams,
     body: noteFields,
     response: recommendation,
@@ -132,7 +131,7 @@ export const actionRoutes = {
     method: 'POST',
     path: '/actions/:id/resend',
     summary: "Send a failed approval email again, to the client's present execution team",
-    roles: DESK,
+    roles: ACTION_STAFF,
     params: idParams,
     response: recommendation,
   }),

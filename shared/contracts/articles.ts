@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { inIndia, today } from '../dates';
-import { done, instant, listOf } from './answers';
+import { done, instant, listOf } from './responses';
 import { idParams, moment, name, pageQuery, text } from './fields';
 import { route } from './route';
 import { tags } from './users';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant, listOf } from './answers';
+import { instant, listOf } from './responses';
 import { id, pageQuery } from './fields';
 import { route } from './route';
 
@@ -7,7 +7,7 @@ export const AUDIT_OPERATIONS = ['insert', 'update', 'delete'] as const;
 
 const storedRow = z.record(z.string(), z.unknown()).nullable().describe('By column, with numbers as exact strings');
 
-const auditEntry = z.object({
+const auditRecord = z.object({
   id: z.number(),
   at: instant,
   actorId: z.string().nullable().describe('Null for a change made outside the API'),
@@ -17,7 +17,7 @@ const auditEntry = z.object({
   before: storedRow,
   after: storedRow,
 });
-export type AuditEntry = z.infer<typeof auditEntry>;
+export type AuditRecord = z.infer<typeof auditRecord>;
 
 export const auditRoutes = {
   ofClient: route({
@@ -26,7 +26,7 @@ export const auditRoutes = {
     summary: "Every change to a client's money records, newest first",
     roles: ['advisor'],
     query: pageQuery.extend({ clientId: id }),
-    response: listOf(auditEntry),
+    response: listOf(auditRecord),
   }),
   ofRates: route({
     method: 'GET',
@@ -34,6 +34,6 @@ export const auditRoutes = {
     summary: 'Every change to NAVs and FX rates, newest first',
     roles: ['advisor', 'admin'],
     query: pageQuery,
-    response: listOf(auditEntry),
+    response: listOf(auditRecord),
   }),
 };

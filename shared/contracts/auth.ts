@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../roles';
-import { done } from './answers';
+import { done } from './responses';
 import { email, optional } from './fields';
 import { route } from './route';
 import { newPassword, user } from './users';

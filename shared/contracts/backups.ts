@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant, listOf } from './answers';
+import { instant, listOf } from './responses';
 import { route } from './route';
 
 export const BACKUP_REASONS = ['daily', 'before-upgrade', 'before-restore'] as const;

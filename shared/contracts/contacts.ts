@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { STAFF_ROLES } from '../roles';
-import { listOf } from './answers';
+import { listOf } from './responses';
 import { route } from './route';
 
 const contact = z.object({

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { ACTION_STATUSES } from '../actions';
 import { SESSION_MODES } from '../sessions';
-import { day, decimal, instant } from './answers';
+import { day, decimal, instant } from './responses';
 import { clientQuery } from './fields';
+import { HOLDING_TYPES } from './holding-details';
 import { route } from './route';
 
 const count = z.number();
@@ -15,7 +16,7 @@ const dashboard = z.object({
   assetsByType: z
     .array(
       z.object({
-        type: z.enum(['mutual_fund', 'insurance', 'forex', 'real_estate']),
+        type: z.enum(HOLDING_TYPES),
         valueInr: decimal,
         sharePct: decimal,
       }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY_MS, type Instant } from '../dates';
-import { decimal, done, instant, listOf } from './answers';
+import { decimal, done, instant, listOf } from './responses';
 import { aboveZero, price } from './fields';
 import { route } from './route';
 

@@ -1,7 +1,7 @@
 /** Transactions as the valuation sees them, and what they booked. */
 import { z } from 'zod';
 import { TRANSACTION_CAUSES, TRANSACTION_KINDS, TRANSACTION_ORIGINS } from '../ledger';
-import { day, decimal } from './answers';
+import { day, decimal } from './responses';
 
 export const valuedTransaction = z.object({
   id: z.string().describe("The stored row's id; for an implied row, only a key"),

@@ -5,14 +5,6 @@ import { amount, date, optional, text } from './fields';
 export const HOLDING_TYPES = ['mutual_fund', 'insurance', 'forex', 'real_estate', 'liability'] as const;
 export type HoldingType = (typeof HOLDING_TYPES)[number];
 
-export const HOLDING_TYPE_LABELS: Record<HoldingType, string> = {
-  mutual_fund: 'Mutual funds',
-  insurance: 'Insurance',
-  forex: 'Forex',
-  real_estate: 'Real estate',
-  liability: 'Liabilities',
-};
-
 const FORMATS = {
   line: text(1, 120),
   paragraph: text(1, 1000),
@@ -43,12 +35,27 @@ export const DETAILS = {
 } as const satisfies Record<string, { label: string; format: DetailFormat }>;
 export type DetailKey = keyof typeof DETAILS;
 
-export const DETAILS_BY_TYPE: Record<HoldingType, readonly DetailKey[]> = {
-  mutual_fund: ['folio', 'nominee', 'notes'],
-  insurance: ['insurer', 'policyNumber', 'coverInr', 'premiumInr', 'renewalDate', 'maturityDate', 'nominee', 'notes'],
-  forex: ['heldAt', 'notes'],
-  real_estate: ['address', 'purchaseDate', 'notes'],
-  liability: ['lender', 'loanNumber', 'interestRatePct', 'emiInr', 'endDate', 'notes'],
+interface HoldingTypeInfo {
+  label: string;
+  /** Whether it adds to net worth or takes from it. */
+  countsAs: 'asset' | 'liability';
+  details: readonly DetailKey[];
+}
+
+export const HOLDING_TYPE_INFO: Record<HoldingType, HoldingTypeInfo> = {
+  mutual_fund: { label: 'Mutual funds', countsAs: 'asset', details: ['folio', 'nominee', 'notes'] },
+  insurance: {
+    label: 'Insurance',
+    countsAs: 'asset',
+    details: ['insurer', 'policyNumber', 'coverInr', 'premiumInr', 'renewalDate', 'maturityDate', 'nominee', 'notes'],
+  },
+  forex: { label: 'Forex', countsAs: 'asset', details: ['heldAt', 'notes'] },
+  real_estate: { label: 'Real estate', countsAs: 'asset', details: ['address', 'purchaseDate', 'notes'] },
+  liability: {
+    label: 'Liabilities',
+    countsAs: 'liability',
+    details: ['lender', 'loanNumber', 'interestRatePct', 'emiInr', 'endDate', 'notes'],
+  },
 };
 
 export type HoldingMeta = Partial<Record<DetailKey, string>> & Record<string, string>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, decimal, done, instant, listOf } from './answers';
+import { day, decimal, done, instant, listOf } from './responses';
 import { amount, clientQuery, id, idParams, name, oneOf, optional, REQUIRED } from './fields';
 import { currency } from './fx';
 import { HOLDING_TYPES, type HoldingType, metaInput } from './holding-details';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { LEDGER_EVENTS, TRANSACTION_KINDS, TRANSACTION_ORIGINS } from '../ledger';
-import { day, decimal, done, listOf } from './answers';
-import { checkedEntry, entryFields } from './entries';
+import { LEDGER_EVENT_KINDS, TRANSACTION_KINDS, TRANSACTION_ORIGINS } from '../ledger';
+import { day, decimal, done, listOf } from './responses';
+import { checkedLedgerEvent, ledgerEventFields } from './ledger-events';
 import { amount, dateUpToToday, idParams, NOT_ABOVE_ZERO, oneOf, price, units } from './fields';
 import { valuedTransaction } from './gains';
 import { type Problems, reporting } from './problems';
@@ -21,15 +21,15 @@ const recorded = valuedTransaction
 const transaction = recorded.extend(valuedTransaction.pick({ kind: true, origin: true, cause: true }).shape);
 export type Transaction = z.infer<typeof transaction>;
 
-const entry = recorded.extend({
-  event: z.enum(LEDGER_EVENTS),
+const ledgerEvent = recorded.extend({
+  event: z.enum(LEDGER_EVENT_KINDS),
   otherHoldingId: z.string().nullable(),
   otherDate: day.nullable(),
   otherUnits: decimal.nullable(),
   otherNav: decimal.nullable(),
   otherAmountInr: decimal.nullable(),
 });
-export type Entry = z.infer<typeof entry>;
+export type LedgerEvent = z.infer<typeof ledgerEvent>;
 
 const rowFields = z.object({
   date: dateUpToToday,
@@ -74,23 +74,23 @@ export const ledgerRoutes = {
     response: listOf(transaction),
     status: 201,
   }),
-  addEntry: route({
+  addEvent: route({
     method: 'POST',
     path: '/holdings/:id/entries',
     summary: 'Record one event, with both of its rows where it has two',
     roles,
     params: idParams,
-    body: checkedEntry.safeExtend({ confirmJump }),
-    response: entry,
+    body: checkedLedgerEvent.safeExtend({ confirmJump }),
+    response: ledgerEvent,
     status: 201,
   }),
-  entry: route({
+  ledgerEvent: route({
     method: 'GET',
     path: '/transactions/:id',
     summary: 'The event that a row belongs to',
     roles,
     params: idParams,
-    response: entry,
+    response: ledgerEvent,
   }),
   update: route({
     method: 'PATCH',
@@ -98,8 +98,8 @@ export const ledgerRoutes = {
     summary: 'Correct or reverse an event, in both of its rows',
     roles,
     params: idParams,
-    body: entryFields.partial().extend({ confirmJump }),
-    response: entry,
+    body: ledgerEventFields.partial().extend({ confirmJump }),
+    response: ledgerEvent,
   }),
   remove: route({
     method: 'DELETE',

@@ -1,6 +1,6 @@
 /** The NAVs of a fund that has no scheme code. */
 import { z } from 'zod';
-import { day, decimal, done, listOf } from './answers';
+import { day, decimal, done, listOf } from './responses';
 import { aboveZero, date, dateUpToToday, idParams, pageQuery, price } from './fields';
 import { confirmJump } from './ledger';
 import { route } from './route';

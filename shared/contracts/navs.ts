@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, decimal, listOf } from './answers';
+import { day, decimal, listOf } from './responses';
 import { date, id, MEGABYTE, searchText } from './fields';
 import { route } from './route';
 

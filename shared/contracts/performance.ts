@@ -1,6 +1,6 @@
 /** The figures of one fund and of a whole portfolio. docs/figures.md defines each. */
 import { z } from 'zod';
-import { day, decimal } from './answers';
+import { day, decimal } from './responses';
 
 export const RANGES = ['1M', '6M', '1Y', 'All'] as const;
 export type Range = (typeof RANGES)[number];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { listOf } from './answers';
+import { listOf } from './responses';
 import { clientQuery, dateUpToToday, idParams, oneOf, pageQuery, text } from './fields';
 import { realizedGains, valuedTransaction } from './gains';
 import { benchmarkComparison, benchmarkScheme, fundPerformance, portfolioPerformance, RANGES } from './performance';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ACTION_STATUSES } from '../actions';
 import { TRANSACTION_KINDS } from '../ledger';
-import { day, decimal, done, instant, listOf } from './answers';
+import { day, decimal, done, instant, listOf } from './responses';
 import { amount, clientQuery, id, idParams, name, oneOf, optional, pageQuery, text } from './fields';
 import { route } from './route';
 

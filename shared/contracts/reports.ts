@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, done, instant, listOf } from './answers';
+import { day, done, instant, listOf } from './responses';
 import { clientQuery, date, id, idParams, MEGABYTE, name } from './fields';
 import { route } from './route';
 

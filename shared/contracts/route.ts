@@ -14,7 +14,7 @@ export interface Route {
   body?: z.ZodType;
   /** Takes a multipart `file` of at most this size. */
   upload?: { maxBytes: number };
-  /** The JSON answer, or the media type of a file. */
+  /** The JSON response, or the media type of a file. */
   response: z.ZodType | string;
   status?: 201;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { REQUEST_CATEGORIES, REQUEST_STAFF, REQUEST_STATUSES } from '../service-requests';
-import { instant, listOf } from './answers';
+import { instant, listOf } from './responses';
 import { clientQuery, idParams, name, oneOf, pageQuery, text } from './fields';
 import { route } from './route';
 

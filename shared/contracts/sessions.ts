@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { today } from '../dates';
 import { SESSION_MODES, SESSION_STAFF, SESSION_STATUSES } from '../sessions';
-import { done, instant, listOf } from './answers';
+import { done, instant, listOf } from './responses';
 import { clientQuery, clockTime, date, id, idParams, moment, oneOf, optional, pageQuery, text } from './fields';
 import { route } from './route';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, decimal, done, listOf } from './answers';
+import { day, decimal, done, listOf } from './responses';
 import { aboveZero, amount, clientQuery, date, id, idParams, oneOf } from './fields';
 import { route } from './route';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, decimal, done, instant, listOf } from './answers';
+import { day, decimal, done, instant, listOf } from './responses';
 import { aboveZero, amount, clientQuery, dateUpToToday, id, idParams, MEGABYTE, optional, units } from './fields';
 import { scheme, schemeCode } from './navs';
 import { route } from './route';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { done } from './answers';
+import { done } from './responses';
 import { route } from './route';
 
 export const systemRoutes = {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, done, listOf } from './answers';
+import { day, done, listOf } from './responses';
 import { clientQuery, date, id, idParams, optional, text } from './fields';
 import { route } from './route';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type Role, ROLES, STAFF_ROLES, TEAM_ROLES } from '../roles';
-import { instant, listOf } from './answers';
+import { instant, listOf } from './responses';
 import { email, id, idParams, name, oneOf, optional, pageQuery, REQUIRED, searchText, text } from './fields';
 import { type Problems, reporting } from './problems';
 import { route } from './route';
@@ -32,14 +32,14 @@ export const user = z.object({
 export type User = z.infer<typeof user>;
 
 /** A user with, for a client, their assignment. */
-const account = user.extend({
+const userProfile = user.extend({
   advisorId: z.string().nullable(),
   advisorName: z.string().nullable(),
   executionTeamEmail: z.string().nullable(),
   schedulingTeamEmail: z.string().nullable(),
   interests: z.array(z.string()).nullable(),
 });
-export type Account = z.infer<typeof account>;
+export type UserProfile = z.infer<typeof userProfile>;
 
 const accountFields = z.object({
   role: oneOf(ROLES),
@@ -65,20 +65,20 @@ const REQUIRED_BY_ROLE = {
 
 type RoleField = (typeof REQUIRED_BY_ROLE)[Role][number];
 
-export function accountProblems(fields: { role: Role } & Partial<Record<RoleField, unknown>>): Problems {
+export function userProblems(fields: { role: Role } & Partial<Record<RoleField, unknown>>): Problems {
   const missing = REQUIRED_BY_ROLE[fields.role].filter((field) => !fields[field]);
   return Object.fromEntries(missing.map((field) => [field, REQUIRED]));
 }
 
-export const newAccount = accountFields.superRefine(
-  reporting(accountProblems),
+export const newUser = accountFields.superRefine(
+  reporting(userProblems),
   // Also beside other faults, so that a form shows them all at once.
   { when: ({ value }) => ROLES.includes((value as { role: Role }).role) },
 );
-export type NewAccount = z.infer<typeof newAccount>;
+export type NewUser = z.infer<typeof newUser>;
 
 const accountChange = accountFields.partial().extend({ disabled: z.boolean().optional() });
-export type AccountChange = z.infer<typeof accountChange>;
+export type UserChange = z.infer<typeof accountChange>;
 
 const team = z.object({ role: z.enum(TEAM_ROLES), email: z.string(), members: z.number() });
 export type Team = z.infer<typeof team>;
@@ -92,8 +92,8 @@ export const userRoutes = {
     path: '/users',
     summary: 'Create an account',
     roles: ['admin'],
-    body: newAccount,
-    response: account,
+    body: newUser,
+    response: userProfile,
     status: 201,
   }),
   update: route({
@@ -103,7 +103,7 @@ export const userRoutes = {
     roles: ['admin'],
     params: idParams,
     body: accountChange,
-    response: account,
+    response: userProfile,
   }),
   get: route({
     method: 'GET',
@@ -111,7 +111,7 @@ export const userRoutes = {
     summary: 'One account',
     roles: ['admin'],
     params: idParams,
-    response: account,
+    response: userProfile,
   }),
   staff: route({
     method: 'GET',
@@ -119,7 +119,7 @@ export const userRoutes = {
     summary: 'The staff directory',
     roles: ['admin'],
     query: z.object({ role: oneOf(STAFF_ROLES).optional() }),
-    response: listOf(account),
+    response: listOf(userProfile),
   }),
   mailStatus: route({
     method: 'GET',
@@ -144,7 +144,7 @@ export const userRoutes = {
     summary: "The clients in the caller's scope, by name",
     roles: ['advisor', 'admin'],
     query: pageQuery.extend({ q: searchText }),
-    response: listOf(account),
+    response: listOf(userProfile),
   }),
   client: route({
     method: 'GET',
@@ -152,7 +152,7 @@ export const userRoutes = {
     summary: 'One client',
     roles: ['advisor', 'admin'],
     params: idParams,
-    response: account,
+    response: userProfile,
   }),
   setInterests: route({
     method: 'PATCH',
@@ -161,6 +161,6 @@ export const userRoutes = {
     roles: ['advisor', 'admin'],
     params: idParams,
     body: interestFields,
-    response: account,
+    response: userProfile,
   }),
 };

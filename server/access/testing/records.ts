@@ -8,7 +8,7 @@ import { ok } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { addFund, row } from '../../testing/holdings';
 import { makePdf } from '../../testing/pdf';
-import { ImportDesk, SCHEMES, statementOf } from '../../testing/statements';
+import { StatementImporter, SCHEMES, statementOf } from '../../testing/statements';
 
 export const DAY = '2026-01-05';
 export const SLOT = { date: addDays(today(), 7), time: '10:00', mode: 'video' };
@@ -36,12 +36,12 @@ function makers(firm: Firm, db: Db) {
     transaction: async () => (await ok(advisor.get(`/funds/${await fund()}/transactions`))).items[0].id,
     sip: async () => create('/sips', { ...SIP, holdingId: await fund() }),
     async statement() {
-      await new ImportDesk(advisor, client).commit(statementOf(`${DAY} A:${++folio} Purchase,100,10,1000`));
+      await new StatementImporter(advisor, client).commit(statementOf(`${DAY} A:${++folio} Purchase,100,10,1000`));
       return (await ok(advisor.get(`/statements/imports?clientId=${client.id}`))).items[0].id;
     },
     session: () => create('/sessions', SLOT),
     advice: () => idOf(recommend(firm)),
-    rejectedAdvice: async () =>
+    rejectedRecommendation: async () =>
       idOf(ok(client.post(`/recommendations/${await idOf(recommend(firm))}/reject`, { reason: 'Not now' }))),
     action: () => idOf(newAction(firm, OF_SCHEME)),
     doneAction: async () => idOf(ok(move(execution, await newAction(firm, OF_SCHEME), 'done'))),

@@ -1,11 +1,11 @@
 /** A request that succeeds, for each route that takes an id. The walk then swaps each id in it for a neighbour's. */
 import type { Role } from '@shared/roles';
 import { today } from '@shared/dates';
-import { ADVICE } from '../../testing/recommendations';
+import { RECOMMENDATION } from '../../testing/recommendations';
 import type { Upload } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { row } from '../../testing/holdings';
-import { ImportDesk, statementOf } from '../../testing/statements';
+import { StatementImporter, statementOf } from '../../testing/statements';
 import { ARTICLE, DAY, type Kind, PDF, type Records, REPORT, SIP, SLOT } from './records';
 
 export interface Sample {
@@ -55,15 +55,15 @@ export const SAMPLES: Record<string, Sampler> = {
 
   'DELETE /statements/imports/:id': on('statement'),
   async 'POST /statements/import'(my, _role, { advisor, client }) {
-    const [{ key }] = (await new ImportDesk(advisor, client).preview(STATEMENT)).funds;
+    const [{ key }] = (await new StatementImporter(advisor, client).preview(STATEMENT)).funds;
     const settlements = JSON.stringify({ funds: { [key]: { holdingId: await my('fund') } } });
     return { query: { commit: 'true' }, body: { settlements }, file: { name: 'statement.csv', content: STATEMENT } };
   },
 
   'POST /recommendations': forClient(async (my) => ({
-    ...ADVICE,
+    ...RECOMMENDATION,
     sessionId: await my('session'),
-    reissuedFromId: await my('rejectedAdvice'),
+    reissuedFromId: await my('rejectedRecommendation'),
   })),
   'PATCH /recommendations/:id': on('advice', async (my) => ({
     clientId: await my('client'),

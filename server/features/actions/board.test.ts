@@ -4,7 +4,7 @@ import { ACTION_STATUSES, isOpen } from '@shared/actions';
 import { BOARD_FILTERS } from '@shared/contracts/actions';
 import { addDays, fromIndianTime, today } from '@shared/dates';
 import { fromPaise, sum, toPaise } from '@shared/decimal';
-import { ADVICE, move, newAction } from '../../testing/recommendations';
+import { RECOMMENDATION, move, newAction } from '../../testing/recommendations';
 import { ok, type Reply } from '../../testing/api-client';
 import type { Firm, Person } from '../../testing/firm';
 import { startTestServer } from '../../testing/test-server';
@@ -26,7 +26,7 @@ const titlesOf = async (reader: Person, query: string) => (await listAll(reader,
 /** The API cannot approve in the past. */
 const approvedAgo = ({ client, advisor }: Firm, days: number, time: string) =>
   server.db.insert(recommendations).values({
-    ...ADVICE,
+    ...RECOMMENDATION,
     title: `${days} days`,
     clientId: client.id,
     advisorId: advisor.id,
@@ -88,7 +88,7 @@ test(
         const { advisorId } = await ok(admin.get(`/users/${client.id}`));
         const advisor = staff.find(({ id }) => id === advisorId)!;
         const amountInr = b % 5 ? fromPaise(BigInt(b)) : null;
-        const { body } = await advisor.post('/recommendations', { ...ADVICE, clientId: client.id, amountInr });
+        const { body } = await advisor.post('/recommendations', { ...RECOMMENDATION, clientId: client.id, amountInr });
         return client.post(`/recommendations/${body.id}/approve`);
       },
       async (a, b, c) => move(pick(staff, b), await anAction(a), pick(ACTION_STATUSES, c), { note: 'For a reason' }),

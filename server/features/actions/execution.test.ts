@@ -5,7 +5,7 @@ import { ok } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { addFund, row } from '../../testing/holdings';
 import { uploadNavs } from '../../testing/nav-files';
-import { ImportDesk, TEMPLATE_HEADER } from '../../testing/statements';
+import { StatementImporter, TEMPLATE_HEADER } from '../../testing/statements';
 import { startTestServer } from '../../testing/test-server';
 
 const server = await startTestServer();
@@ -99,7 +99,7 @@ test.each([
   for (const isStatementFirst of [false, true]) {
     const firm = await server.newFirm();
     await addFund(firm, held('11'));
-    const desk = new ImportDesk(firm.advisor, firm.client);
+    const desk = new StatementImporter(firm.advisor, firm.client);
     const action = await newAction(firm, { schemeCode });
     if (isStatementFirst) await desk.commit(statementOf(...rows));
     await ok(finish(firm.execution, action, order));
@@ -111,6 +111,6 @@ test.each([
 test("a SIP instalment of the same amount is not the action's purchase", async () => {
   const firm = await server.newFirm();
   await ok(finish(firm.execution, await newAction(firm, { schemeCode })));
-  await new ImportDesk(firm.advisor, firm.client).commit(statementOf('SIP,99.995,50,4999.75'));
+  await new StatementImporter(firm.advisor, firm.client).commit(statementOf('SIP,99.995,50,4999.75'));
   expect(await fundsOf(firm)).toMatchObject([{ units: '199.995' }]);
 });

@@ -1,7 +1,7 @@
 import { and, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { isOpen, OPEN_STATUSES, overdueBefore } from '@shared/actions';
 import type { Action, Assignee, BoardFilter, BoardQuery } from '@shared/contracts/actions';
-import type { List } from '@shared/contracts/answers';
+import type { List } from '@shared/contracts/responses';
 import { fromIndianTime, today } from '@shared/dates';
 import { ofClientOrScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';

@@ -1,6 +1,7 @@
-import { ACTION_LABELS, findMove, isOpen } from '@shared/actions';
+import { ACTION_LABELS, ACTION_MOVES, isOpen } from '@shared/actions';
 import type { Action, Execution, MoveRequest } from '@shared/contracts/actions';
 import { reason } from '@shared/contracts/recommendations';
+import { openMoves } from '@shared/moves';
 import type { Caller } from '../../http/caller';
 import { conflict, found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
@@ -33,7 +34,7 @@ async function ownerAfterMove(db: Db, caller: Caller, { clientId, owner }: Actio
 export async function moveAction(db: Db, caller: Caller, id: string, request: MoveRequest): Promise<void> {
   const { actionStatus: to, note, transaction } = request;
   const action = await lockAction(db, caller, id, request.version);
-  const move = findMove(action.actionStatus, to);
+  const move = openMoves(ACTION_MOVES, { status: action.actionStatus }, caller.role).find((it) => it.to === to);
   if (!move) throw conflict(`This action is ${stateOf(action)}, so it cannot move to "${ACTION_LABELS[to]}".`);
   const noteFault = move.needsNote && reason.safeParse(note ?? '').error?.issues[0];
   if (noteFault) throw invalid({ note: noteFault.message });

@@ -1,5 +1,5 @@
 import { and, arrayOverlaps, desc, eq, getTableColumns, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
-import type { List } from '@shared/contracts/answers';
+import type { List } from '@shared/contracts/responses';
 import type { Article } from '@shared/contracts/articles';
 import { resolveClient } from '../../access/scope';
 import type { Caller } from '../../http/caller';

@@ -1,4 +1,4 @@
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { articleRoutes } from '@shared/contracts/articles';
 import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';

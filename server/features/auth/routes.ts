@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { authRoutes } from '@shared/contracts/auth';
 import { type Endpoint, endpoint, stagedEndpoint } from '../../http/endpoint';
 import { type HttpError, unauthorized } from '../../http/errors';

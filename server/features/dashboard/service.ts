@@ -1,4 +1,5 @@
 import type { Dashboard } from '@shared/contracts/dashboard';
+import { HOLDING_TYPE_INFO, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
 import type { Holding } from '@shared/contracts/holdings';
 import { fromPaise, type Paise, sum, toPaise } from '@shared/decimal';
 import type { Db } from '../../platform/db';
@@ -7,8 +8,6 @@ import { valueAssets } from '../holdings/assets';
 import { listHoldings } from '../holdings/queries';
 import { loadPortfolioSummary } from '../portfolio/service';
 import { countRecommendations, findLatestReport, findNextSession, countOpenTodos } from './queries';
-
-const OTHER_ASSET_TYPES = ['insurance', 'forex', 'real_estate'] as const;
 
 export async function loadDashboard(db: Db, clientId: string): Promise<Dashboard> {
   const [holdings, funds, recommendationCounts, openTodos, session, report] = await Promise.all([
@@ -20,22 +19,23 @@ export async function loadDashboard(db: Db, clientId: string): Promise<Dashboard
     findLatestReport(db, clientId),
   ]);
 
-  const ofType = (type: Holding['type']): Holding[] => holdings.filter((holding) => holding.type === type);
-  const totalOf = (type: Holding['type']): Paise =>
-    sum(ofType(type).map(({ currentValueInr }) => toPaise(currentValueInr ?? '0')));
-  const byType = [
-    { type: 'mutual_fund' as const, value: toPaise(funds.currentValueInr) },
-    ...OTHER_ASSET_TYPES.map((type) => ({ type, value: totalOf(type) })),
-  ];
-  const assets = sum(byType.map(({ value }) => value));
-  const liabilities = totalOf('liability');
+  const ofType = (type: HoldingType): Holding[] => holdings.filter((holding) => holding.type === type);
+  const totalOf = (type: HoldingType): Paise =>
+    type === 'mutual_fund'
+      ? toPaise(funds.currentValueInr)
+      : sum(ofType(type).map(({ currentValueInr }) => toPaise(currentValueInr ?? '0')));
+  const totals = HOLDING_TYPES.map((type) => ({ type, value: totalOf(type) }));
+  const countingAs = (countsAs: 'asset' | 'liability'): typeof totals =>
+    totals.filter(({ type }) => HOLDING_TYPE_INFO[type].countsAs === countsAs);
+  const assets = sum(countingAs('asset').map(({ value }) => value));
+  const liabilities = sum(countingAs('liability').map(({ value }) => value));
 
   return {
     hasHoldings: holdings.length > 0,
     netWorthInr: fromPaise(assets - liabilities),
     assetsInr: fromPaise(assets),
     liabilitiesInr: fromPaise(liabilities),
-    assetsByType: withShares(byType),
+    assetsByType: withShares(countingAs('asset')),
     netWorthIncomplete: ofType('forex').some(({ currentValueInr }) => currentValueInr === null),
     ratesAsOf: holdings.flatMap(({ fetchedAt }) => fetchedAt ?? []).sort()[0] ?? null,
 

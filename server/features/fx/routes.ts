@@ -1,4 +1,4 @@
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { fxRoutes } from '@shared/contracts/fx';
 import { BASE_CURRENCY } from '@shared/fx';
 import { endpoint } from '../../http/endpoint';

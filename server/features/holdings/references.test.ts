@@ -4,7 +4,7 @@ import { today } from '@shared/dates';
 import { move, newAction } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import { addFund, row } from '../../testing/holdings';
-import { ImportDesk, listSchemes, SCHEMES, statementOf } from '../../testing/statements';
+import { StatementImporter, listSchemes, SCHEMES, statementOf } from '../../testing/statements';
 import { startTestServer } from '../../testing/test-server';
 
 const server = await startTestServer();
@@ -24,7 +24,7 @@ test('an action stays done when the holding that it bought into is deleted', asy
 });
 
 test('an imported holding that was deleted comes back with the same file, and the imports still undo', async () => {
-  const desk = await ImportDesk.forNewClient(firm);
+  const desk = await StatementImporter.forNewClient(firm);
   const file = statementOf('2025-01-06 A Purchase,100,50,5000', '2025-01-06 C Purchase,5,10,50');
   const first = await desk.commit(file);
   const imported = await desk.ledger();
@@ -37,7 +37,7 @@ test('an imported holding that was deleted comes back with the same file, and th
 });
 
 test('an instalment recorded with one tap is not doubled by the statement, which shows its stamp duty', async () => {
-  const desk = await ImportDesk.forNewClient(firm);
+  const desk = await StatementImporter.forNewClient(firm);
   const content = 'date,nav\n2025-01-06,50';
   await ok(advisor.upload(`/navs/import?schemeCode=${SCHEMES.B.code}`, { name: 'navs.csv', content }));
   const holdingId = await addFund(desk, { schemeCode: SCHEMES.B.code, meta: { folio: '11/1' } });

@@ -1,8 +1,13 @@
 /** Records, corrects and deletes an event as a whole, so that its two rows never part. */
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
-import { type EntryFields, entryProblems, figureNeeds, hasOtherFund } from '@shared/contracts/entries';
-import type { Entry } from '@shared/contracts/ledger';
+import {
+  type LedgerEventFields,
+  ledgerEventProblems,
+  listFieldNeeds,
+  hasOtherFund,
+} from '@shared/contracts/ledger-events';
+import type { LedgerEvent } from '@shared/contracts/ledger';
 import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { found, refuseProblems } from '../../http/errors';
@@ -30,16 +35,16 @@ async function lockLegs(db: Db, caller: Caller, id: string): Promise<Legs<Row>> 
   return findLegs(db, caller, id);
 }
 
-export const getLedgerEvent = async (db: Db, caller: Caller, id: string): Promise<Entry> =>
+export const getLedgerEvent = async (db: Db, caller: Caller, id: string): Promise<LedgerEvent> =>
   toLedgerEvent(await findLegs(db, caller, id));
 
 async function storeLedgerEvent(
   db: Db,
   { clientId, holdingId }: { clientId: string; holdingId: string },
-  ledgerEvent: Confirmable<EntryFields>,
+  ledgerEvent: Confirmable<LedgerEventFields>,
   [main, other]: Partial<Legs<Row>> = [],
 ): Promise<string> {
-  const problems = entryProblems(ledgerEvent);
+  const problems = ledgerEventProblems(ledgerEvent);
   if (ledgerEvent.otherHoldingId === holdingId) problems.otherHoldingId = 'Choose a different fund.';
   refuseProblems(problems);
 
@@ -73,8 +78,8 @@ export async function addLedgerEvent(
   db: Db,
   caller: Caller,
   fund: { id: string; clientId: string },
-  ledgerEvent: Confirmable<EntryFields>,
-): Promise<Entry> {
+  ledgerEvent: Confirmable<LedgerEventFields>,
+): Promise<LedgerEvent> {
   return getLedgerEvent(
     db,
     caller,
@@ -86,13 +91,13 @@ export async function updateLedgerEvent(
   db: Db,
   caller: Caller,
   id: string,
-  changes: Confirmable<Partial<EntryFields>>,
-): Promise<Entry> {
+  changes: Confirmable<Partial<LedgerEventFields>>,
+): Promise<LedgerEvent> {
   const legs = await lockLegs(db, caller, id);
   const stored = toLedgerEvent(legs);
   const otherDate = stored.otherDate === stored.date ? null : stored.otherDate;
   // A linked transfer's amount is a market value, which must not become its cost when the link goes.
-  const amountInr = figureNeeds(stored).amountInr ? stored.amountInr : null;
+  const amountInr = listFieldNeeds(stored).amountInr ? stored.amountInr : null;
   return getLedgerEvent(
     db,
     caller,

@@ -1,26 +1,32 @@
 /** Converts between an event, as staff type it, and the one or two rows that store it. */
-import { type EntryFields, type Figure, figureNeeds, hasOtherFund, OTHER_SIDE } from '@shared/contracts/entries';
-import type { Entry } from '@shared/contracts/ledger';
+import {
+  type LedgerEventFields,
+  type NumberField,
+  listFieldNeeds,
+  hasOtherFund,
+  OTHER_LEG,
+} from '@shared/contracts/ledger-events';
+import type { LedgerEvent } from '@shared/contracts/ledger';
 import { amountOf, fromPaise, tidyPrice, tidyUnits, toPrice, toUnits } from '@shared/decimal';
-import { eventOf, EVENTS } from '@shared/ledger';
+import { eventKindOf, EVENTS } from '@shared/ledger';
 import type { StoredTransaction } from './queries';
 import type { NewTransaction } from './tables';
 
 /** The row that the event is named after, then its other leg. */
 export type Legs<Row> = [main: Row, other?: Row];
 
-export function toLegs(holdingId: string, ledgerEvent: EntryFields): Legs<NewTransaction> {
-  const needs = figureNeeds(ledgerEvent);
-  const figure = (name: Figure): string => (needs[name] && ledgerEvent[name]) || '0';
+export function toLegs(holdingId: string, ledgerEvent: LedgerEventFields): Legs<NewTransaction> {
+  const needs = listFieldNeeds(ledgerEvent);
+  const valueOf = (name: NumberField): string => (needs[name] && ledgerEvent[name]) || '0';
   // Where the cost travels with the units, the amount only notes their value on the day.
   const figures = (
-    units: Figure,
-    nav: Figure,
-    amount: Figure,
+    units: NumberField,
+    nav: NumberField,
+    amount: NumberField,
   ): Pick<NewTransaction, 'units' | 'nav' | 'amountInr'> => ({
-    units: figure(units),
-    nav: figure(nav),
-    amountInr: needs[amount] ? figure(amount) : fromPaise(amountOf(toUnits(figure(units)), toPrice(figure(nav)))),
+    units: valueOf(units),
+    nav: valueOf(nav),
+    amountInr: needs[amount] ? valueOf(amount) : fromPaise(amountOf(toUnits(valueOf(units)), toPrice(valueOf(nav)))),
   });
 
   const { event, date, reversedOn = null } = ledgerEvent;
@@ -33,19 +39,21 @@ export function toLegs(holdingId: string, ledgerEvent: EntryFields): Legs<NewTra
     main,
     {
       ...other,
-      ...EVENTS[OTHER_SIDE[event]!].row,
+      ...EVENTS[OTHER_LEG[event]!].row,
       holdingId: ledgerEvent.otherHoldingId!,
       date: ledgerEvent.otherDate ?? date,
     },
   ];
 }
 
-export function toLedgerEvent([main, other]: Legs<Omit<StoredTransaction, 'seq' | 'linkId' | 'importId'>>): Entry {
+export function toLedgerEvent([main, other]: Legs<
+  Omit<StoredTransaction, 'seq' | 'linkId' | 'importId'>
+>): LedgerEvent {
   const inSameFund = other?.holdingId === main.holdingId;
   const shown = main.origin === 'reinvest' ? undefined : other;
   return {
     ...main,
-    event: inSameFund && main.origin === 'transfer' ? 'face_value' : eventOf(main),
+    event: inSameFund && main.origin === 'transfer' ? 'face_value' : eventKindOf(main),
     units: tidyUnits(main.units),
     nav: tidyPrice(main.nav),
     otherHoldingId: other && !inSameFund ? other.holdingId : null,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { ledgerRoutes } from '@shared/contracts/ledger';
 import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
@@ -28,11 +28,11 @@ export const ledgerEndpoints = [
     return wholeList(add);
   }),
 
-  endpoint(ledgerRoutes.addEntry, async ({ db, caller, params, body }) =>
+  endpoint(ledgerRoutes.addEvent, async ({ db, caller, params, body }) =>
     addLedgerEvent(db, caller, await findFund(db, caller, params.id), body),
   ),
 
-  endpoint(ledgerRoutes.entry, ({ db, caller, params }) => getLedgerEvent(db, caller, params.id)),
+  endpoint(ledgerRoutes.ledgerEvent, ({ db, caller, params }) => getLedgerEvent(db, caller, params.id)),
 
   endpoint(ledgerRoutes.update, ({ db, caller, params, body }) => updateLedgerEvent(db, caller, params.id, body)),
 

@@ -1,5 +1,5 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import type { List } from '@shared/contracts/answers';
+import type { List } from '@shared/contracts/responses';
 import { date } from '@shared/contracts/fields';
 import type { NavPoint } from '@shared/contracts/nav-points';
 import type { IsoDate } from '@shared/dates';

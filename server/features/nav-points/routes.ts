@@ -1,4 +1,4 @@
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { navPointRoutes } from '@shared/contracts/nav-points';
 import { endpoint } from '../../http/endpoint';
 import { findFund } from '../ledger/holding-queries';

@@ -1,5 +1,5 @@
 import type { RecommendationSummary } from '@shared/contracts/recommendations';
-import type { Account } from '@shared/contracts/users';
+import type { UserProfile } from '@shared/contracts/users';
 import type { Instant } from '@shared/dates';
 import { formatDateTime, formatDayOf, formatRupees } from '@shared/format';
 import type { NewMail } from '../../platform/mail/outbox';
@@ -11,7 +11,7 @@ const quoted = (text: string): string => text.replace(/^/gm, '> ');
 /** All that it takes to act, addressed to the client's execution team as it is now. */
 export function approvalMail(
   recommendation: RecommendationSummary & { decidedAt: Instant },
-  client: Account,
+  client: UserProfile,
   appUrl: string,
 ): NewMail {
   if (!client.executionTeamEmail) throw new Error('Only a client has an execution team');

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { List } from '@shared/contracts/answers';
+import type { List } from '@shared/contracts/responses';
 import type { Recommendation, recommendationRoutes, RecommendationSummary } from '@shared/contracts/recommendations';
 import type { ParsedRequestOf } from '@shared/contracts/route';
 import { tidyPrice, tidyUnits } from '@shared/decimal';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { ADVICE, move, newAction, recommend } from '../../testing/recommendations';
+import { RECOMMENDATION, move, newAction, recommend } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import { uploadNavs } from '../../testing/nav-files';
 import { startTestServer } from '../../testing/test-server';
@@ -33,7 +33,7 @@ test('a reason of 5 to 500 characters is needed to reject, and the advisor sees 
 test('a client approves only the words that they saw', async () => {
   const seen = await recommend(firm);
   const edited = await ok(advisor.patch(`/recommendations/${seen.id}`, { amountInr: '9,00,000', version: 1 }));
-  expect(edited).toMatchObject({ ...ADVICE, amountInr: '900000.00', version: 2 });
+  expect(edited).toMatchObject({ ...RECOMMENDATION, amountInr: '900000.00', version: 2 });
 
   expect((await advisor.patch(`/recommendations/${seen.id}`, { title: 'Late', version: 1 })).status).toBe(409);
   expect((await client.post(`/recommendations/${seen.id}/approve`, { version: 1 })).status).toBe(409);
@@ -50,7 +50,7 @@ test('a decision is final, and is reissued once as a new recommendation that lin
   expect((await advisor.patch(`/recommendations/${id}`, { title: 'Reworded' })).status).toBe(409);
   expect((await advisor.delete(`/recommendations/${id}`)).status).toBe(409);
 
-  const reissue = { ...ADVICE, clientId: client.id, reissuedFromId: id };
+  const reissue = { ...RECOMMENDATION, clientId: client.id, reissuedFromId: id };
   const again = await ok(advisor.post('/recommendations', reissue));
   expect(again).toMatchObject({ status: 'pending', reissuedFromId: id });
   expect((await ok(client.get(`/recommendations/${id}`))).reissuedAsId).toBe(again.id);
@@ -86,7 +86,9 @@ test('nobody outside the scope reaches advice, and the desk sees none until it i
   );
   const theirs = await newAction(neighbour);
   for (const link of [{ clientId: neighbour.client.id }, { sessionId: session.id }, { reissuedFromId: theirs.id }]) {
-    expect((await advisor.post('/recommendations', { ...ADVICE, clientId: client.id, ...link })).status).toBe(404);
+    expect((await advisor.post('/recommendations', { ...RECOMMENDATION, clientId: client.id, ...link })).status).toBe(
+      404,
+    );
   }
   expect((await advisor.patch(`/recommendations/${id}`, { sessionId: session.id })).status).toBe(404);
 });

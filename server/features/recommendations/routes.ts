@@ -1,4 +1,4 @@
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { recommendationRoutes as routes } from '@shared/contracts/recommendations';
 import { today } from '@shared/dates';
 import { endpoint } from '../../http/endpoint';

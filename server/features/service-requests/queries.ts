@@ -1,5 +1,5 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import type { List } from '@shared/contracts/answers';
+import type { List } from '@shared/contracts/responses';
 import type { ServiceRequest, ServiceRequestQuery } from '@shared/contracts/service-requests';
 import type { RequestStatus } from '@shared/service-requests';
 import { inScope, ofClientOrScope } from '../../access/scope';

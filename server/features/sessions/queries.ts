@@ -1,5 +1,5 @@
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { List } from '@shared/contracts/answers';
+import type { List } from '@shared/contracts/responses';
 import type { Session, SessionQuery } from '@shared/contracts/sessions';
 import { isOpenSession } from '@shared/sessions';
 import { inScope, ofClientOrScope } from '../../access/scope';

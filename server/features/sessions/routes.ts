@@ -1,4 +1,4 @@
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { sessionRoutes } from '@shared/contracts/sessions';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';

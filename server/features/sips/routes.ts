@@ -1,4 +1,4 @@
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { sipRoutes } from '@shared/contracts/sips';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';

@@ -1,15 +1,15 @@
 import { beforeEach, expect, test } from 'vitest';
 import { ok } from '../../testing/api-client';
 import { uploadNavs } from '../../testing/nav-files';
-import { ImportDesk, listSchemes, SCHEMES, statementOf } from '../../testing/statements';
+import { StatementImporter, listSchemes, SCHEMES, statementOf } from '../../testing/statements';
 import { startTestServer } from '../../testing/test-server';
 
 const firm = await (await startTestServer()).newFirm();
 await listSchemes(firm.admin);
 
-let desk: ImportDesk;
+let desk: StatementImporter;
 beforeEach(async () => {
-  desk = await ImportDesk.forNewClient(firm);
+  desk = await StatementImporter.forNewClient(firm);
 });
 
 test("stamp duty is added to that day's purchase in that fund", async () => {

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { addDays } from '@shared/dates';
 import { ok } from '../../testing/api-client';
 import { addFund, row } from '../../testing/holdings';
-import { ImportDesk, listSchemes, statementOf } from '../../testing/statements';
+import { StatementImporter, listSchemes, statementOf } from '../../testing/statements';
 import { startTestServer } from '../../testing/test-server';
 
 const server = await startTestServer();
@@ -16,7 +16,7 @@ const importsOf = async ({ advisor, client }) =>
   (await ok(advisor.get(`/statements/imports?clientId=${client.id}`))).items;
 
 test('a preview stores nothing, and a commit is listed and undone as a whole', async () => {
-  const desk = await ImportDesk.forNewClient(firm);
+  const desk = await StatementImporter.forNewClient(firm);
   await desk.preview(FILE);
   expect([await desk.ledger(), await importsOf(desk)]).toEqual([[], []]);
 
@@ -28,7 +28,7 @@ test('a preview stores nothing, and a commit is listed and undone as a whole', a
 });
 
 test('undoing keeps what staff added since, and is refused where a later sale needs the units', async () => {
-  const desk = await ImportDesk.forNewClient(firm);
+  const desk = await StatementImporter.forNewClient(firm);
   const { importId } = await desk.commit(FILE);
   const [{ id }] = (await ok(desk.client.get('/holdings'))).items;
   const add = (entry) => ok(firm.advisor.post(`/holdings/${id}/transactions`, { transactions: [entry] }));
@@ -43,9 +43,9 @@ test('undoing keeps what staff added since, and is refused where a later sale ne
 });
 
 test("only the client's own advisor imports, lists and undoes", async () => {
-  const [desk, neighbour] = [await ImportDesk.forNewClient(firm), await server.newFirm()];
+  const [desk, neighbour] = [await StatementImporter.forNewClient(firm), await server.newFirm()];
   const { importId, funds } = await desk.commit(FILE);
-  const outsider = new ImportDesk(neighbour.advisor, desk.client);
+  const outsider = new StatementImporter(neighbour.advisor, desk.client);
   expect((await outsider.send(FILE, false)).status).toBe(404);
   expect((await outsider.undo(importId)).status).toBe(404);
   expect((await neighbour.advisor.get(`/statements/imports?clientId=${desk.client.id}`)).status).toBe(404);
@@ -53,11 +53,11 @@ test("only the client's own advisor imports, lists and undoes", async () => {
     (await desk.send(FILE, true, { funds: { [funds[0].key]: { holdingId: await addFund(neighbour) } } })).status,
   ).toBe(404);
   for (const other of [firm.admin, desk.client])
-    expect((await new ImportDesk(other, desk.client).send(FILE, false)).status).toBe(403);
+    expect((await new StatementImporter(other, desk.client).send(FILE, false)).status).toBe(403);
 });
 
 test('no PAN is kept, from the rows or from the name of the file', async () => {
-  const desk = await ImportDesk.forNewClient(firm);
+  const desk = await StatementImporter.forNewClient(firm);
   const file = statementOf('2025-01-06 A SIP,1,10,10,ABCDE1234F').replace('Amount', 'Amount,PAN');
   await ok(desk.send(file, true, undefined, 'CAS_ABCDE1234F_2025.csv'));
 
@@ -88,7 +88,7 @@ test('any history gives the same ledger whether it comes whole or in overlapping
           : [event === 'twice' ? [...sip, ...sip] : sip];
       });
       const cut = 1 + (cutAt % (days.length - 1));
-      const [whole, parts] = [await ImportDesk.forNewClient(firm), await ImportDesk.forNewClient(firm)];
+      const [whole, parts] = [await StatementImporter.forNewClient(firm), await StatementImporter.forNewClient(firm)];
       await whole.commit(statementOf(...days.flat()));
       const first = await parts.commit(statementOf(...days.slice(0, cut).flat()));
       const second = await parts.commit(statementOf(...days.slice(overlap % (cut + 1)).flat()));

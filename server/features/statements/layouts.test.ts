@@ -1,15 +1,15 @@
 import { beforeEach, expect, test } from 'vitest';
 import { ok } from '../../testing/api-client';
-import { ImportDesk, listSchemes, SCHEMES, statementOf, TEMPLATE_HEADER } from '../../testing/statements';
+import { StatementImporter, listSchemes, SCHEMES, statementOf, TEMPLATE_HEADER } from '../../testing/statements';
 import { startTestServer } from '../../testing/test-server';
 import { workbookOf } from '../../testing/workbook';
 
 const firm = await (await startTestServer()).newFirm();
 await listSchemes(firm.admin);
 
-let desk: ImportDesk;
+let desk: StatementImporter;
 beforeEach(async () => {
-  desk = await ImportDesk.forNewClient(firm);
+  desk = await StatementImporter.forNewClient(firm);
 });
 
 const { code, name, isin } = SCHEMES.A;

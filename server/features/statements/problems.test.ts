@@ -3,15 +3,15 @@ import { addDays, today } from '@shared/dates';
 import { ok } from '../../testing/api-client';
 import { addFund } from '../../testing/holdings';
 import { uploadNavs } from '../../testing/nav-files';
-import { ImportDesk, listSchemes, SCHEMES, statementOf } from '../../testing/statements';
+import { StatementImporter, listSchemes, SCHEMES, statementOf } from '../../testing/statements';
 import { startTestServer } from '../../testing/test-server';
 
 const firm = await (await startTestServer()).newFirm();
 await listSchemes(firm.admin);
 
-let desk: ImportDesk;
+let desk: StatementImporter;
 beforeEach(async () => {
-  desk = await ImportDesk.forNewClient(firm);
+  desk = await StatementImporter.forNewClient(firm);
 });
 
 const PURCHASE = '2025-01-06 A Purchase,100,50,5000';
@@ -87,7 +87,7 @@ test('a name alone never decides, and the choice is remembered until it is undon
   expect(funds[0].suggestions.map(({ schemeCode }) => schemeCode)).toEqual([SCHEMES.B.code, SCHEMES.A.code]);
 
   const { importId } = await desk.commit(file, { funds: { [funds[0].key]: { schemeCode: SCHEMES.B.code } } });
-  const other = await ImportDesk.forNewClient(firm);
+  const other = await StatementImporter.forNewClient(firm);
   expect(await other.preview(file)).toMatchObject({ problems: [], funds: [{ matchedBy: 'remembered' }] });
   await ok(desk.undo(importId));
   expect((await other.preview(file)).problems).toHaveLength(1);
@@ -99,7 +99,7 @@ test('a fund that AMFI does not list is kept without a scheme, for that client o
   await desk.commit(file, { funds: { [key]: { schemeCode: null } } });
   expect(await desk.preview(file)).toMatchObject({ duplicates: 1, problems: [] });
 
-  const other = await ImportDesk.forNewClient(firm);
+  const other = await StatementImporter.forNewClient(firm);
   await addFund(other, { name: 'Old Closed Fund' });
   expect((await other.preview(file)).problems).toMatchObject([{ settleWith: 'scheme' }]);
 });

@@ -1,4 +1,4 @@
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { systemRoutes } from '@shared/contracts/system';
 import { type Endpoint, endpoint, ReadyJson } from '../../http/endpoint';
 import { describeApi } from '../../http/openapi';

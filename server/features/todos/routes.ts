@@ -1,4 +1,4 @@
-import { DONE } from '@shared/contracts/answers';
+import { DONE } from '@shared/contracts/responses';
 import { todoRoutes } from '@shared/contracts/todos';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';

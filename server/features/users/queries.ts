@@ -1,8 +1,8 @@
 import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { List } from '@shared/contracts/answers';
+import type { List } from '@shared/contracts/responses';
 import { id, text } from '@shared/contracts/fields';
-import type { Account } from '@shared/contracts/users';
+import type { UserProfile } from '@shared/contracts/users';
 import type { Role } from '@shared/roles';
 import { profileInScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
@@ -29,19 +29,23 @@ function selectUserProfiles(db: Db, where: SQL | undefined) {
 
 const clientInScope = (caller: Caller): SQL | undefined => and(eq(users.role, 'client'), profileInScope(caller));
 
-export async function getUserProfile(db: Db, id: string): Promise<Account> {
+export async function getUserProfile(db: Db, id: string): Promise<UserProfile> {
   return found(await selectUserProfiles(db, eq(users.id, id)));
 }
 
-export async function getClient(db: Db, caller: Caller, id: string): Promise<Account> {
+export async function getClient(db: Db, caller: Caller, id: string): Promise<UserProfile> {
   return found(await selectUserProfiles(db, and(eq(users.id, id), clientInScope(caller))));
 }
 
-export function listStaff(db: Db, role: Role | undefined): Promise<Account[]> {
+export function listStaff(db: Db, role: Role | undefined): Promise<UserProfile[]> {
   return selectUserProfiles(db, role ? eq(users.role, role) : ne(users.role, 'client')).orderBy(sortName);
 }
 
-export async function listClients(db: Db, caller: Caller, query: PageRequest & { q?: string }): Promise<List<Account>> {
+export async function listClients(
+  db: Db,
+  caller: Caller,
+  query: PageRequest & { q?: string },
+): Promise<List<UserProfile>> {
   const page = paging<{ sortName: string; id: string }>(query, 'asc', [
     [sortName, text(1, 400), (row) => row.sortName],
     [users.id, id, (row) => row.id],

@@ -1,5 +1,5 @@
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import type { Account } from '@shared/contracts/users';
+import type { UserProfile } from '@shared/contracts/users';
 import { formatCount } from '@shared/format';
 import type { Role } from '@shared/roles';
 import { conflict, invalid } from '../../http/errors';
@@ -19,7 +19,7 @@ export async function requireFreeEmail(db: Db, email: string): Promise<void> {
 }
 
 /** Refuses to take someone out of their role, by a change of role or by disabling, while the firm depends on them. */
-export async function requireReplaceable(db: Db, { id, name, role }: Account): Promise<void> {
+export async function requireReplaceable(db: Db, { id, name, role }: UserProfile): Promise<void> {
   if (role === 'admin' && (await db.$count(users, and(activeAs('admin'), ne(users.id, id)))) === 0)
     throw conflict('This is the last admin. Make someone else an admin first.');
   const clients = await db.$count(clientProfiles, eq(clientProfiles.advisorId, id));

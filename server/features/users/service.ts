@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { type Account, type AccountChange, accountProblems, type NewAccount } from '@shared/contracts/users';
+import { type UserProfile, type UserChange, userProblems, type NewUser } from '@shared/contracts/users';
 import { isTeamRole } from '@shared/roles';
 import { invalid, refuseProblems } from '../../http/errors';
 import type { Config } from '../../platform/config';
@@ -11,7 +11,7 @@ import { getUserProfile } from './queries';
 import { requireAdvisor, requireFreeEmail, requireReplaceable } from './rules';
 import { clientProfiles, users } from './tables';
 
-type Settings = Omit<NewAccount, 'interests'> & { interests?: string[] | null };
+type Settings = Omit<NewUser, 'interests'> & { interests?: string[] | null };
 
 /** Changes to accounts take turns, since each rule reads other accounts. */
 const lockUsers = (db: Db): Promise<void> => lock(db, 'accounts');
@@ -31,7 +31,7 @@ async function saveProfile(db: Db, userId: string, settings: Settings): Promise<
     .onConflictDoUpdate({ target: clientProfiles.userId, set: profile });
 }
 
-export async function createUser(db: Db, fields: NewAccount, passwordHash: string | null): Promise<Account> {
+export async function createUser(db: Db, fields: NewUser, passwordHash: string | null): Promise<UserProfile> {
   await lockUsers(db);
   await requireFreeEmail(db, fields.email);
   const created = db.insert(users).values({ ...userValues(fields), passwordHash });
@@ -43,9 +43,9 @@ export async function createUser(db: Db, fields: NewAccount, passwordHash: strin
 export async function changeUser(
   db: Db,
   id: string,
-  change: AccountChange,
+  change: UserChange,
   passwordHash?: string,
-): Promise<{ before: Account; after: Account }> {
+): Promise<{ before: UserProfile; after: UserProfile }> {
   await lockUsers(db);
   const before = await getUserProfile(db, id);
   const next = { ...before, ...change };
@@ -53,7 +53,7 @@ export async function changeUser(
 
   if ((next.role === 'client') !== (before.role === 'client'))
     throw invalid({ role: 'A client cannot become staff, nor staff a client. Create a separate account.' });
-  refuseProblems(accountProblems(next));
+  refuseProblems(userProblems(next));
   if (newEmail) await requireFreeEmail(db, next.email);
   if (!before.disabled && (next.disabled || next.role !== before.role)) await requireReplaceable(db, before);
 

@@ -1,24 +1,9 @@
-import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Config } from '../config';
 import { openEmbedded } from './embedded';
 import { openPostgres } from './postgres';
+import type { Database } from './types';
 
-interface Rows<Row> {
-  rows: Row[];
-}
-
-/** What both drivers give for raw SQL. */
-interface RawResult extends PgQueryResultHKT {
-  type: Rows<this['row']>;
-}
-
-/** The database or a transaction on it. Inside a transaction use only that one: the embedded database has one connection. */
-export type Db = PgDatabase<RawResult>;
-
-export interface Database {
-  db: Db;
-  close(): Promise<void>;
-}
+export type { Database, Db } from './types';
 
 /** Opens the configured database as it stands, without migrating it. */
 export function openDatabase(config: Config): Promise<Database> {

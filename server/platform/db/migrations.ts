@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import { OperatorError } from '../operator-error';
 import { MIGRATIONS_DIR } from '../paths';
-import type { Db } from '.';
+import type { Db } from './types';
 import { lock } from './sql';
 
 const APPLIED = sql`drizzle.__drizzle_migrations`;

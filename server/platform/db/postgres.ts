@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { OperatorError } from '../operator-error';
-import type { Database } from '.';
+import type { Database } from './types';
 
 /** How our connections show in `pg_stat_activity`. */
 export const APPLICATION_NAME = 'pfd';

@@ -1,7 +1,7 @@
 import { ilike, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { setImmediate } from 'node:timers/promises';
-import type { Db } from '.';
+import type { Db } from './types';
 
 const ROWS_PER_STATEMENT = 2000;
 

@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import type { List } from '@shared/contracts/answers';
+import type { List } from '@shared/contracts/responses';
 import type { Role } from '@shared/roles';
 import type { AxiosRequestConfig } from 'axios';
 import { REHYDRATE } from 'redux-persist';

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useColors } from '../../theme';
 import { Row, Text } from '../ui';
-import type { Mark, MarkKind } from './data';
-import type { PlacedMark } from './geometry/marks';
+import type { Mark, MarkKind, PlacedMark } from './geometry/marks';
 
 const NAMES: Record<MarkKind, string> = { buy: 'Buy', sell: 'Sell', sip: 'SIP instalment' };
 

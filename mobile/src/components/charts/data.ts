@@ -1,10 +1,7 @@
-import type { ChartMark } from '@shared/contracts/portfolio';
 import type { ColorName } from '../../theme';
+import type { Mark } from './geometry/marks';
 import type { BaseMotion, ChartPoint } from './geometry/outline';
 import type { AxisUnit } from './geometry/value-axis';
-
-export type MarkKind = ChartMark['kind'];
-export type Mark = ChartPoint & { kind: MarkKind };
 
 /** What the cursor reads out for one day. */
 export interface Reading {

@@ -1,16 +1,22 @@
 import type { Dashboard } from '@shared/contracts/dashboard';
 import { isRateStale } from '@shared/contracts/fx';
-import { HOLDING_TYPE_LABELS } from '@shared/contracts/holding-details';
+import { HOLDING_TYPE_INFO, type HoldingType } from '@shared/contracts/holding-details';
 import { formatDateTime } from '@shared/format';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { space, useIsSmallPhone } from '../../theme';
+import { type ColorName, space, useIsSmallPhone } from '../../theme';
 import { DoubtNotice } from '../portfolio/DoubtNotice';
 import { Money, Notice, Row, ShareBar, Stack, Swatch, Text } from '../ui';
 import { LinkCard } from './LinkCard';
 
-const COLORS = { mutual_fund: 'amber', real_estate: 'blue', insurance: 'violet', forex: 'teal' } as const;
+const COLORS: Record<HoldingType, ColorName> = {
+  mutual_fund: 'amber',
+  real_estate: 'blue',
+  insurance: 'violet',
+  forex: 'teal',
+  liability: 'coral',
+};
 
 export function NetWorthCard({ dashboard, onPress }: { dashboard: Dashboard; onPress: () => void }): ReactElement {
   return (
@@ -37,7 +43,7 @@ function Breakdown({
 }: Dashboard): ReactElement {
   const isSmallPhone = useIsSmallPhone();
   const parts = assetsByType.map(({ type, valueInr }) => ({
-    label: HOLDING_TYPE_LABELS[type],
+    label: HOLDING_TYPE_INFO[type].label,
     color: COLORS[type],
     valueInr,
     size: Number(valueInr),

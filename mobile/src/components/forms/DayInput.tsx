@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { readTypedDate } from '../../lib/typedDate';
 import { TOUCH_TARGET } from '../../theme';
 import { Icon, Input, Text } from '../ui';
-import type { MomentInputProps } from './MomentInput';
+import type { MomentInputProps } from './momentInputProps';
 
 /**
  * A date on the web, typed day first or picked from the browser's calendar. The browser's own field follows its

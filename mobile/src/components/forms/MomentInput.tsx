@@ -9,21 +9,7 @@ import { Keyboard, Platform } from 'react-native';
 import { SchemeContext, useColors } from '../../theme';
 import { Button, IconButton, Row, Sheet } from '../ui';
 import { ChoiceBox } from './FieldFrame';
-
-export interface MomentInputProps {
-  mode: 'date' | 'time';
-  label: string;
-  /** `YYYY-MM-DD`, `HH:MM` or blank. */
-  value: string;
-  onChange: (value: string) => void;
-  /** The first and last day on offer. */
-  min?: string;
-  max?: string;
-  /** For a field that may be left blank. */
-  clearable?: boolean;
-  invalid?: boolean;
-  onEnter?: () => void;
-}
+import type { MomentInputProps } from './momentInputProps';
 
 // The pickers work in the phone's own time zone, so values go in and come out as its wall clock shows them.
 const twoDigits = (value: number): string => String(value).padStart(2, '0');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { fonts, radius, space, TOUCH_TARGET, useColors } from '../../theme';
 import { useInputStyles } from '../ui/Input';
 import { DayInput } from './DayInput';
-import type { MomentInputProps } from './MomentInput';
+import type { MomentInputProps } from './momentInputProps';
 
 export const MomentInput = (props: MomentInputProps): ReactElement =>
   props.mode === 'date' ? <DayInput {...props} /> : <TimeInput {...props} />;

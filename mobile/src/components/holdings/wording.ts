@@ -1,4 +1,4 @@
-import { type DetailKey, DETAILS, DETAILS_BY_TYPE } from '@shared/contracts/holding-details';
+import { type DetailKey, DETAILS, HOLDING_TYPE_INFO } from '@shared/contracts/holding-details';
 import type { Holding } from '@shared/contracts/holdings';
 import { fromScaled, toScaled } from '@shared/decimal';
 import { formatDate, formatDateTime, formatNav, formatPercent } from '@shared/format';
@@ -58,7 +58,7 @@ const labelOf = (key: string): string =>
 /** Its type's own details first, then any others that it has. */
 export function detailsOf({ type, meta, schemeCode, updatedAt }: Holding, money: MoneyFormat): Fact[] {
   const writers = { line: String, paragraph: String, rupees: money.rupees, percent: formatPercent, date: formatDate };
-  const details = [...new Set([...DETAILS_BY_TYPE[type], ...Object.keys(meta)])].map((key): MaybeFact => {
+  const details = [...new Set([...HOLDING_TYPE_INFO[type].details, ...Object.keys(meta)])].map((key): MaybeFact => {
     const value = meta[key];
     if (!Object.hasOwn(DETAILS, key)) return [labelOf(key), value];
     const { label, format } = DETAILS[key as DetailKey];

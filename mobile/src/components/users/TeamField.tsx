@@ -1,4 +1,4 @@
-import type { newAccount, Team } from '@shared/contracts/users';
+import type { newUser, Team } from '@shared/contracts/users';
 import { formatCount } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { type Form, TextField } from '../forms';
 import { Chip, Row, Stack } from '../ui';
 
-type UserFormState = Form<z.input<typeof newAccount>, z.output<typeof newAccount>>;
+type UserFormState = Form<z.input<typeof newUser>, z.output<typeof newUser>>;
 
 interface TeamFieldProps {
   form: UserFormState;

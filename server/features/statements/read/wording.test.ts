@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { eventOf } from '@shared/ledger';
+import { eventKindOf } from '@shared/ledger';
 import { meaningOf } from './wording';
 
 const eventIn = (type, description?) => {
   const { trade } = meaningOf(type, description);
-  return trade && eventOf({ ...trade, amountInr: '1' });
+  return trade && eventKindOf({ ...trade, amountInr: '1' });
 };
 
 const WORDINGS = {

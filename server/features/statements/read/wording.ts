@@ -1,5 +1,5 @@
 /** What registrars and platforms call each thing that can happen in a fund. */
-import { EVENTS, type LedgerEvent, type TransactionClass } from '@shared/ledger';
+import { EVENTS, type LedgerEventKind, type TransactionClass } from '@shared/ledger';
 
 export interface Meaning {
   /** Null where the words are unknown, or say only that something was reversed. */
@@ -11,7 +11,7 @@ export interface Meaning {
 }
 
 /** Moves that have a way in and a way out. They come first, because they go on to name the other fund. */
-const MOVES: [RegExp, LedgerEvent][] = [
+const MOVES: [RegExp, LedgerEventKind][] = [
   [/\bface value\b|\bfv change\b/, 'face_value'],
   [/\bmerge[rd]\b/, 'merger_in'],
   [/^gift(ed|ing)?\b/, 'gift_in'],
@@ -22,7 +22,7 @@ const FACE_VALUE_WAY = /\b(?:(out|debit)|credit|switch in)\b/;
 const COUNTERPART = /\b(?:(to|into)|from)\b/;
 
 /** The first match decides. */
-const TRADES: [RegExp, LedgerEvent][] = [
+const TRADES: [RegExp, LedgerEventKind][] = [
   [/^segregat|\bunits segregated\b/, 'segregation'],
   [/^bonus\b|\bbonus (units|allot)/, 'bonus'],
   [/\b(idcw|div|dividend)\b.*\bre ?inv|^re ?invest/, 'dividend_reinvest'],

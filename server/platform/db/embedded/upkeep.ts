@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Db } from '..';
+import type { Db } from '../types';
 
 /** Does what a PostgreSQL server's background processes would, one table at a time and by autovacuum's thresholds. */
 export async function vacuumAndCheckpoint(db: Db): Promise<void> {

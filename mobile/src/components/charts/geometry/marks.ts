@@ -1,6 +1,10 @@
+import type { ChartMark } from '@shared/contracts/portfolio';
 import { toDayNumber } from '@shared/dates';
-import type { Mark, MarkKind } from '../data';
 import type { ChartLayout } from './layout';
+import type { ChartPoint } from './outline';
+
+export type MarkKind = ChartMark['kind'];
+export type Mark = ChartPoint & { kind: MarkKind };
 
 export interface PlacedMark {
   kind: MarkKind;

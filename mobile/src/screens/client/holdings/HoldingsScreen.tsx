@@ -1,10 +1,9 @@
-import { HOLDING_TYPE_LABELS, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
+import { HOLDING_TYPE_INFO, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
 import type { ReactElement } from 'react';
 import { useHoldings } from '../../../api/holdings';
 import { HoldingRow } from '../../../components/holdings/HoldingRow';
 import { HOLDING_LOOKS } from '../../../components/holdings/looks';
 import { RateNotices } from '../../../components/holdings/RateNotices';
-import { optionsOf } from '../../../components/forms';
 import { Card, ListScreen, Money, Segmented, Stack, Text } from '../../../components/ui';
 import { useNav } from '../../../routing';
 
@@ -32,7 +31,7 @@ export function HoldingsScreen({ type: wanted }: { type?: string }): ReactElemen
         <>
           <Segmented
             label="Type of asset"
-            options={optionsOf(HOLDING_TYPE_LABELS)}
+            options={HOLDING_TYPES.map((value) => ({ value, label: HOLDING_TYPE_INFO[value].label }))}
             value={type}
             onChange={(picked) => nav.setParams({ type: picked })}
           />

@@ -1,4 +1,4 @@
-import { ADVICE, newAction, recommend } from '../../../../../server/testing/advice';
+import { RECOMMENDATION, newAction, recommend } from '../../../../../server/testing/recommendations';
 import { fill, press, screen, server, setOnline, signIn, waitFor } from '../../../testing';
 
 const stored = async (reader, id) => (await reader.get(`/recommendations/${id}`)).body;
@@ -7,7 +7,7 @@ test('approving asks first, is off while offline, and leads to Actions', async (
   const firm = await server.newFirm();
   const { id } = await recommend(firm);
   await signIn(firm.client, '/advice');
-  await press(new RegExp(ADVICE.title));
+  await press(new RegExp(RECOMMENDATION.title));
 
   await screen.findByText('Pending your decision');
   setOnline(false);

@@ -1,4 +1,4 @@
-import { ACTION_LABELS, type Move } from '@shared/actions';
+import { ACTION_LABELS, type ActionMove } from '@shared/actions';
 import { type Action, noteFields } from '@shared/contracts/actions';
 import { reason } from '@shared/contracts/recommendations';
 import { ROLE_LABELS } from '@shared/roles';
@@ -30,7 +30,7 @@ function Subject({ action }: { action: Action }): ReactElement {
 }
 
 /** A move that needs a reason: failing, or reopening. */
-export function MoveSheet({ action, move, onClose }: SheetProps & { move: Move }): ReactElement {
+export function MoveSheet({ action, move, onClose }: SheetProps & { move: ActionMove }): ReactElement {
   const params = { id: action.id };
   const isFailing = move.to === 'failed';
   const form = useContractForm(reasonFields, { note: '', noteForClient: false });

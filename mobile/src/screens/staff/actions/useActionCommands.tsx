@@ -1,4 +1,5 @@
-import { ACTION_LABELS, type Move, MOVES } from '@shared/actions';
+import { ACTION_LABELS, ACTION_MOVES, type ActionMove } from '@shared/actions';
+import { openMoves } from '@shared/moves';
 import type { Action } from '@shared/contracts/actions';
 import Hand from 'lucide-react-native/icons/hand';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
@@ -36,7 +37,7 @@ export function useActionCommands(): ActionCommands {
   // A sheet closes on a choice, so the command runs here, where its error and Retry survive that.
   const [runChosen] = useAsyncPress((work: () => unknown) => work());
 
-  async function move(action: Action, chosen: Move): Promise<void> {
+  async function move(action: Action, chosen: ActionMove): Promise<void> {
     if (chosen.needsNote) return setSheet(<MoveSheet action={action} move={chosen} onClose={close} />);
     await sendMove({ params: { id: action.id }, body: { actionStatus: chosen.to, version: action.version } });
     toast(`Moved to ${ACTION_LABELS[chosen.to]}: ${action.title}`);
@@ -48,7 +49,7 @@ export function useActionCommands(): ActionCommands {
   }
 
   const listMoveCommands = (action: Action): Command[] =>
-    MOVES[action.actionStatus].map((it) => ({
+    openMoves(ACTION_MOVES, { status: action.actionStatus }, user.role).map((it) => ({
       label: it.label,
       icon: ACTION_ICONS[it.to],
       run: () => move(action, it),

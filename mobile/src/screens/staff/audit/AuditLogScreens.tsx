@@ -1,4 +1,4 @@
-import type { AuditEntry } from '@shared/contracts/audit';
+import type { AuditRecord } from '@shared/contracts/audit';
 import type { Holding } from '@shared/contracts/holdings';
 import { formatDateTime } from '@shared/format';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -20,7 +20,7 @@ const LOOKS = {
 } as const;
 
 interface LogProps {
-  log: ListQuery<{ items: AuditEntry[] }>;
+  log: ListQuery<{ items: AuditRecord[] }>;
   holdings?: readonly Holding[];
   header?: ReactNode;
 }

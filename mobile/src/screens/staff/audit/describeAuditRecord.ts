@@ -1,4 +1,4 @@
-import type { AuditEntry } from '@shared/contracts/audit';
+import type { AuditRecord } from '@shared/contracts/audit';
 import { formatDate, formatDateTime, formatNav, formatUnits } from '@shared/format';
 
 const RECORDS: Record<string, string> = {
@@ -68,7 +68,7 @@ function schemesOf({ scheme_code, first_scheme_code, last_scheme_code }: Record<
 }
 
 /** An audit record in words: a title, its subject, and its key values or each changed column. */
-export function describeAuditRecord(auditRecord: AuditEntry, wording: Wording): { title: string; lines: string[] } {
+export function describeAuditRecord(auditRecord: AuditRecord, wording: Wording): { title: string; lines: string[] } {
   const { record, operation, before, after } = auditRecord;
   const row = after ?? before ?? {};
   const shown = (column: string, from = row): string => valueOf(column, from[column], wording);

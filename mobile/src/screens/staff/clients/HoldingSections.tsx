@@ -1,4 +1,4 @@
-import { HOLDING_TYPE_LABELS, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
+import { HOLDING_TYPE_INFO, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
 import type { HoldingList } from '@shared/contracts/holdings';
 import type { ReactElement } from 'react';
 import { AddRow } from '../../../components/holdings/AddRow';
@@ -16,7 +16,7 @@ export function HoldingSections({ clientId, holdings }: { clientId: string; hold
     const isValued = items.some(({ currentValueInr }) => currentValueInr !== null);
     const total = <Money variant="caption" color="muted" amount={holdings.totalsInr[type] ?? null} />;
     return (
-      <Section key={type} title={HOLDING_TYPE_LABELS[type]} detail={isValued && total}>
+      <Section key={type} title={HOLDING_TYPE_INFO[type].label} detail={isValued && total}>
         <RateNotices holdings={items} onUpdate={() => nav.go('FxRates')} />
         <Card layout="rows">
           {items.map((holding) => (

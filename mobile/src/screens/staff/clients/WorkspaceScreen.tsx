@@ -1,4 +1,4 @@
-import type { Account } from '@shared/contracts/users';
+import type { UserProfile } from '@shared/contracts/users';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
@@ -57,7 +57,7 @@ export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElemen
   );
 }
 
-function ClientHeader({ client: { id: clientId, name, email, phone } }: { client: Account }): ReactElement {
+function ClientHeader({ client: { id: clientId, name, email, phone } }: { client: UserProfile }): ReactElement {
   const nav = useNav();
   return (
     <Row wrap gap="md">

@@ -1,5 +1,5 @@
 import { LONGEST_NAME } from '@shared/contracts/fields';
-import { type DetailKey, DETAILS, DETAILS_BY_TYPE, type HoldingType } from '@shared/contracts/holding-details';
+import { type DetailKey, DETAILS, HOLDING_TYPE_INFO, type HoldingType } from '@shared/contracts/holding-details';
 import type { NewHolding, newHolding } from '@shared/contracts/holdings';
 import type { Scheme } from '@shared/contracts/navs';
 import { firstCharacters } from '@shared/format';
@@ -35,7 +35,7 @@ export function HoldingFields({ form, type }: { form: HoldingForm; type: Holding
       )}
       <SectionHeader title="Optional details" />
       {!isFund && <TextField form={form} name="investedInr" label={investedLabel} kind="amount" />}
-      {DETAILS_BY_TYPE[type].map((key) => (
+      {HOLDING_TYPE_INFO[type].details.map((key) => (
         <DetailField key={key} form={form} detail={key} />
       ))}
     </>

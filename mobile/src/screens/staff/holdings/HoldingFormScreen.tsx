@@ -1,7 +1,7 @@
 import {
   type DetailKey,
   DETAILS,
-  DETAILS_BY_TYPE,
+  HOLDING_TYPE_INFO,
   HOLDING_TYPES,
   type HoldingType,
 } from '@shared/contracts/holding-details';
@@ -52,7 +52,7 @@ function HoldingForm({ clientId, type, holding }: HoldingFormProps): ReactElemen
     currentValueInr: groupDigits((!isFund && type !== 'forex' && holding?.currentValueInr) || ''),
     currency: holding?.currency ?? '',
     foreignAmount: groupDigits(holding?.foreignAmount ?? ''),
-    meta: Object.fromEntries(DETAILS_BY_TYPE[type].map((key) => [key, asTyped(key, holding?.meta[key])])),
+    meta: Object.fromEntries(HOLDING_TYPE_INFO[type].details.map((key) => [key, asTyped(key, holding?.meta[key])])),
   });
 
   return (

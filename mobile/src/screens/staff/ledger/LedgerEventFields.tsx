@@ -1,4 +1,4 @@
-import { figureNeeds, OTHER_SIDE } from '@shared/contracts/entries';
+import { listFieldNeeds, OTHER_LEG } from '@shared/contracts/ledger-events';
 import type { Holding } from '@shared/contracts/holdings';
 import { today } from '@shared/dates';
 import { EVENTS } from '@shared/ledger';
@@ -28,7 +28,7 @@ export function LedgerEventFields({
     control: form.control,
     name: ['event', 'date', 'otherHoldingId', 'otherDate'],
   });
-  const needs = figureNeeds({ event, otherHoldingId });
+  const needs = listFieldNeeds({ event, otherHoldingId });
   const otherFund = holdings.find(({ id }) => id === otherHoldingId);
   const leaves = EVENTS[event].row.kind === 'sell';
   const own = { form, needs, fund, date };
@@ -59,7 +59,7 @@ export function LedgerEventFields({
         labelEnding={event === 'face_value' ? 'before' : undefined}
       />
       {event === 'face_value' && <LegFields {...own} leg="other" labelEnding="after" />}
-      {OTHER_SIDE[event] && (
+      {OTHER_LEG[event] && (
         <>
           <Divider />
           <PickerField

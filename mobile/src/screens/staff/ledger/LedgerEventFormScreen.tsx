@@ -1,6 +1,6 @@
-import { checkedEntry } from '@shared/contracts/entries';
+import { checkedLedgerEvent } from '@shared/contracts/ledger-events';
 import type { Holding } from '@shared/contracts/holdings';
-import type { Entry } from '@shared/contracts/ledger';
+import type { LedgerEvent } from '@shared/contracts/ledger';
 import type { DueInstalment } from '@shared/contracts/sips';
 import type { ReactElement } from 'react';
 import { skip } from '../../../api/core';
@@ -47,12 +47,12 @@ function LedgerEventForm({
   due,
 }: {
   fund: Holding;
-  ledgerEvent?: Entry;
+  ledgerEvent?: LedgerEvent;
   due?: DueInstalment;
 }): ReactElement {
   const [add, update, remove] = [useAddLedgerEvent(), useUpdateLedgerEvent(), useDeleteLedgerEvent()];
   const form = useContractForm(
-    checkedEntry,
+    checkedLedgerEvent,
     ledgerEvent ? toEventValues(ledgerEvent) : due ? instalmentToEventValues(due) : blankEventValues(),
   );
   const params = { id: ledgerEvent?.id ?? fund.id };

@@ -1,4 +1,4 @@
-import type { FigureNeeds } from '@shared/contracts/entries';
+import type { FieldNeeds } from '@shared/contracts/ledger-events';
 import type { Holding } from '@shared/contracts/holdings';
 import type { ReactElement } from 'react';
 import { useNavOn } from '../../../api/navs';
@@ -14,7 +14,7 @@ const NAMES = {
 
 interface LegFieldsProps {
   form: LedgerEventForm;
-  needs: FigureNeeds;
+  needs: FieldNeeds;
   leg: keyof typeof NAMES;
   fund: Holding;
   date: string;

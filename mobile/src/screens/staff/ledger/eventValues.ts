@@ -1,15 +1,15 @@
-import { type checkedEntry, type Figure, figureNeeds, OTHER_SIDE } from '@shared/contracts/entries';
-import type { Entry } from '@shared/contracts/ledger';
+import { type checkedLedgerEvent, type NumberField, listFieldNeeds, OTHER_LEG } from '@shared/contracts/ledger-events';
+import type { LedgerEvent } from '@shared/contracts/ledger';
 import type { DueInstalment } from '@shared/contracts/sips';
 import { today } from '@shared/dates';
 import { groupDigits } from '@shared/format';
 import type { z } from 'zod';
 import type { Form } from '../../../components/forms';
 
-type LedgerEventValues = z.input<typeof checkedEntry>;
-export type LedgerEventForm = Form<LedgerEventValues, z.output<typeof checkedEntry>>;
+type LedgerEventValues = z.input<typeof checkedLedgerEvent>;
+export type LedgerEventForm = Form<LedgerEventValues, z.output<typeof checkedLedgerEvent>>;
 
-const NUMBER_FIELDS: Figure[] = ['units', 'nav', 'amountInr', 'otherUnits', 'otherNav', 'otherAmountInr'];
+const NUMBER_FIELDS: NumberField[] = ['units', 'nav', 'amountInr', 'otherUnits', 'otherNav', 'otherAmountInr'];
 
 export const blankEventValues = (): LedgerEventValues => ({
   ...Object.fromEntries(NUMBER_FIELDS.map((field) => [field, ''])),
@@ -28,8 +28,8 @@ export const instalmentToEventValues = ({ date, amountInr, allotment }: DueInsta
   ...allotment,
 });
 
-export function toEventValues(ledgerEvent: Entry): LedgerEventValues {
-  const needs = figureNeeds(ledgerEvent);
+export function toEventValues(ledgerEvent: LedgerEvent): LedgerEventValues {
+  const needs = listFieldNeeds(ledgerEvent);
   const shown = NUMBER_FIELDS.filter(
     (field) => needs[field] === 'cost' || (needs[field] && Number(ledgerEvent[field]) > 0),
   );
@@ -47,10 +47,10 @@ export function toEventValues(ledgerEvent: Entry): LedgerEventValues {
 /** Empties the fields that are no longer on screen, where a validation error could not be fixed. */
 export function clearUnusedFields(form: LedgerEventForm): void {
   const { event } = form.getValues();
-  if (!OTHER_SIDE[event]) form.setValue('otherHoldingId', '', { shouldDirty: true });
+  if (!OTHER_LEG[event]) form.setValue('otherHoldingId', '', { shouldDirty: true });
   const otherHoldingId = form.getValues('otherHoldingId');
   if (!otherHoldingId) form.setValue('otherDate', '', { shouldDirty: true });
-  const needs = figureNeeds({ event, otherHoldingId });
+  const needs = listFieldNeeds({ event, otherHoldingId });
   for (const field of NUMBER_FIELDS) if (!needs[field]) form.setValue(field, '', { shouldDirty: true });
   form.clearErrors();
 }

@@ -1,8 +1,8 @@
-import { EVENTS, LEDGER_EVENTS, type LedgerEvent } from '@shared/ledger';
+import { EVENTS, LEDGER_EVENT_KINDS, type LedgerEventKind } from '@shared/ledger';
 import type { Option } from '../../../components/forms';
 
 /** What each event does to the figures. */
-export const EVENT_EFFECTS: Record<LedgerEvent, string> = {
+export const EVENT_EFFECTS: Record<LedgerEventKind, string> = {
   purchase: 'A lump sum. The amount is what the client paid, with any stamp duty.',
   sip: 'One instalment. The amount is what the client paid, with any stamp duty.',
   redemption: 'A sale. The amount is what the client received.',
@@ -22,7 +22,7 @@ export const EVENT_EFFECTS: Record<LedgerEvent, string> = {
   face_value: 'The same holding, restated in larger or smaller units.',
 };
 
-export const EVENT_OPTIONS: Option<LedgerEvent>[] = LEDGER_EVENTS.map((value) => ({
+export const EVENT_OPTIONS: Option<LedgerEventKind>[] = LEDGER_EVENT_KINDS.map((value) => ({
   value,
   label: EVENTS[value].name,
   detail: EVENT_EFFECTS[value],

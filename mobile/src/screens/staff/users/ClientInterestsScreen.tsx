@@ -1,4 +1,4 @@
-import { type Account, interestFields } from '@shared/contracts/users';
+import { type UserProfile, interestFields } from '@shared/contracts/users';
 import type { ReactElement } from 'react';
 import { useSetInterests } from '../../../api/users';
 import { useArticleTags } from '../../../api/articles';
@@ -14,7 +14,7 @@ export function ClientInterestsScreen({ clientId }: { clientId: string }): React
   );
 }
 
-function InterestsForm({ client }: { client: Account }): ReactElement {
+function InterestsForm({ client }: { client: UserProfile }): ReactElement {
   const setInterests = useSetInterests();
   const form = useContractForm(interestFields, { interests: client.interests ?? [] });
   return (

@@ -1,4 +1,4 @@
-import type { Account } from '@shared/contracts/users';
+import type { UserProfile } from '@shared/contracts/users';
 import { ROLE_LABELS, STAFF_ROLES } from '@shared/roles';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -7,7 +7,7 @@ import { Avatar, Button, ListRow, ListScreen, Pill } from '../../../components/u
 import { useNav } from '../../../routing';
 import { MailNotice } from './MailNotice';
 
-function stateOf({ disabled, hasPassword }: Account): ReactElement | undefined {
+function stateOf({ disabled, hasPassword }: UserProfile): ReactElement | undefined {
   if (disabled) return <Pill tone="loss" label="Disabled" />;
   return hasPassword ? undefined : <Pill tone="info" label="Invited" />;
 }

@@ -1,9 +1,9 @@
-import type { Account } from '@shared/contracts/users';
+import type { UserProfile } from '@shared/contracts/users';
 import type { ReactElement } from 'react';
 import { useUpdateUser } from '../../../api/users';
 import { Button, confirm, toast } from '../../../components/ui';
 
-export function DisableButton({ user: { id, name, disabled } }: { user: Account }): ReactElement {
+export function DisableButton({ user: { id, name, disabled } }: { user: UserProfile }): ReactElement {
   const update = useUpdateUser();
 
   async function toggle(): Promise<void> {

@@ -1,4 +1,4 @@
-import { type Account, type NewAccount, newAccount } from '@shared/contracts/users';
+import { type UserProfile, type NewUser, newUser } from '@shared/contracts/users';
 import { isTeamRole, type Role, ROLE_LABELS, STAFF_ROLES, type TeamRole } from '@shared/roles';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,7 +17,7 @@ const soleOf = <T,>(choices: readonly T[]): T | undefined => (choices.length ===
 interface UserFormProps {
   title: string;
   role: Role;
-  user?: Account;
+  user?: UserProfile;
 }
 
 export function UserForm({ title, role: startingRole, user }: UserFormProps): ReactElement {
@@ -30,7 +30,7 @@ export function UserForm({ title, role: startingRole, user }: UserFormProps): Re
   const teams = useTeams().data?.items ?? [];
   const teamsOf = (kind: TeamRole): typeof teams => teams.filter((team) => team.role === kind);
 
-  const form = useContractForm(newAccount, {
+  const form = useContractForm(newUser, {
     role: startingRole,
     name: user?.name ?? '',
     email: user?.email ?? '',
@@ -53,7 +53,7 @@ export function UserForm({ title, role: startingRole, user }: UserFormProps): Re
     form.setValue('teamEmail', teamEmail || '', { shouldDirty: true });
   }
 
-  async function save(body: NewAccount): Promise<void> {
+  async function save(body: NewUser): Promise<void> {
     const saved = await (user ? update({ params: { id: user.id }, body }) : create({ body }));
     const isInvited = canEmail && !saved.hasPassword && !saved.disabled && saved.email !== user?.email;
     toast(isInvited ? `Saved. An invitation is on its way to ${saved.email}` : 'Account saved');

@@ -1,4 +1,4 @@
-/** The shapes that answers are built from. */
+/** The shapes that responses are built from. */
 import { z } from 'zod';
 
 export const decimal = z.string().describe('An exact decimal, such as 6000.00');

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
-import { ADVICE, move, newAction } from '../server/testing/recommendations';
+import { RECOMMENDATION, move, newAction } from '../server/testing/recommendations';
 import { addPerson } from '../server/testing/firm';
 import { uploadNavs } from '../server/testing/nav-files';
 import { DESK, expect, ok, PHONE, screenOf, signIn, test } from './support';
@@ -123,7 +123,7 @@ test('on a phone, staff claim, add a note, fail with a reason and try again', as
   await expect(page.getByRole('article')).toContainText('KYC has lapsed');
   await press(page, 'Try again');
   await page.getByRole('tab', { name: /^In progress 1/ }).click();
-  await page.getByRole('link', { name: ADVICE.title }).click();
+  await page.getByRole('link', { name: RECOMMENDATION.title }).click();
   await expect(page.getByRole('listitem').filter({ hasText: 'Rang the bank' })).toContainText('Internal');
 });
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { ADVICE, move, newAction, recommend } from '../server/testing/recommendations';
+import { RECOMMENDATION, move, newAction, recommend } from '../server/testing/recommendations';
 import { expect, ok, openTab, screenOf, signIn, test } from './support';
 
 const press = (page: Page, name: string) => screenOf(page).getByRole('button', { name }).click();
@@ -9,7 +9,7 @@ test('Acceptance check 5: approve sends email', async ({ page, firm, server }) =
   const { id } = await recommend(firm);
   const statusNow = async () => (await ok(firm.client.get(`/recommendations/${id}`))).status;
   await signIn(page, firm.client, '/advice');
-  await press(page, ADVICE.title);
+  await press(page, RECOMMENDATION.title);
 
   await press(page, 'Approve');
   await expect(page.getByRole('dialog')).toContainText('₹2,50,000.00');
@@ -17,11 +17,11 @@ test('Acceptance check 5: approve sends email', async ({ page, firm, server }) =
   await confirm(page, 'Approve');
 
   await expect(page.getByRole('tab', { name: 'Actions' })).toHaveAttribute('aria-selected', 'true');
-  await expect(screenOf(page).getByRole('button', { name: ADVICE.title }).first()).toContainText('Not started');
+  await expect(screenOf(page).getByRole('button', { name: RECOMMENDATION.title }).first()).toContainText('Not started');
   expect(await statusNow()).toBe('approved');
   await expect
     .poll(() => server.inbox.received.filter(({ to }) => to.includes(firm.executionTeamEmail)))
-    .toMatchObject([{ subject: expect.stringContaining(ADVICE.title) }]);
+    .toMatchObject([{ subject: expect.stringContaining(RECOMMENDATION.title) }]);
 });
 
 test('Acceptance check 6: reject needs a reason', async ({ page, firm }) => {
@@ -34,7 +34,7 @@ test('Acceptance check 6: reject needs a reason', async ({ page, firm }) => {
 
   await page.getByLabel('Reason').fill('I need the money in March');
   await confirm(page, 'Reject');
-  await expect(screenOf(page).getByRole('button', { name: ADVICE.title })).toContainText(/in March.*Rejected/);
+  await expect(screenOf(page).getByRole('button', { name: RECOMMENDATION.title })).toContainText(/in March.*Rejected/);
 });
 
 test('Acceptance check 9: offline mode', async ({ page, firm }) => {
@@ -45,8 +45,8 @@ test('Acceptance check 9: offline mode', async ({ page, firm }) => {
 
   await openTab(page, 'Advice');
   await expect(screenOf(page).getByText(/^Offline – showing data from .+ IST$/)).toBeVisible();
-  await press(page, ADVICE.title);
-  await expect(screenOf(page).getByText(ADVICE.rationale)).toBeVisible();
+  await press(page, RECOMMENDATION.title);
+  await expect(screenOf(page).getByText(RECOMMENDATION.rationale)).toBeVisible();
   await expect(screenOf(page).getByText(/^Offline – showing data from .+ IST$/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Approve' })).toBeDisabled();
   await expect(page.getByRole('button', { name: 'Reject' })).toBeDisabled();
