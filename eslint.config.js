@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { noImportCircles } from './scripts/lint/no-import-circles.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -57,6 +58,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  {
+    files: ['{shared,server,mobile/src}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { project: { rules: { 'no-import-circles': noImportCircles } } },
+    rules: { 'project/no-import-circles': 'error' },
+  },
   boundary(['shared/**'], SERVER, APP, IO),
   boundary(['server/**'], APP),
   boundary(['server/valuation/**'], APP, IO, { regex: '/(features|platform|http)/', message: 'Valuation is pure.' }),
@@ -64,6 +71,10 @@ export default defineConfig(
   boundary(['server/features/*/routes.ts'], APP, { regex: '^drizzle-orm', message: LAYERS }),
   boundary(['server/features/*/service.ts'], APP, { regex: 'routes$', message: LAYERS }),
   boundary(['server/features/*/queries.ts'], APP, { regex: '(routes|service)$', message: LAYERS }),
+  boundary(['server/features/*/tables.ts'], APP, {
+    regex: '^\\.(?!.*/(tables|db/columns)$)',
+    message: 'A table imports only columns, and other tables for its keys.',
+  }),
   boundary(['mobile/**'], SERVER, ICON_ROOT),
   boundary(['mobile/src/components/**'], SERVER, ICON_ROOT, {
     regex: '/(api|screens)/',
