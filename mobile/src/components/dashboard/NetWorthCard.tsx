@@ -15,7 +15,7 @@ const COLORS: Record<HoldingType, ColorName> = {
   real_estate: 'blue',
   insurance: 'violet',
   forex: 'teal',
-  liability: 'coral',
+  liability: 'grey',
 };
 
 export function NetWorthCard({ dashboard, onPress }: { dashboard: Dashboard; onPress: () => void }): ReactElement {

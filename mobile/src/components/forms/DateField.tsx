@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FieldFrame } from './FieldFrame';
-import { MomentInput, type MomentInputProps } from './MomentInput';
+import { MomentInput } from './MomentInput';
+import type { MomentInputProps } from './momentInputProps';
 import { type FieldProps, useField } from './useContractForm';
 
 type MomentFieldProps<Values extends FieldValues> = FieldProps<Values> &
