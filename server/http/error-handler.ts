@@ -13,7 +13,7 @@ const UNEXPECTED = new HttpError(500, 'Something went wrong on the server. Pleas
 
 function toRefusal(error: Error & { statusCode?: number }, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
-  if (error instanceof UnreadableFile) return invalid({ file: error.message });
+  if (error instanceof UnreadableFile) return invalid({ [error.field]: error.message });
   if (error.statusCode && error.statusCode < 500) return new HttpError(error.statusCode, error.message);
   const outage = outageBehind(error);
   request.log.error({ ...withoutValues(error), outage }, 'A request failed');

@@ -7,5 +7,6 @@ const manifest = require.resolve('personal-financial-dashboard/package.json');
 const root = dirname(manifest);
 
 export const MIGRATIONS_DIR = join(root, 'drizzle');
-export const WEB_DIR = join(root, 'dist', 'web');
+export const BUNDLE_DIR = join(root, 'dist');
+export const WEB_DIR = join(BUNDLE_DIR, 'web');
 export const VERSION: string = require(manifest).version;

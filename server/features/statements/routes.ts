@@ -3,16 +3,18 @@ import { statementRoutes } from '@shared/contracts/statements';
 import { resolveClient } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
+import { tasksOf } from '../../platform/workers';
 import { listImports } from './queries';
 import { TEMPLATE } from './read/layout';
-import { readStatement } from './read/statement';
 import { commitStatement, previewStatement } from './service';
 import { undoImport } from './undo';
+
+const runTask = tasksOf<typeof import('./statement.worker')>(import.meta.url, 'statement');
 
 export const statementEndpoints = [
   stagedEndpoint(statementRoutes.import, async ({ db, caller, query, body, file }, commit) => {
     const clientId = await resolveClient(db, caller, query.clientId);
-    const upload = { clientId, fileName: file.name, statement: await readStatement(file.content), ...body };
+    const upload = { clientId, fileName: file.name, statement: await runTask('readStatement', file.content), ...body };
     return query.commit === 'true' ? commit((tx) => commitStatement(tx, upload)) : previewStatement(db, upload);
   }),
 

@@ -17,11 +17,11 @@ const OLD_OFFICE_SIGNATURE = '\xd0\xcf\x11\xe0';
 
 /** Hands `take` each row of the file in order. The file's content says what it is; its name is not asked. */
 export async function readTable<Column extends string>(
-  file: Buffer,
+  file: Uint8Array,
   layout: Layout<Column>,
   take: (row: Row<Column>) => void,
 ): Promise<void> {
-  const start = file.toString('latin1', 0, 8);
+  const start = String.fromCharCode(...file.subarray(0, 8));
   if (start.startsWith('%PDF'))
     throw new UnreadableFile(`This is a PDF, which cannot be read. Upload ${layout.expected}.`);
   if (start.startsWith(OLD_OFFICE_SIGNATURE)) {

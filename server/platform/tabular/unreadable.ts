@@ -1,7 +1,15 @@
 import { firstCharacters, groupDigits } from '@shared/format';
 
 /** A file that cannot be used at all. The message tells its uploader what to do. */
-export class UnreadableFile extends Error {}
+export class UnreadableFile extends Error {
+  constructor(
+    message: string,
+    /** The field of the upload that is at fault. */
+    readonly field: 'file' | 'password' = 'file',
+  ) {
+    super(message);
+  }
+}
 
 /** A cell that does not hold what its column should. */
 export class UnreadableCell extends Error {}

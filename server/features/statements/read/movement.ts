@@ -17,6 +17,11 @@ export interface Movement extends TransactionClass {
   amount: Paise;
   /** The units held after the row, where the file says. */
   balance: Units | null;
+  /** Taxes that were taken out of a sale or a dividend. Its amount is what was left. */
+  stt: Paise;
+  tds: Paise;
+  /** The registrar's own number for the trade. */
+  transactionNumber: string | null;
   warning: string | null;
 }
 
@@ -57,7 +62,7 @@ function interpret(
   meaning: Meaning,
   signed: RowFigures,
   cells: StatementRow['cells'],
-): Omit<Movement, 'line' | 'date' | 'balance'> {
+): Omit<Movement, 'line' | 'date' | 'balance' | 'stt' | 'tds' | 'transactionNumber'> {
   const isKnown = meaning.trade !== null || meaning.isReversal || (meaning.charge !== null && signed.units === 0n);
   if (!isKnown)
     throw new UnreadableCell('is not a wording that is known. Change it to Purchase, Redemption or another.');
@@ -101,7 +106,15 @@ export function readMovement({ line, cells }: StatementRow, meaning: Meaning): M
   const nav = abs(readCell('NAV', cells.nav, readNav) ?? 0n);
   const balance = readCell('balance', cells.balance, readUnits);
   try {
-    return { line, date, balance, ...interpret(meaning, { units, nav, amount }, cells) };
+    return {
+      line,
+      date,
+      balance,
+      stt: 0n,
+      tds: 0n,
+      transactionNumber: null,
+      ...interpret(meaning, { units, nav, amount }, cells),
+    };
   } catch (error) {
     throw error instanceof UnreadableCell ? new UnreadableCell(`${quote(wording)} ${error.message}`) : error;
   }

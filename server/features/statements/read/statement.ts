@@ -21,6 +21,10 @@ export interface Statement {
   otherReadings: Reading[];
   /** Rows of one day then run backwards too. */
   isNewestFirst: boolean;
+  /** A registrar's figures stand over a platform's. */
+  isRegistrars: boolean;
+  /** The decimals to which the file gives units, from 2 to 4. */
+  unitPlaces: number;
   investor: string | null;
   investorProblem: { row: number; message: string } | null;
 }
@@ -32,7 +36,11 @@ function runsBackwards(funds: readonly StatementFund[]): boolean {
   return steps.includes(-1) && !steps.includes(1);
 }
 
-export async function readStatement(file: Buffer): Promise<Statement> {
+/** Spreadsheets drop a figure's last zeros, so only the whole file shows its precision. */
+const unitPlacesOf = (movements: readonly Movement[]): number =>
+  [2, 3].find((places) => movements.every(({ units }) => units % 10n ** BigInt(4 - places) === 0n)) ?? 4;
+
+export async function readStatement(file: Uint8Array): Promise<Statement> {
   const rows: StatementRow[] = [];
   await readTable(file, STATEMENT_LAYOUT, (row) => rows.push(row));
   if (rows.length === 0) throw new UnreadableFile('This file has a header and no transactions.');
@@ -62,6 +70,8 @@ export async function readStatement(file: Buffer): Promise<Statement> {
     funds: [...funds.values()],
     otherReadings,
     isNewestFirst: runsBackwards([...funds.values()]),
+    isRegistrars: rows.some(({ cells }) => cells.productCode !== undefined || cells.pan !== undefined),
+    unitPlaces: unitPlacesOf([...funds.values()].flatMap(({ movements }) => movements)),
     investor: clipAndHidePan(first?.name ?? '') || null,
     investorProblem: second ? { row: second.line, message: severalInvestors(investors) } : null,
   };
