@@ -1,13 +1,16 @@
 import fc from 'fast-check';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { ACTION_STATUSES, isOpen } from '@shared/actions';
 import { BOARD_FILTERS } from '@shared/contracts/actions';
 import { addDays, fromIndianTime, today } from '@shared/dates';
 import { fromPaise, sum, toPaise } from '@shared/decimal';
 import { RECOMMENDATION, move, newAction } from '../../testing/recommendations';
+import { addFund } from '../../testing/holdings';
 import { ok, type Reply } from '../../testing/api-client';
 import type { Firm, Person } from '../../testing/firm';
 import { startTestServer } from '../../testing/test-server';
+import { lockLedger } from '../ledger/service';
 import { recommendations } from '../recommendations/tables';
 
 const server = await startTestServer();
@@ -81,7 +84,7 @@ test(
     const pick = <T>(items: readonly T[], n: number): T => items[n % items.length]!;
     const anAction = async (n: number) => pick(await listAll(admin), n);
 
-    // Refused steps are part of the run: they must leave the tallies alone.
+    // Refused steps are part of the run: they must leave the totals alone.
     const steps: ((a: number, b: number, c: number) => Promise<Reply>)[] = [
       async (a, b) => {
         const client = pick(clients, a);
@@ -129,3 +132,39 @@ test(
     expect((await listAll(admin)).length).toBeGreaterThan(15);
   },
 );
+
+const untilOneWaits = () =>
+  expect
+    .poll(async () => {
+      const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+      return (await server.db.execute(waiting)).rows.length;
+    })
+    .toBe(1);
+
+test.runIf(process.env.TEST_DATABASE_URL)("a card that waits for its client's import holds up no advice", async () => {
+  const firm = await server.newFirm();
+  await addFund(firm, { name: RECOMMENDATION.instrument });
+  const action = await newAction(firm, { amountInr: '5000' });
+  const transaction = { kind: 'buy', date: today(), units: '100', nav: '50', amountInr: '5000' };
+  let finishing;
+  await server.db.transaction(async (importing) => {
+    await lockLedger(importing, firm.client.id);
+    finishing = move(firm.execution, action, 'done', { transaction });
+    await untilOneWaits();
+    await ok(move(firm.execution, await newAction(firm), 'in_progress'));
+    await ok(firm.admin.patch(`/users/${firm.client.id}`, { name: 'Renamed meanwhile' }));
+  });
+  expect(await ok(finishing)).toMatchObject({ actionStatus: 'done', clientName: 'Renamed meanwhile' });
+});
+
+test.runIf(process.env.TEST_DATABASE_URL)('a card cannot go to someone who is being disabled', async () => {
+  const firm = await server.newFirm();
+  const { id, version } = await newAction(firm);
+  let assigning;
+  await server.db.transaction(async (disabling) => {
+    await disabling.execute(sql`update users set disabled = true where id = ${firm.execution.id}`);
+    assigning = firm.admin.put(`/actions/${id}/owner`, { ownerId: firm.execution.id, version });
+    await untilOneWaits();
+  });
+  expect((await assigning).status).toBe(404);
+});

@@ -12,8 +12,8 @@ import { getRecommendationSummary, isAction, type Order, listSummaries } from '.
 import { recommendations } from '../recommendations/tables';
 import { users } from '../users/tables';
 
-const FILTERS: Record<BoardFilter, (caller: Caller) => SQL | undefined> = {
-  all: () => undefined,
+export const FILTERS: Record<BoardFilter, (caller: Caller) => SQL | undefined> = {
+  all: () => sql`true::boolean`,
   mine: (caller) => eq(recommendations.ownerId, caller.id),
   email_failed: () => eq(recommendations.emailStatus, 'failed'),
   overdue: () =>

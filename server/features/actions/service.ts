@@ -7,6 +7,7 @@ import { conflict, found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { requeueMail } from '../../platform/mail/outbox';
+import { lockLedger } from '../ledger/service';
 import { approvalMail } from '../recommendations/approval-mail';
 import { addHistoryEvent } from '../recommendations/history';
 import { lockRecommendation, saveNextVersion } from '../recommendations/queries';
@@ -25,6 +26,11 @@ async function lockAction(db: Db, caller: Caller, id: string, version: number): 
   return action;
 }
 
+/** Comes before the action's own lock, so that nothing is held while a long import of that client's finishes. */
+async function lockLedgerOf(db: Db, caller: Caller, id: string): Promise<void> {
+  await lockLedger(db, (await getAction(db, caller, id)).clientId);
+}
+
 /** Whoever moves a card takes it, unless it has an owner who can still work on it. */
 async function ownerAfterMove(db: Db, caller: Caller, { clientId, owner }: Action): Promise<string> {
   const assignees = await listAssignees(db, clientId);
@@ -33,6 +39,7 @@ async function ownerAfterMove(db: Db, caller: Caller, { clientId, owner }: Actio
 
 export async function moveAction(db: Db, caller: Caller, id: string, request: MoveRequest): Promise<void> {
   const { actionStatus: to, note, transaction } = request;
+  if (transaction) await lockLedgerOf(db, caller, id);
   const action = await lockAction(db, caller, id, request.version);
   const move = openMoves(ACTION_MOVES, { status: action.actionStatus }, caller.role).find((it) => it.to === to);
   if (!move) throw conflict(`This action is ${stateOf(action)}, so it cannot move to "${ACTION_LABELS[to]}".`);
@@ -63,6 +70,7 @@ export async function recordForDoneAction(
   id: string,
   { version, ...execution }: Execution & { version: number },
 ): Promise<void> {
+  await lockLedgerOf(db, caller, id);
   const action = await lockAction(db, caller, id, version);
   if (action.actionStatus !== 'done') throw conflict(`This action is ${stateOf(action)}. Mark it done first.`);
   await saveNextVersion(db, action, { transactionId: await recordExecution(db, caller, action, execution) });

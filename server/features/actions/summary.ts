@@ -1,48 +1,49 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { ACTION_STATUSES, type ActionStatus, isOpen, OVERDUE_AFTER_DAYS, overdueBefore } from '@shared/actions';
-import type { BoardSummary, Total } from '@shared/contracts/actions';
-import { addDays, today } from '@shared/dates';
-import { fromPaise, toPaise, totalOf } from '@shared/decimal';
+import { and, countDistinct, inArray, sql } from 'drizzle-orm';
+import { ACTION_STATUSES, type ActionStatus, OPEN_STATUSES } from '@shared/actions';
+import { BOARD_FILTERS, type BoardFilter, type BoardSummary, type Total } from '@shared/contracts/actions';
+import { totalOf } from '@shared/decimal';
+import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import type { Db } from '../../platform/db';
-import { actionTallies } from './tables';
-
-function scopeOf({ role, id, teamEmail }: Caller): string {
-  if (role === 'admin') return 'firm';
-  return role === 'execution' ? (teamEmail ?? '') : id;
-}
+import { only } from '../../platform/db/sql';
+import { isAction } from '../recommendations/queries';
+import { recommendations } from '../recommendations/tables';
+import { FILTERS } from './queries';
 
 const add = (totals: Total[]): Total => ({
   count: totals.reduce((count, total) => count + total.count, 0),
   amountInr: totalOf(totals.map((total) => total.amountInr)),
 });
 
-const negate = ({ count, amountInr }: Total): Total => ({ count: -count, amountInr: fromPaise(-toPaise(amountInr)) });
+const byKey = <Key extends string, Value>(keys: readonly Key[], valueOf: (key: Key) => Value): Record<Key, Value> =>
+  Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
 
-const byLane = (totalsIn: (lane: ActionStatus) => Total[]): Record<ActionStatus, Total> =>
-  Object.fromEntries(ACTION_STATUSES.map((lane) => [lane, add(totalsIn(lane))])) as Record<ActionStatus, Total>;
-
-/** Reads a few dozen tallies, however many actions there are. */
+/** Reads only the index `actions_totals`, which therefore has every column that a filter tests. */
 export async function summarizeBoard(db: Db, caller: Caller): Promise<BoardSummary> {
-  const firstRecentDay = overdueBefore(today());
-  // Through tomorrow, in case another server's clock has passed midnight.
-  const recentDays = Array.from({ length: OVERDUE_AFTER_DAYS + 2 }, (_, day) => addDays(firstRecentDay, day));
-  const facets = ['all', 'email_failed', 'clients', caller.id, ...recentDays];
-  const tallies = await db
-    .select()
-    .from(actionTallies)
-    .where(and(eq(actionTallies.scope, scopeOf(caller)), inArray(actionTallies.facet, facets)));
-  const pick = (lane: string, ...wanted: string[]): Total[] =>
-    tallies.filter((tally) => tally.lane === lane && wanted.includes(tally.facet));
+  const { actionStatus, amountInr, clientId } = recommendations;
+  const onBoard = and(isAction, inScope(caller, clientId));
+  const passes = byKey(BOARD_FILTERS, (filter) => sql<boolean | null>`${FILTERS[filter](caller)}`.as(`is_${filter}`));
+  const [groups, open] = await Promise.all([
+    db
+      .select({
+        ...passes,
+        actionStatus,
+        count: sql<number>`count(*)::int`,
+        amountInr: sql<string>`coalesce(sum(${amountInr}), 0)`,
+      })
+      .from(recommendations)
+      .where(onBoard)
+      .groupBy(actionStatus, ...Object.values(passes)),
+    db
+      .select({ clients: countDistinct(clientId) })
+      .from(recommendations)
+      .where(and(onBoard, inArray(actionStatus, OPEN_STATUSES))),
+  ]);
+  const totalIn = (filter: BoardFilter, lane: ActionStatus): Total =>
+    add(groups.filter((group) => group[filter] && group.actionStatus === lane));
 
-  const all = byLane((lane) => pick(lane, 'all'));
   return {
-    open: { ...add([all.not_started, all.in_progress]), clients: add(pick('open', 'clients')).count },
-    lanes: {
-      all,
-      mine: byLane((lane) => pick(lane, caller.id)),
-      email_failed: byLane((lane) => pick(lane, 'email_failed')),
-      overdue: byLane((lane) => (isOpen(lane) ? [all[lane], ...pick(lane, ...recentDays).map(negate)] : [])),
-    },
+    open: { ...add(OPEN_STATUSES.map((lane) => totalIn('all', lane))), ...only(open) },
+    lanes: byKey(BOARD_FILTERS, (filter) => byKey(ACTION_STATUSES, (lane) => totalIn(filter, lane))),
   };
 }

@@ -9,12 +9,12 @@ import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
 import { type PageRequest, pagingByTime } from '../../http/paging';
 import type { Db } from '../../platform/db';
-import { lock, only } from '../../platform/db/sql';
+import { only } from '../../platform/db/sql';
 import { outbox } from '../../platform/mail/tables';
 import { holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
 import { sessions } from '../sessions/tables';
-import { users } from '../users/tables';
+import { clientProfiles, users } from '../users/tables';
 import { withHistory } from './history';
 import { type RecommendationRow, recommendations } from './tables';
 
@@ -114,10 +114,24 @@ export async function getRecommendation(db: Db, caller: Caller, recommendationId
   return only(await withHistory(db, caller, [await getRecommendationSummary(db, caller, recommendationId)]));
 }
 
-/** Reads a recommendation that nobody else can change until this transaction ends. The triggers take the same lock. */
+/**
+ * Keeps a client's name, and who may own their actions, as they are until this transaction ends. The locks are shared, so
+ * only a change to one of these accounts waits, and its trigger then sees what this transaction wrote.
+ */
+async function holdAssignment(db: Db, clientId: string): Promise<void> {
+  await db.execute(sql`
+    select from ${users} where id = any(array(select action_assignees(${clientId})) || ${clientId}::uuid) for share`);
+  await db.execute(sql`select from ${clientProfiles} where user_id = ${clientId} for share`);
+}
+
+/** Reads a recommendation that nobody else can change until this transaction ends. A ledger's lock comes before this. */
 export async function lockRecommendation(db: Db, caller: Caller, recommendationId: string): Promise<RecommendationRow> {
-  await lock(db, 'advice');
-  return found(await db.select().from(recommendations).where(byId(caller, recommendationId)));
+  const where = byId(caller, recommendationId);
+  const { clientId } = found(
+    await db.select({ clientId: recommendations.clientId }).from(recommendations).where(where),
+  );
+  await holdAssignment(db, clientId);
+  return found(await db.select().from(recommendations).where(where).for('no key update'));
 }
 
 type Changes = { [Column in keyof RecommendationRow]?: RecommendationRow[Column] | SQL };

@@ -58,6 +58,9 @@ export const recommendations = pgTable(
     index('actions_with_failed_email')
       .on(table.actionStatus, table.decidedAt, table.id)
       .where(sql`${table.emailStatus} = 'failed'`),
+    index('actions_totals')
+      .on(table.actionStatus, table.clientId, table.ownerId, table.emailStatus, table.decidedAt, table.amountInr)
+      .where(sql`${table.actionStatus} is not null`),
     index('actions_search').using('gin', table.searchText.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
   ],
 );
