@@ -119,6 +119,7 @@ async function adminScreens(idIn: IdIn): Promise<Addresses> {
     Directory: '/directory',
     NewStaff: '/directory/new',
     StaffUser: `/directory/${await idIn('/staff')}`,
+    FirmLog: '/audit',
     Backups: '/backups',
   };
 }

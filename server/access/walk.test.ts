@@ -46,7 +46,7 @@ test('every registered route has a contract, and only signing in, health and the
 
 test('an admin reaches no holding, figure or report', () => {
   const money =
-    /^\/(holdings|transactions|funds|portfolio|sips|statements|reports|me\/dashboard|audit$)|\/(positions|folios)$/;
+    /^\/(holdings|transactions|funds|portfolio|sips|statements|reports|me\/dashboard)|\/(positions|folios)$/;
   expect(guarded.filter(({ path, roles }) => money.test(path) && roles.includes('admin')).map(nameOf)).toEqual([]);
 });
 

@@ -18,7 +18,7 @@ interface Paging<Row> {
 }
 
 /** A column to sort by, what its values look like, and how to read one from a row. */
-type SortKey<Row> = [column: SQLWrapper, shape: z.ZodType, valueIn: (row: Row) => string | number];
+export type SortKey<Row> = [column: SQLWrapper, shape: z.ZodType, valueIn: (row: Row) => string | number];
 
 function readCursor(cursor: string, shapes: z.ZodType[]): unknown[] {
   try {

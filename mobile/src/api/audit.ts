@@ -1,5 +1,5 @@
 import { auditRoutes } from '@shared/contracts/audit';
 import { pagedQuery } from './core';
 
-export const useClientLog = pagedQuery(auditRoutes.ofClient);
+export const useAuditLog = pagedQuery(auditRoutes.list);
 export const useRatesLog = pagedQuery(auditRoutes.ofRates);

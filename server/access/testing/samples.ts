@@ -34,6 +34,7 @@ const STATEMENT = statementOf(`${DAY} B Purchase,7,10,70`);
 
 export const SAMPLES: Record<string, Sampler> = {
   'GET /clients/:id': on('client'),
+  'GET /audit': async (my) => ({ query: { actorId: await my('client') } }),
   'PATCH /clients/:id': on('client', () => ({ interests: ['tax'] })),
 
   ...each(on('fund'), 'GET /holdings/:id', 'DELETE /holdings/:id', 'GET /holdings/:id/navs'),

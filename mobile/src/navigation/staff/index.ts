@@ -2,6 +2,7 @@ import type { ScreensOf } from '../../routing/define';
 import { moreTab } from '../common/more';
 import { recommendationsTab } from './recommendations';
 import { articlesTab } from './articles';
+import { auditTab } from './audit';
 import { backupsTab } from './backups';
 import { actionsTab } from './actions';
 import { adminClientsTab, clientsTab } from './clients';
@@ -14,7 +15,17 @@ export const STAFF_TABS = {
   advisor: [clientsTab, recommendationsTab, actionsTab, serviceRequestsTab, sessionsTab, articlesTab, navsTab, moreTab],
   execution: [actionsTab, serviceRequestsTab, moreTab],
   scheduling: [sessionsTab, moreTab],
-  admin: [adminClientsTab, usersTab, actionsTab, serviceRequestsTab, sessionsTab, navsTab, backupsTab, moreTab],
+  admin: [
+    adminClientsTab,
+    usersTab,
+    actionsTab,
+    serviceRequestsTab,
+    sessionsTab,
+    navsTab,
+    auditTab,
+    backupsTab,
+    moreTab,
+  ],
 } as const;
 
 export type StaffScreens = ScreensOf<(typeof STAFF_TABS)[keyof typeof STAFF_TABS][number]>;

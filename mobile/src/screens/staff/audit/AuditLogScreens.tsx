@@ -1,33 +1,36 @@
-import type { AuditRecord } from '@shared/contracts/audit';
-import type { Holding } from '@shared/contracts/holdings';
+import { type AuditFilter, auditFilter, type AuditRecord } from '@shared/contracts/audit';
 import { formatDateTime } from '@shared/format';
+import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement, ReactNode } from 'react';
-import { useClientLog, useRatesLog } from '../../../api/audit';
-import { useHoldings } from '../../../api/holdings';
+import { useAuditLog, useRatesLog } from '../../../api/audit';
 import { ListRow, ListScreen } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import type { ListQuery } from '../../../lib/query';
+import { useNav } from '../../../routing';
 import { ForClient } from '../clients/ForClient';
+import { AuditFilters } from './AuditFilters';
 import { describeAuditRecord } from './describeAuditRecord';
 
 const LOOKS = {
   insert: { icon: Plus, tone: 'gain' },
   update: { icon: Pencil, tone: 'info' },
   delete: { icon: Trash, tone: 'loss' },
+  download: { icon: Download, tone: 'accent' },
 } as const;
 
 interface LogProps {
   log: ListQuery<{ items: AuditRecord[] }>;
-  holdings?: readonly Holding[];
+  /** For a log of more than one client. */
+  namesClients?: boolean;
+  isFiltered?: boolean;
   header?: ReactNode;
 }
 
-function Log({ log, holdings, header }: LogProps): ReactElement {
+function Log({ log, namesClients, isFiltered, header }: LogProps): ReactElement {
   const { rupees } = useMoney();
-  const holdingName = (id: unknown): string | undefined => holdings?.find((holding) => holding.id === id)?.name;
   return (
     <ListScreen
       title="Audit log"
@@ -35,19 +38,41 @@ function Log({ log, holdings, header }: LogProps): ReactElement {
       query={log}
       keyOf={({ id }) => String(id)}
       renderItem={(auditRecord) => {
-        const { title, lines } = describeAuditRecord(auditRecord, { rupees, holdingName });
+        const { title, lines } = describeAuditRecord(auditRecord, { rupees });
+        const client = namesClients && auditRecord.record !== 'users' && auditRecord.clientName;
         const signature = `${auditRecord.actorName ?? 'Outside the app'} · ${formatDateTime(auditRecord.at)}`;
-        return <ListRow {...LOOKS[auditRecord.operation]} title={title} subtitle={[...lines, signature].join('\n')} />;
+        return (
+          <ListRow
+            {...LOOKS[auditRecord.operation]}
+            wholeTitle
+            title={client ? `${title} for ${client}` : title}
+            subtitle={[...lines, signature].join('\n')}
+          />
+        );
       }}
-      empty={{ title: 'No changes yet', message: 'Each change is kept here, with who made it and when.' }}
+      empty={
+        isFiltered
+          ? { title: 'No entry matches', message: 'Remove a filter to see more.' }
+          : { title: 'No changes yet', message: 'Each change is kept here, with who made it and when.' }
+      }
     />
   );
 }
 
 export function ClientLogScreen({ clientId }: { clientId: string }): ReactElement {
-  const holdings = useHoldings({ query: { clientId } }).data?.items;
+  return <Log log={useAuditLog({ query: { clientId } })} header={<ForClient clientId={clientId} />} />;
+}
+
+export function FirmLogScreen(params: AuditFilter): ReactElement {
+  const nav = useNav();
+  const filter = auditFilter.safeParse(params).data ?? {};
   return (
-    <Log log={useClientLog({ query: { clientId } })} holdings={holdings} header={<ForClient clientId={clientId} />} />
+    <Log
+      namesClients
+      isFiltered={Object.values(filter).some(Boolean)}
+      log={useAuditLog({ query: filter })}
+      header={<AuditFilters filter={filter} onChange={nav.setParams} />}
+    />
   );
 }
 

@@ -10,8 +10,12 @@ const RECORDS: Record<string, string> = {
   recommendations: 'Recommendation',
   scheme_navs: 'NAVs',
   fx_rates: 'FX rate',
+  users: 'Account',
+  client_profiles: 'Assignment',
+  reports: 'Report',
+  backups: 'Backup',
 };
-const OPERATIONS = { insert: 'added', update: 'changed', delete: 'deleted' } as const;
+const OPERATIONS = { insert: 'added', update: 'changed', delete: 'deleted', download: 'downloaded' } as const;
 
 /** The columns that identify an added or deleted row to a reader. */
 const KEY_COLUMNS = [
@@ -27,9 +31,12 @@ const KEY_COLUMNS = [
   'navs',
   'first_date',
   'last_date',
+  'period_end',
+  'role',
+  'advisor',
 ];
-/** Links between rows, which mean nothing to a reader. */
-const LINK_COLUMNS = /(^id|_ids?|^seq)$/;
+/** Links between rows, which mean nothing to a reader, and a flag that has a line of its own. */
+const UNLISTED_COLUMNS = /(^id|_ids?|^seq|^password_set)$/;
 
 function labelOf(column: string): string {
   const words = column
@@ -41,11 +48,11 @@ function labelOf(column: string): string {
 
 interface Wording {
   rupees: (amount: string) => string;
-  holdingName: (id: unknown) => string | undefined;
 }
 
 function valueOf(column: string, value: unknown, { rupees }: Wording): string {
   if (value === null || value === undefined) return 'none';
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
   if (typeof value === 'object')
     return (
       Object.values(value)
@@ -55,7 +62,7 @@ function valueOf(column: string, value: unknown, { rupees }: Wording): string {
   const text = String(value);
   if (column.endsWith('_inr')) return rupees(text);
   if (column.endsWith('_at')) return formatDateTime(text);
-  if (/(date|_on)$/.test(column)) return formatDate(text);
+  if (/(date|_on|_end)$/.test(column)) return formatDate(text);
   if (column === 'units') return formatUnits(text);
   if (column === 'nav') return formatNav(text);
   return column.endsWith('status') ? text.replaceAll('_', ' ') : text;
@@ -69,12 +76,11 @@ function schemesOf({ scheme_code, first_scheme_code, last_scheme_code }: Record<
 
 /** An audit record in words: a title, its subject, and its key values or each changed column. */
 export function describeAuditRecord(auditRecord: AuditRecord, wording: Wording): { title: string; lines: string[] } {
-  const { record, operation, before, after } = auditRecord;
+  const { record, operation, before, after, holdingName } = auditRecord;
   const row = after ?? before ?? {};
   const shown = (column: string, from = row): string => valueOf(column, from[column], wording);
-  const columns = Object.keys(row).filter((column) => !LINK_COLUMNS.test(column));
-  const subject =
-    row.name ?? row.title ?? row.file_name ?? row.currency ?? wording.holdingName(row.holding_id) ?? schemesOf(row);
+  const columns = Object.keys(row).filter((column) => !UNLISTED_COLUMNS.test(column));
+  const subject = row.name ?? row.title ?? row.file_name ?? row.currency ?? holdingName ?? schemesOf(row);
 
   const changed = before && after && columns.filter((column) => shown(column, before) !== shown(column));
   const figures = KEY_COLUMNS.filter((column) => row[column] != null && !changed?.includes(column))
@@ -83,6 +89,6 @@ export function describeAuditRecord(auditRecord: AuditRecord, wording: Wording):
   const changes = changed?.map((column) => `${labelOf(column)}: ${shown(column, before!)} → ${shown(column)}`) ?? [];
   return {
     title: `${RECORDS[record] ?? labelOf(record)} ${OPERATIONS[operation]}`,
-    lines: [String(subject), figures, ...changes].filter(Boolean),
+    lines: [String(subject), figures, ...changes, row.password_set ? 'Password set' : ''].filter(Boolean),
   };
 }
