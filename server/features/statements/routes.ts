@@ -7,9 +7,10 @@ import { tasksOf } from '../../platform/workers';
 import { listImports } from './queries';
 import { TEMPLATE } from './read/layout';
 import { commitStatement, previewStatement } from './service';
+import type * as StatementTasks from './statement.worker';
 import { undoImport } from './undo';
 
-const runTask = tasksOf<typeof import('./statement.worker')>(import.meta.url, 'statement');
+const runTask = tasksOf<typeof StatementTasks>(import.meta.url, 'statement');
 
 export const statementEndpoints = [
   stagedEndpoint(statementRoutes.import, async ({ db, caller, query, body, file }, commit) => {
