@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { holdLastTap } from '../lib/secondTap';
 import { currentToast, toastError } from '../lib/toast';
 
 function withdrawRetry(retry: unknown): void {
@@ -30,6 +31,7 @@ export function useAsyncPress<Args extends unknown[]>(
       .finally(() => {
         isRunning.current = false;
         setIsBusy(false);
+        holdLastTap();
       });
   }
   return [run, isBusy];

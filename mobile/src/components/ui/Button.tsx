@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
 import { type ColorName, makeStyles, radius, space, TOUCH_TARGET, useColors } from '../../theme';
 import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
@@ -32,7 +32,11 @@ export function Button({
   const colors = useColors();
   const ink = INK[variant];
   return (
-    <Touchable {...rest} style={[styles.target, grow && styles.grow, style]}>
+    <Touchable
+      aria-label={Platform.OS === 'android' ? label : undefined}
+      {...rest}
+      style={[styles.target, grow && styles.grow, style]}
+    >
       {({ isBusy }) => (
         <View
           style={[

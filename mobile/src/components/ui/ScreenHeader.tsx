@@ -65,6 +65,7 @@ export function BackBar({
       <View style={styles.side}>
         <Touchable
           aria-label={isForm || label === 'Back' ? label : `Back to ${label}`}
+          repeatable={!isForm}
           onPress={back.go}
           style={[styles.back, isForm && styles.cancel]}
         >

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView } from '../../hooks/useFieldInView';
+import { acceptPress } from '../../lib/secondTap';
 import { makeStyles, PHONE_UNDER, radius, space } from '../../theme';
 import { IconButton } from './Button';
 import { SheetLayer } from './SheetLayer';
@@ -33,7 +34,11 @@ export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }): Reac
     <SheetLayer title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, isDialog && styles.centred, { paddingTop: insets.top + space.xl }]}>
-          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={(event) => acceptPress(event, false) && onClose()}
+          />
           <View
             style={[
               styles.panel,

@@ -2,6 +2,7 @@ import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { moveWithArrows } from '../../lib/arrowKeys';
+import { acceptPress } from '../../lib/secondTap';
 import { useIsOnline } from '../../store/hooks';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children' | 'disabled'> {
@@ -10,6 +11,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   disabled?: boolean;
   /** Disables the control while offline, as everything that writes must be. */
   needsNetwork?: boolean;
+  /** Harmless to tap again at once, as Back and a tab are. Any other control's spot ignores a second tap. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode | ((state: { isBusy: boolean }) => ReactNode);
 }
@@ -20,6 +23,7 @@ export function Touchable({
   disabled,
   needsNetwork,
   role = 'button',
+  repeatable = role === 'tab',
   style,
   children,
   ...rest
@@ -27,6 +31,8 @@ export function Touchable({
   const [run, isBusy] = useAsyncPress(onPress);
   const isOnline = useIsOnline();
   const isDisabled = Boolean(disabled || (needsNetwork && !isOnline));
+  // Android writes "busy" into a control's label, and takes it out only for an explicit false and another label.
+  const canReportBusy = Platform.OS !== 'android' || rest['aria-label'] !== undefined;
 
   // react-native-web presses on Space only for buttons.
   const onKeyDown = (event: KeyboardEvent): void => {
@@ -39,9 +45,9 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      aria-busy={isBusy || undefined}
+      aria-busy={canReportBusy && isBusy}
       disabled={isDisabled}
-      onPress={() => run()}
+      onPress={(event) => acceptPress(event, repeatable) && run()}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
