@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { explainTypedDate, readTypedDate } from '../../lib/typedDate';
 import { FieldFrame } from './FieldFrame';
 import { MomentInput } from './MomentInput';
 import type { MomentInputProps } from './momentInputProps';
@@ -13,13 +14,23 @@ function MomentField<Values extends FieldValues>(
 ): ReactElement {
   const { form, name, hint, onPick, ...input } = props;
   const { value, onChange, error, submit } = useField<string, Values>(props);
+  // The form takes text that is no date for a missing date, so the reason comes from the text.
+  const [typed, setTyped] = useState('');
+  const fault = readTypedDate(value ?? '') ? undefined : explainTypedDate(typed);
   const pick = (picked: string): void => {
     onChange(picked);
     onPick?.(picked);
   };
   return (
-    <FieldFrame label={input.label} hint={hint} error={error}>
-      <MomentInput {...input} value={value ?? ''} onChange={pick} invalid={error !== undefined} onEnter={submit} />
+    <FieldFrame label={input.label} hint={hint} error={error && (fault ?? error)}>
+      <MomentInput
+        {...input}
+        value={value ?? ''}
+        onChange={pick}
+        onType={setTyped}
+        invalid={error !== undefined}
+        onEnter={submit}
+      />
     </FieldFrame>
   );
 }

@@ -12,7 +12,7 @@ import type { MomentInputProps } from './momentInputProps';
  * language, and in American English would store 03/04 as the fourth of March.
  */
 export function DayInput(props: MomentInputProps): ReactElement {
-  const { label, value, onChange, min, max, clearable, invalid, onEnter } = props;
+  const { label, value, onChange, onType, min, max, clearable, invalid, onEnter } = props;
   const [draft, setDraft] = useState<{ text: string; value: string }>();
   // A value from elsewhere, such as the calendar, takes the place of what was typed.
   const typed = draft?.value === value ? draft.text : undefined;
@@ -23,6 +23,7 @@ export function DayInput(props: MomentInputProps): ReactElement {
     // Where blank is allowed, text that is no date must be refused and not taken for blank.
     const read = readTypedDate(text) ?? (clearable ? text : '');
     setDraft({ text, value: read });
+    onType?.(text);
     if (read !== value) onChange(read);
   }
 
@@ -53,7 +54,10 @@ export function DayInput(props: MomentInputProps): ReactElement {
               {...{ min, max }}
               value={date ?? ''}
               onClick={(event) => event.currentTarget.showPicker()}
-              onChange={(event) => onChange(event.target.value)}
+              onChange={(event) => {
+                onType?.('');
+                onChange(event.target.value);
+              }}
               style={{ position: 'absolute', inset: 0, width: '100%', opacity: 0, cursor: 'pointer' }}
             />
           </View>
