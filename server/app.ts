@@ -9,6 +9,7 @@ import { loadSigningKey } from './features/auth/access-tokens';
 import { createCallerLookup } from './features/auth/sign-ins';
 import { openApiEndpoint } from './features/system/routes';
 import { drainOnClose } from './http/draining';
+import { guardEdits } from './http/edits';
 import { handleError } from './http/error-handler';
 import { mount, type Services } from './http/mount';
 import { SECURITY_HEADERS } from './http/security-headers';
@@ -63,7 +64,7 @@ export async function buildApp(db: Db, config: Config): Promise<FastifyInstance>
     appUrl: () => config.PUBLIC_URL?.replace(/\/$/, '') ?? origin,
     identify: createCallerLookup(db, key),
   };
-  const endpoints = allEndpoints(key);
+  const endpoints = guardEdits(allEndpoints(key));
   await app.register(async (api) => {
     await api.register(compress, API_COMPRESSION);
     for (const endpoint of [...endpoints, openApiEndpoint(endpoints)]) mount(api, endpoint, services);

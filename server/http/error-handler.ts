@@ -3,7 +3,7 @@ import type { ErrorBody } from '@shared/contracts/route';
 import { outageBehind } from '../platform/db/outage';
 import { withoutValues } from '../platform/logging';
 import { UnreadableFile } from '../platform/tabular';
-import { HttpError, invalid, TryLater } from './errors';
+import { HttpError, invalid, StaleEdit, TryLater } from './errors';
 
 const OUTAGES = {
   'disk full': new TryLater(507, "The server's disk is full. Tell the firm, and try again later.", 60),
@@ -24,5 +24,9 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   const refusal = toRefusal(error, request);
   if (refusal instanceof TryLater) reply.header('retry-after', refusal.seconds);
   reply.status(refusal.status);
-  return { message: refusal.message, fields: refusal.fields };
+  return {
+    message: refusal.message,
+    fields: refusal.fields,
+    ...(refusal instanceof StaleEdit && { stored: refusal.stored }),
+  };
 }

@@ -30,6 +30,16 @@ export function found<Row>([row]: Row[]): Row {
   return row;
 }
 
+/** An edit that would replace what its sender has not seen. */
+export class StaleEdit extends HttpError {
+  constructor(
+    fields: Record<string, string>,
+    readonly stored: Record<string, unknown>,
+  ) {
+    super(412, 'Someone changed this while you were editing.', fields);
+  }
+}
+
 /** A refusal that passes with time, which the `Retry-After` header gives. */
 export class TryLater extends HttpError {
   constructor(

@@ -10,11 +10,11 @@ const KEPT_MS = 7 * DAY_MS;
 /** Runs `write` unless this key already has, and gives the first response either way. Both are in one transaction. */
 export async function writeOncePerKey(
   db: Db,
-  request: { userId: string; url: string; key: string },
+  request: { userId: string; method: string; url: string; key: string },
   write: () => Promise<string>,
 ): Promise<string> {
   const { userId } = request;
-  const key = digest(`${request.url} ${request.key}`);
+  const key = digest(`${request.method === 'POST' ? '' : request.method}${request.url} ${request.key}`);
   await lock(db, `idempotency ${userId} ${key}`);
   const [earlier] = await db
     .select({ response: idempotencyKeys.response })

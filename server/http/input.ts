@@ -1,8 +1,8 @@
 import { unescape } from 'node:querystring';
 import type { FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { MEGABYTE } from '@shared/contracts/fields';
-import type { Route } from '@shared/contracts/route';
+import { isEditRoute, type RecordFields, type Route } from '@shared/contracts/route';
 import type { UploadedFile } from './endpoint';
 import { HttpError, invalid, notFound } from './errors';
 
@@ -10,10 +10,18 @@ const MAX_REPORTED_FIELDS = 50;
 /** Room for the multipart boundaries and text fields around a file at its limit. */
 const FORM_OVERHEAD_BYTES = 256 * 1024;
 
+export const editFields = z.object({
+  was: z
+    .record(z.string(), z.unknown(), { error: 'Send the fields as you read them.' })
+    .optional()
+    .describe('Fields as a GET of this path gave them. Replacing one that has changed since is refused with 412'),
+});
+
 export interface Input {
   params: unknown;
   query: unknown;
   body: unknown;
+  was: RecordFields | undefined;
   file: UploadedFile | undefined;
 }
 
@@ -67,7 +75,9 @@ export async function readInput(route: Route, request: FastifyRequest): Promise<
     ? await readForm(request, route.upload.maxBytes)
     : { body: request.body, file: undefined };
   const checked = check(route.body, body);
-  if (route.method === 'PATCH' && Object.keys(checked ?? {}).length === 0)
+  const { was } = isEditRoute(route) ? (check(editFields, body) as z.infer<typeof editFields>) : {};
+  // A form that is saved untouched sends `was` alone.
+  if (route.method === 'PATCH' && !was && Object.keys(checked ?? {}).length === 0)
     throw invalid({ body: 'Name a field to change.' });
-  return { params: params?.data, query, body: checked, file };
+  return { params: params?.data, query, body: checked, was, file };
 }

@@ -32,14 +32,14 @@ export function mount(
 
   function commit(request: FastifyRequest, write: (db: Db) => Promise<unknown>): Promise<ReadyJson> {
     const caller = callers.get(request);
-    const key = route.method === 'POST' && request.headers['idempotency-key'];
+    const key = request.headers['idempotency-key'];
     return db.transaction(async (tx) => {
       // The audit log's triggers read who is writing from here.
       if (caller) await tx.execute(sql`select set_config('pfd.actor', ${caller.id}, true)`);
       const run = async (): Promise<string> => toJson(route, await write(tx));
       return new ReadyJson(
         await (caller && key
-          ? writeOncePerKey(tx, { userId: caller.id, url: request.url, key: String(key) }, run)
+          ? writeOncePerKey(tx, { userId: caller.id, method: route.method, url: request.url, key: String(key) }, run)
           : run()),
       );
     });

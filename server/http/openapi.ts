@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import type { Route } from '@shared/contracts/route';
+import { isEditRoute, type Route } from '@shared/contracts/route';
+import { editFields } from './input';
 
 type Schema = z.core.JSONSchema.JSONSchema;
 
@@ -21,8 +22,11 @@ function parametersIn(place: 'path' | 'query', shape: z.ZodType | undefined): ob
   }));
 }
 
-function requestBodyOf({ body, upload }: Route): object | undefined {
+function requestBodyOf(route: Route): object | undefined {
+  const { body, upload } = route;
   const schema = schemaOf(body, 'input');
+  if (isEditRoute(route) && !schema.required?.includes('version'))
+    schema.properties = { ...schema.properties, ...schemaOf(editFields, 'input').properties };
   if (!upload) return body && { content: { 'application/json': { schema } } };
   const file = { ...BINARY, description: `At most ${upload.maxBytes} bytes` };
   const form = {
@@ -39,8 +43,7 @@ function operationOf(route: Route): object {
     typeof response === 'string'
       ? { [response]: { schema: BINARY } }
       : { 'application/json': { schema: schemaOf(response, 'output') } };
-  const repeatable =
-    method === 'POST' && roles !== 'public' ? [{ $ref: '#/components/parameters/IdempotencyKey' }] : [];
+  const repeatable = method !== 'GET' && roles !== 'public' ? [{ $ref: '#/components/parameters/IdempotencyKey' }] : [];
   return {
     summary,
     description: roles === 'public' ? 'Needs no token.' : `Roles: ${roles.join(', ')}.`,

@@ -32,6 +32,14 @@ export const fxRoutes = {
       missing: z.array(z.string()).describe("Currencies that the caller's clients need and that have no rate"),
     }),
   }),
+  get: route({
+    method: 'GET',
+    path: '/fx-rates/:currency',
+    summary: 'One stored rate',
+    roles,
+    params,
+    response: fxRate,
+  }),
   set: route({
     method: 'PUT',
     path: '/fx-rates/:currency',

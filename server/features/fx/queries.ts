@@ -18,6 +18,10 @@ export async function loadRates(db: Db): Promise<Rates> {
   return new Map(rows.map((rate) => [rate.currency, tidy(rate)]));
 }
 
+export async function getRate(db: Db, currency: string): Promise<FxRate> {
+  return tidy(found(await db.select().from(fxRates).where(eq(fxRates.currency, currency))));
+}
+
 export async function storeRate(db: Db, currency: string, perUsd: string): Promise<FxRate> {
   const rows = await db
     .insert(fxRates)

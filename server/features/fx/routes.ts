@@ -4,7 +4,7 @@ import { BASE_CURRENCY } from '@shared/fx';
 import { endpoint } from '../../http/endpoint';
 import { conflict, invalid } from '../../http/errors';
 import { wholeList } from '../../http/paging';
-import { deleteRate, loadRates, listNeededCurrencies, storeRate } from './queries';
+import { deleteRate, getRate, loadRates, listNeededCurrencies, storeRate } from './queries';
 
 export const fxEndpoints = [
   endpoint(fxRoutes.list, async ({ db, caller }) => {
@@ -12,6 +12,8 @@ export const fxEndpoints = [
     const needed = await listNeededCurrencies(db, caller);
     return { ...wholeList([...rates.values()]), missing: needed.filter((currency) => !rates.has(currency)) };
   }),
+
+  endpoint(fxRoutes.get, ({ db, params }) => getRate(db, params.currency)),
 
   endpoint(fxRoutes.set, async ({ db, params: { currency }, body: { perUsd } }) => {
     if (currency !== BASE_CURRENCY) return storeRate(db, currency, perUsd);

@@ -5,14 +5,17 @@ import { Screen, toast } from '../ui';
 import { DeleteButton, type Removal } from './DeleteButton';
 import { Fields, SubmitButton } from './FormParts';
 import type { Form } from './useContractForm';
+import type { Edit } from './useEdit';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit } from './useSubmit';
 
 interface FormScreenProps<Values extends FieldValues, Parsed, Saved> {
   title: string;
   form: Form<Values, Parsed>;
+  /** The record that the form edits, as it was loaded. `onSubmit` then sends its `edit`. */
+  record?: object;
   submitLabel?: string;
-  onSubmit: (values: Parsed) => Promise<Saved>;
+  onSubmit: (values: Parsed, edit: Edit<Parsed>) => Promise<Saved>;
   /** A toast for when it is saved. */
   savedMessage?: string;
   /** Where to go once it is saved, if not back. */
@@ -30,15 +33,27 @@ interface FormScreenProps<Values extends FieldValues, Parsed, Saved> {
 export function FormScreen<Values extends FieldValues, Parsed, Saved>(
   props: FormScreenProps<Values, Parsed, Saved>,
 ): ReactElement {
-  const { title, form, submitLabel = 'Save', onSubmit, savedMessage, onSaved, remove, footer, children } = props;
+  const {
+    title,
+    form,
+    record,
+    submitLabel = 'Save',
+    onSubmit,
+    savedMessage,
+    onSaved,
+    remove,
+    footer,
+    children,
+  } = props;
   const back = useWayBack({ isForm: true });
   const leave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
 
-  const submission = useSubmit(form, async (values) => {
-    const saved = await onSubmit(values);
+  async function save(values: Parsed, edit: Edit<Parsed>): Promise<void> {
+    const saved = await onSubmit(values, edit);
     if (savedMessage) toast(savedMessage);
     leave(() => (onSaved ? onSaved(saved) : back?.go()));
-  });
+  }
+  const submission = useSubmit(form, save, record);
 
   return (
     <Screen

@@ -13,5 +13,6 @@ export { PickerSheet } from './PickerSheet';
 export { TagsField } from './TagsField';
 export { TextField } from './TextField';
 export { type Form, useContractForm } from './useContractForm';
+export type { Edit } from './useEdit';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useSubmit } from './useSubmit';

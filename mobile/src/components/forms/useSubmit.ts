@@ -4,6 +4,7 @@ import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { refusalOf } from '../../lib/errors';
 import { useIsOnline } from '../../store/hooks';
 import { type Form, messagesIn } from './useContractForm';
+import { type Edit, useEdit } from './useEdit';
 
 export interface Submission {
   submit: () => void;
@@ -22,11 +23,13 @@ function fieldFor(path: string, shownFields: Set<string>): string | undefined {
 /** Validates the form, ignores repeated taps while it is sent, and shows each server error by its field. */
 export function useSubmit<Values extends FieldValues, Parsed>(
   form: Form<Values, Parsed>,
-  onSubmit: (values: Parsed) => Promise<unknown>,
+  onSubmit: (values: Parsed, edit: Edit<Parsed>) => Promise<unknown>,
+  record?: object,
 ): Submission {
   const [shownFields] = useState(() => new Set<string>());
   const [problem, setProblem] = useState<string>();
   const isOnline = useIsOnline();
+  const editor = useEdit(form, record);
 
   function showErrors(errors: [path: string, message: string][]): void {
     errors.forEach(([path, message], index) => {
@@ -38,9 +41,10 @@ export function useSubmit<Values extends FieldValues, Parsed>(
 
   async function send(values: Parsed): Promise<void> {
     try {
-      await onSubmit(values);
+      await onSubmit(values, editor.editOf(values));
     } catch (error) {
       const failure = refusalOf(error);
+      editor.acknowledge(failure);
       const fieldErrors = Object.entries(failure.fields ?? {});
       showErrors(fieldErrors.length > 0 ? fieldErrors : [['', failure.message]]);
     }

@@ -34,9 +34,12 @@ function ArticleEditor({ article }: { article?: Article }): ReactElement {
     <FormScreen
       title={article ? 'Edit article' : 'New article'}
       form={form}
+      record={article}
       submitLabel={isPublic ? (publishedAt ? 'Save' : 'Publish') : 'Save draft'}
       savedMessage={isPublic ? 'Article published' : 'Draft saved'}
-      onSubmit={(fields) => (article ? update({ params: { id: article.id }, body: fields }) : create({ body: fields }))}
+      onSubmit={(fields, edit) =>
+        article ? update({ params: { id: article.id }, ...edit }) : create({ body: fields })
+      }
       remove={
         article && {
           label: 'Delete article',

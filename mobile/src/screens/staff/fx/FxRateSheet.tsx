@@ -25,7 +25,8 @@ function effectOf(typed: unknown, rates: readonly FxRate[]): string | undefined 
   return rateInr && `1 ${foreign} will be worth ${formatRate(rateInr)}.`;
 }
 
-export function FxRateSheet({ draft: { currency = '', perUsd = '' }, rates, onClose }: FxRateSheetProps): ReactElement {
+export function FxRateSheet({ draft, rates, onClose }: FxRateSheetProps): ReactElement {
+  const { currency = '', perUsd = '' } = draft;
   const [save, remove] = [useSetFxRate(), useDeleteFxRate()];
   const form = useContractForm(rateForm, { currency, perUsd });
   const effect = effectOf(useWatch({ control: form.control }), rates);
@@ -40,11 +41,12 @@ export function FxRateSheet({ draft: { currency = '', perUsd = '' }, rates, onCl
     <FormSheet
       title={currency ? `${currency} rate` : 'New rate'}
       form={form}
+      record={perUsd ? draft : undefined}
       submitLabel="Save rate"
       onClose={onClose}
       remove={perUsd ? removal : undefined}
-      onSubmit={async (rate) => {
-        await save({ params: { currency: rate.currency }, body: { perUsd: rate.perUsd } });
+      onSubmit={async (rate, { was }) => {
+        await save({ params: { currency: rate.currency }, body: { perUsd: rate.perUsd }, was });
         toast('Rate saved');
       }}
     >

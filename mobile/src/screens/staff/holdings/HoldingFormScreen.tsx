@@ -59,9 +59,10 @@ function HoldingForm({ clientId, type, holding }: HoldingFormProps): ReactElemen
     <FormScreen
       title={`${holding ? 'Edit' : 'New'} ${noun}`}
       form={form}
+      record={holding}
       submitLabel={`Save ${noun}`}
       savedMessage="Saved"
-      onSubmit={(body) => (holding ? update({ params: { id: holding.id }, body }) : add({ body }))}
+      onSubmit={(body, edit) => (holding ? update({ params: { id: holding.id }, ...edit }) : add({ body }))}
       onSaved={isFund && !holding ? ({ id }) => nav.replace('FundLedger', { clientId, id }) : undefined}
       remove={
         holding && {

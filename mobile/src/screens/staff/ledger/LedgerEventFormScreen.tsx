@@ -61,11 +61,14 @@ function LedgerEventForm({
     <FormScreen
       title={ledgerEvent ? 'Edit transaction' : 'New transaction'}
       form={form}
+      record={ledgerEvent}
       submitLabel="Save transaction"
       savedMessage="Transaction saved"
-      onSubmit={(fields) =>
+      onSubmit={(fields, { body, was }) =>
         saveConfirmingNavJump((confirmJump) =>
-          (ledgerEvent ? update : add)({ params, body: { ...fields, confirmJump } }),
+          ledgerEvent
+            ? update({ params, body: { ...body, confirmJump }, was })
+            : add({ params, body: { ...fields, confirmJump } }),
         )
       }
       remove={

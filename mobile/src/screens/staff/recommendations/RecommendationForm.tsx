@@ -93,15 +93,16 @@ function NewRecommendationForm({ clientId, original }: { clientId: string; origi
 }
 
 function EditRecommendationForm({ recommendation }: { recommendation: Recommendation }): ReactElement {
-  const { id, clientId, version } = recommendation;
-  const edit = useEditRecommendation();
+  const { id, clientId } = recommendation;
+  const update = useEditRecommendation();
   const form = useRecommendationForm(recommendation);
   return (
     <FormScreen
       title="Edit recommendation"
       form={form}
       savedMessage="Recommendation updated"
-      onSubmit={(fields) => edit({ params: { id }, body: { ...fields, version } })}
+      record={recommendation}
+      onSubmit={(_, edit) => update({ params: { id }, ...edit })}
     >
       <RecommendationFields form={form} clientId={clientId} />
     </FormScreen>

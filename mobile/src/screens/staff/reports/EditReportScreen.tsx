@@ -13,7 +13,8 @@ export function EditReportScreen({ clientId, id }: { clientId: string; id: strin
   );
 }
 
-function ReportForm({ report: { id, clientId, title, periodEnd } }: { report: Report }): ReactElement {
+function ReportForm({ report }: { report: Report }): ReactElement {
+  const { id, clientId, title, periodEnd } = report;
   const nav = useNav();
   const update = useUpdateReport();
   const deleteReport = useDeleteReport();
@@ -22,7 +23,8 @@ function ReportForm({ report: { id, clientId, title, periodEnd } }: { report: Re
     <FormScreen
       title="Edit report"
       form={form}
-      onSubmit={(body) => update({ params: { id }, body })}
+      record={report}
+      onSubmit={(_, edit) => update({ params: { id }, ...edit })}
       remove={{
         label: 'Delete report',
         question: 'Delete this report?',

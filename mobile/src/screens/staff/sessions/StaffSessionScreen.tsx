@@ -62,7 +62,13 @@ function EditSheet({
   const update = useUpdateSession();
   const form = useContractForm(sessionFields, { ...inIndia(startsAt), durationMin, mode, note: note ?? '' });
   return (
-    <FormSheet title={title} form={form} onSubmit={(body) => update({ params: { id }, body })} onClose={onClose}>
+    <FormSheet
+      title={title}
+      form={form}
+      record={session}
+      onSubmit={(_, edit) => update({ params: { id }, ...edit })}
+      onClose={onClose}
+    >
       <SessionFields form={form} />
     </FormSheet>
   );

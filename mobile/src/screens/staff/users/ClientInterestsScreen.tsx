@@ -21,8 +21,9 @@ function InterestsForm({ client }: { client: UserProfile }): ReactElement {
     <FormScreen
       title="Interests"
       form={form}
+      record={client}
       savedMessage="Interests saved"
-      onSubmit={(body) => setInterests({ params: { id: client.id }, body })}
+      onSubmit={(body, { was }) => setInterests({ params: { id: client.id }, body, was })}
     >
       <Text color="muted">{`${client.name} sees the articles with these tags, or the newest if none matches.`}</Text>
       <TagsField form={form} name="interests" label="Interests" suggestions={useArticleTags().data?.items} />

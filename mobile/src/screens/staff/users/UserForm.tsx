@@ -5,7 +5,15 @@ import { useWatch } from 'react-hook-form';
 import { useCreateUser, useMailStatus, useStaff, useTeams, useUpdateUser } from '../../../api/users';
 import { useArticleTags } from '../../../api/articles';
 import { TeamField } from '../../../components/users/TeamField';
-import { ChipsField, FormScreen, PickerField, TagsField, TextField, useContractForm } from '../../../components/forms';
+import {
+  ChipsField,
+  type Edit,
+  FormScreen,
+  PickerField,
+  TagsField,
+  TextField,
+  useContractForm,
+} from '../../../components/forms';
 import { toast } from '../../../components/ui';
 import { DisableButton } from './DisableButton';
 
@@ -53,14 +61,14 @@ export function UserForm({ title, role: startingRole, user }: UserFormProps): Re
     form.setValue('teamEmail', teamEmail || '', { shouldDirty: true });
   }
 
-  async function save(body: NewUser): Promise<void> {
-    const saved = await (user ? update({ params: { id: user.id }, body }) : create({ body }));
-    const isInvited = canEmail && !saved.hasPassword && !saved.disabled && saved.email !== user?.email;
+  async function save(body: NewUser, edit: Edit<NewUser>): Promise<void> {
+    const saved = await (user ? update({ params: { id: user.id }, ...edit }) : create({ body }));
+    const isInvited = canEmail && !saved.hasPassword && !saved.disabled && edit.body.email !== undefined;
     toast(isInvited ? `Saved. An invitation is on its way to ${saved.email}` : 'Account saved');
   }
 
   return (
-    <FormScreen title={title} form={form} submitLabel={user ? 'Save' : 'Create account'} onSubmit={save}>
+    <FormScreen title={title} form={form} record={user} submitLabel={user ? 'Save' : 'Create account'} onSubmit={save}>
       {role !== 'client' && (
         <ChipsField form={form} name="role" label="Role" options={ROLE_OPTIONS} onPick={changeRole} />
       )}
