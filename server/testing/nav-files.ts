@@ -1,4 +1,5 @@
 /** Invented schemes and NAVs, laid out as AMFI's files are. */
+import type { NavImport } from '@shared/contracts/navs';
 import { type ApiClient, ok } from './api-client';
 
 export const DAILY_HEADER =
@@ -20,5 +21,5 @@ export function dailyNavFile(rows: ListedNav[], category = 'Equity Scheme - Flex
   return [DAILY_HEADER, ' ', `Open Ended Schemes(${category})`, ' ', 'Kadamba Mutual Fund', ' ', ...lines].join('\r\n');
 }
 
-export const uploadNavs = (staff: ApiClient, rows: ListedNav[]): Promise<unknown> =>
+export const uploadNavs = (staff: ApiClient, rows: ListedNav[]): Promise<NavImport> =>
   ok(staff.upload('/navs/import', { name: 'NAVAll.txt', content: dailyNavFile(rows) }));

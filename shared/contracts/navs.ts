@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { day, decimal, listOf } from './responses';
-import { date, id, MEGABYTE, searchText } from './fields';
+import { day, decimal, done, instant, listOf } from './responses';
+import { date, id, idParams, MEGABYTE, pageQuery, searchText } from './fields';
 import { route } from './route';
 
 const MAX_NAV_FILE_BYTES = 50 * MEGABYTE;
@@ -13,7 +13,8 @@ export const schemeCode = z
   .string({ error: CHOOSE_A_SCHEME })
   .trim()
   .min(1, { error: CHOOSE_A_SCHEME, abort: true })
-  .regex(/^\d{1,9}$/, 'A scheme code has only digits, such as 119598.');
+  .toUpperCase()
+  .regex(/^(?:SIF-)?\d{1,9}$/, 'A scheme code looks like 119598 or SIF-120.');
 
 export const scheme = z.object({
   schemeCode: z.string(),
@@ -33,14 +34,30 @@ export type StaleScheme = z.infer<typeof staleScheme>;
 const staleSchemes = z.array(staleScheme).describe("Held by the caller's clients, with no NAV in the last 7 days");
 
 const navImport = z.object({
+  importId: z.string().describe('For undoing it'),
   stored: z.number().describe('Rows that now stand'),
-  skipped: z.number().describe('Rows with no NAV, and rows that a later one in the file replaced'),
+  skipped: z.number().describe('Rows with no NAV, dated too far ahead, or replaced by a later one in the file'),
+  tooFarAhead: z.number().describe('Of the skipped rows, those dated over 7 days after today'),
+  corrected: z.number().describe('Of the stored rows, those that replaced a different NAV'),
   schemes: z.number(),
   firstDate: day.nullable(),
   lastDate: day.nullable(),
   staleSchemes,
 });
 export type NavImport = z.infer<typeof navImport>;
+
+const pastNavImport = navImport
+  .pick({ stored: true, corrected: true, schemes: true, firstDate: true, lastDate: true })
+  .extend({
+    id: z.string(),
+    fileName: z.string(),
+    schemeCode: z.string().nullable().describe('Set where the file has one scheme'),
+    schemeName: z.string().nullable(),
+    uploaderName: z.string().nullable(),
+    createdAt: instant,
+    undoneAt: instant.nullable(),
+  });
+export type PastNavImport = z.infer<typeof pastNavImport>;
 
 const navStatus = z.object({ schemes: z.number(), latestDate: day.nullable(), staleSchemes });
 export type NavStatus = z.infer<typeof navStatus>;
@@ -57,9 +74,31 @@ export const navRoutes = {
     path: '/navs/import',
     summary: "Store an AMFI file, or one known scheme's date,nav rows. All or nothing",
     roles: uploaders,
-    query: z.object({ schemeCode: schemeCode.optional() }),
+    query: z.object({
+      schemeCode: schemeCode.optional(),
+      confirmJump: z
+        .enum(['true', 'false'])
+        .optional()
+        .describe("Store date,nav rows that are over 5% from the scheme's stored NAVs, which otherwise get 409"),
+    }),
     upload: { maxBytes: MAX_NAV_FILE_BYTES },
     response: navImport,
+  }),
+  imports: route({
+    method: 'GET',
+    path: '/navs/imports',
+    summary: "The firm's NAV uploads, newest first",
+    roles: uploaders,
+    query: pageQuery,
+    response: listOf(pastNavImport),
+  }),
+  undoImport: route({
+    method: 'DELETE',
+    path: '/navs/imports/:id',
+    summary: 'Undo an upload, in any order. Each of its days goes back to what the other uploads say',
+    roles: uploaders,
+    params: idParams,
+    response: done,
   }),
   status: route({
     method: 'GET',
@@ -92,5 +131,14 @@ export const navRoutes = {
     params: z.object({ schemeCode }),
     query: z.object({ date: date.optional() }),
     response: scheme,
+  }),
+  schemeNavs: route({
+    method: 'GET',
+    path: '/schemes/:schemeCode/navs',
+    summary: "A scheme's stored NAVs, newest first",
+    roles: uploaders,
+    params: z.object({ schemeCode }),
+    query: pageQuery,
+    response: listOf(z.object({ date: day, nav: decimal })),
   }),
 };

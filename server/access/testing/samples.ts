@@ -5,6 +5,7 @@ import { RECOMMENDATION } from '../../testing/recommendations';
 import type { Upload } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { row } from '../../testing/holdings';
+import { uploadNavs } from '../../testing/nav-files';
 import { StatementImporter, statementOf } from '../../testing/statements';
 import { ARTICLE, DAY, type Kind, PDF, type Records, REPORT, SIP, SLOT } from './records';
 
@@ -53,6 +54,11 @@ export const SAMPLES: Record<string, Sampler> = {
   'PATCH /sips/:id': on('sip', () => ({ status: 'paused' })),
   'DELETE /sips/:id': on('sip'),
   'POST /sips/:id/instalments': on('sip', () => ({ date: DAY, skipped: true })),
+
+  // NAVs are the whole firm's, so there is no neighbour's upload to keep out.
+  'DELETE /navs/imports/:id': async (_my, _role, { admin }) => ({
+    params: { id: (await uploadNavs(admin, [{ code: '999' }])).importId },
+  }),
 
   'DELETE /statements/imports/:id': on('statement'),
   async 'POST /statements/import'(my, _role, { advisor, client }) {

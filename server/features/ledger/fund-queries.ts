@@ -1,9 +1,8 @@
 /** Reads what a client's funds are valued from. */
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/db';
-import { isOneOf } from '../../platform/db/sql';
 import type { Fund, StoredRow } from '../../valuation';
-import { schemes } from '../navs/tables';
+import { NAV_REVISION } from '../navs/changes';
 
 /** A fund without its history, and the tokens that tell whether that has changed. */
 export type FundInfo = Omit<Fund, 'rows' | 'navs'> & { revision: string; navRevision: string | null };
@@ -11,12 +10,6 @@ export type FundInfo = Omit<Fund, 'rows' | 'navs'> & { revision: string; navRevi
 /** Day numbers and NAVs as two comma-separated lists, which cross from the database far faster than rows. */
 export type PackedNavs = { days: string | null; navs: string | null };
 type StoredLedger = PackedNavs & { id: string; revision: string; rows: StoredRow[] | null };
-type StoredNavs = PackedNavs & {
-  code: string;
-  revision: string;
-  settledRevision: string;
-  settledDay: number | null;
-};
 
 const PACKED_NAVS: SQL = sql`
   string_agg((date - date '1970-01-01')::text, ',' order by date) as days, string_agg(nav::text, ',' order by date) as navs`;
@@ -24,7 +17,8 @@ const PACKED_NAVS: SQL = sql`
 export async function readFundInfos(db: Db, clientId: string): Promise<FundInfo[]> {
   const { rows } = await db.execute<FundInfo>(sql`
     select h.id, h.name, h.scheme_code as "schemeCode", h.meta ->> 'folio' as folio, h.revision,
-      s.asset_class as "assetClass", s.category, s.fund_house as "fundHouse", s.revision as "navRevision"
+      s.asset_class as "assetClass", s.category, s.fund_house as "fundHouse",
+      case when s.code is not null then ${NAV_REVISION} end as "navRevision"
     from holdings h left join schemes s on s.code = h.scheme_code
     where h.client_id = ${clientId} and h.type = 'mutual_fund'
     order by h.name, h.id`);
@@ -46,29 +40,4 @@ export async function readLedgers(db: Db, holdingIds: string[]): Promise<StoredL
   return rows;
 }
 
-/** Where the caller's `settledRevisions` entry for a scheme still stands, only its NAVs after `settledDay`. */
-export async function readSchemeNavs(
-  db: Db,
-  codes: string[],
-  settledRevisions: (string | null)[],
-): Promise<StoredNavs[]> {
-  const { rows } = await db.execute<StoredNavs>(sql`
-    select s.code, s.revision, s.settled_revision as "settledRevision",
-      s.settled_through - date '1970-01-01' as "settledDay", packed.days, packed.navs
-    from unnest(${sql.param(codes)}::text[], ${sql.param(settledRevisions)}::uuid[]) as known (code, settled_revision)
-    join schemes s using (code),
-    lateral (
-      select ${PACKED_NAVS} from scheme_navs
-      where scheme_code = s.code
-        and date > coalesce(case when s.settled_revision = known.settled_revision then s.settled_through end, '-infinity')
-    ) packed`);
-  return rows;
-}
-
-export async function readNavRevisions(db: Db, codes: string[]): Promise<Map<string, string>> {
-  const rows = await db
-    .select({ code: schemes.code, revision: schemes.revision })
-    .from(schemes)
-    .where(isOneOf(schemes.code, codes));
-  return new Map(rows.map(({ code, revision }) => [code, revision]));
-}
+export { readNavRevisions } from '../navs/cache';

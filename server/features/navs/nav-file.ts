@@ -1,7 +1,7 @@
 /** Reads AMFI's daily and history reports in each of their layouts, and a single scheme's `date,nav` rows. */
 import { WHOLE_DIGITS } from '@shared/contracts/fields';
-import type { IsoDate } from '@shared/dates';
-import { fromPrice, PRICE_PLACES } from '@shared/decimal';
+import { type IsoDate, toDayNumber } from '@shared/dates';
+import { PRICE_PLACES } from '@shared/decimal';
 import { firstCharacters } from '@shared/format';
 import {
   type Layout,
@@ -17,6 +17,7 @@ import {
   UnreadableCell,
   UnreadableFile,
 } from '../../platform/tabular';
+import { type NavBatch, type PricesByScheme, toNavBatch } from './batch';
 import { categoryWordsOf, classifyScheme, fundHouseOf } from './categories';
 import type { SchemeFacts } from './store';
 
@@ -45,19 +46,23 @@ const MAX_NAME_LENGTH = 250;
 // What AMFI prints where a fund house reported nothing. B.C. is a book closure.
 const NO_NAV = /^(?:#N\/A|#DIV\/0!|B\.? ?C\.?)$/i;
 
+/** Stands for the scheme of rows that name none. */
+export const NO_CODE = '';
+
 export interface NavFile {
   schemes: SchemeFacts[];
-  /** Each scheme's NAVs by day. Rows that name no scheme are under null. */
-  navs: Map<string | null, Map<IsoDate, string>>;
+  navs: NavBatch;
   rows: number;
+  /** How many rows were left out for their date. */
+  tooFarAhead: number;
 }
 
-function readNav(cell: string | undefined): string | null {
+function readNav(cell: string | undefined): number | null {
   const nav = NO_NAV.test(cell ?? '') ? null : readNumber(cell, PRICE_PLACES, WHOLE_DIGITS.price);
   if (nav === null || nav === 0n) return null;
   if (nav < 0n) throw new UnreadableCell('is negative');
   if (/^[^.]*,[^.]*$/.test(cell ?? '')) throw new UnreadableCell('has a comma and no decimal point');
-  return fromPrice(nav);
+  return Number(nav);
 }
 
 function nameOf({ name, fullName = '', plan = '', option = '' }: Row<Column>['cells']): string {
@@ -67,16 +72,18 @@ function nameOf({ name, fullName = '', plan = '', option = '' }: Row<Column>['ce
   return firstCharacters(parts.join(' - '), MAX_NAME_LENGTH);
 }
 
-export async function readNavFile(file: Buffer): Promise<NavFile> {
+/** NAVs dated after `lastDate` are left out. */
+export async function readNavFile(file: Uint8Array, lastDate: IsoDate): Promise<NavFile> {
   const schemes = new Map<string, SchemeFacts>();
-  const navs: NavFile['navs'] = new Map();
+  const navs: PricesByScheme = new Map();
   let categoryWords: string | null = null;
   let fundHouse: string | null = null;
   let rows = 0;
+  let tooFarAhead = 0;
 
   function takeHeading(text: string): void {
     // A row that was cut short, or saved into one cell, must not pass for a heading.
-    if (/^\d+($|\S*[-/;,.])/.test(text)) throw new UnreadableCell(`${quote(text)} is not a whole row.`);
+    if (/^(SIF-)?\d+($|\S*[-/;,.])/.test(text)) throw new UnreadableCell(`${quote(text)} is not a whole row.`);
     // Each stands until the next of its own kind: AMFI does not repeat a fund house under a new category.
     const heading = text.slice(0, MAX_NAME_LENGTH);
     categoryWords = categoryWordsOf(heading) ?? categoryWords;
@@ -105,10 +112,13 @@ export async function readNavFile(file: Buffer): Promise<NavFile> {
     if (code !== null && !schemes.has(code) && (cells.name || cells.fullName)) describe(code, cells);
 
     rows++;
-    const days = navs.get(code) ?? new Map<IsoDate, string>();
-    navs.set(code, days);
+    const prices = navs.get(code ?? NO_CODE) ?? new Map<number, number>();
+    navs.set(code ?? NO_CODE, prices);
     const nav = readCell('NAV', cells.nav, readNav);
-    if (nav !== null) days.set(readCell('date', cells.date, readDate), nav);
+    if (nav === null) return;
+    const date = readCell('date', cells.date, readDate);
+    if (date > lastDate) tooFarAhead++;
+    else prices.set(toDayNumber(date), nav);
   }
 
   await readTable(file, LAYOUT, (row) => {
@@ -120,7 +130,7 @@ export async function readNavFile(file: Buffer): Promise<NavFile> {
     }
   });
   if (rows === 0) throw new UnreadableFile('This file has a header and no NAVs. Download it again.');
-  return { schemes: [...schemes.values()], navs, rows };
+  return { schemes: [...schemes.values()], navs: toNavBatch(navs), rows, tooFarAhead };
 }
 
 /** A day with a blank NAV, in a single scheme's file. */

@@ -1,43 +1,48 @@
-import { and, count, desc, eq, inArray, max, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, max, or, type SQL, sql } from 'drizzle-orm';
+import { date } from '@shared/contracts/fields';
+import type { NavPoint } from '@shared/contracts/nav-points';
 import type { Scheme, StaleScheme } from '@shared/contracts/navs';
-import { addDays, type IsoDate, today } from '@shared/dates';
-import { tidyPrice } from '@shared/decimal';
+import type { List } from '@shared/contracts/responses';
+import { addDays, type IsoDate, toDayNumber, today } from '@shared/dates';
 import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
-import { found } from '../../http/errors';
+import { found, invalid } from '../../http/errors';
+import type { PageRequest } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { isOneOf, only } from '../../platform/db/sql';
 import { FRESH_NAV_DAYS } from '../../valuation/navs';
 import { holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
-import { schemeNavs, schemes } from './tables';
+import { loadSchemeNavs } from './cache';
+import { UNFINISHED_UPLOADS } from './imports';
+import { findLatestNavs, toNavPoint } from './prices';
+import { navImports, schemes } from './tables';
 
 const SEARCH_RESULTS = 30;
 const MAX_SEARCH_WORDS = 12;
 
-const hasNavSince = (day: IsoDate | SQL): SQL => sql`exists (
-  select from ${schemeNavs} where ${schemeNavs.schemeCode} = ${schemes.code} and ${schemeNavs.date} >= ${day})`;
+/** Leaves out the schemes of an upload that is under way or that failed. */
+const isListed = sql`(${schemes.addedBy} is null or ${schemes.addedBy} not in ${UNFINISHED_UPLOADS})`;
 
 /** AMFI goes on listing schemes for years after they close. */
-export const isOpenScheme = hasNavSince(sql`coalesce(${schemes.describedOn}, current_date) - 30`);
+export const isOpenScheme = sql`exists (
+  select from nav_months where scheme_code = ${schemes.code}
+    and month > coalesce(${schemes.describedOn}, current_date) - 60)`;
 
 /** Schemes by name, each with its latest NAV on or before `day`. */
-async function selectSchemes(db: Db, condition: SQL | undefined, day: IsoDate = today()): Promise<Scheme[]> {
-  const latest = db
-    .select({ nav: schemeNavs.nav, date: schemeNavs.date })
-    .from(schemeNavs)
-    .where(and(eq(schemeNavs.schemeCode, schemes.code), sql`${schemeNavs.date} <= ${day}`))
-    .orderBy(desc(schemeNavs.date))
-    .limit(1)
-    .as('latest');
+async function selectSchemes(db: Db, condition: SQL | undefined, day?: IsoDate): Promise<Scheme[]> {
   const { code, name, isin, assetClass, category, fundHouse } = schemes;
   const rows = await db
-    .select({ schemeCode: code, name, isin, assetClass, category, fundHouse, nav: latest.nav, navDate: latest.date })
+    .select({ schemeCode: code, name, isin, assetClass, category, fundHouse })
     .from(schemes)
-    .leftJoinLateral(latest, sql`true`)
-    .where(condition)
+    .where(and(condition, isListed))
     .orderBy(name, code);
-  return rows.map((row) => ({ ...row, nav: row.nav && tidyPrice(row.nav) }));
+  const codes = rows.map(({ schemeCode }) => schemeCode);
+  const navs = await findLatestNavs(db, codes, day);
+  return rows.map((row) => {
+    const latest = navs.get(row.schemeCode);
+    return { ...row, nav: latest?.nav ?? null, navDate: latest?.date ?? null };
+  });
 }
 
 export async function getScheme(db: Db, code: string, day?: IsoDate): Promise<Scheme> {
@@ -59,7 +64,7 @@ export async function searchSchemes(db: Db, query: string): Promise<Scheme[]> {
   const runTogether = sql`translate(lower(${schemes.name}), ' -''', '')`;
   const hasWords = and(...words.slice(0, MAX_SEARCH_WORDS).map((word) => sql`strpos(${runTogether}, ${word}) > 0`));
   const isNamed = or(
-    eq(schemes.code, query),
+    eq(schemes.code, query.toUpperCase()),
     eq(schemes.isin, query.toUpperCase()),
     eq(schemes.reinvestIsin, query.toUpperCase()),
   );
@@ -68,7 +73,7 @@ export async function searchSchemes(db: Db, query: string): Promise<Scheme[]> {
     .from(schemes)
     .where(or(isNamed, hasWords))
     .orderBy(
-      desc(eq(schemes.code, query)),
+      desc(eq(schemes.code, query.toUpperCase())),
       desc(isOpenScheme),
       desc(sql`starts_with(${runTogether}, ${words.join('')})`),
       sql`length(${schemes.name})`,
@@ -80,7 +85,10 @@ export async function searchSchemes(db: Db, query: string): Promise<Scheme[]> {
 }
 
 export async function findKnownCodes(db: Db, codes: readonly string[]): Promise<Set<string>> {
-  const rows = await db.select({ code: schemes.code }).from(schemes).where(isOneOf(schemes.code, codes));
+  const rows = await db
+    .select({ code: schemes.code })
+    .from(schemes)
+    .where(and(isOneOf(schemes.code, codes), isListed));
   return new Set(rows.map(({ code }) => code));
 }
 
@@ -88,7 +96,11 @@ export const isKnownScheme = async (db: Db, code: string): Promise<boolean> =>
   (await findKnownCodes(db, [code])).has(code);
 
 export async function countSchemes(db: Db): Promise<{ schemes: number; latestDate: IsoDate | null }> {
-  return only(await db.select({ schemes: count(), latestDate: max(schemes.describedOn) }).from(schemes));
+  const newest = await db
+    .select({ latestDate: max(navImports.describedOn) })
+    .from(navImports)
+    .where(eq(navImports.status, 'stored'));
+  return { schemes: await db.$count(schemes, isListed), ...only(newest) };
 }
 
 /** Schemes that the caller's clients have not left, and that have no recent NAV. */
@@ -100,7 +112,24 @@ export async function listStaleSchemes(db: Db, caller: Caller): Promise<StaleSch
       select sum(case ${kind} when 'buy' then ${units} when 'sell' then -${units} else 0 end)
       from ${fundTransactions} where ${holdingId} = ${holdings.id} and ${reversedOn} is null
     ) is distinct from 0 offset 0)`;
-  const everHeld = db.selectDistinct({ code: holdings.schemeCode }).from(holdings).where(inReach);
-  const isStale = sql`case when ${hasNavSince(addDays(today(), -FRESH_NAV_DAYS))} then false else ${isStillHeld} end`;
-  return selectSchemes(db, and(inArray(schemes.code, everHeld), isStale));
+  const everHeld = await db.selectDistinct({ code: holdings.schemeCode }).from(holdings).where(inReach);
+  const codes = everHeld.flatMap(({ code }) => code ?? []);
+  const latest = await findLatestNavs(db, codes);
+  const freshFrom = addDays(today(), -FRESH_NAV_DAYS);
+  const stale = codes.filter((code) => (latest.get(code)?.date ?? '') < freshFrom);
+  return selectSchemes(db, and(isOneOf(schemes.code, stale), isStillHeld));
+}
+
+/** A scheme's NAVs, newest first. */
+export async function listSchemeNavs(db: Db, code: string, request: PageRequest): Promise<List<NavPoint>> {
+  const { days, prices } = found([...(await loadSchemeNavs(db, [code])).values()]);
+  if (request.cursor && !date.safeParse(request.cursor).success) {
+    throw invalid({ cursor: 'This is not a cursor from this list.' });
+  }
+  const before = request.cursor ? toDayNumber(request.cursor) : Infinity;
+  const last = days.findLastIndex((day) => day < before);
+  const items = Array.from({ length: Math.min(request.limit, last + 1) }, (_, back) =>
+    toNavPoint(days[last - back]!, prices[last - back]!),
+  );
+  return { items, nextCursor: last >= request.limit ? items.at(-1)!.date : null };
 }

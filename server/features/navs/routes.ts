@@ -1,20 +1,26 @@
 import { navRoutes } from '@shared/contracts/navs';
+import { DONE } from '@shared/contracts/responses';
 import { ofClientOrScope } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { holdings } from '../holdings/tables';
 import { listHistoryGaps } from './history-gaps';
-import { readNavFile } from './nav-file';
-import { getScheme, countSchemes, searchSchemes, listStaleSchemes } from './queries';
-import { importNavs } from './service';
+import { listImports, undoImport } from './imports';
+import { getScheme, countSchemes, searchSchemes, listSchemeNavs, listStaleSchemes } from './queries';
+import { importNavFile } from './service';
 
 export const navEndpoints = [
-  stagedEndpoint(navRoutes.import, async ({ caller, query, file }, commit) => {
-    const navFile = await readNavFile(file.content);
-    return commit(async (db) => ({
-      ...(await importNavs(db, navFile, query.schemeCode)),
-      staleSchemes: await listStaleSchemes(db, caller),
-    }));
+  stagedEndpoint(navRoutes.import, ({ db, caller, query, file }, commit) =>
+    importNavFile(db, { file, uploadedBy: caller.id, ...query }, (publish) =>
+      commit(async (tx) => ({ ...(await publish(tx)), staleSchemes: await listStaleSchemes(tx, caller) })),
+    ),
+  ),
+
+  endpoint(navRoutes.imports, ({ db, query }) => listImports(db, query)),
+
+  endpoint(navRoutes.undoImport, async ({ db, caller, params }) => {
+    await undoImport(db, params.id, caller.id);
+    return DONE;
   }),
 
   endpoint(navRoutes.status, async ({ db, caller }) => ({
@@ -29,4 +35,6 @@ export const navEndpoints = [
   endpoint(navRoutes.searchSchemes, async ({ db, query }) => wholeList(await searchSchemes(db, query.q ?? ''))),
 
   endpoint(navRoutes.scheme, ({ db, params, query }) => getScheme(db, params.schemeCode, query.date)),
+
+  endpoint(navRoutes.schemeNavs, ({ db, params, query }) => listSchemeNavs(db, params.schemeCode, query)),
 ];

@@ -1,8 +1,11 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { AssetClass } from '@shared/contracts/navs';
-import type { IsoDate } from '@shared/dates';
+import { type IsoDate, toDayNumber } from '@shared/dates';
+import { toPrice } from '@shared/decimal';
 import type { Db } from '../../platform/db';
-import { inSlices, lock } from '../../platform/db/sql';
+import { type PricesByScheme, summarizeDates, toNavBatch } from './batch';
+import { beginImport, publishImport, UNFINISHED_UPLOADS } from './imports';
+import { stageNavs, writeInTurns } from './staging';
 
 export interface SchemeFacts {
   code: string;
@@ -26,22 +29,27 @@ function unnest<Row>(rows: readonly Row[], fields: readonly (keyof Row)[]): SQL 
   return sql`unnest(${sql.join(arrays, sql`, `)})`;
 }
 
-/** Two uploads at once would otherwise lock the same schemes in different orders. */
-const lockNavs = (db: Db): Promise<void> => lock(db, 'navs');
+const FIELDS = ['code', 'name', 'isin', 'reinvestIsin', 'fundHouse', 'assetClass', 'category'] as const;
+const COLUMNS = sql`code, name, isin, reinvest_isin, fund_house, asset_class, category`;
+
+/** Adds schemes that are not listed, to be listed once their upload is stored. */
+export function stageSchemes(db: Db, upload: number, facts: readonly SchemeFacts[]): Promise<void> {
+  return writeInTurns(db, facts, (tx, slice) =>
+    tx.execute(sql`
+      insert into schemes as old (${COLUMNS}, added_by) select *, ${upload}::int from ${unnest(slice, FIELDS)}
+      on conflict (code) do update set name = excluded.name, added_by = excluded.added_by
+      where old.added_by in ${UNFINISHED_UPLOADS}`),
+  );
+}
 
 /**
  * Adds schemes, or updates those last described on or before `describedOn`. What is left out stays as it was, and so
  * does a name that the new one merely shortens: AMFI leaves the plan and option of many schemes blank.
  */
-export async function storeSchemes(db: Db, facts: readonly SchemeFacts[], describedOn: IsoDate | null): Promise<void> {
-  const fields = ['code', 'name', 'isin', 'reinvestIsin', 'fundHouse', 'assetClass', 'category'] as const;
-  await lockNavs(db);
-  await inSlices(
-    db,
-    facts,
-    (slice) => sql`
-      insert into schemes as old (code, name, isin, reinvest_isin, fund_house, asset_class, category, described_on)
-      select *, ${describedOn}::date from ${unnest(slice, fields)}
+export function storeSchemes(db: Db, facts: readonly SchemeFacts[], describedOn: IsoDate | null): Promise<void> {
+  return writeInTurns(db, facts, (tx, slice) =>
+    tx.execute(sql`
+      insert into schemes as old (${COLUMNS}, described_on) select *, ${describedOn}::date from ${unnest(slice, FIELDS)}
       on conflict (code) do update set
         name = case when starts_with(lower(old.name), lower(excluded.name)) then old.name else excluded.name end,
         isin = coalesce(excluded.isin, old.isin),
@@ -49,20 +57,22 @@ export async function storeSchemes(db: Db, facts: readonly SchemeFacts[], descri
         fund_house = coalesce(excluded.fund_house, old.fund_house),
         asset_class = coalesce(excluded.asset_class, old.asset_class),
         category = coalesce(excluded.category, old.category),
-        described_on = excluded.described_on
-      where old.described_on is null or old.described_on <= excluded.described_on`,
+        described_on = excluded.described_on,
+        added_by = null
+      where old.described_on is null or old.described_on <= excluded.described_on`),
   );
 }
 
-/** Stores NAVs of known schemes, at most one for each scheme and day. One for a stored day replaces it. */
-export async function storeNavs(db: Db, navs: readonly SchemeNav[]): Promise<void> {
-  await lockNavs(db);
-  await inSlices(
-    db,
-    navs,
-    (slice) => sql`
-      insert into scheme_navs as old (scheme_code, date, nav)
-      select code, day::date, nav::numeric from ${unnest(slice, ['schemeCode', 'date', 'nav'])} as given (code, day, nav)
-      on conflict (scheme_code, date) do update set nav = excluded.nav where old.nav <> excluded.nav`,
-  );
+/** Stores NAVs of known schemes that come from no file, such as the demo's, as one upload. Gives its id. */
+export async function storeNavs(db: Db, navs: readonly SchemeNav[], name = 'Invented NAVs'): Promise<string> {
+  const prices: PricesByScheme = new Map();
+  for (const { schemeCode, date, nav } of navs) {
+    prices.set(schemeCode, (prices.get(schemeCode) ?? new Map()).set(toDayNumber(date), Number(toPrice(nav))));
+  }
+  const batch = toNavBatch(prices);
+  const facts = { ...summarizeDates(batch), stored: batch.days.length, schemes: prices.size };
+  const { id, seq } = await beginImport(db, name, null);
+  const changes = await stageNavs(db, seq, batch);
+  await db.transaction((tx) => publishImport(tx, id, facts, changes));
+  return id;
 }

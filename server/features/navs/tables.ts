@@ -1,5 +1,7 @@
-import { date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { price } from '../../platform/db/columns';
+import { sql } from 'drizzle-orm';
+import { date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bytes, instant, instantNow, primaryId } from '../../platform/db/columns';
+import { users } from '../users/tables';
 
 export const schemes = pgTable(
   'schemes',
@@ -14,23 +16,63 @@ export const schemes = pgTable(
     category: text(),
     /** The date of the newest file that described it. */
     describedOn: date(),
-    /** Changes whenever the scheme's NAVs do. */
-    revision: uuid().notNull().defaultRandom(),
-    /** Changes only when a NAV on or before `settledThrough` does, so that a cache can keep those. */
-    settledRevision: uuid().notNull().defaultRandom(),
-    settledThrough: date(),
+    /** The `seq` of the upload that brought it. It is not listed until that upload is stored. */
+    addedBy: integer(),
   },
   (table) => [index().on(table.isin), index().on(table.reinvestIsin)],
 );
 
-export const schemeNavs = pgTable(
-  'scheme_navs',
+/** One uploaded file. Its NAVs count only while its status is `stored`. */
+export const navImports = pgTable(
+  'nav_imports',
+  {
+    id: primaryId(),
+    /** Marks its entries in `navMonths`. Of two NAVs for a day, the one with the higher stands. */
+    seq: integer().generatedByDefaultAsIdentity().unique(),
+    status: text({ enum: ['staged', 'abandoned', 'stored', 'undone'] }).notNull(),
+    fileName: text().notNull(),
+    /** Set where the file has one scheme. */
+    schemeCode: text().references(() => schemes.code),
+    stored: integer().notNull().default(0),
+    corrected: integer().notNull().default(0),
+    schemes: integer().notNull().default(0),
+    firstDate: date(),
+    lastDate: date(),
+    /** For a file that names its schemes, the day of its latest NAV that was not in the future. */
+    describedOn: date(),
+    /** The earliest month that it wrote to. */
+    firstMonth: date(),
+    uploadedBy: uuid().references(() => users.id),
+    createdAt: instantNow(),
+    undoneAt: instant(),
+  },
+  (table) => [
+    index()
+      .on(table.status)
+      .where(sql`${table.status} <> 'stored'`),
+  ],
+);
+
+/** A row for each scheme and month takes an eighth of the space of a row for each NAV. */
+export const navMonths = pgTable(
+  'nav_months',
   {
     schemeCode: text()
       .notNull()
       .references(() => schemes.code),
-    date: date().notNull(),
-    nav: price().notNull(),
+    /** Its first day. */
+    month: date().notNull(),
+    /** See entries.ts. */
+    entries: bytes().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.schemeCode, table.date] })],
+  (table) => [primaryKey({ columns: [table.schemeCode, table.month] }), index().on(table.month)],
 );
+
+/** A row for each time that the NAVs in force changed. Caches are checked against the last. */
+export const navChanges = pgTable('nav_changes', {
+  seq: integer().primaryKey().generatedAlwaysAsIdentity(),
+  /** Random, so that it never comes back with other NAVs behind it after a rollback or a restore. */
+  revision: uuid().notNull().defaultRandom().unique(),
+  /** Nothing changed before this month. */
+  firstMonth: date().notNull(),
+});

@@ -1,0 +1,1 @@
+export { readNavFile } from './nav-file';
