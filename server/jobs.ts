@@ -1,6 +1,7 @@
 import { forgetExpiredSignIns } from './features/auth/housekeeping';
 import { serveBackupRequests, HANDOVER_POLL_MS } from './features/backups/handover';
 import { keepDailyBackup } from './features/backups/kept';
+import { deleteAbandonedFiles } from './features/reports/files';
 import { forgetOldKeys } from './http/idempotency';
 import type { Config } from './platform/config';
 import type { Db } from './platform/db';
@@ -12,6 +13,7 @@ const MINUTE_MS = 60_000;
 export async function deleteExpiredRecords(db: Db): Promise<void> {
   await forgetOldKeys(db);
   await forgetExpiredSignIns(db);
+  await deleteAbandonedFiles(db);
 }
 
 /** What a server does by the clock. Each job is safe for several servers to repeat. */

@@ -3,7 +3,9 @@ import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
-import { reportFiles, reports } from './tables';
+import { only } from '../../platform/db/sql';
+import { deleteReportFile } from './files';
+import { reports } from './tables';
 
 export type StoredReport = typeof reports.$inferSelect;
 
@@ -22,18 +24,9 @@ export async function getReport(db: Db, caller: Caller, id: string): Promise<Sto
   return found(await db.select().from(reports).where(byId(caller, id)));
 }
 
-export async function getReportFile(
-  db: Db,
-  caller: Caller,
-  id: string,
-): Promise<{ periodEnd: string; content: Buffer }> {
-  return found(
-    await db
-      .select({ periodEnd: reports.periodEnd, content: reportFiles.content })
-      .from(reports)
-      .innerJoin(reportFiles, eq(reportFiles.reportId, reports.id))
-      .where(byId(caller, id)),
-  );
+/** Its id is that of a file which is already stored. */
+export async function addReport(db: Db, report: typeof reports.$inferInsert & { id: string }): Promise<StoredReport> {
+  return only(await db.insert(reports).values(report).returning());
 }
 
 export async function changeReport(
@@ -47,4 +40,5 @@ export async function changeReport(
 
 export async function deleteReport(db: Db, caller: Caller, id: string): Promise<void> {
   found(await db.delete(reports).where(byId(caller, id)).returning());
+  await deleteReportFile(db, id);
 }

@@ -1,9 +1,15 @@
+import { randomBytes } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { MAX_REPORT_BYTES } from '@shared/contracts/reports';
+import { migrate, readMigrations } from '../../platform/db/migrations';
 import { ok } from '../../testing/api-client';
+import { databaseForTest } from '../../testing/empty-database';
 import type { Firm } from '../../testing/firm';
 import { makePdf } from '../../testing/pdf';
 import { startTestServer } from '../../testing/test-server';
+import { deleteAbandonedFiles, openReportFile, storeReportFile } from './files';
+import { reportParts } from './tables';
 
 const server = await startTestServer();
 const PDF = await makePdf('Your plan');
@@ -53,4 +59,37 @@ test('the latest report is the one with the greatest period, also after an edit 
   await ok(firm.advisor.delete(`/reports/${march.id}`));
   expect(await order()).toEqual([june.id]);
   expect((await firm.client.get(`/reports/${march.id}/file`)).status).toBe(404);
+});
+
+const partsOf = (id) => server.db.$count(reportParts, eq(reportParts.reportId, id));
+
+test('a file goes with its report, and one whose upload was cut short is cleared away later', async () => {
+  const firm = await server.newFirm();
+  const [kept, deleted] = [await ok(publish(firm, PDF)), await ok(publish(firm, PDF))];
+  const abandoned = await storeReportFile(server.db, PDF);
+  await server.db.update(reportParts).set({ storedAt: '2026-01-01T00:00:00Z' });
+  const arriving = await storeReportFile(server.db, PDF);
+
+  const download = await openReportFile(server.db, deleted.id);
+  await ok(firm.advisor.delete(`/reports/${deleted.id}`));
+  await expect(download.toArray()).rejects.toThrow('Not found');
+  await deleteAbandonedFiles(server.db);
+  expect(await Promise.all([kept.id, deleted.id, abandoned, arriving].map(partsOf))).toEqual([1, 0, 0, 1]);
+});
+
+test("0.1.0's PDFs are split into parts whole, whatever their size", async () => {
+  const { db } = await databaseForTest();
+  await db.transaction((tx) => migrate(tx, readMigrations().slice(0, 4)));
+  await db.execute(sql`alter table report_files drop constraint report_files_report_id_reports_id_fk`);
+  const files = [randomBytes(9), randomBytes(262_144), randomBytes(262_145), Buffer.alloc(700_000, 'text')].map(
+    (content) => ({ id: crypto.randomUUID(), base64: content.toString('base64') }),
+  );
+  for (const { id, base64 } of files) {
+    await db.execute(sql`insert into report_files values (${id}, decode(${base64}, 'base64'))`);
+  }
+  await db.transaction((tx) => migrate(tx));
+  for (const { id, base64 } of files) {
+    const parts = await (await openReportFile(db, id)).toArray();
+    expect(Buffer.concat(parts).toString('base64') === base64).toBe(true);
+  }
 });

@@ -1,10 +1,11 @@
 import { DONE } from '@shared/contracts/responses';
 import { type Report, reportRoutes } from '@shared/contracts/reports';
 import { resolveClient } from '../../access/scope';
-import { endpoint } from '../../http/endpoint';
+import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
-import { changeReport, deleteReport, getReport, getReportFile, listReports, type StoredReport } from './queries';
-import { publishReport } from './service';
+import { openReportFile, storeReportFile } from './files';
+import { addReport, changeReport, deleteReport, getReport, listReports, type StoredReport } from './queries';
+import { requirePdf } from './service';
 
 const withFileUrl = (report: StoredReport): Report => ({
   ...report,
@@ -20,13 +21,15 @@ export const reportEndpoints = [
   endpoint(reportRoutes.get, async ({ db, caller, params }) => withFileUrl(await getReport(db, caller, params.id))),
 
   endpoint(reportRoutes.file, async ({ db, caller, params }) => {
-    const { periodEnd, content } = await getReportFile(db, caller, params.id);
-    return { name: `report-${periodEnd}.pdf`, content };
+    const { id, periodEnd } = await getReport(db, caller, params.id);
+    return { name: `report-${periodEnd}.pdf`, content: await openReportFile(db, id) };
   }),
 
-  endpoint(reportRoutes.create, async ({ db, caller, body, file }) => {
+  stagedEndpoint(reportRoutes.create, async ({ db, caller, body, file }, commit) => {
     await resolveClient(db, caller, body.clientId);
-    return withFileUrl(await publishReport(db, body, file.content));
+    requirePdf(file.content);
+    const id = await storeReportFile(db, file.content);
+    return commit(async (tx) => withFileUrl(await addReport(tx, { ...body, id })));
   }),
 
   endpoint(reportRoutes.update, async ({ db, caller, params, body }) =>
