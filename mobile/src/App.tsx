@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Overlays } from './components/ui/Overlays';
+import { MoneyProvider } from './hooks/useMoney';
 import { GestureRoot } from './navigation/GestureRoot';
 import { Root } from './navigation/Root';
 import { openStore } from './startup/openStore';
@@ -33,8 +34,8 @@ export function App(): ReactElement | null {
       <GestureRoot>
         <SafeAreaProvider>
           <ThemeProvider>
-            <Root />
-            <Overlays />
+            <MoneyProvider><Root />
+            <Overlays /></MoneyProvider>
           </ThemeProvider>
         </SafeAreaProvider>
       </GestureRoot>

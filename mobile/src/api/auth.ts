@@ -7,6 +7,7 @@ import { useAppStore } from '../store/hooks';
 import { writeSignIn } from '../store/secureStore';
 import { mutation } from './core';
 import { send, urlOf } from './core/http';
+import { queueSignOut, sendPendingSignOuts } from './core/pendingSignOuts';
 import { endSignIn, createSignIn, updateSignIn } from './core/signIn';
 
 type Body<Name extends keyof typeof authRoutes> = z.input<(typeof authRoutes)[Name]['body']>;
@@ -41,10 +42,13 @@ export function useSignOut(): () => Promise<void> {
   const store = useAppStore();
   return async () => {
     const refreshToken = store.getState().auth.signIn?.refreshToken;
-    await endSignIn(store, { hasExpired: false });
-    forgetLocation();
-    // Signing out must work offline too, where the forgotten token is left to lapse.
-    sendSignedOut(authRoutes.logout, { refreshToken }).catch(() => undefined);
+    try {
+      if (refreshToken) await queueSignOut(refreshToken);
+    } finally {
+      await endSignIn(store, { hasExpired: false });
+      forgetLocation();
+    }
+    void sendPendingSignOuts();
   };
 }
 

@@ -1,8 +1,5 @@
-import { portfolioRoutes, type Range, RANGES } from '@shared/contracts/portfolio';
-import { sipRoutes } from '@shared/contracts/sips';
-import { today } from '@shared/dates';
+import { portfolioRoutes, type Range } from '@shared/contracts/portfolio';
 import type { Query } from '../lib/query';
-import { statementDays } from '../lib/statementDays';
 import { download, type Prefetch, mutation, pagedQuery, query } from './core';
 
 export const DEFAULT_RANGE: Range = '1Y';
@@ -30,36 +27,5 @@ export function useEveryRange<T>(chosen: Range, useRange: (range: Range) => Quer
   return { ...shown, refetch: () => Promise.all(all.map(({ refetch }) => refetch())) };
 }
 
-// The device keeps under 2 MB of responses, so a large portfolio saves less of each fund.
-const MAX_FUNDS_IN_EVERY_RANGE = 12;
-const MAX_PREFETCHED_FUNDS = 50;
-
-/** A cached fund is prefetched again only if one of these fields differs from the portfolio's copy. */
-const CHANGE_FIELDS = ['name', 'navDate', 'nav', 'units', 'totalInvestedInr', 'totalGainInr'] as const;
-
-export const prefetchPortfolio: Prefetch = async (load) => {
-  const { funds } = await load.one(portfolioRoutes.performance, { query: { range: DEFAULT_RANGE } });
-  await Promise.all([
-    load.one(sipRoutes.list),
-    load.one(portfolioRoutes.gains),
-    ...statementDays(today()).map((asOf) =>
-      load.one(portfolioRoutes.performance, { query: { asOf, range: STATEMENT_RANGE } }),
-    ),
-    ...RANGES.map((range) => load.one(portfolioRoutes.performance, { query: { range } })),
-    ...RANGES.map((range) => load.one(portfolioRoutes.benchmark, { query: { range } })),
-  ]);
-  const ranges = funds.length <= MAX_FUNDS_IN_EVERY_RANGE ? RANGES : [DEFAULT_RANGE];
-  // One fund at a time, so that what the client opens meanwhile isn't kept waiting.
-  for (const fund of funds.slice(0, MAX_PREFETCHED_FUNDS)) {
-    const params = { id: fund.id };
-    const saved = await load.ifMissing.one(portfolioRoutes.fundPerformance, {
-      params,
-      query: { range: DEFAULT_RANGE },
-    });
-    const { one, pages } = CHANGE_FIELDS.every((field) => saved[field] === fund[field]) ? load.ifMissing : load;
-    await Promise.all([
-      pages(portfolioRoutes.fundTransactions, { params }),
-      ...ranges.map((range) => one(portfolioRoutes.fundPerformance, { params, query: { range } })),
-    ]);
-  }
-};
+export const prefetchPortfolio: Prefetch = (load) =>
+  load.one(portfolioRoutes.performance, { query: { range: DEFAULT_RANGE } });

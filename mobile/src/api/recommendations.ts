@@ -21,15 +21,10 @@ export const ownRecommendationsRequest = (
   query: { status, limit: 200 },
 });
 
-export const prefetchRecommendations: Prefetch = async (load) => {
-  const [pending] = await Promise.all([
-    load.pages(routes.list, ownRecommendationsRequest('pending')),
-    load.pages(routes.list, ownRecommendationsRequest('decided')),
-    load.pages(routes.list, ownRecommendationsRequest('approved')),
-  ]);
-  const funds = pending.items.filter(({ isFund }) => isFund);
-  await Promise.all(funds.map(({ id }) => load.one(routes.positions, { params: { id } })));
-};
+export const prefetchRecommendations =
+  (...statuses: Parameters<typeof ownRecommendationsRequest>[0][]): Prefetch =>
+  (load) =>
+    Promise.all(statuses.map((status) => load.pages(routes.list, ownRecommendationsRequest(status))));
 
 export const usePendingRecommendationCount = (): number | undefined =>
   useRecommendations(ownRecommendationsRequest('pending'), QUEUE_POLLING).data?.items.length;

@@ -20,7 +20,7 @@ export function useReport(id: string, clientId?: string): Query<Report> {
 }
 
 export function useReportFile(report: Report | undefined): Query<PdfFile> {
-  const { id, fileUrl } = report ?? {};
+  const { id, clientId, fileUrl } = report ?? {};
   const userId = useUser().id;
   const download = useFetchFile();
   const isOnline = useIsOnline();
@@ -30,14 +30,14 @@ export function useReportFile(report: Report | undefined): Query<PdfFile> {
   const hasFile = Boolean(current?.file);
 
   useEffect(() => {
-    if (!id || !fileUrl || hasFile) return undefined;
+    if (!id || !clientId || !fileUrl || hasFile) return undefined;
     let isWanted = true;
-    loadReportFile(userId, { id, fileUrl }, download).then(
+    loadReportFile(userId, { id, clientId, fileUrl }, download).then(
       (file) => isWanted && setOutcome({ id, attempt, file }),
       (error: unknown) => isWanted && setOutcome({ id, attempt, error: failureOf(error) }),
     );
     return () => void (isWanted = false);
-  }, [attempt, download, fileUrl, hasFile, id, isOnline, userId]);
+  }, [attempt, clientId, download, fileUrl, hasFile, id, isOnline, userId]);
 
   return {
     data: current?.file,

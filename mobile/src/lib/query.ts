@@ -8,6 +8,8 @@ export interface Query<T> {
   /** When `data` arrived, in milliseconds since 1970. */
   loadedAt: number | undefined;
   refetch: () => Promise<unknown>;
+  /** Something else that can be shown, to offer while this has no data. */
+  alternative?: { label: string; onPress: () => void };
 }
 
 /** A list that may come in pages: `data` is the first page's response with the items of every page so far. */

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
+import { usePrefetch } from '../api/core/prefetch';
 import { isBackToOtherTab } from './browserBack';
 import { componentOf, type Tab } from '../routing/define';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -19,6 +20,7 @@ const identityOf = (path: string, params: object = {}): string =>
   path.replace(/:(\w+)/g, (_, name: string) => String((params as Record<string, string>)[name]));
 
 export function TabStack({ tab }: { tab: Tab }): ReactElement {
+  usePrefetch(useMemo(() => (tab.prefetchOnOpen ? [tab.prefetchOnOpen] : []), [tab]));
   return (
     <View style={[{ flex: 1 }, !useIsFocused() && OUT_OF_VIEW]}>
       <Stack.Navigator

@@ -30,7 +30,10 @@ export interface Tab<S extends Screens = Screens> {
   /** The tab's stack, starting with its first screen. */
   screens: S;
   useBadge?: () => number | undefined;
+  /** Runs at sign-in, where every call is paid for by every client: for the tab's first screen alone. */
   prefetch?: Prefetch;
+  /** Runs once the tab has been opened. */
+  prefetchOnOpen?: Prefetch;
 }
 
 export const tab = <S extends Screens>(definition: Tab<S>): Tab<S> => definition;

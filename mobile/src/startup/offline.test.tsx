@@ -73,13 +73,19 @@ test('a reinstalled app starts signed out, though the keychain outlived the old 
   expect(device.keychain.size).toBe(0);
 });
 
-test('signing out wipes the device, even offline', async () => {
-  await clientWithSavedTodo();
+test('signing out offline wipes the device, and ends the sign-in on the server at the next launch', async () => {
+  const firm = await clientWithSavedTodo();
+  const { refreshToken } = JSON.parse(device.keychain.get('session')!);
   setOnline(false);
   await press('Sign out');
   await screen.findByLabelText('Password');
   await waitFor(async () => expect(await storedText()).not.toContain(TODO));
-  expect(device.keychain.size).toBe(0);
+  expect(device.keychain.has('session')).toBe(false);
+
+  device.isOnline = true;
+  launch();
+  await waitFor(() => expect(device.keychain.size).toBe(0));
+  expect((await firm.client.post('/auth/refresh', { refreshToken })).status).toBe(401);
 });
 
 test('a disabled account is returned to sign-in and wiped at its next request', async () => {

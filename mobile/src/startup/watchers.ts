@@ -1,11 +1,37 @@
 import { AppState } from 'react-native';
-import { adoptSignIn } from '../api/core/signIn';
+import { isInForeground, REFRESH_MS } from '../api/core/freshness';
+import { sendPendingSignOuts } from '../api/core/pendingSignOuts';
+import { adoptSignIn, refreshUser } from '../api/core/signIn';
 import { recheckReachability, watchReachability } from '../lib/reachability';
 import type { AppStore } from '../store';
 import { reachabilityChanged, wokeUp } from '../store/connection';
 import { watchSignIn } from '../store/secureStore';
 
-/** Keeps the store told of the network, the foreground and other browser tabs. Returns how to stop. */
+/** Keeps the sign-in in step with the server: at launch, at each wake-up and on a timer. Returns how to stop. */
+function watchAccount(store: AppStore): () => void {
+  function catchUp(): void {
+    const { auth, connection } = store.getState();
+    if (!connection.isOnline) return;
+    // Whatever fails here is tried again at the next turn.
+    void Promise.allSettled([sendPendingSignOuts(), auth.signIn && refreshUser(store)]);
+  }
+
+  let { wakeUps } = store.getState().connection;
+  const unsubscribe = store.subscribe(() => {
+    const previous = wakeUps;
+    ({ wakeUps } = store.getState().connection);
+    if (wakeUps !== previous) catchUp();
+  });
+  const timer = setInterval(() => isInForeground() && catchUp(), REFRESH_MS);
+  catchUp();
+
+  return () => {
+    unsubscribe();
+    clearInterval(timer);
+  };
+}
+
+/** Keeps the store told of the network, the foreground, the account and other browser tabs. Returns how to stop. */
 export function startWatchers(store: AppStore): () => void {
   const stopReachability = watchReachability((isOnline) => store.dispatch(reachabilityChanged(isOnline)));
   const foreground = AppState.addEventListener('change', (status) => {
@@ -15,8 +41,10 @@ export function startWatchers(store: AppStore): () => void {
     store.dispatch(wokeUp());
   });
   const stopSignIn = watchSignIn((signIn) => adoptSignIn(store, signIn));
+  const stopAccount = watchAccount(store);
 
   return () => {
+    stopAccount();
     stopReachability();
     foreground.remove();
     stopSignIn();

@@ -5,8 +5,11 @@ import { auth } from './auth';
 import { connection } from './connection';
 import { lock } from './lock';
 import { preferences } from './preferences';
+import { saved } from './saved';
+import { savedStorage } from './savedStorage';
 
-export const PERSIST_OPTIONS = { storage: AsyncStorage, timeout: 0 };
+const PERSIST_OPTIONS = { storage: AsyncStorage, timeout: 0 };
+const SAVED_OPTIONS = { storage: savedStorage, serialize: false, deserialize: false, throttle: 250 };
 
 /** The app's own state. The API's cache reads it, so the two are joined a layer higher, in `startup/openStore`. */
 export const reducers = {
@@ -14,6 +17,7 @@ export const reducers = {
   connection: connection.reducer,
   lock: lock.reducer,
   preferences: persistReducer({ ...PERSIST_OPTIONS, key: 'preferences' }, preferences.reducer),
+  saved: persistReducer({ ...PERSIST_OPTIONS, ...SAVED_OPTIONS, key: 'saved' }, saved.reducer),
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;

@@ -5,6 +5,7 @@ import type { SignIn } from './auth';
 
 // Devices already hold a sign-in under this key, so changing it would sign everyone out.
 const KEY = 'session';
+const PENDING_SIGN_OUTS = 'pendingSignOuts';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 /** The iOS keychain survives an uninstall but the lock setting doesn't, so a sign-in counts only with this flag. */
 const SAME_INSTALLATION = 'hasSignedIn';
@@ -35,6 +36,15 @@ export function writeSignIn(signIn: SignIn | null): Promise<void> {
   lastWrite = lastWrite.catch(() => undefined).then(() => storeSignIn(signIn));
   return lastWrite;
 }
+
+/** The refresh tokens of sign-ins that ended here, and that the server has yet to hear of. */
+export const readPendingSignOuts = async (): Promise<string[]> =>
+  JSON.parse((await SecureStore.getItemAsync(PENDING_SIGN_OUTS, OPTIONS).catch(() => null)) ?? '[]');
+
+export const writePendingSignOuts = (tokens: string[]): Promise<void> =>
+  tokens.length > 0
+    ? SecureStore.setItemAsync(PENDING_SIGN_OUTS, JSON.stringify(tokens), OPTIONS)
+    : SecureStore.deleteItemAsync(PENDING_SIGN_OUTS, OPTIONS);
 
 /** A phone runs one copy of the app, so nothing else changes the sign-in or competes for it. */
 export const IS_SIGN_IN_SHARED: boolean = false;

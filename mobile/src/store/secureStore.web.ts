@@ -3,6 +3,7 @@ import type { SignIn } from './auth';
 
 // Devices already hold a sign-in under this key, so changing it would sign everyone out.
 const KEY = 'session';
+const PENDING_SIGN_OUTS = 'pendingSignOuts';
 
 export const IS_SIGN_IN_SHARED = true;
 
@@ -11,6 +12,14 @@ export const readSignIn = async (): Promise<SignIn | null> => JSON.parse(localSt
 export async function writeSignIn(signIn: SignIn | null): Promise<void> {
   if (signIn) localStorage.setItem(KEY, JSON.stringify(signIn));
   else localStorage.removeItem(KEY);
+}
+
+export const readPendingSignOuts = async (): Promise<string[]> =>
+  JSON.parse(localStorage.getItem(PENDING_SIGN_OUTS) ?? '[]');
+
+export async function writePendingSignOuts(tokens: string[]): Promise<void> {
+  if (tokens.length > 0) localStorage.setItem(PENDING_SIGN_OUTS, JSON.stringify(tokens));
+  else localStorage.removeItem(PENDING_SIGN_OUTS);
 }
 
 /** Reports a sign-in, renewal or sign-out in another tab. */

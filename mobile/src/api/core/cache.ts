@@ -1,15 +1,20 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { List } from '@shared/contracts/responses';
+import type { Route } from '@shared/contracts/route';
+import type { User } from '@shared/contracts/users';
 import type { Role } from '@shared/roles';
 import type { AxiosRequestConfig } from 'axios';
-import { REHYDRATE } from 'redux-persist';
-import { ApiError, type Failure, failureOf, isTransient } from '../../lib/errors';
-import { toastError } from '../../lib/toast';
+import { ApiError, type Failure, failureOf, isGoneOrForbidden, isTransient } from '../../lib/errors';
+import { eraseReportFiles } from '../../lib/pdf/reportFiles';
+import { recordIdsIn } from '../../lib/recordIds';
+import { currentToast, toastError, type ToastMessage } from '../../lib/toast';
+import type { RootState } from '../../store';
 import { wokeUp } from '../../store/connection';
+import { readRefused, responseArrived } from '../../store/saved';
+import { type RequestParts, urlOf } from './http';
+import { isSavedFor } from './savedRoutes';
 import { sendSignedIn } from './signIn';
-
-export const SAVED_CACHE_KEY = 'cache';
 
 const TAGS = ['Portfolio', 'Records'] as const;
 type Tag = (typeof TAGS)[number];
@@ -27,47 +32,84 @@ export const tagsChangedBy = (role: Role | undefined, url: string): Tag[] =>
 export interface CacheKey {
   owner: string;
   url: string;
+  isSaved: boolean;
 }
 
-const read: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = async (request, store) => {
-  try {
-    return { data: await sendSignedIn(store, request) };
-  } catch (error) {
-    const failure = failureOf(error);
-    const { isOnline } = (store.getState() as { connection: { isOnline: boolean } }).connection;
-    if (isOnline && isTransient(failure)) toastError(new ApiError(failure), () => store.dispatch(wokeUp()));
-    return { error: failure };
-  }
-};
+export const cacheKeyOf = (user: User, route: Route, request?: RequestParts): CacheKey => ({
+  owner: user.id,
+  url: urlOf(route.path, request),
+  isSaved: isSavedFor(user, route),
+});
 
-function readSavedResponses(action: UnknownAction): object | undefined {
-  if (action.type !== REHYDRATE || action.key !== SAVED_CACHE_KEY) return undefined;
-  const { queries = {} } = (action.payload ?? {}) as { queries?: Record<string, { originalArgs: CacheKey }> };
-  const tagged = Object.entries(queries).map(([key, { originalArgs }]) => ({ key, type: tagOf(originalArgs.url) }));
-  const keysWith = (tag: Tag): string[] => tagged.filter(({ type }) => type === tag).map(({ key }) => key);
-  // RTK Query's own index of tags, which it expects to find beside the responses.
-  const provided = {
-    tags: Object.fromEntries(TAGS.map((tag) => [tag, { __internal_without_id: keysWith(tag) }])),
-    keys: Object.fromEntries(tagged.map(({ key, type }) => [key, [{ type }]])),
-  };
-  return { queries, mutations: {}, provided };
+const read: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = (request, store) =>
+  sendSignedIn(store, request).then(
+    (data) => ({ data }),
+    (error: unknown) => ({ error: failureOf(error) }),
+  );
+
+type Endpoint = 'one' | 'pages';
+type Dispatch = ThunkDispatch<unknown, unknown, UnknownAction>;
+
+/** A refusal may cover more than was asked for, as when a client is moved. So nothing unused is kept either. */
+function eraseRefused(dispatch: Dispatch, endpoint: Endpoint, key: CacheKey): void {
+  dispatch(cache.util.patchQueryData(endpoint as 'one', key, [{ op: 'replace', path: [], value: undefined }]));
+  dispatch(readRefused(key.url));
+  dispatch(cache.util.invalidateTags([...TAGS]));
+  dispatch(wokeUp());
+  void eraseReportFiles(recordIdsIn(key.url));
+}
+
+interface StartedRead {
+  dispatch: Dispatch;
+  getState: () => unknown;
+  getCacheEntry: () => { error?: unknown };
+  queryFulfilled: Promise<{ data: unknown }>;
+}
+
+let failureToast: ToastMessage | null = null;
+
+/** Saves a response, or acts on a failure. A read that goes on failing in the same way is acted on once. */
+async function followRead(endpoint: Endpoint, key: CacheKey, started: StartedRead): Promise<void> {
+  const { dispatch, getState, getCacheEntry, queryFulfilled } = started;
+  const lastFailure = getCacheEntry().error as Failure | undefined;
+  const outcome = await queryFulfilled.catch(({ error }: { error: Failure }) => ({ failure: error }));
+  const { auth, connection } = getState() as RootState;
+  if (auth.signIn?.user.id !== key.owner) return;
+
+  if ('data' in outcome) {
+    const { owner, url, isSaved } = key;
+    if (isSaved) dispatch(responseArrived({ owner, url, data: outcome.data, loadedAt: Date.now() }));
+    if (lastFailure && currentToast.get() === failureToast) currentToast.set(null);
+  } else if (isGoneOrForbidden(outcome.failure)) {
+    if (!lastFailure || !isGoneOrForbidden(lastFailure)) eraseRefused(dispatch, endpoint, key);
+  } else if (!lastFailure && connection.isOnline && isTransient(outcome.failure)) {
+    toastError(new ApiError(outcome.failure), () => dispatch(wokeUp()));
+    failureToast = currentToast.get();
+  }
 }
 
 const providesTags = (_response: unknown, _error: unknown, { url }: CacheKey): Tag[] => [tagOf(url)];
 
+/** The responses of this launch. `store/saved` has those that outlast it. */
 export const cache = createApi({
   reducerPath: 'cache',
   baseQuery: read,
   tagTypes: TAGS,
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
-  extractRehydrationInfo: (action) => readSavedResponses(action) as never,
+  // Otherwise one read that hangs would hold back the reloads that follow a write or a refusal.
+  invalidationBehavior: 'immediately',
   endpoints: (build) => ({
-    one: build.query<unknown, CacheKey>({ query: ({ url }) => ({ url }), providesTags }),
+    one: build.query<unknown, CacheKey>({
+      query: ({ url }) => ({ url }),
+      providesTags,
+      onQueryStarted: (key, started): Promise<void> => followRead('one', key, started as StartedRead),
+    }),
     pages: build.infiniteQuery<List<unknown>, CacheKey, string | null>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
       query: ({ queryArg: { url }, pageParam: cursor }) => ({ url, params: { cursor } }),
       providesTags,
+      onQueryStarted: (key, started): Promise<void> => followRead('pages', key, started as StartedRead),
     }),
   }),
 });

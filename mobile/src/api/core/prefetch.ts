@@ -1,8 +1,8 @@
 import type { ResponseOf, Route } from '@shared/contracts/route';
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector, useUser } from '../../store/hooks';
-import { cache, type CacheKey } from './cache';
-import { type RequestParts, urlOf } from './http';
+import { cache, type CacheKey, cacheKeyOf } from './cache';
+import type { RequestParts } from './http';
 import { useFetchFile } from './transfers';
 import type { RequestArguments } from './writes';
 
@@ -13,27 +13,22 @@ interface Loaders {
   one: Load;
   /** For a route that screens read with `pagedQuery`; resolves to the first page. */
   pages: Load;
+  file: (url: string) => Promise<ArrayBuffer>;
 }
 
 /** Loads what a screen will ask for, so that it opens at once and offline. The request must equal the screen's. */
-export type Prefetch = (
-  load: Loaders & {
-    /** These return the cached response, however old, and fetch only if there is none. */
-    ifMissing: Loaders;
-    file: (url: string) => Promise<ArrayBuffer>;
-  },
-) => Promise<unknown>;
+export type Prefetch = (load: Loaders) => Promise<unknown>;
 
 /** Lets the first screen's own requests go first. */
 const HEAD_START_MS = 300;
 /** A response newer than this many seconds is left alone; its screen reloads it on opening anyway. */
 const RECENT_SECONDS = 30;
 
-/** Runs each plan after sign-in, and again on returning to the network or the foreground. */
+/** Runs each plan now, and again on returning to the network or the foreground. Keep `plans` memoized. */
 export function usePrefetch(plans: readonly Prefetch[]): void {
   const dispatch = useAppDispatch();
   const file = useFetchFile();
-  const owner = useUser().id;
+  const user = useUser();
   const wakeUps = useAppSelector((state) => state.connection.wakeUps);
 
   useEffect(() => {
@@ -43,17 +38,17 @@ export function usePrefetch(plans: readonly Prefetch[]): void {
     let isCancelled = false;
     function keyOf(route: Route, request?: RequestParts): CacheKey {
       if (isCancelled) throw new Error('A newer run or a sign-out has ended this one.');
-      return { owner, url: urlOf(route.path, request) };
+      return cacheKeyOf(user, route, request);
     }
     const { one, pages } = cache.endpoints;
-    const loaders = (forceRefetch: number | false): Loaders =>
-      ({
-        one: async (route: Route, request?: RequestParts) =>
-          hold(dispatch(one.initiate(keyOf(route, request), { forceRefetch }))).unwrap(),
-        pages: async (route: Route, request?: RequestParts) =>
-          (await hold(dispatch(pages.initiate(keyOf(route, request), { forceRefetch }))).unwrap()).pages[0],
-      }) as Loaders;
-    const load = { ...loaders(RECENT_SECONDS), ifMissing: loaders(false), file };
+    const options = { forceRefetch: RECENT_SECONDS };
+    const load = {
+      one: async (route: Route, request?: RequestParts) =>
+        hold(dispatch(one.initiate(keyOf(route, request), options))).unwrap(),
+      pages: async (route: Route, request?: RequestParts) =>
+        (await hold(dispatch(pages.initiate(keyOf(route, request), options))).unwrap()).pages[0],
+      file,
+    } as Loaders;
 
     const timer = setTimeout(() => void Promise.allSettled(plans.map((plan) => plan(load))), HEAD_START_MS);
     return () => {
@@ -61,5 +56,5 @@ export function usePrefetch(plans: readonly Prefetch[]): void {
       clearTimeout(timer);
       subscriptions.forEach((subscription) => subscription.unsubscribe());
     };
-  }, [dispatch, file, owner, plans, wakeUps]);
+  }, [dispatch, file, user, plans, wakeUps]);
 }

@@ -1,21 +1,25 @@
-import { NavigationContext } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { RequestOf, ResponseOf, Route } from '@shared/contracts/route';
-import { useContext, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import type { Failure } from '../../lib/errors';
+import { useMemo } from 'react';
+import { type Failure, isGoneOrForbidden, isTransient } from '../../lib/errors';
 import type { ListQuery, Query } from '../../lib/query';
-import { useAppSelector } from '../../store/hooks';
-import { cache, type CacheKey } from './cache';
-import { type RequestParts, urlOf } from './http';
+import { useReportStale } from '../../lib/staleReads';
+import { useAppSelector, useIsOnline } from '../../store/hooks';
+import type { SavedResponse } from '../../store/saved';
+import { cache, type CacheKey, cacheKeyOf } from './cache';
+import { REFRESH_MS, RETRY_MS, useIsHanging, useRefresh } from './freshness';
+import type { RequestParts } from './http';
 
 /** In place of a request, to load nothing yet. */
 export const skip: typeof skipToken = skipToken;
 
-interface ReadOptions {
+export interface ReadOptions {
   /** Shows the previous request's response until this one's arrives, as a search does. */
   keepPrevious?: boolean;
-  /** Reloads this often while the screen is in view. */
+  /** Reloads this often while the screen is in view, in place of the usual pace. */
   pollMs?: number;
+  /** False for a response that is only held ready. It is neither kept fresh nor dated on the screen. */
+  isShown?: boolean;
 }
 
 type ReadArguments<R extends Route> =
@@ -27,7 +31,7 @@ interface CacheResult<T> {
   data?: T;
   currentData?: T;
   error?: unknown;
-  isError: boolean;
+  requestId?: string;
   isFetching: boolean;
   isUninitialized: boolean;
   fulfilledTimeStamp?: number;
@@ -35,58 +39,51 @@ interface CacheResult<T> {
 }
 
 function useCacheKey(route: Route, request: RequestParts | typeof skip | undefined): CacheKey | typeof skip {
-  const owner = useAppSelector((state) => state.auth.signIn?.user.id);
-  return owner && request !== skip ? { owner, url: urlOf(route.path, request) } : skip;
+  const user = useAppSelector((state) => state.auth.signIn?.user);
+  return user && request !== skip ? cacheKeyOf(user, route, request) : skip;
 }
 
-/** Reloads behind what is shown: on coming back to the screen, the network or the foreground, and on a timer. */
-function useFreshness(refetch: () => unknown, pollMs: number | undefined): void {
-  const screen = useContext(NavigationContext);
-  const { wakeUps, isOnline } = useAppSelector((state) => state.connection);
-  const reloadIfInView = useEffectEvent(() => {
-    if (isOnline && (screen?.isFocused() ?? true)) refetch();
+function useSavedResponse(key: CacheKey | typeof skip): SavedResponse | undefined {
+  return useAppSelector(({ saved }) => {
+    if (key === skip || !key.isSaved) return undefined;
+    const response = saved.responses[key.url];
+    return response?.owner === key.owner ? response : undefined;
   });
-
-  const seenWakeUps = useRef(wakeUps);
-  useEffect(() => {
-    if (seenWakeUps.current !== wakeUps) reloadIfInView();
-    seenWakeUps.current = wakeUps;
-  }, [wakeUps]);
-
-  useEffect(() => screen?.addListener('focus', () => reloadIfInView()), [screen]);
-
-  useEffect(() => {
-    if (!pollMs) return undefined;
-    const timer = setInterval(() => reloadIfInView(), pollMs);
-    return () => clearInterval(timer);
-  }, [pollMs]);
 }
 
-function useQueryOf<T>(result: CacheResult<T>, { keepPrevious, pollMs }: ReadOptions): Query<T> {
+function useQueryOf<T>(key: CacheKey | typeof skip, result: CacheResult<T>, options: ReadOptions): Query<T> {
+  const { keepPrevious, pollMs = REFRESH_MS, isShown = true } = options;
+  const { currentData, isFetching } = result;
+  const error = result.error as Failure | undefined;
+  const saved = useSavedResponse(key);
+  const previous = keepPrevious && isFetching && !error ? result.data : undefined;
+  const loadedAt = currentData === undefined ? saved?.loadedAt : result.fulfilledTimeStamp;
+
   const refetch = async (): Promise<unknown> => (result.isUninitialized ? undefined : result.refetch());
-  useFreshness(refetch, pollMs);
-  return {
-    data: keepPrevious && result.isFetching ? result.data : result.currentData,
-    error: result.error as Failure | undefined,
-    isFetching: result.isFetching,
-    loadedAt: result.fulfilledTimeStamp,
-    refetch,
-  };
+  useRefresh(refetch, error && isTransient(error) ? RETRY_MS : pollMs, isShown);
+
+  const isOnline = useIsOnline();
+  const isHanging = useIsHanging(isFetching ? result.requestId : undefined);
+  const isStale = !isOnline || isHanging || (error !== undefined && !isGoneOrForbidden(error));
+  useReportStale(isShown && isStale ? loadedAt : undefined);
+
+  return { data: currentData ?? (saved?.data as T | undefined) ?? previous, error, isFetching, loadedAt, refetch };
 }
 
 /** The hook that reads a route. */
 export function query<R extends Route>(route: R): (...args: ReadArguments<R>) => Query<ResponseOf<R>> {
   return function useRoute(...[request, options = {}]) {
-    const result = cache.endpoints.one.useQuery(useCacheKey(route, request as RequestParts));
-    return useQueryOf(result, options) as Query<ResponseOf<R>>;
+    const key = useCacheKey(route, request as RequestParts);
+    return useQueryOf(key, cache.endpoints.one.useQuery(key), options) as Query<ResponseOf<R>>;
   };
 }
 
 /** The hook that reads a list page by page, following `nextCursor`. */
 export function pagedQuery<R extends Route>(route: R): (...args: ReadArguments<R>) => ListQuery<ResponseOf<R>> {
   return function usePagedRoute(...[request, options = {}]) {
-    const result = cache.endpoints.pages.useInfiniteQuery(useCacheKey(route, request as RequestParts));
-    const { data: loaded, ...state } = useQueryOf(result, options);
+    const key = useCacheKey(route, request as RequestParts);
+    const result = cache.endpoints.pages.useInfiniteQuery(key);
+    const { data: loaded, ...state } = useQueryOf(key, result, options);
     const data = useMemo(
       () => loaded && { ...loaded.pages[0], items: loaded.pages.flatMap((page) => page.items) },
       [loaded],

@@ -1,5 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { authRoutes, type SignedIn } from '@shared/contracts/auth';
+import { type User, userRoutes } from '@shared/contracts/users';
 import type { AxiosRequestConfig } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { ApiError, failureOf } from '../../lib/errors';
@@ -92,4 +93,11 @@ export async function sendSignedIn<T>(store: AuthStore, request: AxiosRequestCon
     if (isRefused) await endSignIn(store, { hasExpired: true });
     throw error;
   }
+}
+
+/** Takes up a name or role that an admin has changed. */
+export async function refreshUser(store: AuthStore): Promise<void> {
+  const { id } = requireSignIn(store);
+  const user = await sendSignedIn<User>(store, { url: urlOf(userRoutes.me.path) });
+  if (JSON.stringify(user) !== JSON.stringify(requireSignIn(store, id).user)) await updateSignIn(store, id, { user });
 }

@@ -7,8 +7,10 @@ import { isGoneOrForbidden } from '../../lib/errors';
 import type { Query } from '../../lib/query';
 import { useIsOnline } from '../../store/hooks';
 import { makeStyles, radius, space } from '../../theme';
+import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+import { Stack } from './Stack';
 
 /** A query's data, unless the server has since said that the record is gone. */
 export const shownData = <T,>({ data, error }: Query<T>): T | undefined =>
@@ -16,11 +18,19 @@ export const shownData = <T,>({ data, error }: Query<T>): T | undefined =>
 
 /** A query's data once there is some, and until then why there isn't. */
 export function QueryState<T>({ query, children }: { query: Query<T>; children?: (data: T) => ReactNode }): ReactNode {
-  const isOnline = useIsOnline();
   const data = shownData(query);
-  const { error, isFetching, refetch } = query;
-
   if (data !== undefined) return children?.(data);
+  if (!query.alternative) return <WhyMissing query={query} />;
+  return (
+    <Stack>
+      <WhyMissing query={query} />
+      <Button variant="link" {...query.alternative} />
+    </Stack>
+  );
+}
+
+function WhyMissing({ query: { error, refetch } }: { query: Query<unknown> }): ReactElement {
+  const isOnline = useIsOnline();
   // A read gets a 422 only from a mistyped link.
   if (error && (isGoneOrForbidden(error) || error.status === 422)) {
     const message = 'It may have been removed, or the link may be wrong.';
@@ -30,7 +40,7 @@ export function QueryState<T>({ query, children }: { query: Query<T>; children?:
     const message = 'It will load as soon as you are back online.';
     return <EmptyState icon={WifiOff} tone="neutral" title="This isn’t saved on your device" message={message} />;
   }
-  if (!error || isFetching) return <Skeleton />;
+  if (!error) return <Skeleton />;
   return (
     <EmptyState
       icon={CircleAlert}

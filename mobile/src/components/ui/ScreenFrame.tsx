@@ -1,6 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { formatDateTime } from '@shared/format';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,11 +6,10 @@ import { useSystemBack } from '../../hooks/useSystemBack';
 import type { Query } from '../../lib/query';
 import { useCoverTabBar } from '../../routing/tabBarCover';
 import { useWayBack } from '../../routing/useWayBack';
-import { useIsLocked, useIsOnline } from '../../store/hooks';
+import { useIsLocked } from '../../store/hooks';
 import { makeStyles, READABLE_WIDTH, space, useColors, useIsWide } from '../../theme';
-import { Icon } from './Icon';
 import { BackBar, type HeaderProps, LargeTitle } from './ScreenHeader';
-import { Text } from './Text';
+import { StaleBanner } from './StaleBanner';
 
 export interface FrameProps extends HeaderProps {
   /** Above the content in every state: a search field, segments, filters. */
@@ -83,7 +80,7 @@ export function ScreenFrame(
       ]}
     >
       {back && <BackBar title={title} right={right} back={back} isForm={isForm} />}
-      <OfflineBanner loadedAt={query?.loadedAt} />
+      <StaleBanner />
       {children({
         top,
         scrollProps: {
@@ -113,19 +110,6 @@ function useRefreshControl(query: Query<unknown> | undefined): ScrollViewProps['
   return <RefreshControl refreshing={isPulled} onRefresh={refresh} tintColor={muted} />;
 }
 
-function OfflineBanner({ loadedAt }: { loadedAt?: number }): ReactElement | null {
-  const styles = useStyles();
-  if (useIsOnline()) return null;
-  return (
-    <View role="status" aria-live="polite" style={styles.banner}>
-      <Icon icon={WifiOff} size={14} color="accent" />
-      <Text variant="caption" weight="medium" color="accent">
-        {loadedAt ? `Offline – showing data from ${formatDateTime(loadedAt)}` : 'Offline'}
-      </Text>
-    </View>
-  );
-}
-
 const useStyles = makeStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   column: { flexGrow: 1, width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
@@ -133,13 +117,4 @@ const useStyles = makeStyles((colors) => ({
   top: { gap: space.md, paddingBottom: space.md },
   footer: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
   footerColumn: { gap: space.sm },
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.lg,
-    backgroundColor: colors.accentTint,
-  },
 }));

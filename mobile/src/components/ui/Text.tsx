@@ -1,5 +1,6 @@
-import { createContext, type ReactElement, type Ref, useContext } from 'react';
+import { Children, createContext, type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type MoneyFormat, useMoney } from '../../hooks/useMoney';
 import { type ColorName, fonts, type TextVariant, typography, useColors, type Weight } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
@@ -17,9 +18,16 @@ const styles = StyleSheet.create({ base: { flexShrink: 1, minWidth: 0 }, tabular
 
 const IsNested = createContext(false);
 
-/** All text. Inside another `Text` it inherits whatever it doesn't set. */
+function maskChildren(children: ReactNode, { isHidden, words }: MoneyFormat): ReactNode {
+  if (!isHidden) return children;
+  if (typeof children === 'string') return words(children);
+  return Children.map(children, (child) => (typeof child === 'string' ? words(child) : child));
+}
+
+/** All text, with its amounts masked under "Hide amounts". Inside another `Text` it inherits whatever it doesn't set. */
 export function Text({ variant, color, weight, align, tabular, style, children, ...rest }: TextProps): ReactElement {
   const colors = useColors();
+  const content = maskChildren(children, useMoney());
   const isNested = useContext(IsNested);
   const ownVariant = variant ?? (isNested ? undefined : 'body');
   const ownColor = color ?? (isNested ? undefined : 'text');
@@ -37,7 +45,7 @@ export function Text({ variant, color, weight, align, tabular, style, children, 
         style,
       ]}
     >
-      {typeof children === 'string' ? children : <IsNested value>{children}</IsNested>}
+      {typeof content === 'string' ? content : <IsNested value>{content}</IsNested>}
     </NativeText>
   );
 }

@@ -13,7 +13,8 @@ export async function findCachedPdf(name: string): Promise<PdfFile | undefined> 
   return file.exists ? file : undefined;
 }
 
-export async function cachePdf(name: string, bytes: ArrayBuffer): Promise<PdfFile> {
+/** A phone can show a PDF only from a file, so one that is not for keeping stays until the next launch erases it. */
+export async function cachePdf(name: string, bytes: ArrayBuffer, _isKept: boolean): Promise<PdfFile> {
   folder().create({ idempotent: true });
   // Written under another name first, so that a crash or a full disk never leaves half a report.
   const partial = new File(folder(), `${name}.part`);
@@ -22,7 +23,7 @@ export async function cachePdf(name: string, bytes: ArrayBuffer): Promise<PdfFil
   return new File(folder(), name);
 }
 
-export async function prunePdfCache(namesToKeep: readonly string[]): Promise<void> {
+export async function prunePdfCache(isUnwanted: (name: string) => boolean): Promise<void> {
   if (!folder().exists) return;
-  for (const file of folder().list()) if (!namesToKeep.includes(file.name)) file.delete();
+  for (const file of folder().list()) if (isUnwanted(file.name)) file.delete();
 }

@@ -23,14 +23,13 @@ export async function findCachedPdf(name: string): Promise<PdfFile | undefined> 
   return bytes && openPdf(name, bytes);
 }
 
-export async function cachePdf(name: string, bytes: ArrayBuffer): Promise<PdfFile> {
+export async function cachePdf(name: string, bytes: ArrayBuffer, isKept: boolean): Promise<PdfFile> {
   const file = openPdf(name, bytes);
-  await set(name, bytes, store).catch(ignoreStorageError);
+  if (isKept) await set(name, bytes, store).catch(ignoreStorageError);
   return file;
 }
 
-export async function prunePdfCache(namesToKeep: readonly string[]): Promise<void> {
-  const isUnwanted = (name: string): boolean => !namesToKeep.includes(name);
+export async function prunePdfCache(isUnwanted: (name: string) => boolean): Promise<void> {
   const stored = await keys<string>(store).catch(ignoreStorageError);
   for (const [name, { uri }] of [...opened].filter(([key]) => isUnwanted(key))) {
     URL.revokeObjectURL(uri);

@@ -3,7 +3,7 @@ import { ApiError } from '../errors';
 import { onWipe } from '../wipe';
 import { findCachedPdf, prunePdfCache, type PdfFile, cachePdf } from './pdfCache';
 
-type ReportRef = Pick<Report, 'id' | 'fileUrl'>;
+type ReportRef = Pick<Report, 'id' | 'clientId' | 'fileUrl'>;
 type Download = (url: string) => Promise<ArrayBuffer>;
 
 /** Loads in flight. A sign-out replaces the map, so a load that ends later knows not to cache its file. */
@@ -11,14 +11,14 @@ let loads = new Map<string, Promise<PdfFile>>();
 
 onWipe(() => {
   loads = new Map();
-  return prunePdfCache([]);
+  return prunePdfCache(() => true);
 });
 
-const nameOf = (userId: string, report: ReportRef): string => `report-${report.id}-${userId}.pdf`;
+const nameOf = ({ id, clientId }: ReportRef): string => `report-${id}-${clientId}.pdf`;
 
-/** A report's PDF from the device or, the first time, from the server. */
+/** A report's PDF from the device or, the first time, from the server. Only its own client's device keeps it. */
 export function loadReportFile(userId: string, report: ReportRef, download: Download): Promise<PdfFile> {
-  const name = nameOf(userId, report);
+  const name = nameOf(report);
   const ownLoads = loads;
 
   async function load(): Promise<PdfFile> {
@@ -26,7 +26,7 @@ export function loadReportFile(userId: string, report: ReportRef, download: Down
     if (saved) return saved;
     const bytes = await download(report.fileUrl);
     if (ownLoads !== loads) throw new ApiError({ status: 401, message: 'Sign in again.' });
-    return cachePdf(name, bytes);
+    return cachePdf(name, bytes, userId === report.clientId);
   }
 
   const loading = ownLoads.get(name) ?? load().finally(() => ownLoads.delete(name));
@@ -36,4 +36,8 @@ export function loadReportFile(userId: string, report: ReportRef, download: Down
 
 /** Erases the PDFs of reports that have been deleted. */
 export const pruneReportFiles = (reports: readonly Report[]): Promise<void> =>
-  prunePdfCache(reports.map((report) => nameOf(report.clientId, report)));
+  prunePdfCache((name) => !reports.some((report) => nameOf(report) === name));
+
+/** Erases the PDFs of these reports, or of these clients. */
+export const eraseReportFiles = (ids: readonly string[]): Promise<void> =>
+  prunePdfCache((name) => ids.some((id) => name.includes(id)));

@@ -15,7 +15,7 @@ export const CLIENT_TABS = [
   recommendationsTab,
   sessionsTab,
   reportsTab,
-  tab({ ...moreTab, screens: { ...moreTab.screens, ...serviceScreens }, prefetch: prefetchServices }),
+  tab({ ...moreTab, screens: { ...moreTab.screens, ...serviceScreens }, prefetchOnOpen: prefetchServices }),
 ] as const;
 
 export type ClientScreens = ScreensOf<(typeof CLIENT_TABS)[number]>;

@@ -12,5 +12,6 @@ export const recommendationsTab = tab({
     Recommendation: screen('advice/:id', RecommendationScreen),
   },
   useBadge: usePendingRecommendationCount,
-  prefetch: prefetchRecommendations,
+  prefetch: prefetchRecommendations('pending', 'approved'),
+  prefetchOnOpen: prefetchRecommendations('decided'),
 });

@@ -2,6 +2,7 @@ import { prefetchArticles } from '../../api/articles';
 import { prefetchContacts } from '../../api/contacts';
 import type { Prefetch } from '../../api/core';
 import { prefetchServiceRequests } from '../../api/service-requests';
+import { prefetchSessions } from '../../api/sessions';
 import { prefetchTodos } from '../../api/todos';
 import { ArticleScreen } from '../../screens/client/articles/ArticleScreen';
 import { ArticlesScreen } from '../../screens/client/articles/ArticlesScreen';
@@ -23,4 +24,4 @@ export const serviceScreens = {
 };
 
 export const prefetchServices: Prefetch = (load) =>
-  Promise.all([prefetchServiceRequests, prefetchTodos, prefetchArticles, prefetchContacts].map((plan) => plan(load)));
+  Promise.all([prefetchSessions, prefetchServiceRequests, prefetchTodos, prefetchArticles, prefetchContacts].map((plan) => plan(load)));

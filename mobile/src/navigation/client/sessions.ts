@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { prefetchSessions } from '../../api/sessions';
 import { RequestSessionScreen } from '../../screens/client/sessions/RequestSessionScreen';
 import { SessionScreen } from '../../screens/client/sessions/SessionScreen';
 import { SessionsScreen } from '../../screens/client/sessions/SessionsScreen';
@@ -13,5 +12,4 @@ export const sessionsTab = tab({
     RequestSession: screen('sessions/request', RequestSessionScreen),
     Session: screen('sessions/:id', SessionScreen),
   },
-  prefetch: prefetchSessions,
 });
