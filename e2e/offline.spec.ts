@@ -1,13 +1,17 @@
+import { addFund, row } from '../server/testing/holdings';
 import { appFilesKept, expect, openTab, screenOf, signIn, test } from './support';
+import { publishReport } from './support/reports';
+import { storedText } from './support/storage';
 
 const TODO = 'Sign the nomination form';
 const OUTAGE = { status: 503, json: { message: 'The database is not available.' } };
 
-test('the app opens offline after a reload, on screens that were never visited', async ({ page, context, firm }) => {
+test('the app opens offline after a reload, on the main tabs and what More leads to', async ({ page, context, firm }) => {
   await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
-  await signIn(page, firm.client);
+  await signIn(page, firm.client, '/more');
   await appFilesKept(page);
-  await page.waitForFunction(() => localStorage['persist:cache']?.includes('nomination'));
+  await expect.poll(() => storedText(page)).toContain(TODO);
+  await page.waitForLoadState('networkidle');
 
   await context.setOffline(true);
   await page.goto('/todos');
@@ -26,7 +30,7 @@ test('the app opens offline after a reload, on screens that were never visited',
 test('a relaunch shows saved data without waiting for the network', async ({ page, firm }) => {
   await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
   await signIn(page, firm.client, '/todos');
-  await page.waitForFunction(() => localStorage['persist:cache']?.includes('nomination'));
+  await expect.poll(() => storedText(page)).toContain(TODO);
   await page.route('**/api/**', () => undefined);
   await page.reload();
   await expect(screenOf(page).getByText(TODO)).toBeVisible();
@@ -57,16 +61,8 @@ test('a save whose answer is lost keeps its text, and Retry makes one record', a
 
 test('a write reloads a list that was restored from the device, but not a client’s figures', async ({ page, firm }) => {
   await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
-  const figures: string[] = [];
-  page.on('request', (request) => figures.push(...(request.url().match(/\/api\/portfolio.*/) ?? [])));
   await signIn(page, firm.client, '/todos');
-  // Any figure that was not saved yet would be fetched ahead after the reload, and look like the write's doing.
-  await expect
-    .poll(async () => {
-      const saved = await page.evaluate(() => localStorage['persist:cache'] ?? '');
-      return ['nomination', '/api/portfolio/gains', ...figures].filter((part) => !saved.includes(part));
-    })
-    .toEqual([]);
+  await expect.poll(() => storedText(page)).toContain(TODO);
   await page.reload();
   await page.waitForLoadState('networkidle');
   const requested: string[] = [];
@@ -74,6 +70,26 @@ test('a write reloads a list that was restored from the device, but not a client
 
   await page.getByRole('checkbox', { name: TODO }).click();
   await expect(page.getByRole('checkbox', { name: TODO })).toBeChecked();
-  expect(requested).toContain('/api/me/dashboard');
+  await expect.poll(() => requested).toContain('/api/me/dashboard');
   expect(requested.filter((path) => path.startsWith('/api/portfolio'))).toEqual([]);
+});
+
+test('signing in takes at most 15 calls, and a fund that was seen opens offline in every range', async ({ page, firm }) => {
+  await addFund(firm, { transactions: [row('2026-01-05', 'buy', 100, 50)], navs: { '2026-01-05': 50, '2026-03-02': 60 } });
+  await publishReport(firm, 'Latest plan', '2026-06-30');
+  const calls: string[] = [];
+  page.on('request', (request) => calls.push(...(request.url().match(/\/api\/.*/) ?? [])));
+  const lastFetchedAhead = page.waitForEvent('requestfinished', (request) => request.url().includes('pdf.worker'));
+  await signIn(page, firm.client, '/portfolio');
+  await lastFetchedAhead;
+  expect(calls.length, calls.join('\n')).toBeLessThanOrEqual(15);
+
+  await screenOf(page).getByText('Kadamba Flexi Cap Fund', { exact: true }).click();
+  await expect.poll(async () => (await storedText(page)).match(/saved:\/api\/funds/g)?.length).toBe(5);
+  await appFilesKept(page);
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(screenOf(page).getByText('100.000 units at ₹50.0000')).toBeVisible();
+  await page.getByRole('tab', { name: '1M' }).click();
+  await expect(screenOf(page).getByText('Gain since 2 Feb 2026')).toBeVisible();
 });

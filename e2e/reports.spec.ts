@@ -1,14 +1,7 @@
-import type { Page } from '@playwright/test';
 import { makePdf } from '../server/testing/pdf';
 import { expect, ok, openTab, screenOf, signIn, test } from './support';
 import { publishReport, reportPage } from './support/reports';
-
-const savedPdfs = (page: Page): Promise<number> =>
-  page.evaluate<number>(`new Promise((resolve) => {
-    indexedDB.open('reports').onsuccess = ({ target }) => {
-      target.result.transaction('pdfs').objectStore('pdfs').count().onsuccess = (counted) => resolve(counted.target.result);
-    };
-  })`);
+import { savedPdfs } from './support/storage';
 
 test('an advisor uploads a PDF, renames it and deletes it', async ({ page, firm }) => {
   const screen = screenOf(page);

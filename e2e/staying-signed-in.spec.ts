@@ -1,7 +1,7 @@
 import { expect, openTab, screenOf, signIn, submitSignIn, test } from './support';
+import { storedText } from './support/storage';
 
 const TODO = 'Sign the nomination form';
-const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 const storedSession = (page) => page.evaluate(() => JSON.parse(localStorage.session));
 
 test.beforeEach(({ firm }) => firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO }));
@@ -58,4 +58,25 @@ test('two tabs renew their shared tokens once, and sign out together', async ({ 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(other.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect.poll(() => storedText(other)).not.toContain(TODO);
+});
+
+test('signing out offline ends the sign-in on the server once it can be reached', async ({ page, context, firm }) => {
+  await signIn(page, firm.client, '/more');
+  const { refreshToken } = await storedSession(page);
+  await context.setOffline(true);
+  await expect(screenOf(page).getByText(/^Offline/)).toBeVisible();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+
+  await context.setOffline(false);
+  await expect.poll(() => storedText(page)).not.toContain(refreshToken);
+  expect((await firm.client.post('/auth/refresh', { refreshToken })).status).toBe(401);
+});
+
+test('the upgrade from 0.1.0 erases its saved responses and keeps the sign-in', async ({ page, firm }) => {
+  await signIn(page, firm.client, '/todos');
+  await page.evaluate(() => localStorage.setItem('persist:cache', '{"queries":{"one":{"data":{"$columns":{}}}}}'));
+  await page.reload();
+  await expect(screenOf(page).getByText(TODO)).toBeVisible();
+  expect(await storedText(page)).not.toContain('$columns');
 });

@@ -34,8 +34,10 @@ export function App(): ReactElement | null {
       <GestureRoot>
         <SafeAreaProvider>
           <ThemeProvider>
-            <MoneyProvider><Root />
-            <Overlays /></MoneyProvider>
+            <MoneyProvider>
+              <Root />
+              <Overlays />
+            </MoneyProvider>
           </ThemeProvider>
         </SafeAreaProvider>
       </GestureRoot>

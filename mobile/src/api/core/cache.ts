@@ -48,7 +48,7 @@ const read: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = (request, store)
   );
 
 type Endpoint = 'one' | 'pages';
-type Dispatch = ThunkDispatch<unknown, unknown, UnknownAction>;
+type Dispatch = ThunkDispatch<never, unknown, UnknownAction>;
 
 /** A refusal may cover more than was asked for, as when a client is moved. So nothing unused is kept either. */
 function eraseRefused(dispatch: Dispatch, endpoint: Endpoint, key: CacheKey): void {

@@ -24,4 +24,8 @@ export const serviceScreens = {
 };
 
 export const prefetchServices: Prefetch = (load) =>
-  Promise.all([prefetchSessions, prefetchServiceRequests, prefetchTodos, prefetchArticles, prefetchContacts].map((plan) => plan(load)));
+  Promise.all(
+    [prefetchSessions, prefetchServiceRequests, prefetchTodos, prefetchArticles, prefetchContacts].map((plan) =>
+      plan(load),
+    ),
+  );

@@ -1,10 +1,10 @@
 import { type Recommendation, rejection } from '@shared/contracts/recommendations';
+import { formatRupees } from '@shared/format';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useApproveRecommendation, useRejectRecommendation } from '../../../api/recommendations';
 import { FormSheet, TextField, useContractForm } from '../../../components/forms';
 import { Button, confirm, Row, Text, toast } from '../../../components/ui';
-import { useMoney } from '../../../hooks/useMoney';
 import { useIsOnline } from '../../../store/hooks';
 
 interface DecisionProps {
@@ -40,13 +40,12 @@ function RejectSheet({ recommendation, onDecided, onClose }: DecisionProps & { o
 
 export function DecisionBar({ recommendation, onDecided }: DecisionProps): ReactElement {
   const { id, version, title, instrument, amountInr } = recommendation;
-  const { rupees } = useMoney();
   const approve = useApproveRecommendation();
   // A copy from when Reject was pressed, so that an edit arriving behind the sheet is not rejected unseen.
   const [rejecting, setRejecting] = useState<Recommendation>();
 
   async function confirmAndApprove(): Promise<void> {
-    const what = amountInr === null ? instrument : `${rupees(amountInr)} · ${instrument}`;
+    const what = amountInr === null ? instrument : `${formatRupees(amountInr)} · ${instrument}`;
     const message = `${title}\n${what}\n\nWe will email your execution team to carry it out. This is final.`;
     if (!(await confirm({ title: 'Approve this recommendation?', message, action: 'Approve' }))) return;
     await approve({ params: { id }, body: { version } });

@@ -74,5 +74,6 @@ function FundScheme({ form }: { form: HoldingForm }): ReactElement {
 function DetailField({ form, detail }: { form: HoldingForm; detail: DetailKey }): ReactElement {
   const { label, format } = DETAILS[detail];
   const field = { form, name: `meta.${detail}`, label: format === 'percent' ? `${label}, % a year` : label } as const;
-  return format === 'date' ? <DateField {...field} clearable /> : <TextField {...field} kind={INPUT_KINDS[format]} />;
+  const hint = detail === 'notes' ? 'The client can read these notes.' : undefined;
+  return format === 'date' ? <DateField {...field} clearable /> : <TextField {...field} kind={INPUT_KINDS[format]} hint={hint} />;
 }
