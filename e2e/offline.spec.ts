@@ -6,7 +6,11 @@ import { storedText } from './support/storage';
 const TODO = 'Sign the nomination form';
 const OUTAGE = { status: 503, json: { message: 'The database is not available.' } };
 
-test('the app opens offline after a reload, on the main tabs and what More leads to', async ({ page, context, firm }) => {
+test('the app opens offline after a reload, on the main tabs and what More leads to', async ({
+  page,
+  context,
+  firm,
+}) => {
   await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
   await signIn(page, firm.client, '/more');
   await appFilesKept(page);
@@ -63,8 +67,7 @@ test('a write reloads a list that was restored from the device, but not a client
   await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
   await signIn(page, firm.client, '/todos');
   await expect.poll(() => storedText(page)).toContain(TODO);
-  await page.reload();
-  await page.waitForLoadState('networkidle');
+  await Promise.all([page.reload(), page.waitForResponse('**/api/portfolio/performance*')]);
   const requested: string[] = [];
   page.on('request', (request) => requested.push(new URL(request.url()).pathname));
 
@@ -74,8 +77,14 @@ test('a write reloads a list that was restored from the device, but not a client
   expect(requested.filter((path) => path.startsWith('/api/portfolio'))).toEqual([]);
 });
 
-test('signing in takes at most 15 calls, and a fund that was seen opens offline in every range', async ({ page, firm }) => {
-  await addFund(firm, { transactions: [row('2026-01-05', 'buy', 100, 50)], navs: { '2026-01-05': 50, '2026-03-02': 60 } });
+test('signing in takes at most 15 calls, and a fund that was seen opens offline in every range', async ({
+  page,
+  firm,
+}) => {
+  await addFund(firm, {
+    transactions: [row('2026-01-05', 'buy', 100, 50)],
+    navs: { '2026-01-05': 50, '2026-03-02': 60 },
+  });
   await publishReport(firm, 'Latest plan', '2026-06-30');
   const calls: string[] = [];
   page.on('request', (request) => calls.push(...(request.url().match(/\/api\/.*/) ?? [])));

@@ -73,7 +73,9 @@ test('a changed name or role reaches an open app', async ({ page, firm }) => {
   await nextRefresh(page);
   await expect(screenOf(page)).toContainText('Renamed Person');
 
-  await ok(firm.admin.patch(`/users/${firm.scheduling.id}`, { role: 'advisor', teamEmail: null, confirmLastMember: true }));
+  await ok(
+    firm.admin.patch(`/users/${firm.scheduling.id}`, { role: 'advisor', teamEmail: null, confirmLastMember: true }),
+  );
   await nextRefresh(page);
   await expect(page.getByRole('tab', { name: 'Clients' })).toBeVisible();
 });

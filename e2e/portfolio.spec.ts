@@ -1,6 +1,6 @@
 import { addFund, row } from '../server/testing/holdings';
 import { expect, ok, openTab, screenOf, signIn, test } from './support';
-import { addCheckFund, BUY, chartOf, figure, SELL } from './support/portfolio';
+import { addCheckFund, BUY, figure, SELL } from './support/portfolio';
 
 test('Acceptance check 2: fund gains', async ({ page, firm }) => {
   await addCheckFund(firm, [BUY]);
@@ -72,7 +72,6 @@ test('a long history draws only what is in view, and scrolls to its first row', 
   }).toPass({ intervals: [50] });
   await expect.poll(() => screenOf(page).getByText('SIP instalment').count()).toBeLessThan(300);
 });
-
 
 test('an advisor sees the same screens, with the client’s name and unrecorded instalments', async ({ page, firm }) => {
   const holdingId = await addCheckFund(firm);

@@ -9,7 +9,10 @@ const TODO = 'Sign the nomination form';
 
 const wakeUp = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
-test('a moved client’s records leave the old advisor’s app, and going offline brings none back', async ({ page, firm }) => {
+test('a moved client’s records leave the old advisor’s app, and going offline brings none back', async ({
+  page,
+  firm,
+}) => {
   await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
   await addHolding(firm, 'real_estate', { name: 'Lake flat', currentValueInr: '500000' });
   await signIn(page, firm.advisor, `/clients/${firm.client.id}`);
@@ -24,7 +27,7 @@ test('a moved client’s records leave the old advisor’s app, and going offlin
   // The screens beneath are still in the page.
   await expect(page.locator('body')).not.toContainText(/Lake flat|Test client/);
 
-  await page.route('**/api/todos*', (route) => route.abort());
+  await page.route(/\/api\/(?!health)/, (route) => route.abort());
   await wakeUp(page);
   await expect(screenOf(page).getByText('This didn’t load')).toBeVisible();
   await expect(page.locator('body')).not.toContainText(TODO);

@@ -7,6 +7,8 @@ import { serverOrigin } from './serverOrigin';
 const PATIENCE_MS = 15_000;
 const WHILE_ONLINE_MS = 60_000;
 const WHILE_OFFLINE_MS = 3000;
+/** One change comes as several events, and an outage as several failed requests. They share one check. */
+const BURST_MS = 100;
 
 /** Any response counts: a server that says it has a problem is an error to retry, not a lost network. */
 const isServerReachable = (): Promise<boolean> =>
@@ -25,14 +27,19 @@ export function watchReachability(report: (isReachable: boolean) => void): () =>
   let started = 0;
   let newestReported = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const stopNetInfo = NetInfo.addEventListener(async ({ isConnected }) => {
-    const check = ++started;
-    const isReachable = isConnected !== false && (await isServerReachable());
+  let burst: ReturnType<typeof setTimeout> | undefined;
+  function settle(check: number, isReachable: boolean): void {
     if (check < newestReported) return;
     newestReported = check;
     clearTimeout(timer);
     timer = setTimeout(recheckReachability, isReachable ? WHILE_ONLINE_MS : WHILE_OFFLINE_MS);
     report(isReachable);
+  }
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    const check = ++started;
+    clearTimeout(burst);
+    if (isConnected === false) settle(check, false);
+    else burst = setTimeout(async () => settle(check, await isServerReachable()), BURST_MS);
   });
 
   // In Chromium netinfo listens only for a change of connection, which doesn't always fire on going offline.
@@ -42,6 +49,7 @@ export function watchReachability(report: (isReachable: boolean) => void): () =>
   return () => {
     newestReported = Infinity;
     clearTimeout(timer);
+    clearTimeout(burst);
     stopNetInfo();
     browserEvents.forEach((event) => window.removeEventListener(event, recheckReachability));
   };

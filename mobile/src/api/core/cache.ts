@@ -1,5 +1,4 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { type BaseQueryApi, type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { List } from '@shared/contracts/responses';
 import type { Route } from '@shared/contracts/route';
 import type { User } from '@shared/contracts/users';
@@ -48,7 +47,7 @@ const read: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = (request, store)
   );
 
 type Endpoint = 'one' | 'pages';
-type Dispatch = ThunkDispatch<never, unknown, UnknownAction>;
+type Dispatch = BaseQueryApi['dispatch'];
 
 /** A refusal may cover more than was asked for, as when a client is moved. So nothing unused is kept either. */
 function eraseRefused(dispatch: Dispatch, endpoint: Endpoint, key: CacheKey): void {
@@ -103,13 +102,13 @@ export const cache = createApi({
     one: build.query<unknown, CacheKey>({
       query: ({ url }) => ({ url }),
       providesTags,
-      onQueryStarted: (key, started): Promise<void> => followRead('one', key, started as StartedRead),
+      onQueryStarted: (key, started): Promise<void> => followRead('one', key, started),
     }),
     pages: build.infiniteQuery<List<unknown>, CacheKey, string | null>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
       query: ({ queryArg: { url }, pageParam: cursor }) => ({ url, params: { cursor } }),
       providesTags,
-      onQueryStarted: (key, started): Promise<void> => followRead('pages', key, started as StartedRead),
+      onQueryStarted: (key, started): Promise<void> => followRead('pages', key, started),
     }),
   }),
 });

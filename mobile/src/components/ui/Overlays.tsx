@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useId } from 'react';
+import { AmountsShown } from '../../hooks/useMoney';
 import { currentQuestion } from '../../lib/confirm';
 import { createSignal, useSignal } from '../../lib/signal';
 import { useIsLocked } from '../../store/hooks';
@@ -25,7 +26,9 @@ export function Overlays(): ReactElement | null {
   return useSignal(hosts).at(-1) === id && !isLocked ? (
     <>
       <Toast />
-      <ConfirmSheet />
+      <AmountsShown>
+        <ConfirmSheet />
+      </AmountsShown>
     </>
   ) : null;
 }

@@ -75,5 +75,9 @@ function DetailField({ form, detail }: { form: HoldingForm; detail: DetailKey })
   const { label, format } = DETAILS[detail];
   const field = { form, name: `meta.${detail}`, label: format === 'percent' ? `${label}, % a year` : label } as const;
   const hint = detail === 'notes' ? 'The client can read these notes.' : undefined;
-  return format === 'date' ? <DateField {...field} clearable /> : <TextField {...field} kind={INPUT_KINDS[format]} hint={hint} />;
+  return format === 'date' ? (
+    <DateField {...field} clearable />
+  ) : (
+    <TextField {...field} kind={INPUT_KINDS[format]} hint={hint} />
+  );
 }
