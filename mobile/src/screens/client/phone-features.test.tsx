@@ -38,6 +38,15 @@ test('a report is saved, shown and printed from its file, also offline after a r
   await waitFor(() => expect(savedFiles()).toEqual([]));
 });
 
+test('a report zooms on a double tap, and opens its web links but no other kind', async () => {
+  await signIn((await firmWithReport()).client, '/reports');
+  await press(/Yearly plan/);
+  const { enableDoubleTapZoom, onPressLink } = (await pdfView()).props;
+  expect(enableDoubleTapZoom).toBe(true);
+  ['https://firm.example/plan', 'clientportal://more'].forEach((url) => onPressLink(url));
+  expect(jest.mocked(openURL).mock.calls).toEqual([['https://firm.example/plan']]);
+});
+
 test('closing the print dialog is no error, and a PDF that will not open says so', async () => {
   await signIn((await firmWithReport()).client, '/reports');
   await press(/Yearly plan/);
