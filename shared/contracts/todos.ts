@@ -32,6 +32,14 @@ export const todoRoutes = {
     response: todo,
     status: 201,
   }),
+  get: route({
+    method: 'GET',
+    path: '/todos/:id',
+    summary: 'One to-do',
+    roles: ['client', 'advisor'],
+    params: idParams,
+    response: todo,
+  }),
   update: route({
     method: 'PATCH',
     path: '/todos/:id',

@@ -109,7 +109,7 @@ export const SAMPLES: Record<string, Sampler> = {
 
   'POST /todos': forClient(() => ({ text: 'Sign' })),
   'PATCH /todos/:id': on('todo', () => ({ done: true })),
-  'DELETE /todos/:id': on('todo'),
+  ...each(on('todo'), 'GET /todos/:id', 'DELETE /todos/:id'),
 
   'GET /articles/:id': async (my, role) => ({
     params: { id: await my(role === 'client' ? 'publishedArticle' : 'draft') },

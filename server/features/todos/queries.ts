@@ -14,6 +14,10 @@ const byId = (caller: Caller, id: string): SQL | undefined => and(eq(todos.id, i
 export const listTodos = (db: Db, clientId: string): Promise<Todo[]> =>
   db.select().from(todos).where(eq(todos.clientId, clientId)).orderBy(todos.done, todos.dueDate, todos.createdAt);
 
+export async function getTodo(db: Db, caller: Caller, id: string): Promise<Todo> {
+  return found(await db.select().from(todos).where(byId(caller, id)));
+}
+
 export async function addTodo(db: Db, fields: NewTodo): Promise<Todo> {
   return only(await db.insert(todos).values(fields).returning());
 }

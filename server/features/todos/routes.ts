@@ -4,7 +4,7 @@ import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
 import { forbidden } from '../../http/errors';
 import { wholeList } from '../../http/paging';
-import { addTodo, changeTodo, deleteTodo, listTodos } from './queries';
+import { addTodo, changeTodo, deleteTodo, getTodo, listTodos } from './queries';
 
 export const todoEndpoints = [
   endpoint(todoRoutes.list, async ({ db, caller, query }) =>
@@ -15,6 +15,8 @@ export const todoEndpoints = [
     await resolveClient(db, caller, body.clientId);
     return addTodo(db, body);
   }),
+
+  endpoint(todoRoutes.get, ({ db, caller, params }) => getTodo(db, caller, params.id)),
 
   endpoint(todoRoutes.update, async ({ db, caller, params, body }) => {
     if (caller.role === 'client' && (body.text !== undefined || body.dueDate !== undefined)) throw forbidden();

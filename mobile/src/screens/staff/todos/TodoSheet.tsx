@@ -19,6 +19,7 @@ export function TodoSheet({ clientId, todo, onClose }: TodoSheetProps): ReactEle
     <FormSheet
       title={todo ? 'Edit to-do' : 'New to-do'}
       form={form}
+      record={todo}
       onClose={onClose}
       remove={
         todo && {
@@ -28,11 +29,8 @@ export function TodoSheet({ clientId, todo, onClose }: TodoSheetProps): ReactEle
           run: () => deleteTodo({ params: { id: todo.id } }),
         }
       }
-      onSubmit={({ done, ...fields }) =>
-        todo
-          ? // The client may have ticked it since this opened, so an untouched switch is not sent.
-            update({ params: { id: todo.id }, body: done === todo.done ? fields : { ...fields, done } })
-          : create({ body: { ...fields, clientId } })
+      onSubmit={(fields, edit) =>
+        todo ? update({ params: { id: todo.id }, ...edit }) : create({ body: { ...fields, clientId } })
       }
     >
       <TextField form={form} name="text" label="What to do" />
