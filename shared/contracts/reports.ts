@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addMonths, today } from '../dates';
 import { day, done, instant, listOf } from './responses';
 import { clientQuery, date, id, idParams, MEGABYTE, name } from './fields';
 import { route } from './route';
@@ -15,7 +16,13 @@ export const report = z.object({
 });
 export type Report = z.infer<typeof report>;
 
-export const reportFields = z.object({ title: name, periodEnd: date });
+/** A plan may cover the year ahead. Anything later is a slip, which would stand as the latest report for good. */
+const periodEnd = date.refine(
+  (value) => value <= addMonths(today(), 12),
+  'Check the year. A period ends at most a year from today.',
+);
+
+export const reportFields = z.object({ title: name, periodEnd });
 
 export const reportRoutes = {
   list: route({

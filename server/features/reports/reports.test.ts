@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { MAX_REPORT_BYTES } from '@shared/contracts/reports';
 import { migrate, readMigrations } from '../../platform/db/migrations';
@@ -13,6 +14,9 @@ import { reportParts } from './tables';
 
 const server = await startTestServer();
 const PDF = await makePdf('Your plan');
+
+/** One page of our own, saved by qpdf in each of these ways. */
+const savedAs = (way: string) => readFileSync(new URL(`fixtures/${way}.pdf`, import.meta.url));
 
 const publish = ({ advisor, client }: Firm, content: Buffer | string, periodEnd = '2026-03-31', name = 'plan.pdf') =>
   advisor.upload('/reports', { name, content }, { clientId: client.id, title: 'Plan', periodEnd });
@@ -35,9 +39,32 @@ test('a file is judged by its content, whatever its name', async () => {
   expect(await faultIn('<html>%PDF-1.7 %%EOF</html>')).toBe('This file is not a PDF.');
   expect(await faultIn('')).toBe('This file is not a PDF.');
   expect(await faultIn(PDF.subarray(0, 200))).toMatch(/cut short/);
-  expect(await faultIn('%PDF-1.7\ntrailer\n<</Root 1 0 R/Encrypt 9 0 R>>\n%%EOF')).toMatch(/protected with a password/);
+  expect(await faultIn('%PDF-1.7\ntrailer\n<</Root 1 0 R/Encrypt 9 0 R>>\n%%EOF')).toMatch(/cannot be opened/);
   expect((await ok(firm.client.get('/reports'))).items).toEqual([]);
   expect((await publish(firm, PDF, '2026-03-31', 'scan')).status).toBe(201);
+});
+
+test('a linearized PDF is taken only whole', async () => {
+  const firm = await server.newFirm();
+  const whole = savedAs('linearized');
+  for (const length of [whole.indexOf('%%EOF') + 6, whole.length >> 1, whole.length - 20])
+    expect((await publish(firm, whole.subarray(0, length))).body.fields?.file).toMatch(/cut short/);
+  await ok(publish(firm, whole));
+});
+
+test('a protected PDF is taken if the client can open and print it', async () => {
+  const firm = await server.newFirm();
+  const { id } = await ok(publish(firm, savedAs('no-editing')));
+  expect((await ok(firm.client.get(`/reports/${id}/file`))).equals(savedAs('no-editing'))).toBe(true);
+  expect((await publish(firm, savedAs('password'))).body.fields.file).toMatch(/protected with a password/);
+  expect((await publish(firm, savedAs('no-printing'))).body.fields.file).toMatch(/forbids printing/);
+});
+
+test('a period cannot end in a mistyped year', async () => {
+  const firm = await server.newFirm();
+  expect((await publish(firm, PDF, '2062-03-31')).body.fields.periodEnd).toMatch(/Check the year/);
+  const { id } = await ok(publish(firm, PDF));
+  expect((await firm.advisor.patch(`/reports/${id}`, { periodEnd: '2062-03-31' })).status).toBe(422);
 });
 
 test('20 MB is taken whole, and one byte more is refused', async () => {

@@ -4,8 +4,8 @@ import { resolveClient } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { openReportFile, storeReportFile } from './files';
+import { requirePdf } from './pdf-check';
 import { addReport, changeReport, deleteReport, getReport, listReports, type StoredReport } from './queries';
-import { requirePdf } from './service';
 
 const withFileUrl = (report: StoredReport): Report => ({
   ...report,
@@ -27,7 +27,7 @@ export const reportEndpoints = [
 
   stagedEndpoint(reportRoutes.create, async ({ db, caller, body, file }, commit) => {
     await resolveClient(db, caller, body.clientId);
-    requirePdf(file.content);
+    await requirePdf(file.content);
     const id = await storeReportFile(db, file.content);
     return commit(async (tx) => withFileUrl(await addReport(tx, { ...body, id })));
   }),
