@@ -16,16 +16,31 @@ test('Acceptance check 10: service request flow', async ({ page, firm }) => {
   await signIn(page, firm.execution, '/requests');
   await row.click();
   await screen.getByRole('button', { name: 'Mark resolved' }).click();
+  await page.getByLabel('What was done').fill('Changed with both registrars.');
+  await page.getByRole('dialog').getByRole('button', { name: 'Mark resolved' }).click();
   await expect(screen.getByText('The client can reopen this until')).toBeVisible();
 
   await signIn(page, firm.client, '/requests');
   await expect(row).toContainText('Resolved');
   await row.click();
+  await expect(screen.getByText('Changed with both registrars.')).toBeVisible();
   await screen.getByRole('button', { name: 'Close request' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Close request' }).click();
   await expect(screen.getByText('Closed', { exact: true })).toBeVisible();
   await screen.getByRole('button', { name: 'Back' }).click();
   await expect(row).toContainText('Closed');
+});
+
+test('a client says why they reopen a request', async ({ page, firm }) => {
+  const { id } = await ok(
+    firm.client.post('/service-requests', { category: 'kyc', subject: 'Address', description: 'Moved.' }),
+  );
+  await ok(firm.execution.patch(`/service-requests/${id}`, { status: 'resolved', note: 'Changed with CAMS.' }));
+  await signIn(page, firm.client, `/requests/${id}`);
+  await screenOf(page).getByRole('button', { name: 'Reopen request' }).click();
+  await page.getByLabel('What is still needed').fill('KFintech has the old one.');
+  await page.getByRole('dialog').getByRole('button', { name: 'Reopen request' }).click();
+  await expect(screenOf(page).getByText(`Reopened by ${firm.client.name}`)).toBeVisible();
 });
 
 test('an advisor assigns a to-do, and the client ticks it off', async ({ page, firm }) => {

@@ -61,3 +61,39 @@ test('an advisor schedules a session, and is asked before deleting it', async ({
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(screen.getByText('No sessions yet')).toBeVisible();
 });
+
+test('scheduling is warned of a clash, and resends a confirmation that failed', async ({ page, firm, server }) => {
+  const screen = screenOf(page);
+  const slot = { date: addDays(today(), 3), time: '11:00', mode: 'video' };
+  const booked = await ok(
+    firm.advisor.post('/sessions', { clientId: (await firm.addClient({ name: 'Other' })).id, ...slot }),
+  );
+  const { id } = await ok(firm.client.post('/sessions/request', { ...slot, time: '11:30' }));
+  const emailStatusOf = (session) => async () => (await ok(firm.advisor.get(`/sessions/${session}`))).emailStatus;
+  await expect.poll(emailStatusOf(booked.id)).toBe('sent');
+
+  await signIn(page, firm.scheduling);
+  await screen.getByRole('button', { name: new RegExp(`With ${firm.advisor.name}.*Clash`) }).click();
+  server.inbox.refusing = true;
+  await screen.getByRole('button', { name: 'Confirm session' }).click();
+  await expect(page.getByRole('dialog')).toContainText('has another session at 11:00 am IST');
+  await page.getByRole('button', { name: 'Confirm anyway' }).click();
+  await expect.poll(emailStatusOf(id), { timeout: 15_000 }).toBe('failed');
+  server.inbox.refusing = false;
+
+  await page.goto('/sessions');
+  await expect(screen.getByText(`${firm.client.name} has not been told`)).toBeVisible();
+  await screen.getByRole('button', { name: 'Resend' }).click();
+  await expect.poll(emailStatusOf(id)).toBe('sent');
+});
+
+test('completing a session asks for notes', async ({ page, firm }) => {
+  const held = { clientId: firm.client.id, date: addDays(today(), -1), time: '11:00', mode: 'video' };
+  const { id } = await ok(firm.advisor.post('/sessions', held));
+  await signIn(page, firm.advisor, `/sessions/${id}`);
+  await screenOf(page).getByRole('button', { name: 'Mark completed' }).click();
+  await page.getByLabel('Advisor’s notes').fill('Agreed to raise the SIP.');
+  await page.getByRole('dialog').getByRole('button', { name: 'Mark completed' }).click();
+  await expect(screenOf(page).getByText('Completed', { exact: true })).toBeVisible();
+  await expect(screenOf(page).getByText('Agreed to raise the SIP.')).toBeVisible();
+});

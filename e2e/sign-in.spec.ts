@@ -88,6 +88,49 @@ test('the invitation’s link leads through a code to choosing a password', asyn
   await expect(page).toHaveURL('/clients');
 });
 
+async function reachChoosePassword(page, server, email) {
+  const codes = () =>
+    server.inbox.received.flatMap(({ to, text }) => (to.includes(email) && text.match(/(?<=code is )\d{6}/)) || []);
+  await page.goto('/');
+  await page.getByLabel('Email').fill(email);
+  await page.getByRole('button', { name: 'Forgot password?' }).click();
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect.poll(codes).toHaveLength(1);
+  await page.getByLabel('Code').fill(codes()[0]);
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('New password')).toBeVisible();
+  return codes;
+}
+
+test('choosing a password survives a reload, and a reply that is lost', async ({ page, firm, server }) => {
+  await reachChoosePassword(page, server, firm.client.email);
+  await page.reload();
+  await page.route('**/api/auth/password', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByLabel('New password').fill('my very own password');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page).toHaveURL('/dashboard');
+});
+
+test('after a long wait, choosing a password asks for a new code and not the old password', async ({
+  page,
+  firm,
+  server,
+}) => {
+  const codes = await reachChoosePassword(page, server, firm.client.email);
+  // The server's clock cannot be moved from here, so this is its refusal once the 30 minutes are over.
+  const json = { message: 'Enter your current password.', fields: { currentPassword: 'Enter your current password.' } };
+  await page.route('**/api/auth/password', (route) => route.fulfill({ status: 422, json }), { times: 1 });
+  await page.getByLabel('New password').fill('my very own password');
+  await page.keyboard.press('Enter');
+  await expect.poll(codes).toHaveLength(2);
+  await page.getByLabel('Code').fill(codes()[1]);
+  const saving = page.waitForRequest('**/api/auth/password');
+  await page.keyboard.press('Enter');
+  expect((await saving).postDataJSON()).toEqual({ newPassword: 'my very own password', code: codes()[1] });
+  await expect(page).toHaveURL('/dashboard');
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`sign-in and More have no serious accessibility fault in ${colorScheme}`, async ({ page, firm }) => {
     await page.emulateMedia({ colorScheme });

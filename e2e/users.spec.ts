@@ -54,3 +54,44 @@ test('an admin adds a team member and disables them, but not an advisor with cli
   await disable();
   await expect(page.getByText('still advises 1 client')).toBeVisible();
 });
+
+test("an admin is warned before a team's last member is moved or disabled, and finds it in the log", async ({
+  page,
+  firm,
+}) => {
+  const screen = screenOf(page);
+  const warning = `is the last member of ${firm.executionTeamEmail}, which serves 1 client`;
+  await signIn(page, firm.admin, `/directory/${firm.execution.id}`);
+  await screen.getByRole('radio', { name: 'Advisor' }).click();
+  await expect(screen.getByText(warning)).toBeVisible();
+  await screen.getByRole('radio', { name: 'Execution team' }).click();
+  await screen.getByRole('button', { name: 'Disable account' }).click();
+  await expect(page.getByRole('dialog')).toContainText(warning);
+  await page.getByRole('dialog').getByRole('button', { name: 'Disable' }).click();
+  await expect(screen.getByRole('button', { name: 'Enable account' })).toBeVisible();
+
+  await page.goto('/audit');
+  await expect(screen.getByText('Disabled: no → yes').first()).toBeVisible();
+  await screen.getByRole('button', { name: 'Filter' }).click();
+  await page.getByRole('dialog').getByLabel('To', { exact: true }).fill('1/1/2020');
+  await page.getByRole('button', { name: 'Show entries' }).click();
+  await expect(screen.getByText('No entry matches')).toBeVisible();
+  await screen.getByRole('button', { name: 'Remove filter: To 1 Jan 2020' }).click();
+  await expect(screen.getByText('Disabled: no → yes').first()).toBeVisible();
+});
+
+test('an admin sees who was not reached and why, and resends', async ({ page, firm, server }) => {
+  const screen = screenOf(page);
+  const email = uniqueEmail('unreached');
+  server.inbox.refusing = true;
+  const { id } = await ok(firm.admin.post('/users', { role: 'advisor', name: 'Unreached Advisor', email }));
+  const status = async () => (await ok(firm.admin.get(`/users/${id}`))).invitationStatus;
+  await expect.poll(status, { timeout: 15_000 }).toBe('failed');
+  server.inbox.refusing = false;
+
+  await signIn(page, firm.admin, '/directory');
+  await expect(screen.getByText(/did not reach .*450 Try again later/)).toBeVisible();
+  await page.goto(`/directory/${id}`);
+  await screen.getByRole('button', { name: 'Resend' }).click();
+  await expect.poll(status).toBe('sent');
+});

@@ -14,6 +14,7 @@ import { handleError } from './http/error-handler';
 import { mount, type Services } from './http/mount';
 import { SECURITY_HEADERS } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
+import { appUrlOf } from './platform/app-url';
 import type { Config } from './platform/config';
 import type { Db } from './platform/db';
 import { logRequest } from './platform/logging';
@@ -61,7 +62,7 @@ export async function buildApp(db: Db, config: Config): Promise<FastifyInstance>
   const services: Services = {
     db,
     config,
-    appUrl: () => config.PUBLIC_URL?.replace(/\/$/, '') ?? origin,
+    appUrl: () => appUrlOf(config, origin),
     identify: createCallerLookup(db, key),
   };
   const endpoints = guardEdits(allEndpoints(key));

@@ -6,6 +6,7 @@ import { forgetOldKeys } from './http/idempotency';
 import type { Config } from './platform/config';
 import type { Db } from './platform/db';
 import { vacuumAndCheckpoint } from './platform/db/embedded/upkeep';
+import { pruneMail } from './platform/mail/outbox';
 import type { Job } from './platform/schedule';
 
 const MINUTE_MS = 60_000;
@@ -13,6 +14,7 @@ const MINUTE_MS = 60_000;
 export async function deleteExpiredRecords(db: Db): Promise<void> {
   await forgetOldKeys(db);
   await forgetExpiredSignIns(db);
+  await pruneMail(db);
   await deleteAbandonedFiles(db);
 }
 

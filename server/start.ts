@@ -1,7 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
+import { mailRevisers } from './features/mail-revisers';
 import { ensureFirstAdmin } from './features/users/service';
 import { listJobs } from './jobs';
+import { appUrlOf } from './platform/app-url';
 import type { Config } from './platform/config';
 import { type Db, openDatabase } from './platform/db';
 import { startMailWorker } from './platform/mail/worker';
@@ -40,7 +42,7 @@ export async function startServer(config: Config, prepare?: (db: Db) => Promise<
     if (!(await ensureFirstAdmin(db, config))) reportNoUser(app, config);
     if (!config.SMTP_URL) app.log.warn('SMTP_URL is not set, so no email or sign-in code can be sent.');
     await listen(app, config);
-    const stopMail = startMailWorker(db, config, app.log);
+    const stopMail = startMailWorker(db, config, mailRevisers(appUrlOf(config, app.listeningOrigin)), app.log);
     const stopJobs = startJobs(listJobs(db, config), app.log);
 
     async function stop(): Promise<void> {

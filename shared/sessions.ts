@@ -1,4 +1,4 @@
-import type { Instant } from './dates';
+import { addMonths, type Instant, type IsoDate, today } from './dates';
 import type { Move } from './moves';
 
 export const SESSION_MODES = ['in_person', 'video', 'phone'] as const;
@@ -19,6 +19,11 @@ export const SESSION_STATUS_LABELS: Record<SessionStatus, string> = {
 };
 
 export const SESSION_STAFF = ['advisor', 'scheduling', 'admin'] as const;
+
+export const LONGEST_SESSION_MIN = 480;
+
+/** Anything later is a mistyped year. */
+export const lastBookableDay = (): IsoDate => addMonths(today(), 24);
 
 interface TimedSession {
   status: SessionStatus;
@@ -47,5 +52,13 @@ export const SESSION_MOVES: readonly Move<TimedSession>[] = [
     label: 'Mark completed',
     obstacle: (session, now) => (hasStarted(session, now) ? undefined : 'This session has not started yet.'),
   },
-  { from: ['requested', 'scheduled'], to: 'cancelled', by: ['client', ...SESSION_STAFF], label: 'Cancel session' },
+  { from: ['requested', 'scheduled'], to: 'cancelled', by: SESSION_STAFF, label: 'Cancel session' },
+  {
+    from: ['requested', 'scheduled'],
+    to: 'cancelled',
+    by: ['client'],
+    label: 'Cancel session',
+    obstacle: (session, now) =>
+      session.status === 'scheduled' && hasStarted(session, now) ? 'This session has already started.' : undefined,
+  },
 ];

@@ -21,6 +21,9 @@ const code = z
   .trim()
   .regex(/^\d{6}$/, 'Enter the 6 digits from the email.');
 
+const passwordChange = z.object({ currentPassword: optional(password), code: optional(code), newPassword });
+export type PasswordChange = z.infer<typeof passwordChange>;
+
 export const authRoutes = {
   login: route({
     method: 'POST',
@@ -65,9 +68,9 @@ export const authRoutes = {
   setPassword: route({
     method: 'POST',
     path: '/auth/password',
-    summary: 'Set a password and end other sign-ins. The current one is needed, unless a code was just used',
+    summary: 'Set a password and end other sign-ins. It takes the current one or a code, unless a code was just used',
     roles: ROLES,
-    body: z.object({ currentPassword: optional(password), newPassword }),
+    body: passwordChange,
     response: user,
   }),
 };

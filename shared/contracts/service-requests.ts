@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { REQUEST_CATEGORIES, REQUEST_STAFF, REQUEST_STATUSES } from '../service-requests';
 import { instant, listOf } from './responses';
-import { clientQuery, idParams, name, oneOf, pageQuery, text } from './fields';
+import { clientQuery, idParams, name, oneOf, optional, pageQuery, text } from './fields';
 import { route } from './route';
+
+/** What someone wrote as they moved a request to `status`. The client and staff all see it. */
+const reply = z.object({ status: z.enum(REQUEST_STATUSES), note: z.string(), authorName: z.string(), at: instant });
+export type Reply = z.infer<typeof reply>;
 
 const serviceRequest = z.object({
   id: z.string(),
@@ -12,6 +16,7 @@ const serviceRequest = z.object({
   subject: z.string(),
   description: z.string(),
   status: z.enum(REQUEST_STATUSES),
+  replies: z.array(reply).describe('Oldest first'),
   resolvedAt: instant.nullable(),
   createdAt: instant,
   updatedAt: instant,
@@ -23,6 +28,9 @@ export const serviceRequestFields = z.object({
   subject: name,
   description: text(1, 5000),
 });
+
+export const requestMove = z.object({ status: oneOf(REQUEST_STATUSES), note: optional(text(1, 2000)) });
+export type RequestMove = z.infer<typeof requestMove>;
 
 const requestQuery = pageQuery.extend({ ...clientQuery.shape, status: oneOf(REQUEST_STATUSES).optional() });
 export type ServiceRequestQuery = z.infer<typeof requestQuery>;
@@ -65,10 +73,10 @@ export const serviceRequestRoutes = {
   move: route({
     method: 'PATCH',
     path: '/service-requests/:id',
-    summary: 'Start, resolve, close or reopen a service request',
+    summary: 'Start, resolve, close or reopen a service request. A note is added to its replies',
     roles: ANYONE_INVOLVED,
     params: idParams,
-    body: z.object({ status: oneOf(REQUEST_STATUSES) }),
+    body: requestMove,
     response: serviceRequest,
   }),
 };

@@ -38,6 +38,11 @@ const userProfile = user.extend({
   executionTeamEmail: z.string().nullable(),
   schedulingTeamEmail: z.string().nullable(),
   interests: z.array(z.string()).nullable(),
+  invitationStatus: z
+    .enum(['waiting', 'queued', 'sent', 'failed'])
+    .nullable()
+    .describe('Null for an account that has a password or is disabled'),
+  invitationError: z.string().nullable().describe('Why the last attempt to send the invitation failed'),
 });
 export type UserProfile = z.infer<typeof userProfile>;
 
@@ -80,7 +85,7 @@ export type NewUser = z.infer<typeof newUser>;
 const accountChange = accountFields.partial().extend({ disabled: z.boolean().optional() });
 export type UserChange = z.infer<typeof accountChange>;
 
-const team = z.object({ role: z.enum(TEAM_ROLES), email: z.string(), members: z.number() });
+const team = z.object({ role: z.enum(TEAM_ROLES), email: z.string(), members: z.number(), clients: z.number() });
 export type Team = z.infer<typeof team>;
 
 export const interestFields = z.object({ interests: tags });
@@ -104,6 +109,21 @@ export const userRoutes = {
     params: idParams,
     body: accountChange,
     response: userProfile,
+  }),
+  invite: route({
+    method: 'POST',
+    path: '/users/:id/invitation',
+    summary: 'Email an invitation to an account that has no password yet',
+    roles: ['admin'],
+    params: idParams,
+    response: userProfile,
+  }),
+  unreached: route({
+    method: 'GET',
+    path: '/invitations/failed',
+    summary: 'The accounts whose invitation did not get through',
+    roles: ['admin'],
+    response: listOf(userProfile),
   }),
   get: route({
     method: 'GET',
@@ -129,12 +149,13 @@ export const userRoutes = {
     response: z.object({
       hasServer: z.boolean(),
       lastUnreached: z.string().nullable().describe('The recipient of the latest email, if it has not got through'),
+      lastError: z.string().nullable().describe('Why it has not'),
     }),
   }),
   teams: route({
     method: 'GET',
     path: '/teams',
-    summary: 'The team addresses in use, with how many active members each has',
+    summary: 'The team addresses in use, with how many active members and clients each has',
     roles: ['admin'],
     response: listOf(team),
   }),

@@ -2,7 +2,7 @@ import { authRoutes, type SignedIn } from '@shared/contracts/auth';
 import type { ResponseOf, Route } from '@shared/contracts/route';
 import type { z } from 'zod';
 import { forgetLocation } from '../lib/location';
-import { passwordSettled, signedIn } from '../store/auth';
+import { signedIn, type SignIn } from '../store/auth';
 import { useAppStore } from '../store/hooks';
 import { writeSignIn } from '../store/secureStore';
 import { mutation } from './core';
@@ -25,9 +25,9 @@ interface SignInMethods {
 export function useSignIn(): SignInMethods {
   const store = useAppStore();
   const begin = async (response: SignedIn, isChoosingPassword: boolean): Promise<void> => {
-    const signIn = createSignIn(response);
+    const signIn = { ...createSignIn(response), isChoosingPassword };
     await writeSignIn(signIn);
-    store.dispatch(signedIn({ signIn, isChoosingPassword }));
+    store.dispatch(signedIn({ signIn }));
   };
   return {
     withPassword: async (body) => begin(await sendSignedOut(authRoutes.login, body), false),
@@ -54,13 +54,17 @@ export function useSignOut(): () => Promise<void> {
 
 const usePasswordRoute = mutation(authRoutes.setPassword);
 
-export function useSetPassword(): (body: Body<'setPassword'>) => Promise<void> {
+/** Stops asking for a password. */
+export function useSettlePassword(): (change?: Pick<SignIn, 'user'>) => Promise<void> {
   const store = useAppStore();
-  const setPassword = usePasswordRoute();
-  return async (body) => {
-    const user = await setPassword({ body });
+  return async (change) => {
     const { signIn } = store.getState().auth;
-    if (signIn) await updateSignIn(store, signIn.id, { user });
-    store.dispatch(passwordSettled());
+    if (signIn) await updateSignIn(store, signIn.id, { ...change, isChoosingPassword: false });
   };
+}
+
+export function useSetPassword(): (body: Body<'setPassword'>) => Promise<void> {
+  const setPassword = usePasswordRoute();
+  const settle = useSettlePassword();
+  return async (body) => settle({ user: await setPassword({ body }) });
 }

@@ -5,6 +5,8 @@ import { QUEUE_POLLING } from './polling';
 import { type Prefetch, mutation, pagedQuery, query, skip } from './core';
 
 export const useSessions = pagedQuery(sessionRoutes.list);
+export const useUnreachedSessions = query(sessionRoutes.unreached);
+export const useResendSessionNews = mutation(sessionRoutes.resend);
 export const useRequestSession = mutation(sessionRoutes.request);
 export const useCreateSession = mutation(sessionRoutes.create);
 export const useUpdateSession = mutation(sessionRoutes.update);

@@ -8,3 +8,5 @@ export const useMailStatus = query(userRoutes.mailStatus);
 export const useCreateUser = mutation(userRoutes.create);
 export const useUpdateUser = mutation(userRoutes.update);
 export const useSetInterests = mutation(userRoutes.setInterests);
+export const useUnreachedUsers = query(userRoutes.unreached);
+export const useInviteUser = mutation(userRoutes.invite);

@@ -15,9 +15,9 @@ declare module '../routing/useNav' {
 }
 
 export function Root(): ReactElement {
-  const { signIn, isChoosingPassword } = useAppSelector((state) => state.auth);
+  const signIn = useAppSelector((state) => state.auth.signIn);
   if (!signIn) return <SignInScreen />;
-  if (isChoosingPassword) return <ChoosePasswordScreen />;
+  if (signIn.isChoosingPassword) return <ChoosePasswordScreen />;
   const { role } = signIn.user;
   return (
     <LockGate key={`${signIn.id} ${role}`}>

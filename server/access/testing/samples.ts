@@ -95,6 +95,7 @@ export const SAMPLES: Record<string, Sampler> = {
 
   'POST /sessions': forClient(() => SLOT),
   ...each(on('session'), 'GET /sessions/:id', 'DELETE /sessions/:id'),
+  'POST /sessions/:id/resend': on('session'),
   'PATCH /sessions/:id': on('session', () => ({ status: 'cancelled' })),
 
   'POST /reports': forClient(() => REPORT, PDF),

@@ -8,6 +8,7 @@ import type { Caller } from '../../http/caller';
 import { notFound } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { contains } from '../../platform/db/sql';
+import { hasFailed } from '../../platform/mail/status';
 import { getRecommendationSummary, isAction, type Order, listSummaries } from '../recommendations/queries';
 import { recommendations } from '../recommendations/tables';
 import { users } from '../users/tables';
@@ -15,7 +16,7 @@ import { users } from '../users/tables';
 export const FILTERS: Record<BoardFilter, (caller: Caller) => SQL | undefined> = {
   all: () => sql`true::boolean`,
   mine: (caller) => eq(recommendations.ownerId, caller.id),
-  email_failed: () => eq(recommendations.emailStatus, 'failed'),
+  email_failed: () => hasFailed(recommendations.emailId),
   overdue: () =>
     and(
       inArray(recommendations.actionStatus, OPEN_STATUSES),

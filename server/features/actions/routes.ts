@@ -44,8 +44,8 @@ export const actionEndpoints = [
     return getRecommendation(db, caller, id);
   }),
 
-  endpoint(routes.resend, async ({ db, caller, params, appUrl }) => {
-    await resendApproval(db, caller, params.id, appUrl);
+  endpoint(routes.resend, async ({ db, caller, params }) => {
+    await resendApproval(db, caller, params.id);
     return getRecommendation(db, caller, params.id);
   }),
 ];

@@ -8,7 +8,6 @@ import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { requeueMail } from '../../platform/mail/outbox';
 import { lockLedger } from '../ledger/service';
-import { approvalMail } from '../recommendations/approval-mail';
 import { addHistoryEvent } from '../recommendations/history';
 import { lockRecommendation, saveNextVersion } from '../recommendations/queries';
 import { getUserProfile } from '../users/queries';
@@ -91,10 +90,9 @@ export async function assignAction(
   await addHistoryEvent(db, caller, id, { kind: 'assigned', ownerName: owner?.name });
 }
 
-export async function resendApproval(db: Db, caller: Caller, id: string, appUrl: string): Promise<void> {
-  const { emailId } = await lockRecommendation(db, caller, id);
-  const action = await getAction(db, caller, id);
-  const mail = approvalMail(action, await getUserProfile(db, action.clientId), appUrl);
-  if (!emailId || !(await requeueMail(db, emailId, mail))) throw conflict('This email is already sent or on its way.');
-  await addHistoryEvent(db, caller, id, { kind: 'resent', note: `To ${mail.recipient}` });
+export async function resendApproval(db: Db, caller: Caller, id: string): Promise<void> {
+  const { emailId, clientId } = await lockRecommendation(db, caller, id);
+  if (!emailId || !(await requeueMail(db, emailId))) throw conflict('This email is already sent or on its way.');
+  const { executionTeamEmail } = await getUserProfile(db, clientId);
+  await addHistoryEvent(db, caller, id, { kind: 'resent', note: `To ${executionTeamEmail}` });
 }

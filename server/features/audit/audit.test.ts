@@ -112,10 +112,10 @@ test('the database refuses to change the log', async () => {
   }
 });
 
-test('every table with an amount in it is audited, but for those derived from others', async () => {
+test('every table with an amount in it is audited', async () => {
   const { rows } = await db.execute(sql`
     select distinct table_name as name from information_schema.columns
     where table_schema = current_schema() and data_type = 'numeric'
       and not exists (select from pg_trigger where tgrelid::regclass::text = table_name and tgname = 'audit_changed')`);
-  expect(rows).toEqual([{ name: 'action_tallies' }]);
+  expect(rows).toEqual([]);
 });

@@ -94,8 +94,26 @@ describe('setting a password', () => {
     await db.update(signIns).set({ mayResetUntil: NOW }).where(eq(signIns.userId, id));
     const prompt = await signInByCode(email);
 
-    const reset = async (device) => (await device.post('/auth/password', { newPassword: NEW_PASSWORD })).status;
-    expect([await reset(late), await reset(prompt), await reset(prompt)]).toEqual([422, 200, 422]);
+    const reset = async (device, newPassword = NEW_PASSWORD) =>
+      (await device.post('/auth/password', { newPassword })).status;
+    expect([await reset(late), await reset(prompt), await reset(prompt, 'a third password')]).toEqual([422, 200, 422]);
+  });
+
+  test('a new code stands in for a forgotten password, once', async () => {
+    const device = await addClient();
+    const code = await requestCode(device.email);
+    const reset = (code, newPassword) => device.post('/auth/password', { code, newPassword });
+    expect((await reset(otherThan(code), NEW_PASSWORD)).body.fields).toHaveProperty('code');
+    await ok(reset(code, NEW_PASSWORD));
+    expect((await reset(code, 'a third password')).status).toBe(422);
+    expect((await signIn(url, device.email, NEW_PASSWORD)).id).toBe(device.id);
+  });
+
+  test('a change that is repeated after a lost reply succeeds, but only from the device that made it', async () => {
+    const device = await addClient();
+    const change = (who, currentPassword) => who.post('/auth/password', { currentPassword, newPassword: NEW_PASSWORD });
+    for (const current of [PASSWORD, PASSWORD, undefined]) await ok(change(device, current));
+    expect((await change(await signIn(url, device.email, NEW_PASSWORD), PASSWORD)).status).toBe(422);
   });
 
   test('a change needs the current one, and ends other sign-ins and codes', async () => {

@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, like, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { inMilliseconds } from '../../platform/db/sql';
@@ -40,4 +40,8 @@ export async function countAttempt(db: Db, counters: Counter[]): Promise<void> {
 
 export async function resetCounter(db: Db, counter: Counter): Promise<void> {
   await db.delete(attemptCounts).where(eq(key, counter.key));
+}
+
+export async function resetCountersUnder(db: Db, prefix: string): Promise<void> {
+  await db.delete(attemptCounts).where(like(key, `${prefix}%`));
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { NOW } from '../../platform/db/columns';
+import { ok } from '../../testing/api-client';
 import { PASSWORD, uniqueEmail } from '../../testing/firm';
 import { startTestServer } from '../../testing/test-server';
 import { networkOf } from './network';
@@ -7,7 +8,7 @@ import { attemptCounts } from './tables';
 
 const { db, stranger, newFirm } = await startTestServer();
 const behindNoProxy = await startTestServer({ TRUST_PROXY: 'none' });
-const { addClient } = await newFirm();
+const { admin, addClient } = await newFirm();
 
 const from = (address) => ({ 'x-forwarded-for': address });
 const logIn = (email, password, address) => stranger.post('/auth/login', { email, password }, from(address));
@@ -73,4 +74,25 @@ test('an IPv6 subscriber is one network', () => {
   expect(networkOf('2001:db8::1')).toBe(networkOf('2001:0db8:0:0:ffff:1:2:3'));
   expect(networkOf('2001:db8::1')).not.toBe(networkOf('2001:db8:0:1::1'));
   expect(networkOf('::ffff:192.0.2.1')).toBe('192.0.2.1');
+});
+
+test('a port that the proxy adds does not make a new network', async () => {
+  const email = uniqueEmail('nobody');
+  expect(await tally(12, (index) => logIn(email, 'a guess', `192.0.2.7:${50_000 + index}`))).toEqual({
+    401: 10,
+    429: 2,
+  });
+  expect(networkOf('[2001:db8::1]:50412')).toBe(networkOf('2001:db8::2'));
+  expect(networkOf('_hidden1')).toBe(networkOf('_hidden2'));
+});
+
+test("a password set by an admin lifts that account's lock-out, and no other's", async () => {
+  const [helped, other] = [await addClient(), await addClient()];
+  await tally(20, (index) => logIn(helped.email, 'a guess', `198.51.100.${100 + index}`));
+  for (const { email } of [helped, other]) await tally(10, () => logIn(email, 'a guess', '192.0.2.8'));
+  expect(await statusOf(logIn(helped.email, PASSWORD, '192.0.2.9'))).toBe(429);
+
+  await ok(admin.patch(`/users/${helped.id}`, { password: 'another long password' }));
+  expect(await statusOf(logIn(helped.email, 'another long password', '192.0.2.8'))).toBe(200);
+  expect(await statusOf(logIn(other.email, PASSWORD, '192.0.2.8'))).toBe(429);
 });

@@ -9,7 +9,7 @@ import { tooManyAttempts } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { inMilliseconds, lock } from '../../platform/db/sql';
 import { digest } from '../../platform/digest';
-import { countAttempt, type Counter, resetCounter, secondsToWait } from './counters';
+import { countAttempt, type Counter, resetCounter, resetCountersUnder, secondsToWait } from './counters';
 import { networkOf } from './network';
 import { familiarNetworks } from './tables';
 
@@ -41,14 +41,17 @@ export interface Claimant {
 
 const pairOf = ({ email, ip }: Claimant): string => `${email} ${networkOf(ip)}`;
 
+/** The key of an account's own counter, and the start of its keys on each network. */
+const accountKey = (kind: keyof typeof LIMITS, email: string): string => digest(`${kind} account ${email}`);
+
 function countersFor(
   kind: keyof typeof LIMITS,
   claimant: Claimant,
 ): [own: Counter, account: Counter, network: Counter] {
   const [own, account, network] = LIMITS[kind];
   return [
-    { ...own, key: digest(`${kind} pair ${pairOf(claimant)}`) },
-    { ...account, key: digest(`${kind} account ${claimant.email}`) },
+    { ...own, key: `${accountKey(kind, claimant.email)} ${digest(pairOf(claimant))}` },
+    { ...account, key: accountKey(kind, claimant.email) },
     { ...network, key: digest(`${kind} network ${networkOf(claimant.ip)}`) },
   ];
 }
@@ -109,3 +112,7 @@ export function limitCodeRequests(db: Db, claimant: Claimant): Promise<void> {
     await countAttempt(tx, counters);
   });
 }
+
+/** Wrong guesses at the old password say nothing about a new one. */
+export const liftPasswordLimits = (db: Db, email: string): Promise<void> =>
+  resetCountersUnder(db, accountKey('password', email));

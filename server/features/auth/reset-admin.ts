@@ -21,7 +21,7 @@ export async function resetAdmin(db: Db, email: string): Promise<string> {
     }
     await tx.update(users).set({ passwordHash, disabled: false }).where(eq(users.id, admin.id));
     await endSignInsAndCodes(tx, admin.id);
-    // The counts are kept under hashes, so one account's cannot be picked out.
+    // All of them, since the admin's own network may be the one that is locked out.
     await tx.delete(attemptCounts);
   });
   return password;

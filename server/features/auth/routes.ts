@@ -6,8 +6,9 @@ import { type HttpError, unauthorized } from '../../http/errors';
 import { getUser } from './queries';
 import type { SigningKey } from './access-tokens';
 import { sendCode, tryCode, useUpCode } from './codes';
-import { changePassword, confirmMayChangePassword, isStillCurrent, tryPassword } from './credentials';
+import { isStillCurrent, tryPassword } from './credentials';
 import { limitCodeRequests, limitGuesses } from './limits';
+import { changePassword, confirmMayChangePassword } from './password-change';
 import { hashPassword } from './passwords';
 import { endSignIn, renewSignIn, startSignIn } from './sign-ins';
 
@@ -59,7 +60,7 @@ export const authEndpoints = (key: SigningKey): Endpoint[] => [
     return DONE;
   }),
   stagedEndpoint(authRoutes.setPassword, async ({ db, caller, ip, body }, commit) => {
-    await confirmMayChangePassword(db, caller, ip, body.currentPassword);
+    await confirmMayChangePassword(db, caller, ip, body);
     const passwordHash = await hashPassword(body.newPassword);
     return commit(async (tx) => {
       await changePassword(tx, caller, passwordHash);

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, instantNow, primaryId } from '../../platform/db/columns';
 import { users } from '../users/tables';
 
@@ -19,6 +19,8 @@ export const signIns = pgTable(
     refreshTokenHash: text().notNull().unique(),
     /** Until then the password may be set without the current one, because a code has just proved the address. */
     mayResetUntil: instant(),
+    /** This device chose the present password, since a change from anywhere else would have ended its sign-in. */
+    hasSetPassword: boolean().notNull().default(false),
     expiresAt: instant().notNull(),
     createdAt: instantNow(),
   },

@@ -1,12 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { eq, sql } from 'drizzle-orm';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
-import { LEASE_MS } from '../../platform/mail/outbox';
-import { newAction, recommend } from '../../testing/recommendations';
+import { LEASE_MS, pruneMail } from '../../platform/mail/outbox';
+import { outbox } from '../../platform/mail/tables';
+import { move, newAction, recommend } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import { createFirm, signIn, uniqueEmail } from '../../testing/firm';
 import { createInstallation } from '../../testing/installation';
 import { spawnServer } from '../../testing/server-process';
 import { startTestServer } from '../../testing/test-server';
+import { recommendations } from './tables';
 
 const server = await startTestServer();
 const WAIT = { timeout: 15_000 };
@@ -14,7 +17,7 @@ const WAIT = { timeout: 15_000 };
 const about = <Mail extends { text: string }>(mails: Mail[], id: string) =>
   mails.filter(({ text }) => text.includes(id));
 
-afterEach(() => void (server.inbox.refusing = false));
+afterEach(() => Object.assign(server.inbox, { refusing: false, beforeAccepting: undefined }));
 
 test('the email says all that the desk needs, and typed text cannot add a line to it', async () => {
   const firm = await server.newFirm();
@@ -82,6 +85,59 @@ test("an outage gives exactly four attempts and then the flag, and Resend goes t
   expect(sent).toMatchObject([{ to: [executionTeamEmail] }]);
   expect(new Set([...attempts, ...sent].map(({ messageId }) => messageId)).size).toBe(1);
   expect((await ok(firm.advisor.get('/actions/summary'))).lanes.email_failed.not_started.count).toBe(0);
+});
+
+test("a retry goes to the client's new team", async () => {
+  const firm = await server.newFirm();
+  const executionTeamEmail = uniqueEmail('new-desk');
+  server.inbox.beforeAccepting = async () => {
+    server.inbox.refusing = !server.inbox.refusing;
+    await ok(firm.admin.patch(`/users/${firm.client.id}`, { executionTeamEmail }));
+  };
+  const { id } = await newAction(firm);
+  await expect.poll(() => about(server.inbox.received, id), WAIT).toMatchObject([{ to: [executionTeamEmail] }]);
+  expect(about(server.inbox.refused, id)).toMatchObject([{ to: [firm.executionTeamEmail] }]);
+});
+
+test('Resend on a done card asks for nothing, and the card stays sent once its mail is pruned', async () => {
+  const firm = await server.newFirm();
+  server.inbox.refusing = true;
+  const action = await newAction(firm);
+  const emailStatus = async () => (await ok(firm.advisor.get(`/recommendations/${action.id}`))).emailStatus;
+  await expect.poll(emailStatus, WAIT).toBe('failed');
+  await ok(move(firm.execution, action, 'done'));
+
+  server.inbox.refusing = false;
+  await ok(firm.execution.post(`/actions/${action.id}/resend`));
+  await expect.poll(emailStatus, WAIT).toBe('sent');
+  const [{ text }] = about(server.inbox.received, action.id);
+  expect(text).toContain('It is already done.');
+  expect(text).not.toContain('carry it out');
+
+  const itsMail = eq(outbox.aboutId, action.id);
+  await server.db
+    .update(outbox)
+    .set({ dueAt: sql`now() - interval '31 days'` })
+    .where(itsMail);
+  await pruneMail(server.db);
+  expect([await server.db.$count(outbox, itsMail), await emailStatus()]).toEqual([0, 'sent']);
+});
+
+test.runIf(process.env.TEST_DATABASE_URL)('mail is sent and recorded while its card is locked', async () => {
+  const firm = await server.newFirm();
+  let release;
+  server.inbox.beforeAccepting = () => new Promise((resolve) => (release = resolve));
+  const { id } = await newAction(firm);
+  await expect.poll(() => release, WAIT).toBeDefined();
+
+  await server.db.transaction(async (tx) => {
+    await tx.select().from(recommendations).where(eq(recommendations.id, id)).for('update');
+    release();
+    await expect
+      .poll(() => ok(firm.advisor.get(`/recommendations/${id}`)), WAIT)
+      .toMatchObject({ emailStatus: 'sent' });
+  });
+  expect(about(server.inbox.received, id)).toHaveLength(1);
 });
 
 test('mail queued before a kill -9 goes out afterwards', { timeout: 120_000 }, async () => {

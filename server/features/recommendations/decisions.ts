@@ -21,13 +21,13 @@ export async function approveRecommendation(
   const row = await lockPending(db, client, id, version);
   const decidedAt = new Date().toISOString();
   const approved = { ...(await getRecommendationSummary(db, client, id)), decidedAt };
-  const emailId = await queueMail(db, approvalMail(approved, await getUserProfile(db, row.clientId), appUrl));
+  const letter = approvalMail(approved, await getUserProfile(db, row.clientId), appUrl);
+  const emailId = await queueMail(db, { ...letter, kind: 'approval', userId: row.clientId, aboutId: id });
   await saveNextVersion(db, row, {
     status: 'approved',
     decidedAt,
     actionStatus: 'not_started',
     emailId,
-    emailStatus: 'queued',
   });
   await addHistoryEvent(db, client, id, { kind: 'approved', at: decidedAt });
 }

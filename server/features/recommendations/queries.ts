@@ -40,6 +40,9 @@ const summaryColumns = {
   session: { number: sessions.number, startsAt: sessions.startsAt },
   reissuedAsId: reissues.id,
   owner: { id: owners.id, name: owners.name },
+  // Sent mail is pruned from the outbox.
+  emailStatus: sql<RecommendationSummary['emailStatus']>`case when ${recommendations.actionStatus} is not null
+    then coalesce(${outbox.status}, 'sent') end`,
   emailRetrying: sql<boolean>`coalesce(${outbox.status} = 'queued' and ${outbox.failedAttempts} > 0, false)`,
   executed: { holdingId, date, kind, units, nav, amountInr },
 };

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, integer, type PgColumn, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ACTION_STATUSES } from '@shared/actions';
-import { EMAIL_STATUSES, EVENT_KINDS, RECOMMENDATION_STATUSES } from '@shared/contracts/recommendations';
+import { EVENT_KINDS, RECOMMENDATION_STATUSES } from '@shared/contracts/recommendations';
 import { amount, instant, instantNow, primaryId } from '../../platform/db/columns';
 import { outbox } from '../../platform/mail/tables';
 import { fundTransactions } from '../ledger/tables';
@@ -39,8 +39,6 @@ export const recommendations = pgTable(
     failureReason: text(),
     transactionId: uuid().references(() => fundTransactions.id, { onDelete: 'set null' }),
     emailId: uuid().references(() => outbox.id, { onDelete: 'set null' }),
-    /** Follows the outbox, by a trigger. */
-    emailStatus: text({ enum: EMAIL_STATUSES }),
     /** An action's client, title and instrument, kept by a trigger so that one index serves the board's search. */
     searchText: text(),
   },
@@ -55,11 +53,8 @@ export const recommendations = pgTable(
     index().on(table.decidedAt, table.id),
     index('actions_by_age').on(table.actionStatus, table.decidedAt, table.id),
     index('actions_by_closing').on(table.actionStatus, table.closedAt, table.id),
-    index('actions_with_failed_email')
-      .on(table.actionStatus, table.decidedAt, table.id)
-      .where(sql`${table.emailStatus} = 'failed'`),
     index('actions_totals')
-      .on(table.actionStatus, table.clientId, table.ownerId, table.emailStatus, table.decidedAt, table.amountInr)
+      .on(table.actionStatus, table.clientId, table.ownerId, table.emailId, table.decidedAt, table.amountInr)
       .where(sql`${table.actionStatus} is not null`),
     index('actions_search').using('gin', table.searchText.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
   ],

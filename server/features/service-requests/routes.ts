@@ -13,7 +13,5 @@ export const serviceRequestEndpoints = [
   })),
 
   endpoint(serviceRequestRoutes.create, ({ db, caller, body }) => raiseRequest(db, caller, body)),
-  endpoint(serviceRequestRoutes.move, ({ db, caller, params, body }) =>
-    moveRequest(db, caller, params.id, body.status),
-  ),
+  endpoint(serviceRequestRoutes.move, ({ db, caller, params, body }) => moveRequest(db, caller, params.id, body)),
 ];

@@ -80,3 +80,18 @@ test('a subject has 1 to 120 characters once trimmed', async () => {
     422, 201, 422,
   ]);
 });
+
+test('staff say what they did and the client why they reopen, and both read it all', async () => {
+  const { client, execution } = await server.newFirm();
+  const path = `/service-requests/${(await raise(client)).id}`;
+  await ok(execution.patch(path, { status: 'resolved', note: ' Changed with CAMS. ' }));
+  await ok(client.patch(path, { status: 'open', note: 'KFintech still has the old one.' }));
+  await ok(execution.patch(path, { status: 'resolved', note: '' }));
+  expect((await execution.patch(path, { status: 'resolved', note: 'Twice' })).status).toBe(409);
+  for (const reader of [client, execution]) {
+    expect((await ok(reader.get(path))).replies).toMatchObject([
+      { status: 'resolved', note: 'Changed with CAMS.', authorName: execution.name },
+      { status: 'open', note: 'KFintech still has the old one.', authorName: client.name },
+    ]);
+  }
+});

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { ServiceRequest } from '@shared/contracts/service-requests';
-import { REQUEST_MOVES, type RequestStatus } from '@shared/service-requests';
+import type { RequestMove, ServiceRequest } from '@shared/contracts/service-requests';
+import { REQUEST_MOVES } from '@shared/service-requests';
 import { requireMove } from '../../access/moves';
 import { resolveClient } from '../../access/scope';
 import type { Caller } from '../../http/caller';
@@ -19,10 +19,20 @@ export async function raiseRequest(
   return getRequest(db, caller, only(await raised.returning()).id);
 }
 
-export async function moveRequest(db: Db, caller: Caller, id: string, status: RequestStatus): Promise<ServiceRequest> {
+export async function moveRequest(
+  db: Db,
+  caller: Caller,
+  id: string,
+  { status, note }: RequestMove,
+): Promise<ServiceRequest> {
   const request = await lockRequest(db, caller, id);
   requireMove(REQUEST_MOVES, request, status, caller.role);
   const resolvedAt = { open: null, in_progress: null, resolved: NOW, closed: request.resolvedAt }[status];
-  await db.update(serviceRequests).set({ status, resolvedAt, updatedAt: NOW }).where(eq(serviceRequests.id, id));
+  const added = note ? [{ status, note, authorName: caller.name, at: new Date().toISOString() }] : [];
+  const replies = [...request.replies, ...added];
+  await db
+    .update(serviceRequests)
+    .set({ status, resolvedAt, replies, updatedAt: NOW })
+    .where(eq(serviceRequests.id, id));
   return getRequest(db, caller, id);
 }

@@ -1,4 +1,5 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import type { Reply } from '@shared/contracts/service-requests';
 import { REQUEST_CATEGORIES, REQUEST_STATUSES } from '@shared/service-requests';
 import { instant, instantNow, primaryId } from '../../platform/db/columns';
 import { clientId } from '../users/tables';
@@ -12,6 +13,7 @@ export const serviceRequests = pgTable(
     subject: text().notNull(),
     description: text().notNull(),
     status: text({ enum: REQUEST_STATUSES }).notNull().default('open'),
+    replies: jsonb().$type<Reply[]>().notNull().default([]),
     resolvedAt: instant(),
     createdAt: instantNow(),
     updatedAt: instantNow(),

@@ -4,7 +4,8 @@ import { isOpenSession, SESSION_MODE_LABELS } from '@shared/sessions';
 import type { Caller } from '../../http/caller';
 import { tooManyAttempts } from '../../http/errors';
 import type { Db } from '../../platform/db';
-import { queueMail } from '../../platform/mail/outbox';
+import { queueMail, requeueMail } from '../../platform/mail/outbox';
+import { findFailedMailId } from '../../platform/mail/status';
 import { countAttempt, secondsToWait } from '../auth/counters';
 import { getUserProfile } from '../users/queries';
 
@@ -19,6 +20,9 @@ export async function mailSchedulingTeam(db: Db, session: Session, appUrl: strin
 
   const client = await getUserProfile(db, session.clientId);
   await queueMail(db, {
+    kind: 'session_to_scheduling',
+    userId: client.id,
+    aboutId: session.id,
     recipient: client.schedulingTeamEmail!,
     subject: `Meeting request from ${client.name}`,
     body: [
@@ -28,7 +32,7 @@ export async function mailSchedulingTeam(db: Db, session: Session, appUrl: strin
       `Preferred time: ${formatDateTime(session.startsAt)}`,
       `Mode: ${SESSION_MODE_LABELS[session.mode]}`,
       `Advisor: ${client.advisorName}`,
-      ...(session.note ? [`Note: ${session.note}`] : []),
+      ...(session.clientNote ? [`Note: ${session.clientNote}`] : []),
       '',
       `Confirm or reschedule it at ${appUrl}/sessions/${session.id}`,
     ].join('\n'),
@@ -51,7 +55,7 @@ function newsOf(before: Plan | undefined, after: Plan): string | undefined {
 export async function mailSessionNews(
   db: Db,
   caller: Caller,
-  { before, after }: { before?: Plan; after: Session },
+  { before, after, isDeleted }: { before?: Plan; after: Session; isDeleted?: boolean },
   appUrl: string,
 ): Promise<void> {
   const news = newsOf(before, after);
@@ -62,6 +66,9 @@ export async function mailSessionNews(
   const isByClient = caller.role === 'client';
   const subject = isByClient ? `${client.name} has ${news} a review session` : `Your review session is ${news}`;
   await queueMail(db, {
+    kind: isByClient ? 'session_to_scheduling' : 'session_to_client',
+    userId: client.id,
+    aboutId: after.id,
     recipient: isByClient ? client.schedulingTeamEmail! : client.email,
     subject,
     body: [
@@ -73,7 +80,13 @@ export async function mailSessionNews(
       `Mode: ${SESSION_MODE_LABELS[after.mode]}`,
       ...(after.status === 'requested' ? ['It is still to be confirmed.'] : []),
       '',
-      `See it at ${appUrl}/sessions/${after.id}`,
+      isDeleted ? `See your sessions at ${appUrl}/sessions` : `See it at ${appUrl}/sessions/${after.id}`,
     ].join('\n'),
   });
+}
+
+/** Does nothing where the email is sent or on its way, so that a repeat is harmless. */
+export async function resendSessionNews(db: Db, { id, emailStatus }: Session): Promise<void> {
+  const mailId = emailStatus === 'failed' && (await findFailedMailId(db, 'session_to_client', id));
+  if (mailId) await requeueMail(db, mailId);
 }

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { SessionChange, SessionFields } from '@shared/contracts/sessions';
+import type { Session, SessionChange, SessionFields } from '@shared/contracts/sessions';
 import { fromIndianTime, inIndia } from '@shared/dates';
 import { formatCount } from '@shared/format';
 import { isOpenSession, SESSION_MOVES, type SessionStatus } from '@shared/sessions';
@@ -9,7 +9,7 @@ import { conflict, forbidden, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
 import { recommendations } from '../recommendations/tables';
-import { lockSession, takeNextNumber } from './queries';
+import { getSession, lockSession, takeNextNumber } from './queries';
 import { sessions } from './tables';
 
 type SessionRow = typeof sessions.$inferSelect;
@@ -23,14 +23,14 @@ function startOf({ date, time, startsAt }: SessionChange, before?: { date: strin
 
 export async function addSession(
   db: Db,
-  fields: SessionChange & Pick<SessionFields, 'mode'> & { clientId: string; status: SessionStatus },
+  { note, ...fields }: SessionChange & Pick<SessionFields, 'mode'> & { clientId: string; status: SessionStatus },
 ): Promise<SessionRow> {
   const number = await takeNextNumber(db, fields.clientId);
   const startsAt = startOf(fields);
   return only(
     await db
       .insert(sessions)
-      .values({ ...fields, number, startsAt })
+      .values({ ...fields, number, startsAt, [fields.status === 'requested' ? 'clientNote' : 'advisorNote']: note })
       .returning(),
   );
 }
@@ -54,17 +54,20 @@ export async function changeSession(db: Db, caller: Caller, id: string, change: 
   if (change.status) requireMove(SESSION_MOVES, { ...session, startsAt }, change.status, caller.role);
   await db
     .update(sessions)
-    .set({ ...change, startsAt })
+    .set({ ...change, startsAt, advisorNote: change.note })
     .where(eq(sessions.id, id));
   return session;
 }
 
-export async function deleteSession(db: Db, caller: Caller, id: string): Promise<void> {
+/** Returns the session as it was. */
+export async function deleteSession(db: Db, caller: Caller, id: string): Promise<Session> {
   await lockSession(db, caller, id);
+  const session = await getSession(db, caller, id);
   const recommendationCount = await db.$count(recommendations, eq(recommendations.sessionId, id));
   if (recommendationCount > 0)
     throw conflict(
       `This session has ${formatCount(recommendationCount, 'recommendation')}, so it stays on the client's record.`,
     );
   await db.delete(sessions).where(eq(sessions.id, id));
+  return session;
 }

@@ -1,7 +1,10 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { addDays, fromIndianTime, today } from '@shared/dates';
+import { outbox } from '../../platform/mail/tables';
 import { ok } from '../../testing/api-client';
 import { startTestServer } from '../../testing/test-server';
+import { addSession } from './service';
 
 const server = await startTestServer();
 const slot = (days: number) => ({ date: addDays(today(), days), time: '11:00', mode: 'video' });
@@ -95,6 +98,8 @@ test('the 101st request in an hour is refused, and stores nothing', async () => 
   const replies = await Promise.all(Array.from({ length: 101 }, () => client.post('/sessions/request', slot(1))));
   expect(replies.filter(({ status }) => status !== 201)).toMatchObject([{ status: 429 }]);
   expect(await ok(scheduling.get('/sessions/count'))).toEqual({ requested: 100 });
+  // So that the next tests' mail does not wait behind it.
+  await server.db.delete(outbox).where(eq(outbox.userId, client.id));
 }, 60_000);
 
 test('a client is emailed what staff do to a coming session, and scheduling that the client cancelled', async () => {
@@ -127,4 +132,83 @@ test("staff may give the time as the record's own startsAt", async () => {
   const startsAt = `${date}T20:00:00.000Z`;
   expect(await ok(advisor.patch(`/sessions/${made.id}`, { startsAt }))).toMatchObject({ startsAt });
   expect((await advisor.post('/sessions', fields)).body.fields).toHaveProperty('date');
+});
+
+test('a client cannot cancel a meeting that has happened, but can a request that lapsed', async () => {
+  const { advisor, client } = await server.newFirm();
+  const held = await ok(advisor.post('/sessions', { clientId: client.id, ...slot(-1) }));
+  const lapsed = await addSession(server.db, { clientId: client.id, status: 'requested', ...slot(-1) });
+  const cancel = async (who, { id }) => (await who.patch(`/sessions/${id}`, { status: 'cancelled' })).status;
+  expect([await cancel(client, held), await cancel(advisor, held), await cancel(client, lapsed)]).toEqual([
+    409, 200, 200,
+  ]);
+});
+
+test("staff's notes stand beside the client's", async () => {
+  const { advisor, client } = await server.newFirm();
+  const asked = await ok(client.post('/sessions/request', { ...slot(1), note: 'About tax' }));
+  expect(asked).toMatchObject({ note: 'About tax', clientNote: 'About tax', advisorNote: null });
+  for (const note of ['Bring PAN', null]) {
+    await ok(advisor.patch(`/sessions/${asked.id}`, { note }));
+    expect(await ok(client.get(`/sessions/${asked.id}`))).toMatchObject({ clientNote: 'About tax', advisorNote: note });
+  }
+});
+
+test("scheduling sees the advisor, and a clash with any of the advisor's clients, which the client does not", async () => {
+  const [{ advisor, client, scheduling, addClient }, other] = [await server.newFirm(), await server.newFirm()];
+  const ofAnotherTeam = await addClient({ schedulingTeamEmail: other.schedulingTeamEmail });
+  const { startsAt } = await ok(advisor.post('/sessions', { clientId: ofAnotherTeam.id, ...slot(4), durationMin: 90 }));
+  await ok(other.advisor.post('/sessions', { clientId: other.client.id, ...slot(4), time: '12:30' }));
+  for (const time of ['10:00', '10:30', '12:00', '12:30'])
+    expect((await ok(client.post('/sessions/request', { ...slot(4), time }))).clash).toBeNull();
+
+  const { items } = await ok(scheduling.get('/sessions?status=requested'));
+  const taken = { startsAt, durationMin: 90 };
+  expect(items.map(({ clash }) => clash)).toEqual([null, taken, taken, null]);
+  expect(items[0].advisorName).toBe(advisor.name);
+});
+
+test('a mistyped year is refused', async () => {
+  const { advisor, client } = await server.newFirm();
+  const far = { ...slot(1), date: '2127-01-07' };
+  expect((await client.post('/sessions/request', far)).body.fields.date).toMatch(/Check the year/);
+  const byMoment = { clientId: client.id, mode: 'video', startsAt: '2127-01-07T10:00:00Z' };
+  expect((await advisor.post('/sessions', byMoment)).body.fields.startsAt).toMatch(/Check the year/);
+});
+
+test('a failed confirmation is shown to scheduling until it is resent, and a deleted session is announced', async () => {
+  const { advisor, client, scheduling } = await server.newFirm();
+  const WAIT = { timeout: 30_000 };
+  const unreached = async () => (await ok(scheduling.get('/sessions/unreached'))).items;
+  const subjects = () =>
+    server.inbox.received.filter(({ to }) => to.includes(client.email)).map(({ subject }) => subject);
+  const { id } = await ok(client.post('/sessions/request', slot(2)));
+  server.inbox.refusing = true;
+  await ok(scheduling.patch(`/sessions/${id}`, { status: 'scheduled' }));
+  await expect.poll(unreached, WAIT).toMatchObject([{ id, emailStatus: 'failed' }]);
+
+  server.inbox.refusing = false;
+  expect((await ok(scheduling.post(`/sessions/${id}/resend`))).emailStatus).toBe('queued');
+  await ok(scheduling.post(`/sessions/${id}/resend`));
+  await expect.poll(subjects, WAIT).toEqual(['Your review session is confirmed']);
+  expect(await unreached()).toEqual([]);
+
+  await ok(advisor.delete(`/sessions/${id}`));
+  await expect.poll(subjects, WAIT).toContain('Your review session is cancelled');
+});
+
+test('a retry is dropped once newer word of its session has been queued', async () => {
+  const { advisor, client } = await server.newFirm();
+  const { inbox, db } = server;
+  const mails = () => db.select().from(outbox).where(eq(outbox.userId, client.id));
+  inbox.beforeAccepting = async () => {
+    inbox.beforeAccepting = undefined;
+    const [{ id }] = (await ok(client.get('/sessions'))).items;
+    await ok(advisor.patch(`/sessions/${id}`, { status: 'cancelled' }));
+    throw new Error('Try again later');
+  };
+  await ok(advisor.post('/sessions', { clientId: client.id, ...slot(2) }));
+  await expect
+    .poll(mails, { timeout: 10_000 })
+    .toMatchObject([{ subject: 'Your review session is cancelled', status: 'sent' }]);
 });

@@ -13,7 +13,9 @@ export const sessions = pgTable(
     durationMin: integer().notNull().default(60),
     mode: text({ enum: SESSION_MODES }).notNull(),
     status: text({ enum: SESSION_STATUSES }).notNull(),
-    note: text(),
+    /** What the client wrote when they asked for it. Nothing changes it. */
+    clientNote: text(),
+    advisorNote: text(),
   },
   (table) => [
     unique('sessions_number_per_client').on(table.clientId, table.number),

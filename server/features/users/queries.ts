@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { List } from '@shared/contracts/responses';
 import { id, text } from '@shared/contracts/fields';
@@ -10,6 +10,7 @@ import { found } from '../../http/errors';
 import { type PageRequest, paging } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { contains } from '../../platform/db/sql';
+import { latestMail } from '../../platform/mail/status';
 import { userColumns } from '../auth/queries';
 import { clientProfiles, users } from './tables';
 
@@ -18,9 +19,17 @@ const sortName = sql<string>`lower(${users.name})`;
 
 const { userId, ...profileColumns } = getTableColumns(clientProfiles);
 
+const invitationColumns = {
+  invitationStatus: sql<UserProfile['invitationStatus']>`case
+    when ${users.passwordHash} is not null or ${users.disabled} then null
+    when ${users.invitedAt} is null then 'waiting'
+    else coalesce(${latestMail('status', 'invitation', users.id)}, 'sent') end`,
+  invitationError: latestMail('lastError', 'invitation', users.id),
+};
+
 function selectUserProfiles(db: Db, where: SQL | undefined) {
   return db
-    .select({ ...userColumns, ...profileColumns, advisorName: advisors.name, sortName })
+    .select({ ...userColumns, ...profileColumns, ...invitationColumns, advisorName: advisors.name, sortName })
     .from(users)
     .leftJoin(clientProfiles, eq(userId, users.id))
     .leftJoin(advisors, eq(advisors.id, clientProfiles.advisorId))
@@ -40,6 +49,11 @@ export async function getClient(db: Db, caller: Caller, id: string): Promise<Use
 export function listStaff(db: Db, role: Role | undefined): Promise<UserProfile[]> {
   return selectUserProfiles(db, role ? eq(users.role, role) : ne(users.role, 'client')).orderBy(sortName);
 }
+
+export const listUnreached = (db: Db): Promise<UserProfile[]> =>
+  selectUserProfiles(db, and(isNull(users.passwordHash), eq(invitationColumns.invitationStatus, 'failed'))).orderBy(
+    sortName,
+  );
 
 export async function listClients(
   db: Db,

@@ -4,8 +4,8 @@ import { wholeList } from '../../http/paging';
 import { findLastUnreached } from '../../platform/mail/status';
 import { hashPassword } from '../auth/passwords';
 import { getUser } from '../auth/queries';
-import { queueInvitation } from './invitation';
-import { getUserProfile, getClient, listClients, listStaff } from './queries';
+import { inviteUser, sendInvitation } from './invitation';
+import { getUserProfile, getClient, listClients, listStaff, listUnreached } from './queries';
 import { changeUser, createUser } from './service';
 import { listTeams } from './teams';
 
@@ -16,17 +16,22 @@ export const userEndpoints = [
   endpoint(userRoutes.clients, ({ db, caller, query }) => listClients(db, caller, query)),
   endpoint(userRoutes.client, ({ db, caller, params }) => getClient(db, caller, params.id)),
   endpoint(userRoutes.teams, async ({ db }) => wholeList(await listTeams(db))),
-  endpoint(userRoutes.mailStatus, async ({ db, config }) => ({
-    hasServer: Boolean(config.SMTP_URL),
-    lastUnreached: await findLastUnreached(db),
-  })),
+  endpoint(userRoutes.mailStatus, async ({ db, config }) => {
+    const mail = await findLastUnreached(db);
+    return {
+      hasServer: Boolean(config.SMTP_URL),
+      lastUnreached: mail?.recipient ?? null,
+      lastError: mail?.lastError ?? null,
+    };
+  }),
+  endpoint(userRoutes.unreached, async ({ db }) => wholeList(await listUnreached(db))),
+  endpoint(userRoutes.invite, ({ db, params, appUrl }) => sendInvitation(db, params.id, appUrl)),
 
   stagedEndpoint(userRoutes.create, async ({ body, appUrl }, commit) => {
     const passwordHash = body.password ? await hashPassword(body.password) : null;
     return commit(async (db) => {
       const user = await createUser(db, body, passwordHash);
-      if (!user.hasPassword) await queueInvitation(db, user, appUrl);
-      return user;
+      return user.hasPassword ? user : inviteUser(db, user, appUrl);
     });
   }),
 
@@ -35,9 +40,8 @@ export const userEndpoints = [
     return commit(async (db) => {
       const { before, after } = await changeUser(db, params.id, body, passwordHash);
       // The first invitation went to an address that has now been corrected.
-      if (after.email !== before.email && !after.hasPassword && !after.disabled)
-        await queueInvitation(db, after, appUrl);
-      return after;
+      const isInvited = after.invitationStatus !== null && after.invitationStatus !== 'waiting';
+      return isInvited && after.email !== before.email ? inviteUser(db, after, appUrl) : after;
     });
   }),
 

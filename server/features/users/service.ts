@@ -5,6 +5,7 @@ import { invalid, refuseProblems } from '../../http/errors';
 import type { Config } from '../../platform/config';
 import type { Db } from '../../platform/db';
 import { lock, only } from '../../platform/db/sql';
+import { liftPasswordLimits } from '../auth/limits';
 import { hashPassword } from '../auth/passwords';
 import { endSignInsAndCodes } from '../auth/sign-ins';
 import { getUserProfile } from './queries';
@@ -63,6 +64,7 @@ export async function changeUser(
     .where(eq(users.id, id));
   await saveProfile(db, id, next);
   if (passwordHash || newEmail || next.disabled) await endSignInsAndCodes(db, id);
+  if (passwordHash) await liftPasswordLimits(db, next.email);
   return { before, after: await getUserProfile(db, id) };
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ROLES } from '@shared/roles';
-import { instantNow, primaryId } from '../../platform/db/columns';
+import { instant, instantNow, primaryId } from '../../platform/db/columns';
 
 export const users = pgTable(
   'users',
@@ -14,6 +14,8 @@ export const users = pgTable(
     teamEmail: text(),
     passwordHash: text(),
     disabled: boolean().notNull().default(false),
+    /** When the latest invitation was queued. Until there is one, an account with no password waits for it. */
+    invitedAt: instant(),
     createdAt: instantNow(),
   },
   (table) => [

@@ -79,8 +79,8 @@ test('teams are the addresses in use, with their active members', async () => {
   const { admin, scheduling, executionTeamEmail, schedulingTeamEmail } = await server.newFirm();
   await ok(admin.patch(`/users/${scheduling.id}`, { disabled: true }));
   const { items } = await ok(admin.get('/teams'));
-  expect(items).toContainEqual({ role: 'execution', email: executionTeamEmail, members: 1 });
-  expect(items).toContainEqual({ role: 'scheduling', email: schedulingTeamEmail, members: 0 });
+  expect(items).toContainEqual({ role: 'execution', email: executionTeamEmail, members: 1, clients: 1 });
+  expect(items).toContainEqual({ role: 'scheduling', email: schedulingTeamEmail, members: 0, clients: 1 });
 });
 
 test('the last admin stays, also when two step down at once', async () => {
@@ -103,8 +103,38 @@ test('an admin can tell that an invitation is not getting through', async () => 
 
   server.inbox.refusing = true;
   await invite('unreached@firm.example');
-  await expect.poll(status, { timeout: 5000 }).toEqual({ hasServer: true, lastUnreached: 'unreached@firm.example' });
+  await expect.poll(status, { timeout: 5000 }).toEqual({
+    hasServer: true,
+    lastUnreached: 'unreached@firm.example',
+    lastError: expect.stringContaining('450 Try again later'),
+  });
   server.inbox.refusing = false;
   await invite('reached@firm.example');
-  await expect.poll(status, { timeout: 5000 }).toEqual({ hasServer: true, lastUnreached: null });
+  await expect.poll(status, { timeout: 5000 }).toEqual({ hasServer: true, lastUnreached: null, lastError: null });
+});
+
+test('a failed invitation is remembered after other mail has gone, until it is resent', async () => {
+  const { admin, client } = await server.newFirm();
+  const WAIT = { timeout: 10_000 };
+  const unreached = async () => (await ok(admin.get('/invitations/failed'))).items.map(({ id }) => id);
+  server.inbox.refusing = true;
+  const { id, email, invitationStatus } = await ok(
+    admin.post('/users', { role: 'advisor', name: 'New', email: uniqueEmail('new') }),
+  );
+  const account = () => ok(admin.get(`/users/${id}`));
+  expect(invitationStatus).toBe('queued');
+  await expect
+    .poll(account, WAIT)
+    .toMatchObject({ invitationStatus: 'failed', invitationError: expect.stringContaining('450') });
+
+  server.inbox.refusing = false;
+  const other = await ok(admin.post('/users', { role: 'advisor', name: 'Other', email: uniqueEmail('other') }));
+  await expect.poll(() => mailTo(other.email), WAIT).toHaveLength(1);
+  expect(await unreached()).toContain(id);
+
+  await ok(admin.post(`/users/${id}/invitation`));
+  await expect.poll(account, WAIT).toMatchObject({ invitationStatus: 'sent', invitationError: null });
+  expect(mailTo(email)).toHaveLength(1);
+  expect(await unreached()).not.toContain(id);
+  expect((await admin.post(`/users/${client.id}/invitation`)).status).toBe(409);
 });

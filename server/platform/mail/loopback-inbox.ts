@@ -18,6 +18,8 @@ export interface LoopbackInbox {
   /** While true, mail is turned away and listed in `refused`. */
   refusing: boolean;
   refused: ReceivedMail[];
+  /** Each mail is held, unanswered, until this settles, and is turned away if it throws. */
+  beforeAccepting?: () => Promise<void>;
   close(): Promise<void>;
 }
 
@@ -31,7 +33,8 @@ export async function startLoopbackInbox(): Promise<LoopbackInbox> {
       const to = envelope.rcptTo.map(({ address }) => address);
       buffer(stream)
         .then((raw) => PostalMime.parse(raw))
-        .then(({ subject = '', text = '', messageId = '' }) => {
+        .then(async ({ subject = '', text = '', messageId = '' }) => {
+          await inbox.beforeAccepting?.();
           (inbox.refusing ? inbox.refused : inbox.received).push({
             to,
             subject,
@@ -40,7 +43,8 @@ export async function startLoopbackInbox(): Promise<LoopbackInbox> {
             receivedAt: Date.now(),
           });
           respond(inbox.refusing ? new Error('Try again later') : null);
-        }, respond);
+        })
+        .catch(respond);
     },
   });
   // A sender that dies mid-message resets its connection, which is no fault of the inbox.

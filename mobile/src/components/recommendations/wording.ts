@@ -42,7 +42,7 @@ const PLAIN_EVENTS = {
   rejected: 'Rejected',
   noted: 'Note',
   recorded: 'Transaction recorded',
-  resent: 'Email sent again',
+  resent: 'Email queued again',
 };
 
 export function describeEvent(event: HistoryEvent): string {

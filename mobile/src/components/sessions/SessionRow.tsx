@@ -34,14 +34,14 @@ interface SessionRowProps {
 }
 
 export function SessionRow({ session, inQueue, onPress }: SessionRowProps): ReactElement {
-  const { number, startsAt, mode, status, clientName } = session;
+  const { number, startsAt, mode, status, clientName, advisorName, clash } = session;
   const what = `Session ${number} · ${SESSION_MODE_LABELS[mode]}`;
   return (
     <ListRow
       leading={<DateTile date={inIndia(startsAt).date} />}
       title={inQueue ? clientName : what}
-      subtitle={inQueue ? `${what}\n${formatDateTime(startsAt)}` : formatDateTime(startsAt)}
-      value={inQueue ? undefined : <SessionPill status={status} />}
+      subtitle={inQueue ? `${what}\n${formatDateTime(startsAt)}\nWith ${advisorName}` : formatDateTime(startsAt)}
+      value={inQueue ? clash && <Pill tone="loss" label="Clash" /> : <SessionPill status={status} />}
       chevron={Boolean(inQueue)}
       onPress={onPress}
     />

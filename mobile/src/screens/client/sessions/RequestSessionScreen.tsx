@@ -1,5 +1,6 @@
 import { meetingRequest } from '@shared/contracts/sessions';
 import { addDays, today } from '@shared/dates';
+import { lastBookableDay } from '@shared/sessions';
 import type { ReactElement } from 'react';
 import { useRequestSession } from '../../../api/sessions';
 import { ChipsField, DateField, FormScreen, TextField, TimeField, useContractForm } from '../../../components/forms';
@@ -17,7 +18,14 @@ export function RequestSessionScreen(): ReactElement {
       savedMessage="Request sent to the scheduling team"
       onSubmit={(body) => requestMeeting({ body })}
     >
-      <DateField form={form} name="date" label="Preferred date" min={tomorrow} hint="Tomorrow or later." />
+      <DateField
+        form={form}
+        name="date"
+        label="Preferred date"
+        min={tomorrow}
+        max={lastBookableDay()}
+        hint="Tomorrow or later."
+      />
       <TimeField form={form} name="time" label="Time slot (IST)" />
       <ChipsField form={form} name="mode" label="Mode" options={MODE_OPTIONS} />
       <TextField

@@ -8,13 +8,16 @@ import {
   type RequestStatus,
 } from '@shared/service-requests';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useMoveServiceRequest, useServiceRequest } from '../../../api/service-requests';
 import { MoveButtons } from '../../../components/status/MoveButtons';
 import { ServiceRequestPill } from '../../../components/service-requests/ServiceRequestRow';
 import { Card, confirm, Headline, Notice, Row, Screen, Section, Text, ValueRow } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useUser } from '../../../store/hooks';
+import { ReplySheet } from './ReplySheet';
+
+const MOVE_WORDS = { open: 'Reopened', in_progress: 'Started', resolved: 'Resolved', closed: 'Closed' };
 
 const CLOSING = {
   title: 'Close this request?',
@@ -27,8 +30,10 @@ export function ServiceRequestScreen({ id }: { id: string }): ReactElement {
   const { role } = useUser();
   const now = useNow();
   const moveRequest = useMoveServiceRequest();
+  const [replyingWith, setReplyingWith] = useState<'resolved' | 'open'>();
 
   async function move(status: RequestStatus): Promise<void> {
+    if (status === 'resolved' || status === 'open') return setReplyingWith(status);
     if (status !== 'closed' || (await confirm(CLOSING))) await moveRequest({ params: { id }, body: { status } });
   }
 
@@ -65,6 +70,22 @@ export function ServiceRequestScreen({ id }: { id: string }): ReactElement {
               {request.description}
             </Text>
           </Section>
+          {request.replies.length > 0 && (
+            <Section title="Replies">
+              {request.replies.map(({ status, note, authorName, at }) => (
+                <Card key={at}>
+                  <Text
+                    variant="caption"
+                    color="muted"
+                  >{`${MOVE_WORDS[status]} by ${authorName} · ${formatDateTime(at)}`}</Text>
+                  <Text variant="prose" selectable>
+                    {note}
+                  </Text>
+                </Card>
+              ))}
+            </Section>
+          )}
+          {replyingWith && <ReplySheet id={id} status={replyingWith} onClose={() => setReplyingWith(undefined)} />}
         </>
       )}
     </Screen>

@@ -1,13 +1,14 @@
 import type { Session } from '@shared/contracts/sessions';
 import { openMoves } from '@shared/moves';
 import { SESSION_MOVES, type SessionStatus } from '@shared/sessions';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useSession, useUpdateSession } from '../../../api/sessions';
 import { MoveButtons } from '../../../components/status/MoveButtons';
-import { SessionDetails } from '../../../components/sessions/SessionDetails';
+import { describeClash, SessionDetails } from '../../../components/sessions/SessionDetails';
 import { confirm, Screen } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useUser } from '../../../store/hooks';
+import { CompleteSheet } from './CompleteSheet';
 
 const CANCELLING = {
   title: 'Cancel this session?',
@@ -22,9 +23,16 @@ export function SessionPage({ id, extras }: { id: string; extras?: (session: Ses
   const { role } = useUser();
   const now = useNow();
   const update = useUpdateSession();
+  const [isCompleting, setIsCompleting] = useState(false);
 
-  async function move(status: SessionStatus): Promise<void> {
-    if (status !== 'cancelled' || (await confirm(CANCELLING))) await update({ params: { id }, body: { status } });
+  async function move(session: Session, status: SessionStatus): Promise<void> {
+    if (status === 'completed') return setIsCompleting(true);
+    const clash = describeClash(session);
+    const question =
+      status === 'cancelled'
+        ? CANCELLING
+        : clash && { title: 'Confirm despite the clash?', message: clash, action: 'Confirm anyway' };
+    if (!question || (await confirm(question))) await update({ params: { id }, body: { status } });
   }
 
   return (
@@ -33,13 +41,22 @@ export function SessionPage({ id, extras }: { id: string; extras?: (session: Ses
       query={useSession(id)}
       footer={(session) => {
         const moves = openMoves(SESSION_MOVES, session, role, now);
-        return moves.length > 0 && <MoveButtons moves={moves} forward={['scheduled', 'completed']} onMove={move} />;
+        return (
+          moves.length > 0 && (
+            <MoveButtons
+              moves={moves}
+              forward={['scheduled', 'completed']}
+              onMove={(status) => move(session, status)}
+            />
+          )
+        );
       }}
     >
       {(session) => (
         <>
           <SessionDetails session={session} forStaff={role !== 'client'} now={now} />
           {extras?.(session)}
+          {isCompleting && <CompleteSheet session={session} onClose={() => setIsCompleting(false)} />}
         </>
       )}
     </Screen>

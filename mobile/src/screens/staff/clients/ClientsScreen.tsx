@@ -5,11 +5,12 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useClients } from '../../../api/clients';
-import { Avatar, Button, ListRow, ListScreen, Pill, SearchField } from '../../../components/ui';
+import { Avatar, Button, ListRow, ListScreen, SearchField } from '../../../components/ui';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
 import { MailNotice } from '../users/MailNotice';
+import { statePillOf } from '../users/statePill';
 import { AdminFirstSteps, AdvisorFirstSteps } from './FirstSteps';
 
 export function ClientsScreen(): ReactElement {
@@ -38,13 +39,13 @@ export function ClientsScreen(): ReactElement {
         </>
       }
       query={clients}
-      renderItem={({ id: clientId, name, email, advisorName, disabled }) => (
+      renderItem={(client) => (
         <ListRow
-          leading={<Avatar name={name} tone={disabled ? 'neutral' : 'accent'} />}
-          title={name}
-          subtitle={isAdmin ? `${email}\nAdvised by ${advisorName}` : email}
-          value={disabled ? <Pill label="Disabled" /> : undefined}
-          onPress={() => nav.go(isAdmin ? 'ClientUser' : 'Workspace', { clientId })}
+          leading={<Avatar name={client.name} tone={client.disabled ? 'neutral' : 'accent'} />}
+          title={client.name}
+          subtitle={isAdmin ? `${client.email}\nAdvised by ${client.advisorName}` : client.email}
+          value={statePillOf(client)}
+          onPress={() => nav.go(isAdmin ? 'ClientUser' : 'Workspace', { clientId: client.id })}
         />
       )}
       empty={

@@ -1,18 +1,30 @@
 import { type Session, sessionFields } from '@shared/contracts/sessions';
 import { inIndia } from '@shared/dates';
-import { isOpenSession } from '@shared/sessions';
+import { hasStarted, isOpenSession } from '@shared/sessions';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useDeleteSession, useUpdateSession } from '../../../api/sessions';
 import { DeleteButton, FormSheet, useContractForm } from '../../../components/forms';
 import { SessionFields } from '../../../components/sessions/SessionFields';
 import { Button, Row } from '../../../components/ui';
+import { useNow } from '../../../hooks/useNow';
 import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
 import { SessionPage } from '../../common/sessions/SessionPage';
+import { UnreachedNotice } from './UnreachedNotice';
 
 export function StaffSessionScreen({ id }: { id: string; clientId?: string }): ReactElement {
-  return <SessionPage id={id} extras={(session) => <StaffControls session={session} />} />;
+  return (
+    <SessionPage
+      id={id}
+      extras={(session) => (
+        <>
+          {session.emailStatus === 'failed' && <UnreachedNotice session={session} />}
+          <StaffControls session={session} />
+        </>
+      )}
+    />
+  );
 }
 
 function StaffControls({ session }: { session: Session }): ReactElement {
@@ -20,6 +32,8 @@ function StaffControls({ session }: { session: Session }): ReactElement {
   const { role } = useUser();
   const deleteSession = useDeleteSession();
   const [isEditing, setIsEditing] = useState(false);
+  const now = useNow();
+  const isComing = isOpenSession(session.status) && !hasStarted(session, now);
   const editLabel = isOpenSession(session.status) ? 'Reschedule' : 'Edit';
 
   return (
@@ -39,7 +53,7 @@ function StaffControls({ session }: { session: Session }): ReactElement {
           small
           label="Delete session"
           question={`Delete session ${session.number}?`}
-          message="It leaves the client’s record, and its number is not used again."
+          message={`It leaves the client’s record, and its number is not used again.${isComing ? ' The client is emailed that it is cancelled.' : ''}`}
           run={() => deleteSession({ params: { id: session.id } })}
           onRemoved={nav.back}
         />
@@ -58,9 +72,9 @@ function EditSheet({
   session: Session;
   onClose: () => void;
 }): ReactElement {
-  const { id, startsAt, durationMin, mode, note } = session;
+  const { id, startsAt, durationMin, mode, advisorNote } = session;
   const update = useUpdateSession();
-  const form = useContractForm(sessionFields, { ...inIndia(startsAt), durationMin, mode, note: note ?? '' });
+  const form = useContractForm(sessionFields, { ...inIndia(startsAt), durationMin, mode, note: advisorNote ?? '' });
   return (
     <FormSheet
       title={title}

@@ -1,16 +1,11 @@
-import type { UserProfile } from '@shared/contracts/users';
 import { ROLE_LABELS, STAFF_ROLES } from '@shared/roles';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useStaff } from '../../../api/users';
-import { Avatar, Button, ListRow, ListScreen, Pill } from '../../../components/ui';
+import { Avatar, Button, ListRow, ListScreen } from '../../../components/ui';
 import { useNav } from '../../../routing';
 import { MailNotice } from './MailNotice';
-
-function stateOf({ disabled, hasPassword }: UserProfile): ReactElement | undefined {
-  if (disabled) return <Pill tone="loss" label="Disabled" />;
-  return hasPassword ? undefined : <Pill tone="info" label="Invited" />;
-}
+import { statePillOf } from './statePill';
 
 export function DirectoryScreen(): ReactElement {
   const nav = useNav();
@@ -28,7 +23,7 @@ export function DirectoryScreen(): ReactElement {
           leading={<Avatar name={member.name} tone={member.disabled ? 'neutral' : 'accent'} />}
           title={member.name}
           subtitle={member.teamEmail ? `${member.email}\nTeam: ${member.teamEmail}` : member.email}
-          value={stateOf(member)}
+          value={statePillOf(member)}
           onPress={() => nav.go('StaffUser', { id: member.id })}
         />
       )}

@@ -1,5 +1,6 @@
 import { type UserProfile, type NewUser, newUser } from '@shared/contracts/users';
 import { isTeamRole, type Role, ROLE_LABELS, STAFF_ROLES, type TeamRole } from '@shared/roles';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCreateUser, useMailStatus, useStaff, useTeams, useUpdateUser } from '../../../api/users';
@@ -14,8 +15,10 @@ import {
   TextField,
   useContractForm,
 } from '../../../components/forms';
-import { toast } from '../../../components/ui';
+import { Notice, toast } from '../../../components/ui';
 import { DisableButton } from './DisableButton';
+import { InvitationNotice } from './InvitationNotice';
+import { lastMemberWarning } from './lastMember';
 
 const ROLE_OPTIONS = STAFF_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 
@@ -53,22 +56,25 @@ export function UserForm({ title, role: startingRole, user }: UserFormProps): Re
         }
       : { teamEmail: user?.teamEmail ?? '' }),
   });
-  const role = useWatch({ control: form.control, name: 'role' });
+  const [role, teamEmail] = useWatch({ control: form.control, name: ['role', 'teamEmail'] });
+  const warning = lastMemberWarning(user, teams);
+  const isLeavingTeam = role !== user?.role || teamEmail !== user.teamEmail;
 
   function changeRole(next: Role): void {
     if (next === role) return;
-    const teamEmail = next === user?.role ? user.teamEmail : isTeamRole(next) && soleOf(teamsOf(next))?.email;
-    form.setValue('teamEmail', teamEmail || '', { shouldDirty: true });
+    const suggested = next === user?.role ? user.teamEmail : isTeamRole(next) && soleOf(teamsOf(next))?.email;
+    form.setValue('teamEmail', suggested || '', { shouldDirty: true });
   }
 
   async function save(body: NewUser, edit: Edit<NewUser>): Promise<void> {
     const saved = await (user ? update({ params: { id: user.id }, ...edit }) : create({ body }));
-    const isInvited = canEmail && !saved.hasPassword && !saved.disabled && edit.body.email !== undefined;
+    const isInvited = canEmail && saved.invitationStatus === 'queued' && edit.body.email !== undefined;
     toast(isInvited ? `Saved. An invitation is on its way to ${saved.email}` : 'Account saved');
   }
 
   return (
     <FormScreen title={title} form={form} record={user} submitLabel={user ? 'Save' : 'Create account'} onSubmit={save}>
+      {user && canEmail && <InvitationNotice user={user} />}
       {role !== 'client' && (
         <ChipsField form={form} name="role" label="Role" options={ROLE_OPTIONS} onPick={changeRole} />
       )}
@@ -76,6 +82,11 @@ export function UserForm({ title, role: startingRole, user }: UserFormProps): Re
       <TextField form={form} name="email" label="Email" kind="email" autoComplete="off" />
       <TextField form={form} name="phone" label="Phone (optional)" kind="phone" autoComplete="off" />
       {isTeamRole(role) && <TeamField form={form} name="teamEmail" label="Team email" teams={teamsOf(role)} />}
+      {warning !== undefined && isLeavingTeam && (
+        <Notice role="status" icon={TriangleAlert}>
+          {warning}
+        </Notice>
+      )}
       {role === 'client' && (
         <>
           <PickerField
@@ -111,7 +122,7 @@ export function UserForm({ title, role: startingRole, user }: UserFormProps): Re
               : 'No mail server is set, so they can sign in only with a password that you give them.'
         }
       />
-      {user && <DisableButton user={user} />}
+      {user && <DisableButton user={user} warning={warning} />}
     </FormScreen>
   );
 }

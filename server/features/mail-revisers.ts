@@ -1,0 +1,19 @@
+import type { Revisers } from '../platform/mail/worker';
+import { reviseApprovalMail } from './recommendations/approval-mail';
+import { getUserProfile } from './users/queries';
+
+/** A retry or a Resend may come long after its mail was written, so each kind is brought up to date before an attempt. */
+export const mailRevisers = (appUrl: string): Revisers => ({
+  approval: (db, { aboutId }) => reviseApprovalMail(db, aboutId, appUrl),
+  async invitation(db, { userId }) {
+    const { disabled, hasPassword } = await getUserProfile(db, userId);
+    return disabled || hasPassword ? null : {};
+  },
+  async session_to_client(db, { userId }) {
+    const { disabled, email } = await getUserProfile(db, userId);
+    return disabled ? null : { recipient: email };
+  },
+  async session_to_scheduling(db, { userId }) {
+    return { recipient: (await getUserProfile(db, userId)).schedulingTeamEmail! };
+  },
+});
