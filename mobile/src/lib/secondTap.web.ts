@@ -19,7 +19,8 @@ function releaseSpot(): void {
 
 // Moving away, scrolling or pressing another key shows that the next press is meant.
 addEventListener('pointerdown', ({ target }) => target !== shield && releaseSpot(), true);
-addEventListener('wheel', releaseSpot, { capture: true, passive: true });
+// Not passive, so that the browser picks what to scroll only once the shield has gone.
+shield.addEventListener('wheel', releaseSpot, { passive: false });
 addEventListener(
   'pointermove',
   (event) => event.pointerType === 'mouse' && lastTap && !isOnSpot(lastTap, event) && releaseSpot(),
