@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -44,7 +45,7 @@ test(
   'backup works beside a running server; restore waits for it to stop, and for --force',
   { timeout: 180_000 },
   async () => {
-    const { settings } = await installationForTest();
+    const settings = { ...(await installationForTest()).settings, BACKUP_PASSPHRASE: 'a few unrelated words' };
     const file = join(settings.DATA_DIR, 'firm.pfd');
     expect(await pfd(settings, 'backup', file)).toMatchObject({
       code: 1,
@@ -55,6 +56,7 @@ test(
     const { advisor, client } = await createFirm(server.url);
     await ok(advisor.post('/todos', { clientId: client.id, text: 'Before' }));
     expect(await pfd(settings, 'backup', file)).toMatchObject({ code: 0 });
+    expect(await readFile(file, 'latin1')).toMatch(/^age-encryption\.org\/v1\n-> scrypt /);
     await ok(advisor.post('/todos', { clientId: client.id, text: 'After' }));
     expect(await pfd(settings, 'restore', file, '--force')).toMatchObject({
       code: 1,
@@ -63,7 +65,10 @@ test(
     await server.stop();
 
     expect(await pfd(settings, 'restore', file)).toMatchObject({ code: 1, output: expect.stringContaining('--force') });
-    expect(await pfd(settings, 'restore', file, '--force')).toMatchObject({ code: 0 });
+    expect(await pfd(settings, 'restore', file, '--force')).toMatchObject({
+      code: 0,
+      output: expect.stringMatching(/kept in .*before-restore-.*\.pfd/),
+    });
     const { output } = await pfd(settings, 'reset-admin', ADMIN_EMAIL);
 
     const { url } = await serve(settings);

@@ -66,7 +66,11 @@ program
 program
   .command('backup <file>')
   .description('write every record and report to one file, also while the server runs')
-  .action(async (file: string) => console.log(await backUp(readConfig(process.env), file)));
+  .action(async (file: string) => {
+    // Unlike a signal's own ending, an exit removes the half-written file.
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(1));
+    console.log(await backUp(readConfig(process.env), file));
+  });
 
 program
   .command('restore <file>')

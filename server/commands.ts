@@ -2,10 +2,11 @@
 import { existsSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { sql } from 'drizzle-orm';
+import { passphrase as newPassphrase } from '@shared/contracts/backups';
 import { resetAdmin } from './features/auth/reset-admin';
 import { listTables } from './features/backups/catalog';
 import { requestBackup } from './features/backups/handover';
-import { keepBackup } from './features/backups/kept';
+import { INDEX_SUFFIX } from './features/backups/parts';
 import { checkBackup } from './features/backups/read';
 import { restoreBackup } from './features/backups/restore';
 import { writeBackup } from './features/backups/write';
@@ -17,7 +18,7 @@ import { StoreInUse } from './platform/db/embedded/directory';
 import { schemaVersion } from './platform/db/migrations';
 import { APPLICATION_NAME } from './platform/db/postgres';
 import { OperatorError } from './platform/operator-error';
-import { upgradeStore } from './upgrade';
+import { keepBeforeChange, upgradeStore } from './upgrade';
 
 async function withDatabase<Result>(config: Config, work: (db: Db) => Promise<Result>): Promise<Result> {
   const { db, close } = await openDatabase(config);
@@ -36,12 +37,16 @@ async function withInstallation<Result>(config: Config, work: (db: Db) => Promis
 }
 
 export async function backUp(config: Config, file: string): Promise<string> {
+  if (file.endsWith(INDEX_SUFFIX)) throw new OperatorError(`Only daily backups end in ${INDEX_SUFFIX}. Use .pfd.`);
   if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
-  await withInstallation(config, (db) => writeBackup(db, file)).catch((error: unknown) => {
-    if (error instanceof StoreInUse) return requestBackup(config.DATA_DIR, file);
+  const passphrase = config.BACKUP_PASSPHRASE;
+  const fault = passphrase && newPassphrase.safeParse(passphrase).error?.issues[0];
+  if (fault) throw new OperatorError(`BACKUP_PASSPHRASE: ${fault.message}`);
+  await withInstallation(config, (db) => writeBackup(db, file, passphrase)).catch((error: unknown) => {
+    if (error instanceof StoreInUse) return requestBackup(config.DATA_DIR, file, passphrase);
     throw error;
   });
-  return `Backed up to ${file}`;
+  return `Backed up to ${file}${passphrase ? ', encrypted' : ''}`;
 }
 
 /** A running server would go on with a signing key that the restore replaces, and could write in the middle of it. */
@@ -62,15 +67,14 @@ async function holdsData(db: Db): Promise<boolean> {
 }
 
 export async function restore(config: Config, file: string, force: boolean): Promise<string> {
-  await checkBackup(file);
+  const backup = await checkBackup(file, config.BACKUP_PASSPHRASE);
   return withDatabase(config, async (db) => {
     const hasData = await holdsData(db);
     if (hasData && !force)
       throw new OperatorError('This database already holds data. To replace all of it, add --force.');
     if (config.DATABASE_URL) await refuseWhileServing(db);
-    const replaced =
-      hasData && !config.DATABASE_URL ? await keepBackup(db, config.DATA_DIR, 'before-restore') : undefined;
-    await restoreBackup(db, file);
+    const replaced = hasData ? await keepBeforeChange(db, config, 'before-restore') : undefined;
+    await restoreBackup(db, backup);
     return `Restored ${file}. Everyone signs in again.${replaced ? `\nWhat it replaced is kept in ${replaced}` : ''}`;
   });
 }

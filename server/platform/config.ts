@@ -32,7 +32,7 @@ export const settings = z.object({
   TRUST_PROXY: proxies
     .prefault('127.0.0.1,::1')
     .describe('proxies whose X-Forwarded-For counts, or none (127.0.0.1,::1)'),
-  DATA_DIR: z.string().default('data').describe('folder for the embedded database and its backups (data)'),
+  DATA_DIR: z.string().default('data').describe('folder for the embedded database and for kept backups (data)'),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database')
     .optional()
     .describe('a PostgreSQL server, in place of the embedded database'),
@@ -49,6 +49,7 @@ export const settings = z.object({
   MAIL_RETRY_BASE_MS: wholeNumber(1, 86_400_000)
     .default(30_000)
     .describe("delay before an email's first retry (30000)"),
+  BACKUP_PASSPHRASE: z.string().optional().describe('encrypts what pfd backup writes, and opens it for pfd restore'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], { error: 'Give silent, error, warn or info.' })
     .default('info')

@@ -15,10 +15,11 @@ import { startServer } from '../../start';
 import { ok } from '../../testing/api-client';
 import { databaseForTest, installationForTest } from '../../testing/empty-database';
 import { fingerprint } from '../../testing/fingerprint';
-import { signIn } from '../../testing/firm';
+import { PASSWORD, signIn } from '../../testing/firm';
 import { knownFigures } from '../../testing/known-figures';
 import { startTestServer } from '../../testing/test-server';
 import { secrets } from '../auth/tables';
+import { checkBackup } from './read';
 import { restoreBackup } from './restore';
 import { writeBackup } from './write';
 
@@ -32,7 +33,11 @@ await source.db.insert(outbox).values(waiting);
 const folder = await mkdtemp(join(tmpdir(), 'pfd-test-'));
 afterAll(() => rm(folder, { recursive: true }));
 const file = join(folder, 'firm.pfd');
-await writeFile(file, await ok(admin.get('/backups/current')));
+const load = async (db, path, migrations?) => restoreBackup(db, await checkBackup(path), migrations);
+const passphrase = 'तीन unrelated words';
+const downloaded = join(folder, 'firm.pfd.age');
+await writeFile(downloaded, await ok(admin.post('/backups/current', { password: PASSWORD, passphrase })));
+await writeBackup(source.db, file);
 
 const records = (db) => fingerprint(db, ['outbox']);
 const indexes = async (db) =>
@@ -42,17 +47,20 @@ const text = async () => gunzipSync(await readFile(file)).toString();
 test('a backup moves every record to the embedded database and back, over what was there', async () => {
   const [embedded, back] = [await databaseForTest(null), await databaseForTest()];
   const second = join(folder, 'second.pfd');
-  await restoreBackup(embedded.db, file);
+  await load(embedded.db, file);
   await writeBackup(embedded.db, second);
-  await restoreBackup(back.db, file);
-  await restoreBackup(back.db, second);
+  await load(back.db, file);
+  await load(back.db, second);
   expect(await records(back.db)).toEqual(await records(source.db));
   expect(await indexes(back.db)).toEqual(await indexes(source.db));
 });
 
-test('a restored installation shows the same figures, takes new writes, and has no mail waiting', async () => {
+test('a restored download shows the same figures, takes new writes, and has no mail waiting', async () => {
   const config = readConfig((await installationForTest()).settings);
-  await restore(config, file, false);
+  await expect(restore(config, downloaded, false)).rejects.toThrow('is encrypted. Set BACKUP_PASSPHRASE');
+  const restoreWith = (BACKUP_PASSPHRASE) => restore({ ...config, BACKUP_PASSPHRASE }, downloaded, false);
+  await expect(restoreWith('another passphrase')).rejects.toThrow(/^BACKUP_PASSPHRASE: this does not open/);
+  await restoreWith(passphrase);
   const { url, db, stop } = await startServer(config);
   onTestFinished(stop);
   expect(await knownFigures(url, today())).toEqual(await knownFigures(source.url, today()));
@@ -66,6 +74,25 @@ test('a restored installation shows the same figures, takes new writes, and has 
   expect(latest.after).toMatchObject({ name: 'Plot' });
 });
 
+test("a download needs the admin's password and a passphrase, and is recorded", async () => {
+  const faultsIn = async (body) => Object.keys((await admin.post('/backups/current', body)).body.fields);
+  expect(await faultsIn({})).toEqual(['password', 'passphrase']);
+  expect(await faultsIn({ password: 'not the password', passphrase })).toEqual(['password']);
+  expect(await faultsIn({ password: PASSWORD, passphrase: 'short' })).toEqual(['passphrase']);
+  expect((await admin.get('/backups/current')).status).toBe(404);
+
+  const { items } = await ok(admin.get('/audit?limit=200'));
+  expect(items.filter(({ record }) => record === 'backups')).toMatchObject([
+    { operation: 'download', actorId: admin.id, after: { name: expect.stringMatching(/^portal-/) } },
+  ]);
+});
+
+test('an encrypted backup that is cut short is refused', async () => {
+  const short = join(folder, 'short.pfd.age');
+  await writeFile(short, (await readFile(downloaded)).subarray(0, -1));
+  await expect(checkBackup(short, passphrase)).rejects.toThrow('is cut short, damaged or not a backup');
+});
+
 test('a backup holds no signing key', async () => {
   const [{ value }] = await source.db.select().from(secrets);
   expect((await text()).includes(value)).toBe(false);
@@ -74,14 +101,16 @@ test('a backup holds no signing key', async () => {
 test("an older release's backup goes through the newer migrations, and a newer one's is refused", async () => {
   const { db } = await databaseForTest();
   const next = { sql: ['alter table todos rename column text to wording'], hash: '', folderMillis: 0, bps: true };
-  await restoreBackup(db, file, [...readMigrations(), next]);
+  await load(db, file, [...readMigrations(), next]);
   expect((await db.execute(sql`select from todos where wording like '%नाम'`)).rows).toHaveLength(1);
-  await expect(restoreBackup(db, file, readMigrations().slice(0, -1))).rejects.toThrow('newer release');
+  const newer = join(folder, 'newer.pfd');
+  await writeBackup(db, newer);
+  await expect(checkBackup(newer)).rejects.toThrow('newer release');
 });
 
 test('a file that is cut short, damaged or inconsistent changes nothing', async () => {
   const { db } = await databaseForTest();
-  await restoreBackup(db, file);
+  await load(db, file);
   const before = await fingerprint(db);
   const [whole, content] = [await readFile(file), await text()];
   const broken = join(folder, 'broken.pfd');
@@ -90,9 +119,9 @@ test('a file that is cut short, damaged or inconsistent changes nothing', async 
   const withoutRow = gzipSync(content.replace(/^\{.*\n/m, ''));
   for (const bytes of [whole.subarray(0, -1), whole.subarray(0, whole.length / 2), withoutEnd, withoutRow, '', 'a,b']) {
     await writeFile(broken, bytes);
-    await expect(restoreBackup(db, broken)).rejects.toThrow('is cut short, damaged or not a backup');
+    await expect(load(db, broken)).rejects.toThrow('is cut short, damaged or not a backup');
   }
   await writeFile(broken, gzipSync(content.replace(`{"id":"${advisor.id}"`, `{"id":"${crypto.randomUUID()}"`)));
-  await expect(restoreBackup(db, broken)).rejects.toMatchObject({ cause: { code: '23503' } });
+  await expect(load(db, broken)).rejects.toMatchObject({ cause: { code: '23503' } });
   expect(await fingerprint(db)).toEqual(before);
 });

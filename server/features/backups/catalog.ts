@@ -6,7 +6,11 @@ export interface TableInfo extends Record<string, unknown> {
   name: string;
   /** Quoted, and without the columns that the database computes. */
   columns: string;
-  holdsFiles: boolean;
+  pages: number;
+  /** Whether any value is stored outside its row's page. */
+  hasLargeRows: boolean;
+  /** SQL for about how many bytes a row holds, which reads none of them. */
+  rowSize: string;
 }
 
 const OURS = sql`(select oid from pg_namespace where nspname = current_schema())`;
@@ -17,11 +21,15 @@ export async function listTables(db: Db): Promise<TableInfo[]> {
   const { rows } = await db.execute<TableInfo>(sql`
     select relname as name,
       string_agg(quote_ident(attname), ', ' order by attnum) as columns,
-      bool_or(atttypid = 'bytea'::regtype) as "holdsFiles"
+      (pg_relation_size(pg_class.oid) / current_setting('block_size')::int)::int as pages,
+      coalesce(pg_relation_size(reltoastrelid), 0) > 0 as "hasLargeRows",
+      string_agg(format('coalesce(%s(%I), 0)',
+        case when atttypid in ('bytea'::regtype, 'text'::regtype) then 'octet_length' else 'pg_column_size' end,
+        attname), ' + ') as "rowSize"
     from pg_class join pg_attribute on attrelid = pg_class.oid
     where relnamespace = ${OURS} and relkind = 'r' and ${notFromExtension(sql`pg_class.oid`)}
       and attnum > 0 and not attisdropped and attgenerated = ''
-    group by relname order by relname`);
+    group by pg_class.oid, relname, reltoastrelid order by relname`);
   return rows;
 }
 

@@ -1,39 +1,50 @@
-import { mkdtemp, open, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import type { Readable } from 'node:stream';
 import { join } from 'node:path';
-import { backupRoutes, type KeptBackup } from '@shared/contracts/backups';
-import { endpoint, type FileResponse } from '../../http/endpoint';
-import { found } from '../../http/errors';
+import { backupRoutes, type DownloadRequest, encryptedName } from '@shared/contracts/backups';
+import type { Caller } from '../../http/caller';
+import { endpoint, type FileResponse, stagedEndpoint } from '../../http/endpoint';
+import { found, invalid } from '../../http/errors';
 import { wholeList } from '../../http/paging';
-import type { Config } from '../../platform/config';
+import type { Db } from '../../platform/db';
+import { recordBackupDownload } from '../audit/service';
+import { tryPassword } from '../auth/credentials';
+import { getUser } from '../auth/queries';
+import { encrypt } from './encryption';
 import { backupName, backupsFolder, listKeptBackups } from './kept';
-import { writeBackup } from './write';
+import { openStored } from './read';
+import { streamBackup } from './write';
 
-const keptBy = async (config: Config): Promise<KeptBackup[]> =>
-  config.DATABASE_URL ? [] : listKeptBackups(config.DATA_DIR);
+interface Download {
+  db: Db;
+  caller: Caller;
+  ip: string;
+  body: DownloadRequest;
+}
 
-async function fileIn(folder: string, name: string): Promise<FileResponse> {
-  return { name, content: (await open(join(folder, name))).createReadStream() };
+/** Straight from its source to the response, so that no copy is ever on the disk. */
+async function sendEncrypted(
+  { db, caller, ip, body }: Download,
+  name: string,
+  open: () => Readable,
+): Promise<FileResponse> {
+  const { email } = await getUser(db, caller.id);
+  // A 422, since a 401 would sign the app out.
+  if (!(await tryPassword(db, { email, ip }, body.password))) throw invalid({ password: 'This is not your password.' });
+  await recordBackupDownload(db, caller, name);
+  return { name: encryptedName(name), content: await encrypt(open, body.passphrase) };
 }
 
 export const backupEndpoints = [
   endpoint(backupRoutes.list, async ({ config }) => ({
-    ...wholeList(await keptBy(config)),
+    ...wholeList(await listKeptBackups(config.DATA_DIR)),
     isAutomatic: !config.DATABASE_URL,
   })),
-  // Through a file, so that a slow download does not hold the database.
-  endpoint(backupRoutes.current, async ({ db }) => {
-    const folder = await mkdtemp(join(tmpdir(), 'pfd-backup-'));
-    const name = backupName('portal', Date.now());
-    try {
-      await writeBackup(db, join(folder, name));
-      return await fileIn(folder, name);
-    } finally {
-      await rm(folder, { recursive: true });
-    }
-  }),
-  endpoint(backupRoutes.download, async ({ config, params }) => {
-    const { name } = found((await keptBy(config)).filter((backup) => backup.name === params.name));
-    return fileIn(backupsFolder(config.DATA_DIR), name);
+  stagedEndpoint(backupRoutes.current, (call) =>
+    sendEncrypted(call, backupName('portal', Date.now()), () => streamBackup(call.db)),
+  ),
+  stagedEndpoint(backupRoutes.download, async (call) => {
+    const { DATA_DIR } = call.config;
+    const { name } = found((await listKeptBackups(DATA_DIR)).filter((backup) => backup.name === call.params.name));
+    return sendEncrypted(call, name, () => openStored(join(backupsFolder(DATA_DIR), name)));
   }),
 ];

@@ -1,39 +1,48 @@
-/** Reads a table's rows as lines of JSON, a slice at a time. */
-import { sql } from 'drizzle-orm';
-import type { Db } from '../../platform/db';
+/**
+ * Reads a table's rows as lines of JSON, in slices of a few milliseconds. Where a slice ends depends only on where rows
+ * are stored, so a stretch of the table that has not changed gives the same slices every day.
+ */
+import { type SQL, sql } from 'drizzle-orm';
+import { only } from '../../platform/db/sql';
+import type { TableInfo } from './catalog';
+import type { Snapshot } from './snapshot';
 
-const ROWS_AT_ONCE = 2000;
-const LINE = sql`row_to_json(t.*)::text as line`;
+const PAGES_AT_ONCE = 16;
+const LAST_PLACE = '(4294967295,0)';
+/** A larger row is mostly stored outside its page, so a count of pages does not limit its bytes. */
+const LARGE_ROW_BYTES = 2000;
+const SLICE_BYTES = 128 * 1024;
 
-// A line break can only be spacing within a `json` column, since one inside a string is escaped.
-const linesIn = ({ rows }: { rows: { line: string }[] }): string[] =>
-  rows.map(({ line }) => line.replaceAll('\n', ' '));
-
-export async function* slicesOf(tx: Db, table: string): AsyncGenerator<string[]> {
-  await tx.execute(sql`declare backup no scroll cursor for select ${LINE} from ${sql.identifier(table)} t`);
-  for (;;) {
-    const lines = linesIn(await tx.execute<{ line: string }>(sql.raw(`fetch ${ROWS_AT_ONCE} from backup`)));
-    if (lines.length === 0) break;
-    yield lines;
-  }
-  await tx.execute(sql`close backup`);
+export interface Slice {
+  rows: number;
+  lines: string;
 }
 
-/** Each row's place and the transaction that wrote it, which together change whenever the row does. */
-export async function versionsIn(db: Db, table: string): Promise<string[]> {
-  const { rows } = await db.execute<{ version: string }>(
-    sql`select concat(ctid, ' ', xmin) as version from ${sql.identifier(table)}`,
-  );
-  return rows.map(({ version }) => version);
+const between = (rows: SQL, after: string, last: string): SQL =>
+  sql`(${rows}) as rows where place > ${after}::tid and place <= ${last}::tid`;
+
+/** A large row ends a slice with a chance of its size ÷ `SLICE_BYTES`, drawn from its place. */
+async function findSliceEnds({ db }: Snapshot, rows: SQL): Promise<string[]> {
+  const ends = await db.execute<{ place: string }>(sql`
+    select place from ${rows} and size > ${LARGE_ROW_BYTES} and (hashtid(place) & ${SLICE_BYTES - 1}) < size
+    order by place`);
+  return ends.rows.map(({ place }) => place);
 }
 
-export async function* eachVersion(db: Db, table: string, versions: string[]): AsyncGenerator<string[]> {
-  for (const version of versions) {
-    const [place] = version.split(' ');
-    yield linesIn(
-      await db.execute<{ line: string }>(
-        sql`select ${LINE} from ${sql.identifier(table)} t where ctid = ${place}::tid`,
-      ),
-    );
+export async function* slicesOf(snapshot: Snapshot, table: TableInfo): AsyncGenerator<Slice> {
+  const rows = snapshot.rowsOf(table);
+  let after = '(0,0)';
+  for (let page = PAGES_AT_ONCE; after !== LAST_PLACE; page += PAGES_AT_ONCE) {
+    const last = page < table.pages ? `(${page},0)` : LAST_PLACE;
+    const ends = table.hasLargeRows ? await findSliceEnds(snapshot, between(rows, after, last)) : [];
+    for (const end of [...ends, last]) {
+      // A line break can only be spacing within a `json` column, since one inside a string is escaped.
+      const read = await snapshot.db.execute<{ rows: number; lines: string }>(sql`
+        select count(*)::int as rows, string_agg(replace(line, E'\\n', ' ') || E'\\n', '') as lines
+        from ${between(rows, after, end)}`);
+      const slice = only(read.rows);
+      if (slice.rows > 0) yield slice;
+      after = end;
+    }
   }
 }

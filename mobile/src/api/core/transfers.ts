@@ -55,13 +55,12 @@ export function upload<R extends Route & { upload: { maxBytes: number } }>(
   };
 }
 
+const AS_FILE = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const;
+
 /** Fetches the bytes at a path from the server's root, such as a report's `fileUrl`. */
 export function useFetchFile(): (url: string) => Promise<ArrayBuffer> {
   const store = useAppStore();
-  return useCallback(
-    (url) => sendSignedIn(store, { url, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }),
-    [store],
-  );
+  return useCallback((url) => sendSignedIn(store, { ...AS_FILE, url }), [store]);
 }
 
 /** The hook that saves a route's file under a name: a download on the web, the share sheet on a phone. */
@@ -69,9 +68,16 @@ export function download<R extends Route & { response: string }>(
   route: R,
 ): () => (fileName: string, ...args: RequestArguments<R>) => Promise<void> {
   return function useDownload() {
-    const fetchFile = useFetchFile();
+    const store = useAppStore();
     return async (fileName, ...[request]) => {
-      const bytes = await fetchFile(urlOf(route.path, request as RequestParts));
+      const parts = request as RequestParts | undefined;
+      const url = urlOf(route.path, parts);
+      const bytes = await sendSignedIn<ArrayBuffer>(store, {
+        ...AS_FILE,
+        method: route.method,
+        url,
+        data: parts?.body,
+      });
       await saveFile(fileName.replace(/[\\/:*?"<>|%#]/g, '-'), route.response, bytes);
     };
   };

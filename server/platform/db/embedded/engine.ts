@@ -22,6 +22,9 @@ interface Runtime {
 const SETTINGS = [
   // The default method, fdatasync, does nothing under Emscripten.
   'wal_sync_method=fsync',
+  // There is no replica to feed, so a restore or migration need not write its new tables twice.
+  'wal_level=minimal',
+  'max_wal_senders=0',
   'min_wal_size=32MB',
   'max_wal_size=128MB',
   // Its repeating timer would keep the memory of every failed start alive.

@@ -17,7 +17,7 @@ function explain(error: Error, dataDir: string): Error {
   if (error.code === DISK_FULL) return new OperatorError(`DATA_DIR: the disk that holds ${dataDir} is full.`);
   return new OperatorError(
     `DATA_DIR: the database in ${databaseFolder(dataDir)} cannot be opened. Check that this user may write there and ` +
-      `that the disk has room. If it is damaged, move it aside and restore the newest file in ${join(dataDir, 'backups')}.`,
+      `that the disk has room. If it is damaged, move it aside and restore the newest backup in ${join(dataDir, 'backups')}.`,
   );
 }
 

@@ -1,13 +1,27 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../types';
 
-/** Does what a PostgreSQL server's background processes would, one table at a time and by autovacuum's thresholds. */
+/** A vacuum reads the pages changed since the last one and cannot be interrupted, so none is left to grow long. */
+const MOST_CHANGED_ROWS = 2000;
+
+/** Does what a PostgreSQL server's background processes would, one table at a time. */
 export async function vacuumAndCheckpoint(db: Db): Promise<void> {
   await db.execute(sql`select pg_stat_force_next_flush()`);
-  const { rows } = await db.execute<{ name: string }>(sql`
-    select relid::regclass::text as name from pg_stat_user_tables
-    where n_dead_tup > 50 + n_live_tup * 0.2 or n_mod_since_analyze > 50 + n_live_tup * 0.1`);
-  for (const { name } of rows) await db.execute(sql`vacuum (analyze) ${sql.raw(name)}`);
+  const { rows } = await db.execute<{ name: string; vacuum: boolean; analyze: boolean }>(sql`
+    select relid::regclass::text as name,
+      n_dead_tup + n_ins_since_vacuum > least(50 + n_live_tup * 0.2, ${MOST_CHANGED_ROWS}) as "vacuum",
+      schemaname <> 'pg_toast' and n_mod_since_analyze > 50 + n_live_tup * 0.1 as "analyze"
+    from pg_stat_all_tables`);
+  for (const { name, vacuum, analyze } of rows) {
+    // A table's large values are listed as a table of their own.
+    if (vacuum) await db.execute(sql`vacuum (process_toast false) ${sql.raw(name)}`);
+    if (analyze) await db.execute(sql`analyze ${sql.raw(name)}`);
+  }
   // Keeps recovery from a crash short.
   await db.execute(sql`checkpoint`);
+}
+
+/** For after a restore or migration, while nobody is waiting. */
+export async function vacuumEverything(db: Db): Promise<void> {
+  await db.execute(sql`vacuum analyze`);
 }
