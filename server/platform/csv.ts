@@ -6,14 +6,16 @@ export interface NumberCell {
 }
 export type CsvCell = string | number | NumberCell | null;
 
-/** CSV for a spreadsheet: text that looks like a formula stays text. */
-export function toCsv(rows: CsvCell[][]): string {
+/** Lines to add to a CSV file. Text that looks like a formula stays text. */
+export function toCsvLines(rows: CsvCell[][]): string {
   const asWritten = (value: string): { value: string; escape_formulas: false } => ({ value, escape_formulas: false });
   return stringify(rows, {
-    bom: true,
     record_delimiter: 'windows',
     quoted_match: /[\r\n;\t]/,
     escape_formulas: true,
     cast: { number: (value) => asWritten(String(value)), object: (cell) => asWritten(String(cell.figure)) },
   });
 }
+
+/** CSV for a spreadsheet, which needs the byte order mark to read it as UTF-8. */
+export const toCsv = (rows: CsvCell[][]): string => `\uFEFF${toCsvLines(rows)}`;

@@ -4,13 +4,13 @@ import type { RecommendationSummary } from '@shared/contracts/recommendations';
 import { type Instant, inIndia } from '@shared/dates';
 import { ofClientOrScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
-import { type CsvCell, toCsv } from '../../platform/csv';
+import { type CsvCell, toCsv, toCsvLines } from '../../platform/csv';
 import type { Db } from '../../platform/db';
 import { listSummaries, sharedWith } from './queries';
 import { recommendations } from './tables';
 
-/** Read in slices, since a query on the embedded database holds up every other request. */
-const SLICE = 500;
+/** Read and written in slices, so that other requests go between them. */
+const SLICE = 100;
 
 const DECISIONS = { pending: 'Pending', approved: 'Approved', rejected: 'Rejected' };
 
@@ -50,12 +50,12 @@ const COLUMNS: Record<string, (row: RecommendationSummary) => CsvCell | undefine
 
 export async function registerCsv(db: Db, caller: Caller, clientId: string | undefined): Promise<string> {
   const where = and(await ofClientOrScope(db, caller, recommendations.clientId, clientId), sharedWith(caller));
-  const rows: CsvCell[][] = [Object.keys(COLUMNS)];
+  let csv = toCsv([Object.keys(COLUMNS)]);
   let cursor: string | undefined;
   do {
     const page = await listSummaries(db, where, ['createdAt', 'asc'], { cursor, limit: SLICE });
-    rows.push(...page.items.map((row) => Object.values(COLUMNS).map((cellOf) => cellOf(row) ?? null)));
+    csv += toCsvLines(page.items.map((row) => Object.values(COLUMNS).map((cellOf) => cellOf(row) ?? null)));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
-  return toCsv(rows);
+  return csv;
 }
