@@ -24,16 +24,25 @@ export async function storeReportFile(db: Db, file: Buffer): Promise<string> {
   return reportId;
 }
 
+/** A part is missing if the report was just deleted. The download then fails, and does not pass for a whole one. */
+async function readPart(db: Db, reportId: string, position: number): Promise<Buffer> {
+  const { base64 } = found(
+    await db
+      .select({ base64: sql<string>`encode(${reportParts.content}, 'base64')` })
+      .from(reportParts)
+      .where(and(eq(reportParts.reportId, reportId), eq(reportParts.position, position))),
+  );
+  return Buffer.from(base64, 'base64');
+}
+
+/** Downloads take turns, so that another request waits behind one part, however many of them there are. */
+let lastRead: Promise<unknown> = Promise.resolve();
+
 async function* readParts(db: Db, reportId: string, count: number): AsyncGenerator<Buffer> {
   for (let position = 0; position < count; position++) {
-    // A part is missing if the report was just deleted. The download then fails, and does not pass for a whole one.
-    const { base64 } = found(
-      await db
-        .select({ base64: sql<string>`encode(${reportParts.content}, 'base64')` })
-        .from(reportParts)
-        .where(and(eq(reportParts.reportId, reportId), eq(reportParts.position, position))),
-    );
-    yield Buffer.from(base64, 'base64');
+    const part = lastRead.then(() => readPart(db, reportId, position));
+    lastRead = part.catch(() => {});
+    yield await part;
   }
 }
 
