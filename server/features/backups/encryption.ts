@@ -1,7 +1,7 @@
 /** Passphrase encryption in the age format (age-encryption.org/v1), which the `age` command also opens. */
 import { createCipheriv, randomBytes, scrypt, type ScryptOptions } from 'node:crypto';
 import { Readable } from 'node:stream';
-import { ReadableStream } from 'node:stream/web';
+import { ReadableStream as NodeStream } from 'node:stream/web';
 import { promisify } from 'node:util';
 import { Decrypter, Encrypter, type Recipient, Stanza } from 'age-encryption';
 
@@ -23,24 +23,27 @@ const passphraseRecipient = (passphrase: string): Recipient => ({
   },
 });
 
+// Node's web streams and the browser's, which the library names, differ only in their typings.
+const toReadable = (stream: ReadableStream<Uint8Array>): Readable => Readable.fromWeb(stream as unknown as NodeStream);
+
 /** `open` is called at the first read, so that nothing is held for a file that nobody reads. */
 function openOnRead(open: () => Readable): ReadableStream<Uint8Array> {
   async function* bytes(): AsyncGenerator<Uint8Array> {
     yield* open();
   }
-  return ReadableStream.from(bytes());
+  return NodeStream.from(bytes()) as unknown as ReadableStream<Uint8Array>;
 }
 
 export async function encrypt(open: () => Readable, passphrase: string): Promise<Readable> {
   const encrypter = new Encrypter();
   encrypter.addRecipient(passphraseRecipient(passphrase));
-  return Readable.fromWeb(await encrypter.encrypt(openOnRead(open)));
+  return toReadable(await encrypter.encrypt(openOnRead(open)));
 }
 
 export async function decrypt(open: () => Readable, passphrase: string): Promise<Readable> {
   const decrypter = new Decrypter();
   decrypter.addPassphrase(passphrase);
-  return Readable.fromWeb(await decrypter.decrypt(openOnRead(open)));
+  return toReadable(await decrypter.decrypt(openOnRead(open)));
 }
 
 export const isWrongPassphrase = (error: Error): boolean => error.message.startsWith('no identity matched');

@@ -32,10 +32,10 @@ test(
     const { db, url, stop } = await startServer(config);
     onTestFinished(stop);
     const folder = backupsFolder(config.DATA_DIR);
-    await storeReportFile(db, randomBytes(600_000));
+    await storeReportFile(db, randomBytes(512 * 1024));
     const states = [];
     for (let day = 0; day < 16; day++) {
-      await storeReportFile(db, randomBytes(3000));
+      await storeReportFile(db, randomBytes(100));
       for (const half of [0, 0.5]) await keepDailyBackup(db, config.DATA_DIR, FIRST + (day + half) * DAY_MS);
       if (day === 2) states.push(await fingerprint(db));
     }
