@@ -58,6 +58,7 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
   return {
     Clients: '/clients',
     Workspace: at,
+    NavLeaps: '/clients/nav-leaps',
     Portfolio: `${at}/portfolio`,
     NewHolding: `${at}/holdings/new`,
     EditHolding: `${at}/holdings/${await their('/holdings', { type: 'insurance' })}`,

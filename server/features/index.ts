@@ -10,6 +10,7 @@ import { dashboardEndpoints } from './dashboard/routes';
 import { fxEndpoints } from './fx/routes';
 import { holdingEndpoints } from './holdings/routes';
 import { ledgerEndpoints } from './ledger/routes';
+import { navDoubtEndpoints } from './nav-doubts/routes';
 import { navPointEndpoints } from './nav-points/routes';
 import { navEndpoints } from './navs/routes';
 import { portfolioEndpoints } from './portfolio/routes';
@@ -31,6 +32,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...statementEndpoints,
   ...holdingEndpoints,
   ...navPointEndpoints,
+  ...navDoubtEndpoints,
   ...ledgerEndpoints,
   ...sipEndpoints,
   ...fxEndpoints,

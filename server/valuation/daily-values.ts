@@ -12,7 +12,7 @@
  * - sums of whole paise are exact below 2^53, and `exact` is false when one may have passed that.
  */
 import { AMOUNT_PLACES, amountOf, PRICE_PLACES, UNIT_PLACES } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
+import type { FundHistory } from './replay';
 import { EMPTY_BALANCE, netInvestedOf } from './balance';
 import { factorOf } from './face-value';
 import { indexOn } from './navs';

@@ -2,16 +2,20 @@
  * Changes of face value, whether the ledger records them, the NAVs show them, or both.
  *
  * A change multiplies the NAV by `times ÷ over` and the units by the inverse, so value, cost and gain stay as they were.
- * Rows and a jump in the NAVs that describe the same change count as one.
+ * Rows and a leap in the NAVs that describe the same change count as one.
  */
-import { sum, type Units } from '@shared/decimal';
-import { deduceNavJump, findNavGaps, isBeyondMarkets, type NavGap } from './gaps';
-import { FACE_VALUE_GAP_DAYS, faceValuePower, indexOn, type NavHistory, type NavJump } from './navs';
+import { amountOf, sum, type Units } from '@shared/decimal';
+import { deduceFaceValuePower, isBeyondMarkets } from './gaps';
+import { findVerdict, type JudgedLedger, type NavLeap, returnsFromRealLeap } from './leaps';
+import { FACE_VALUE_GAP_DAYS, faceValuePower, indexOn, type NavHistory, type NavStep, ratioOf, spanOf } from './navs';
 import { type FundLedger, isSameValue, type LedgerRow, legValueOf, unitsAdded } from './rows';
+import type { UsableNavs } from './usable-navs';
 
-/** How far a registrar may date its rows from the NAVs' jump, for both to be the one change. */
+/** How far a registrar may date its rows from the NAVs' leap, for both to be the one change. */
 const SAME_CHANGE_DAYS = 45;
 const SMALLEST_SPLIT = 1.25;
+/** How far the market may have moved a NAV on the day of a change that rows or an advisor vouch for. */
+const MARKET_MOVE = 0.2;
 
 /** Prices are multiplied by `times ÷ over`, and units by the inverse. */
 export interface FaceValueChange {
@@ -27,7 +31,7 @@ export interface FaceValueChange {
   legs: readonly LedgerRow[];
 }
 
-export const factorOf = ({ times, over }: FaceValueChange): number => Number(times) / Number(over);
+export const factorOf = ({ times, over }: Factor): number => Number(times) / Number(over);
 
 export const unitsOfKind = (legs: readonly LedgerRow[], kind: 'buy' | 'sell'): Units =>
   sum(legs.filter((leg) => leg.kind === kind).map((leg) => leg.units));
@@ -68,21 +72,28 @@ export function findRecordedChanges(rows: readonly LedgerRow[]): LedgerRow[][] {
   });
 }
 
-function shownByNavs({ day, power, previousPrice }: NavJump): FaceValueChange {
+type Factor = Pick<FaceValueChange, 'times' | 'over'>;
+
+function powerOfTen(power: number): Factor {
   const scale = 10n ** BigInt(Math.abs(power));
-  const [times, over] = power > 0 ? [scale, 1n] : [1n, scale];
-  return { day, navDay: day, times, over, oldPrice: previousPrice, legs: [] };
+  return power > 0 ? { times: scale, over: 1n } : { times: 1n, over: scale };
 }
 
-function impliedChange(jump: NavJump, rows: readonly LedgerRow[]): FaceValueChange {
+/** Whether a change that multiplies the NAV by `factor` can be what a leap shows. Over a gap, only its direction tells. */
+export function fitsLeap(factor: number, leap: NavStep): boolean {
+  if (spanOf(leap) <= FACE_VALUE_GAP_DAYS) return Math.abs(ratioOf(leap) / factor - 1) <= MARKET_MOVE;
+  return factor !== 1 && factor > 1 === ratioOf(leap) > 1;
+}
+
+function impliedChange(leap: NavStep, factor: Factor, rows: readonly LedgerRow[]): FaceValueChange {
   const firstInNewUnits = rows.find(
     ({ day, nav }) =>
-      day > jump.previousDay &&
-      day < jump.day &&
+      day > leap.previousDay &&
+      day < leap.day &&
       nav > 0n &&
-      isNewPrice(Number(nav), jump.previousPrice, 10 ** jump.power),
+      isNewPrice(Number(nav), leap.previousPrice, factorOf(factor)),
   );
-  return { ...shownByNavs(jump), day: firstInNewUnits?.day ?? jump.day };
+  return { ...factor, day: firstInNewUnits?.day ?? leap.day, navDay: leap.day, oldPrice: leap.previousPrice, legs: [] };
 }
 
 function recordedOnly(legs: LedgerRow[], { days, prices }: NavHistory): FaceValueChange {
@@ -103,52 +114,76 @@ function recordedOnly(legs: LedgerRow[], { days, prices }: NavHistory): FaceValu
   return closedInOldUnits ? { ...change, navDay: day + 1 } : change;
 }
 
-type Span = Pick<NavJump, 'previousDay' | 'day'>;
+const isNear = (day: number, leap: NavStep): boolean =>
+  day >= leap.previousDay - SAME_CHANGE_DAYS && day <= leap.day + SAME_CHANGE_DAYS;
 
-const isNear = (day: number, span: Span): boolean =>
-  day >= span.previousDay - SAME_CHANGE_DAYS && day <= span.day + SAME_CHANGE_DAYS;
-
-/** Whether free units already make up for a fall in the NAV, as a bonus of nine for one does. */
-function isPaidInUnits(span: Span, fall: number, rows: readonly LedgerRow[]): boolean {
+/** Whether free units or a dividend make up for a fall in the NAV, as a bonus of nine for one does. */
+function isPaidOut(leap: NavStep, rows: readonly LedgerRow[]): boolean {
+  const fall = ratioOf(leap);
+  if (fall >= 1) return false;
   let held = 0n;
   return rows.some((row) => {
     const before = held;
     held += unitsAdded(row);
-    if (row.amount > 0n || held <= before || before <= 0n || !isNear(row.day, span)) return false;
-    return fall < 1 && Math.abs(Math.log((fall * Number(held)) / Number(before))) < -Math.log(fall) / 2;
+    if (before <= 0n || !isNear(row.day, leap)) return false;
+    let keptShare = fall;
+    if (row.kind === 'dividend') keptShare += Number(row.amount) / Number(amountOf(before, BigInt(leap.previousPrice)));
+    else if (row.amount === 0n && held > before) keptShare *= Number(held) / Number(before);
+    return Math.abs(Math.log(keptShare)) < -Math.log(fall) / 2;
   });
 }
 
-/** Every change once, in date order. `ledger` has the other rows, in date order too. */
-export function findFaceValueChanges(recorded: LedgerRow[][], ledger: FundLedger): FaceValueChange[] {
-  const { rows, navs } = ledger;
-  const unrecorded = new Set(navs.jumps);
-  const changes = recorded.map((legs) => {
-    const change = recordedOnly(legs, navs);
-    const power = faceValuePower(factorOf(change));
-    const jump = [...unrecorded].find((it) => it.power === power && Math.abs(it.day - change.day) <= SAME_CHANGE_DAYS);
-    if (!jump) return change;
-    unrecorded.delete(jump);
-    return { ...shownByNavs(jump), day: change.day, legs };
-  });
-  for (const gap of findNavGaps(navs)) {
-    const jump = deduceNavJump(gap, ledger);
-    if (jump && !changes.some(({ day }) => isNear(day, gap))) unrecorded.add(jump);
-  }
-  for (const jump of unrecorded) {
-    if (!isPaidInUnits(jump, 10 ** jump.power, rows)) changes.push(impliedChange(jump, rows));
-  }
-  return changes.sort((a, b) => a.day - b.day);
-}
-
-/** The moves that only a change of face value could make, and that none of `changes` accounts for. */
-export function findUnexplainedGaps(changes: readonly FaceValueChange[], ledger: FundLedger): NavGap[] {
-  return findNavGaps(ledger.navs).filter(
-    (gap) =>
-      isBeyondMarkets(gap, ledger) &&
-      !changes.some(({ day }) => isNear(day, gap)) &&
-      !isPaidInUnits(gap, gap.price / gap.previousPrice, ledger.rows),
+/** The leaps that could be changes of face value. A debt fund's cost per unit is never far from its NAV, so there it counts. */
+function listSuspectLeaps({ traded, priced }: UsableNavs, { assetClass }: FundLedger): NavStep[] {
+  const fromCost = (assetClass === 'Debt' ? priced.leaps : []).filter(
+    (leap) => spanOf(leap) > FACE_VALUE_GAP_DAYS && !traded.leaps.some(({ day }) => day === leap.day),
   );
+  return [...traded.leaps, ...fromCost];
+}
+
+/**
+ * Every change once, in date order, and what was made of each leap that no row explains. `ledger` has the rows that
+ * are not in `recorded`, in date order too.
+ */
+export function findFaceValueChanges(
+  recorded: LedgerRow[][],
+  ledger: JudgedLedger,
+  navs: UsableNavs,
+): { changes: FaceValueChange[]; leaps: NavLeap[] } {
+  const { rows, verdicts = [] } = ledger;
+  const unrecorded = new Set(listSuspectLeaps(navs, ledger));
+  const isClose = (leap: NavStep): boolean => spanOf(leap) <= FACE_VALUE_GAP_DAYS;
+
+  const changes = recorded.map((legs) => {
+    const change = recordedOnly(legs, navs.traded);
+    const near = [...unrecorded].filter((leap) => isNear(change.day, leap));
+    for (const leap of near) if (!isClose(leap)) unrecorded.delete(leap);
+    const leap = near.find((it) => isClose(it) && fitsLeap(factorOf(change), it));
+    if (!leap) return change;
+    unrecorded.delete(leap);
+    // The rows' units are rounded, so their ratio is only near the power of ten.
+    const power = faceValuePower(factorOf(change));
+    return { ...change, ...(power !== 0 && powerOfTen(power)), navDay: leap.day, oldPrice: leap.previousPrice };
+  });
+
+  function readFactor(leap: NavStep): Factor | null {
+    if (!navs.traded.leaps.includes(leap)) return null;
+    const power = isClose(leap) ? faceValuePower(ratioOf(leap)) : deduceFaceValuePower(leap, ledger);
+    return power === 0 ? null : powerOfTen(power);
+  }
+
+  const leaps: NavLeap[] = [];
+  for (const leap of unrecorded) {
+    if (isPaidOut(leap, rows) || returnsFromRealLeap(leap, verdicts)) continue;
+    const verdict = findVerdict(leap, verdicts);
+    const { oldFaceValue, newFaceValue } = verdict ?? {};
+    const judged = oldFaceValue && newFaceValue ? { times: BigInt(newFaceValue), over: BigInt(oldFaceValue) } : null;
+    const factor = verdict ? judged : readFactor(leap);
+    if (factor) changes.push(impliedChange(leap, factor, rows));
+    if (factor || verdict) leaps.push({ ...leap, reading: factor ? 'face_value' : 'real', verdict });
+    else if (isClose(leap) || isBeyondMarkets(leap, ledger)) leaps.push({ ...leap, reading: 'unexplained', verdict });
+  }
+  return { changes: changes.sort((a, b) => a.day - b.day), leaps };
 }
 
 /** Whether a row counts in the units that stand after a change. On the day itself, its NAV tells. */

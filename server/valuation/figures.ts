@@ -4,31 +4,23 @@
  *   total gain      = value − cost of units held + realized gain + dividends
  *   total invested  = purchases + what was switched or transferred in (for a portfolio, less what went out, if above 0)
  *   absolute return = total gain ÷ total invested
- *   range gain      = total gain at the range's end − total gain at its opening
  */
-import type { Figures, Range } from '@shared/contracts/portfolio';
-import { divide, fromPaise, fromScaled, navOf, type Paise, percentOf, type Price } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
+import type { Figures } from '@shared/contracts/portfolio';
+import { divide, fromPaise, fromScaled, navOf, percentOf, type Price } from '@shared/decimal';
+import type { FundHistory } from './replay';
 import { type Balance, movedOutOf, netInvestedOf } from './balance';
+import { aboveZero, calculateRangeGain, paiseOrNull } from './changes';
+import { isValueInDoubt } from './doubts';
 import { calculateXirr } from './flows';
-import { dateOrNull, firstDay, periodOf, type ValuationDate } from './period';
-import {
-  hasDoubtfulUnits,
-  hasStaleNav,
-  heldOn,
-  latestNavDay,
-  positionOn,
-  totalGainOf,
-  totalGainOn,
-  type View,
-} from './position';
+import { findMissingHistory } from './missing-history';
+import { dateOrNull, firstDay, type Period, type ValuationDate } from './period';
+import { hasStaleNav, heldOn, latestNavDay, latestOf, positionOn, totalGainOf, type View } from './position';
+import { publishedNavDayOn } from './quotes';
 
 /** Average costs are quoted like NAVs, to four decimals. */
 const QUOTED_STEP = 10_000n;
 
 export type ValueSummary = Omit<Figures, 'xirrPct' | 'rangeGainInr' | 'twrPct'>;
-
-export const aboveZero = (amount: Paise): Paise => (amount > 0n ? amount : 0n);
 
 export function rateAsPercent(rate: number | null): string | null {
   if (rate === null || !Number.isFinite(rate * 10_000)) return null;
@@ -50,6 +42,9 @@ export function summarizeValue(
   const invested = bought + (view === 'fund' ? movedIn : aboveZero(movedIn - movedOutOf(position)));
   const gain = totalGainOf(position);
   const held = heldOn(fundHistories, day);
+  const priced = held.length > 0 ? held : fundHistories;
+  const publishedOn = latestOf(priced.map(({ quotes }) => publishedNavDayOn(quotes, day)));
+  const navDay = view === 'fund' ? latestNavDay(priced, day) : publishedOn;
   return {
     totalInvestedInr: fromPaise(invested),
     redeemedInr: fromPaise(view === 'fund' ? redeemed + switchedOut : redeemed),
@@ -64,29 +59,26 @@ export function summarizeValue(
     totalGainInr: fromPaise(gain),
     absoluteReturnPct: percentOf(gain, invested),
     firstDate: dateOrNull(firstDay(fundHistories, day)),
-    navDate: dateOrNull(latestNavDay(held.length > 0 ? held : fundHistories, day)),
+    navDate: dateOrNull(navDay),
+    navFromTrade: navDay !== publishedOn,
     navStale: hasStaleNav(held, day, judgedOn),
-    valueInDoubt: hasDoubtfulUnits(held, day),
+    valueInDoubt: fundHistories.some((fundHistory) => isValueInDoubt(fundHistory, day)),
   };
 }
 
-export function calculateRangeGain(fundHistories: readonly FundHistory[], range: Range, end: number): Paise {
-  const period = periodOf(fundHistories, range, end);
-  return period ? totalGainOn(fundHistories, end) - totalGainOn(fundHistories, period.opening) : 0n;
-}
-
+/** `growth` is what 1 grew to over the period. */
 export function calculateFigures(
   fundHistories: readonly FundHistory[],
   view: View,
   date: ValuationDate,
-  range: Range,
+  period: Period | null,
   growth: number | undefined,
 ): Figures {
-  const valueSummary = summarizeValue(fundHistories, view, date);
+  const hasReturn = period !== null && growth !== undefined && findMissingHistory(fundHistories, period).length === 0;
   return {
-    ...valueSummary,
+    ...summarizeValue(fundHistories, view, date),
     xirrPct: rateAsPercent(calculateXirr(fundHistories, date.day)),
-    rangeGainInr: fromPaise(calculateRangeGain(fundHistories, range, date.day)),
-    twrPct: growth === undefined || valueSummary.firstDate === null ? null : rateAsPercent(growth - 1),
+    rangeGainInr: paiseOrNull(calculateRangeGain(fundHistories, period)),
+    twrPct: hasReturn ? rateAsPercent(growth - 1) : null,
   };
 }

@@ -1,26 +1,24 @@
 /** Money into and out of funds, as the client's pocket sees it. */
-import { amountOf, type Paise } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
+import type { Paise } from '@shared/decimal';
+import type { FundHistory } from './replay';
 import type { BookedRow } from './booking';
+import { findUnpricedTransfer } from './missing-history';
 import { heldOn, valueOn } from './position';
-import { priceOn } from './quotes';
 import { xirr } from './xirr';
 
 const SHORTEST_ANNUALIZED_DAYS = 365;
 
 /** Below zero for money put in. A transfer counts at its market value on its day. */
-export function cashFlowOf({ row, change, cost }: BookedRow, { quotes }: FundHistory): Paise {
+export function cashFlowOf(booked: BookedRow, { transfers }: FundHistory): Paise {
+  const { row, change } = booked;
   if (change) return 0n;
-  let amount = row.amount;
-  if (row.origin === 'transfer' && row.kind !== 'dividend') {
-    const price = priceOn(quotes, row.day);
-    amount = price === null ? cost : amountOf(row.units, price);
-  }
+  const amount = row.origin === 'transfer' ? (transfers.get(booked)?.value ?? row.amount) : row.amount;
   return row.kind === 'buy' ? -amount : amount;
 }
 
-/** XIRR up to a day. Null where the money was in for less than a year. */
+/** XIRR up to a day. Null where the money was in for less than a year, or a transfer's value is unknown. */
 export function calculateXirr(fundHistories: readonly FundHistory[], end: number): number | null {
+  if (fundHistories.some((fundHistory) => findUnpricedTransfer(fundHistory, -Infinity, end) !== undefined)) return null;
   const byDay = new Map<number, number>();
   let [first, last] = [Infinity, -Infinity];
   const add = (day: number, amount: Paise): void => {

@@ -5,7 +5,7 @@ import {
   MAX_SERIES_POINTS,
 } from '@shared/contracts/portfolio';
 import { fromPaise, type Paise, sum } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
+import type { FundHistory } from './replay';
 import { costPerUnit, roundLikeNav } from './figures';
 import { cashFlowOf } from './flows';
 import { fundPositionOf, calculatePerformance, priceOrNull, type RangeQuery } from './performance';

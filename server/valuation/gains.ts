@@ -2,7 +2,7 @@
 import type { Booked, Dividend, GainsYear, RealizedGains, Sale } from '@shared/contracts/portfolio';
 import { financialYearOf, fromDayNumber } from '@shared/dates';
 import { divide, fromPaise, fromPrice, fromUnits, sum, totalOf } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
+import type { FundHistory } from './replay';
 import type { BookedRow } from './booking';
 import { costOfLots, shareByUnits } from './lots';
 import { type Moment, valuationDate } from './period';

@@ -1,6 +1,6 @@
-/** Changes of face value that hide between two NAVs which are too far apart to show a jump. */
+/** Leaps between two NAVs that are so far apart that years of growth may hide a change of face value, or look like one. */
 import { amountOf } from '@shared/decimal';
-import { FACE_VALUE_GAP_DAYS, FACE_VALUE_POWERS, type NavHistory, type NavJump } from './navs';
+import { FACE_VALUE_POWERS, type NavStep, ratioOf, spanOf } from './navs';
 import type { FundLedger, LedgerRow } from './rows';
 
 /** These hold only short paper of high grade, so their NAVs move within a narrow, known band. */
@@ -11,23 +11,9 @@ const FASTEST_GROWTH = { debt: 1.12, other: 1.35 };
 /** Half of the smallest change of face value. */
 const SUSPECT_MOVE = 5;
 
-/** Two consecutive NAVs with a long time between them. */
-export interface NavGap extends Omit<NavJump, 'power'> {
-  price: number;
-}
+export type NavGap = NavStep;
 
-export function findNavGaps({ days, prices }: NavHistory): NavGap[] {
-  const gaps: NavGap[] = [];
-  for (let index = 1; index < days.length; index++) {
-    const previousDay = days[index - 1]!;
-    const day = days[index]!;
-    if (day - previousDay <= FACE_VALUE_GAP_DAYS) continue;
-    gaps.push({ previousDay, previousPrice: prices[index - 1]!, day, price: prices[index]! });
-  }
-  return gaps;
-}
-
-const yearsOf = ({ previousDay, day }: NavGap): number => (day - previousDay) / 365;
+const yearsOf = (gap: NavStep): number => spanOf(gap) / 365;
 
 /** Whether a row's amount bears out its NAV, so that it is known which units the row counts. */
 function amountFitsNav({ units, nav, amount }: LedgerRow): boolean {
@@ -35,22 +21,20 @@ function amountFitsNav({ units, nav, amount }: LedgerRow): boolean {
   return units === 0n || (worth < amount * 2n && amount < worth * 2n);
 }
 
-/** A cash fund's NAV grows slowly. If exactly one power of ten makes its move across a gap plausible, that is a change. */
-export function deduceNavJump(gap: NavGap, { category, rows }: FundLedger): NavJump | null {
-  if (!CASH_CATEGORIES.includes(category ?? '')) return null;
+/** A cash fund's NAV grows slowly. This is the one power of ten that makes its move across a gap plausible, or 0. */
+export function deduceFaceValuePower(gap: NavStep, { category, rows }: FundLedger): number {
+  if (!CASH_CATEGORIES.includes(category ?? '')) return 0;
   const most = CASH_BAND.most * CASH_BAND.yearly ** yearsOf(gap);
   const [power, another] = [0, ...FACE_VALUE_POWERS].filter((candidate) => {
-    const growth = gap.price / gap.previousPrice / 10 ** candidate;
+    const growth = ratioOf(gap) / 10 ** candidate;
     return growth >= CASH_BAND.least && growth <= most;
   });
-  if (!power || another !== undefined) return null;
-  return rows.every((row) => row.day < gap.previousDay || row.day > gap.day || amountFitsNav(row))
-    ? { ...gap, power }
-    : null;
+  if (!power || another !== undefined) return 0;
+  return rows.every((row) => row.day < gap.previousDay || row.day > gap.day || amountFitsNav(row)) ? power : 0;
 }
 
-export function isBeyondMarkets(gap: NavGap, { assetClass }: FundLedger): boolean {
-  const growth = gap.price / gap.previousPrice;
+export function isBeyondMarkets(gap: NavStep, { assetClass }: FundLedger): boolean {
+  const growth = ratioOf(gap);
   const yearly = assetClass === 'Debt' ? FASTEST_GROWTH.debt : FASTEST_GROWTH.other;
   return growth < 1 / SUSPECT_MOVE || growth > SUSPECT_MOVE * yearly ** yearsOf(gap);
 }

@@ -1,9 +1,22 @@
-export { type FundHistory, selectLinkedFunds, replayFunds } from './fund-history';
+export { selectLinkedFunds } from './fund-history';
+export { type FundHistory, replayFunds } from './replay';
 export { withShares } from './allocation';
 export { compareWithBenchmark } from './benchmark';
+export { findOversell, isValueInDoubt, listLeaps } from './doubts';
+export { fitsLeap } from './face-value';
 export { fundPerformance } from './fund';
 export { listRealizedGains } from './gains';
-export { faceValuePower, type NavHistory, navHistory, NO_NAVS, toNavHistory, withNewTail } from './navs';
+export {
+  faceValuePower,
+  hasPrice,
+  type NavHistory,
+  navHistory,
+  type NavVerdict,
+  NO_NAVS,
+  toNavHistory,
+  withNewTail,
+} from './navs';
+export type { NavLeap } from './leaps';
 export {
   type FundValue,
   valueFunds,

@@ -1,44 +1,64 @@
+import type { Verdict } from '@shared/contracts/nav-doubts';
 import { type IsoDate, toDayNumber } from '@shared/dates';
 import { toPrice } from '@shared/decimal';
 
 /** A NAV older than this is stale, and gives way to a transaction's own. */
 export const FRESH_NAV_DAYS = 7;
 export const FACE_VALUE_GAP_DAYS = 10;
-const FACE_VALUE_TOLERANCE = 0.2;
+const FACE_VALUE_TOLERANCE = 0.05;
 export const FACE_VALUE_POWERS = [1, 2, 3, -1, -2, -3];
+/** A doubling, less what the market may have moved on the same day. */
+const LEAP = 2 * (1 - FACE_VALUE_TOLERANCE);
 
-/** Two consecutive NAVs that show a change of face value: prices grow by 10^power on `day`. */
-export interface NavJump {
+/** Two consecutive NAVs. */
+export interface NavStep {
   previousDay: number;
   previousPrice: number;
   day: number;
-  power: number;
+  price: number;
+}
+
+/** What an advisor said of a leap. It holds only while the NAVs that were judged do. */
+export interface NavVerdict extends NavStep {
+  id: string;
+  verdict: Verdict;
+  /** For a change of face value, in paise. */
+  oldFaceValue: number | null;
+  newFaceValue: number | null;
 }
 
 /** NAVs in date order. Each price is a whole number of 10⁻⁸ rupees, which a double holds exactly. */
 export interface NavHistory {
   days: Int32Array;
   prices: Float64Array;
-  jumps: readonly NavJump[];
+  /** Where the NAV halves or doubles, or moves further. */
+  leaps: readonly NavStep[];
+  /** Where a NAV goes stale before the next one. */
+  gaps: readonly NavStep[];
 }
+
+export const ratioOf = ({ previousPrice, price }: NavStep): number => price / previousPrice;
+export const spanOf = ({ previousDay, day }: Pick<NavStep, 'previousDay' | 'day'>): number => day - previousDay;
+export const isLeap = (from: number, to: number): boolean => to >= from * LEAP || from >= to * LEAP;
 
 /** The power of ten that a ratio of prices lies close to, or 0 for an ordinary move. */
 export function faceValuePower(ratio: number): number {
-  if (ratio > 0.2 && ratio < 5) return 0;
-  // The slack keeps a ratio of exactly 8 or 12 inside, whichever way the division rounded.
+  // The slack keeps a ratio of exactly 9.5 or 10.5 inside, whichever way the division rounded.
   return FACE_VALUE_POWERS.find((power) => Math.abs(ratio / 10 ** power - 1) <= FACE_VALUE_TOLERANCE + 1e-12) ?? 0;
 }
 
 export function navHistory(days: Int32Array, prices: Float64Array): NavHistory {
-  const jumps: NavJump[] = [];
+  const leaps: NavStep[] = [];
+  const gaps: NavStep[] = [];
   for (let index = 1; index < days.length; index++) {
     const previousDay = days[index - 1]!;
     const previousPrice = prices[index - 1]!;
     const day = days[index]!;
-    const power = day - previousDay > FACE_VALUE_GAP_DAYS ? 0 : faceValuePower(prices[index]! / previousPrice);
-    if (power !== 0) jumps.push({ previousDay, previousPrice, day, power });
+    const price = prices[index]!;
+    if (isLeap(previousPrice, price)) leaps.push({ previousDay, previousPrice, day, price });
+    if (day - previousDay > FRESH_NAV_DAYS + 1) gaps.push({ previousDay, previousPrice, day, price });
   }
-  return { days, prices, jumps };
+  return { days, prices, leaps, gaps };
 }
 
 export const NO_NAVS = navHistory(new Int32Array(), new Float64Array());
@@ -64,6 +84,22 @@ export function withPrices(history: NavHistory, added: ReadonlyMap<number, numbe
   }
   copyBefore(Infinity);
   return navHistory(days.subarray(0, written), prices.subarray(0, written));
+}
+
+export function hasPrice({ days, prices }: NavHistory, day: number, price: number): boolean {
+  const index = indexOn(days, day);
+  return days[index] === day && prices[index] === price;
+}
+
+/** Drops each of the points that the history has, at that very price. */
+export function withoutPrices(history: NavHistory, points: readonly { day: number; price: number }[]): NavHistory {
+  if (points.length === 0) return history;
+  const { days, prices } = history;
+  const dropped = new Set(
+    points.flatMap(({ day, price }) => (hasPrice(history, day, price) ? indexOn(days, day) : [])),
+  );
+  const isKept = (_: number, index: number): boolean => !dropped.has(index);
+  return navHistory(days.filter(isKept), prices.filter(isKept));
 }
 
 /** The history up to and including `day`, and then `tail`, which starts after it. */

@@ -17,7 +17,12 @@ test('a portfolio with nothing in it is worth nothing, today', () => {
 test("a purchase's NAV stands in only where the real one is over a week old", () => {
   const boughtOn = (date) => valueFund(fund([buy(date, 100, 12)], { '2026-01-01': 10 }));
   expect(boughtOn('2026-01-08')).toMatchObject({ nav: '10.00', navDate: '2026-01-01', asOf: '2026-01-08' });
-  expect(boughtOn('2026-01-09')).toMatchObject({ nav: '12.00', navDate: '2026-01-09', totalGainInr: '0.00' });
+  expect(boughtOn('2026-01-09')).toMatchObject({
+    nav: '12.00',
+    navDate: '2026-01-09',
+    navFromTrade: true,
+    totalGainInr: '0.00',
+  });
 });
 
 test('units that have had no NAV yet stand at their cost, marked stale', () => {
@@ -116,12 +121,17 @@ const compare = (navs) => {
   const fundHistories = replayFunds([
     fund([buy('2026-01-01', 100, 10), sell('2026-01-20', 50, 12)], { '2026-01-25': 13 }),
   ]);
-  return compareWithBenchmark(fundHistories, { schemeCode: '1', name: 'Neem Index Fund' }, historyOf(navs), asked());
+  return compareWithBenchmark(
+    fundHistories,
+    { schemeCode: '1', name: 'Neem Index Fund' },
+    { navs: historyOf(navs) },
+    asked(),
+  );
 };
 
 test('the benchmark takes the same cash flows, also across its own change of face value', () => {
   for (const lastNav of [110, 11]) {
-    expect(compare({ '2026-01-01': 100, '2026-01-20': 100, '2026-01-25': lastNav })).toMatchObject({
+    expect(compare({ '2026-01-01': 100, '2026-01-20': 100, '2026-01-24': 110, '2026-01-25': lastNav })).toMatchObject({
       valueInr: '650.00',
       benchmarkValueInr: '440.00',
       benchmarkGainInr: '40.00',

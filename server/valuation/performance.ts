@@ -1,18 +1,25 @@
 /** What the responses for a fund and for a portfolio have in common. */
-import type { FundSummary, Performance, Range } from '@shared/contracts/portfolio';
+import type { FundSummary, NamedRange, Performance } from '@shared/contracts/portfolio';
 import { fromDayNumber } from '@shared/dates';
-import { fromPaise, fromPrice, fromUnits, type Price } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
-import { calculateBridge, calculateDayChange } from './changes';
-import { costPerUnit, calculateFigures, roundLikeNav, calculateRangeGain } from './figures';
-import { dateOrNull, firstDay, type Moment, periodOf, valuationDate, type ValuationDate } from './period';
+import { fromPrice, fromUnits, type Price } from '@shared/decimal';
+import type { FundHistory } from './replay';
+import { calculateBridge, calculateDayChange, calculateRangeGain, paiseOrNull } from './changes';
+import { costPerUnit, calculateFigures, roundLikeNav } from './figures';
+import { findMissingHistory, findUnknownStretches } from './missing-history';
+import {
+  dateOrNull,
+  firstDay,
+  type Moment,
+  periodOf,
+  type RangeChoice,
+  valuationDate,
+  type ValuationDate,
+} from './period';
 import { balanceOn, type View } from './position';
 import { priceOn } from './quotes';
 import { valueEachDay, type DailyValues } from './daily-values';
 
-export interface RangeQuery extends Moment {
-  range: Range;
-}
+export type RangeQuery = Moment & RangeChoice;
 
 interface CalculatedPerformance {
   date: ValuationDate;
@@ -51,25 +58,29 @@ export function calculatePerformance(
 ): CalculatedPerformance {
   const date = valuationDate(fundHistories, query);
   const { day } = date;
-  const period = periodOf(fundHistories, query.range, day);
+  const period = periodOf(fundHistories, query, day);
   const dailyValues = period && valueEachDay(fundHistories, period);
-  const summarizeRange = (range: Range): Performance['ranges'][Range] => ({
-    start: dateOrNull(periodOf(fundHistories, range, day)?.start),
-    gainInr: fromPaise(calculateRangeGain(fundHistories, range, day)),
-  });
+  const summarizeRange = (range: NamedRange): Performance['ranges'][NamedRange] => {
+    const its = periodOf(fundHistories, { range }, day);
+    return { start: dateOrNull(its?.start), gainInr: paiseOrNull(calculateRangeGain(fundHistories, its)) };
+  };
   const performance = {
     asOf: fromDayNumber(day),
-    range: query.range,
+    range: query.from ? null : query.range,
     start: dateOrNull(period?.start),
-    ...calculateFigures(fundHistories, view, date, query.range, dailyValues?.growth),
+    ...calculateFigures(fundHistories, view, date, period, dailyValues?.growth),
     ranges: {
       '1M': summarizeRange('1M'),
       '6M': summarizeRange('6M'),
       '1Y': summarizeRange('1Y'),
+      '3Y': summarizeRange('3Y'),
+      '5Y': summarizeRange('5Y'),
       All: summarizeRange('All'),
     },
     dayChange: calculateDayChange(fundHistories, day),
-    bridge: calculateBridge(fundHistories, view, period?.opening ?? day, day),
+    bridge: calculateBridge(fundHistories, view, period ?? { start: day, opening: day, end: day, isAll: false }),
+    missingHistory: findMissingHistory(fundHistories, period),
+    unknownStretches: findUnknownStretches(fundHistories, period),
   };
   return { date, dailyValues, performance };
 }

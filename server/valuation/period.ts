@@ -1,16 +1,22 @@
 /** The valuation date, and the ranges that end on it. */
-import type { Range } from '@shared/contracts/portfolio';
+import type { NamedRange } from '@shared/contracts/portfolio';
 import { addMonths, fromDayNumber, type IsoDate, toDayNumber } from '@shared/dates';
-import type { FundHistory } from './fund-history';
+import type { FundHistory } from './replay';
 import { indexOn } from './navs';
 import { latestNavDay, latestOf } from './position';
 
-const MONTHS_BACK = { '1M': 1, '6M': 6, '1Y': 12 } as const;
+const MONTHS_BACK = { '1M': 1, '6M': 6, '1Y': 12, '3Y': 36, '5Y': 60 } as const;
 
 export interface Moment {
   today: IsoDate;
   /** A valuation date that the caller names. */
   asOf?: IsoDate;
+}
+
+/** `from` stands in the range's place, and opens it at that day's close. */
+export interface RangeChoice {
+  range: NamedRange;
+  from?: IsoDate;
 }
 
 export interface ValuationDate {
@@ -24,6 +30,8 @@ export interface Period {
   end: number;
   /** The close that gains are measured from: the start's, or the one before the first transaction. */
   opening: number;
+  /** The range All, whose gain is the total gain. */
+  isAll: boolean;
 }
 
 export function valuationDate(fundHistories: readonly FundHistory[], { today, asOf }: Moment): ValuationDate {
@@ -42,11 +50,18 @@ export const monthsBefore = (day: number, months: number): number =>
   toDayNumber(addMonths(fromDayNumber(day), -months));
 
 /** Null where nothing has happened by `end`. */
-export function periodOf(fundHistories: readonly FundHistory[], range: Range, end: number): Period | null {
+export function periodOf(
+  fundHistories: readonly FundHistory[],
+  { range, from }: RangeChoice,
+  end: number,
+): Period | null {
   const first = firstDay(fundHistories, end);
   if (first === null) return null;
-  const start = range === 'All' ? -Infinity : monthsBefore(end, MONTHS_BACK[range]);
-  return start < first ? { start: first, end, opening: first - 1 } : { start, end, opening: start };
+  const fromNothing = { start: first, end, opening: first - 1, isAll: false };
+  const startingOn = (start: number): Period =>
+    start < first ? fromNothing : { start, end, opening: start, isAll: false };
+  if (from) return startingOn(Math.min(toDayNumber(from), end));
+  return range === 'All' ? { ...fromNothing, isAll: true } : startingOn(monthsBefore(end, MONTHS_BACK[range]));
 }
 
 export const dateOrNull = (day: number | null | undefined): IsoDate | null => (day == null ? null : fromDayNumber(day));

@@ -1,20 +1,24 @@
 import {
   type Contributor,
-  type FundSummary,
+  type Figures,
   MAX_SERIES_POINTS,
   type PortfolioPerformance,
   type SeriesPoint,
 } from '@shared/contracts/portfolio';
-import { type Paise, percentOf, PRICE_PLACES, toPaise } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
+import { fromPaise, type Paise, percentOf, PRICE_PLACES, sum, toPaise } from '@shared/decimal';
+import type { FundHistory } from './replay';
 import { allocationBy, largestFirst } from './allocation';
+import { calculateRangeGain } from './changes';
 import { factorOf } from './face-value';
 import { calculateFigures, type ValueSummary, summarizeValue } from './figures';
+import { findUnknownStretches } from './missing-history';
 import { indexOn } from './navs';
 import { type FundPosition, fundPositionOf, calculatePerformance, type RangeQuery } from './performance';
 import { firstDay, type Moment, monthsBefore, periodOf, valuationDate } from './period';
 import { positionOn, valueOn } from './position';
+import type { Fund } from './rows';
 import { pickChartDays, closeOn, spreadDaysEvenly, toSeriesPoint } from './series';
+import { withMoneyInTransit } from './transit';
 import { valueEachDay, type DailyValues } from './daily-values';
 
 const NAV_TREND_POINTS = 27;
@@ -34,14 +38,26 @@ function navTrend({ quotes: { days, prices, changes } }: FundHistory, yearAgo: n
   });
 }
 
-function topContributors(funds: readonly FundSummary[], sign: 1n | -1n): Contributor[] {
-  const size = (fund: FundSummary): Paise => toPaise(fund.rangeGainInr) * sign;
-  return funds
-    .map((fund) => ({ fund, size: size(fund) }))
-    .filter((ranked) => ranked.size > 0n)
-    .sort((a, b) => largestFirst(a.size, b.size))
+interface RangeGain {
+  fund: Fund;
+  gain: Paise;
+}
+
+function topContributors(gains: readonly RangeGain[], sign: 1n | -1n): Contributor[] {
+  return gains
+    .filter(({ gain }) => gain * sign > 0n)
+    .sort((a, b) => largestFirst(a.gain * sign, b.gain * sign))
     .slice(0, TOP_CONTRIBUTORS)
-    .map(({ fund }) => ({ id: fund.id, name: fund.name, gainInr: fund.rangeGainInr }));
+    .map(({ fund: { id, name }, gain }) => ({ id, name, gainInr: fromPaise(gain) }));
+}
+
+/** A fund is listed as its own screen shows it: on its own valuation date, which may be before the portfolio's. */
+function listFigures(fundHistory: FundHistory, query: RangeQuery, ofPortfolio: DailyValues | null): Figures {
+  const date = valuationDate([fundHistory], query);
+  const period = periodOf([fundHistory], query, date.day);
+  const dailyValues =
+    date.day === ofPortfolio?.period.end ? ofPortfolio : period && valueEachDay([fundHistory], period);
+  return calculateFigures([fundHistory], 'fund', date, period, dailyValues?.growthOf.get(fundHistory));
 }
 
 function seriesOf(
@@ -55,7 +71,8 @@ function seriesOf(
 }
 
 export function portfolioPerformance(fundHistories: readonly FundHistory[], query: RangeQuery): PortfolioPerformance {
-  const { date, dailyValues, performance } = calculatePerformance(fundHistories, 'portfolio', query);
+  const counted = withMoneyInTransit(fundHistories);
+  const { date, dailyValues, performance } = calculatePerformance(counted, 'portfolio', query);
   const { day } = date;
   const total = toPaise(performance.currentValueInr);
   const yearAgo = monthsBefore(day, 12);
@@ -70,15 +87,20 @@ export function portfolioPerformance(fundHistories: readonly FundHistory[], quer
     .sort((a, b) => Number(a.position.closed) - Number(b.position.closed) || largestFirst(a.value, b.value))
     .map(({ fundHistory, value, position }) => ({
       ...position,
-      ...calculateFigures([fundHistory], 'fund', date, query.range, dailyValues?.growthOf.get(fundHistory)),
+      ...listFigures(fundHistory, query, dailyValues),
       sharePct: percentOf(value, total),
       navTrend: navTrend(fundHistory, yearAgo, day),
     }));
+  const gains = fundHistories.map((fundHistory) => ({
+    fund: fundHistory.fund,
+    gain: calculateRangeGain([fundHistory], dailyValues?.period ?? null) ?? 0n,
+  }));
   return {
     ...performance,
-    series: seriesOf(fundHistories, dailyValues, MAX_SERIES_POINTS),
+    inTransitInr: fromPaise(total - sum(fundHistories.map((fundHistory) => valueOn(fundHistory, day)))),
+    series: seriesOf(counted, dailyValues, MAX_SERIES_POINTS),
     funds,
-    contributors: { added: topContributors(funds, 1n), cost: topContributors(funds, -1n) },
+    contributors: { added: topContributors(gains, 1n), cost: topContributors(gains, -1n) },
     allocation: {
       assetClass: allocationBy(funds, 'assetClass'),
       category: allocationBy(funds, 'category'),
@@ -87,12 +109,17 @@ export function portfolioPerformance(fundHistories: readonly FundHistory[], quer
   };
 }
 
-/** The portfolio at a glance, with its value over the past year. */
+/** The portfolio at a glance, with its value over as much of the past year as is known. */
 export function summarizePortfolio(fundHistories: readonly FundHistory[], moment: Moment): PortfolioSummary {
-  const date = valuationDate(fundHistories, moment);
-  const period = periodOf(fundHistories, '1Y', date.day);
-  const trend = seriesOf(fundHistories, period && valueEachDay(fundHistories, period), VALUE_TREND_POINTS);
-  return { ...summarizeValue(fundHistories, 'portfolio', date), trend };
+  const counted = withMoneyInTransit(fundHistories);
+  const date = valuationDate(counted, moment);
+  const period = periodOf(counted, { range: '1Y' }, date.day);
+  const unknown = findUnknownStretches(counted, period).at(-1);
+  const trend = seriesOf(counted, period && valueEachDay(counted, period), VALUE_TREND_POINTS);
+  return {
+    ...summarizeValue(counted, 'portfolio', date),
+    trend: trend.filter((point) => !unknown || point.date > unknown.to),
+  };
 }
 
 export function valueFunds(fundHistories: readonly FundHistory[], moment: Moment): FundValue[] {

@@ -1,6 +1,6 @@
 /** Funds at the close of one day. */
 import { amountOf, type Paise, sum } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
+import type { FundHistory } from './replay';
 import { type Balance, EMPTY_BALANCE, netInvestedOf } from './balance';
 import { FRESH_NAV_DAYS, indexOn } from './navs';
 import { navDayOn, priceOn } from './quotes';
@@ -64,12 +64,5 @@ export const latestNavDay = (fundHistories: readonly FundHistory[], day: number)
 export function hasStaleNav(fundHistories: readonly FundHistory[], day: number, judgedOn: number): boolean {
   return heldOn(fundHistories, day).some(
     ({ quotes }) => judgedOn - (navDayOn(quotes, day) ?? -Infinity) > FRESH_NAV_DAYS,
-  );
-}
-
-/** True where units were held through an unexplained leap in the NAV, so that later NAVs may be for other units. */
-export function hasDoubtfulUnits(fundHistories: readonly FundHistory[], day: number): boolean {
-  return heldOn(fundHistories, day).some((fundHistory) =>
-    fundHistory.unexplained.some((gap) => gap.day <= day && balanceOn(fundHistory, gap.day - 1).units > 0n),
   );
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { MAX_SERIES_POINTS, RANGES } from '@shared/contracts/portfolio';
+import { MAX_SERIES_POINTS, NAMED_RANGES } from '@shared/contracts/portfolio';
 import { amountOf, fromPaise, fromPrice, fromUnits, sum, toPaise } from '@shared/decimal';
 import { compareWithBenchmark, fundPerformance, selectLinkedFunds, listRealizedGains, replayFunds } from '.';
 import { ALL_EVENTS, CASH_EVENTS, fundsOf, histories, INSIDE_EVENTS } from './testing/histories';
@@ -10,9 +10,14 @@ import { dailyCloses, nextDay, presentValue } from './testing/reference';
 const SEEDED = { seed: 20260331, numRuns: 60 };
 
 function forAnyQuery(arbitrary, check) {
-  const property = fc.property(arbitrary, fc.constantFrom(...RANGES), fc.nat(1100), (history: any, range, days) => {
-    check(history, { range, asOf: nextDay(history.rows[0].date, days) });
-  });
+  const property = fc.property(
+    arbitrary,
+    fc.constantFrom(...NAMED_RANGES),
+    fc.nat(1100),
+    (history: any, range, days) => {
+      check(history, { range, asOf: nextDay(history.rows[0].date, days) });
+    },
+  );
   fc.assert(property, SEEDED);
 }
 
@@ -34,7 +39,7 @@ test('the figures are those of a slow day-by-day calculation', () => {
     expect(Math.abs(Number(answer.twrPct) - (growth - 1) * 100)).toBeLessThan(0.00501);
     if (answer.start! > closes[0].date) {
       const opening = closes.find(({ date }) => date === answer.start)!;
-      expect(answer.rangeGainInr).toBe(last.gain.minus(opening.gain).toFixed(2));
+      expect(answer.rangeGainInr).toBe(last.earned.minus(opening.earned).toFixed(2));
     }
     if (answer.xirrPct !== null && Number(answer.xirrPct) > -99) {
       const worthAt = (shift) => presentValue([...flows, [query.asOf, last.value]], (+answer.xirrPct! + shift) / 100);
@@ -111,7 +116,12 @@ test('a portfolio holding only the benchmark matches it, but for the rounding of
     const scheme = { schemeCode: '1', name: 'Neem Index Fund' };
     const asOf = [query.asOf, Object.keys(history.navs[0]).at(-1)].sort()[0];
     const fundHistories = replayFunds(fundsOf(history));
-    const result = compareWithBenchmark(fundHistories, scheme, historyOf(history.navs[0]), asked({ ...query, asOf }));
+    const result = compareWithBenchmark(
+      fundHistories,
+      scheme,
+      { navs: historyOf(history.navs[0]) },
+      asked({ ...query, asOf }),
+    );
     expect(result.status).not.toBe('not_covered');
     if (result.status !== 'ready') return;
     compared++;

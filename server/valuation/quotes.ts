@@ -1,8 +1,7 @@
-/** The NAVs that value one holding: the real ones, and its transactions' own where those are missing. */
+/** One holding's prices by day, across its changes of face value. */
 import { divide, type Price } from '@shared/decimal';
 import type { FaceValueChange } from './face-value';
-import { hasFreshNav, indexOn, type NavHistory, withPrices } from './navs';
-import type { LedgerRow } from './rows';
+import { indexOn, type NavHistory } from './navs';
 
 /** Prices for the units as the ledger counts them on each day. */
 export interface Quotes {
@@ -11,13 +10,9 @@ export interface Quotes {
   /** The day on which each NAV was published. It differs from `days` only for a NAV carried over a change. */
   quotedOn: Int32Array;
   changes: readonly FaceValueChange[];
-}
-
-/** Adds the NAV of each row that has no real point on its day or in the week before. */
-export function withTransactionNavs(navs: NavHistory, rows: readonly LedgerRow[]): NavHistory {
-  const standIns = new Map<number, number>();
-  for (const { day, nav } of rows) if (nav > 0n && !hasFreshNav(navs, day)) standIns.set(day, Number(nav));
-  return withPrices(navs, standIns);
+  gaps: NavHistory['gaps'];
+  /** The NAVs that are no transaction's own. */
+  published: NavHistory;
 }
 
 /** The ledger and the NAVs may date a change of face value differently. NAVs between the two dates are converted. */
@@ -40,8 +35,9 @@ function alignedWith(quotes: Quotes, { day, navDay, times, over }: FaceValueChan
   return { ...quotes, days: Int32Array.from(days), prices: converted, quotedOn: Int32Array.from(quotedOn) };
 }
 
-export function buildQuotes({ days, prices }: NavHistory, changes: readonly FaceValueChange[]): Quotes {
-  return changes.reduce(alignedWith, { days, prices, quotedOn: days, changes });
+export function buildQuotes(navs: NavHistory, changes: readonly FaceValueChange[], published = navs): Quotes {
+  const { days, prices, gaps } = navs;
+  return changes.reduce(alignedWith, { days, prices, quotedOn: days, changes, gaps, published });
 }
 
 export function priceOn({ days, prices }: Quotes, day: number): Price | null {
@@ -51,6 +47,9 @@ export function priceOn({ days, prices }: Quotes, day: number): Price | null {
 
 export const navDayOn = ({ days, quotedOn }: Quotes, day: number): number | null =>
   quotedOn[indexOn(days, day)] ?? null;
+
+export const publishedNavDayOn = ({ published: { days } }: Quotes, day: number): number | null =>
+  days[indexOn(days, day)] ?? null;
 
 /** A price of one day, for the units as they stand on a later one. */
 export function restatePrice(price: Price, { changes }: Quotes, from: number, to: number): Price {

@@ -2,7 +2,7 @@
 import type { SeriesPoint } from '@shared/contracts/portfolio';
 import { fromDayNumber, type IsoDate } from '@shared/dates';
 import { fromPaise, type Paise } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
+import type { FundHistory } from './replay';
 import { netInvestedOf } from './balance';
 import { positionOn } from './position';
 import type { DailyValues } from './daily-values';

@@ -2,7 +2,7 @@
 import type { ValuedTransaction } from '@shared/contracts/portfolio';
 import { toDayNumber } from '@shared/dates';
 import { fromPaise, fromPrice, fromUnits } from '@shared/decimal';
-import type { FundHistory } from './fund-history';
+import type { FundHistory } from './replay';
 import type { BookedRow } from './booking';
 import type { Moment } from './period';
 import { balanceOn } from './position';

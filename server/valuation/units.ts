@@ -12,12 +12,12 @@ import {
   findFaceValueChanges,
   followsChange,
   findRecordedChanges,
-  findUnexplainedGaps,
   unitsOfKind,
 } from './face-value';
-import type { NavGap } from './gaps';
-import { priceOn, type Quotes, buildQuotes, withTransactionNavs } from './quotes';
-import { byDayEntered, type FundLedger, isCounted, type LedgerRow, unitsAdded } from './rows';
+import type { JudgedLedger, NavLeap } from './leaps';
+import { priceOn, type Quotes, buildQuotes } from './quotes';
+import { byDayEntered, isCounted, type LedgerRow, unitsAdded } from './rows';
+import { selectUsableNavs } from './usable-navs';
 
 export interface UnitStep {
   row: LedgerRow;
@@ -41,8 +41,10 @@ export interface UnitReplay {
   /** In date order. A ledger may be stored only if there are none. */
   oversells: Oversell[];
   quotes: Quotes;
+  /** In date order. */
+  leaps: NavLeap[];
   /** Units held through one of these may not be the units that later NAVs are for. */
-  unexplained: NavGap[];
+  unexplained: NavLeap[];
 }
 
 function applyRow(replay: UnitReplay, row: LedgerRow, change: FaceValueChange | null): void {
@@ -66,7 +68,7 @@ function applyRows(replay: UnitReplay, rows: readonly LedgerRow[]): void {
   }
 }
 
-/** A NAV published with a misplaced point jumps and jumps back, which must leave the units exactly as they were. */
+/** NAVs published for some days with a misplaced point leap and leap back, which must leave the units exactly as they were. */
 function restatedUnits({ steps, closingUnits }: UnitReplay, { times, over }: FaceValueChange): Units {
   const previous = steps.at(-1)?.change;
   const undoesPrevious = previous?.legs.length === 0 && previous.times === over && previous.over === times;
@@ -108,39 +110,25 @@ function applyChange(replay: UnitReplay, change: FaceValueChange): void {
   applyLegs('buy');
 }
 
-export function replayUnits(ledger: FundLedger): UnitReplay {
-  const { navs } = ledger;
+export function replayUnits(ledger: JudgedLedger): UnitReplay {
   const counted = ledger.rows.filter(isCounted).sort(byDayEntered);
   const recorded = findRecordedChanges(counted);
   const legs = new Set(recorded.flat());
   let rows = legs.size === 0 ? counted : counted.filter((row) => !legs.has(row));
 
-  const priced = withTransactionNavs(
-    navs,
+  const navs = selectUsableNavs(
+    ledger,
     legs.size === 0 ? counted : counted.filter((row) => row.kind === 'buy' || !legs.has(row)),
   );
-  // A transfer's NAV may be only its cost per unit, which says nothing about face value.
-  const traded =
-    priced === navs
-      ? navs
-      : withTransactionNavs(
-          navs,
-          rows.filter((row) => row.origin !== 'transfer'),
-        );
-  const changes = findFaceValueChanges(recorded, { ...ledger, rows, navs: traded });
-  // A debt fund's cost per unit is never far from its NAV, so there it is reason enough to doubt.
-  const unexplained = findUnexplainedGaps(changes, {
-    ...ledger,
-    rows,
-    navs: ledger.assetClass === 'Debt' ? priced : traded,
-  });
+  const { changes, leaps } = findFaceValueChanges(recorded, { ...ledger, rows }, navs);
 
   const replay: UnitReplay = {
     steps: [],
     closingUnits: 0n,
     oversells: [],
-    quotes: buildQuotes(priced, changes),
-    unexplained,
+    quotes: buildQuotes(navs.priced, changes, navs.published),
+    leaps: [...navs.unused, ...leaps].sort((a, b) => a.day - b.day),
+    unexplained: leaps.filter(({ reading }) => reading === 'unexplained'),
   };
   for (const change of changes) {
     applyRows(

@@ -24,6 +24,7 @@ const holding = z.object({
       units: decimal,
       nav: decimal.nullable(),
       navDate: day.nullable(),
+      navFromTrade: z.boolean(),
       navStale: z.boolean(),
       valueInDoubt: z.boolean(),
       totalGainInr: decimal,

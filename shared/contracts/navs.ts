@@ -62,7 +62,7 @@ export type PastNavImport = z.infer<typeof pastNavImport>;
 const navStatus = z.object({ schemes: z.number(), latestDate: day.nullable(), staleSchemes });
 export type NavStatus = z.infer<typeof navStatus>;
 
-const historyGap = z.object({ schemeCode: z.string(), name: z.string(), neededFrom: day });
+const historyGap = z.object({ schemeCode: z.string(), name: z.string(), neededFrom: day, neededTo: day });
 export type HistoryGap = z.infer<typeof historyGap>;
 
 const uploaders = ['advisor', 'admin'] as const;

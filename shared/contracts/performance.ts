@@ -2,8 +2,11 @@
 import { z } from 'zod';
 import { day, decimal } from './responses';
 
+/** The ranges that the app offers. */
 export const RANGES = ['1M', '6M', '1Y', 'All'] as const;
 export type Range = (typeof RANGES)[number];
+export const NAMED_RANGES = ['1M', '6M', '1Y', '3Y', '5Y', 'All'] as const;
+export type NamedRange = (typeof NAMED_RANGES)[number];
 export const MAX_SERIES_POINTS = 400;
 
 const figures = z.object({
@@ -19,15 +22,20 @@ const figures = z.object({
   reinvestedDividendsInr: decimal.describe('The part of the dividends that bought units'),
   totalGainInr: decimal,
   absoluteReturnPct: decimal.nullable(),
-  xirrPct: decimal.nullable().describe('Null where no rate exists, or the money was in for under 365 days'),
-  rangeGainInr: decimal,
-  twrPct: decimal.nullable().describe('Time-weighted return over the range'),
+  xirrPct: decimal
+    .nullable()
+    .describe("Null where no rate exists, the money was in for under 365 days, or a transfer's day has no NAV"),
+  rangeGainInr: decimal.nullable().describe('Null where NAV history is missing'),
+  twrPct: decimal.nullable().describe('Time-weighted return over the range; null where NAV history is missing'),
   firstDate: day.nullable().describe('The first transaction'),
-  navDate: day.nullable().describe('The date of the NAV in use; for the portfolio, the latest among the funds held'),
+  navDate: day
+    .nullable()
+    .describe('The date of the NAV in use; for the portfolio, the latest published for a fund that is held'),
+  navFromTrade: z.boolean().describe("A fund's NAV is that of its own trade on `navDate`, for want of a published one"),
   navStale: z.boolean().describe('A fund that is held has a NAV over 7 days old, or none'),
   valueInDoubt: z
     .boolean()
-    .describe("A held fund's NAV leapt between two distant days, as if its face value had changed"),
+    .describe("A held fund's NAV leapt and nothing explains it, or its NAVs leave a sale short of units"),
 });
 export type Figures = z.infer<typeof figures>;
 
@@ -73,22 +81,41 @@ const bridge = z.object({
   moneyInInr: decimal,
   moneyOutInr: decimal.describe('Sales and dividends paid out'),
   gainInr: decimal,
+  gainParts: z
+    .object({ broughtInInr: decimal, earnedInr: decimal })
+    .nullable()
+    .describe('For All, where transfers brought gain along: that gain, and the rest'),
   closingInr: decimal,
 });
 export type Bridge = z.infer<typeof bridge>;
 
-const rangeSummary = z.object({ start: day.nullable(), gainInr: decimal });
+const rangeSummary = z.object({ start: day.nullable(), gainInr: decimal.nullable() });
+
+const missingHistory = z.object({
+  id: z.string(),
+  name: z.string(),
+  missingOn: day.describe('The day that needs a NAV and has none in the 7 days up to it'),
+});
+export type MissingHistory = z.infer<typeof missingHistory>;
+
+const unknownStretch = z.object({ from: day, to: day });
+export type UnknownStretch = z.infer<typeof unknownStretch>;
+const unknownStretches = z
+  .array(unknownStretch)
+  .describe('Days of the series whose values rest on NAVs over 7 days old');
 
 const performance = figures.extend({
   asOf: day,
-  range: z.enum(RANGES),
+  range: z.enum(NAMED_RANGES).nullable().describe('Null where `from` was given'),
   start: day.nullable().describe("The range's first day; null where there is no transaction yet"),
-  ranges: z.object({ '1M': rangeSummary, '6M': rangeSummary, '1Y': rangeSummary, All: rangeSummary }),
+  ranges: z.record(z.enum(NAMED_RANGES), rangeSummary),
   dayChange: z
     .object({ since: day, gainInr: decimal, gainPct: decimal.nullable() })
     .nullable()
-    .describe('The gain since the previous NAV day; null where nothing was held then'),
-  bridge,
+    .describe('The gain since the previous NAV day; null where nothing was held then, or that is over 7 days before'),
+  bridge: bridge.nullable().describe('Null where the range gain is'),
+  missingHistory: z.array(missingHistory).describe("The funds for whose sake the range's figures are null"),
+  unknownStretches,
 });
 export type Performance = z.infer<typeof performance>;
 
@@ -105,6 +132,7 @@ const contributor = z.object({ id: z.string(), name: z.string(), gainInr: decima
 export type Contributor = z.infer<typeof contributor>;
 
 export const portfolioPerformance = performance.extend({
+  inTransitInr: decimal.describe('The part of the value that is between the two legs of a switch'),
   series: z.array(seriesPoint),
   funds: z.array(fundSummary).describe('By value, largest first; closed funds last'),
   contributors: z
@@ -130,6 +158,7 @@ export type BenchmarkScheme = z.infer<typeof benchmarkScheme>;
 export const benchmarkComparison = z.discriminatedUnion('status', [
   z.object({ status: z.literal('not_set') }),
   z.object({ status: z.literal('no_history'), scheme: benchmarkScheme }).describe('Nothing was invested in the range'),
+  z.object({ status: z.literal('missing_history'), scheme: benchmarkScheme, missingHistory: z.array(missingHistory) }),
   z.object({
     status: z.literal('not_covered'),
     scheme: benchmarkScheme,
@@ -149,6 +178,7 @@ export const benchmarkComparison = z.discriminatedUnion('status', [
     differenceInr: decimal.describe('Above zero where the portfolio is ahead'),
     twrPct: decimal.nullable(),
     benchmarkTwrPct: decimal.nullable(),
+    unknownStretches,
     series: z.array(seriesPoint.extend({ benchmarkInr: decimal, differenceInr: decimal })),
   }),
 ]);

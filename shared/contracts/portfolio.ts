@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { listOf } from './responses';
 import { clientQuery, dateUpToToday, idParams, oneOf, pageQuery, text } from './fields';
 import { realizedGains, valuedTransaction } from './gains';
-import { benchmarkComparison, benchmarkScheme, fundPerformance, portfolioPerformance, RANGES } from './performance';
+import {
+  benchmarkComparison,
+  benchmarkScheme,
+  fundPerformance,
+  NAMED_RANGES,
+  portfolioPerformance,
+} from './performance';
 import { route } from './route';
 
 export * from './gains';
@@ -10,7 +16,15 @@ export * from './performance';
 
 const roles = ['client', 'advisor'] as const;
 const asOfQuery = clientQuery.extend({ asOf: dateUpToToday.optional() });
-const rangeQuery = asOfQuery.extend({ range: oneOf(RANGES).default('All') });
+const rangeQuery = asOfQuery
+  .extend({
+    range: oneOf(NAMED_RANGES).default('All'),
+    from: dateUpToToday.optional().describe("In the range's place: it opens at this day's close"),
+  })
+  .refine(({ from, asOf }) => !from || !asOf || from <= asOf, {
+    path: ['from'],
+    message: 'This cannot be after the last day.',
+  });
 const gainsQuery = asOfQuery.extend({
   financialYear: z
     .string()

@@ -79,6 +79,7 @@ const position = z.object({
   absoluteReturnPct: decimal.nullable(),
   sharePct: decimal.nullable(),
   navDate: day.nullable(),
+  navFromTrade: z.boolean(),
 });
 export type Position = z.infer<typeof position>;
 

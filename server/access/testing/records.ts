@@ -32,6 +32,7 @@ function makers(firm: Firm, db: Db) {
     dealer: async () => execution.id,
     fund,
     otherFund: fund,
+    fundWithLeap: () => addFund(firm, { meta: { folio: `F${++folio}` }, navs: { [addDays(DAY, -1)]: 30, [DAY]: 10 } }),
     advisedFund: () => addFund(firm, { ...OF_SCHEME, meta: { folio: `F${++folio}` } }),
     transaction: async () => (await ok(advisor.get(`/funds/${await fund()}/transactions`))).items[0].id,
     sip: async () => create('/sips', { ...SIP, holdingId: await fund() }),

@@ -1,11 +1,16 @@
 /** Reads what a client's funds are valued from. */
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/db';
-import type { Fund, StoredRow } from '../../valuation';
+import type { Fund, NavVerdict, StoredRow } from '../../valuation';
 import { NAV_REVISION } from '../navs/changes';
+import { selectVerdicts } from './verdict-queries';
 
 /** A fund without its history, and the tokens that tell whether that has changed. */
-export type FundInfo = Omit<Fund, 'rows' | 'navs'> & { revision: string; navRevision: string | null };
+export type FundInfo = Omit<Fund, 'rows' | 'navs'> & {
+  verdicts: NavVerdict[];
+  revision: string;
+  navRevision: string | null;
+};
 
 /** Day numbers and NAVs as two comma-separated lists, which cross from the database far faster than rows. */
 export type PackedNavs = { days: string | null; navs: string | null };
@@ -18,6 +23,7 @@ export async function readFundInfos(db: Db, clientId: string): Promise<FundInfo[
   const { rows } = await db.execute<FundInfo>(sql`
     select h.id, h.name, h.scheme_code as "schemeCode", h.meta ->> 'folio' as folio, h.revision,
       s.asset_class as "assetClass", s.category, s.fund_house as "fundHouse",
+      ${selectVerdicts(sql`v.holding_id = h.id or v.scheme_code = h.scheme_code`)} as verdicts,
       case when s.code is not null then ${NAV_REVISION} end as "navRevision"
     from holdings h left join schemes s on s.code = h.scheme_code
     where h.client_id = ${clientId} and h.type = 'mutual_fund'

@@ -1,34 +1,67 @@
-import { and, eq, isNotNull, min, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, max, min, type SQL, sql } from 'drizzle-orm';
+import { groupBy } from '@shared/collections';
 import type { HistoryGap } from '@shared/contracts/navs';
-import { toDayNumber } from '@shared/dates';
+import { fromDayNumber, toDayNumber } from '@shared/dates';
 import type { Db } from '../../platform/db';
+import { FRESH_NAV_DAYS, type NavHistory } from '../../valuation/navs';
 import { holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
 import { loadSchemeNavs } from './cache';
 import { schemes } from './tables';
 
 /** AMFI publishes no earlier NAVs, so none are asked for. */
-const FIRST_PUBLISHED_DAY = '2006-04-01';
+const FIRST_PUBLISHED_DAY = toDayNumber('2006-04-01');
 /** Units of a new fund are allotted some weeks before its first NAV. */
 const GRACE_DAYS = 30;
 
-/** The schemes among these holdings whose stored NAVs start well after the first transaction in them. */
+interface Days {
+  from: number;
+  to: number;
+}
+
+/** The holes that leave some day of `held` with no NAV in the week up to it. Those after the last NAV are only stale. */
+function findHoles({ days, gaps }: NavHistory, held: Days): Days[] {
+  const holes = gaps
+    .filter(({ previousDay, day }) => day > held.from && previousDay + FRESH_NAV_DAYS < held.to)
+    .map(({ previousDay, day }) => ({ from: previousDay + 1, to: day - 1 }));
+  const [firstNavDay = -Infinity] = days;
+  if (firstNavDay > held.from + GRACE_DAYS) holes.push({ from: held.from, to: firstNavDay - 1 });
+  return holes.map(({ from, to }) => ({ from: Math.max(from, held.from), to: Math.min(to, held.to) }));
+}
+
+/** The schemes among these holdings whose NAVs have holes while they were held, from the first hole to the last. */
 export async function listHistoryGaps(db: Db, ofHoldings: SQL): Promise<HistoryGap[]> {
-  const first = db
-    .select({ date: min(fundTransactions.date).as('first_date') })
-    .from(fundTransactions)
-    .where(eq(fundTransactions.holdingId, holdings.id))
-    .as('first');
-  const neededFrom = sql<string>`greatest(${min(first.date)}, ${FIRST_PUBLISHED_DAY}::date)`;
+  const { date, kind, units, reversedOn } = fundTransactions;
   const held = await db
-    .select({ schemeCode: schemes.code, name: schemes.name, neededFrom: sql<string>`${neededFrom}::text` })
+    .select({
+      schemeCode: schemes.code,
+      name: schemes.name,
+      firstDate: min(date),
+      lastDate: max(date),
+      isClosed: sql<boolean>`sum(case ${kind} when 'buy' then ${units} when 'sell' then -${units} else 0 end) = 0`,
+    })
     .from(holdings)
     .innerJoin(schemes, eq(schemes.code, holdings.schemeCode))
-    .crossJoinLateral(first)
-    .where(and(ofHoldings, isNotNull(first.date)))
-    .groupBy(schemes.code)
+    .innerJoin(fundTransactions, eq(fundTransactions.holdingId, holdings.id))
+    .where(and(ofHoldings, isNull(reversedOn)))
+    .groupBy(holdings.id, schemes.code)
     .orderBy(schemes.name);
-  const codes = held.map(({ schemeCode }) => schemeCode);
-  const navs = await loadSchemeNavs(db, codes);
-  return held.filter((gap) => (navs.get(gap.schemeCode)?.days[0] ?? 0) > toDayNumber(gap.neededFrom) + GRACE_DAYS);
+  const byScheme = groupBy(held, ({ schemeCode }) => schemeCode);
+  const navs = await loadSchemeNavs(db, [...byScheme.keys()]);
+
+  return [...byScheme].flatMap(([schemeCode, funds]) => {
+    const holes = funds
+      .map(({ firstDate, lastDate, isClosed }) => ({
+        from: Math.max(toDayNumber(firstDate!), FIRST_PUBLISHED_DAY),
+        to: isClosed ? toDayNumber(lastDate!) : Infinity,
+      }))
+      .flatMap((days) => (days.from < days.to ? findHoles(navs.get(schemeCode)!, days) : []));
+    if (holes.length === 0) return [];
+    return {
+      schemeCode,
+      name: funds[0]!.name,
+      neededFrom: fromDayNumber(holes.reduce((first, { from }) => Math.min(first, from), Infinity)),
+      neededTo: fromDayNumber(holes.reduce((last, { to }) => Math.max(last, to), -Infinity)),
+    };
+  });
 }

@@ -110,3 +110,19 @@ test('staff pick the benchmark from the stored schemes, and a client is compared
   expect(await ok(client.get('/portfolio/benchmark'))).toMatchObject({ status: 'ready', differenceInr: '500.00' });
   expect(await ok(advisor.put('/benchmark', { schemeCode: null }))).toEqual({ scheme: null });
 });
+
+test('a range may open on any day up to its last', async () => {
+  const firm = await server.newFirm();
+  const fund = await addFund(firm, { navs: NAVS, transactions: [BUY, SELL] });
+  for (const path of ['/portfolio/performance', `/funds/${fund}/performance`]) {
+    const read = (query: string) => firm.client.get(`${path}?${query}`);
+    expect(await ok(read('from=2026-02-02'))).toMatchObject({
+      range: null,
+      start: '2026-02-02',
+      rangeGainInr: '300.00',
+    });
+    expect(await ok(read('from=2026-01-05&asOf=2026-02-02'))).toMatchObject({ rangeGainInr: '500.00' });
+    expect(await ok(read('range=5Y'))).toMatchObject({ range: '5Y', rangeGainInr: '800.00' });
+    expect((await read('from=2026-02-03&asOf=2026-02-02')).status).toBe(422);
+  }
+});

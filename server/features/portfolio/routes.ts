@@ -23,22 +23,27 @@ const findFundHistory = (fundHistories: FundHistory[], id: string): FundHistory 
   found(fundHistories.filter(({ fund }) => fund.id === id));
 
 export const portfolioEndpoints = [
-  endpoint(portfolioRoutes.performance, async ({ db, caller, query: { clientId, range, asOf } }) => {
+  endpoint(portfolioRoutes.performance, async ({ db, caller, query: { clientId, range, from, asOf } }) => {
     const json = await getCachedResponse(
       db,
       await resolveClient(db, caller, clientId),
-      ['portfolio', range, asOf],
-      (funds, day) => portfolioPerformance(replayFunds(funds), { range, asOf, today: day }),
+      ['portfolio', range, from, asOf],
+      (funds, day) => portfolioPerformance(replayFunds(funds), { range, from, asOf, today: day }),
     );
     return new ReadyJson(json);
   }),
 
   endpoint(portfolioRoutes.fundPerformance, async ({ db, caller, params: { id }, query }) => {
-    const { range, asOf } = query;
+    const { range, from, asOf } = query;
     const clientId = await findClientOfFund(db, caller, id, query.clientId);
-    const json = await getCachedResponse(db, clientId, ['fund', id, range, asOf], (funds, day) => ({
+    const json = await getCachedResponse(db, clientId, ['fund', id, range, from, asOf], (funds, day) => ({
       clientId,
-      ...fundPerformance(findFundHistory(replayFunds(selectLinkedFunds(funds, id)), id), { range, asOf, today: day }),
+      ...fundPerformance(findFundHistory(replayFunds(selectLinkedFunds(funds, id)), id), {
+        range,
+        from,
+        asOf,
+        today: day,
+      }),
     }));
     return new ReadyJson(json);
   }),

@@ -1,4 +1,4 @@
-import type { BenchmarkComparison, BenchmarkSetting, Range } from '@shared/contracts/portfolio';
+import type { BenchmarkComparison, BenchmarkSetting, NamedRange } from '@shared/contracts/portfolio';
 import { type IsoDate, today } from '@shared/dates';
 import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
@@ -14,6 +14,7 @@ import {
 import { isKnownScheme } from '../navs/queries';
 import { getCachedResponse } from './response-cache';
 import { loadFundHistories, loadSchemeNavs } from '../ledger/funds';
+import { readSchemeVerdicts } from '../ledger/verdict-queries';
 import { getBenchmarkScheme, storeBenchmark } from './queries';
 
 /** What each of a client's funds is worth now, by holding id. */
@@ -32,12 +33,18 @@ export async function loadPortfolioSummary(db: Db, clientId: string): Promise<Po
 export async function loadBenchmarkComparison(
   db: Db,
   clientId: string,
-  query: { range: Range; asOf?: IsoDate },
+  query: { range: NamedRange; from?: IsoDate; asOf?: IsoDate },
 ): Promise<BenchmarkComparison> {
   const scheme = await getBenchmarkScheme(db);
   if (!scheme) return { status: 'not_set' };
   const navs = (await loadSchemeNavs(db, [scheme.schemeCode])).get(scheme.schemeCode) ?? NO_NAVS;
-  return compareWithBenchmark(await loadFundHistories(db, clientId), scheme, navs, { ...query, today: today() });
+  const verdicts = await readSchemeVerdicts(db, scheme.schemeCode);
+  return compareWithBenchmark(
+    await loadFundHistories(db, clientId),
+    scheme,
+    { navs, verdicts },
+    { ...query, today: today() },
+  );
 }
 
 export async function setBenchmark(db: Db, schemeCode: string | null): Promise<BenchmarkSetting> {

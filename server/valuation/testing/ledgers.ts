@@ -1,5 +1,5 @@
 /** Short ways to write a ledger and value it. */
-import type { Range } from '@shared/contracts/portfolio';
+import type { NamedRange } from '@shared/contracts/portfolio';
 import {
   type Fund,
   fundPerformance,
@@ -58,12 +58,13 @@ export function fund(rows: Row[], navs: Navs = {}, more: Partial<Fund> = {}): Fu
 }
 
 interface Asked {
-  range?: Range;
+  range?: NamedRange;
+  from?: string;
   asOf?: string;
   today?: string;
 }
 
-export const asked = (query: Asked = {}) => ({ range: 'All' as Range, today: TODAY, ...query });
+export const asked = (query: Asked = {}) => ({ range: 'All' as NamedRange, today: TODAY, ...query });
 
 export const valueFund = (one: Fund, query?: Asked) => fundPerformance(replayFunds([one])[0]!, asked(query));
 

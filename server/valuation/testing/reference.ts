@@ -38,7 +38,7 @@ export function dailyCloses(history: History, end: string) {
   const carried = new Map<string | null, Decimal>();
   const flows: [string, Decimal][] = [];
   const closes = [];
-  let [realized, dividends, bought, moved] = [ZERO, ZERO, ZERO, ZERO];
+  let [realized, dividends, bought, moved, paidIn] = [ZERO, ZERO, ZERO, ZERO, ZERO];
 
   const first = history.rows[0]!.date;
   for (let date = nextDay(first, -30); date <= end; date = nextDay(date)) {
@@ -50,7 +50,9 @@ export function dailyCloses(history: History, end: string) {
       const fund = funds[row.fund]!;
       const isTransfer = row.origin === 'transfer';
       const amount = new Exact(row.amountInr);
-      const cash = isTransfer ? fund.nav.times(row.units).toDP(2) : amount;
+      const arrival = history.rows.find((it) => it.linkId && it.linkId === row.linkId && it.kind === 'buy') ?? row;
+      const cash = isTransfer ? funds[arrival.fund]!.nav.times(arrival.units).toDP(2) : amount;
+      paidIn = row.kind === 'buy' ? paidIn.plus(cash) : paidIn.minus(cash);
       flows.push([date, row.kind === 'buy' ? cash.negated() : cash]);
       if (row.kind === 'dividend') {
         dividends = dividends.plus(amount);
@@ -74,7 +76,8 @@ export function dailyCloses(history: History, end: string) {
     const gain = realized.plus(value).minus(cost).plus(dividends);
     const invested = bought.plus(Exact.max(moved, 0));
     const growth = opening.isZero() ? new Exact(1) : closing.dividedBy(opening);
-    if (date >= first) closes.push({ date, value, cost, realized, dividends, gain, invested, growth });
+    const earned = value.minus(paidIn);
+    if (date >= first) closes.push({ date, value, cost, realized, dividends, gain, earned, invested, growth });
   }
   return { closes, flows };
 }

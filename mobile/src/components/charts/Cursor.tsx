@@ -35,7 +35,7 @@ const centredAt = (x: number, y: number, size: number): ViewStyle => ({
 export function Cursor({ layout, x, point, caption, isOnMark }: CursorProps): ReactElement {
   const styles = useStyles();
   const { scale, width, plotBottom } = layout;
-  const y = scale.y(point.line);
+  const y = scale.y(point.isUnknown ? (point.base ?? point.line) : point.line);
   const baseY = scale.y(point.base ?? point.line);
   const clearance = isOnMark ? MARK_RADIUS : DOT_RADIUS;
   // A box that is centred on the cursor, or rests against the nearer edge once the caption no longer fits in it.
@@ -48,7 +48,7 @@ export function Cursor({ layout, x, point, caption, isOnMark }: CursorProps): Re
       <View style={[styles.rule, ruleBetween(x, y + clearance, plotBottom)]} />
       {Math.abs(baseY - y) > clearance && <View style={[styles.spot, styles.ring, centredAt(x, baseY, 9)]} />}
       <View style={[styles.spot, styles.halo, centredAt(x, y, 2 * (clearance + HALO_WIDTH))]} />
-      {!isOnMark && <View style={[styles.spot, styles.dot, centredAt(x, y, 2 * clearance)]} />}
+      {!isOnMark && !point.isUnknown && <View style={[styles.spot, styles.dot, centredAt(x, y, 2 * clearance)]} />}
       <View style={[styles.box, box]}>
         <View style={styles.caption}>
           <Text variant="micro" weight="semibold" color="card" tabular numberOfLines={1} maxFontSizeMultiplier={1.3}>

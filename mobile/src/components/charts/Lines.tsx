@@ -16,7 +16,11 @@ export function Lines({ layout, motion }: { layout: ChartLayout; motion: BaseMot
   const { vertices, scale } = layout;
   const { color, dashes } = baseLook(motion);
   const gap = (side: (line: number, base: number) => number): object[] =>
-    vertices.map(({ day, line, base }) => ({ _x: day, _y0: base, _y1: side(line, base ?? line) }));
+    vertices.map(({ day, line, base, isUnknown }) => ({
+      _x: day,
+      _y0: isUnknown ? null : base,
+      _y1: side(line, base ?? line),
+    }));
 
   return (
     <G>
@@ -35,7 +39,7 @@ export function Lines({ layout, motion }: { layout: ChartLayout; motion: BaseMot
       />
       <Curve
         scale={scale}
-        data={vertices.map(({ day, line }) => ({ _x: day, _y: line }))}
+        data={vertices.map(({ day, line, isUnknown }) => ({ _x: day, _y: isUnknown ? null : line }))}
         style={{ stroke: colors.chartLine, strokeWidth: 1.9, strokeLinejoin: 'round', strokeLinecap: 'round' }}
       />
     </G>

@@ -7,6 +7,7 @@ import type { ChartLayout } from './geometry/layout';
 import { placeMarks } from './geometry/marks';
 import { Lines } from './Lines';
 import { MarkGlyph } from './Marks';
+import { UnknownBands } from './UnknownBands';
 
 /** Lets a mark on the first day overhang the plot. */
 const BLEED = 10;
@@ -36,6 +37,7 @@ export const Plot = memo(function Plot({ data, layout }: { data: ChartData; layo
             {tick.label}
           </SvgText>
         ))}
+        <UnknownBands stretches={data.unknownStretches} layout={layout} />
         <Lines layout={layout} motion={data.motion} />
         {placeMarks(data.marks, layout).map((mark) => (
           <MarkGlyph key={`${mark.kind}${mark.x}`} {...mark} />

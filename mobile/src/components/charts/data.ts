@@ -1,3 +1,4 @@
+import type { UnknownStretch } from '@shared/contracts/portfolio';
 import type { ColorName } from '../../theme';
 import type { Mark } from './geometry/marks';
 import type { BaseMotion, ChartPoint } from './geometry/outline';
@@ -18,6 +19,7 @@ export interface ChartData {
   /** One or more, in date order. */
   points: ChartPoint[];
   marks: Mark[];
+  unknownStretches: UnknownStretch[];
   unit: AxisUnit;
   motion: BaseMotion;
   names: { line: string; base: string; gap: string };

@@ -7,7 +7,7 @@ import { space } from '../../theme';
 import { TrendArea } from '../charts/Trend';
 import { useHasColumns } from '../portfolio/Columns';
 import { GainLine } from '../portfolio/GainLine';
-import { navDateText } from '../portfolio/StaleNavNotice';
+import { navDateText } from '../navs/navDate';
 import { Money, Row, Text } from '../ui';
 import { LinkCard } from './LinkCard';
 

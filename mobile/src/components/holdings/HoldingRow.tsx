@@ -1,7 +1,7 @@
 import type { Holding } from '@shared/contracts/holdings';
-import { formatDate } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useMoney } from '../../hooks/useMoney';
+import { navDateText } from '../navs/navDate';
 import { ListRow, Money, Pill } from '../ui';
 import { HOLDING_LOOKS } from './looks';
 import { foreignAmountOf, NO_RATE, summaryOf } from './wording';
@@ -10,8 +10,7 @@ export function HoldingRow({ holding, onPress }: { holding: Holding; onPress: ()
   const money = useMoney();
   const { type, name, currentValueInr, fund } = holding;
   const { icon, tone } = HOLDING_LOOKS[type];
-  const oldNavDate = fund?.navStale && !fund.closed ? fund.navDate : null;
-  const oldNav = oldNavDate && <Pill tone="accent" label={`NAV as of ${formatDate(oldNavDate)}`} />;
+  const oldNav = fund?.navStale && !fund.closed && fund.navDate && <Pill tone="accent" label={navDateText(fund)} />;
   const units = fund && (fund.closed ? 'No units left' : `${money.units(fund.units)} units`);
   return (
     <ListRow

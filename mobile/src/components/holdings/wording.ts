@@ -3,6 +3,7 @@ import type { Holding } from '@shared/contracts/holdings';
 import { fromScaled, toScaled } from '@shared/decimal';
 import { formatDate, formatDateTime, formatNav, formatPercent } from '@shared/format';
 import type { MoneyFormat } from '../../hooks/useMoney';
+import { navDateLabel } from '../navs/navDate';
 import { HOLDING_LOOKS } from './looks';
 
 export const NO_RATE = 'No rate yet';
@@ -42,7 +43,7 @@ export function figuresOf(holding: Holding, money: MoneyFormat): Fact[] {
     ['Rate as of', fetchedAt && formatDateTime(fetchedAt)],
     ['Units held', fund && money.units(fund.units)],
     ['NAV', fund?.nav && formatNav(fund.nav)],
-    ['NAV as of', fund?.navDate && formatDate(fund.navDate)],
+    [fund ? navDateLabel(fund) : '', fund?.navDate && formatDate(fund.navDate)],
     [HOLDING_LOOKS[type].investedLabel, Number(investedInr) > 0 && money.rupees(investedInr)],
   ]);
 }

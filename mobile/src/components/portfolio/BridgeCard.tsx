@@ -4,18 +4,46 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type MoneyFormat, useMoney } from '../../hooks/useMoney';
 import { type ColorName, space, TOUCH_TARGET } from '../../theme';
-import { bridgeSpans } from '../charts/geometry/bridge';
+import { type BridgePart, bridgeSpans } from '../charts/geometry/bridge';
 import { SpanBar } from '../charts/SpanBar';
 import { Card, Row, Text } from '../ui';
 import { Explained } from './Explained';
-import { type Metric, isNegative, isZero } from './metrics/metric';
+import { describeGainOrLoss, displayGain, type Metric, isNegative, isZero } from './metrics/metric';
 import { rangeGain, sinceStart } from './metrics/range';
 
-type Step = Metric & { part: keyof Bridge; bar: ColorName };
+type Step = Metric & { part: BridgePart; bar: ColorName };
 
-function stepsOf(performance: Performance, money: MoneyFormat): Step[] {
-  const { bridge, start, asOf } = performance;
-  const { openingInr, moneyInInr, moneyOutInr, gainInr, closingInr } = bridge;
+const barOf = (gain: string): ColorName => (isNegative(gain) ? 'loss' : 'teal');
+
+function gainStepsOf(performance: Performance, { gainInr, gainParts }: Bridge, money: MoneyFormat): Step[] {
+  if (!gainParts) {
+    const label = isNegative(gainInr) ? 'Loss' : 'Gain';
+    return [{ ...rangeGain(performance, money), part: 'gainInr', label, bar: barOf(gainInr) }];
+  }
+  const { broughtInInr, earnedInr } = gainParts;
+  return [
+    {
+      part: 'broughtInInr',
+      label: 'Gain brought in',
+      ...displayGain(broughtInInr, money),
+      bar: barOf(broughtInInr),
+      explanation:
+        'Units that came to you by transfer, such as an opening balance or a gift, had already gained or lost this much ' +
+        'over their cost. What units took with them when they left is subtracted.',
+    },
+    {
+      part: 'gainInr',
+      label: isNegative(earnedInr) ? 'Loss while held here' : 'Gain while held here',
+      ...displayGain(earnedInr, money),
+      bar: barOf(earnedInr),
+      explanation: `Leaving aside the gain brought in, you had ${describeGainOrLoss(earnedInr, money)} ${sinceStart(performance)}.`,
+    },
+  ];
+}
+
+function stepsOf(performance: Performance, bridge: Bridge, money: MoneyFormat): Step[] {
+  const { start, asOf } = performance;
+  const { openingInr, moneyInInr, moneyOutInr, closingInr } = bridge;
   const since = sinceStart(performance);
   return [
     {
@@ -41,28 +69,23 @@ function stepsOf(performance: Performance, money: MoneyFormat): Step[] {
       bar: 'violet',
       explanation: `You took out ${money.rupees(moneyOutInr)} ${since}, through sales, dividends paid out and any units transferred away.`,
     },
-    {
-      ...rangeGain(performance, money),
-      part: 'gainInr',
-      label: isNegative(gainInr) ? 'Loss' : 'Gain',
-      bar: isNegative(gainInr) ? 'loss' : 'teal',
-    },
+    ...gainStepsOf(performance, bridge, money),
     {
       part: 'closingInr',
       label: 'Closing value',
       text: money.rupees(closingInr),
       bar: 'amber',
-      explanation: `Your funds were worth ${money.rupees(closingInr)} on ${formatDate(asOf)}. The four lines above add up to it, to the paisa.`,
+      explanation: `Your funds were worth ${money.rupees(closingInr)} on ${formatDate(asOf)}. The lines above add up to it, to the paisa.`,
     },
   ];
 }
 
 /** From a range's opening value to its closing value, as a waterfall. */
-export function BridgeCard({ performance }: { performance: Performance }): ReactElement {
-  const spans = bridgeSpans(performance.bridge);
+export function BridgeCard({ performance, bridge }: { performance: Performance; bridge: Bridge }): ReactElement {
+  const spans = bridgeSpans(bridge);
   return (
     <Card style={styles.card}>
-      {stepsOf(performance, useMoney()).map((step) => (
+      {stepsOf(performance, bridge, useMoney()).map((step) => (
         <Explained key={step.part} metric={step} style={styles.step}>
           <Row justify="space-between">
             <Text weight={step.part === 'closingInr' ? 'semibold' : 'regular'}>{step.label}</Text>

@@ -7,6 +7,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { space, TOUCH_TARGET } from '../../theme';
 import { Chart } from '../charts/Chart';
 import { MarkLegend } from '../charts/Marks';
+import { navDateText } from '../navs/navDate';
 import { Button, Card, Divider, Money, Row, Text } from '../ui';
 import { navChart, valueChart } from './chartData';
 import { Explained } from './Explained';
@@ -14,7 +15,6 @@ import { currentValue } from './metrics/holding';
 import { rangeGain } from './metrics/range';
 import { totalGain } from './metrics/returns';
 import { GainLine } from './GainLine';
-import { navDateText } from './StaleNavNotice';
 import { RangeControl } from './RangeControl';
 
 interface PerformanceCardProps {

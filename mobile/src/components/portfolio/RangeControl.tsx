@@ -1,4 +1,5 @@
 import { type Performance, type Range, RANGES } from '@shared/contracts/portfolio';
+import { NO_FIGURE } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
@@ -9,6 +10,8 @@ interface RangeControlProps {
   performance: Performance;
   onChange: (range: Range) => void;
 }
+
+export const offeredRangeOf = ({ range }: Performance): Range => RANGES.find((offered) => offered === range) ?? 'All';
 
 /** The four ranges, each with its gain. */
 export function RangeControl({ performance, onChange }: RangeControlProps): ReactElement {
@@ -24,9 +27,9 @@ export function RangeControl({ performance, onChange }: RangeControlProps): Reac
     return {
       value: range,
       label: range,
-      detail: write(gainInr),
+      detail: gainInr === null ? NO_FIGURE : write(gainInr),
       detailColor: gainColor(gainInr),
     };
   });
-  return <Segmented label="Range" options={options} value={performance.range} onChange={onChange} />;
+  return <Segmented label="Range" options={options} value={offeredRangeOf(performance)} onChange={onChange} />;
 }

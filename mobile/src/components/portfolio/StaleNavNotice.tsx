@@ -6,8 +6,6 @@ import { Notice } from '../ui';
 
 type Priced = Pick<FundSummary, 'navDate' | 'navStale'>;
 
-export const navDateText = ({ navDate }: Priced): string => (navDate ? `NAV as of ${formatDate(navDate)}` : '');
-
 /** Says which values rest on a NAV that is over a week old. */
 export function StaleNavNotice({ funds }: { funds: readonly (Priced & { name: string })[] }): ReactElement | null {
   const [first, ...others] = funds.filter(({ navStale }) => navStale);

@@ -1,5 +1,11 @@
-import type { ChartMark, FundPerformance, FundSeriesPoint, SeriesPoint } from '@shared/contracts/portfolio';
-import { formatDate } from '@shared/format';
+import type {
+  ChartMark,
+  FundPerformance,
+  FundSeriesPoint,
+  SeriesPoint,
+  UnknownStretch,
+} from '@shared/contracts/portfolio';
+import { formatDate, NO_FIGURE } from '@shared/format';
 import type { MoneyFormat } from '../../hooks/useMoney';
 import type { ChartData } from '../charts/data';
 import type { ChartPoint } from '../charts/geometry/outline';
@@ -19,26 +25,30 @@ function describeMark({ kind, moved, amountInr }: MarkFacts, money: MoneyFormat)
 
 interface Source<Day extends { date: string }> extends Pick<ChartData, 'names' | 'unit' | 'motion'> {
   days: readonly Day[];
+  unknownStretches: UnknownStretch[];
   marks?: readonly (Day & MarkFacts)[];
   /** A day's main line, base line and gap, as exact decimals. */
   figuresOf: (day: Day) => [line: string, base: string | null, gap: string];
 }
 
 function build<Day extends { date: string }>(source: Source<Day>, money: MoneyFormat): ChartData | null {
-  const { days, marks = [], figuresOf, names, unit, motion } = source;
-  const [first] = days;
+  const { days, marks = [], unknownStretches, figuresOf, names, unit, motion } = source;
   const last = days.at(-1);
-  if (!first || !last) return null;
+  if (!last) return null;
 
   const write = (figure: string | null): string =>
     unit === 'price' || figure === null ? navText(figure) : money.rupees(figure);
+  const isUnknown = ({ date }: Day): boolean => unknownStretches.some(({ from, to }) => date >= from && date <= to);
   const pointOf = (day: Day): ChartPoint => {
     const [line, base] = figuresOf(day);
-    return { date: day.date, line: Number(line), base: base === null ? null : Number(base) };
+    return { date: day.date, line: Number(line), base: base === null ? null : Number(base), isUnknown: isUnknown(day) };
   };
   const lineOn = (day: Day): string => `${write(figuresOf(day)[0])} on ${formatDate(day.date)}`;
+  const known = days.filter((day) => !isUnknown(day));
+  const [first = last] = known;
   const extreme = (sign: number): Day =>
-    days.reduce((best, day) => (sign * (pointOf(day).line - pointOf(best).line) > 0 ? day : best));
+    known.reduce((best, day) => (sign * (pointOf(day).line - pointOf(best).line) > 0 ? day : best), first);
+  const holes = unknownStretches.map(({ from, to }) => ` It is unknown from ${formatDate(from)} to ${formatDate(to)}.`);
   const course =
     first === last
       ? `is ${lineOn(last)}`
@@ -48,29 +58,32 @@ function build<Day extends { date: string }>(source: Source<Day>, money: MoneyFo
     names,
     unit,
     motion,
+    unknownStretches,
     points: days.map(pointOf),
     marks: marks.map((mark) => ({ ...pointOf(mark), kind: mark.kind })),
     hidesAxis: money.isHidden && unit === 'rupees',
-    summary: `Chart of ${names.line} against ${names.base}. ${names.line} ${course}.`,
+    summary: `Chart of ${names.line} against ${names.base}. ${names.line} ${course}.${holes.join('')}`,
     read(index) {
       const day = days[index] ?? last;
       const [line, base, gap] = figuresOf(day);
       const { text, color = 'text' } = displayGain(gap, money);
       const events = marks.filter(({ date }) => date === day.date).map((mark) => describeMark(mark, money));
       const caption = [...events, formatDate(day.date)].join(' · ');
+      if (isUnknown(day)) return { caption, line: 'Unknown', base: write(base), gap: NO_FIGURE, gapColor: 'text' };
       return { caption, line: write(line), base: write(base), gap: text, gapColor: color };
     },
   };
 }
 
 export function valueChart(
-  subject: { series: SeriesPoint[]; marks?: ChartMark[] },
+  subject: { series: SeriesPoint[]; marks?: ChartMark[]; unknownStretches: UnknownStretch[] },
   money: MoneyFormat,
 ): ChartData | null {
   return build<SeriesPoint>(
     {
       days: subject.series,
       marks: subject.marks,
+      unknownStretches: subject.unknownStretches,
       figuresOf: (day) => [day.valueInr, day.netInvestedInr, day.gainInr],
       names: { line: 'Value', base: 'Net invested', gap: 'Gain to date' },
       unit: 'rupees',
@@ -82,11 +95,12 @@ export function valueChart(
 
 const hasNav = <Day extends FundSeriesPoint>(day: Day): day is Day & { nav: string } => day.nav !== null;
 
-export function navChart({ series, marks }: FundPerformance, money: MoneyFormat): ChartData | null {
+export function navChart({ series, marks, unknownStretches }: FundPerformance, money: MoneyFormat): ChartData | null {
   return build<FundSeriesPoint & { nav: string }>(
     {
       days: series.filter(hasNav),
       marks: marks.filter(hasNav),
+      unknownStretches,
       figuresOf: (day) => [day.nav, day.averageCost, day.gainInr],
       names: { line: 'NAV', base: 'Average cost', gap: 'Gain to date' },
       unit: 'price',
@@ -96,10 +110,11 @@ export function navChart({ series, marks }: FundPerformance, money: MoneyFormat)
   );
 }
 
-export function benchmarkChart({ series }: ReadyComparison, money: MoneyFormat): ChartData | null {
+export function benchmarkChart({ series, unknownStretches }: ReadyComparison, money: MoneyFormat): ChartData | null {
   return build(
     {
       days: series,
+      unknownStretches,
       figuresOf: (day) => [day.valueInr, day.benchmarkInr, day.differenceInr],
       names: { line: 'Your funds', base: 'Benchmark', gap: 'Difference' },
       unit: 'rupees',

@@ -1,7 +1,8 @@
 import type { Position } from '@shared/contracts/recommendations';
-import { formatDate, formatPercent } from '@shared/format';
+import { formatPercent } from '@shared/format';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { navDateText } from '../navs/navDate';
 import { Card, gainColor, Icon, Money, ProgressBar, Row, Section, Stack, Text } from '../ui';
 
 interface FundPlaceProps {
@@ -12,10 +13,10 @@ interface FundPlaceProps {
 
 /** What the recommended fund is worth to the client now, and how much of their portfolio it is. */
 export function FundPlace({ title, positions = [], onOpenFund }: FundPlaceProps): ReactElement | null {
-  const navDate = positions[0]?.navDate;
-  if (positions.length === 0) return null;
+  const [first] = positions;
+  if (!first) return null;
   return (
-    <Section title={title} detail={navDate && `NAV as of ${formatDate(navDate)}`}>
+    <Section title={title} detail={navDateText(first) || undefined}>
       {positions.map((position) => (
         <Card key={position.holdingId} onPress={() => onOpenFund(position.holdingId)}>
           <Stack gap="sm">

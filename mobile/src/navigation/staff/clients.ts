@@ -10,6 +10,7 @@ import { EditHoldingScreen, NewHoldingScreen } from '../../screens/staff/holding
 import { EditLedgerEventScreen, NewLedgerEventScreen } from '../../screens/staff/ledger/LedgerEventFormScreen';
 import { FundLedgerScreen } from '../../screens/staff/ledger/FundLedgerScreen';
 import { NavPointsScreen } from '../../screens/staff/ledger/NavPointsScreen';
+import { NavLeapsScreen } from '../../screens/staff/nav-doubts/NavLeapsScreen';
 import { ClientReportsScreen } from '../../screens/staff/reports/ClientReportsScreen';
 import { EditReportScreen } from '../../screens/staff/reports/EditReportScreen';
 import { NewReportScreen } from '../../screens/staff/reports/NewReportScreen';
@@ -29,6 +30,7 @@ export const clientsTab = tab({
   screens: {
     Clients: screen('clients', ClientsScreen),
     Workspace: screen('clients/:clientId', WorkspaceScreen),
+    NavLeaps: screen('clients/nav-leaps', NavLeapsScreen),
     NewHolding: screen('clients/:clientId/holdings/new', NewHoldingScreen),
     EditHolding: screen('clients/:clientId/holdings/:id', EditHoldingScreen),
     FundLedger: screen('clients/:clientId/funds/:id', FundLedgerScreen),

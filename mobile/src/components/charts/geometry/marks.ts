@@ -22,9 +22,9 @@ export function placeMarks(marks: readonly Mark[], { scale }: Pick<ChartLayout, 
   return (['sip', 'buy', 'sell'] as const).flatMap((kind) => {
     const spots = marks
       .filter((mark) => mark.kind === kind)
-      .map(({ date, line, base }) => ({
+      .map(({ date, line, base, isUnknown }) => ({
         x: scale.x(toDayNumber(date)),
-        y: scale.y(kind === 'sip' ? (base ?? line) : line),
+        y: scale.y(kind === 'sip' || isUnknown ? (base ?? line) : line),
       }));
     let freeFrom = -Infinity;
     return spots.flatMap(({ x, y }, index) => {

@@ -5,6 +5,8 @@ export interface ChartPoint {
   date: IsoDate;
   line: number;
   base: number | null;
+  /** The main line has no true figure for the day, and is not drawn. */
+  isUnknown?: boolean;
 }
 
 /**
@@ -17,6 +19,7 @@ export interface Vertex {
   day: number;
   line: number;
   base: number | null;
+  isUnknown?: boolean;
 }
 
 /** Where the two lines meet between two vertices, if they change places there. */
@@ -40,10 +43,15 @@ function beforeStep(previous: Vertex, next: Vertex, motion: BaseMotion): Vertex[
 /** The vertices of both lines, split where they cross, so that each shaded area is all gain or all loss. */
 export function outline(points: readonly ChartPoint[], motion: BaseMotion): Vertex[] {
   const vertices: Vertex[] = [];
-  for (const { date, line, base } of points) {
-    const next = { day: toDayNumber(date), line, base };
+  for (const { date, ...levels } of points) {
+    const next = { day: toDayNumber(date), ...levels };
     const previous = vertices.at(-1);
-    for (const vertex of previous ? [...beforeStep(previous, next, motion), next] : [next]) {
+    const steps = previous ? beforeStep(previous, next, motion) : [];
+    if (previous?.isUnknown || next.isUnknown) {
+      vertices.push(...steps.map((step) => ({ ...step, isUnknown: true })), next);
+      continue;
+    }
+    for (const vertex of [...steps, next]) {
       vertices.push(...crossing(vertices.at(-1) ?? vertex, vertex), vertex);
     }
   }

@@ -21,9 +21,12 @@ function valueExplanation(subject: PortfolioPerformance | FundPerformance, money
   const value = money.rupees(subject.currentValueInr);
   if ('funds' in subject) {
     const held = subject.funds.filter(({ units }) => !isZero(units)).length;
+    const inTransit = isZero(subject.inTransitInr)
+      ? ''
+      : ` The value includes ${money.rupees(subject.inTransitInr)} that is being switched between funds.`;
     return held === 0
-      ? 'You hold no units now. What your funds earned is in your total gain.'
-      : `You hold ${formatCount(held, 'fund')}, worth ${value} on ${formatDate(subject.asOf)}. A fund’s value is its units times its latest NAV.`;
+      ? `You hold no units now. What your funds earned is in your total gain.${inTransit}`
+      : `You hold ${formatCount(held, 'fund')}, worth ${value} on ${formatDate(subject.asOf)}. A fund’s value is its units times its latest NAV.${inTransit}`;
   }
   const { units, nav, navDate } = subject;
   if (isZero(units)) return 'You hold no units of this fund now. What it earned is in your total gain.';

@@ -1,5 +1,5 @@
-import type { BenchmarkComparison, Performance } from '@shared/contracts/portfolio';
-import { formatDate, formatPercent } from '@shared/format';
+import type { BenchmarkComparison, MissingHistory, Performance } from '@shared/contracts/portfolio';
+import { formatCount, formatDate, formatPercent, NO_FIGURE } from '@shared/format';
 import type { MoneyFormat } from '../../../hooks/useMoney';
 import { displayGain, displayReturn, type Metric, describeGainOrLoss, isNegative, unsigned } from './metric';
 
@@ -11,11 +11,29 @@ export const sinceStart = ({ start, asOf }: Pick<Performance, 'start' | 'asOf'>)
 const moved = (percent: string): string =>
   `${isNegative(percent) ? 'fell' : 'rose'} ${formatPercent(unsigned(percent))}`;
 
+const MOST_NAMED_FUNDS = 3;
+
+/** `Neem Liquid Fund has no NAV for 21 Jul 2026` */
+export function describeMissingHistory(funds: readonly MissingHistory[]): string {
+  const [first, another] = funds;
+  if (first && !another) return `${first.name} has no NAV for ${formatDate(first.missingOn)}`;
+  const names = funds.slice(0, MOST_NAMED_FUNDS).map(({ name }) => name);
+  if (funds.length > names.length) names.push(formatCount(funds.length - names.length, 'other fund'));
+  return `NAV history is missing for ${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}
+
+const explainMissingHistory = (funds: readonly MissingHistory[]): string =>
+  `${describeMissingHistory(funds)}. This will show once your advisor has loaded the earlier NAVs.`;
+
 export function rangeGain(performance: Performance, money: MoneyFormat): Metric {
+  if (!performance.bridge) {
+    const explanation = explainMissingHistory(performance.missingHistory);
+    return { label: `Gain ${sinceStart(performance)}`, text: NO_FIGURE, explanation };
+  }
   const { openingInr, moneyInInr, moneyOutInr, gainInr, closingInr } = performance.bridge;
   return {
     label: `${isNegative(gainInr) ? 'Loss' : 'Gain'} ${sinceStart(performance)}`,
-    ...displayGain(performance.rangeGainInr, money),
+    ...displayGain(gainInr, money),
     explanation:
       `The value went from ${money.rupees(openingInr)} to ${money.rupees(closingInr)}. You put in ${money.rupees(moneyInInr)} ` +
       `and took out ${money.rupees(moneyOutInr)} along the way, which leaves ${describeGainOrLoss(gainInr, money)}. Deposits never count as gain.`,
@@ -32,16 +50,18 @@ export function dayChange({ dayChange: change, asOf }: Performance, money: Money
 }
 
 export function timeWeightedReturn(performance: Performance): Metric {
-  const { twrPct } = performance;
+  const { twrPct, missingHistory } = performance;
   return {
     label: 'Time-weighted return',
     ...displayReturn(twrPct),
     note: `Since ${formatDate(performance.start ?? performance.asOf)}`,
     explanation:
-      twrPct === null
-        ? 'No units were held from one day to the next in this range, so there is no return to measure.'
-        : `What you held ${moved(twrPct)} ${sinceStart(performance)}, whatever you paid in or took out. It judges the funds over ` +
-          'the whole range, and isn’t a yearly rate. XIRR also counts your timing.',
+      missingHistory.length > 0
+        ? explainMissingHistory(missingHistory)
+        : twrPct === null
+          ? 'No units were held from one day to the next in this range, so there is no return to measure.'
+          : `What you held ${moved(twrPct)} ${sinceStart(performance)}, whatever you paid in or took out. It judges the funds over ` +
+            'the whole range, and isn’t a yearly rate. XIRR also counts your timing.',
   };
 }
 
@@ -98,6 +118,9 @@ export function missingBenchmark(comparison: Exclude<BenchmarkComparison, ReadyC
   }
   if (comparison.status === 'no_history') {
     return { title: 'Nothing to compare', message: 'No money was invested in this range. Try a longer one.' };
+  }
+  if (comparison.status === 'missing_history') {
+    return { title: 'No comparison for this range', message: explainMissingHistory(comparison.missingHistory) };
   }
   const { scheme, missingOn, firstNavDate, lastNavDate } = comparison;
   const stored =

@@ -1,4 +1,5 @@
 import type { Figures } from '@shared/contracts/portfolio';
+import { daysBetween } from '@shared/dates';
 import { formatDate, formatPercent } from '@shared/format';
 import type { MoneyFormat } from '../../../hooks/useMoney';
 import { displayGain, displayReturn, type Metric, describeGainOrLoss, isNegative, isZero, unsigned } from './metric';
@@ -72,14 +73,17 @@ function absoluteReturn({ absoluteReturnPct, totalGainInr, totalInvestedInr }: F
   };
 }
 
+const isYearOld = ({ firstDate, navDate, currentValueInr }: Figures): boolean =>
+  firstDate !== null && navDate !== null && !isZero(currentValueInr) && daysBetween(firstDate, navDate) >= 365;
+
 export function xirr(figures: Figures): Metric {
   const { xirrPct, firstDate } = figures;
   const shown = { label: 'XIRR', ...displayReturn(xirrPct) };
   if (xirrPct === null) {
     const explanation =
-      'XIRR is a yearly rate. It shows once money has been in for a full year, and where a rate fits the payments.' +
+      'XIRR is a yearly rate. It shows once money has been in for a full year, where a rate fits the payments, and where any transferred units have a NAV for their day.' +
       (firstDate ? ` Your first was on ${formatDate(firstDate)}.` : '');
-    return { ...shown, note: 'Needs a year invested', explanation };
+    return { ...shown, note: isYearOld(figures) ? 'Not known' : 'Needs a year invested', explanation };
   }
   const explanation =
     `Your money has ${isNegative(xirrPct) ? 'shrunk' : 'grown'} by ${formatPercent(unsigned(xirrPct))} for each year that it was invested, ` +

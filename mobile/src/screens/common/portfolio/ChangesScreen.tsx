@@ -5,6 +5,7 @@ import { Columns } from '../../../components/portfolio/Columns';
 import { Contributors } from '../../../components/portfolio/Contributors';
 import { dayChange } from '../../../components/portfolio/metrics/range';
 import { HeadlineGain } from '../../../components/portfolio/HeadlineGain';
+import { MissingHistoryNotice } from '../../../components/portfolio/MissingHistoryNotice';
 import { RangeControl } from '../../../components/portfolio/RangeControl';
 import { Card, Screen, Section } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
@@ -17,7 +18,7 @@ export function ChangesScreen(params: ViewParams): ReactElement {
   return (
     <Screen {...frameOf(view)} title="What changed" query={usePortfolio(view)}>
       {(performance) => {
-        const { start, asOf, contributors } = performance;
+        const { start, asOf, bridge, contributors } = performance;
         const lastMove = dayChange(performance, money);
         return (
           <Columns
@@ -30,11 +31,15 @@ export function ChangesScreen(params: ViewParams): ReactElement {
                 )}
                 <Section title="Over a range" detail={start && `${formatDate(start)} to ${formatDate(asOf)}`}>
                   <RangeControl performance={performance} onChange={view.setRange} />
-                  <BridgeCard performance={performance} />
+                  {bridge ? (
+                    <BridgeCard performance={performance} bridge={bridge} />
+                  ) : (
+                    <MissingHistoryNotice performance={performance} />
+                  )}
                 </Section>
               </>
             }
-            side={<Contributors contributors={contributors} onOpenFund={view.openFund} />}
+            side={bridge && <Contributors contributors={contributors} onOpenFund={view.openFund} />}
           />
         );
       }}

@@ -6,6 +6,7 @@ import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
 import { DoubtNotice } from '../../../components/portfolio/DoubtNotice';
 import { MetricGrid } from '../../../components/portfolio/MetricGrid';
 import { describeFund, buildHoldingMetrics } from '../../../components/portfolio/metrics/holding';
+import { MissingHistoryNotice } from '../../../components/portfolio/MissingHistoryNotice';
 import { PerformanceCard } from '../../../components/portfolio/PerformanceCard';
 import { ReturnsSection } from '../../../components/portfolio/ReturnsSection';
 import { StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
@@ -50,6 +51,7 @@ function Fund({ fund, view }: { fund: FundPerformance; view: PortfolioView }): R
         main={
           <>
             <PerformanceCard performance={fund} onRange={view.setRange} isPast={view.scope.asOf !== undefined} />
+            <MissingHistoryNotice performance={fund} />
             {fund.valueInDoubt && <DoubtNotice name="this fund" />}
             <StaleNavNotice funds={[fund]} />
             {hasColumns && transactions}

@@ -4,17 +4,20 @@ import type { ReactElement } from 'react';
 import { skip } from '../../../api/core';
 import { useComparison } from '../../../api/portfolio';
 import { useSips } from '../../../api/sips';
+import { navDateText } from '../../../components/navs/navDate';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
 import { netInvestedNote } from '../../../components/portfolio/metrics/returns';
 import { DoubtNotice } from '../../../components/portfolio/DoubtNotice';
 import { Footnote } from '../../../components/portfolio/Footnote';
 import { FundList } from '../../../components/portfolio/FundList';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
+import { MissingHistoryNotice } from '../../../components/portfolio/MissingHistoryNotice';
 import { PerformanceCard } from '../../../components/portfolio/PerformanceCard';
 import { Questions } from '../../../components/portfolio/Questions';
+import { offeredRangeOf } from '../../../components/portfolio/RangeControl';
 import { ReturnsSection } from '../../../components/portfolio/ReturnsSection';
 import { SipList } from '../../../components/portfolio/SipList';
-import { navDateText, StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
+import { StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
 import { Row, Screen, Text } from '../../../components/ui';
 import { useNav } from '../../../routing';
 import { frameOf } from './frame';
@@ -61,7 +64,7 @@ function Portfolio({ performance, view }: { performance: PortfolioPerformance; v
   const isPast = scope.asOf !== undefined;
   // A SIP has no history, so an earlier day shows none.
   const sips = useSips(isPast ? skip : { query: { clientId: scope.clientId } }).data;
-  const comparison = useComparison({ query: { ...scope, range: performance.range } }).data;
+  const comparison = useComparison({ query: { ...scope, range: offeredRangeOf(performance) } }).data;
 
   const funds = <FundList funds={performance.funds} onOpen={openFund} />;
   return (
@@ -74,6 +77,7 @@ function Portfolio({ performance, view }: { performance: PortfolioPerformance; v
             isPast={isPast}
             showsNavDate={scope.clientId !== undefined}
           />
+          <MissingHistoryNotice performance={performance} />
           {performance.funds.map(({ id, name, valueInDoubt }) => valueInDoubt && <DoubtNotice key={id} name={name} />)}
           <StaleNavNotice funds={performance.funds} />
           {hasColumns && funds}

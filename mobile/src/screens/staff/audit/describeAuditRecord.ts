@@ -9,6 +9,7 @@ const RECORDS: Record<string, string> = {
   statement_imports: 'Statement import',
   recommendations: 'Recommendation',
   scheme_navs: 'NAVs',
+  nav_verdicts: 'Answer on a NAV leap',
   fx_rates: 'FX rate',
   users: 'Account',
   client_profiles: 'Assignment',
@@ -23,6 +24,7 @@ const KEY_COLUMNS = [
   'kind',
   'units',
   'nav',
+  'verdict',
   'amount_inr',
   'current_value_inr',
   'foreign_amount',
@@ -65,7 +67,7 @@ function valueOf(column: string, value: unknown, { rupees }: Wording): string {
   if (/(date|_on|_end)$/.test(column)) return formatDate(text);
   if (column === 'units') return formatUnits(text);
   if (column === 'nav') return formatNav(text);
-  return column.endsWith('status') ? text.replaceAll('_', ' ') : text;
+  return /status$|^verdict$/.test(column) ? text.replaceAll('_', ' ') : text;
 }
 
 /** A corrected NAV names its scheme, and a batch of new ones its lowest and highest code. */

@@ -9,6 +9,7 @@ import { Avatar, Button, Headline, Row, Screen, Stack, Text } from '../../../com
 import { combineQueries } from '../../../lib/query';
 import { useNav } from '../../../routing';
 import { useIsWide } from '../../../theme';
+import { NavLeapNotice } from '../nav-doubts/NavLeapNotice';
 import { HistoryGapNotice } from '../navs/HistoryGaps';
 import { DueInstalments } from '../sips/DueInstalments';
 import { SipSection } from '../sips/SipSection';
@@ -32,6 +33,7 @@ export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElemen
         return (
           <>
             <ClientHeader client={client} />
+            <NavLeapNotice clientId={clientId} />
             <HistoryGapNotice clientId={clientId} />
             {isWide ? (
               <Row align="flex-start" gap="xl">

@@ -13,7 +13,9 @@ export function HistoryGaps(): ReactNode {
     <SchemesToMend
       title="Held, with NAV history missing"
       schemes={gaps}
-      faultOf={({ neededFrom }) => `Upload its NAVs from ${formatDate(neededFrom)}`}
+      faultOf={({ neededFrom, neededTo }) =>
+        `Upload its NAVs from ${formatDate(neededFrom)} to ${formatDate(neededTo)}`
+      }
     />
   );
 }
@@ -24,8 +26,8 @@ export function HistoryGapNotice({ clientId }: { clientId: string }): ReactNode 
   if (!count) return null;
   return (
     <Notice icon={ChartLine} action={{ label: 'Upload NAVs', onPress: () => nav.go('Navs') }}>
-      NAV history is missing for {formatCount(count, 'scheme')}. Until it is uploaded, the chart and each range’s gain
-      rest on the NAVs of the transactions.
+      NAV history is missing for {formatCount(count, 'scheme')}. Until it is uploaded, the chart has holes and some
+      ranges have no gain.
     </Notice>
   );
 }
