@@ -3,10 +3,17 @@ import { uploadNavs } from '../server/testing/nav-files';
 import { accessibilityFaults, expect, screenOf, signIn, test } from './support';
 import { chartOf, figure } from './support/portfolio';
 
-test('a range that lacks NAV history has no gain, names the fund and draws the stretch as unknown', async ({ page, firm }) => {
+test('a range that lacks NAV history has no gain, names the fund and draws the stretch as unknown', async ({
+  page,
+  firm,
+}) => {
   const scheme = { code: '990701', name: 'Tamarind Mid Cap Fund' };
   await uploadNavs(firm.advisor, [{ ...scheme, date: '2026-08-21', nav: '100' }]);
-  await addFund(firm, { name: scheme.name, schemeCode: scheme.code, transactions: [row('2019-01-07', 'buy', 100, 41)] });
+  await addFund(firm, {
+    name: scheme.name,
+    schemeCode: scheme.code,
+    transactions: [row('2019-01-07', 'buy', 100, 41)],
+  });
   await signIn(page, firm.client, '/portfolio?range=1M');
 
   await expect(screenOf(page).getByText('Tamarind Mid Cap Fund has no NAV for 21 Jul 2026')).toBeVisible();

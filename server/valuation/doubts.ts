@@ -1,4 +1,5 @@
 /** What puts a fund's value in doubt, and the leaps in its NAV that an advisor should see. */
+import { columnsOf } from './columns';
 import type { NavLeap } from './leaps';
 import type { NavStep } from './navs';
 import { balanceOn } from './position';
@@ -15,9 +16,8 @@ export const listLeaps = (fundHistory: FundHistory, end: number): NavLeap[] =>
 
 /** The first sale of more than was held. No write may make one, so NAVs that came or went later caused it. */
 export function findOversell({ bookedRows }: FundHistory, end: number): LedgerRow | undefined {
-  return bookedRows.find(
-    ({ row }, at) => row.kind === 'sell' && row.day <= end && row.units > (bookedRows[at - 1]?.balance.units ?? 0n),
-  )?.row;
+  const { firstOversell } = columnsOf(bookedRows);
+  return firstOversell && firstOversell.day <= end ? firstOversell : undefined;
 }
 
 export function isValueInDoubt(fundHistory: FundHistory, day: number): boolean {

@@ -75,10 +75,9 @@ export function calculateFigures(
   growth: number | undefined,
 ): Figures {
   const hasReturn = period !== null && growth !== undefined && findMissingHistory(fundHistories, period).length === 0;
-  return {
-    ...summarizeValue(fundHistories, view, date),
+  return Object.assign(summarizeValue(fundHistories, view, date), {
     xirrPct: rateAsPercent(calculateXirr(fundHistories, date.day)),
     rangeGainInr: paiseOrNull(calculateRangeGain(fundHistories, period)),
     twrPct: hasReturn ? rateAsPercent(growth - 1) : null,
-  };
+  });
 }

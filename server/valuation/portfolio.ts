@@ -85,12 +85,13 @@ export function portfolioPerformance(fundHistories: readonly FundHistory[], quer
       position: fundPositionOf(fundHistory, day),
     }))
     .sort((a, b) => Number(a.position.closed) - Number(b.position.closed) || largestFirst(a.value, b.value))
-    .map(({ fundHistory, value, position }) => ({
-      ...position,
-      ...listFigures(fundHistory, query, dailyValues),
-      sharePct: percentOf(value, total),
-      navTrend: navTrend(fundHistory, yearAgo, day),
-    }));
+    // Spreading objects of this size is several times slower.
+    .map(({ fundHistory, value, position }) =>
+      Object.assign(position, listFigures(fundHistory, query, dailyValues), {
+        sharePct: percentOf(value, total),
+        navTrend: navTrend(fundHistory, yearAgo, day),
+      }),
+    );
   const gains = fundHistories.map((fundHistory) => ({
     fund: fundHistory.fund,
     gain: calculateRangeGain([fundHistory], dailyValues?.period ?? null) ?? 0n,

@@ -24,7 +24,7 @@ export function valueOn(fundHistory: FundHistory, day: number): Paise {
 }
 
 export function positionOn(fundHistories: readonly FundHistory[], day: number): Position {
-  const total = { ...EMPTY_BALANCE, value: 0n };
+  const total = Object.assign({ value: 0n }, EMPTY_BALANCE as Balance);
   for (const fundHistory of fundHistories) {
     const balance = balanceOn(fundHistory, day);
     total.units += balance.units;

@@ -12,8 +12,14 @@ export interface UsableNavs {
   unused: NavLeap[];
 }
 
+/** True where no row can need its own NAV. `rows` are in date order. */
+const coversRows = (navs: NavHistory, rows: readonly { day: number }[]): boolean =>
+  rows.length === 0 ||
+  (navs.gaps.length === 0 && hasFreshNav(navs, rows[0]!.day) && hasFreshNav(navs, rows.at(-1)!.day));
+
 /** Adds the NAV of each row that has no published one on its day or in the week before. */
 function withRowNavs(published: NavHistory, rows: readonly LedgerRow[], unused: readonly NavStep[]): NavHistory {
+  if (coversRows(published, rows)) return published;
   const standIns = new Map<number, number>();
   for (const { day, nav } of rows) if (!hasFreshNav(published, day) && nav > 0n) standIns.set(day, Number(nav));
   for (const { day, price } of unused) if (standIns.get(day) === price) standIns.delete(day);

@@ -15,6 +15,8 @@ const FIRST_STEP = 0.25;
 const SEARCH_LIMIT = 64;
 const GROWTH = 1.5;
 const PRECISION = 1e-11;
+const LONGEST_USUAL_GAP = 35;
+const SMALLEST_EXACT_DISCOUNT = 1e-200;
 
 interface Sample {
   at: number;
@@ -28,18 +30,29 @@ function sampler({ days, amounts }: CashFlows): (at: number) => Sample {
     first = Math.min(first, days[index]!);
     last = Math.max(last, days[index]!);
   }
+  const growthOverGap = new Array<number>(LONGEST_USUAL_GAP + 1).fill(0);
   return (at) => {
     // Discounting to the first day or to the last gives the same roots. This choice keeps exp() from overflowing.
     const origin = at >= 0 ? first : last;
+    // Flows are mostly days apart, so each discount follows from the one before, which is far quicker than exp().
+    const daily = Math.exp(-at / 365);
+    growthOverGap[0] = 1;
+    for (let gap = 1; gap <= LONGEST_USUAL_GAP; gap++) growthOverGap[gap] = growthOverGap[gap - 1]! * daily;
     let worth = 0;
     let slope = 0;
+    let discount = 0;
+    let previousDay = first;
     for (let index = 0; index < days.length; index++) {
-      const years = (origin - days[index]!) / 365;
-      const term = amounts[index]! * Math.exp(at * years);
+      const day = days[index]!;
+      const gap = day - previousDay;
+      const follows = gap >= 0 && gap <= LONGEST_USUAL_GAP && discount > SMALLEST_EXACT_DISCOUNT;
+      discount = follows ? discount * growthOverGap[gap]! : Math.exp((at * (origin - day)) / 365);
+      const term = amounts[index]! * discount;
       worth += term;
-      slope += term * years;
+      slope += term * (origin - day);
+      previousDay = day;
     }
-    return { at, worth, slope };
+    return { at, worth, slope: slope / 365 };
   };
 }
 
