@@ -45,6 +45,8 @@ export const SAMPLES: Record<string, Sampler> = {
   'POST /holdings/:id/navs': on('fund', () => ({ navs: [{ date: DAY, nav: '11' }] })),
   'PUT /holdings/:id/navs/:date': on('fund', () => ({ date: DAY, nav: '11' }), { date: DAY }),
   'DELETE /holdings/:id/navs/:date': on('fund', undefined, { date: DAY }),
+  'PUT /holdings/:id/nav-leaps/:date': on('fundWithLeap', () => ({ verdict: 'real', nav: '10' }), { date: DAY }),
+  'DELETE /holdings/:id/nav-leaps/:date': on('fundWithLeap', undefined, { date: DAY }),
   'POST /holdings/:id/transactions': on('fund', () => ({ transactions: [row(DAY, 'buy', 1, 10)] })),
   'POST /holdings/:id/entries': on('fund', switchOut),
   ...each(on('transaction'), 'GET /transactions/:id', 'DELETE /transactions/:id'),
