@@ -1,10 +1,13 @@
 import { date } from '@shared/contracts/fields';
 import type { NavPoint } from '@shared/contracts/nav-points';
 import { navRoutes } from '@shared/contracts/navs';
-import { query, skip, upload } from './core';
+import { mutation, pagedQuery, query, skip, upload } from './core';
 
 export const useNavStatus = query(navRoutes.status);
 export const useImportNavs = upload(navRoutes.import);
+export const useNavImports = pagedQuery(navRoutes.imports);
+export const useUndoNavImport = mutation(navRoutes.undoImport);
+export const useSchemeNavs = pagedQuery(navRoutes.schemeNavs);
 export const useSchemes = query(navRoutes.searchSchemes);
 export const useScheme = query(navRoutes.scheme);
 export const useHistoryGaps = query(navRoutes.gaps);

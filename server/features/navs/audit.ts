@@ -38,5 +38,5 @@ export async function auditStoredImport(tx: Db, upload: ImportRow, staged: Stage
   await writeAudit(tx, upload.uploadedBy, changes);
 }
 
-export const auditUndoneImport = (tx: Db, upload: ImportRow, actorId: string): Promise<void> =>
+export const auditUndoneImport = (tx: Db, upload: ImportRow, actorId: string | null): Promise<void> =>
   writeAudit(tx, actorId, [{ operation: 'delete', before: summaryOf(upload, upload.stored) }]);

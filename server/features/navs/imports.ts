@@ -49,7 +49,7 @@ export async function abandonIfStaged(db: Db, id: string): Promise<void> {
 }
 
 /** Each of its days goes back to the NAV of the latest other upload that has one. */
-export async function undoImport(tx: Db, id: string, actorId: string): Promise<void> {
+export async function undoImport(tx: Db, id: string, actorId: string | null): Promise<void> {
   await lockNavs(tx);
   const isThis = eq(navImports.id, id);
   const upload = found(await tx.select().from(navImports).where(and(isThis, isListed)));

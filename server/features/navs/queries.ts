@@ -10,7 +10,7 @@ import { found, invalid } from '../../http/errors';
 import type { PageRequest } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { isOneOf, only } from '../../platform/db/sql';
-import { FRESH_NAV_DAYS } from '../../valuation/navs';
+import { FRESH_NAV_DAYS, indexOn } from '../../valuation/navs';
 import { holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
 import { loadSchemeNavs } from './cache';
@@ -121,13 +121,17 @@ export async function listStaleSchemes(db: Db, caller: Caller): Promise<StaleSch
 }
 
 /** A scheme's NAVs, newest first. */
-export async function listSchemeNavs(db: Db, code: string, request: PageRequest): Promise<List<NavPoint>> {
+export async function listSchemeNavs(
+  db: Db,
+  code: string,
+  request: PageRequest & { to?: IsoDate | undefined },
+): Promise<List<NavPoint>> {
   const { days, prices } = found([...(await loadSchemeNavs(db, [code])).values()]);
   if (request.cursor && !date.safeParse(request.cursor).success) {
     throw invalid({ cursor: 'This is not a cursor from this list.' });
   }
-  const before = request.cursor ? toDayNumber(request.cursor) : Infinity;
-  const last = days.findLastIndex((day) => day < before);
+  const to = request.cursor ? addDays(request.cursor, -1) : request.to;
+  const last = to ? indexOn(days, toDayNumber(to)) : days.length - 1;
   const items = Array.from({ length: Math.min(request.limit, last + 1) }, (_, back) =>
     toNavPoint(days[last - back]!, prices[last - back]!),
   );

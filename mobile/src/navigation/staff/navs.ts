@@ -2,7 +2,9 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import { RatesLogScreen } from '../../screens/staff/audit/AuditLogScreens';
 import { BenchmarkScreen } from '../../screens/staff/portfolio/BenchmarkScreen';
 import { FxRatesScreen } from '../../screens/staff/fx/FxRatesScreen';
+import { NavImportsScreen } from '../../screens/staff/navs/NavImportsScreen';
 import { NavsScreen } from '../../screens/staff/navs/NavsScreen';
+import { SchemeScreen } from '../../screens/staff/navs/SchemeScreen';
 import { screen, tab } from '../../routing/define';
 
 export const navsTab = tab({
@@ -10,6 +12,8 @@ export const navsTab = tab({
   icon: ChartLine,
   screens: {
     Navs: screen('market', NavsScreen),
+    NavImports: screen('market/uploads', NavImportsScreen),
+    Scheme: screen('market/schemes/:schemeCode', SchemeScreen),
     RatesLog: screen('market/log', RatesLogScreen),
     FxRates: screen('market/fx', FxRatesScreen),
     Benchmark: screen('market/benchmark', BenchmarkScreen),

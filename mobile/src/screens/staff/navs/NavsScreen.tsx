@@ -1,56 +1,50 @@
-import type { NavStatus } from '@shared/contracts/navs';
-import { formatCount, formatDate } from '@shared/format';
+import { formatDate } from '@shared/format';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
 import Target from 'lucide-react-native/icons/target';
-import Upload from 'lucide-react-native/icons/upload';
-import type { ReactElement } from 'react';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
 import { useNavStatus } from '../../../api/navs';
 import { PickerSheet } from '../../../components/forms';
-import { FileCard } from '../../../components/uploads/FileCard';
-import { NavSummary } from '../../../components/navs/NavSummary';
 import { SchemesToMend } from '../../../components/navs/SchemesToMend';
-import { RefusalNotice, UploadProgress } from '../../../components/uploads/UploadState';
-import { Button, Card, ListRow, Screen, Text } from '../../../components/ui';
+import { Card, ListRow, Screen } from '../../../components/ui';
 import { useNav } from '../../../routing';
 import { HistoryGaps } from './HistoryGaps';
+import { NavUploadCard } from './NavUploadCard';
 import { useNavUpload } from './useNavUpload';
 import { useSchemeSearch } from './useSchemeSearch';
 
-const statusLine = ({ schemes, latestDate }: NavStatus): string =>
-  schemes === 0
-    ? 'No schemes yet. Start with AMFI’s daily file, NAVAll.txt from amfiindia.com.'
-    : `${formatCount(schemes, 'scheme')}${latestDate ? ` · AMFI’s file up to ${formatDate(latestDate)}` : ''}`;
-
 export function NavsScreen(): ReactElement {
   const nav = useNav();
-  const { step, progress, pick, sendFor, cancel } = useNavUpload();
-  const search = useSchemeSearch();
+  const upload = useNavUpload();
+  const [isSearching, setIsSearching] = useState(false);
 
   return (
     <Screen title="Market data" query={useNavStatus()}>
       {(status) => (
         <>
-          <FileCard icon={ChartLine} title="NAVs" subtitle={statusLine(status)}>
-            <Text color="muted">
-              Upload AMFI’s daily or history report, or one scheme’s dates and NAVs, of up to 50 MB. Every client’s
-              funds are valued from them.
-            </Text>
-            {progress !== null && <UploadProgress progress={progress} />}
-            {step.name === 'refused' && <RefusalNotice fileName={step.fileName} message={step.message} />}
-            <Button needsNetwork icon={Upload} label="Upload NAV file" disabled={progress !== null} onPress={pick} />
-          </FileCard>
-          {step.name === 'loaded' && <NavSummary fileName={step.fileName} summary={step.summary} />}
-          {step.name === 'needsScheme' && (
-            <PickerSheet
-              {...search}
-              title="Which scheme are these NAVs for?"
-              onPick={({ scheme }) => sendFor(step.file, scheme)}
-              onClose={cancel}
-            />
-          )}
+          <NavUploadCard status={status} upload={upload} />
+          {isSearching && <SchemeLookUp onClose={() => setIsSearching(false)} />}
           <Card layout="rows">
+            <ListRow
+              icon={Search}
+              tone="accent"
+              title="Look up a scheme"
+              subtitle="Its code, category and stored NAVs"
+              onPress={() => setIsSearching(true)}
+            />
+            <ListRow
+              icon={Undo2}
+              tone="neutral"
+              title="Past NAV uploads"
+              subtitle="See or undo any upload"
+              onPress={() => {
+                // What was just loaded may be undone there.
+                upload.forgetLoaded();
+                nav.go('NavImports');
+              }}
+            />
             <ListRow
               icon={ArrowLeftRight}
               tone="info"
@@ -82,5 +76,17 @@ export function NavsScreen(): ReactElement {
         </>
       )}
     </Screen>
+  );
+}
+
+function SchemeLookUp({ onClose }: { onClose: () => void }): ReactElement {
+  const nav = useNav();
+  return (
+    <PickerSheet
+      {...useSchemeSearch()}
+      title="Look up a scheme"
+      onPick={({ value }) => nav.go('Scheme', { schemeCode: value })}
+      onClose={onClose}
+    />
   );
 }

@@ -1,0 +1,60 @@
+import type { NavPoint } from '@shared/contracts/nav-points';
+import type { Scheme } from '@shared/contracts/navs';
+import { formatDate, formatMonth, formatNav } from '@shared/format';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactElement } from 'react';
+import { useScheme, useSchemeNavs } from '../../../api/navs';
+import { Card, Headline, ListScreen, type ListSection, Stack, ValueRow } from '../../../components/ui';
+
+function groupByMonth(points: readonly NavPoint[]): ListSection<NavPoint>[] {
+  const months = new Map<string, NavPoint[]>();
+  for (const point of points) {
+    const title = `${formatMonth(point.date)} ${point.date.slice(0, 4)}`;
+    months.set(title, [...(months.get(title) ?? []), point]);
+  }
+  return [...months].map(([title, items]) => ({ title, items }));
+}
+
+function SchemeFacts({ scheme }: { scheme: Scheme }): ReactElement {
+  const facts = {
+    'AMFI code': scheme.schemeCode,
+    ISIN: scheme.isin,
+    'Fund house': scheme.fundHouse,
+    Category: [scheme.assetClass, scheme.category].filter(Boolean).join(' · '),
+  };
+  return (
+    <Card layout="rows">
+      {Object.entries(facts).flatMap(([label, value]) =>
+        value ? <ValueRow key={label} label={label} value={value} /> : [],
+      )}
+    </Card>
+  );
+}
+
+export function SchemeScreen({ schemeCode }: { schemeCode: string }): ReactElement {
+  const params = { schemeCode };
+  const scheme = useScheme({ params, query: {} }).data;
+
+  return (
+    <ListScreen
+      title="Scheme"
+      query={useSchemeNavs({ params, query: {} })}
+      header={
+        scheme && (
+          <Stack gap="md">
+            <Headline>{scheme.name}</Headline>
+            <SchemeFacts scheme={scheme} />
+          </Stack>
+        )
+      }
+      keyOf={({ date }) => date}
+      sections={groupByMonth}
+      renderItem={({ date, nav }) => <ValueRow label={formatDate(date)} value={formatNav(nav)} />}
+      empty={{
+        icon: ChartLine,
+        title: 'No NAVs yet',
+        message: 'Upload this scheme’s history under Market data.',
+      }}
+    />
+  );
+}
