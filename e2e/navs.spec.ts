@@ -49,4 +49,6 @@ test('staff upload several NAV files, are stopped at a wrong history, look the s
   await sheet.getByRole('button', { name: SCHEME.name }).click();
   await expect(screen.getByText(SCHEME.isin)).toBeVisible();
   await expect(screen.getByText(/^₹/)).toHaveText(['₹64.0000', '₹63.0000']);
+  await screen.getByLabel('NAVs up to').fill('02/03/2026');
+  await expect(screen.getByText(/^₹/)).toHaveText(['₹63.0000']);
 });

@@ -1,4 +1,5 @@
 import { DEMO_PASSWORD } from '../../server/demo/people';
+import { DEMO_SCHEMES } from '../../server/demo/schemes';
 import { ApiClient, ok } from '../../server/testing/api-client';
 
 export const DEMO_ROLES = ['client', 'advisor', 'execution', 'scheduling', 'admin'] as const;
@@ -89,8 +90,9 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
     NewArticle: '/articles/new',
     EditArticle: `/articles/${await idIn('/articles')}`,
     Navs: '/market',
+    NavImports: '/market/uploads',
+    Scheme: `/market/schemes/${DEMO_SCHEMES.neem.code}`,
     FxRates: '/market/fx',
-    RatesLog: '/market/log',
     Benchmark: '/market/benchmark',
     RatesLog: '/market/log',
     More: '/more',

@@ -138,7 +138,7 @@ export const navRoutes = {
     summary: "A scheme's stored NAVs, newest first",
     roles: uploaders,
     params: z.object({ schemeCode }),
-    query: pageQuery,
+    query: pageQuery.extend({ to: date.optional().describe('Leave out later days') }),
     response: listOf(z.object({ date: day, nav: decimal })),
   }),
 };

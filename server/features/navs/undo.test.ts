@@ -161,9 +161,9 @@ test('schemes are found by a price as a statement prints it', async () => {
 });
 
 test("a scheme's NAVs are listed page by page, from any day back", async () => {
-  const rows = ['01', '02', '03'].map((day) => ({ code: '106', date: `2026-03-${day}` }));
+  const rows = ['01', '02', '03', '04'].map((day) => ({ code: '106', date: `2026-03-${day}` }));
   await uploadNavs(advisor, rows);
-  const page = (query) => ok(advisor.get(`/schemes/106/navs?limit=2${query}`));
+  const page = (query) => ok(advisor.get(`/schemes/106/navs?limit=2&to=2026-03-03${query}`));
   const first = await page('');
   expect(first.items.map(({ date }) => date)).toEqual(['2026-03-03', '2026-03-02']);
   expect(await page(`&cursor=${first.nextCursor}`)).toEqual({

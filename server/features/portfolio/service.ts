@@ -13,7 +13,8 @@ import {
 } from '../../valuation';
 import { isKnownScheme } from '../navs/queries';
 import { getCachedResponse } from './response-cache';
-import { loadFundHistories, loadSchemeNavs } from '../ledger/funds';
+import { loadFundHistories } from '../ledger/funds';
+import { loadSchemeNavs } from '../navs/cache';
 import { readSchemeVerdicts } from '../ledger/verdict-queries';
 import { getBenchmarkScheme, storeBenchmark } from './queries';
 

@@ -1,9 +1,11 @@
+import { date as dateField } from '@shared/contracts/fields';
 import type { NavPoint } from '@shared/contracts/nav-points';
 import type { Scheme } from '@shared/contracts/navs';
 import { formatDate, formatMonth, formatNav } from '@shared/format';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useScheme, useSchemeNavs } from '../../../api/navs';
+import { FieldFrame, MomentInput } from '../../../components/forms';
 import { Card, Headline, ListScreen, type ListSection, Stack, ValueRow } from '../../../components/ui';
 
 function groupByMonth(points: readonly NavPoint[]): ListSection<NavPoint>[] {
@@ -34,16 +36,21 @@ function SchemeFacts({ scheme }: { scheme: Scheme }): ReactElement {
 export function SchemeScreen({ schemeCode }: { schemeCode: string }): ReactElement {
   const params = { schemeCode };
   const scheme = useScheme({ params, query: {} }).data;
+  const [typed, setTyped] = useState('');
+  const to = dateField.safeParse(typed).data;
 
   return (
     <ListScreen
       title="Scheme"
-      query={useSchemeNavs({ params, query: {} })}
+      query={useSchemeNavs({ params, query: { to } }, { keepPrevious: true })}
       header={
         scheme && (
           <Stack gap="md">
             <Headline>{scheme.name}</Headline>
             <SchemeFacts scheme={scheme} />
+            <FieldFrame label="NAVs up to">
+              <MomentInput clearable mode="date" label="NAVs up to" value={typed} onChange={setTyped} />
+            </FieldFrame>
           </Stack>
         )
       }
@@ -52,7 +59,7 @@ export function SchemeScreen({ schemeCode }: { schemeCode: string }): ReactEleme
       renderItem={({ date, nav }) => <ValueRow label={formatDate(date)} value={formatNav(nav)} />}
       empty={{
         icon: ChartLine,
-        title: 'No NAVs yet',
+        title: to ? `No NAVs up to ${formatDate(to)}` : 'No NAVs yet',
         message: 'Upload this scheme’s history under Market data.',
       }}
     />
