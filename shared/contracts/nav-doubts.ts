@@ -60,6 +60,14 @@ export const navDoubtRoutes = {
     query: clientQuery,
     response: listOf(doubtedFund),
   }),
+  get: route({
+    method: 'GET',
+    path: '/holdings/:id/nav-leaps/:date',
+    summary: 'One leap, with what was said of it',
+    roles: ['advisor'],
+    params: leapParams,
+    response: navLeap,
+  }),
   judge: route({
     method: 'PUT',
     path: '/holdings/:id/nav-leaps/:date',
@@ -67,7 +75,7 @@ export const navDoubtRoutes = {
     roles: ['advisor'],
     params: leapParams,
     body: verdictFields,
-    response: done,
+    response: navLeap,
   }),
   reopen: route({
     method: 'DELETE',

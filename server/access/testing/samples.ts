@@ -46,6 +46,7 @@ export const SAMPLES: Record<string, Sampler> = {
   'PUT /holdings/:id/navs/:date': on('fund', () => ({ date: DAY, nav: '11' }), { date: DAY }),
   'DELETE /holdings/:id/navs/:date': on('fund', undefined, { date: DAY }),
   'PUT /holdings/:id/nav-leaps/:date': on('fundWithLeap', () => ({ verdict: 'real', nav: '10' }), { date: DAY }),
+  'GET /holdings/:id/nav-leaps/:date': on('fundWithLeap', undefined, { date: DAY }),
   'DELETE /holdings/:id/nav-leaps/:date': on('fundWithLeap', undefined, { date: DAY }),
   'POST /holdings/:id/transactions': on('fund', () => ({ transactions: [row(DAY, 'buy', 1, 10)] })),
   'POST /holdings/:id/entries': on('fund', switchOut),

@@ -77,6 +77,11 @@ async function findLeap(db: Db, caller: Caller, { id, date }: LeapAddress): Prom
   return { fund, leap: found(replayUnits(fund).leaps.filter(({ day }) => day === toDayNumber(date))) };
 }
 
+export async function getLeap(db: Db, caller: Caller, address: LeapAddress): Promise<DescribedLeap> {
+  const { fund, leap } = await findLeap(db, caller, address);
+  return describeLeap(fund, leap);
+}
+
 export async function judgeLeap(db: Db, caller: Caller, address: LeapAddress, fields: VerdictFields): Promise<void> {
   const { fund, leap } = await findLeap(db, caller, address);
   const { previousDate, previousNav, date, nav, isShared } = describeLeap(fund, leap);

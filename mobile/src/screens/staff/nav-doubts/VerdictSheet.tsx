@@ -39,11 +39,12 @@ export function VerdictSheet({ fund, leap, onClose }: Judged & { onClose: () => 
     <FormSheet
       title="What was this leap?"
       form={form}
+      record={leap}
       submitLabel="Save answer"
       onClose={onClose}
       remove={leap.verdict ? removal : undefined}
-      onSubmit={async (body) => {
-        await judge({ params, body });
+      onSubmit={async (body, { was }) => {
+        await judge({ params, body, was });
         toast('Answer saved');
       }}
     >
