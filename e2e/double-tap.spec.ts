@@ -1,5 +1,6 @@
 import { addDays, today } from '../shared/dates';
 import { addFund, row } from '../server/testing/holdings';
+import { uploadNavs } from '../server/testing/nav-files';
 import { makePdf } from '../server/testing/pdf';
 import { newAction, recommend } from '../server/testing/recommendations';
 import { listSchemes, StatementImporter, statementOf } from '../server/testing/statements';
@@ -61,8 +62,23 @@ const ACTIONS = {
   },
   'confirm a session': {
     role: 'scheduling',
-    prepare: async (firm) => `/sessions/${await idOf(firm.client.post('/sessions/request', SLOT))}`,
+    async prepare(firm, gapMs) {
+      // A day each, or the sessions would clash.
+      const date = addDays(SLOT.date, GAPS_MS.indexOf(gapMs));
+      return `/sessions/${await idOf(firm.client.post('/sessions/request', { ...SLOT, date }))}`;
+    },
     tap: 'Confirm session',
+  },
+  'complete a session': {
+    prepare: async (firm) => at(firm, `sessions/${await create(firm, '/sessions', { ...SLOT, date: DAY })}`),
+    tap: 'Mark completed',
+    confirm: 'Mark completed',
+  },
+  'resolve a request': {
+    role: 'execution',
+    prepare: async (firm) => `/requests/${await idOf(firm.client.post('/service-requests', REQUEST))}`,
+    tap: 'Mark resolved',
+    confirm: 'Mark resolved',
   },
   'start work on a request': {
     role: 'execution',
@@ -113,6 +129,14 @@ const ACTIONS = {
     },
     tap: 'Undo',
     confirm: 'Undo import',
+  },
+  'undo a NAV upload': {
+    async prepare(firm, gapMs) {
+      await uploadNavs(firm.advisor, [{ code: `931${gapMs}`, name: `Tamal Fund ${gapMs}`, nav: '50' }]);
+      return '/market/uploads';
+    },
+    tap: 'Undo',
+    confirm: 'Undo upload',
   },
   'disable an account': {
     role: 'admin',

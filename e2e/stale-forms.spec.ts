@@ -48,7 +48,7 @@ test('a session’s note does not undo a reschedule', async ({ page, firm }) => 
 
   await press(sheet, 'Save');
   await expect(sheet).toBeHidden();
-  expect(await ok(firm.advisor.get(`/sessions/${id}`))).toMatchObject({ startsAt, note: 'Bring the policy' });
+  expect(await ok(firm.advisor.get(`/sessions/${id}`))).toMatchObject({ startsAt, advisorNote: 'Bring the policy' });
 });
 
 test('a sheet guards typed text from Back and reload, and names the fault in a date', async ({ page, firm }) => {
