@@ -35,7 +35,9 @@ test('the bridge has a line for the gain that an opening balance brought in', as
 test('an advisor settles a halved NAV as a change of face value', async ({ page, firm }) => {
   await addFund(firm, { transactions: [row('2026-01-01', 'buy', 100, 100)], navs: { '2026-01-05': 51 } });
   await signIn(page, firm.advisor, `/clients/${firm.client.id}`);
-  await figure(page, 'Check NAVs').click();
+  await expect(figure(page, 'Check NAVs')).toBeVisible();
+  await page.goto('/market');
+  await figure(page, 'NAV leaps').click();
   await figure(page, 'Unexplained').click();
   await page.getByRole('radio', { name: 'A change of face value' }).click();
   await page.getByLabel('Face value before').fill('10');

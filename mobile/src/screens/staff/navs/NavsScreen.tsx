@@ -10,6 +10,7 @@ import { PickerSheet } from '../../../components/forms';
 import { SchemesToMend } from '../../../components/navs/SchemesToMend';
 import { Card, ListRow, Screen } from '../../../components/ui';
 import { useNav } from '../../../routing';
+import { NavLeapsLink } from '../nav-doubts/NavLeapsLink';
 import { HistoryGaps } from './HistoryGaps';
 import { NavUploadCard } from './NavUploadCard';
 import { useNavUpload } from './useNavUpload';
@@ -72,6 +73,7 @@ export function NavsScreen(): ReactElement {
             schemes={status.staleSchemes}
             faultOf={({ navDate }) => (navDate ? `Last NAV on ${formatDate(navDate)}` : 'No NAV yet')}
           />
+          {nav.has('Workspace') && <NavLeapsLink />}
           {nav.has('Workspace') && <HistoryGaps />}
         </>
       )}
