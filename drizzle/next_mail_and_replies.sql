@@ -38,6 +38,9 @@ FROM (
 ) asked
 WHERE asked.session_id = sessions.id::text AND asked.note IS NOT NULL;
 --> statement-breakpoint
+UPDATE sessions SET client_note = advisor_note, advisor_note = NULL
+WHERE status = 'requested' AND id::text NOT IN (SELECT right(body, 36) FROM outbox WHERE subject LIKE 'Meeting request from %');
+--> statement-breakpoint
 
 ALTER TABLE "service_requests" ADD COLUMN "replies" jsonb DEFAULT '[]'::jsonb NOT NULL;
 --> statement-breakpoint

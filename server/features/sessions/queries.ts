@@ -9,7 +9,7 @@ import { found } from '../../http/errors';
 import { pagingByTime } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
-import { latestMail } from '../../platform/mail/status';
+import { hasFailedMail, latestMail } from '../../platform/mail/status';
 import { clientProfiles, users } from '../users/tables';
 import { sessionCounters, sessions } from './tables';
 
@@ -77,7 +77,7 @@ export async function listSessions(db: Db, caller: Caller, query: SessionQuery):
 }
 
 export function listUnreached(db: Db, caller: Caller): Promise<Session[]> {
-  const where = and(inScope(caller, sessions.clientId), eq(emailStatus, 'failed'));
+  const where = and(inScope(caller, sessions.clientId), hasFailedMail(sessions.id), eq(emailStatus, 'failed'));
   return selectSessions(db, caller, where).orderBy(sessions.startsAt);
 }
 

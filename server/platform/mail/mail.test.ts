@@ -9,6 +9,7 @@ import { inMilliseconds } from '../db/sql';
 import { markAttemptFailed, pruneMail, queueMail, requeueMail } from './outbox';
 import { outbox } from './tables';
 import { createSender } from './transport';
+import { causeOf } from './worker';
 
 const { db, inbox } = await startTestServer();
 const MAIL = { recipient: 'desk@firm.example', subject: 'Subject', body: 'Text' };
@@ -102,6 +103,11 @@ test('a bad certificate is refused, by name', async () => {
   await once(socket, 'listening');
   onTestFinished(() => void server.close());
   await expect(sendTo(`smtp://127.0.0.1:${socket.address().port}?requireTLS=true`)).rejects.toThrow(/certificate/);
+});
+
+test('TLS to a port that speaks none is explained in words', async () => {
+  const cause = await sendTo(inbox.smtpUrl.replace('smtp:', 'smtps:')).catch(causeOf);
+  expect(cause).toBe('The TLS handshake failed: wrong version number');
 });
 
 test('old mail is pruned, but not a failure that its record shows', async () => {

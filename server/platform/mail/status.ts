@@ -36,3 +36,6 @@ export async function findFailedMailId(db: Db, kind: MailKind, aboutId: string):
 
 export const hasFailed = (mailId: PgColumn): SQL =>
   sql`${mailId} in (select ${outbox.id} from ${outbox} where ${outbox.status} = 'failed')`;
+
+export const hasFailedMail = (aboutId: PgColumn): SQL =>
+  sql`${aboutId} in (select ${outbox.aboutId} from ${outbox} where ${outbox.status} = 'failed')`;

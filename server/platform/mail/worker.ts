@@ -29,8 +29,11 @@ export type Revisers = Record<MailKind, Reviser>;
 /** Stores how an attempt ended. */
 type Outcome = () => Promise<void>;
 
-const causeOf = ({ message }: Error): string =>
-  firstCharacters(message.replace(/[\s\p{Cc}]+/gu, ' ').trim(), LONGEST_CAUSE);
+/** OpenSSL's message is mostly codes and file names, around a `reason` that can be read. */
+export function causeOf({ message, library, reason }: Error & { library?: string; reason?: string }): string {
+  const words = library && reason ? `The TLS handshake failed: ${reason}` : message;
+  return firstCharacters(words.replace(/[\s\p{Cc}]+/gu, ' ').trim(), LONGEST_CAUSE);
+}
 
 /** Sends the outbox until the returned function is called, which waits for the mail in flight. */
 export function startMailWorker(
