@@ -21,9 +21,15 @@ test("0.1.0's notes are told apart by the email of each request, and its failed 
   await db.execute(sql`insert into client_profiles (user_id, advisor_id, execution_team_email, scheduling_team_email)
     values (${client}, ${advisor}, 'e@firm.example', 's@firm.example')`);
   const mail = (recipient, subject, body, status) =>
-    db.execute(sql`insert into outbox (recipient, subject, body, status) values (${recipient}, ${subject}, ${body}, ${status})`);
+    db.execute(
+      sql`insert into outbox (recipient, subject, body, status) values (${recipient}, ${subject}, ${body}, ${status})`,
+    );
   await mail('c@firm.example', 'Your account is ready', '', 'failed');
-  const notes = [['Tax\nand fees', 'Tax\nand fees'], ['Tax', 'Bring PAN'], [null, 'Yearly review']];
+  const notes = [
+    ['Tax\nand fees', 'Tax\nand fees'],
+    ['Tax', 'Bring PAN'],
+    [null, 'Yearly review'],
+  ];
   for (const [number, [asked, stored]] of notes.entries()) {
     const id = crypto.randomUUID();
     await db.execute(sql`insert into sessions (id, client_id, number, starts_at, mode, status, note)
