@@ -54,7 +54,7 @@ test('an advisor enters a fund, its transactions, NAV points and a SIP', async (
   await press(page, 'Add NAV');
   await fill(page, { Date: '2026-02-06', NAV: '600' });
   await press(page, 'Save NAV');
-  await expect(page.getByText('Is this NAV right?')).toBeVisible();
+  await expect(page.getByText('Are these figures right?')).toBeVisible();
   await press(page, 'Correct it');
   await fill(page, { NAV: '60' });
   await press(page, 'Save NAV');

@@ -11,6 +11,10 @@ export type TransactionOrigin = (typeof TRANSACTION_ORIGINS)[number];
 export const TRANSACTION_CAUSES = ['merger', 'gift', 'face_value', 'opening', 'bonus', 'segregation'] as const;
 export type TransactionCause = (typeof TRANSACTION_CAUSES)[number];
 
+/** Where a row's figures come from, best first. */
+export const SOURCE_QUALITIES = ['registrar', 'file', 'typed'] as const;
+export type SourceQuality = (typeof SOURCE_QUALITIES)[number];
+
 export interface TransactionClass {
   kind: TransactionKind;
   origin: TransactionOrigin;

@@ -23,6 +23,10 @@ export function statementOf(...rows: string[]): string {
   return [TEMPLATE_HEADER, ...lines].join('\n');
 }
 
+/** The same with the column by which a registrar's file is known. */
+export const registrarsStatementOf = (...rows: string[]): string =>
+  statementOf(...rows.map((row) => `${row},P01`)).replace('Amount', 'Amount,Product Code');
+
 type Content = string | Uint8Array;
 
 /** An advisor at work on one client's statements. */

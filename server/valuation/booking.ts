@@ -8,6 +8,7 @@
  *
  * After every row the lots add up to `units` and `fifoCost`, and a holding with no units has no cost.
  */
+import { toDayNumber } from '@shared/dates';
 import { divide, type Paise } from '@shared/decimal';
 import { type Balance, EMPTY_BALANCE } from './balance';
 import { rescaleLots, costOfLots, type Lot, takeOldestLots } from './lots';
@@ -41,7 +42,8 @@ function bookPurchase(
     ledger.lots = [...ledger.lots, ...rescaleLots(source.lots, row.units)].sort((a, b) => a.day - b.day);
     balance.fifoCost += costOfLots(source.lots);
   } else {
-    ledger.lots.push({ day: row.day, units: row.units, cost });
+    ledger.lots.push({ day: row.boughtOn ? toDayNumber(row.boughtOn) : row.day, units: row.units, cost });
+    if (row.boughtOn) ledger.lots.sort((a, b) => a.day - b.day);
     balance.fifoCost += cost;
   }
   balance.units += row.units;

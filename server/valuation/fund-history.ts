@@ -6,7 +6,6 @@
  */
 import { type RunningLedger, type BookedRow, bookRow } from './booking';
 import type { NavGap } from './gaps';
-import { withMatchedTransfers } from './matching';
 import type { Quotes } from './quotes';
 import { type Fund, isCounted, type LedgerRow } from './rows';
 import { replayUnits, type UnitStep } from './units';
@@ -47,7 +46,7 @@ function departuresByLink(funds: readonly Fund[]): Map<string | null, Departure>
   return departures;
 }
 
-const hasLinks = ({ rows }: Fund): boolean => rows.some((row) => row.linkId !== null || row.origin === 'transfer');
+const hasLinks = ({ rows }: Fund): boolean => rows.some((row) => row.linkId !== null);
 
 /** One fund, with any others that its figures or the other legs of its rows could be in. */
 export function selectLinkedFunds(funds: readonly Fund[], id: string): Fund[] {
@@ -55,8 +54,7 @@ export function selectLinkedFunds(funds: readonly Fund[], id: string): Fund[] {
   return funds.filter((fund) => fund.id === id || (isLinked && hasLinks(fund)));
 }
 
-export function replayFunds(stored: readonly Fund[]): FundHistory[] {
-  const funds = withMatchedTransfers(stored);
+export function replayFunds(funds: readonly Fund[]): FundHistory[] {
   const departures = departuresByLink(funds);
   const departureFor = (row: LedgerRow, fundIndex: number): Departure | undefined => {
     const departure = row.kind === 'buy' ? departures.get(transferLink(row)) : undefined;

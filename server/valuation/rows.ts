@@ -18,14 +18,20 @@ export interface StoredRow {
   /** Shared by the two legs of a switch, a reinvestment or a transfer. */
   linkId: string | null;
   reversedOn: IsoDate | null;
+  boughtOn?: IsoDate | null;
+  withheldInr?: string | null;
 }
 
-export interface LedgerRow extends Omit<StoredRow, 'units' | 'nav' | 'amountInr'> {
+export interface LedgerRow extends Omit<StoredRow, 'units' | 'nav' | 'amountInr' | 'withheldInr'> {
   /** The day number on which the row takes effect. */
   day: number;
   units: Units;
   nav: Price;
   amount: Paise;
+  /** When an opening balance's units were bought, where that is known. */
+  boughtOn?: IsoDate | null;
+  /** The STT and TDS that were taken from the amount. */
+  withheld?: Paise;
 }
 
 /** One holding's rows, in any order, and the NAVs of its scheme or its own. */
@@ -62,6 +68,8 @@ export function toLedgerRow(stored: StoredRow): LedgerRow {
     amount: toPaise(stored.amountInr),
     linkId: stored.linkId,
     reversedOn: stored.reversedOn,
+    boughtOn: stored.boughtOn ?? null,
+    withheld: stored.withheldInr ? toPaise(stored.withheldInr) : 0n,
   };
 }
 

@@ -90,27 +90,8 @@ test('units given away leave at cost, and book nothing', () => {
   });
 });
 
-test('plain transfers out of one fund and into another on one day are one transfer', () => {
-  const plain = { origin: 'transfer' } as const;
-  const leaving = (id, units) => named(id, [buy('2024-01-01', units, 10), sell('2025-01-01', units, 15, plain)]);
-  const arriving = (id, units, nav) => named(id, [buy('2025-01-01', units, nav, plain)]);
-  const { funds } = valuePortfolio([
-    leaving('A', 100),
-    leaving('B', 300),
-    arriving('C', 150, 30.01),
-    arriving('D', 50, 30),
-  ]);
-  expect(funds.slice(0, 2)).toMatchObject([
-    { id: 'C', costInr: '3000.00' },
-    { id: 'D', costInr: '1000.00' },
-  ]);
-});
-
-test('plain transfers are one where units of the same value arrive within a week', () => {
+test('transfers with no link stay apart, however alike they are', () => {
   const plain = { origin: 'transfer' } as const;
   const old = named('A', [buy('2024-01-01', 100, 10), sell('2025-01-01', 100, 15, plain)]);
-  const merged = (date, nav) => valuePortfolio([old, named('B', [buy(date, 50, nav, plain)])]);
-  expect(merged('2025-01-08', 30)).toMatchObject({ costInr: '1000.00', totalGainInr: '500.00' });
-  expect(merged('2025-01-09', 30).costInr).toBe('1500.00');
-  expect(merged('2025-01-02', 40).costInr).toBe('2000.00');
+  expect(valuePortfolio([old, named('B', [buy('2025-01-01', 50, 30, plain)])]).costInr).toBe('1500.00');
 });

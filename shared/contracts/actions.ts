@@ -17,6 +17,7 @@ import {
   text,
   units,
 } from './fields';
+import { confirmJump } from './ledger';
 import { recommendation, recommendationSummary, version } from './recommendations';
 import { route } from './route';
 
@@ -54,6 +55,7 @@ export const executionFields = z.object({
   holdingId: optional(id),
   /** For a purchase into a folio that is not on record yet. */
   folio: optional(text(1, 40)),
+  confirmJump,
 });
 export type Execution = z.output<typeof executionFields>;
 
@@ -64,6 +66,7 @@ const moveFields = noteFields.extend({
   version,
   note: optional(noteFields.shape.note),
   transaction: executionFields.optional(),
+  confirmJump,
 });
 export type MoveRequest = z.output<typeof moveFields>;
 

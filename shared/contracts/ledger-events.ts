@@ -11,6 +11,7 @@ export const ledgerEventFields = z.object({
   nav: optional(price),
   amountInr: optional(amount),
   reversedOn: optional(dateUpToToday),
+  boughtOn: optional(dateUpToToday).describe("When an opening balance's units were bought"),
   otherHoldingId: optional(id).describe("The other fund of a switch or a transfer, where it is one of the client's"),
   otherDate: optional(dateUpToToday).describe('The same day, unless given'),
   otherUnits: optional(units).describe('In the other fund, or after a change of face value'),
@@ -64,6 +65,8 @@ export function ledgerEventProblems(ledgerEvent: LedgerEventFields): Problems {
   }
   if (ledgerEvent.reversedOn && ledgerEvent.reversedOn < ledgerEvent.date)
     problems.reversedOn = 'This cannot be before the transaction.';
+  if (ledgerEvent.event === 'opening' && ledgerEvent.boughtOn && ledgerEvent.boughtOn > ledgerEvent.date)
+    problems.boughtOn = 'This cannot be after the opening balance.';
   if (ledgerEvent.otherDate && hasOtherFund(ledgerEvent)) {
     const leaves = EVENTS[ledgerEvent.event].row.kind === 'sell';
     if (leaves ? ledgerEvent.otherDate < ledgerEvent.date : ledgerEvent.otherDate > ledgerEvent.date)

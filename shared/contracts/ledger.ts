@@ -12,7 +12,13 @@ const MAX_TRANSACTIONS = 5000;
 export const confirmJump = z
   .boolean()
   .optional()
-  .describe('Without it, a typed NAV that would read as a change of face value is refused with 409');
+  .describe('Without it, a NAV far from the stored ones, or an amount far from the approved one, gets 409');
+
+const confirmDuplicate = z.boolean().optional().describe('Without it, a trade that is already there gets 409');
+
+/** A 409 that staff can overrule names, in its `fields`, the flag to send. */
+export const CONFIRMATIONS = ['confirmJump', 'confirmDuplicate'] as const;
+export type Confirmations = Partial<Record<(typeof CONFIRMATIONS)[number], boolean>>;
 
 const recorded = valuedTransaction
   .pick({ date: true, units: true, nav: true, amountInr: true, reversedOn: true })
@@ -23,6 +29,7 @@ export type Transaction = z.infer<typeof transaction>;
 
 const ledgerEvent = recorded.extend({
   event: z.enum(LEDGER_EVENT_KINDS),
+  boughtOn: day.nullable(),
   otherHoldingId: z.string().nullable(),
   otherDate: day.nullable(),
   otherUnits: decimal.nullable(),
@@ -80,7 +87,7 @@ export const ledgerRoutes = {
     summary: 'Record one event, with both of its rows where it has two',
     roles,
     params: idParams,
-    body: checkedLedgerEvent.safeExtend({ confirmJump }),
+    body: checkedLedgerEvent.safeExtend({ confirmJump, confirmDuplicate }),
     response: ledgerEvent,
     status: 201,
   }),
@@ -98,7 +105,7 @@ export const ledgerRoutes = {
     summary: 'Correct or reverse an event, in both of its rows',
     roles,
     params: idParams,
-    body: ledgerEventFields.partial().extend({ confirmJump }),
+    body: ledgerEventFields.partial().extend({ confirmJump, confirmDuplicate }),
     response: ledgerEvent,
   }),
   remove: route({

@@ -42,6 +42,14 @@ export const navPointRoutes = {
     response: z.object({ stored: z.number() }),
     status: 201,
   }),
+  get: route({
+    method: 'GET',
+    path: '/holdings/:id/navs/:date',
+    summary: 'One NAV point',
+    roles,
+    params: pointParams,
+    response: navPoint,
+  }),
   update: route({
     method: 'PUT',
     path: '/holdings/:id/navs/:date',

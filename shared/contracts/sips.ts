@@ -28,8 +28,9 @@ const sip = z.object({
   amountInr: decimal,
   frequency: z.enum(SIP_FREQUENCIES),
   nextDate: day.describe('Today or later. Nothing falls due on it unless the SIP is active'),
+  startDate: day.describe('The first instalment on the present terms'),
   status: z.enum(SIP_STATUSES),
-  instalments: z.number().describe("The fund's SIP instalments so far"),
+  instalments: z.number().describe('Recorded so far. Each belongs to one SIP'),
   instalmentsInr: decimal,
   due: z.array(dueInstalment).describe('Due and unrecorded, oldest first. Empty for a client'),
 });
@@ -48,6 +49,11 @@ const sipFields = z.object({
 });
 export const newSip = sipFields.extend({ holdingId: id });
 
+export const sipChanges = sipFields.partial().extend({
+  isCorrection: z.boolean().optional().describe('The terms were entered wrongly, so these apply from their start'),
+  startDate: date.optional().describe('For a correction'),
+});
+
 const roles = ['advisor'] as const;
 
 export const sipRoutes = {
@@ -58,6 +64,14 @@ export const sipRoutes = {
     roles: ['client', 'advisor'],
     query: clientQuery,
     response: sipList,
+  }),
+  get: route({
+    method: 'GET',
+    path: '/sips/:id',
+    summary: 'One SIP',
+    roles,
+    params: idParams,
+    response: sip,
   }),
   create: route({
     method: 'POST',
@@ -71,10 +85,10 @@ export const sipRoutes = {
   update: route({
     method: 'PATCH',
     path: '/sips/:id',
-    summary: 'Change, pause, resume or stop a SIP',
+    summary: 'Change a SIP from today, or correct it',
     roles,
     params: idParams,
-    body: sipFields.partial(),
+    body: sipChanges,
     response: sip,
   }),
   remove: route({

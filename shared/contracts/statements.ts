@@ -8,7 +8,12 @@ const MAX_STATEMENT_BYTES = 50 * MEGABYTE;
 export const MAX_STATEMENT_ROWS = 50_000;
 
 /** What the client held before the statement begins. */
-export const openingBalance = z.object({ units: aboveZero(units), costInr: amount, date: optional(dateUpToToday) });
+export const openingBalance = z.object({
+  units: aboveZero(units),
+  costInr: amount,
+  date: optional(dateUpToToday),
+  boughtOn: optional(dateUpToToday).describe('When the units were bought'),
+});
 export const transferCost = z.object({ costInr: amount });
 
 const fundSettlement = z.object({
@@ -21,6 +26,11 @@ const fundSettlement = z.object({
 const settlements = z.object({
   funds: z.record(z.string().max(40), fundSettlement).default({}).describe("By the preview's fund key"),
   transfers: z.record(z.string().max(10), transferCost).default({}).describe('By row'),
+  separateRows: z
+    .array(z.number().int())
+    .max(MAX_STATEMENT_ROWS)
+    .optional()
+    .describe('Rows that are other trades than those they match'),
 });
 export type Settlements = z.infer<typeof settlements>;
 export type FundSettlement = z.infer<typeof fundSettlement>;
@@ -54,6 +64,7 @@ const previewRow = z.object({
   units: decimal.nullable(),
   amountInr: decimal.nullable(),
   note: z.string().nullable(),
+  canSeparate: z.boolean().describe('It was taken for something on record, and staff may say that it is another trade'),
 });
 export type PreviewRow = z.infer<typeof previewRow>;
 
@@ -84,13 +95,13 @@ const clientFund = z.object({
 export type ClientFund = z.infer<typeof clientFund>;
 
 const statementPreview = counts.extend({
-  corrected: z.number().describe('The duplicates that correct an instalment that staff recorded'),
+  corrected: z.number().describe('The duplicates whose figures replace those on record'),
   problems: z.array(problem),
   investor: z.string().nullable().describe('As the file names them'),
   funds: z.array(previewFund),
   otherRows: z.array(previewRow).describe('Those of no fund, such as totals and footnotes'),
   clientFunds: z.array(clientFund),
-  importId: z.string().nullable().describe('Set by a commit that stored something'),
+  importId: z.string().nullable().describe('Set by a commit, unless the same file is already imported'),
 });
 export type StatementPreview = z.infer<typeof statementPreview>;
 

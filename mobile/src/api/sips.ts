@@ -2,6 +2,7 @@ import { sipRoutes } from '@shared/contracts/sips';
 import { mutation, query } from './core';
 
 export const useSips = query(sipRoutes.list);
+export const useSip = query(sipRoutes.get);
 export const useAddSip = mutation(sipRoutes.create);
 export const useUpdateSip = mutation(sipRoutes.update);
 export const useDeleteSip = mutation(sipRoutes.remove);

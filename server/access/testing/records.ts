@@ -18,7 +18,7 @@ export const PDF = { name: 'plan.pdf', content: await makePdf('Plan') };
 export const ARTICLE = { title: 'Draft', body: 'Not yet published.' };
 
 const idOf = async (record: Promise<any>): Promise<string> => (await record).id;
-const OF_SCHEME = { schemeCode: SCHEMES.C.code };
+const OF_SCHEME = { schemeCode: SCHEMES.C.code, amountInr: '10' };
 let folio = 0;
 
 function makers(firm: Firm, db: Db) {

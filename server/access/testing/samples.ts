@@ -43,6 +43,7 @@ export const SAMPLES: Record<string, Sampler> = {
   'POST /holdings': forClient(() => ({ type: 'real_estate', name: 'Plot', currentValueInr: '5' })),
   'PATCH /holdings/:id': on('fund', () => ({ name: 'Renamed' })),
   'POST /holdings/:id/navs': on('fund', () => ({ navs: [{ date: DAY, nav: '11' }] })),
+  'GET /holdings/:id/navs/:date': on('fund', undefined, { date: DAY }),
   'PUT /holdings/:id/navs/:date': on('fund', () => ({ date: DAY, nav: '11' }), { date: DAY }),
   'DELETE /holdings/:id/navs/:date': on('fund', undefined, { date: DAY }),
   'PUT /holdings/:id/nav-leaps/:date': on('fundWithLeap', () => ({ verdict: 'real', nav: '10' }), { date: DAY }),
@@ -54,6 +55,7 @@ export const SAMPLES: Record<string, Sampler> = {
   'PATCH /transactions/:id': on('transaction', async (my) => ({ ...(await switchOut(my)), event: 'switch_in' })),
 
   'POST /sips': forClient(async (my) => ({ ...SIP, holdingId: await my('fund') })),
+  'GET /sips/:id': on('sip'),
   'PATCH /sips/:id': on('sip', () => ({ status: 'paused' })),
   'DELETE /sips/:id': on('sip'),
   'POST /sips/:id/instalments': on('sip', () => ({ date: DAY, skipped: true })),

@@ -39,7 +39,7 @@ test('the desk chooses among folios, and learns nothing else of the portfolio', 
   const firm = await server.newFirm();
   const [first, second] = [await addFund(firm, held('11')), await addFund(firm, held('22'))];
   const unrelated = await addFund(firm, { name: 'Another fund' });
-  const action = await newAction(firm, { schemeCode });
+  const action = await newAction(firm, { schemeCode, amountInr: null });
 
   expect((await ok(firm.execution.get(`/actions/${action.id}/folios`))).items).toEqual([
     { holdingId: first, name: 'Kadamba Flexi Cap Fund', folio: '11' },
@@ -60,7 +60,7 @@ test('the desk chooses among folios, and learns nothing else of the portfolio', 
 
 test('a refused transaction leaves the action and the portfolio as they were', async () => {
   const firm = await server.newFirm();
-  const action = await newAction(firm, { schemeCode });
+  const action = await newAction(firm, { schemeCode, amountInr: null });
   expect((await finish(firm.admin, action)).status).toBe(403);
   expect((await finish(firm.execution, action, { kind: 'sell' })).status).toBe(422);
   expect((await finish(firm.execution, action, { date: addDays(today(), -1) })).body.fields).toHaveProperty('date');
@@ -74,7 +74,7 @@ test('a refused transaction leaves the action and the portfolio as they were', a
 test('a trade that is already in the ledger is linked, and one that the advisor deletes can be recorded again', async () => {
   const firm = await server.newFirm();
   await addFund(firm, held('11', today()));
-  const done = await ok(move(firm.execution, await newAction(firm, { schemeCode }), 'done'));
+  const done = await ok(move(firm.execution, await newAction(firm, { schemeCode, amountInr: null }), 'done'));
   const record = (version: number, fields: object = {}) =>
     ok(firm.execution.post(`/actions/${done.id}/transaction`, { ...PURCHASE, ...fields, version }));
 
@@ -100,7 +100,7 @@ test.each([
     const firm = await server.newFirm();
     await addFund(firm, held('11'));
     const desk = new StatementImporter(firm.advisor, firm.client);
-    const action = await newAction(firm, { schemeCode });
+    const action = await newAction(firm, { schemeCode, amountInr: null });
     if (isStatementFirst) await desk.commit(statementOf(...rows));
     await ok(finish(firm.execution, action, order));
     expect((await desk.commit(statementOf(...rows))).added).toBe(0);
@@ -108,9 +108,31 @@ test.each([
   }
 });
 
-test("a SIP instalment of the same amount is not the action's purchase", async () => {
+test("a SIP instalment of the same amount stays beside the action's purchase", async () => {
   const firm = await server.newFirm();
-  await ok(finish(firm.execution, await newAction(firm, { schemeCode })));
-  await new StatementImporter(firm.advisor, firm.client).commit(statementOf('SIP,99.995,50,4999.75'));
-  expect(await fundsOf(firm)).toMatchObject([{ units: '199.995' }]);
+  await ok(finish(firm.execution, await newAction(firm, { schemeCode, amountInr: '5000' })));
+  const desk = new StatementImporter(firm.advisor, firm.client);
+  await desk.commit(statementOf('SIP,99.995,50,4999.75', 'Purchase,99.995,50,4999.75'));
+  expect(await desk.ledger()).toEqual([`${today()} buy cash 99.995 4999.75`, `${today()} buy sip 99.995 4999.75`]);
+});
+
+test('a purchase that the advisor typed is linked, though its units differ by the duty', async () => {
+  const firm = await server.newFirm();
+  await addFund(firm, { schemeCode, transactions: [row(today(), 'buy', 100, 50)] });
+  await ok(finish(firm.execution, await newAction(firm, { schemeCode, amountInr: '5000' }), { units: '99.995' }));
+  expect(await fundsOf(firm)).toMatchObject([{ units: '100.000' }]);
+  await ok(finish(firm.execution, await newAction(firm, { schemeCode, amountInr: '5000' })));
+  expect(await fundsOf(firm)).toMatchObject([{ units: '200.000' }]);
+});
+
+test.each([
+  ['NAV', { units: '1000', nav: '5' }, '50.00'],
+  ['amount', { units: '1000', amountInr: '50000' }, 'approved ₹5,000'],
+])('a slip in the %s is recorded only once it is confirmed', async (_, slip, told) => {
+  const firm = await server.newFirm();
+  await uploadNavs(firm.admin, [{ code: '900002', nav: '50', date: today() }]);
+  const action = await newAction(firm, { schemeCode: '900002', amountInr: '5000' });
+  const asked = await finish(firm.execution, action, slip);
+  expect([asked.status, asked.body.message]).toEqual([409, expect.stringContaining(told)]);
+  await ok(move(firm.execution, action, 'done', { transaction: { ...PURCHASE, ...slip }, confirmJump: true }));
 });

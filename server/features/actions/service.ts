@@ -37,7 +37,8 @@ async function ownerAfterMove(db: Db, caller: Caller, { clientId, owner }: Actio
 }
 
 export async function moveAction(db: Db, caller: Caller, id: string, request: MoveRequest): Promise<void> {
-  const { actionStatus: to, note, transaction } = request;
+  const { actionStatus: to, note, confirmJump } = request;
+  const transaction = request.transaction && { confirmJump, ...request.transaction };
   if (transaction) await lockLedgerOf(db, caller, id);
   const action = await lockAction(db, caller, id, request.version);
   const move = openMoves(ACTION_MOVES, { status: action.actionStatus }, caller.role).find((it) => it.to === to);

@@ -14,7 +14,7 @@ await listSchemes(firm.admin);
 
 test('an action stays done when the holding that it bought into is deleted', async () => {
   const transaction = { kind: 'buy', date: today(), units: '100', nav: '50', amountInr: '5000' };
-  const action = await newAction(firm, { schemeCode: SCHEMES.A.code });
+  const action = await newAction(firm, { schemeCode: SCHEMES.A.code, amountInr: '5000' });
   const { executed } = await ok(move(firm.execution, action, 'done', { transaction }));
   await ok(advisor.delete(`/holdings/${executed.holdingId}`));
   expect(await ok(advisor.get(`/recommendations/${action.id}`))).toMatchObject({

@@ -1,13 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { HoldingMeta } from '@shared/contracts/holding-details';
 import { type HoldingFields, holdingProblems, type NewHolding } from '@shared/contracts/holdings';
-import { fromPaise } from '@shared/decimal';
+import { folioKey } from '@shared/folio';
 import type { Caller } from '../../http/caller';
 import { invalid, refuseProblems } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { only } from '../../platform/db/sql';
-import { changeLedgers, lockLedger, type TransactionChange, writeLedger } from '../ledger/service';
+import { editRow, isFromOutside, removeRows } from '../ledger/draft/rows';
+import { changeFundNavs, lockLedger, openLedger, saveLedger } from '../ledger/service';
 import { isKnownScheme } from '../navs/queries';
 import { loadFundHistories } from '../ledger/funds';
 import { findHolding, type StoredHolding } from '../ledger/holding-queries';
@@ -15,9 +16,6 @@ import { listHoldings } from './queries';
 import { holdings } from './tables';
 
 type Columns = Omit<StoredHolding, 'id' | 'revision' | 'updatedAt'>;
-
-/** Statements print one folio with and without spaces. */
-export const folioKey = (folio: string | null | undefined): string => folio?.replace(/\s/g, '').toUpperCase() ?? '';
 
 /** Keeps only what the type is valued by, so that no stored figure can disagree with a computed one. */
 function columnsOf({ clientId, type, name, meta = {}, ...fields }: NewHolding): Columns {
@@ -35,14 +33,15 @@ function columnsOf({ clientId, type, name, meta = {}, ...fields }: NewHolding): 
   };
 }
 
-async function checkScheme(db: Db, { clientId, schemeCode, meta }: Columns, ownId?: string): Promise<void> {
-  if (!schemeCode) return;
+async function checkScheme(db: Db, { clientId, schemeCode, meta }: Columns, stored?: StoredHolding): Promise<void> {
+  if (!schemeCode || (schemeCode === stored?.schemeCode && meta.folio === stored.meta.folio)) return;
   if (!(await isKnownScheme(db, schemeCode)))
     throw invalid({ schemeCode: 'No scheme has this code. Upload a NAV file that lists it first.' });
   // Two holdings whose folios are unknown may well be in different ones.
   if (!meta.folio) return;
   const twin = (await listHoldings(db, clientId, 'mutual_fund')).find(
-    (fund) => fund.id !== ownId && fund.schemeCode === schemeCode && folioKey(fund.meta.folio) === folioKey(meta.folio),
+    (fund) =>
+      fund.id !== stored?.id && fund.schemeCode === schemeCode && folioKey(fund.meta.folio) === folioKey(meta.folio),
   );
   if (twin) throw invalid({ 'meta.folio': `The client already holds this scheme in this folio, as ${twin.name}.` });
 }
@@ -69,7 +68,7 @@ export async function updateHolding(
   const fields = { ...stored, ...changes, meta: { ...stored.meta, ...changes.meta } };
   refuseProblems(holdingProblems(fields));
   const columns = columnsOf(fields);
-  await checkScheme(db, columns, stored.id);
+  await checkScheme(db, columns, stored);
 
   const write = async (): Promise<StoredHolding> =>
     only(
@@ -81,7 +80,7 @@ export async function updateHolding(
     );
   // Another scheme's NAVs may show a change of face value, which changes the units.
   if (columns.schemeCode === stored.schemeCode) return write();
-  return changeLedgers(db, stored.clientId, write, { fieldOf: () => 'schemeCode' });
+  return changeFundNavs(db, stored, 'schemeCode', write);
 }
 
 /** Lets the other funds' legs of switches and mergers stand alone, each with the cost that it carried. */
@@ -90,16 +89,24 @@ async function detachOtherFunds(db: Db, { id, clientId }: StoredHolding): Promis
   const links = new Set(
     fundHistories.find(({ fund }) => fund.id === id)?.fund.rows.flatMap(({ linkId }) => linkId ?? []),
   );
-  if (links.size === 0) return;
-  const update = fundHistories.flatMap(({ fund, bookedRows }) => {
-    const legs = fund.id === id ? [] : fund.rows.filter(({ linkId }) => linkId && links.has(linkId));
-    return legs.map((leg): TransactionChange => {
-      const carriesCost = leg.origin === 'transfer' && leg.kind === 'buy';
-      const cost = carriesCost ? bookedRows.find(({ row }) => row.id === leg.id)?.cost : undefined;
-      return { id: leg.id, linkId: null, amountInr: fromPaise(cost ?? leg.amount) };
-    });
-  });
-  await writeLedger(db, clientId, { update });
+  const isLeg = ({ linkId }: { linkId: string | null }): boolean => linkId !== null && links.has(linkId);
+  const linked = fundHistories.filter(({ fund }) => fund.rows.some(isLeg));
+  if (linked.length < 2) return;
+
+  const carried = new Map(linked.flatMap(({ bookedRows }) => bookedRows.map(({ row, cost }) => [row.id, cost])));
+  const drafts = await openLedger(
+    db,
+    clientId,
+    linked.map(({ fund }) => fund.id),
+  );
+  for (const draft of drafts) {
+    if (draft.id === id) removeRows(draft, () => true);
+    for (const leg of draft.rows.filter(isLeg)) {
+      Object.assign(leg, { linkId: null, standsAlone: true });
+      if (isFromOutside(leg)) editRow(leg, { ...leg, amount: carried.get(leg.id) ?? leg.amount });
+    }
+  }
+  await saveLedger(db, drafts);
 }
 
 export async function deleteHolding(db: Db, stored: StoredHolding): Promise<void> {

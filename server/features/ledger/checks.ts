@@ -1,47 +1,41 @@
-/** What a change may not do to a client's ledgers. Each check compares the funds after it with those before. */
-import { fromDayNumber } from '@shared/dates';
+/** What a change may not do to a client's ledgers. Each check compares a fund after it with the fund before. */
 import { fromUnits } from '@shared/decimal';
-import { formatDate, formatUnits, groupDigits } from '@shared/format';
-import { conflict, type HttpError, invalid } from '../../http/errors';
-import { type Fund, type Oversell, replayUnits, type UnitReplay } from '../../valuation';
+import { formatDate, formatUnits } from '@shared/format';
+import { type HttpError, invalid } from '../../http/errors';
+import { type Fund, type FundLedger, type LedgerRow, type Oversell, replayUnits } from '../../valuation';
+import { isCounted } from '../../valuation/rows';
 
-export interface LedgerChecks {
-  /** The field to blame for selling too much, given the row that does. */
-  fieldOf?: (rowId: string) => string;
-  /** Refuses a NAV that would read as a change of face value: typed, it is more often a misplaced point. */
-  refuseJumps?: boolean;
-}
+/** The field to blame, given the row at fault and its own field. */
+export type FieldOf = (rowId: string, field: 'units' | 'date') => string;
 
-function oversold(fund: Fund, { rowId, date, held, shortBy }: Oversell, { fieldOf }: LedgerChecks): HttpError {
+function oversold(fund: Fund, { rowId, date, held, shortBy }: Oversell, fieldOf: FieldOf): HttpError {
   const [wanted, available] = [held + shortBy, held].map((units) => formatUnits(fromUnits(units)));
   const message = `On ${formatDate(date)}, ${wanted} units would leave ${fund.name}, which would hold only ${available}.`;
   // The field's text is for people; a program finds the day in the message.
-  return invalid({ [fieldOf?.(rowId) ?? 'units']: message }, `Units would be negative on ${date}. ${message}`);
+  return invalid({ [fieldOf(rowId, 'units')]: message }, `Units would be negative on ${date}. ${message}`);
 }
 
-const impliedChanges = (replay: UnitReplay | undefined): UnitReplay['quotes']['changes'] =>
-  replay?.quotes.changes.filter(({ legs }) => legs.length === 0) ?? [];
+/** The dividends of a fund that has never held units. */
+export function listUnearnedDividends<Row extends LedgerRow>(rows: readonly Row[]): Row[] {
+  if (rows.some((row) => row.kind === 'buy' && isCounted(row))) return [];
+  return rows.filter((row) => row.kind === 'dividend' && isCounted(row));
+}
 
-export function checkLedger(fund: Fund, before: Fund | undefined, checks: LedgerChecks): void {
-  if (before?.rows === fund.rows && before.navs === fund.navs) return;
-  const replay = replayUnits(fund);
-  const jumps = checks.refuseJumps ? impliedChanges(replay) : [];
-  if (replay.oversells.length === 0 && jumps.length === 0) return;
-  const earlier = before && replayUnits(before);
+/** A fault that was there before may stay, so that staff can mend several one by one. */
+export function checkLedger(fund: Fund, before: FundLedger | null | undefined, fieldOf: FieldOf): void {
+  const { oversells } = replayUnits(fund);
+  const earlier = before && oversells.length > 0 ? replayUnits(before).oversells : [];
+  const oversell = oversells.find(
+    ({ rowId, shortBy }) => !earlier.some((known) => known.rowId === rowId && known.shortBy >= shortBy),
+  );
+  if (oversell) throw oversold(fund, oversell, fieldOf);
 
-  const jump = jumps.find(({ navDay }) => !impliedChanges(earlier).some((known) => known.navDay === navDay));
-  if (jump) {
-    const factor = groupDigits(String(jump.times > jump.over ? jump.times : jump.over));
-    const [navMove, unitMove] = jump.times > jump.over ? ['rises', 'divided'] : ['falls', 'multiplied'];
-    throw conflict(
-      `The NAV ${navMove} about ${factor} times on ${formatDate(fromDayNumber(jump.navDay))}. ` +
-        `That counts as a change of face value, so the units held will be ${unitMove} by ${factor}.`,
-    );
-  }
-
-  // A NAV upload can reveal a change of face value and so leave sales short. Staff must be able to mend them one by one.
-  const wasShort = ({ rowId, shortBy }: Oversell): boolean =>
-    earlier?.oversells.some((known) => known.rowId === rowId && known.shortBy >= shortBy) ?? false;
-  const oversell = replay.oversells.find((it) => !wasShort(it));
-  if (oversell) throw oversold(fund, oversell, checks);
+  const known = new Set(listUnearnedDividends(before?.rows ?? []).map(({ id }) => id));
+  const dividend = listUnearnedDividends(fund.rows).find(({ id }) => !known.has(id));
+  if (!dividend) return;
+  throw invalid({
+    [fieldOf(dividend.id, 'date')]:
+      `${fund.name} would have a dividend on ${formatDate(dividend.date)} without ever holding units. ` +
+      'It needs a purchase or an opening balance.',
+  });
 }

@@ -37,7 +37,7 @@ export async function readLedgers(db: Db, holdingIds: string[]): Promise<StoredL
     select h.id, h.revision, own.days, own.navs, (
       select json_agg(t) from (
         select id, seq, date, kind, origin, cause, units::text, nav::text, amount_inr::text as "amountInr",
-          link_id as "linkId", reversed_on as "reversedOn"
+          link_id as "linkId", reversed_on as "reversedOn", bought_on as "boughtOn", withheld_inr::text as "withheldInr"
         from fund_transactions where holding_id = h.id order by date, seq
       ) t
     ) as rows

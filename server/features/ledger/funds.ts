@@ -1,6 +1,7 @@
 /** A client's funds with their rows and NAVs. Only what changed since the last read comes from the database. */
 import { LRUCache } from 'lru-cache';
 import { MEGABYTE } from '@shared/contracts/fields';
+import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import {
   type FundHistory,
@@ -70,6 +71,9 @@ export async function loadFundsFromInfos(
 export async function loadFunds(db: Db, clientId: string): Promise<Fund[]> {
   return (await loadFundsFromInfos(db, clientId, await readFundInfos(db, clientId))).funds;
 }
+
+export const loadFund = async (db: Db, clientId: string, id: string): Promise<Fund> =>
+  found((await loadFunds(db, clientId)).filter((fund) => fund.id === id));
 
 export const loadFundHistories = async (db: Db, clientId: string): Promise<FundHistory[]> =>
   replayFunds(await loadFunds(db, clientId));

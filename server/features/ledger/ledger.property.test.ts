@@ -41,7 +41,7 @@ test('any add, edit or delete is stored exactly when no day would close short', 
       const old = action === 'add' ? undefined : stored[target % stored.length];
       const isDelete = old && action === 'delete';
       const { status, body } = await (!old
-        ? advisor.post(`/holdings/${fund}/entries`, entryOf(move))
+        ? advisor.post(`/holdings/${fund}/entries`, { ...entryOf(move), confirmDuplicate: true })
         : advisor.send(isDelete ? 'DELETE' : 'PATCH', `/transactions/${old.id}`, isDelete ? undefined : entryOf(move)));
       const wanted = [...stored.filter((it) => it !== old), ...(isDelete ? [] : [{ ...move, id: body.id }])];
       expect(status).toBe(closesShort(wanted) ? 422 : old ? 200 : 201);

@@ -30,7 +30,8 @@ export function toLegs(holdingId: string, ledgerEvent: LedgerEventFields): Legs<
   });
 
   const { event, date, reversedOn = null } = ledgerEvent;
-  const main = { holdingId, date, reversedOn, ...EVENTS[event].row, ...figures('units', 'nav', 'amountInr') };
+  const boughtOn = (event === 'opening' && ledgerEvent.boughtOn) || null;
+  const main = { holdingId, date, reversedOn, boughtOn, ...EVENTS[event].row, ...figures('units', 'nav', 'amountInr') };
   const other = { ...main, ...figures('otherUnits', 'otherNav', 'otherAmountInr') };
   if (event === 'dividend_reinvest') return [main, { ...main, kind: 'dividend', units: '0', nav: '0' }];
   if (event === 'face_value') return [main, { ...other, kind: 'buy' }];
@@ -46,9 +47,7 @@ export function toLegs(holdingId: string, ledgerEvent: LedgerEventFields): Legs<
   ];
 }
 
-export function toLedgerEvent([main, other]: Legs<
-  Omit<StoredTransaction, 'seq' | 'linkId' | 'importId'>
->): LedgerEvent {
+export function toLedgerEvent([main, other]: Legs<StoredTransaction>): LedgerEvent {
   const inSameFund = other?.holdingId === main.holdingId;
   const shown = main.origin === 'reinvest' ? undefined : other;
   return {

@@ -1,53 +1,50 @@
-/** The one way to change a client's funds. Call it inside a transaction: a refusal relies on the rollback. */
-import { randomUUID } from 'node:crypto';
-import { notFound } from '../../http/errors';
+/**
+ * The one way to change a client's funds: open the ledger, change the draft, and save it.
+ * Call it inside a transaction, since a refusal relies on the rollback.
+ */
+import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../../platform/db';
 import { lock } from '../../platform/db/sql';
-import { loadFunds } from './funds';
-import { checkLedger, type LedgerChecks } from './checks';
-import { deleteTransactions, insertTransactions, type TransactionChange, updateTransactions } from './queries';
-import type { NewTransaction } from './tables';
-
-export type { NewTransaction, TransactionChange };
-
-interface LedgerWrite {
-  add?: readonly NewTransaction[];
-  update?: readonly TransactionChange[];
-  /** Row ids. */
-  remove?: readonly string[];
-}
+import { checkLedger, type FieldOf } from './checks';
+import type { DraftHolding } from './draft/rows';
+import { settleLedger } from './draft/settle';
+import { loadFund, loadFunds } from './funds';
+import { draftLedger, hasChanged, storeDraft } from './store';
 
 /** Take this before reading anything that a write depends on. Taking it twice is harmless. */
 export const lockLedger = (db: Db, clientId: string): Promise<void> => lock(db, `ledger ${clientId}`);
 
-/** Makes any change under the client's lock, and refuses it with 422 if it leaves units negative on some day. */
-export async function changeLedgers<Result>(
-  db: Db,
-  clientId: string,
-  change: (fundIds: ReadonlySet<string>) => Promise<Result>,
-  checks: LedgerChecks = {},
-): Promise<Result> {
+/** A draft of all the client's funds, in which those named may be changed. */
+export async function openLedger(db: Db, clientId: string, holdingIds: readonly string[]): Promise<DraftHolding[]> {
   await lockLedger(db, clientId);
-  const before = new Map((await loadFunds(db, clientId)).map((fund) => [fund.id, fund]));
-  const result = await change(new Set(before.keys()));
-  for (const fund of await loadFunds(db, clientId)) checkLedger(fund, before.get(fund.id), checks);
-  return result;
+  return draftLedger(db, await loadFunds(db, clientId), ({ id }) => holdingIds.includes(id));
 }
 
-/** Stores rows across a client's funds, checks them once at the end, and gives the added ones with their ids. */
-export function writeLedger(
+/** Decides which figures stand and which legs are linked, refuses with 422 what cannot be, and stores the rest. */
+export async function saveLedger(
   db: Db,
-  clientId: string,
-  { add = [], update = [], remove = [] }: LedgerWrite,
-  checks?: LedgerChecks,
-): Promise<(NewTransaction & { id: string })[]> {
-  const write = async (fundIds: ReadonlySet<string>): Promise<(NewTransaction & { id: string })[]> => {
-    if ([...add, ...update].some(({ holdingId }) => holdingId && !fundIds.has(holdingId))) throw notFound();
-    const added = add.map((row) => ({ ...row, id: row.id ?? randomUUID() }));
-    await deleteTransactions(db, clientId, remove);
-    await updateTransactions(db, clientId, update);
-    await insertTransactions(db, added);
-    return added;
-  };
-  return changeLedgers(db, clientId, write, checks);
+  holdings: readonly DraftHolding[],
+  fieldOf: FieldOf = (_, field) => field,
+): Promise<void> {
+  await settleLedger(holdings);
+  for (const holding of holdings) {
+    if (!hasChanged(holding)) continue;
+    checkLedger(holding, holding.stored, fieldOf);
+    await setImmediate();
+  }
+  await storeDraft(db, holdings);
+}
+
+/** Changes the NAVs that value a fund. They can show a change of face value, so its units are checked as after a write. */
+export async function changeFundNavs<Result>(
+  db: Db,
+  { id, clientId }: { id: string; clientId: string },
+  field: string,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  await lockLedger(db, clientId);
+  const before = await loadFund(db, clientId, id);
+  const result = await change();
+  checkLedger(await loadFund(db, clientId, id), before, () => field);
+  return result;
 }

@@ -1,7 +1,20 @@
 import { sql } from 'drizzle-orm';
-import { bigint, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { IsoDate } from '@shared/dates';
 import {
+  SOURCE_QUALITIES,
   TRANSACTION_CAUSES,
   TRANSACTION_KINDS,
   TRANSACTION_ORIGINS,
@@ -51,21 +64,39 @@ export const fundTransactions = pgTable(
     linkId: uuid(),
     /** A reversed row is still listed, and never counted. */
     reversedOn: date(),
-    importId: uuid().references(() => statementImports.id),
+    /** When an opening balance's units were bought, where staff know it. */
+    boughtOn: date(),
+    /** The STT and TDS that were taken from the amount. */
+    withheldInr: amount(),
+    /** It was typed as a switch or a transfer that names no other fund, and is never linked to one. */
+    standsAlone: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.holdingId, table.date, table.seq),
     index()
       .on(table.linkId)
       .where(sql`${table.linkId} is not null`),
-    index()
-      .on(table.importId)
-      .where(sql`${table.importId} is not null`),
   ],
 );
 
+/** What each file, and staff, said of a row. One that was only typed has none. */
+export const transactionSources = pgTable(
+  'transaction_sources',
+  {
+    transactionId: uuid()
+      .notNull()
+      .references(() => fundTransactions.id, { onDelete: 'cascade' }),
+    /** The order in which a row's sources came. */
+    position: smallint().notNull(),
+    importId: uuid().references(() => statementImports.id),
+    quality: text({ enum: SOURCE_QUALITIES }).notNull(),
+    /** The rest of a `Source`, with its figures as decimal strings. */
+    details: jsonb().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.transactionId, table.position] }), index().on(table.importId)],
+);
+
 export interface NewTransaction {
-  id?: string;
   holdingId: string;
   date: IsoDate;
   kind: TransactionKind;
@@ -76,5 +107,5 @@ export interface NewTransaction {
   amountInr: string;
   linkId?: string | null;
   reversedOn?: IsoDate | null;
-  importId?: string | null;
+  boughtOn?: IsoDate | null;
 }

@@ -43,7 +43,7 @@ test('a typed NAV a hundred times the last one is stored only once it is confirm
 });
 
 test('a NAV may not shrink the units below a later sale', async () => {
-  const fund = await addFund(firm, { transactions: [bought, row('2026-03-02', 'sell', 40, 55)] });
+  const fund = await addFund(firm, { transactions: [bought, row('2026-03-02', 'sell', 40, 5500)] });
   const { status, body } = await add(fund, [{ date: '2026-01-09', nav: '5010' }], true);
   expect([status, body.message]).toEqual([422, expect.stringContaining('2026-03-02')]);
 });

@@ -4,7 +4,7 @@ import { date } from '@shared/contracts/fields';
 import type { NavPoint } from '@shared/contracts/nav-points';
 import type { IsoDate } from '@shared/dates';
 import { tidyPrice } from '@shared/decimal';
-import { found, invalid } from '../../http/errors';
+import { found } from '../../http/errors';
 import { type PageRequest, paging } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { holdingNavs } from '../holdings/tables';
@@ -23,6 +23,11 @@ export async function listNavPoints(db: Db, holdingId: string, request: PageRequ
   return page.toList(points.map((point) => ({ ...point, nav: tidyPrice(point.nav) })));
 }
 
+export async function findNavPoint(db: Db, holdingId: string, day: IsoDate): Promise<NavPoint> {
+  const point = found(await db.select().from(holdingNavs).where(onDay(holdingId, day)));
+  return { date: point.date, nav: tidyPrice(point.nav) };
+}
+
 /** The last point for a day stands. Gives how many do. */
 export async function storeNavPoints(db: Db, holdingId: string, points: readonly NavPoint[]): Promise<number> {
   const byDay = new Map(points.map((point) => [point.date, { holdingId, date: point.date, nav: point.nav }]));
@@ -37,9 +42,5 @@ export async function deleteNavPoint(db: Db, holdingId: string, day: IsoDate): P
   found(await db.delete(holdingNavs).where(onDay(holdingId, day)).returning());
 }
 
-export async function replaceNavPoint(db: Db, holdingId: string, day: IsoDate, point: NavPoint): Promise<void> {
-  await deleteNavPoint(db, holdingId, day);
-  if ((await db.$count(holdingNavs, onDay(holdingId, point.date))) > 0)
-    throw invalid({ date: 'That day already has a NAV.' });
-  await storeNavPoints(db, holdingId, [point]);
-}
+export const hasNavPoint = async (db: Db, holdingId: string, day: IsoDate): Promise<boolean> =>
+  (await db.$count(holdingNavs, onDay(holdingId, day))) > 0;

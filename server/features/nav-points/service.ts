@@ -1,19 +1,27 @@
+import type { NavPoint } from '@shared/contracts/nav-points';
+import { toPrice } from '@shared/decimal';
 import type { Caller } from '../../http/caller';
 import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
-import { changeLedgers } from '../ledger/service';
+import { loadFund } from '../ledger/funds';
+import type { StoredHolding } from '../ledger/holding-queries';
+import { describeNavDoubt, refuseDoubts } from '../ledger/prices';
+import { changeFundNavs } from '../ledger/service';
 import { lockHolding } from '../holdings/service';
 
-/** NAVs can show a change of face value, and so change the units: they are checked as the ledger is. */
 export async function changeNavPoints<Result>(
   db: Db,
   caller: Caller,
   holdingId: string,
-  change: () => Promise<Result>,
-  refuseJumps = false,
+  change: (fund: StoredHolding) => Promise<Result>,
 ): Promise<Result> {
-  const { clientId, type, schemeCode } = await lockHolding(db, caller, holdingId);
-  if (type !== 'mutual_fund') throw invalid({ navs: 'Only a mutual fund has NAVs.' });
-  if (schemeCode) throw invalid({ navs: "This fund is valued at its scheme's NAVs. Upload those instead." });
-  return changeLedgers(db, clientId, change, { refuseJumps, fieldOf: () => 'nav' });
+  const fund = await lockHolding(db, caller, holdingId);
+  if (fund.type !== 'mutual_fund') throw invalid({ navs: 'Only a mutual fund has NAVs.' });
+  if (fund.schemeCode) throw invalid({ navs: "This fund is valued at its scheme's NAVs. Upload those instead." });
+  return changeFundNavs(db, fund, 'nav', () => change(fund));
+}
+
+/** Answers 409 where a point is far from the fund's other NAVs. */
+export async function checkTypedPoint(db: Db, { id, clientId }: StoredHolding, { date, nav }: NavPoint): Promise<void> {
+  refuseDoubts([describeNavDoubt(await loadFund(db, clientId, id), date, toPrice(nav))]);
 }

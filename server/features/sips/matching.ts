@@ -1,6 +1,7 @@
-/** Tells which instalments a fund's ledger already records. */
+/** Tells which SIP each of a fund's instalments belongs to, and which instalments the ledger lacks. */
+import { leastBy } from '@shared/collections';
 import type { DueInstalment } from '@shared/contracts/sips';
-import { fromDayNumber, toDayNumber } from '@shared/dates';
+import { fromDayNumber, type IsoDate, toDayNumber } from '@shared/dates';
 import { abs, fromPrice, fromUnits, toPaise } from '@shared/decimal';
 import { unitsAllotted } from '@shared/ledger';
 import type { LedgerRow, NavHistory } from '../../valuation';
@@ -11,35 +12,52 @@ import type { Instalment } from './tables';
 const DAYS_EARLY = 7;
 const DAYS_LATE = 20;
 
-/** The instalments that no row accounts for. A row stands for one at most, and a bounced one counts: nothing is owed. */
-export function findUnrecordedInstalments<Due extends Instalment>(
+const isOtherAmount = ({ amount }: LedgerRow, { amountInr }: Pick<Instalment, 'amountInr'>): boolean =>
+  abs(amount - toPaise(amountInr)) * 100n > toPaise(amountInr);
+
+/** The row that records each instalment. A row stands for one at most, and a bounced one counts: nothing is owed. */
+export function matchInstalments<Due extends Instalment>(
   instalments: readonly Due[],
   rows: readonly LedgerRow[],
-): Due[] {
+): Map<Due, LedgerRow> {
   const purchases = rows
     .filter(({ kind, origin }) => kind === 'buy' && (origin === 'sip' || origin === 'cash'))
     .sort((a, b) => a.day - b.day);
   const days = purchases.map(({ day }) => day);
   const pairs = instalments.flatMap((instalment) => {
-    const [day, amount] = [toDayNumber(instalment.date), toPaise(instalment.amountInr)];
+    const day = toDayNumber(instalment.date);
     return purchases
       .slice(indexOn(days, day - DAYS_EARLY - 1) + 1, indexOn(days, day + DAYS_LATE) + 1)
-      .map((row) => ({ instalment, row, otherAmount: abs(row.amount - amount) * 100n > amount, gap: row.day - day }))
+      .map((row) => ({ instalment, row, otherAmount: isOtherAmount(row, instalment), gap: row.day - day }))
       .filter(({ row, otherAmount }) => row.origin === 'sip' || !otherAmount); // Some statements call a SIP a purchase.
   });
   pairs.sort((a, b) => Number(a.otherAmount) - Number(b.otherAmount) || Math.abs(a.gap) - Math.abs(b.gap));
 
-  const matched = new Set<Due | LedgerRow>();
+  const matches = new Map<Due, LedgerRow>();
+  const taken = new Set<LedgerRow>();
   for (const { instalment, row } of pairs) {
-    if (!matched.has(instalment) && !matched.has(row)) matched.add(instalment).add(row);
+    if (matches.has(instalment) || taken.has(row)) continue;
+    matches.set(instalment, row);
+    taken.add(row);
   }
-  return instalments.filter((instalment) => !matched.has(instalment));
+  return matches;
 }
+
+/** An instalment from before the SIPs were entered belongs to the one with its amount, then with its day of the month. */
+export const findLikeliestSip = <Terms extends { amountInr: string; anchorDay: number }>(
+  row: LedgerRow,
+  sips: readonly Terms[],
+): Terms | undefined =>
+  leastBy(
+    sips,
+    (sip) => Number(isOtherAmount(row, sip)),
+    ({ anchorDay }) => (Number(row.date.slice(8)) - anchorDay + 31) % 31,
+  );
 
 export function allotmentOf(
   { date, amountInr }: Instalment,
   navs: NavHistory,
-  today: string,
+  today: IsoDate,
 ): DueInstalment['allotment'] {
   const dueDay = toDayNumber(date);
   const index = indexOn(navs.days, dueDay - 1) + 1;

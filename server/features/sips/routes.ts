@@ -3,13 +3,15 @@ import { sipRoutes } from '@shared/contracts/sips';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
 import { deleteSip } from './queries';
-import { changeTerms, getSip, listSips, lockSip, settleInstalment, startSip } from './service';
+import { changeTerms, findSip, getSip, listSips, lockSip, settleInstalment, startSip } from './service';
 
 export const sipEndpoints = [
   endpoint(sipRoutes.list, async ({ db, caller, query }) => {
     const list = await listSips(db, await resolveClient(db, caller, query.clientId));
     return caller.role === 'client' ? { ...list, items: list.items.map((sip) => ({ ...sip, due: [] })) } : list;
   }),
+
+  endpoint(sipRoutes.get, async ({ db, caller, params }) => getSip(db, await findSip(db, caller, params.id))),
 
   endpoint(sipRoutes.create, ({ db, caller, body }) => startSip(db, caller, body)),
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { toLedgerRow } from '../../valuation';
-import { findUnrecordedInstalments } from './matching';
+import { matchInstalments } from './matching';
 import { anchoredOn, datesAround, instalmentsBefore, type Schedule, withTerms } from './schedule';
 
 const from31st: Schedule = {
@@ -35,6 +35,8 @@ test('moving the next date back replaces the instalments from then on', () => {
   const moved = withTerms(from31st, { nextDate: '2026-01-15' }, '2026-03-01');
   expect(datesBefore(moved, '2026-03-01')).toEqual(['2025-12-31', '2026-01-15', '2026-02-15']);
 });
+
+const findUnrecordedInstalments = (due, rows) => due.filter((it) => !matchInstalments(due, rows).has(it));
 
 const bought = (date: string, amountInr: string, origin: 'sip' | 'cash' = 'sip') =>
   toLedgerRow({

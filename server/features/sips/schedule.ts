@@ -34,6 +34,19 @@ export function instalmentsBefore(schedule: Schedule, day: IsoDate): Instalment[
 
 export type Terms = Partial<Pick<Schedule, 'amountInr' | 'frequency' | 'status'>> & { nextDate?: IsoDate };
 
+/** The present terms were entered wrongly, so the right ones apply from their start. */
+export function withCorrectedTerms(schedule: Schedule, { nextDate, ...terms }: Terms): Schedule {
+  const anchor = nextDate ? anchoredOn(nextDate) : schedule;
+  const { anchorDate, anchorDay } = anchor;
+  return {
+    ...schedule,
+    ...terms,
+    anchorDate,
+    anchorDay,
+    earlier: schedule.earlier.filter(({ date }) => date < anchorDate),
+  };
+}
+
 /** New terms apply from today, or from the next date where one is given. */
 export function withTerms(schedule: Schedule, { nextDate, ...terms }: Terms, today: IsoDate): Schedule {
   const anchor = nextDate ? anchoredOn(nextDate) : { anchorDate: datesAround(schedule, today).next };

@@ -1,3 +1,4 @@
+import { groupBy } from '@shared/collections';
 import type { ParsedRequestOf } from '@shared/contracts/route';
 import { and, eq } from 'drizzle-orm';
 import { type Sip, SIP_STATUSES, type SipList, type sipRoutes } from '@shared/contracts/sips';
@@ -5,21 +6,24 @@ import { addDays, type IsoDate, today } from '@shared/dates';
 import { divide, fromPaise, sum, toPaise } from '@shared/decimal';
 import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
-import { conflict, found, notFound } from '../../http/errors';
+import { conflict, found, invalid, notFound } from '../../http/errors';
 import { wholeList } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import type { Fund } from '../../valuation';
+import { isCounted } from '../../valuation/rows';
 import { findFund } from '../ledger/holding-queries';
 import { lockHolding } from '../holdings/service';
 import { holdings } from '../holdings/tables';
-import { lockLedger, writeLedger } from '../ledger/service';
+import { lockLedger } from '../ledger/service';
+import { recordTrade } from '../ledger/typed';
 import { loadFunds } from '../ledger/funds';
-import { allotmentOf, findUnrecordedInstalments } from './matching';
+import { allotmentOf, findLikeliestSip, matchInstalments } from './matching';
 import { insertSip, saveSip, selectSips, type StoredSip } from './queries';
-import { anchoredOn, datesAround, instalmentsBefore, MONTHS_APART, type Terms, withTerms } from './schedule';
+import { anchoredOn, datesAround, instalmentsBefore, MONTHS_APART, withCorrectedTerms, withTerms } from './schedule';
 import { sips } from './tables';
 
 type NewSip = ParsedRequestOf<typeof sipRoutes.create>['body'];
+type SipChanges = ParsedRequestOf<typeof sipRoutes.update>['body'];
 
 /** A fund's SIPs are read together, since they draw on the same rows. */
 function describeSips(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
@@ -29,15 +33,21 @@ function describeSips(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
       .filter(({ date }) => !sip.skippedDates.includes(date))
       .map((instalment) => ({ ...instalment, sip })),
   );
-  const open = findUnrecordedInstalments(expected, fund.rows);
-  const paid = fund.rows.filter((row) => row.kind === 'buy' && row.origin === 'sip' && !row.reversedOn);
+  const matches = matchInstalments(expected, fund.rows);
+  const owners = new Map([...matches].map(([{ sip }, row]) => [row, sip]));
+  const paidBySip = groupBy(
+    fund.rows.filter((row) => isCounted(row) && (row.origin === 'sip' || owners.has(row))),
+    (row) => owners.get(row) ?? findLikeliestSip(row, stored),
+  );
 
   return stored.map((sip) => {
-    const due = open.filter((instalment) => instalment.sip === sip);
+    const due = expected.filter((instalment) => instalment.sip === sip && !matches.has(instalment));
+    const paid = paidBySip.get(sip) ?? [];
     const isTodaySettled = sip.status === 'active' && !due.some(({ date }) => date === now);
     return {
       ...sip,
       fundName: fund.name,
+      startDate: sip.anchorDate,
       nextDate: datesAround(sip, isTodaySettled ? tomorrow : now).next,
       instalments: paid.length,
       instalmentsInr: fromPaise(sum(paid.map(({ amount }) => amount))),
@@ -52,6 +62,7 @@ export async function listSips(db: Db, clientId: string): Promise<SipList> {
   const ofFund = (fund: Fund): StoredSip[] => stored.filter(({ holdingId }) => holdingId === fund.id);
   const rank = ({ status }: Sip): number => SIP_STATUSES.indexOf(status);
   const items = funds
+    .filter((fund) => ofFund(fund).length > 0)
     .flatMap((fund) => describeSips(fund, ofFund(fund), today()))
     .sort((a, b) => rank(a) - rank(b) || a.nextDate.localeCompare(b.nextDate));
 
@@ -64,11 +75,13 @@ export async function getSip(db: Db, { id, clientId }: { id: string; clientId: s
   return found((await listSips(db, clientId)).items.filter((sip) => sip.id === id));
 }
 
+export const findSip = async (db: Db, caller: Caller, id: string): Promise<StoredSip> =>
+  found(await selectSips(db, and(eq(sips.id, id), inScope(caller, holdings.clientId))));
+
 /** Finds a SIP and keeps it, and its client's ledger, from changing until the transaction ends. */
 export async function lockSip(db: Db, caller: Caller, id: string): Promise<StoredSip> {
-  const inReach = and(eq(sips.id, id), inScope(caller, holdings.clientId));
-  await lockLedger(db, found(await selectSips(db, inReach)).clientId);
-  return found(await selectSips(db, inReach));
+  await lockLedger(db, (await findSip(db, caller, id)).clientId);
+  return findSip(db, caller, id);
 }
 
 export async function startSip(
@@ -82,7 +95,17 @@ export async function startSip(
   return getSip(db, { id: await insertSip(db, { ...fields, status, ...anchoredOn(nextDate) }), clientId });
 }
 
-export async function changeTerms(db: Db, sip: StoredSip, terms: Terms): Promise<void> {
+export async function changeTerms(
+  db: Db,
+  sip: StoredSip,
+  { isCorrection, startDate, ...terms }: SipChanges,
+): Promise<void> {
+  if (isCorrection) {
+    if (terms.nextDate) throw invalid({ nextDate: 'A correction takes the right startDate instead.' });
+    const nextDate = startDate === sip.anchorDate ? undefined : startDate;
+    return saveSip(db, sip.id, withCorrectedTerms(sip, { ...terms, nextDate }));
+  }
+  if (startDate && startDate !== sip.anchorDate) throw invalid({ startDate: 'Only a correction changes the start.' });
   // A form sends back the date that it showed, and 28 February must not end a run of 31sts.
   const nextDate = terms.nextDate === (await getSip(db, sip)).nextDate ? undefined : terms.nextDate;
   await saveSip(db, sip.id, withTerms(sip, { ...terms, nextDate }, today()));
@@ -96,7 +119,13 @@ export async function settleInstalment(db: Db, sip: StoredSip, date: IsoDate, sk
     return;
   }
   if (!due.allotment) throw conflict('There is no NAV for this instalment yet. Enter it as a transaction.');
-  await writeLedger(db, sip.clientId, {
-    add: [{ ...due.allotment, holdingId: sip.holdingId, kind: 'buy', origin: 'sip', amountInr: due.amountInr }],
-  });
+  // It is due because no row records it: one that looks the same is another SIP's.
+  const row = {
+    ...due.allotment,
+    holdingId: sip.holdingId,
+    kind: 'buy',
+    origin: 'sip',
+    amountInr: due.amountInr,
+  } as const;
+  await recordTrade(db, sip.clientId, [row], { confirmDuplicate: true });
 }

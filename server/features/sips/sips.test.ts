@@ -81,3 +81,29 @@ test('bad terms are named', async () => {
     'nextDate',
   ]);
 });
+
+test('an instalment belongs to one SIP', async () => {
+  const firm = await server.newFirm();
+  const paid = (months: number, units: number) =>
+    row(addMonths(today(), months, 5), 'buy', units, 50, { origin: 'sip' });
+  const fund = await addFund(firm, {
+    transactions: [paid(-9, 100), paid(-9, 40), paid(-2, 100), paid(-2, 40), paid(-1, 40)],
+  });
+  for (const amountInr of ['5000', '2000']) await start(firm, fund, { amountInr, nextDate: addMonths(today(), -2, 5) });
+  const { items } = await ok(firm.client.get('/sips'));
+  expect(items.map((sip) => [sip.amountInr, sip.instalments, sip.instalmentsInr]).sort()).toEqual([
+    ['2000.00', 3, '6000.00'],
+    ['5000.00', 2, '10000.00'],
+  ]);
+});
+
+test('a correction rewrites what is due, and a change applies from today', async () => {
+  const firm = await server.newFirm();
+  const [wrong, right] = [addMonths(addDays(today(), -10), -12), addDays(today(), -10)];
+  const { id } = await start(firm, await addFund(firm), { amountInr: '50000', nextDate: wrong });
+  const edit = (changes: object) => firm.advisor.patch(`/sips/${id}`, changes);
+  expect((await edit({ startDate: right })).status).toBe(422);
+  const due = [{ date: right, amountInr: '5000.00', allotment: null }];
+  expect((await ok(edit({ isCorrection: true, amountInr: '5000', startDate: right }))).due).toEqual(due);
+  expect(await ok(edit({ amountInr: '6000' }))).toMatchObject({ amountInr: '6000.00', due });
+});

@@ -1,17 +1,17 @@
-/** Stores a plan, with a record of all that it changed so that it can be undone. */
-import { randomUUID } from 'node:crypto';
-import { fromPaise, fromPrice, fromUnits } from '@shared/decimal';
+/** Stores a plan, with a record of the holdings that it changed so that it can be undone. */
+import { setImmediate } from 'node:timers/promises';
+import { eq, sql } from 'drizzle-orm';
+import type { HoldingMeta } from '@shared/contracts/holding-details';
 import type { Db } from '../../platform/db';
-import type { LedgerRow } from '../../valuation';
-import { listHoldings } from '../holdings/queries';
-import { createHolding, updateHolding } from '../holdings/service';
-import { type NewTransaction, writeLedger } from '../ledger/service';
-import { statementImports } from '../ledger/tables';
-import type { DraftHolding, DraftRow } from './plan/draft';
-import { type Amendment, insertAmendments } from './queries';
+import { holdings } from '../holdings/tables';
+import type { DraftHolding, DraftRow } from '../ledger/draft/rows';
+import { saveLedger } from '../ledger/service';
+import { isSameReport } from '../ledger/store';
+import { statementImports, transactionSources } from '../ledger/tables';
+import type { Plan } from './plan';
 import { clipAndHidePan } from './read/fund-label';
 
-type Fields = Omit<NewTransaction, 'id' | 'holdingId' | 'importId'>;
+const ROWS_PER_TURN = 1000;
 
 interface ImportInfo {
   clientId: string;
@@ -20,55 +20,65 @@ interface ImportInfo {
   funds: number;
 }
 
-export function fieldsOf({ date, kind, origin, cause, units, nav, amount, linkId, reversedOn }: LedgerRow): Fields {
-  const figures = { units: fromUnits(units), nav: fromPrice(nav), amountInr: fromPaise(amount) };
-  return { date, kind, origin, cause, ...figures, linkId, reversedOn };
+async function insertHoldings(db: Db, clientId: string, created: readonly DraftHolding[]): Promise<void> {
+  const values = created.map(({ id, name, schemeCode, folio }) => {
+    const meta: HoldingMeta = folio ? { folio } : {};
+    return { id, clientId, type: 'mutual_fund' as const, name, schemeCode, meta };
+  });
+  if (values.length > 0) await db.insert(holdings).values(values);
 }
 
-function amendmentOf(row: DraftRow, importId: string): Amendment[] {
-  const [was, is] = row.stored ? [fieldsOf(row.stored), fieldsOf(row)] : [];
-  const changed = (Object.keys(is ?? {}) as (keyof Fields)[]).filter((field) => was?.[field] !== is?.[field]);
-  if (changed.length === 0 && !row.gainsDuty) return [];
-  const changedIn = (fields?: Fields): Partial<Fields> =>
-    Object.fromEntries(changed.map((field) => [field, fields?.[field]]));
-  return [{ importId, transactionId: row.id, addedDuty: row.gainsDuty, before: changedIn(was), after: changedIn(is) }];
+/** It leaves `updatedAt` alone, which tells an undo whether staff have edited the holding. */
+async function storeFolios(db: Db, changed: readonly DraftHolding[]): Promise<void> {
+  if (changed.length === 0) return;
+  const folios = JSON.stringify(changed.map(({ id, folio }) => ({ id, folio })));
+  await db.execute(sql`
+    update holdings set meta = meta || jsonb_build_object('folio', given.folio)
+    from json_to_recordset(${folios}::text::json) as given (id uuid, folio text) where holdings.id = given.id`);
 }
 
-/** Creates the new holdings and gives folios to those that take one. A new holding's draft then has its stored id. */
-async function storeHoldings(db: Db, clientId: string, drafts: readonly DraftHolding[]): Promise<void> {
-  const stored = await listHoldings(db, clientId, 'mutual_fund');
-  for (const draft of drafts) {
-    const { name, schemeCode, folio } = draft;
-    const holding = stored.find(({ id }) => id === draft.id);
-    if (!holding)
-      draft.id = (await createHolding(db, { clientId, type: 'mutual_fund', name, schemeCode, meta: { folio } })).id;
-    else if (draft.takesFolio) await updateHolding(db, holding, { meta: { folio } });
+/** Whether a standing import is the same file: it says the same of the same rows, and of no others. */
+async function isRepeat(db: Db, rows: readonly DraftRow[], importId: string): Promise<boolean> {
+  let repeated: string[] | undefined;
+  for (const [at, { sources }] of rows.entries()) {
+    const own = sources.find((source) => source.importId === importId)!;
+    const alike = sources.filter((source) => source !== own && isSameReport(source, own));
+    repeated = alike.flatMap(({ importId: id }) => (id && (repeated?.includes(id) ?? true) ? id : []));
+    if (repeated.length === 0) return false;
+    if (at % ROWS_PER_TURN === 0) await setImmediate();
   }
+  for (const id of repeated ?? []) {
+    if ((await db.$count(transactionSources, eq(transactionSources.importId, id))) === rows.length) return true;
+  }
+  return false;
 }
 
-/** Gives the import's id, or null if the statement changes nothing. */
-export async function storeImport(db: Db, info: ImportInfo, planned: readonly DraftHolding[]): Promise<string | null> {
-  const importId = randomUUID();
-  const holdings = planned.filter(({ rows, takesFolio }) => rows.length > 0 || takesFolio);
-  const amendments = holdings.flatMap(({ rows }) => rows.flatMap((row) => amendmentOf(row, importId)));
-  if (amendments.length === 0 && holdings.every(({ rows }) => rows.every(({ stored }) => stored))) return null;
+/**
+ * Gives the import's id, or null for a file that is empty or already imported. Any other is stored even if it adds
+ * nothing, since its rows must stay when another import of them is undone. The caller holds the client's lock.
+ */
+export async function storeImport(
+  db: Db,
+  info: ImportInfo,
+  { importId, holdings: planned }: Plan,
+): Promise<string | null> {
+  const drafts = planned.filter(({ stored, rows }) => stored || rows.length > 0);
+  const rows = drafts
+    .flatMap((draft) => draft.rows)
+    .filter(({ sources }) => sources.some((it) => it.importId === importId));
+  if (rows.length === 0 || (await isRepeat(db, rows, importId))) return null;
 
-  await storeHoldings(db, info.clientId, holdings);
+  const created = drafts.filter(({ stored }) => !stored);
+  const givenFolios = drafts.filter(({ stored, folio }) => stored && stored.folio !== folio);
+  await insertHoldings(db, info.clientId, created);
+  await storeFolios(db, givenFolios);
   await db.insert(statementImports).values({
     ...info,
     id: importId,
     fileName: clipAndHidePan(info.fileName.replace(/[\p{Cc}\p{Surrogate}]/gu, '')) || 'Statement',
-    createdHoldingIds: holdings.filter(({ isNew }) => isNew).map(({ id }) => id),
-    folioHoldingIds: holdings.filter(({ takesFolio }) => takesFolio).map(({ id }) => id),
+    createdHoldingIds: created.map(({ id }) => id),
+    folioHoldingIds: givenFolios.map(({ id }) => id),
   });
-  await writeLedger(db, info.clientId, {
-    add: holdings.flatMap(({ id: holdingId, rows }) =>
-      rows.filter(({ stored }) => !stored).map((row) => ({ ...fieldsOf(row), id: row.id, holdingId, importId })),
-    ),
-    update: amendments.flatMap(({ transactionId: id, after }) =>
-      Object.keys(after).length > 0 ? { ...after, id } : [],
-    ),
-  });
-  await insertAmendments(db, amendments);
+  await saveLedger(db, drafts);
   return importId;
 }

@@ -69,7 +69,7 @@ test.each([
 ])('stamp duty that arrives in a later file, %s, is added once', async (_, rows) => {
   await desk.commit(statementOf(SIP));
   const { importId } = await desk.commit(statementOf(...rows));
-  for (const again of [[DUTY], [SIP, DUTY], [SIP]]) expect((await desk.commit(statementOf(...again))).added).toBe(0);
+  for (const again of [[DUTY], [SIP, DUTY], [SIP]]) expect((await desk.preview(statementOf(...again))).added).toBe(0);
   expect(await desk.ledger()).toEqual(['2025-02-06 buy sip 49.998 5000.00']);
 
   await ok(desk.undo(importId));
@@ -80,7 +80,7 @@ test('a reversal that arrives in a later file cancels one instalment, once', asy
   const first = await desk.commit(statementOf(SIP, SIP));
   const second = await desk.commit(statementOf(REVERSAL));
   for (const again of [[REVERSAL], [SIP, SIP, REVERSAL]])
-    expect((await desk.commit(statementOf(...again))).added).toBe(0);
+    expect((await desk.preview(statementOf(...again))).added).toBe(0);
   expect((await desk.portfolio()).funds[0].units).toBe('49.998');
 
   expect((await desk.undo(first.importId)).status).toBe(409);
@@ -108,7 +108,7 @@ test("a merger's way out replaces the cost that staff gave its way in", async ()
   expect((await desk.portfolio()).costInr).toBe('1200.00');
 });
 
-test('a reinvestment that another source listed as a purchase gains only its dividend', async () => {
+test('a reinvestment that another source listed as a purchase gains its dividend', async () => {
   await desk.commit(statementOf('2025-03-06 C buy,5,10,50'));
   for (const added of [1, 0])
     expect((await desk.commit(statementOf('2025-03-06 C IDCW Reinvest,5,10,50'))).added).toBe(added);
@@ -142,8 +142,8 @@ test.each([null, '2024-01-01'])(
     const { key } = (await desk.preview(later)).funds[0];
     await desk.commit(later, { funds: { [key]: { opening: { units: '100', costInr: '1111', date } } } });
 
-    const part = await desk.preview(statementOf('2025-02-06 A Purchase,70,10,700'));
-    expect(part).toMatchObject({ problems: [{ settleWith: 'opening' }], funds: [{ missing: { units: '30.000' } }] });
+    await desk.commit(statementOf('2025-02-06 A Purchase,70,10,700'));
+    expect(await desk.portfolio()).toMatchObject({ totalInvestedInr: '1111.00', funds: [{ units: '40.000' }] });
 
     await desk.commit(statementOf('2025-01-06 A Purchase,50,10,500', '2025-02-06 A Purchase,70,10,700'));
     expect(await desk.portfolio()).toMatchObject({ totalInvestedInr: '1200.00', funds: [{ units: '60.000' }] });

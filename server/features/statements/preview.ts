@@ -11,19 +11,19 @@ import { fromPaise, fromUnits } from '@shared/decimal';
 import { quote } from '../../platform/tabular';
 import { needsScheme } from './identify';
 import type { Plan } from './plan';
-import type { Findings } from './plan/draft';
+import type { Findings } from './plan/findings';
 import type { IdentifiedFund } from './plan/placement';
 import type { Reading } from './read/reading';
 import type { Statement } from './read/statement';
 
 const MAX_ROW_WARNINGS = 3;
 
-function rowOf(reading: Reading, { duplicates, corrections }: Findings): PreviewRow {
+function rowOf(reading: Reading, { duplicates, matches }: Findings): PreviewRow {
   const { line: row, date, wording } = reading;
   if (!('movement' in reading)) {
     const [status, note] =
       'skipped' in reading ? (['skipped', reading.skipped] as const) : (['problem', reading.problem] as const);
-    return { row, status, date, wording, units: null, amountInr: null, note };
+    return { row, status, date, wording, units: null, amountInr: null, note, canSeparate: false };
   }
   const { effect, kind, units, amount, warning } = reading.movement;
   const sign = (kind === 'sell') === (effect === 'reversal') ? 1n : -1n;
@@ -34,7 +34,8 @@ function rowOf(reading: Reading, { duplicates, corrections }: Findings): Preview
     wording,
     units: units > 0n ? fromUnits(sign * units) : null,
     amountInr: fromPaise(sign * amount),
-    note: corrections.get(row) ?? warning,
+    note: matches.get(row) ?? warning,
+    canSeparate: matches.has(row),
   };
 }
 
@@ -46,13 +47,13 @@ function countsOf(rows: readonly PreviewRow[]): RowCounts {
 function fundOf(fund: IdentifiedFund, { byFund, findings }: Plan, suggestions: Scheme[] = []): PreviewFund {
   const planned = byFund.get(fund);
   const rows = fund.readings.map((reading) => rowOf(reading, findings));
-  const doubtful = rows.filter(({ status, note }) => status === 'new' && note);
+  const doubtful = rows.filter(({ status, note, canSeparate }) => status === 'new' && note && !canSeparate);
   const rowWarnings = doubtful.slice(0, MAX_ROW_WARNINGS).map(({ row, note }) => `Row ${row}: ${note}`);
   if (doubtful.length > MAX_ROW_WARNINGS) rowWarnings.push('More rows have notes like these.');
   const { key, name, folio, scheme, matchedBy } = fund;
   return {
     ...{ key, name, folio, scheme, matchedBy, suggestions, rows, ...countsOf(rows) },
-    holdingId: planned && !planned.holding.isNew ? planned.holding.id : null,
+    holdingId: planned?.holding.stored ? planned.holding.id : null,
     closingUnits: fromUnits(planned?.closingUnits ?? 0n),
     missing: planned?.missing ? { ...planned.missing, units: fromUnits(planned.missing.units) } : null,
     warnings: [...(planned?.warnings ?? []), ...rowWarnings],

@@ -5,13 +5,13 @@ import type { Db } from '../../platform/db';
 import type { Fund } from '../../valuation';
 import { lockLedger } from '../ledger/service';
 import { loadFunds } from '../ledger/funds';
+import { draftLedger } from '../ledger/store';
 import { storeImport } from './commit';
 import { choicesIn, identifyFunds, suggestSchemes } from './identify';
 import { type Plan, planImport } from './plan';
-import { toDraft } from './plan/draft';
-import type { IdentifiedFund } from './plan/placement';
+import { type IdentifiedFund, mayHoldAny } from './plan/placement';
 import { buildPreview } from './preview';
-import { findImportedRows, findUncorrectedExecutions, rememberChoices } from './queries';
+import { rememberChoices } from './queries';
 import type { Statement } from './read/statement';
 
 const MAX_PROBLEMS_IN_ERROR = 50;
@@ -29,10 +29,8 @@ async function planFor(
 ): Promise<{ held: Fund[]; funds: IdentifiedFund[]; plan: Plan }> {
   const held = await loadFunds(db, clientId);
   const funds = await identifyFunds(db, clientId, statement.funds, held, settlements);
-  const imported = await findImportedRows(db, clientId);
-  const executions = await findUncorrectedExecutions(db, clientId);
-  const holdings = held.map((fund) => toDraft(fund, imported, executions));
-  return { held, funds, plan: planImport({ funds, holdings, settlements, isNewestFirst: statement.isNewestFirst }) };
+  const holdings = await draftLedger(db, held, mayHoldAny(funds));
+  return { held, funds, plan: await planImport({ statement, funds, holdings, settlements }) };
 }
 
 const asClientFund = ({ id, name, folio, schemeCode }: Fund): ClientFund => ({ id, name, folio, schemeCode });
@@ -57,7 +55,7 @@ export async function commitStatement(db: Db, upload: Upload): Promise<Statement
   }
 
   const changedFunds = preview.funds.filter((fund) => fund.added > 0).length;
-  const importId = await storeImport(db, { clientId, fileName, added, funds: changedFunds }, plan.holdings);
+  const importId = await storeImport(db, { clientId, fileName, added, funds: changedFunds }, plan);
   await rememberChoices(db, choicesIn(plan, clientId, importId));
   // The response is kept for a repeat of the request, and the file's own rows should not be.
   const withoutRows = { funds: preview.funds.map((fund) => ({ ...fund, rows: [] })), otherRows: [] };

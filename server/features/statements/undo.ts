@@ -1,73 +1,132 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+/** Takes away what only one import brought. Every other row goes back to what its other sources say. */
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { groupBy } from '@shared/collections';
+import { formatDate } from '@shared/format';
 import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { conflict, found } from '../../http/errors';
 import type { Db } from '../../platform/db';
+import { isOneOf } from '../../platform/db/sql';
 import { quote } from '../../platform/tabular';
-import { listHoldings } from '../holdings/queries';
-import { deleteHolding, updateHolding } from '../holdings/service';
-import { lockLedger, type TransactionChange, writeLedger } from '../ledger/service';
-import { fundTransactions, statementImports } from '../ledger/tables';
-import { loadFunds } from '../ledger/funds';
+import { holdingNavs, holdings } from '../holdings/tables';
+import { lacksCost, linkLegs } from '../ledger/draft/links';
+import { type DraftHolding, type DraftRow, removeRows } from '../ledger/draft/rows';
+import { hasTrade, type Source } from '../ledger/draft/sources';
+import { lockLedger, openLedger, saveLedger } from '../ledger/service';
+import { fundTransactions, statementImports, transactionSources } from '../ledger/tables';
 import { sips } from '../sips/tables';
-import { fieldsOf } from './commit';
-import { statementAmendments } from './tables';
 
 type StoredImport = typeof statementImports.$inferSelect;
 
+const importsOf = (rows: readonly DraftRow[]): string[] => [
+  ...new Set(rows.flatMap(({ sources }) => sources.flatMap(({ importId }) => importId ?? []))),
+];
+
 /** A later file may have reversed one of this import's rows, or taken a merger's cost from it. */
-async function refuseIfBuiltOn(db: Db, importId: string): Promise<void> {
-  const [later] = await db
-    .select({ fileName: statementImports.fileName })
-    .from(fundTransactions)
-    .innerJoin(statementAmendments, eq(statementAmendments.transactionId, fundTransactions.id))
-    .innerJoin(statementImports, eq(statementImports.id, statementAmendments.importId))
-    .where(and(eq(fundTransactions.importId, importId), ne(statementImports.id, importId)))
-    .limit(1);
-  if (later) throw conflict(`The later import of ${quote(later.fileName)} builds on this one. Undo that first.`);
-}
-
-/** Puts back each field that the import changed, unless staff have changed it again since. */
-async function restorations(db: Db, { id, clientId }: StoredImport): Promise<TransactionChange[]> {
-  const rows = new Map((await loadFunds(db, clientId)).flatMap((fund) => fund.rows).map((row) => [row.id, row]));
-  const amendments = await db.select().from(statementAmendments).where(eq(statementAmendments.importId, id));
-  return amendments.flatMap(({ transactionId, before, after }) => {
-    const row = rows.get(transactionId);
-    const [now, left]: Record<string, unknown>[] = [row ? fieldsOf(row) : {}, after];
-    const untouched = Object.entries(before).filter(([field]) => now?.[field] === left?.[field]);
-    return untouched.length > 0 ? { ...Object.fromEntries(untouched), id: transactionId } : [];
-  });
-}
-
-/** A holding that the import created stays if anything has been added to it since. */
-async function restoreHoldings(db: Db, { clientId, createdHoldingIds, folioHoldingIds }: StoredImport): Promise<void> {
-  const withSips = await db.select({ id: sips.holdingId }).from(sips).where(inArray(sips.holdingId, createdHoldingIds));
-  const funds = await loadFunds(db, clientId);
-  const withData = funds.filter(
-    ({ rows, schemeCode, navs }) => rows.length > 0 || (!schemeCode && navs.days.length > 0),
+async function refuseIfBuiltOn(db: Db, rows: readonly DraftRow[]): Promise<void> {
+  const row = rows.find((it) => importsOf([it]).length > 0);
+  if (!row) return;
+  const { fileName } = found(
+    await db
+      .select()
+      .from(statementImports)
+      .where(isOneOf(statementImports.id, importsOf([row]))),
   );
-  const inUse = new Set([...withSips, ...withData].map(({ id }) => id));
-  for (const holding of await listHoldings(db, clientId, 'mutual_fund')) {
-    if (createdHoldingIds.includes(holding.id) && !inUse.has(holding.id)) await deleteHolding(db, holding);
-    else if (folioHoldingIds.includes(holding.id)) await updateHolding(db, holding, { meta: { folio: null } });
+  throw conflict(`The import of ${quote(fileName)} builds on this one, on ${formatDate(row.date)}. Undo that first.`);
+}
+
+async function removeSources(db: Db, { id, clientId }: StoredImport): Promise<DraftHolding[]> {
+  const changed = await db
+    .selectDistinct({ id: fundTransactions.holdingId })
+    .from(transactionSources)
+    .innerJoin(fundTransactions, eq(fundTransactions.id, transactionSources.transactionId))
+    .where(eq(transactionSources.importId, id));
+  const drafts = await openLedger(
+    db,
+    clientId,
+    changed.map((holding) => holding.id),
+  );
+
+  const isOurs = ({ importId }: Source): boolean => importId === id;
+  const rows = drafts.flatMap((draft) => draft.rows);
+  const ours = rows.filter(({ sources }) => sources.some(isOurs));
+  for (const row of ours) row.sources = row.sources.filter((source) => !isOurs(source));
+  // A correction of a row is no evidence of the trade, and goes with it.
+  const gone = new Set(ours.filter(({ sources }) => !sources.some((source) => hasTrade(source) && !source.isEdit)));
+  await refuseIfBuiltOn(db, [...gone]);
+
+  for (const draft of drafts) removeRows(draft, (row) => gone.has(row));
+  linkLegs(drafts);
+  await refuseIfBuiltOn(
+    db,
+    rows.filter((row) => row.stored?.linkId && !gone.has(row) && lacksCost(row)),
+  );
+  await saveLedger(db, drafts);
+  return drafts;
+}
+
+/** Of the holdings that the import created or gave a folio, those that staff have not edited since. */
+function findUntouched(db: Db, stored: StoredImport): Promise<{ id: string; isInUse: boolean }[]> {
+  const isInUse = sql<boolean>`holdings.meta - 'folio' <> '{}'
+    or exists (select from ${sips} where holding_id = holdings.id)
+    or exists (select from ${holdingNavs} where holding_id = holdings.id)`;
+  const ids = [...stored.createdHoldingIds, ...stored.folioHoldingIds];
+  return db
+    .select({ id: holdings.id, isInUse })
+    .from(holdings)
+    .where(and(isOneOf(holdings.id, ids), lte(holdings.updatedAt, stored.createdAt)));
+}
+
+/** A holding stays as it is if anything was typed on it since. One that another import still has becomes that one's to undo. */
+async function restoreHoldings(db: Db, stored: StoredImport, drafts: readonly DraftHolding[]): Promise<void> {
+  const rowsOf = new Map(drafts.map(({ id, rows }) => [id, rows]));
+  const created = new Set(stored.createdHoldingIds);
+  const others = await db
+    .select({ id: statementImports.id, createdAt: statementImports.createdAt })
+    .from(statementImports)
+    .where(eq(statementImports.clientId, stored.clientId))
+    .orderBy(statementImports.createdAt);
+  const [emptied, withoutFolio]: [string[], string[]] = [[], []];
+  const inherited: { heir: string; id: string }[] = [];
+  for (const { id, isInUse } of await findUntouched(db, stored)) {
+    const rows = rowsOf.get(id) ?? [];
+    const sharing = importsOf(rows);
+    // An import from before the folio was given cannot have had it.
+    const heir = others.find(
+      (it) => sharing.includes(it.id) && (created.has(id) || it.createdAt >= stored.createdAt),
+    )?.id;
+    if (heir) inherited.push({ heir, id });
+    else if (!created.has(id)) withoutFolio.push(id);
+    else if (rows.length === 0 && !isInUse) emptied.push(id);
   }
+
+  await db.delete(holdings).where(isOneOf(holdings.id, emptied));
+  await db
+    .update(holdings)
+    .set({ meta: sql`meta - 'folio'` })
+    .where(isOneOf(holdings.id, withoutFolio));
+  for (const [heir, its] of groupBy(inherited, (it) => it.heir)) {
+    const ids = (wereCreated: boolean): string =>
+      JSON.stringify(its.flatMap(({ id }) => (created.has(id) === wereCreated ? id : [])));
+    await db
+      .update(statementImports)
+      .set({
+        createdHoldingIds: sql`created_holding_ids || ${ids(true)}::text::jsonb`,
+        folioHoldingIds: sql`folio_holding_ids || ${ids(false)}::text::jsonb`,
+      })
+      .where(eq(statementImports.id, heir));
+  }
+}
+
+/** The caller holds the client's lock, and has read `stored` under it. */
+export async function removeImport(db: Db, stored: StoredImport): Promise<void> {
+  await restoreHoldings(db, stored, await removeSources(db, stored));
+  await db.delete(statementImports).where(eq(statementImports.id, stored.id));
 }
 
 export async function undoImport(db: Db, caller: Caller, id: string): Promise<void> {
   const isIt = and(eq(statementImports.id, id), inScope(caller, statementImports.clientId));
   const find = async (): Promise<StoredImport> => found(await db.select().from(statementImports).where(isIt));
   await lockLedger(db, (await find()).clientId);
-  const stored = await find();
-  await refuseIfBuiltOn(db, id);
-
-  const added = await db
-    .select({ id: fundTransactions.id })
-    .from(fundTransactions)
-    .where(eq(fundTransactions.importId, id));
-  await writeLedger(db, stored.clientId, {
-    remove: added.map((row) => row.id),
-    update: await restorations(db, stored),
-  });
-  await restoreHoldings(db, stored);
-  await db.delete(statementImports).where(isIt);
+  await removeImport(db, await find());
 }

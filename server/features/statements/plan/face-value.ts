@@ -1,11 +1,13 @@
 /** A change of face value is stored as all the units going out and the new ones coming in, however it is shown. */
 import { groupBy } from '@shared/collections';
-import { randomUUID } from 'node:crypto';
 import { toDayNumber } from '@shared/dates';
 import { faceValuePower, replayUnits } from '../../../valuation';
 import { FACE_VALUE_GAP_DAYS } from '../../../valuation/navs';
+import { link } from '../../ledger/draft/links';
+import { addRow, addSource, type DraftHolding } from '../../ledger/draft/rows';
 import type { Movement } from '../read/movement';
-import { addRow, type DraftHolding, type Findings } from './draft';
+import { type FileSource, toTradeSource } from './file-source';
+import type { Findings } from './findings';
 
 const isChange = (from: bigint, to: bigint): boolean => to > 0n && faceValuePower(Number(from) / Number(to)) !== 0;
 
@@ -31,8 +33,12 @@ export function netChangesIn(trades: readonly Movement[]): Movement[] {
   );
 }
 
-export function applyNetChange(holding: DraftHolding, change: Movement, findings: Findings): void {
-  if (holding.rows.some(({ stored, cause, date }) => stored && cause === 'face_value' && date === change.date)) {
+export function applyNetChange(holding: DraftHolding, change: Movement, file: FileSource, findings: Findings): void {
+  const legs = holding.rows.filter(
+    ({ stored, cause, date }) => stored && cause === 'face_value' && date === change.date,
+  );
+  if (legs.length > 0) {
+    for (const leg of legs) addSource(leg, toTradeSource(file, { ...change, ...leg }));
     findings.duplicates.add(change.line);
     return;
   }
@@ -44,7 +50,8 @@ export function applyNetChange(holding: DraftHolding, change: Movement, findings
     findings.addProblem(change.line, message, 'opening');
     return;
   }
-  const linkId = randomUUID();
-  addRow(holding, { ...change, kind: 'sell', units: held, nav: 0n, amount: 0n }, change, linkId);
-  addRow(holding, { ...change, kind: 'buy', units, amount: 0n }, change, linkId);
+  link(
+    addRow(holding, 'sell', toTradeSource(file, { ...change, units: held, nav: 0n, amount: 0n })),
+    addRow(holding, 'buy', toTradeSource(file, { ...change, units, amount: 0n })),
+  );
 }

@@ -1,12 +1,16 @@
 /** Which holding each of a statement's funds belongs to. A holding is one scheme in one folio. */
 import { randomUUID } from 'node:crypto';
+import { groupBy } from '@shared/collections';
 import type { Scheme } from '@shared/contracts/navs';
 import type { PreviewFund } from '@shared/contracts/statements';
-import type { NavHistory } from '../../../valuation';
-import { clipAndHidePan, bareFolio } from '../read/fund-label';
+import { folioKey } from '@shared/folio';
+import type { Fund, NavHistory } from '../../../valuation';
+import type { DraftHolding } from '../../ledger/draft/rows';
+import { matchTrades } from '../../ledger/draft/same-trade';
+import { clipAndHidePan } from '../read/fund-label';
 import type { StatementFund } from '../read/statement';
 import { wordsOf } from '../read/wording';
-import type { DraftHolding } from './draft';
+import { type FileSource, toTradeSource } from './file-source';
 
 export interface IdentifiedFund extends StatementFund {
   scheme: Scheme | null;
@@ -26,42 +30,69 @@ export interface Placement {
 }
 
 /** Platforms leave off the digits after a folio's slash. */
-const isShortFor = (a: string, b: string): boolean => bareFolio(b).startsWith(`${bareFolio(a)}/`);
+const isShortFor = (a: string, b: string): boolean => folioKey(b).startsWith(`${folioKey(a)}/`);
 
-const sharesRows = ({ rows }: DraftHolding, { movements }: StatementFund): boolean => {
-  const stored = new Set(rows.map(({ date, units }) => `${date}|${units}`));
-  return movements.some(({ date, units }) => units > 0n && stored.has(`${date}|${units}`));
-};
-
-function isOfScheme(holding: DraftHolding, fund: IdentifiedFund): boolean {
-  if (holding.schemeCode !== null) return holding.schemeCode === fund.scheme?.schemeCode;
-  const isNamesake = [fund.name, fund.scheme?.name].some((name) => name && wordsOf(name) === wordsOf(holding.name));
-  if (!fund.scheme) return isNamesake;
-  // Staff may have entered the fund without its scheme. Its rows show that, and must not double.
-  const isInFolio = fund.folio !== null && bareFolio(fund.folio) === bareFolio(holding.folio ?? '');
-  return (isNamesake || isInFolio) && !holding.isNew && sharesRows(holding, fund);
+/** Whether any of a statement's funds could belong to a holding. */
+export function mayHoldAny(funds: readonly IdentifiedFund[]): (holding: Fund) => boolean {
+  const codes = new Set(funds.map(({ scheme }) => scheme?.schemeCode));
+  return ({ schemeCode }) => schemeCode === null || codes.has(schemeCode);
 }
 
 function inFolio(holdings: readonly DraftHolding[], folio: string): DraftHolding | undefined {
   const near = holdings.filter((it) => it.folio && (isShortFor(it.folio, folio) || isShortFor(folio, it.folio)));
   return (
-    holdings.find((it) => it.folio && bareFolio(it.folio) === bareFolio(folio)) ??
+    holdings.find((it) => it.folio && folioKey(it.folio) === folioKey(folio)) ??
     (near.length === 1 ? near[0] : undefined)
   );
 }
 
 /** Adds the holdings that the statement needs to `holdings`. */
-export function placeFunds(funds: readonly IdentifiedFund[], holdings: DraftHolding[]): Map<IdentifiedFund, Placement> {
+export function placeFunds(
+  funds: readonly IdentifiedFund[],
+  holdings: DraftHolding[],
+  file: FileSource,
+): Map<IdentifiedFund, Placement> {
+  const keyOf = ({ schemeCode, name }: Pick<Fund, 'schemeCode' | 'name'>): string => schemeCode ?? `|${wordsOf(name)}`;
+  const byScheme = groupBy(holdings, keyOf);
+  const schemeless = holdings.filter(({ schemeCode }) => schemeCode === null);
+
+  function sharesRows({ rows }: DraftHolding, { movements }: IdentifiedFund): boolean {
+    const trades = movements.filter(({ effect, units }) => effect === 'trade' && units > 0n);
+    return (
+      matchTrades(
+        trades.map((trade) => ({ kind: trade.kind, source: toTradeSource(file, trade) })),
+        rows,
+      ).size > 0
+    );
+  }
+
+  function listOfScheme(fund: IdentifiedFund): DraftHolding[] {
+    const { name, scheme, folio } = fund;
+    const ofScheme = byScheme.get(keyOf({ name, schemeCode: scheme?.schemeCode ?? null })) ?? [];
+    if (!scheme) return ofScheme;
+    // Staff may have entered the fund without its scheme. Its rows show that, and must not double.
+    const namesakes = [name, scheme.name].flatMap((it) => byScheme.get(keyOf({ name: it, schemeCode: null })) ?? []);
+    const isAlike = (it: DraftHolding): boolean =>
+      namesakes.includes(it) || (folio !== null && folioKey(folio) === folioKey(it.folio));
+    return [...ofScheme, ...schemeless.filter((it) => isAlike(it) && sharesRows(it, fund))];
+  }
+
   function create({ scheme, name, folio, navs }: IdentifiedFund): DraftHolding {
-    const fund = {
+    const holding: DraftHolding = {
       id: randomUUID(),
       name: clipAndHidePan(scheme?.name ?? name),
       schemeCode: scheme?.schemeCode ?? null,
       folio,
+      assetClass: scheme?.assetClass ?? null,
+      category: scheme?.category ?? null,
+      fundHouse: scheme?.fundHouse ?? null,
+      navs,
+      rows: [],
+      stored: null,
+      isOpen: true,
     };
-    const kind = { assetClass: scheme?.assetClass ?? null, category: scheme?.category ?? null };
-    const holding = { ...fund, ...kind, navs, rows: [], isNew: true, takesFolio: false };
     holdings.push(holding);
+    byScheme.set(keyOf(holding), [...(byScheme.get(keyOf(holding)) ?? []), holding]);
     return holding;
   }
 
@@ -69,20 +100,21 @@ export function placeFunds(funds: readonly IdentifiedFund[], holdings: DraftHold
     const known = inFolio(ofScheme, folio);
     if (known) return known;
     const bare = ofScheme.filter((it) => !it.folio);
+    if (!bare[0]) return create(fund);
     const unplaced = funds.filter(
-      (it) => bare[0] && isOfScheme(bare[0], it) && it.folio && !inFolio(ofScheme, it.folio),
+      (it) => it.folio && listOfScheme(it).includes(bare[0]!) && !inFolio(ofScheme, it.folio),
     );
     const overlapping = bare.find((it) => sharesRows(it, fund));
     // A holding made from a file with no folios may have the rows of several, and then keeps them all.
     if (overlapping && unplaced.filter((it) => sharesRows(overlapping, it)).length > 1) return overlapping;
     const isWanted = (it: DraftHolding): boolean => unplaced.some((other) => sharesRows(it, other));
     const taken = overlapping ?? bare.find((it) => !isWanted(it) && (unplaced.length === 1 || it.rows.length === 0));
-    return taken ? Object.assign(taken, { folio, takesFolio: true }) : create(fund);
+    return taken ? Object.assign(taken, { folio }) : create(fund);
   }
 
   function place(fund: IdentifiedFund): Placement {
-    const chosen = holdings.find(({ id }) => id === fund.holdingId);
-    const ofScheme = holdings.filter((it) => isOfScheme(it, fund));
+    const chosen = fund.holdingId ? holdings.find(({ id }) => id === fund.holdingId) : undefined;
+    const ofScheme = listOfScheme(fund);
     if (fund.folio) {
       return { holding: chosen ?? withFolio(fund, fund.folio, ofScheme), siblings: [], isAmbiguous: false };
     }

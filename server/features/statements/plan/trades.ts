@@ -1,57 +1,88 @@
-/** Matches a statement's trades with stored rows one for one, and adds the rest. */
-import { groupBy } from '@shared/collections';
-import { randomUUID } from 'node:crypto';
+/** Gives each of a statement's trades to the stored row that it is, or to a new one. */
+import { fromPaise, fromUnits } from '@shared/decimal';
+import { formatDate, formatRupees, formatUnits } from '@shared/format';
+import { link } from '../../ledger/draft/links';
+import { addRow, addSource, applySources, type DraftHolding, type DraftRow } from '../../ledger/draft/rows';
+import { type IncomingTrade, matchTrades } from '../../ledger/draft/same-trade';
+import { findBestSource, isFromFile } from '../../ledger/draft/sources';
 import type { Movement } from '../read/movement';
-import { addRow, type DraftHolding, type DraftRow, type Findings, type NewRow, sizeOf } from './draft';
-import { correctOrder, isOrder, orderFor } from './orders';
+import { type FileSource, toTradeSource } from './file-source';
+import type { Findings } from './findings';
 
-/** 0.001 units, the step to which registrars round. */
-export const UNIT_SLACK = 10n;
-const OFFSETS = Array.from({ length: Number(UNIT_SLACK) }, (_, at) => BigInt(at + 1));
-// Units typed to four decimals are within half a step of the statement's. A sale may have been trimmed by a whole one.
-const NEAR = OFFSETS.slice(0, OFFSETS.length / 2).flatMap((offset) => [offset, -offset]);
-const NEAR_BY_KIND = { buy: NEAR, sell: [...NEAR, ...OFFSETS.map((offset) => -offset)], dividend: [] };
+const dividendOf = ({ source }: IncomingTrade): IncomingTrade => ({
+  kind: 'dividend',
+  source: { ...source, trade: { ...source.trade, units: 0n, nav: 0n } },
+});
 
-const keyOf = (row: NewRow, offset = 0n): string => `${row.date}|${row.kind}|${sizeOf(row) + offset}`;
-
-const dividendOf = (reinvestment: Movement): NewRow => ({ ...reinvestment, kind: 'dividend', units: 0n, nav: 0n });
-
-/** `pool` is the stored rows that the trades may already be among. */
+/** `pool` is the stored rows that the trades may already be among, and `separate` the lines that staff say are not. */
 export function applyTrades(
   holding: DraftHolding,
   pool: readonly DraftRow[],
-  trades: readonly Movement[],
-  findings: Findings,
+  movements: readonly Movement[],
+  { file, separate, findings }: { file: FileSource; separate: ReadonlySet<number>; findings: Findings },
 ): void {
-  const free = pool.filter(({ stored, source, cause }) => stored && !source && cause !== 'opening');
-  const unmatched = groupBy(free.reverse(), keyOf);
-  function claim(row: NewRow, source: Movement, offsets: readonly bigint[]): DraftRow | undefined {
-    for (const offset of unmatched.size > 0 ? offsets : []) {
-      const match = unmatched.get(keyOf(row, offset))?.pop();
-      if (match) return Object.assign(match, { source });
-    }
-    return undefined;
+  const stored = pool.filter((row) => row.stored && row.cause !== 'opening');
+  const trades = movements.map((movement): IncomingTrade => {
+    const source = toTradeSource(file, movement);
+    return { kind: movement.kind, source: separate.has(movement.line) ? { ...source, isSeparate: true } : source };
+  });
+  // What staff set apart is still the row that the same answer added last time.
+  const mayMatch = ({ source }: IncomingTrade, { sources }: DraftRow): boolean =>
+    !source.isSeparate || sources.some(({ isSeparate }) => isSeparate);
+  const matches = matchTrades(trades, stored, mayMatch);
+
+  // A reinvestment's dividend is its purchase's other leg, or a payout where a platform listed the two apart.
+  const taken = new Set(matches.values());
+  const payouts = stored.filter((row) => row.kind === 'dividend' && !taken.has(row));
+  const linkedDividends = new Map(payouts.flatMap((row) => (row.linkId ? [[row.linkId, row]] : [])));
+  const ownDividend = (trade: IncomingTrade): DraftRow | undefined =>
+    linkedDividends.get(matches.get(trade)?.linkId ?? '');
+  const reinvested = trades.filter(({ source }) => source.trade.origin === 'reinvest');
+  const dividends = new Map(reinvested.map((trade) => [trade, dividendOf(trade)]));
+  const looseMatches = matchTrades(
+    reinvested.filter((trade) => !ownDividend(trade)).map((trade) => dividends.get(trade)!),
+    payouts.filter(({ linkId }) => linkId === null),
+    mayMatch,
+  );
+
+  function place({ kind, source }: IncomingTrade, match: DraftRow | undefined): DraftRow {
+    if (!match) return addRow(holding, kind, source);
+    addSource(match, source);
+    applySources(match);
+    return match;
   }
+  for (const trade of trades) {
+    const dividend = dividends.get(trade);
+    const paid = dividend && place(dividend, ownDividend(trade) ?? looseMatches.get(dividend));
+    const row = place(trade, matches.get(trade));
+    if (paid) link(paid, row);
+    if (row.stored && (paid ?? row).stored) findings.duplicates.add(trade.source.line!);
+  }
+}
 
-  // Exact matches go first, so that a near one never takes another row's place.
-  const exact = trades.map((trade) => claim(trade, trade, [0n]));
-  const near = trades.map((trade, at) => exact[at] ?? claim(trade, trade, NEAR_BY_KIND[trade.kind]));
-  const orders = free.filter((row) => !row.source && isOrder(row));
+function describeFigures({ date, units, amount }: DraftRow | NonNullable<DraftRow['stored']>): string {
+  const bought = units > 0n ? `${formatUnits(fromUnits(units))} units for ` : '';
+  return `${bought}${formatRupees(fromPaise(amount))} on ${formatDate(date)}`;
+}
 
-  for (const [at, trade] of trades.entries()) {
-    const match = near[at] ?? orderFor(trade, orders);
-    // A sale of the same units on the same day may still have brought another amount.
-    const isInexact = !near[at] || (trade.kind === 'sell' && match?.amount !== trade.amount);
-    if (match && isOrder(match) && isInexact) correctOrder(match, trade, findings);
-    const lacksDividend =
-      trade.origin === 'reinvest' && match?.origin !== 'reinvest' && !claim(dividendOf(trade), trade, [0n]);
-
-    if (match && !lacksDividend) findings.duplicates.add(trade.line);
-    // Some platforms list a reinvestment as a plain purchase. The dividend that paid for it is then a payout.
-    else if (match) addRow(holding, { ...dividendOf(trade), origin: 'cash' }, trade);
-    else if (lacksDividend) {
-      const linkId = randomUUID();
-      for (const leg of [dividendOf(trade), trade]) addRow(holding, leg, trade, linkId);
-    } else addRow(holding, trade.origin === 'reinvest' ? { ...trade, origin: 'cash' } : trade, trade);
+/** Tells staff of each match that rests on more than identical figures. The rows have been settled. */
+export function noteMatches(rows: readonly DraftRow[], findings: Findings): void {
+  for (const row of rows) {
+    const { stored, sources } = row;
+    const source = sources.find(({ line }) => line);
+    if (!stored || !source?.line || (row.kind === 'dividend' && row.origin === 'reinvest')) continue;
+    const isSameAmount = [stored.amount, stored.amount + (source.stampDuty ?? 0n)].includes(row.amount);
+    const isChanged = row.date !== stored.date || row.units !== stored.units || !isSameAmount;
+    const wasOnFile = stored.sources.some(isFromFile);
+    if (isChanged && findBestSource(sources) === source) {
+      findings.corrections.add(source.line);
+      findings.matches.set(
+        source.line,
+        `Corrects what was ${wasOnFile ? 'imported' : 'typed'}: ${describeFigures(stored)}.`,
+      );
+    } else if (!wasOnFile) findings.matches.set(source.line, 'This was typed already.');
+    else if (source.trade?.units !== row.units) {
+      findings.matches.set(source.line, `What is on record stands: ${describeFigures(row)}.`);
+    }
   }
 }

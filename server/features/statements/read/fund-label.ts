@@ -1,5 +1,6 @@
 /** How a statement names a fund and its folio. */
 import { LONGEST_NAME } from '@shared/contracts/fields';
+import { folioKey } from '@shared/folio';
 import { firstCharacters } from '@shared/format';
 import { createHash } from 'node:crypto';
 import { isBlank, quote, readCode, readIsin, UnreadableCell } from '../../../platform/tabular';
@@ -25,13 +26,6 @@ const PAN = /[a-z]{5}\d{4}[a-z](?![a-z\d])/gi;
 export const clipAndHidePan = (text: string): string =>
   firstCharacters(text.slice(0, 300).replace(PAN, '…'), LONGEST_NAME);
 
-/** Registrars space a folio in different ways, and spreadsheets drop its leading zeros. */
-export const bareFolio = (folio: string): string =>
-  folio
-    .toUpperCase()
-    .replace(/\s|\/\s*0+$/g, '')
-    .replace(/\b0+(?=\d)/g, '');
-
 const digest = (text: string): string => createHash('sha256').update(text).digest('hex').slice(0, 24);
 
 function readFolio(cell: string | undefined): string | null {
@@ -56,5 +50,5 @@ export function readFundLabel({ cells }: StatementRow): FundLabel | null {
 
   const schemeKey = digest(code ?? isin ?? `${wordsOf(productCode)}|${wordsOf(cells.name ?? '')}`);
   const folio = readFolio(cells.folio);
-  return { key: digest(`${schemeKey}|${bareFolio(folio ?? '')}`), schemeKey, code, isin, name, folio };
+  return { key: digest(`${schemeKey}|${folioKey(folio)}`), schemeKey, code, isin, name, folio };
 }

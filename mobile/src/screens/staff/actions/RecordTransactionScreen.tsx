@@ -7,6 +7,7 @@ import { useFolios, useMoveAction, useRecordTransaction } from '../../../api/act
 import { useNavOn } from '../../../api/navs';
 import { RecommendationLine } from '../../../components/recommendations/RecommendationLine';
 import { ChipsField, DateField, FormScreen, optionsOf, TextField, useContractForm } from '../../../components/forms';
+import { saveConfirming } from '../../../components/ledger/confirmations';
 import { TradeFields } from '../../../components/ledger/TradeFields';
 import { Card, Loaded, Stack, Text } from '../../../components/ui';
 import { combineQueries } from '../../../lib/query';
@@ -42,9 +43,14 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
   const held = folios.map((it) => ({ value: it.holdingId, label: it.folio ?? it.name }));
 
   const submit = (transaction: Execution): Promise<unknown> =>
-    isDone
-      ? record({ params: { id }, body: { ...transaction, version } })
-      : move({ params: { id }, body: { actionStatus: 'done', version, transaction } });
+    saveConfirming(({ confirmJump }) =>
+      isDone
+        ? record({ params: { id }, body: { ...transaction, confirmJump, version } })
+        : move({
+            params: { id },
+            body: { actionStatus: 'done', version, transaction: { ...transaction, confirmJump } },
+          }),
+    );
 
   return (
     <FormScreen

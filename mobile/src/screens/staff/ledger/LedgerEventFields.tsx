@@ -31,6 +31,7 @@ export function LedgerEventFields({
   const needs = listFieldNeeds({ event, otherHoldingId });
   const otherFund = holdings.find(({ id }) => id === otherHoldingId);
   const leaves = EVENTS[event].row.kind === 'sell';
+  const isLinkedSwitch = EVENTS[event].row.origin === 'switch' && otherFund !== undefined;
   const own = { form, needs, fund, date };
 
   function onOtherFund(): void {
@@ -56,8 +57,19 @@ export function LedgerEventFields({
         {...own}
         leg="own"
         offersUnits={isNew && leaves}
+        feedsOtherLeg={isLinkedSwitch && leaves}
         labelEnding={event === 'face_value' ? 'before' : undefined}
       />
+      {event === 'opening' && (
+        <DateField
+          form={form}
+          name="boughtOn"
+          label="Bought on (optional)"
+          hint="When these units were bought. A sale counts how long they were held from it."
+          max={date || today()}
+          clearable
+        />
+      )}
       {event === 'face_value' && <LegFields {...own} leg="other" labelEnding="after" />}
       {OTHER_LEG[event] && (
         <>
@@ -81,6 +93,7 @@ export function LedgerEventFields({
             date={otherDate || date}
             labelEnding="in that fund"
             offersUnits={isNew && !leaves}
+            feedsOtherLeg={isLinkedSwitch && !leaves}
           />
           <DateField
             form={form}

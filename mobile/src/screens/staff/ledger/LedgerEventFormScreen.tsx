@@ -1,16 +1,17 @@
-import { checkedLedgerEvent } from '@shared/contracts/ledger-events';
+import { checkedLedgerEvent, type LedgerEventFields as EventFields } from '@shared/contracts/ledger-events';
 import type { Holding } from '@shared/contracts/holdings';
 import type { LedgerEvent } from '@shared/contracts/ledger';
 import type { DueInstalment } from '@shared/contracts/sips';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { skip } from '../../../api/core';
 import { useHolding } from '../../../api/holdings';
 import { useAddLedgerEvent, useDeleteLedgerEvent, useLedgerEvent, useUpdateLedgerEvent } from '../../../api/ledger';
 import { useSips } from '../../../api/sips';
-import { FormScreen, useContractForm } from '../../../components/forms';
+import { type Edit, FormScreen, useContractForm } from '../../../components/forms';
+import { saveConfirming } from '../../../components/ledger/confirmations';
 import { Loaded } from '../../../components/ui';
+import { failureOf } from '../../../lib/errors';
 import { combineQueries } from '../../../lib/query';
-import { saveConfirmingNavJump } from './confirmJump';
 import { LedgerEventFields } from './LedgerEventFields';
 import { blankEventValues, instalmentToEventValues, toEventValues } from './eventValues';
 
@@ -56,6 +57,23 @@ function LedgerEventForm({
     ledgerEvent ? toEventValues(ledgerEvent) : due ? instalmentToEventValues(due) : blankEventValues(),
   );
   const params = { id: ledgerEvent?.id ?? fund.id };
+  // An edit of one fund's side is refused until it names the other's units, which may be right as they are.
+  const questioned = useRef<string[]>([]);
+
+  async function save(fields: EventFields, { body, was }: Edit<EventFields>): Promise<LedgerEvent> {
+    const named = Object.fromEntries(Object.entries(fields).filter(([name]) => questioned.current.includes(name)));
+    try {
+      return await saveConfirming((confirmed) =>
+        ledgerEvent
+          ? update({ params, body: { ...named, ...body, ...confirmed }, was })
+          : add({ params, body: { ...fields, ...confirmed } }),
+      );
+    } catch (error) {
+      const { status, fields: refused = {} } = failureOf(error);
+      if (status === 422) questioned.current = Object.keys(refused);
+      throw error;
+    }
+  }
 
   return (
     <FormScreen
@@ -64,13 +82,7 @@ function LedgerEventForm({
       record={ledgerEvent}
       submitLabel="Save transaction"
       savedMessage="Transaction saved"
-      onSubmit={(fields, { body, was }) =>
-        saveConfirmingNavJump((confirmJump) =>
-          ledgerEvent
-            ? update({ params, body: { ...body, confirmJump }, was })
-            : add({ params, body: { ...fields, confirmJump } }),
-        )
-      }
+      onSubmit={save}
       remove={
         ledgerEvent && {
           label: 'Delete transaction',

@@ -5,9 +5,9 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useAddNavPoints, useDeleteNavPoint, useHolding, useNavPoints, useUpdateNavPoint } from '../../../api/holdings';
-import { DateField, FormSheet, TextField, useContractForm } from '../../../components/forms';
+import { DateField, type Edit, FormSheet, TextField, useContractForm } from '../../../components/forms';
+import { saveConfirming } from '../../../components/ledger/confirmations';
 import { Button, Headline, ListRow, ListScreen, toast } from '../../../components/ui';
-import { saveConfirmingNavJump } from './confirmJump';
 
 export function NavPointsScreen({ id }: { clientId: string; id: string }): ReactElement {
   const fund = useHolding({ params: { id } }).data;
@@ -44,10 +44,10 @@ function NavPointSheet({ id, point, onClose }: { id: string; point?: NavPoint; o
   const [add, update, remove] = [useAddNavPoints(), useUpdateNavPoint(), useDeleteNavPoint()];
   const form = useContractForm(navPointFields, point ?? { date: today(), nav: '' });
 
-  async function save(typed: NavPoint): Promise<void> {
-    await saveConfirmingNavJump<unknown>((confirmJump) =>
+  async function save(typed: NavPoint, { was }: Edit<NavPoint>): Promise<void> {
+    await saveConfirming<unknown>(({ confirmJump }) =>
       point
-        ? update({ params: { id, date: point.date }, body: { ...typed, confirmJump } })
+        ? update({ params: { id, date: point.date }, body: { ...typed, confirmJump }, was })
         : add({ params: { id }, body: { navs: [typed], confirmJump } }),
     );
     toast('NAV saved');
@@ -57,6 +57,7 @@ function NavPointSheet({ id, point, onClose }: { id: string; point?: NavPoint; o
     <FormSheet
       title={point ? 'Edit NAV' : 'New NAV'}
       form={form}
+      record={point}
       submitLabel="Save NAV"
       onSubmit={save}
       remove={

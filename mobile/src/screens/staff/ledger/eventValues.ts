@@ -5,17 +5,24 @@ import { today } from '@shared/dates';
 import { groupDigits } from '@shared/format';
 import type { z } from 'zod';
 import type { Form } from '../../../components/forms';
+import { deriveTradePart } from '../../../components/ledger/trade';
 
 type LedgerEventValues = z.input<typeof checkedLedgerEvent>;
 export type LedgerEventForm = Form<LedgerEventValues, z.output<typeof checkedLedgerEvent>>;
 
 const NUMBER_FIELDS: NumberField[] = ['units', 'nav', 'amountInr', 'otherUnits', 'otherNav', 'otherAmountInr'];
 
+export const LEG_FIELDS = {
+  own: { units: 'units', nav: 'nav', amount: 'amountInr' },
+  other: { units: 'otherUnits', nav: 'otherNav', amount: 'otherAmountInr' },
+} as const;
+
 export const blankEventValues = (): LedgerEventValues => ({
   ...Object.fromEntries(NUMBER_FIELDS.map((field) => [field, ''])),
   event: 'purchase',
   date: today(),
   reversedOn: '',
+  boughtOn: '',
   otherHoldingId: '',
   otherDate: '',
 });
@@ -39,15 +46,29 @@ export function toEventValues(ledgerEvent: LedgerEvent): LedgerEventValues {
     event: ledgerEvent.event,
     date: ledgerEvent.date,
     reversedOn: ledgerEvent.reversedOn ?? '',
+    boughtOn: ledgerEvent.boughtOn ?? '',
     otherHoldingId: ledgerEvent.otherHoldingId ?? '',
     otherDate: ledgerEvent.otherDate === ledgerEvent.date ? '' : (ledgerEvent.otherDate ?? ''),
   };
+}
+
+/** Gives a switch's way in the amount that left, and the units that it buys there. */
+export function followSwitchAmount(form: LedgerEventForm, leg: keyof typeof LEG_FIELDS, amount: string): void {
+  const names = LEG_FIELDS[leg];
+  const nav = form.getValues(names.nav);
+  form.setValue(names.amount, groupDigits(amount), { shouldDirty: true });
+  if (nav)
+    form.setValue(names.units, groupDigits(deriveTradePart('units', { units: '', nav, amount })), {
+      shouldDirty: true,
+    });
+  form.clearErrors([names.amount, names.units]);
 }
 
 /** Empties the fields that are no longer on screen, where a validation error could not be fixed. */
 export function clearUnusedFields(form: LedgerEventForm): void {
   const { event } = form.getValues();
   if (!OTHER_LEG[event]) form.setValue('otherHoldingId', '', { shouldDirty: true });
+  if (event !== 'opening') form.setValue('boughtOn', '', { shouldDirty: true });
   const otherHoldingId = form.getValues('otherHoldingId');
   if (!otherHoldingId) form.setValue('otherDate', '', { shouldDirty: true });
   const needs = listFieldNeeds({ event, otherHoldingId });

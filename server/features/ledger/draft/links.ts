@@ -1,0 +1,122 @@
+/** Decides which rows are the two legs of one event. Nothing else does: valuation follows the stored links. */
+import { randomUUID } from 'node:crypto';
+import { groupBy, leastBy } from '@shared/collections';
+import { findRecordedChanges } from '../../../valuation/face-value';
+import { byDayEntered, isCounted, isSameValue, legValueOf } from '../../../valuation/rows';
+import { type DraftHolding, type DraftRow, isFromOutside, isOnFile } from './rows';
+
+/** The other leg's distance in days, nearest first. */
+const DAY_GAPS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7];
+
+interface Leg {
+  row: DraftRow;
+  holding: DraftHolding;
+  value: number;
+}
+
+export function link(a: DraftRow, b: DraftRow): void {
+  if (a.linkId === null || a.linkId !== b.linkId) a.linkId = b.linkId = randomUUID();
+}
+
+const mayBeLinked = (row: DraftRow): boolean =>
+  row.origin !== 'cash' && row.origin !== 'sip' && row.cause !== 'opening' && (!row.standsAlone || isOnFile(row));
+
+const isLoose = (row: DraftRow): boolean => row.linkId === null && mayBeLinked(row);
+
+/** Rows that were left apart stay so, until one of them is written again. */
+const isWritten = ({ stored, sources }: DraftRow): boolean => stored?.sources !== sources;
+
+/** Units from outside whose files give only their market value. */
+export const lacksCost = (row: DraftRow): boolean =>
+  isFromOutside(row) &&
+  isCounted(row) &&
+  isOnFile(row) &&
+  !row.sources.some(({ cost, importId, trade }) => cost !== undefined || (!importId && trade?.origin === 'transfer'));
+
+function unlinkParted(holdings: readonly DraftHolding[]): void {
+  const linked = holdings.flatMap(({ rows }) => rows.filter(({ linkId }) => linkId !== null));
+  for (const legs of groupBy(linked, ({ linkId }) => linkId).values()) {
+    const [a, b] = legs as [DraftRow, DraftRow?];
+    if (!b || a.origin !== b.origin || !legs.every(mayBeLinked)) for (const leg of legs) leg.linkId = null;
+  }
+}
+
+/** A reinvestment's dividend and purchase, and a change of face value's old and new units. */
+function linkWithinFund({ rows }: DraftHolding): void {
+  const loose = rows.filter(isLoose);
+  const reinvested = loose.filter(({ origin }) => origin === 'reinvest');
+  for (const alike of groupBy(
+    reinvested,
+    ({ date, amount, reversedOn }) => `${date}|${amount}|${reversedOn}`,
+  ).values()) {
+    const dividends = alike.filter(({ kind }) => kind === 'dividend');
+    for (const purchase of alike.filter(({ kind }) => kind === 'buy').slice(0, dividends.length)) {
+      link(purchase, dividends.pop()!);
+    }
+  }
+  for (const [a, b, more] of findRecordedChanges(loose.filter(isCounted).sort(byDayEntered))) {
+    if (!more) link(a as DraftRow, b as DraftRow);
+  }
+}
+
+function fits(departure: Leg, arrival: Leg): boolean {
+  const { origin, cause, units, amount } = departure.row;
+  const { schemeCode } = departure.holding;
+  const areSameUnits = schemeCode === arrival.holding.schemeCode && units === arrival.row.units;
+  if (cause === 'gift') return areSameUnits;
+  if (origin === 'transfer' && areSameUnits && schemeCode !== null) return true;
+  return isSameValue(departure.value, arrival.value) || (amount > 0n && amount === arrival.row.amount);
+}
+
+function linkBetweenFunds(holdings: readonly DraftHolding[]): void {
+  const crosses = (row: DraftRow): boolean =>
+    isLoose(row) && isCounted(row) && row.origin !== 'reinvest' && row.cause !== 'face_value';
+  const legs = holdings.flatMap((holding) =>
+    holding.rows.filter(crosses).map((row): Leg => ({ row, holding, value: legValueOf(row) })),
+  );
+  if (!legs.some(({ row }) => isWritten(row))) return;
+  const keyOf = ({ origin, cause }: DraftRow, kind: string, day: number): string => `${origin}|${cause}|${kind}|${day}`;
+  const byDay = groupBy(legs, ({ row }) => keyOf(row, row.kind, row.day));
+  const othersNear = ({ row, holding }: Leg): Leg[] =>
+    DAY_GAPS.flatMap((gap) => byDay.get(keyOf(row, row.kind === 'buy' ? 'sell' : 'buy', row.day - gap)) ?? [])
+      .filter((other) => other.row.linkId === null && (isWritten(row) || isWritten(other.row)))
+      .filter((other) => other.holding !== holding || row.cause === 'merger');
+
+  const arrivals = legs.filter(({ row }) => row.kind === 'buy').sort((a, b) => a.row.day - b.row.day);
+  for (const arrival of arrivals) {
+    const departure = leastBy(
+      othersNear(arrival).filter((other) => fits(other, arrival)),
+      ({ row }) => Number(row.day > arrival.row.day),
+      ({ row }) => Math.abs(arrival.row.day - row.day),
+      ({ value }) => Math.abs(arrival.value - value),
+      ({ holding }) => Number(holding.folio !== arrival.holding.folio),
+    );
+    if (departure) link(departure.row, arrival.row);
+  }
+  // A merger's rows may carry no values. They pair where there is just one way out and one way in.
+  for (const arrival of arrivals) {
+    const { linkId, cause } = arrival.row;
+    if (linkId !== null || !(cause === 'merger' || (cause === null && arrival.value === 0))) continue;
+    const [departure, another] = othersNear(arrival);
+    if (departure && !another && othersNear(departure).length === 1) link(departure.row, arrival.row);
+  }
+}
+
+/** The dividend is what bought the units, stamp duty included. */
+function alignReinvestments({ rows }: DraftHolding): void {
+  const legs = rows.filter(({ origin, linkId }) => origin === 'reinvest' && linkId !== null);
+  const purchases = new Map(legs.filter(({ kind }) => kind === 'buy').map((row) => [row.linkId, row]));
+  for (const leg of legs) {
+    const { date, day, amount } = purchases.get(leg.linkId) ?? leg;
+    Object.assign(leg, { date, day, amount });
+  }
+}
+
+export function linkLegs(holdings: readonly DraftHolding[]): void {
+  unlinkParted(holdings);
+  for (const holding of holdings.filter(({ isOpen }) => isOpen)) {
+    linkWithinFund(holding);
+    alignReinvestments(holding);
+  }
+  linkBetweenFunds(holdings);
+}

@@ -1,0 +1,6 @@
+/** The same for every way of writing one folio: registrars space it and add `/0`, and spreadsheets drop leading zeros. */
+export const folioKey = (folio: string | null | undefined): string =>
+  (folio ?? '')
+    .toUpperCase()
+    .replace(/\s|\/\s*0+\s*$/g, '')
+    .replace(/\b0+(?=\d)/g, '');
