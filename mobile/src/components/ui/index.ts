@@ -7,6 +7,7 @@ export { Card, Divided, Divider } from './Card';
 export { Chip } from './Chip';
 export { DateTile } from './DateTile';
 export { EmptyState } from './EmptyState';
+export { FundName, PlanTag } from './FundName';
 export { Headline } from './Headline';
 export { Avatar, Icon, IconDisc, type IconType } from './Icon';
 export { Input, SearchField } from './Input';
