@@ -8,7 +8,8 @@ export interface FundNameParts {
 }
 
 const IDCW_IN_FULL = /income distribution[\s-]*cum[\s-]*capital withdrawal/gi;
-const FREQUENCY = 'daily|weekly|fortnightly|monthly|quarterly|half[ -]?yearly|annual|yearly|flexi|maturity|periodic';
+const FREQUENCY =
+  'daily|weekly|fortnightly|monthly|quarterly|half[ -]?yearly|semi[ -]?annual|annual|yearly|flexi|maturity|periodic';
 const TELLING = `direct|regular|growth|cumulative|idcw|dividend|div|bonus|payout|re-?invest(?:ment)?|${FREQUENCY}`;
 /** The words that close a name, from the first that tells a plan or option. `Growth Fund` does not close one. */
 const ENDING = new RegExp(`\\b(?:${TELLING})\\b(?:[\\s\\-–/(),.&]|\\b(?:${TELLING}|plan|option|of|and)\\b)*$`, 'i');
