@@ -4,6 +4,7 @@ import { useWidth } from '../../hooks/useWidth';
 import { space, useIsWide } from '../../theme';
 import { Cursor } from './Cursor';
 import { type ChartData, describeReading } from './data';
+import { placeCursor } from './geometry/cursor';
 import { layOutChart, snapIndex } from './geometry/layout';
 import { placeMarks } from './geometry/marks';
 import { Plot } from './Plot';
@@ -75,13 +76,7 @@ function MeasuredChart({ data, width, height }: { data: ChartData; width: number
       <View testID="chart-plot" style={styles.plot}>
         <Plot data={data} layout={layout} />
         {point && (
-          <Cursor
-            layout={layout}
-            x={layout.xs[index] ?? 0}
-            point={point}
-            caption={reading.caption}
-            isOnMark={magnets.includes(index)}
-          />
+          <Cursor cursor={placeCursor(layout, layout.xs[index] ?? 0, point, magnets.includes(index))} caption={reading.caption} />
         )}
       </View>
     </ScrubSurface>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { type ColorName, space, useColors } from '../../theme';
@@ -11,7 +11,7 @@ interface KeyProps {
   dashes?: string;
 }
 
-const Key = memo(function Key({ name, color, dashes }: KeyProps): ReactElement {
+function Key({ name, color, dashes }: KeyProps): ReactElement {
   const colors = useColors();
   return (
     <Row style={styles.key}>
@@ -33,32 +33,47 @@ const Key = memo(function Key({ name, color, dashes }: KeyProps): ReactElement {
       </Text>
     </Row>
   );
-});
+}
 
-/** The chart's legend, with the figures of the day under the cursor. `inRows` is for figures too long to share a line. */
-export function Readout({
-  data,
-  reading,
-  inRows,
-}: {
+const ReadingContext = createContext<Reading | null>(null);
+
+function Figure({ part }: { part: keyof ChartData['names'] }): ReactElement {
+  const reading = useContext(ReadingContext);
+  return (
+    <Text variant="label" weight="semibold" tabular color={part === 'gap' ? reading?.gapColor : 'text'}>
+      {reading?.[part]}
+    </Text>
+  );
+}
+
+interface LegendProps {
   data: ChartData;
-  reading: Reading;
+  /** For figures too long to share a line. */
   inRows: boolean;
-}): ReactElement {
+}
+
+/** The chart's legend, with the figures of the day under the cursor. A move of the cursor renders only the figures. */
+export function Readout({ reading, ...legend }: LegendProps & { reading: Reading }): ReactElement {
+  return (
+    <ReadingContext value={reading}>
+      <Legend {...legend} />
+    </ReadingContext>
+  );
+}
+
+const Legend = memo(function Legend({ data, inRows }: LegendProps): ReactElement {
   const keys = { line: { color: 'chartLine' }, base: baseLook(data.motion), gap: {} } as const;
   return (
     <View aria-hidden testID="chart-readout" style={inRows ? styles.rows : styles.columns}>
       {(['line', 'base', 'gap'] as const).map((part) => (
         <View key={part} style={inRows ? styles.row : [styles.column, part === 'gap' && styles.last]}>
           <Key name={data.names[part]} {...keys[part]} />
-          <Text variant="label" weight="semibold" tabular color={part === 'gap' ? reading.gapColor : 'text'}>
-            {reading[part]}
-          </Text>
+          <Figure part={part} />
         </View>
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   key: { gap: 5 },

@@ -1,4 +1,4 @@
-import type { CSSProperties, KeyboardEvent, PointerEvent, ReactElement } from 'react';
+import { type CSSProperties, type KeyboardEvent, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { radius } from '../../theme';
 import { FINGER_REACH, MOUSE_REACH, type ScrubSurfaceProps, strideOf } from './scrub';
 
@@ -16,9 +16,25 @@ export function ScrubSurface(props: ScrubSurfaceProps): ReactElement {
   const { children, height, label, valueText, index, lastIndex, onPoint, onIndex } = props;
   const rest = (): void => onIndex(lastIndex);
 
-  function follow({ clientX, currentTarget, pointerType }: PointerEvent): void {
-    onPoint(clientX - currentTarget.getBoundingClientRect().left, pointerType === 'mouse' ? MOUSE_REACH : FINGER_REACH);
+  const surface = useRef<HTMLDivElement>(null);
+
+  function follow({ clientX, pointerType }: Pick<PointerEvent, 'clientX' | 'pointerType'>): void {
+    const left = surface.current?.getBoundingClientRect().left ?? 0;
+    onPoint(clientX - left, pointerType === 'mouse' ? MOUSE_REACH : FINGER_REACH);
   }
+
+  // Moves are taken at the window, since React and react-native-web would each walk the whole tree for every one.
+  const takeMove = useEffectEvent((event: Event) => {
+    if (!surface.current?.contains(event.target as Node)) return;
+    event.stopPropagation();
+    if (event instanceof PointerEvent) follow(event);
+  });
+  useEffect(() => {
+    const listening = new AbortController();
+    const options = { capture: true, passive: true, signal: listening.signal };
+    for (const type of ['pointermove', 'touchmove']) window.addEventListener(type, (event) => takeMove(event), options);
+    return () => listening.abort();
+  }, []);
 
   function step(event: KeyboardEvent): void {
     const stride = strideOf(lastIndex);
@@ -39,6 +55,7 @@ export function ScrubSurface(props: ScrubSurfaceProps): ReactElement {
 
   return (
     <div
+      ref={surface}
       role="slider"
       tabIndex={0}
       aria-label={label}
@@ -47,7 +64,6 @@ export function ScrubSurface(props: ScrubSurfaceProps): ReactElement {
       aria-valuenow={index}
       aria-valuetext={valueText}
       style={SURFACE}
-      onPointerMove={follow}
       onPointerUp={follow}
       onPointerCancel={rest}
       onPointerLeave={({ pointerType }) => pointerType === 'mouse' && rest()}
