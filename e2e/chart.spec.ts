@@ -14,7 +14,7 @@ test.beforeEach(async ({ page, firm }) => {
 });
 
 test('the mouse reads out a day without redrawing the lines', async ({ page }) => {
-  const drawing = chartOf(page).getByTestId('chart-plot').locator('svg');
+  const drawing = chartOf(page).getByTestId('chart-plot').locator('svg').first();
   await expect(drawing.locator('path[stroke-dasharray]')).toHaveCount(1);
   const changes = await drawing.evaluateHandle((svg) => {
     const seen: MutationRecord[] = [];

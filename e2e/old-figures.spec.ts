@@ -79,3 +79,16 @@ test('a changed name or role reaches an open app', async ({ page, firm }) => {
   await nextRefresh(page);
   await expect(page.getByRole('tab', { name: 'Clients' })).toBeVisible();
 });
+
+test('a range that fails to load says so, and no other range stands in for it', async ({ page, firm }) => {
+  await addFund(firm, FUND);
+  await page.route('**/api/portfolio/performance?range=1M', (route) => route.fulfill(BAD_GATEWAY));
+  await signIn(page, firm.client, '/portfolio');
+  await page.getByRole('tab', { name: '1M' }).click();
+  await expect(screenOf(page).getByText('This didn’t load')).toBeVisible();
+  await expect(screenOf(page)).not.toContainText('₹');
+
+  await page.getByRole('button', { name: 'Show 1Y instead' }).click();
+  await expect(page.getByRole('tab', { name: '1Y', selected: true })).toBeVisible();
+  await expect(banner(page)).toBeHidden();
+});

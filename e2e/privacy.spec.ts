@@ -1,5 +1,5 @@
 import { addPerson } from '../server/testing/firm';
-import { addHolding } from '../server/testing/holdings';
+import { addFund, addHolding, row } from '../server/testing/holdings';
 import { recommend } from '../server/testing/recommendations';
 import { expect, ok, openTab, screenOf, signIn, test } from './support';
 import { publishReport, reportPage } from './support/reports';
@@ -69,6 +69,19 @@ test('Hide amounts covers the advisor’s words, but not what the client is aske
 
   await screenOf(page).getByRole('button', { name: 'Approve' }).click();
   await expect(page.getByRole('dialog')).toContainText('₹1,50,000.00 ·');
+});
+
+test('Hide amounts covers the average cost, in its tile and on the NAV chart', async ({ page, firm }) => {
+  const transactions = [row('2026-01-05', 'buy', 100, 50), row('2026-02-02', 'buy', 100, 55)];
+  await addFund(firm, { transactions, navs: { '2026-01-05': 50, '2026-03-02': 60 } });
+  await signIn(page, firm.client, '/portfolio');
+  await screenOf(page).getByText('Kadamba Flexi Cap Fund', { exact: true }).click();
+  await page.getByRole('button', { name: 'Chart the NAV' }).click();
+  await expect(screenOf(page)).toContainText('₹52.5000');
+
+  await screenOf(page).getByRole('button', { name: 'Hide amounts' }).click();
+  await expect.poll(() => screenOf(page).innerHTML()).not.toContain('52.5000');
+  await expect(screenOf(page)).toContainText('₹60.0000');
 });
 
 test('the holding form says that the client reads its notes', async ({ page, firm }) => {

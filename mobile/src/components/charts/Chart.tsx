@@ -76,7 +76,10 @@ function MeasuredChart({ data, width, height }: { data: ChartData; width: number
       <View testID="chart-plot" style={styles.plot}>
         <Plot data={data} layout={layout} />
         {point && (
-          <Cursor cursor={placeCursor(layout, layout.xs[index] ?? 0, point, magnets.includes(index))} caption={reading.caption} />
+          <Cursor
+            cursor={placeCursor(layout, layout.xs[index] ?? 0, point, magnets.includes(index))}
+            caption={reading.caption}
+          />
         )}
       </View>
     </ScrubSurface>

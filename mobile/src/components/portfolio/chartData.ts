@@ -38,6 +38,9 @@ function build<Day extends { date: string }>(source: Source<Day>, money: MoneyFo
 
   const write = (figure: string | null): string =>
     unit === 'price' || figure === null ? navText(figure) : money.rupees(figure);
+  // Beside a NAV, the base line is the client's own cost.
+  const writeBase = (figure: string | null): string =>
+    unit === 'price' && figure !== null ? money.unitCost(figure) : write(figure);
   const isUnknown = ({ date }: Day): boolean => unknownStretches.some(({ from, to }) => date >= from && date <= to);
   const pointOf = (day: Day): ChartPoint => {
     const [line, base] = figuresOf(day);
@@ -61,7 +64,7 @@ function build<Day extends { date: string }>(source: Source<Day>, money: MoneyFo
     unknownStretches,
     points: days.map(pointOf),
     marks: marks.map((mark) => ({ ...pointOf(mark), kind: mark.kind })),
-    hidesAxis: money.isHidden && unit === 'rupees',
+    hidesAxis: money.isHidden,
     summary: `Chart of ${names.line} against ${names.base}. ${names.line} ${course}.${holes.join('')}`,
     read(index) {
       const day = days[index] ?? last;
@@ -69,8 +72,8 @@ function build<Day extends { date: string }>(source: Source<Day>, money: MoneyFo
       const { text, color = 'text' } = displayGain(gap, money);
       const events = marks.filter(({ date }) => date === day.date).map((mark) => describeMark(mark, money));
       const caption = [...events, formatDate(day.date)].join(' · ');
-      if (isUnknown(day)) return { caption, line: 'Unknown', base: write(base), gap: NO_FIGURE, gapColor: 'text' };
-      return { caption, line: write(line), base: write(base), gap: text, gapColor: color };
+      if (isUnknown(day)) return { caption, line: 'Unknown', base: writeBase(base), gap: NO_FIGURE, gapColor: 'text' };
+      return { caption, line: write(line), base: writeBase(base), gap: text, gapColor: color };
     },
   };
 }

@@ -17,8 +17,7 @@ export interface PlacedCursor {
   ringY: number | null;
   /** The upright line, above and below the dot. */
   rules: { top: number; height: number }[];
-  /** A box that is centred on the cursor, or rests against the nearer edge once the caption no longer fits in it. */
-  captionBox: { minWidth: number; alignSelf: 'flex-start' | 'flex-end' };
+  chartWidth: number;
 }
 
 /** On a marked day the dot is left out, so that the mark shows. */
@@ -27,8 +26,10 @@ export function placeCursor(layout: ChartLayout, x: number, point: ChartPoint, i
   const baseY = scale.y(point.base ?? point.line);
   const y = point.isUnknown ? baseY : scale.y(point.line);
   const clearance = isOnMark ? MARK_RADIUS : DOT_RADIUS;
-  const between = (top: number, bottom: number): PlacedCursor['rules'][0] => ({ top, height: Math.max(0, bottom - top) });
-  const isLeft = x < width / 2;
+  const between = (top: number, bottom: number): PlacedCursor['rules'][0] => ({
+    top,
+    height: Math.max(0, bottom - top),
+  });
   return {
     x,
     y,
@@ -36,6 +37,6 @@ export function placeCursor(layout: ChartLayout, x: number, point: ChartPoint, i
     hasDot: !isOnMark && !point.isUnknown,
     ringY: Math.abs(baseY - y) > clearance ? baseY : null,
     rules: [between(CAPTION.height, y - clearance), between(y + clearance, plotBottom)],
-    captionBox: { minWidth: 2 * (isLeft ? x : width - x), alignSelf: isLeft ? 'flex-start' : 'flex-end' },
+    chartWidth: width,
   };
 }

@@ -80,11 +80,11 @@ export function buildHoldingMetrics(fund: FundPerformance, money: MoneyFormat): 
     },
     {
       label: 'Average cost',
-      text: navText(averageCost),
+      text: averageCost === null ? NO_FIGURE : money.unitCost(averageCost),
       explanation:
         averageCost === null
           ? 'You hold no units, so there is no average. A new purchase starts it afresh.'
-          : `A cost of ${money.rupees(costInr)} over ${money.units(units)} units is ${formatNav(averageCost)} a unit. They are in gain while the NAV is above that.`,
+          : `A cost of ${money.rupees(costInr)} over ${money.units(units)} units is ${money.unitCost(averageCost)} a unit. They are in gain while the NAV is above that.`,
     },
     ...buildCostMetrics(fund, money),
   ];

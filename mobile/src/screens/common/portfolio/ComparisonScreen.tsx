@@ -1,6 +1,6 @@
 import { formatDate } from '@shared/format';
 import type { ReactElement } from 'react';
-import { useComparison, useEveryRange, usePerformance } from '../../../api/portfolio';
+import { useComparison, usePerformance } from '../../../api/portfolio';
 import { Columns } from '../../../components/portfolio/Columns';
 import { ComparisonCard } from '../../../components/portfolio/ComparisonCard';
 import { MetricGrid } from '../../../components/portfolio/MetricGrid';
@@ -12,14 +12,17 @@ import { Screen, Section } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { combineQueries } from '../../../lib/query';
 import { frameOf } from './frame';
-import { useView, type ViewParams } from './useView';
+import { useEveryRange, useView, type ViewParams } from './useView';
 
 export function ComparisonScreen(params: ViewParams): ReactElement {
   const view = useView(params);
   const money = useMoney();
-  const query = useEveryRange(view.range, function useRange(range) {
+  const query = useEveryRange(view, function useRange(range, options) {
     const request = { query: { ...view.scope, range } };
-    return combineQueries({ performance: usePerformance(request), comparison: useComparison(request) });
+    return combineQueries({
+      performance: usePerformance(request, options),
+      comparison: useComparison(request, options),
+    });
   });
 
   return (

@@ -1,7 +1,7 @@
 import type { FundPerformance } from '@shared/contracts/portfolio';
 import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
-import { useEveryRange, useFundPerformance, useFundTransactions } from '../../../api/portfolio';
+import { useFundPerformance, useFundTransactions } from '../../../api/portfolio';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
 import { DoubtNotice } from '../../../components/portfolio/DoubtNotice';
 import { MetricGrid } from '../../../components/portfolio/MetricGrid';
@@ -15,14 +15,14 @@ import { Button, Card, Headline, QueryState, Screen, Section, Stack, Text } from
 import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../routing';
 import { frameOf } from './frame';
-import { type PortfolioView, useView, type ViewParams } from './useView';
+import { type PortfolioView, useEveryRange, useView, type ViewParams } from './useView';
 
 const RECENT_TRANSACTIONS = 5;
 
 export function FundScreen({ id, ...params }: ViewParams & { id: string }): ReactElement {
   const view = useView(params);
-  const query = useEveryRange(view.range, function useRange(range) {
-    return useFundPerformance({ params: { id }, query: { ...view.scope, range } });
+  const query = useEveryRange(view, function useRange(range, options) {
+    return useFundPerformance({ params: { id }, query: { ...view.scope, range } }, options);
   });
   return (
     <Screen {...frameOf(view)} title="Fund performance" query={query}>

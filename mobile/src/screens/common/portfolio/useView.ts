@@ -1,5 +1,6 @@
 import { type PortfolioPerformance, type Range, RANGES } from '@shared/contracts/portfolio';
-import { DEFAULT_RANGE, useEveryRange, usePerformance } from '../../../api/portfolio';
+import type { ReadOptions } from '../../../api/core';
+import { DEFAULT_RANGE, usePerformance } from '../../../api/portfolio';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Query } from '../../../lib/query';
 import { useNav } from '../../../routing';
@@ -29,8 +30,22 @@ export function useView({ clientId, asOf, range: named }: ViewParams): Portfolio
   };
 }
 
-export function usePortfolio({ scope, range: chosen }: PortfolioView): Query<PortfolioPerformance> {
-  return useEveryRange(chosen, function useRange(range) {
-    return usePerformance({ query: { ...scope, range } });
+/** Loads all four ranges, so that switching never waits. One that is missing is never stood in for by another. */
+export function useEveryRange<T>(
+  view: PortfolioView,
+  useRange: (range: Range, options: ReadOptions) => Query<T>,
+): Query<T> {
+  const useOne = (range: Range): Query<T> => useRange(range, { isShown: range === view.range });
+  const queries = { '1M': useOne('1M'), '6M': useOne('6M'), '1Y': useOne('1Y'), All: useOne('All') };
+  const loaded = [DEFAULT_RANGE, ...RANGES].find((range) => queries[range].data !== undefined);
+  return {
+    ...queries[view.range],
+    alternative: loaded && { label: `Show ${loaded} instead`, onPress: () => view.setRange(loaded) },
+  };
+}
+
+export function usePortfolio(view: PortfolioView): Query<PortfolioPerformance> {
+  return useEveryRange(view, function useRange(range, options) {
+    return usePerformance({ query: { ...view.scope, range } }, options);
   });
 }
