@@ -6,7 +6,7 @@ import { storedText } from './support/storage';
 const BAD_GATEWAY = { status: 502, contentType: 'text/html', body: '<h1>Bad Gateway</h1>' };
 const FUND = { transactions: [row('2026-01-05', 'buy', 100, 50)], navs: { '2026-01-05': 50, '2026-03-02': 60 } };
 
-const banner = (page) => screenOf(page).getByText(/^Can’t refresh – showing data from .+ IST$/);
+const banner = (page) => screenOf(page).getByText(/^Can’t refresh – data from .+ IST$/);
 const addFlat = (firm, currentValueInr) => addHolding(firm, 'real_estate', { name: 'Flat', currentValueInr });
 const nextRefresh = (page) => page.clock.fastForward(31_000);
 

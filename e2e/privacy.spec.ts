@@ -28,8 +28,8 @@ test('a moved client’s records leave the old advisor’s app, and going offlin
   await expect(page.locator('body')).not.toContainText(/Lake flat|Test client/);
 
   await page.route(/\/api\/(?!health)/, (route) => route.abort());
-  await wakeUp(page);
-  await expect(screenOf(page).getByText('This didn’t load')).toBeVisible();
+  // A wake-up joins a read that is still in flight, which the route would not stop.
+  await expect.poll(() => wakeUp(page).then(() => screenOf(page).innerText())).toContain('This didn’t load');
   await expect(page.locator('body')).not.toContainText(TODO);
 });
 

@@ -15,12 +15,12 @@ export function StaleBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const staleSince = useStaleSince();
   if (isOnline && staleSince === undefined) return null;
-  const cause = isOnline ? 'Can’t refresh' : 'Offline';
+  const lead = isOnline ? 'Can’t refresh – data from' : 'Offline – showing data from';
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon icon={isOnline ? CloudOff : WifiOff} size={14} color="accent" />
       <Text variant="caption" weight="medium" color="accent">
-        {staleSince === undefined ? cause : `${cause} – showing data from ${formatDateTime(staleSince)}`}
+        {staleSince === undefined ? 'Offline' : `${lead} ${formatDateTime(staleSince)}`}
       </Text>
     </View>
   );
