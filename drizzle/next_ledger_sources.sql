@@ -11,7 +11,19 @@ ALTER TABLE "fund_transactions" ADD COLUMN "bought_on" date;--> statement-breakp
 ALTER TABLE "fund_transactions" ADD COLUMN "withheld_inr" numeric(15, 2);--> statement-breakpoint
 ALTER TABLE "fund_transactions" ADD COLUMN "stands_alone" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 
--- Links the legs that were paired on each read, where their figures bear the pairing out.
+-- One fund's plain transfers of a day, whose units out and in are about a power of ten apart, were a change of face value.
+WITH changes AS MATERIALIZED (
+  SELECT array_agg(id) AS ids, gen_random_uuid() AS link_id,
+    nullif(sum(units) FILTER (WHERE kind = 'sell'), 0) / nullif(sum(units) FILTER (WHERE kind = 'buy'), 0) AS ratio
+  FROM fund_transactions WHERE origin = 'transfer' AND cause IS NULL AND link_id IS NULL AND reversed_on IS NULL
+  GROUP BY holding_id, date
+)
+UPDATE fund_transactions SET link_id = changes.link_id FROM changes, unnest(ids) AS leg (id)
+WHERE fund_transactions.id = leg.id
+  AND abs(round(log(ratio))) BETWEEN 1 AND 3 AND abs(ratio / 10 ^ round(log(ratio)) - 1) <= 0.2;
+--> statement-breakpoint
+
+-- Links the other legs that were paired on each read, where their figures bear the pairing out.
 DO $$
 DECLARE
   pair record;
@@ -40,9 +52,7 @@ BEGIN
       WHEN way_out.origin = 'reinvest' THEN in_one_fund AND days = 0 AND same_amount
       WHEN way_out.cause = 'face_value' THEN in_one_fund
       WHEN way_out.cause IS NOT NULL OR way_out.reversed_on IS NOT NULL THEN false
-      WHEN in_one_fund THEN way_out.origin = 'transfer' AND (
-        days >= 0 AND same_worth AND greatest(ratio, 1 / ratio) >= 1.25
-        OR days = 0 AND abs(round(log(ratio))) BETWEEN 1 AND 3 AND abs(ratio / 10 ^ round(log(ratio)) - 1) <= 0.2)
+      WHEN in_one_fund THEN way_out.origin = 'transfer' AND days >= 0 AND same_worth AND greatest(ratio, 1 / ratio) >= 1.25
       WHEN same_worth THEN days BETWEEN 0 AND 7
       ELSE way_out.origin = 'transfer' AND days = 0 AND (
         same_amount OR way_in.amount_inr = 0 OR way_in.scheme_code = way_out.scheme_code AND ratio = 1)

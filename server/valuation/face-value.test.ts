@@ -40,7 +40,7 @@ test.each([
   ['a day late', recorded('2015-08-31')],
   ['on two days', recorded('2015-08-28', CHANGE, '2015-08-31')],
   ['with the new units first', recorded('2015-08-30').toReversed()],
-  ['as plain transfers', recorded('2015-08-30', { origin: 'transfer' })],
+  ['as linked transfers', recorded('2015-08-30', { origin: 'transfer', linkId: 'plain' })],
 ])('rows that record the change %s give the same figures', (_, legs) => {
   const later = sell('2015-09-01', 4, 2858.4264);
   expect(moneyOf(valueFund(fund([bought, ...legs, later], NAVS)))).toEqual(
@@ -107,10 +107,10 @@ test('a NAV published with a misplaced point leaves the units as they were', () 
 });
 
 test.each([
-  ['a split of one into two', buy('2024-06-01', 200, 7.5, { origin: 'transfer' }), 8],
-  ['a change whose new units come two days later', buy('2024-06-03', 1, 1500, { origin: 'transfer' }), 1600],
-])('plain transfers of one value out of and into a fund keep its cost: %s', (_, arrival, nav) => {
-  const rows = [buy('2024-01-01', 100, 10), sell('2024-06-01', 100, 15, { origin: 'transfer' }), arrival];
+  ['a split of one into two', buy('2024-06-01', 200, 7.5, { origin: 'transfer', linkId: 'plain' }), 8],
+  ['a change whose new units come two days later', buy('2024-06-03', 1, 1500, { origin: 'transfer', linkId: 'plain' }), 1600],
+])('linked transfers out of and into a fund keep its cost: %s', (_, arrival, nav) => {
+  const rows = [buy('2024-01-01', 100, 10), sell('2024-06-01', 100, 15, { origin: 'transfer', linkId: 'plain' }), arrival];
   expect(valueFund(fund(rows, { '2025-02-28': nav }))).toMatchObject({
     totalInvestedInr: '1000.00',
     totalGainInr: '600.00',

@@ -8,12 +8,11 @@ import { amountOf, sum, type Units } from '@shared/decimal';
 import { deduceFaceValuePower, isBeyondMarkets } from './gaps';
 import { findVerdict, type JudgedLedger, type NavLeap, returnsFromRealLeap } from './leaps';
 import { FACE_VALUE_GAP_DAYS, faceValuePower, indexOn, type NavHistory, type NavStep, ratioOf, spanOf } from './navs';
-import { type FundLedger, isSameValue, type LedgerRow, legValueOf, unitsAdded } from './rows';
+import { type FundLedger, type LedgerRow, unitsAdded } from './rows';
 import type { UsableNavs } from './usable-navs';
 
 /** How far a registrar may date its rows from the NAVs' leap, for both to be the one change. */
 const SAME_CHANGE_DAYS = 45;
-const SMALLEST_SPLIT = 1.25;
 /** How far the market may have moved a NAV on the day of a change that rows or an advisor vouch for. */
 const MARKET_MOVE = 0.2;
 
@@ -41,13 +40,6 @@ function isNewPrice(price: number, oldPrice: number, factor: number): boolean {
   return Math.abs(Math.log(price / oldPrice / factor)) < Math.abs(Math.log(price / oldPrice));
 }
 
-/** Whether a way out and a way in have the same value and very different units, as in a split. */
-function isRestatement([first, second, another]: readonly LedgerRow[]): boolean {
-  if (!first || !second || another || first.kind === second.kind) return false;
-  const ratio = Number(first.units) / Number(second.units);
-  return Math.max(ratio, 1 / ratio) >= SMALLEST_SPLIT && isSameValue(legValueOf(first), legValueOf(second));
-}
-
 /** The legs of each change that the ledger records: old units out and new units in. `rows` are in date order. */
 export function findRecordedChanges(rows: readonly LedgerRow[]): LedgerRow[][] {
   const transfers = rows.filter((row) => row.origin === 'transfer' && row.kind !== 'dividend');
@@ -57,19 +49,12 @@ export function findRecordedChanges(rows: readonly LedgerRow[]): LedgerRow[][] {
     cause === 'face_value' || (linkId !== null && leaving.has(linkId) && arriving.has(linkId));
 
   const groups: LedgerRow[][] = [];
-  for (const row of transfers) {
-    if (!isDeclared(row) && (row.cause !== null || row.linkId !== null)) continue;
+  for (const row of transfers.filter(isDeclared)) {
     const group = groups.at(-1);
-    const mayBeLater = isDeclared(row) || (row.kind === 'buy' && isRestatement([...(group ?? []), row]));
-    if (group && row.day - group[0]!.day <= (mayBeLater ? FACE_VALUE_GAP_DAYS : 0)) group.push(row);
+    if (group && row.day - group[0]!.day <= FACE_VALUE_GAP_DAYS) group.push(row);
     else groups.push([row]);
   }
-  return groups.filter((legs) => {
-    const ratio = Number(unitsOfKind(legs, 'sell')) / Number(unitsOfKind(legs, 'buy'));
-    return (
-      ratio > 0 && ratio < Infinity && (legs.some(isDeclared) || faceValuePower(ratio) !== 0 || isRestatement(legs))
-    );
-  });
+  return groups.filter((legs) => unitsOfKind(legs, 'sell') > 0n && unitsOfKind(legs, 'buy') > 0n);
 }
 
 type Factor = Pick<FaceValueChange, 'times' | 'over'>;

@@ -20,7 +20,7 @@ async function findLegs(db: Db, caller: Caller, id: string): Promise<Legs<Row>> 
   if (!row.linkId) return [row];
   const [other] = await selectTransactions(
     db,
-    and(eq(fundTransactions.linkId, row.linkId), ne(fundTransactions.id, id)),
+    and(eq(fundTransactions.linkId, row.linkId), ne(fundTransactions.kind, row.kind)),
   );
   if (!other) return [row];
   const leads = other.holdingId !== row.holdingId || row.kind === (row.origin === 'reinvest' ? 'buy' : 'sell');

@@ -155,6 +155,17 @@ test('transfers that name no other fund are never joined, and rows in bulk only 
   expect(await Promise.all([typed, unlike, like].map(costOf))).toEqual(['500000.00', '500000.00', '100.00']);
 });
 
+test('rows in bulk that leave a fund and come back as other units are a change of face value', async () => {
+  const moved = (date, kind, units, nav) => row(date, kind, units, nav, { origin: 'transfer' });
+  const transactions = [
+    row('2024-01-01', 'buy', 100, 10),
+    ...[moved('2024-06-03', 'sell', 100, 15), moved('2024-06-05', 'buy', 200, 7.5)],
+    ...[moved('2025-06-02', 'sell', 200, 0), moved('2025-06-02', 'buy', 20, 0)],
+  ];
+  const split = await addFund(desk, { transactions });
+  expect(await ok(advisor.get(`/funds/${split}/performance`))).toMatchObject({ units: '20.000', costInr: '1000.00' });
+});
+
 test("a switch's two sides cannot part", async () => {
   await ok(enter({ event: 'purchase', date: '2025-01-06', units: 1000, nav: 100, amountInr: 100000 }));
   const arriving = { otherHoldingId: await addFund(desk), otherUnits: 600, otherNav: 51, otherAmountInr: 30600 };

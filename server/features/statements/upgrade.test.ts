@@ -21,6 +21,8 @@ const ROWS = `
   Gift   received  2025-02-03 buy      transfer 1000   0   500000
   Old    declared  2025-03-03 dividend reinvest 0      0   60
   Old    reinvest  2025-03-03 buy      reinvest 4      15  60
+  New    before    2025-06-02 sell     transfer 25     0   0
+  New    after     2025-06-02 buy      transfer 250    0   0
   Filed  opening   2025-01-31 buy      opening  10     0   900     -     2025-01-31
   Filed  typed     2025-02-06 buy      sip      49.998 100 5000
   Filed  history   2025-01-06 buy      cash     10     100 1000.05 first

@@ -1,12 +1,15 @@
 /** Decides which rows are the two legs of one event. Nothing else does: valuation follows the stored links. */
 import { randomUUID } from 'node:crypto';
 import { groupBy, leastBy } from '@shared/collections';
-import { findRecordedChanges } from '../../../valuation/face-value';
+import { findRecordedChanges, unitsOfKind } from '../../../valuation/face-value';
+import { FACE_VALUE_GAP_DAYS, faceValuePower } from '../../../valuation/navs';
 import { byDayEntered, isCounted, isSameValue, legValueOf } from '../../../valuation/rows';
 import { type DraftHolding, type DraftRow, isFromOutside, isOnFile } from './rows';
 
 /** The other leg's distance in days, nearest first. */
 const DAY_GAPS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7];
+
+const SMALLEST_SPLIT = 1.25;
 
 interface Leg {
   row: DraftRow;
@@ -14,8 +17,10 @@ interface Leg {
   value: number;
 }
 
-export function link(a: DraftRow, b: DraftRow): void {
-  if (a.linkId === null || a.linkId !== b.linkId) a.linkId = b.linkId = randomUUID();
+export function link(...legs: DraftRow[]): void {
+  if (legs.every(({ linkId }) => linkId !== null && linkId === legs[0]!.linkId)) return;
+  const linkId = randomUUID();
+  for (const leg of legs) leg.linkId = linkId;
 }
 
 const mayBeLinked = (row: DraftRow): boolean =>
@@ -41,6 +46,23 @@ function unlinkParted(holdings: readonly DraftHolding[]): void {
   }
 }
 
+/** Plain transfers out of a fund and back are a change of face value: by a power of ten on one day, or at one value. */
+function linkRestatements(transfers: readonly DraftRow[]): void {
+  const byDay = groupBy(transfers, ({ day }) => day);
+  for (const legs of byDay.values()) {
+    if (faceValuePower(Number(unitsOfKind(legs, 'sell')) / Number(unitsOfKind(legs, 'buy'))) !== 0) link(...legs);
+  }
+  for (const old of transfers.filter(({ kind, linkId }) => kind === 'sell' && linkId === null)) {
+    const later = Array.from({ length: FACE_VALUE_GAP_DAYS + 1 }, (_, gap) => byDay.get(old.day + gap) ?? []).flat();
+    const restated = later.find((row) => {
+      const ratio = Number(old.units) / Number(row.units);
+      const isSplit = Math.max(ratio, 1 / ratio) >= SMALLEST_SPLIT;
+      return row.kind === 'buy' && row.linkId === null && isSplit && isSameValue(legValueOf(old), legValueOf(row));
+    });
+    if (restated) link(old, restated);
+  }
+}
+
 /** A reinvestment's dividend and purchase, and a change of face value's old and new units. */
 function linkWithinFund({ rows }: DraftHolding): void {
   const loose = rows.filter(isLoose);
@@ -54,9 +76,9 @@ function linkWithinFund({ rows }: DraftHolding): void {
       link(purchase, dividends.pop()!);
     }
   }
-  for (const [a, b, more] of findRecordedChanges(loose.filter(isCounted).sort(byDayEntered))) {
-    if (!more) link(a as DraftRow, b as DraftRow);
-  }
+  const transfers = loose.filter((row) => row.origin === 'transfer' && isCounted(row)).sort(byDayEntered);
+  for (const legs of findRecordedChanges(transfers)) link(...(legs as DraftRow[]));
+  linkRestatements(transfers.filter(({ cause }) => cause === null));
 }
 
 function fits(departure: Leg, arrival: Leg): boolean {
