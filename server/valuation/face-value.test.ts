@@ -108,9 +108,17 @@ test('a NAV published with a misplaced point leaves the units as they were', () 
 
 test.each([
   ['a split of one into two', buy('2024-06-01', 200, 7.5, { origin: 'transfer', linkId: 'plain' }), 8],
-  ['a change whose new units come two days later', buy('2024-06-03', 1, 1500, { origin: 'transfer', linkId: 'plain' }), 1600],
+  [
+    'a change whose new units come two days later',
+    buy('2024-06-03', 1, 1500, { origin: 'transfer', linkId: 'plain' }),
+    1600,
+  ],
 ])('linked transfers out of and into a fund keep its cost: %s', (_, arrival, nav) => {
-  const rows = [buy('2024-01-01', 100, 10), sell('2024-06-01', 100, 15, { origin: 'transfer', linkId: 'plain' }), arrival];
+  const rows = [
+    buy('2024-01-01', 100, 10),
+    sell('2024-06-01', 100, 15, { origin: 'transfer', linkId: 'plain' }),
+    arrival,
+  ];
   expect(valueFund(fund(rows, { '2025-02-28': nav }))).toMatchObject({
     totalInvestedInr: '1000.00',
     totalGainInr: '600.00',

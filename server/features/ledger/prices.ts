@@ -6,8 +6,8 @@ import { formatDate, formatNav, groupDigits } from '@shared/format';
 import { HttpError } from '../../http/errors';
 import { faceValuePower, type FundLedger } from '../../valuation';
 import { hasFreshNav, indexOn } from '../../valuation/navs';
-import { withTransactionNavs } from '../../valuation/quotes';
-import { isCounted } from '../../valuation/rows';
+import { byDayEntered, isCounted } from '../../valuation/rows';
+import { selectUsableNavs } from '../../valuation/usable-navs';
 
 const MAX_MOVE_IN_A_WEEK = 0.05;
 const MAX_FACTOR_IN_A_YEAR = 3;
@@ -18,16 +18,15 @@ export const needsConfirming = (flag: keyof Confirmations, message: string): Htt
   new HttpError(409, message, { [flag]: message });
 
 /** The known NAV that `nav` is too far from, if there is one. */
-function findContradiction({ navs, rows }: FundLedger, day: number, nav: number): [day: number, price: number] | null {
+function findContradiction(fund: FundLedger, day: number, nav: number): [day: number, price: number] | null {
+  const { published: navs, traded } = selectUsableNavs(fund, fund.rows.filter(isCounted).sort(byDayEntered));
   if (hasFreshNav(navs, day)) {
     const at = indexOn(navs.days, day);
     return Math.abs(nav - navs.prices[at]!) > navs.prices[at]! * MAX_MOVE_IN_A_WEEK
       ? [navs.days[at]!, navs.prices[at]!]
       : null;
   }
-  // A transfer's NAV may be only its cost per unit.
-  const traded = rows.filter((row) => isCounted(row) && row.origin !== 'transfer');
-  const { days, prices } = withTransactionNavs(navs, traded);
+  const { days, prices } = traded;
   const before = indexOn(days, day);
   const daysOff = (at: number): number => Math.abs((days[at] ?? Infinity) - day);
   const at = daysOff(before) <= daysOff(before + 1) ? before : before + 1;
