@@ -11,7 +11,8 @@
 import { toDayNumber } from '@shared/dates';
 import { divide, type Paise } from '@shared/decimal';
 import { type Balance, EMPTY_BALANCE } from './balance';
-import { rescaleLots, costOfLots, type Lot, takeOldestLots } from './lots';
+import { rescaleLots, costOfLots, type Lot, noteUnitsIn2018, takeOldestLots } from './lots';
+import type { Fund } from './rows';
 import type { UnitStep } from './units';
 
 /** A row once it is booked. */
@@ -20,15 +21,21 @@ export interface BookedRow extends UnitStep {
   cost: Paise;
   /** The lots that left, for a sale or a transfer out. */
   lots: readonly Lot[];
+  /** The transfer out whose cost and lots a transfer in took over. */
+  source?: MovedCost | undefined;
   balance: Readonly<Balance>;
 }
 
 export interface RunningLedger {
+  fundId: string;
   bookedRows: BookedRow[];
   lots: Lot[];
 }
 
-type MovedCost = Pick<BookedRow, 'cost' | 'lots'>;
+interface MovedCost {
+  cost: Paise;
+  lots: readonly Lot[];
+}
 const NO_LOTS: readonly Lot[] = [];
 
 function bookPurchase(
@@ -42,7 +49,7 @@ function bookPurchase(
     ledger.lots = [...ledger.lots, ...rescaleLots(source.lots, row.units)].sort((a, b) => a.day - b.day);
     balance.fifoCost += costOfLots(source.lots);
   } else {
-    ledger.lots.push({ day: row.boughtOn ? toDayNumber(row.boughtOn) : row.day, units: row.units, cost });
+    ledger.lots.push({ day: row.boughtOn ? toDayNumber(row.boughtOn) : row.day, units: row.units, cost, row });
     if (row.boughtOn) ledger.lots.sort((a, b) => a.day - b.day);
     balance.fifoCost += cost;
   }
@@ -67,12 +74,13 @@ function bookSale(ledger: RunningLedger, balance: Balance, { row }: UnitStep): M
     if (row.origin === 'switch') balance.switchedOut += row.amount;
     else balance.redeemed += row.amount;
   }
-  return { cost, lots };
+  return { cost, lots: row.origin === 'transfer' ? noteUnitsIn2018(lots, ledger.fundId, row.day) : lots };
 }
 
 function bookFaceValueChange(ledger: RunningLedger, balance: Balance, { row, units }: UnitStep): MovedCost {
   if (row.kind === 'buy') {
-    ledger.lots = ledger.lots.length > 0 ? rescaleLots(ledger.lots, units) : [{ day: row.day, units, cost: 0n }];
+    const lots = noteUnitsIn2018(ledger.lots, ledger.fundId, row.day);
+    ledger.lots = lots.length > 0 ? rescaleLots(lots, units) : [{ day: row.day, units, cost: 0n, row }];
     balance.units = units;
   }
   return { cost: balance.cost, lots: NO_LOTS };
@@ -83,7 +91,6 @@ function bookDividend(balance: Balance, { row }: UnitStep): MovedCost {
   return { cost: 0n, lots: NO_LOTS };
 }
 
-/** `source` is the transfer out whose cost and lots a transfer in takes over. */
 export function bookRow(ledger: RunningLedger, step: UnitStep, source?: MovedCost): BookedRow {
   const balance = { ...(ledger.bookedRows.at(-1)?.balance ?? EMPTY_BALANCE) };
   const { row, change } = step;
@@ -99,8 +106,16 @@ export function bookRow(ledger: RunningLedger, step: UnitStep, source?: MovedCos
     change,
     cost: moved.cost,
     lots: moved.lots,
+    source,
     balance,
   };
   ledger.bookedRows.push(booked);
   return booked;
+}
+
+/** The lots that are held at the close of a day, oldest first. */
+export function lotsHeldOn({ fund, bookedRows }: { fund: Fund; bookedRows: readonly BookedRow[] }, day: number): Lot[] {
+  const ledger: RunningLedger = { fundId: fund.id, bookedRows: [], lots: [] };
+  for (const booked of bookedRows) if (booked.row.day <= day) bookRow(ledger, booked, booked.source);
+  return ledger.lots;
 }

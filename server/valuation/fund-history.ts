@@ -69,7 +69,12 @@ export function replayFunds(funds: readonly Fund[]): FundHistory[] {
     };
     return replayUnits(departures.size === 0 ? fund : { ...fund, rows: fund.rows.map(withoutDelay) });
   });
-  const fundReplays = replays.map(({ steps }): FundReplay => ({ bookedRows: [], lots: [], waiting: steps.reverse() }));
+  const fundReplays = replays.map(({ steps }, index): FundReplay => ({
+    fundId: funds[index]!.id,
+    bookedRows: [],
+    lots: [],
+    waiting: steps.reverse(),
+  }));
 
   function bookStep(fundIndex: number, step: UnitStep): void {
     const arriving = step.change ? undefined : departureFor(step.row, fundIndex);

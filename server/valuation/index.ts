@@ -24,6 +24,8 @@ export {
   type PortfolioSummary,
   summarizePortfolio,
 } from './portfolio';
+export { countFreeUnits, type FreeUnits } from './lock-in';
+export { estimateSale, type SaleEstimate, type SaleRefusal, type SaleSize } from './redemption';
 export { type Fund, type FundLedger, type LedgerRow, type StoredRow, toLedgerRow, unitsAdded } from './rows';
 export { listRows, describeTransactions } from './transactions';
 export { type Oversell, replayUnits, type UnitReplay } from './units';

@@ -1,6 +1,7 @@
 import { type IsoDate, toDayNumber } from '@shared/dates';
 import { amountOf, type Paise, type Price, toPaise, toPrice, toUnits, type Units } from '@shared/decimal';
 import type { TransactionCause, TransactionKind, TransactionOrigin } from '@shared/ledger';
+import type { TaxClass } from '@shared/tax';
 import type { NavHistory } from './navs';
 
 /** A transaction as it is stored. */
@@ -49,6 +50,8 @@ export interface Fund extends FundLedger {
   schemeCode: string | null;
   folio: string | null;
   fundHouse: string | null;
+  /** Its scheme's. */
+  taxClass?: TaxClass | null;
 }
 
 export const unitsAdded = ({ kind, units }: LedgerRow): Units =>
