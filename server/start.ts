@@ -5,11 +5,11 @@ import { ensureFirstAdmin } from './features/users/service';
 import { listJobs } from './jobs';
 import { appUrlOf } from './platform/app-url';
 import type { Config } from './platform/config';
-import { type Db, openDatabase } from './platform/db';
+import type { Db } from './platform/db';
 import { startMailWorker } from './platform/mail/worker';
 import { OperatorError } from './platform/operator-error';
 import { startJobs } from './platform/schedule';
-import { upgradeStore } from './upgrade';
+import { openUpgraded } from './upgrade';
 
 interface RunningServer {
   url: string;
@@ -34,9 +34,8 @@ function reportNoUser(app: FastifyInstance, { ADMIN_EMAIL, ADMIN_PASSWORD }: Con
 
 /** Starts the whole server. `prepare` runs on the database before the first request or mail. */
 export async function startServer(config: Config, prepare?: (db: Db) => Promise<void>): Promise<RunningServer> {
-  const { db, close } = await openDatabase(config);
+  const { db, close } = await openUpgraded(config);
   try {
-    await upgradeStore(db, config);
     await prepare?.(db);
     const app = await buildApp(db, config);
     if (!(await ensureFirstAdmin(db, config))) reportNoUser(app, config);

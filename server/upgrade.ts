@@ -2,7 +2,7 @@ import type { BackupReason } from '@shared/contracts/backups';
 import { backupsFolder, keepBackup, removeDrafts } from './features/backups/kept';
 import { dropUnusedSnapshots } from './features/backups/snapshot';
 import type { Config } from './platform/config';
-import type { Db } from './platform/db';
+import { type Database, type Db, openDatabase } from './platform/db';
 import { vacuumEverything } from './platform/db/embedded/upkeep';
 import { migrate, readMigrations, schemaVersion } from './platform/db/migrations';
 import { lock } from './platform/db/sql';
@@ -22,8 +22,8 @@ export async function keepBeforeChange(db: Db, { DATA_DIR }: Config, reason: Bac
   }
 }
 
-/** Brings the tables up to date, after a backup. */
-export async function upgradeStore(db: Db, config: Config, migrations = readMigrations()): Promise<void> {
+/** Brings the tables up to date, after a backup. False if there were none to change. */
+export async function upgradeStore(db: Db, config: Config, migrations = readMigrations()): Promise<boolean> {
   async function backUpIfOlder(): Promise<boolean> {
     const version = await schemaVersion(db);
     const isOlder = version > 0 && version < migrations.length;
@@ -35,8 +35,9 @@ export async function upgradeStore(db: Db, config: Config, migrations = readMigr
     return db.transaction(async (tx) => {
       // Of servers that start together, the first backs up and migrates while the others wait.
       await lock(tx, 'migrations');
-      await backUpIfOlder();
+      const wasOlder = await backUpIfOlder();
       await migrate(tx, migrations);
+      return wasOlder;
     });
   }
   await removeDrafts(config.DATA_DIR);
@@ -44,4 +45,17 @@ export async function upgradeStore(db: Db, config: Config, migrations = readMigr
   const wasOlder = await backUpIfOlder();
   await db.transaction((tx) => migrate(tx, migrations));
   if (wasOlder) await vacuumEverything(db);
+  return wasOlder;
+}
+
+export async function openUpgraded(config: Config): Promise<Database> {
+  const database = await openDatabase(config);
+  const wasOlder = await upgradeStore(database.db, config).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
+  if (!wasOlder) return database;
+  // The embedded engine never gives back memory, and a migration may have taken much.
+  await database.close();
+  return openDatabase(config);
 }

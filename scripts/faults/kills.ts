@@ -6,7 +6,7 @@ import { createInstallation } from '../../server/testing/installation';
 import { FROM_BUILD, spawnServer } from '../../server/testing/server-process';
 import { createLoad } from './load';
 
-const KILLS = 50;
+const KILLS = Number(process.env.KILLS ?? 50);
 const VERIFY_EVERY = 10;
 
 const onPostgres = process.argv[2] === 'postgres';
@@ -21,7 +21,7 @@ try {
     await server.stop('SIGKILL');
     assert.deepEqual(await running, [], 'A write was refused');
     server = await spawnServer(settings, [...FROM_BUILD, 'serve']);
-    if (kill % VERIFY_EVERY === 0) writes = await load.verify(server.url);
+    if (kill % VERIFY_EVERY === 0 || kill === KILLS) writes = await load.verify(server.url);
   }
   console.log(
     `${onPostgres ? 'PostgreSQL' : 'Embedded'}: ${KILLS} kills, ${writes} acknowledged writes, none lost or in part.`,

@@ -3,7 +3,6 @@
  * are stored, so a stretch of the table that has not changed gives the same slices every day.
  */
 import { type SQL, sql } from 'drizzle-orm';
-import { only } from '../../platform/db/sql';
 import type { TableInfo } from './catalog';
 import type { Snapshot } from './snapshot';
 
@@ -12,11 +11,6 @@ const LAST_PLACE = '(4294967295,0)';
 /** A larger row is mostly stored outside its page, so a count of pages does not limit its bytes. */
 const LARGE_ROW_BYTES = 2000;
 const SLICE_BYTES = 128 * 1024;
-
-export interface Slice {
-  rows: number;
-  lines: string;
-}
 
 const between = (rows: SQL, after: string, last: string): SQL =>
   sql`(${rows}) as rows where place > ${after}::tid and place <= ${last}::tid`;
@@ -29,19 +23,16 @@ async function findSliceEnds({ db }: Snapshot, rows: SQL): Promise<string[]> {
   return ends.rows.map(({ place }) => place);
 }
 
-export async function* slicesOf(snapshot: Snapshot, table: TableInfo): AsyncGenerator<Slice> {
+export async function* slicesOf(snapshot: Snapshot, table: TableInfo): AsyncGenerator<string[]> {
   const rows = snapshot.rowsOf(table);
   let after = '(0,0)';
   for (let page = PAGES_AT_ONCE; after !== LAST_PLACE; page += PAGES_AT_ONCE) {
     const last = page < table.pages ? `(${page},0)` : LAST_PLACE;
     const ends = table.hasLargeRows ? await findSliceEnds(snapshot, between(rows, after, last)) : [];
     for (const end of [...ends, last]) {
+      const read = await snapshot.db.execute<{ line: string }>(sql`select line from ${between(rows, after, end)}`);
       // A line break can only be spacing within a `json` column, since one inside a string is escaped.
-      const read = await snapshot.db.execute<{ rows: number; lines: string }>(sql`
-        select count(*)::int as rows, string_agg(replace(line, E'\\n', ' ') || E'\\n', '') as lines
-        from ${between(rows, after, end)}`);
-      const slice = only(read.rows);
-      if (slice.rows > 0) yield slice;
+      if (read.rows.length > 0) yield read.rows.map(({ line }) => line.replaceAll('\n', ' '));
       after = end;
     }
   }

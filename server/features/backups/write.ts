@@ -27,9 +27,9 @@ export async function* backupText(snapshot: Snapshot): AsyncGenerator<string> {
   for (const table of await listTables(db)) {
     if (LEFT_OUT.includes(table.name)) continue;
     yield markerLine(['table', table.name]);
-    for await (const slice of slicesOf(snapshot, table)) {
-      rows += slice.rows;
-      yield slice.lines;
+    for await (const lines of slicesOf(snapshot, table)) {
+      rows += lines.length;
+      yield `${lines.join('\n')}\n`;
     }
   }
   for (const { name, value } of await listSequences(db)) yield markerLine(['sequence', name, value]);
