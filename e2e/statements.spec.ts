@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { addFund } from '../server/testing/holdings';
 import { dailyNavFile, uploadNavs } from '../server/testing/nav-files';
 import { TEMPLATE_HEADER } from '../server/testing/statements';
+import { zipOf } from '../server/testing/zip';
 import { DESK, expect, ok, screenOf, signIn, test } from './support';
 
-async function choose(page: Page, button: string, name: string, content: string) {
+async function choose(page: Page, button: string, name: string, content: string | Uint8Array) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: button }).click();
   await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
@@ -104,4 +105,51 @@ test('the template downloads, a PDF is turned away, and nothing is sent offline'
 
   await page.context().setOffline(true);
   await expect(page.getByRole('button', { name: 'Choose a file' })).toBeDisabled();
+});
+
+const OWN_BOOK = `Name,Asha Rao
+When,Plan no,What,Qty,Paid,Remarks
+03/04/2025,880004,Top-up 1,100,5000,First
+05/04/2025,880004,Top-up 2,#REF!,2000,
+06/04/2025,880004,Purchase,-5,250,Typed twice`;
+
+test('an advisor opens a locked ZIP of an unknown layout, and says how to read it', async ({ page, firm }) => {
+  await uploadNavs(firm.admin, [{ code: '880004', name: 'Deodar Value Fund - Growth' }]);
+  await signIn(page, firm.advisor, `/clients/${firm.client.id}/import`);
+  const [screen, sheet] = [screenOf(page), page.getByRole('dialog').last()];
+  const press = (name: string | RegExp, within = screen) => within.getByRole('button', { name }).click();
+
+  await choose(page, 'Choose a file', 'book.zip', await zipOf({ 'book.csv': OWN_BOOK }, { password: 'open sesame' }));
+  await sheet.getByRole('textbox', { name: 'File password' }).fill('guess');
+  await press('Open file', sheet);
+  await expect(sheet.getByText('This password does not open the ZIP.')).toBeVisible();
+  await sheet.getByRole('textbox', { name: 'File password' }).fill('open sesame');
+  await press('Open file', sheet);
+
+  await press(/^Columns/);
+  const titles = { Date: 'When', 'AMFI code': 'Plan no', 'Transaction type': 'What', Units: 'Qty', Amount: 'Paid' };
+  for (const [column, title] of Object.entries(titles)) {
+    await press(new RegExp(`^${column}`), sheet);
+    await press(new RegExp(`^${title}`), sheet);
+  }
+  await press('Use these columns', sheet);
+  await expect(page.getByRole('button', { name: '4 problems to settle' })).toBeDisabled();
+
+  await press(/^Dates/);
+  await press(/^Month first/, sheet);
+  await press(/^Asha Rao/);
+  await press(/^Test client/, sheet);
+  await press(/^“Top-up 1”/);
+  await sheet.getByRole('button', { name: 'Purchase', exact: true }).click();
+  await press('Correct row 4');
+  await sheet.getByLabel('Units', { exact: true }).fill('40');
+  await press('Use this row', sheet);
+  await press('Skip row 5');
+  await expect(screen.getByText('Closes at 140.000 units')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Import 2 rows' }).click();
+  await expect(screen.getByText('Statement imported')).toBeVisible();
+  const [fund] = (await ok(firm.client.get('/holdings'))).items;
+  const { items } = await ok(firm.client.get(`/funds/${fund.id}/transactions`));
+  expect(items.map(({ date }) => date)).toEqual(['2025-05-04', '2025-03-04']);
 });

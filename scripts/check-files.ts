@@ -4,17 +4,18 @@
  *
  *   npx tsx scripts/check-files.ts FOLDER
  *
- * FOLDER has data/amfi, data/nav and data/statements.
+ * FOLDER has data/{amfi,nav,statements,xls} and cases/statements.
  */
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import readExcelFile from 'read-excel-file/node';
+import { read as readWorkbook, utils } from '@e965/xlsx';
 import type { Settlements, StatementPreview } from '@shared/contracts/statements';
 import { type ApiClient, ok } from '../server/testing/api-client';
 import { withBuiltServer } from '../server/testing/built-server';
 import { createFirm, type Firm } from '../server/testing/firm';
 import { StatementImporter } from '../server/testing/statements';
+import { statementCases } from './statement-cases';
 
 interface Sample {
   name: string;
@@ -67,19 +68,28 @@ async function checkNavs(staff: ApiClient, sample: Sample, schemeCode?: string):
   return `${body.stored} stored, ${body.skipped} skipped`;
 }
 
-async function tableOf(sample: Sample): Promise<string[][]> {
-  if (!sample.name.endsWith('.xlsx')) return cellsOf(sample, ',');
-  const sheets = await readExcelFile(sample.content);
-  return (sheets.at(-1)?.data ?? []).map((cells) => cells.map((cell) => String(cell ?? '')));
+/** The file's first table, with the row that its header is in. */
+function tableOf(sample: Sample): { header: string[]; rows: string[][]; headerRow: number } {
+  const sheet =
+    /\.xlsx?$/.test(sample.name) && Object.values(readWorkbook(sample.content, { cellDates: true }).Sheets).at(-1);
+  const textOf = (cell: unknown): string => (cell instanceof Date ? cell.toISOString() : String(cell));
+  const records = sheet
+    ? utils.sheet_to_json<unknown[]>(sheet, { header: 1, defval: '', UTC: true }).map((cells) => cells.map(textOf))
+    : cellsOf(sample, ',');
+  const at = records.findIndex((cells) => columnOf(cells, /date$/i) >= 0);
+  const end = records.findIndex((cells, index) => index > at && !cells.some(Boolean));
+  return { header: records[at] ?? [], rows: records.slice(at + 1, end < 0 ? undefined : end), headerRow: at + 1 };
 }
 
-/** Takes each fund as it is named, with the least opening balance that fits. */
-function leastSettlements({ funds }: StatementPreview): Partial<Settlements> {
-  const settled = funds.map(({ key, scheme, missing }) => [
-    key,
-    { schemeCode: scheme?.schemeCode ?? null, opening: missing ? { units: missing.units, costInr: '1' } : undefined },
-  ]);
-  return { funds: Object.fromEntries(settled) };
+/** Takes each investor for the client, and each fund as it is named, with the least opening balance that fits. */
+function leastSettlements({ funds, reading, problems }: StatementPreview, holderId: string): Partial<Settlements> {
+  const investors = reading?.investors.map(({ key }) => [key, { holderId }]) ?? [];
+  const settled = funds.map(({ key, scheme, missing }) => {
+    const lacksHistory = problems.some(({ fundKey, settleWith }) => fundKey === key && settleWith === 'opening');
+    const opening = lacksHistory ? { units: missing?.units ?? '1', costInr: '1' } : undefined;
+    return [key, { schemeCode: scheme?.schemeCode ?? null, opening }];
+  });
+  return { funds: Object.fromEntries(settled), investors: Object.fromEntries(investors) };
 }
 
 async function checkStatement(firm: Firm, sample: Sample): Promise<string> {
@@ -87,14 +97,14 @@ async function checkStatement(firm: Firm, sample: Sample): Promise<string> {
   const preview: StatementPreview = await desk.preview(sample.content);
   const read = preview.funds.flatMap(({ rows }) => rows).sort((a, b) => a.row - b.row);
 
-  const [header = [], ...rows] = await tableOf(sample);
+  const { header, rows, headerRow } = tableOf(sample);
   const written = rows.map((cells, at) => {
     const cell = (title: RegExp): string | undefined => cells[columnOf(header, title)];
-    const units = Math.abs(Number(cell(/^(units|quantity)$/i)));
+    const units = Math.abs(Number(cell(/^(units|quantity)/i)));
     const amount = Math.abs(Number(cell(/^amount/i) ?? units * Number(cell(/^price$/i))));
     const sign = cells.some((text) => /^(sell$|redemption)/i.test(text)) ? -1 : 1;
     return [
-      at + 2,
+      headerRow + at + 1,
       units || amount ? 'new' : 'skipped',
       dayOf(cell(/date$/i)),
       sign * units,
@@ -110,14 +120,14 @@ async function checkStatement(firm: Firm, sample: Sample): Promise<string> {
     [],
   );
 
-  await desk.commit(sample.content, leastSettlements(preview));
+  await desk.commit(sample.content, leastSettlements(preview, desk.client.id));
   const { added, duplicates, problems } = await desk.preview(sample.content);
   assert.deepEqual({ added, duplicates, problems }, { added: 0, duplicates: preview.added, problems: [] });
   const missing = preview.funds.filter((fund) => fund.missing).length;
   return `${preview.added} rows read and ${preview.skipped} skipped; history is missing in ${missing} of ${preview.funds.length} funds`;
 }
 
-async function report({ name }: Sample, check: Promise<string>): Promise<void> {
+async function report({ name }: { name: string }, check: Promise<string>): Promise<void> {
   try {
     console.log(`${name}: ${await check}`);
   } catch (error) {
@@ -133,5 +143,7 @@ await withBuiltServer(async ({ url }) => {
     const schemeCode = /^(\d+)\.csv$/.exec(sample.name)?.[1];
     if (schemeCode) await report(sample, checkNavs(firm.advisor, sample, schemeCode));
   }
-  for (const sample of samplesIn('statements')) await report(sample, checkStatement(firm, sample));
+  for (const sample of ['statements', 'xls'].flatMap(samplesIn)) await report(sample, checkStatement(firm, sample));
+  for (const [name, check] of statementCases(firm, join(folder, 'cases', 'statements')))
+    await report({ name }, check());
 });

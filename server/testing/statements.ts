@@ -40,9 +40,11 @@ export class StatementImporter {
     return new StatementImporter(firm.advisor, await firm.addClient());
   }
 
-  send(content: Content, commit: boolean, settlements?: object, name = 'statement.csv'): Promise<Reply> {
+  /** Tests give many clients one folio, so that is confirmed unless `sharedFolios` says otherwise. */
+  send(content: Content, commit: boolean, settlements?: object, name = 'statement.csv', fields = {}): Promise<Reply> {
     const path = `/statements/import?clientId=${this.client.id}&commit=${commit}`;
-    return this.advisor.upload(path, { name, content }, settlements && { settlements: JSON.stringify(settlements) });
+    const said = JSON.stringify({ sharedFolios: 'import', ...settlements });
+    return this.advisor.upload(path, { name, content }, { settlements: said, ...fields });
   }
 
   preview = (content: Content, settlements?: object): Promise<any> => ok(this.send(content, false, settlements));

@@ -3,6 +3,7 @@ import { day, decimal, done, instant, listOf } from './responses';
 import { aboveZero, amount, clientQuery, dateUpToToday, id, idParams, MEGABYTE, optional, units } from './fields';
 import { scheme, schemeCode } from './navs';
 import { route } from './route';
+import { readingSettlements, statementReading } from './statement-reading';
 
 const MAX_STATEMENT_BYTES = 50 * MEGABYTE;
 export const MAX_STATEMENT_ROWS = 50_000;
@@ -19,11 +20,13 @@ export const transferCost = z.object({ costInr: amount });
 const fundSettlement = z.object({
   schemeCode: schemeCode.nullable().optional().describe('Null for a fund that AMFI does not list'),
   holdingId: id.optional().describe("One of the client's funds, in place of a scheme"),
+  confirmPrices: z.boolean().optional().describe("Keeps a scheme whose NAVs are not the file's prices"),
+  isLeftOut: z.boolean().optional().describe("Skips all the fund's rows"),
   opening: openingBalance.optional(),
 });
 
 /** Staff's answers to a preview's problems. */
-const settlements = z.object({
+const settlements = readingSettlements.extend({
   funds: z.record(z.string().max(40), fundSettlement).default({}).describe("By the preview's fund key"),
   transfers: z.record(z.string().max(10), transferCost).default({}).describe('By row'),
   separateRows: z
@@ -52,7 +55,10 @@ const problem = z.object({
   row: z.number().describe("The file's line, from 1"),
   message: z.string(),
   fundKey: z.string().nullable(),
-  settleWith: z.enum(['scheme', 'holding', 'opening', 'cost']).nullable().describe('Null if the file must be mended'),
+  settleWith: z
+    .enum(['sheet', 'columns', 'wording', 'investor', 'folio', 'scheme', 'holding', 'opening', 'cost'])
+    .nullable()
+    .describe('Null where the row is to be corrected or skipped'),
 });
 export type StatementProblem = z.infer<typeof problem>;
 
@@ -97,7 +103,7 @@ export type ClientFund = z.infer<typeof clientFund>;
 const statementPreview = counts.extend({
   corrected: z.number().describe('The duplicates whose figures replace those on record'),
   problems: z.array(problem),
-  investor: z.string().nullable().describe('As the file names them'),
+  reading: statementReading.nullable().describe("Null in a commit's answer"),
   funds: z.array(previewFund),
   otherRows: z.array(previewRow).describe('Those of no fund, such as totals and footnotes'),
   clientFunds: z.array(clientFund),
@@ -123,7 +129,10 @@ export const statementRoutes = {
     summary: 'Preview a statement or, with commit=true, store all of it',
     roles,
     query: clientQuery.extend({ commit: z.enum(['true', 'false']).optional() }),
-    body: z.object({ settlements: settlementsAsJson }),
+    body: z.object({
+      settlements: settlementsAsJson,
+      password: z.string().max(200).optional().describe('Opens a ZIP'),
+    }),
     upload: { maxBytes: MAX_STATEMENT_BYTES },
     response: statementPreview,
   }),

@@ -1,10 +1,12 @@
 /** Reads AMFI's daily and history reports in each of their layouts, and a single scheme's `date,nav` rows. */
 import { WHOLE_DIGITS } from '@shared/contracts/fields';
+import type { DateOrder } from '@shared/contracts/statement-reading';
 import { type IsoDate, toDayNumber } from '@shared/dates';
 import { PRICE_PLACES } from '@shared/decimal';
 import { firstCharacters } from '@shared/format';
 import {
   type Layout,
+  MonthFirstDate,
   quote,
   readCell,
   readCode,
@@ -72,8 +74,14 @@ function nameOf({ name, fullName = '', plan = '', option = '' }: Row<Column>['ce
   return firstCharacters(parts.join(' - '), MAX_NAME_LENGTH);
 }
 
-/** NAVs dated after `lastDate` are left out. */
-export async function readNavFile(file: Uint8Array, lastDate: IsoDate): Promise<NavFile> {
+/** NAVs dated after `lastDate` are left out. Dates are day first, unless one can only be month first. */
+export const readNavFile = (file: Uint8Array, lastDate: IsoDate): Promise<NavFile> =>
+  readInOrder(file, lastDate).catch((error: unknown) => {
+    if (error instanceof MonthFirstDate) return readInOrder(file, lastDate, 'month');
+    throw error;
+  });
+
+async function readInOrder(file: Uint8Array, lastDate: IsoDate, dateOrder?: DateOrder): Promise<NavFile> {
   const schemes = new Map<string, SchemeFacts>();
   const navs: PricesByScheme = new Map();
   let categoryWords: string | null = null;
@@ -116,7 +124,7 @@ export async function readNavFile(file: Uint8Array, lastDate: IsoDate): Promise<
     navs.set(code ?? NO_CODE, prices);
     const nav = readCell('NAV', cells.nav, readNav);
     if (nav === null) return;
-    const date = readCell('date', cells.date, readDate);
+    const date = readCell('date', cells.date, (cell) => readDate(cell, dateOrder));
     if (date > lastDate) tooFarAhead++;
     else prices.set(toDayNumber(date), nav);
   }

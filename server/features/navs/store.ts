@@ -42,6 +42,13 @@ export function stageSchemes(db: Db, upload: number, facts: readonly SchemeFacts
   );
 }
 
+/** The words before “Fund” are the scheme's own. Those after it are its plan and option, which AMFI often rewords. */
+const keepBothNames = (facts: readonly SchemeFacts[]): SQL => sql`
+  insert into scheme_names (scheme_code, name)
+  select code, unnest(array[schemes.name, given.name]) from ${unnest(facts, ['code', 'name'])} as given(code, name)
+  join schemes using (code) where split_part(lower(schemes.name), ' fund', 1) <> split_part(lower(given.name), ' fund', 1)
+  on conflict do nothing`;
+
 /**
  * Adds schemes, or updates those last described on or before `describedOn`. What is left out stays as it was, and so
  * does a name that the new one merely shortens: AMFI leaves the plan and option of many schemes blank.
@@ -49,6 +56,7 @@ export function stageSchemes(db: Db, upload: number, facts: readonly SchemeFacts
 export function storeSchemes(db: Db, facts: readonly SchemeFacts[], describedOn: IsoDate | null): Promise<void> {
   return writeInTurns(db, facts, (tx, slice) =>
     tx.execute(sql`
+      with renamed as (${keepBothNames(slice)})
       insert into schemes as old (${COLUMNS}, described_on) select *, ${describedOn}::date from ${unnest(slice, FIELDS)}
       on conflict (code) do update set
         name = case when starts_with(lower(old.name), lower(excluded.name)) then old.name else excluded.name end,

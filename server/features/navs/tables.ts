@@ -22,6 +22,18 @@ export const schemes = pgTable(
   (table) => [index().on(table.isin), index().on(table.reinvestIsin)],
 );
 
+/** The names that a renamed scheme has had, by which old statements know it. */
+export const schemeNames = pgTable(
+  'scheme_names',
+  {
+    schemeCode: text()
+      .notNull()
+      .references(() => schemes.code, { onDelete: 'cascade' }),
+    name: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.schemeCode, table.name] })],
+);
+
 /** One uploaded file. Its NAVs count only while its status is `stored`. */
 export const navImports = pgTable(
   'nav_imports',

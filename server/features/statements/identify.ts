@@ -1,53 +1,72 @@
-/** Finds each fund's scheme: by staff's choice, its code, its ISIN or an earlier choice. Never by its name. */
-import { setImmediate } from 'node:timers/promises';
+/** Finds each fund's scheme: by staff's choice, its code, its ISIN or where its rows went before. Never by its name. */
 import type { Scheme } from '@shared/contracts/navs';
-import type { FundSettlement, Settlements } from '@shared/contracts/statements';
+import type { FundSettlement, Settlements, StatementProblem } from '@shared/contracts/statements';
+import { fromPrice } from '@shared/decimal';
 import { found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
+import { quote } from '../../platform/tabular';
 import { type Fund, NO_NAVS } from '../../valuation';
+import { loadSchemeNavs } from '../navs/cache';
+import { findSchemesPricedAt } from '../navs/prices';
 import { findKnownCodes, listSchemesByCode } from '../navs/queries';
-import { loadSchemeNavs } from '../ledger/funds';
+import { findFundChoices, type FundChoice } from './choices/queries';
 import type { Plan } from './plan';
 import type { IdentifiedFund } from './plan/placement';
-import { findCodesByIsin, type FundChoice, findRememberedChoices, listSchemeNames } from './queries';
+import { isAtNav, priceMismatch } from './prices';
+import { findCodesByIsin, listSchemeNames } from './queries';
 import type { StatementFund } from './read/statement';
-import { createSchemeSuggester } from './suggestions';
+import type { WantedFund } from './suggestions';
+import { runTask } from './tasks';
 
+const PRICES_ASKED = 3;
+/** Each price is a search of a month's NAVs. Later funds get their turn as these are settled. */
+const MAX_FUNDS_PRICED = 40;
+
+type HeldFund = Pick<Fund, 'id' | 'schemeCode'>;
 type Match = [schemeCode: string | null, matchedBy: IdentifiedFund['matchedBy'], holdingId?: string];
 
 const present = <Item>(items: readonly (Item | null | undefined)[]): Item[] => [
   ...new Set(items.filter((item) => item != null)),
 ];
 
-const ownKey = (clientId: string, { key }: StatementFund): string => `${clientId} ${key}`;
-
 export async function identifyFunds(
   db: Db,
   clientId: string,
   funds: readonly StatementFund[],
-  held: readonly Fund[],
+  held: readonly HeldFund[],
   settlements: Settlements,
 ): Promise<IdentifiedFund[]> {
   const choiceFor = ({ key }: StatementFund): FundSettlement => settlements.funds[key] ?? {};
   const known = await findKnownCodes(db, present(funds.flatMap((fund) => [fund.code, choiceFor(fund).schemeCode])));
   const byIsin = await findCodesByIsin(db, present(funds.map(({ isin }) => isin)));
-  const remembered = await findRememberedChoices(
+  const remembered = await findFundChoices(
     db,
-    funds.flatMap((fund) => [fund.schemeKey, ownKey(clientId, fund)]),
+    clientId,
+    funds.flatMap(({ key, schemeKey }) => [key, schemeKey]),
   );
+  const heldAs = (key: string): HeldFund | undefined => held.find(({ id }) => id === remembered.get(key));
+
+  function matchInFile({ code, isin }: StatementFund): Match {
+    if (code && known.has(code)) return [code, 'code'];
+    const [ofIsin, another] = byIsin.get(isin ?? '') ?? [];
+    return ofIsin && !another ? [ofIsin, 'isin'] : [null, null];
+  }
 
   function match(fund: StatementFund): Match {
     const { holdingId, schemeCode } = choiceFor(fund);
     if (holdingId) return [found(held.filter(({ id }) => id === holdingId)).schemeCode, 'chosen', holdingId];
     if (schemeCode && !known.has(schemeCode)) throw invalid({ settlements: `No scheme has the code ${schemeCode}.` });
     if (schemeCode !== undefined) return [schemeCode, 'chosen'];
-    if (fund.code && known.has(fund.code)) return [fund.code, 'code'];
-    const [ofIsin, another] = byIsin.get(fund.isin ?? '') ?? [];
-    if (ofIsin && !another) return [ofIsin, 'isin'];
-    const own = held.find(({ id }) => id === remembered.get(ownKey(clientId, fund))?.holdingId);
-    if (own) return [own.schemeCode, 'remembered', own.id];
-    const earlier = remembered.get(fund.schemeKey)?.schemeCode;
-    return earlier ? [earlier, 'remembered'] : [null, null];
+
+    const [inFile, matchedBy] = matchInFile(fund);
+    const own = heldAs(fund.key);
+    if (own && (own.schemeCode || !inFile)) {
+      // Rows with no folio may belong to any of the scheme's holdings.
+      const ownId = fund.folio || !own.schemeCode ? own.id : undefined;
+      return [own.schemeCode, inFile && inFile === own.schemeCode ? matchedBy : 'remembered', ownId];
+    }
+    const inOtherFolio = heldAs(fund.schemeKey)?.schemeCode;
+    return !inFile && inOtherFolio ? [inOtherFolio, 'remembered'] : [inFile, matchedBy];
   }
 
   const matches = funds.map(match);
@@ -66,35 +85,66 @@ export async function identifyFunds(
   });
 }
 
-/** Staff's choices in a plan that has been stored, to be remembered. */
-export function choicesIn({ byFund }: Plan, clientId: string, importId: string | null): FundChoice[] {
+/** Where each fund of a stored plan went, to be remembered. */
+export function choicesIn({ byFund }: Plan, importId: string | null): FundChoice[] {
   return [...byFund]
-    .filter(([{ matchedBy }]) => matchedBy === 'chosen')
-    .map(([fund, { holding }]) =>
-      fund.scheme
-        ? { key: fund.schemeKey, schemeCode: fund.scheme.schemeCode, holdingId: null, importId }
-        : { key: ownKey(clientId, fund), schemeCode: null, holdingId: holding.id, importId },
+    .filter(([{ matchedBy }]) => importId !== null || matchedBy === 'chosen')
+    .flatMap(([{ key, schemeKey }, { holding }]) =>
+      [key, schemeKey].map((it) => ({ key: it, holdingId: holding.id, importId })),
     );
 }
 
-export const needsScheme = ({ matchedBy, movements }: IdentifiedFund): boolean => !matchedBy && movements.length > 0;
+function whyUnmatched({ code, isin }: IdentifiedFund): string {
+  if (code) return `No scheme has the code ${code}; uploading AMFI's NAV file may add it.`;
+  return isin ? `The ISIN ${isin} does not point to one stored scheme.` : 'The file gives no ISIN or scheme code.';
+}
+
+/** A fund needs staff where it has no scheme, or where the one that they gave it has other prices. */
+export function schemeProblem(fund: IdentifiedFund, { funds }: Settlements): StatementProblem | null {
+  const { key, name, matchedBy, movements } = fund;
+  if (!movements[0]) return null;
+  const problem = { row: movements[0].line, fundKey: key, settleWith: 'scheme' } as const;
+  if (!matchedBy) return { ...problem, message: `${whyUnmatched(fund)} Choose the scheme of ${quote(name)}.` };
+  const isStaffs = matchedBy === 'chosen' || matchedBy === 'remembered';
+  const message = isStaffs && !funds[key]?.confirmPrices && priceMismatch(fund);
+  return message ? { ...problem, message } : null;
+}
+
+/** The latest days are the likeliest to have NAVs. ₹10 and ₹1,000 are face values, which many schemes share. */
+async function findPricedAlike(db: Db, { movements }: IdentifiedFund): Promise<string[][]> {
+  const points = new Map(movements.filter(isAtNav).map(({ date, nav }) => [date, fromPrice(nav)]));
+  const telling = [...points].filter(([, nav]) => Number(nav) !== 10 && Number(nav) !== 1000);
+  const pricedAlike: string[][] = [];
+  for (const [date, nav] of telling.sort(([a], [b]) => b.localeCompare(a)).slice(0, PRICES_ASKED)) {
+    pricedAlike.push(await findSchemesPricedAt(db, { date, nav }));
+  }
+  return pricedAlike;
+}
 
 /** The likeliest schemes of each fund that needs one, by its key. */
 export async function suggestSchemes(
   db: Db,
   funds: readonly IdentifiedFund[],
-  held: readonly Fund[],
+  held: readonly HeldFund[],
+  settlements: Settlements,
 ): Promise<Map<string, Scheme[]>> {
-  const unsettled = funds.filter(needsScheme);
-  const suggestions = new Map<string, Scheme[]>();
-  if (unsettled.length === 0) return suggestions;
+  const unsettled = funds.filter((fund) => schemeProblem(fund, settlements));
+  if (unsettled.length === 0) return new Map();
 
-  const byIsin = await findCodesByIsin(db, present(unsettled.map(({ isin }) => isin)));
-  const byName = createSchemeSuggester(await listSchemeNames(db), new Set(held.map(({ schemeCode }) => schemeCode)));
-  for (const { key, isin, name } of unsettled) {
-    const sharingIsin = byIsin.get(isin ?? '') ?? [];
-    suggestions.set(key, await listSchemesByCode(db, sharingIsin.length > 0 ? sharingIsin : byName(name)));
-    await setImmediate();
+  const wanted: WantedFund[] = [];
+  for (const fund of unsettled) {
+    wanted.push({
+      name: fund.name,
+      pricedAlike: wanted.length < MAX_FUNDS_PRICED ? await findPricedAlike(db, fund) : [],
+    });
   }
-  return suggestions;
+  const heldCodes = new Set(held.map(({ schemeCode }) => schemeCode));
+  const ranked = await runTask('rankSchemes', await listSchemeNames(db), heldCodes, wanted);
+  const byIsin = await findCodesByIsin(db, present(unsettled.map(({ isin }) => isin)));
+  const codes = unsettled.map(({ isin, scheme }, at) => {
+    const sharingIsin = byIsin.get(isin ?? '') ?? [];
+    return (sharingIsin.length > 0 ? sharingIsin : (ranked[at] ?? [])).filter((code) => code !== scheme?.schemeCode);
+  });
+  const schemes = new Map((await listSchemesByCode(db, present(codes.flat()))).map((it) => [it.schemeCode, it]));
+  return new Map(unsettled.map(({ key }, at) => [key, present(codes[at]?.map((code) => schemes.get(code)) ?? [])]));
 }

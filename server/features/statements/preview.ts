@@ -1,18 +1,12 @@
 /** A plan as staff see it: each fund's rows and what becomes of them. */
 import type { Scheme } from '@shared/contracts/navs';
-import type {
-  PreviewFund,
-  PreviewRow,
-  RowCounts,
-  StatementPreview,
-  StatementProblem,
-} from '@shared/contracts/statements';
+import type { PreviewFund, PreviewRow, RowCounts, Settlements, StatementPreview } from '@shared/contracts/statements';
 import { fromPaise, fromUnits } from '@shared/decimal';
-import { quote } from '../../platform/tabular';
-import { needsScheme } from './identify';
+import { schemeProblem } from './identify';
 import type { Plan } from './plan';
 import type { Findings } from './plan/findings';
 import type { IdentifiedFund } from './plan/placement';
+import { priceMismatch } from './prices';
 import type { Reading } from './read/reading';
 import type { Statement } from './read/statement';
 
@@ -51,49 +45,40 @@ function fundOf(fund: IdentifiedFund, { byFund, findings }: Plan, suggestions: S
   const rowWarnings = doubtful.slice(0, MAX_ROW_WARNINGS).map(({ row, note }) => `Row ${row}: ${note}`);
   if (doubtful.length > MAX_ROW_WARNINGS) rowWarnings.push('More rows have notes like these.');
   const { key, name, folio, scheme, matchedBy } = fund;
+  // Where staff chose the scheme, other prices are a problem.
+  const otherPrices = matchedBy === 'code' || matchedBy === 'isin' ? priceMismatch(fund) : null;
   return {
     ...{ key, name, folio, scheme, matchedBy, suggestions, rows, ...countsOf(rows) },
     holdingId: planned?.holding.stored ? planned.holding.id : null,
     closingUnits: fromUnits(planned?.closingUnits ?? 0n),
     missing: planned?.missing ? { ...planned.missing, units: fromUnits(planned.missing.units) } : null,
-    warnings: [...(planned?.warnings ?? []), ...rowWarnings],
+    warnings: [...(otherPrices ? [otherPrices] : []), ...(planned?.warnings ?? []), ...rowWarnings],
   };
 }
 
-function schemeProblem({ key, name, code, isin, movements }: IdentifiedFund): StatementProblem {
-  const cause = code
-    ? `No scheme has the code ${code}; uploading AMFI's NAV file may add it.`
-    : isin
-      ? `The ISIN ${isin} does not point to one stored scheme.`
-      : 'The file gives no ISIN or scheme code.';
-  const message = `${cause} Choose the scheme of ${quote(name)}.`;
-  return { row: movements[0]?.line ?? 0, message, fundKey: key, settleWith: 'scheme' };
-}
-
 export function buildPreview(
-  { otherReadings, investor, investorProblem }: Statement,
+  { otherReadings, problems: ofFile }: Statement,
+  settlements: Settlements,
   identified: readonly IdentifiedFund[],
   plan: Plan,
   suggestions: ReadonlyMap<string, Scheme[]> = new Map(),
-): Omit<StatementPreview, 'clientFunds' | 'importId'> {
+): Omit<StatementPreview, 'reading' | 'clientFunds' | 'importId'> {
   const funds = identified.map((fund) => fundOf(fund, plan, suggestions.get(fund.key)));
   const otherRows = otherReadings.map((reading) => rowOf(reading, plan.findings));
   const allRows = [...funds.flatMap(({ rows }) => rows), ...otherRows];
   const fundKeys = new Map(funds.flatMap(({ key, rows }) => rows.map(({ row }) => [row, key])));
 
   const ofRows = [
-    ...allRows.flatMap(({ row, status, note }) =>
-      status === 'problem' ? { row, message: note ?? '', settleWith: null } : [],
+    ...[...identified.flatMap(({ readings }) => readings), ...otherReadings].flatMap((it) =>
+      'problem' in it ? { row: it.line, message: it.problem, settleWith: it.settleWith } : [],
     ),
     ...plan.findings.problems,
   ].map((problem) => ({ ...problem, fundKey: fundKeys.get(problem.row) ?? null }));
-  const ofFile = investorProblem ? [{ ...investorProblem, fundKey: null, settleWith: null }] : [];
-  const problems = [...ofFile, ...identified.filter(needsScheme).map(schemeProblem), ...ofRows];
+  const problems = [...ofFile, ...identified.flatMap((fund) => schemeProblem(fund, settlements) ?? []), ...ofRows];
   return {
     ...countsOf(allRows),
     corrected: plan.findings.corrections.size,
     problems: problems.sort((a, b) => a.row - b.row),
-    investor,
     funds,
     otherRows,
   };

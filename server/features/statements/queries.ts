@@ -3,10 +3,7 @@ import type { StatementImport } from '@shared/contracts/statements';
 import type { Db } from '../../platform/db';
 import { isOneOf } from '../../platform/db/sql';
 import { statementImports } from '../ledger/tables';
-import { schemes } from '../navs/tables';
-import { fundChoices } from './tables';
-
-export type FundChoice = typeof fundChoices.$inferSelect;
+import { schemeNames, schemes } from '../navs/tables';
 
 export const listImports = (db: Db, clientId: string): Promise<StatementImport[]> =>
   db
@@ -14,18 +11,6 @@ export const listImports = (db: Db, clientId: string): Promise<StatementImport[]
     .from(statementImports)
     .where(eq(statementImports.clientId, clientId))
     .orderBy(desc(statementImports.createdAt));
-
-export async function findRememberedChoices(db: Db, keys: readonly string[]): Promise<Map<string, FundChoice>> {
-  const rows = await db.select().from(fundChoices).where(isOneOf(fundChoices.key, keys));
-  return new Map(rows.map((choice) => [choice.key, choice]));
-}
-
-export async function rememberChoices(db: Db, choices: readonly FundChoice[]): Promise<void> {
-  // In the order of their keys, so that two commits never wait on each other.
-  for (const choice of choices.toSorted((a, b) => a.key.localeCompare(b.key))) {
-    await db.insert(fundChoices).values(choice).onConflictDoUpdate({ target: fundChoices.key, set: choice });
-  }
-}
 
 /** An ISIN may be either of a scheme's two, and AMFI gives a few to more than one scheme. */
 export async function findCodesByIsin(db: Db, isins: readonly string[]): Promise<Map<string, string[]>> {
@@ -38,5 +23,9 @@ export async function findCodesByIsin(db: Db, isins: readonly string[]): Promise
   return new Map(isins.map((isin) => [isin, codesOf(isin)]));
 }
 
+/** Each scheme's name, and any others that it has had. */
 export const listSchemeNames = (db: Db): Promise<{ code: string; name: string }[]> =>
-  db.select({ code: schemes.code, name: schemes.name }).from(schemes);
+  db
+    .select({ code: schemes.code, name: schemes.name })
+    .from(schemes)
+    .unionAll(db.select({ code: schemeNames.schemeCode, name: schemeNames.name }).from(schemeNames));

@@ -1,4 +1,4 @@
-import type { ClientFund, Settlements, StatementPreview } from '@shared/contracts/statements';
+import type { ClientFund, StatementPreview } from '@shared/contracts/statements';
 import { formatCount } from '@shared/format';
 import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
@@ -6,26 +6,20 @@ import type { Fund } from '../../valuation';
 import { lockLedger } from '../ledger/service';
 import { loadFunds } from '../ledger/funds';
 import { draftLedger } from '../ledger/store';
+import { rememberChoices } from './choices/queries';
 import { storeImport } from './commit';
 import { choicesIn, identifyFunds, suggestSchemes } from './identify';
 import { type Plan, planImport } from './plan';
 import { type IdentifiedFund, mayHoldAny } from './plan/placement';
 import { buildPreview } from './preview';
-import { rememberChoices } from './queries';
-import type { Statement } from './read/statement';
+import { rememberAnswers, type SettledStatement, type StatementUpload } from './settle';
 
 const MAX_PROBLEMS_IN_ERROR = 50;
 
-export interface Upload {
-  clientId: string;
-  fileName: string;
-  statement: Statement;
-  settlements: Settlements;
-}
-
 async function planFor(
   db: Db,
-  { clientId, statement, settlements }: Upload,
+  { clientId, settlements }: StatementUpload,
+  statement: SettledStatement,
 ): Promise<{ held: Fund[]; funds: IdentifiedFund[]; plan: Plan }> {
   const held = await loadFunds(db, clientId);
   const funds = await identifyFunds(db, clientId, statement.funds, held, settlements);
@@ -35,18 +29,27 @@ async function planFor(
 
 const asClientFund = ({ id, name, folio, schemeCode }: Fund): ClientFund => ({ id, name, folio, schemeCode });
 
-export async function previewStatement(db: Db, upload: Upload): Promise<StatementPreview> {
-  const { held, funds, plan } = await planFor(db, upload);
-  const preview = buildPreview(upload.statement, funds, plan, await suggestSchemes(db, funds, held));
-  return { ...preview, clientFunds: held.map(asClientFund), importId: null };
+export async function previewStatement(
+  db: Db,
+  upload: StatementUpload,
+  statement: SettledStatement,
+): Promise<StatementPreview> {
+  const { held, funds, plan } = await planFor(db, upload, statement);
+  const suggestions = await suggestSchemes(db, funds, held, upload.settlements);
+  const preview = buildPreview(statement, upload.settlements, funds, plan, suggestions);
+  return { ...preview, reading: statement.reading, clientFunds: held.map(asClientFund), importId: null };
 }
 
-export async function commitStatement(db: Db, upload: Upload): Promise<StatementPreview> {
-  const { clientId, fileName, statement } = upload;
+export async function commitStatement(
+  db: Db,
+  upload: StatementUpload,
+  statement: SettledStatement,
+): Promise<StatementPreview> {
+  const { clientId, fileName, settlements } = upload;
   // Planned under the lock, so that the second of two commits of one file finds the first one's rows.
   await lockLedger(db, clientId);
-  const { held, funds, plan } = await planFor(db, upload);
-  const preview = buildPreview(statement, funds, plan);
+  const { held, funds, plan } = await planFor(db, upload, statement);
+  const preview = buildPreview(statement, settlements, funds, plan);
   const { problems, added } = preview;
   if (problems[0]) {
     const byRow = problems.slice(0, MAX_PROBLEMS_IN_ERROR).map(({ row, message }) => [`rows.${row}`, message]);
@@ -56,8 +59,9 @@ export async function commitStatement(db: Db, upload: Upload): Promise<Statement
 
   const changedFunds = preview.funds.filter((fund) => fund.added > 0).length;
   const importId = await storeImport(db, { clientId, fileName, added, funds: changedFunds }, plan);
-  await rememberChoices(db, choicesIn(plan, clientId, importId));
+  await rememberChoices(db, choicesIn(plan, importId));
+  await rememberAnswers(db, upload, statement.reading, importId);
   // The response is kept for a repeat of the request, and the file's own rows should not be.
-  const withoutRows = { funds: preview.funds.map((fund) => ({ ...fund, rows: [] })), otherRows: [] };
+  const withoutRows = { funds: preview.funds.map((fund) => ({ ...fund, rows: [] })), otherRows: [], reading: null };
   return { ...preview, ...withoutRows, clientFunds: held.map(asClientFund), importId };
 }

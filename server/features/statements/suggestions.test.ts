@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createSchemeSuggester } from './suggestions';
+import { rankSchemes } from './suggestions';
 
 const NAMES = ['Kadamba', 'Palash'].flatMap((house) =>
   ['Flexi Cap', 'Healthcare Opportunities', 'Liquid'].flatMap((fund) =>
@@ -9,10 +9,11 @@ const NAMES = ['Kadamba', 'Palash'].flatMap((house) =>
   ),
 );
 const SCHEMES = NAMES.map((name) => ({ code: name, name }));
-const suggest = createSchemeSuggester(SCHEMES, new Set());
+const suggest = (name, pricedAlike = [], held = []) => rankSchemes(SCHEMES, new Set(held), [{ name, pricedAlike }])[0];
 
 test.each([
   ['PALASH FLEXICAP Growth Direct Plan', 'Palash Flexi Cap Fund - Direct Plan - Growth'],
+  ['Palash Hlthcr Dir-G', 'Palash Healthcare Opportunities Fund - Direct Plan - Growth'],
   ['Kadamba Liquid - Reg - Div', 'Kadamba Liquid Fund - Regular Plan - IDCW'],
   ['Kadamba Healthcare Oppor (G)', 'Kadamba Healthcare Opportunities Fund - Regular Plan - Growth'],
 ])('%s suggests its scheme first, and no other fund house', (name, scheme) => {
@@ -24,5 +25,12 @@ test('a name like no other suggests nothing', () => expect(suggest('Banyan Gold 
 
 test('a scheme that the client holds wins where the name does not say', () => {
   const held = 'Kadamba Liquid Fund - Direct Plan - IDCW';
-  expect(createSchemeSuggester(SCHEMES, new Set([held]))('Kadamba Liquid Fu')[0]).toBe(held);
+  expect(suggest('Kadamba Liquid Fu', [], [held])[0]).toBe(held);
+});
+
+test("prices come before names, but one price alone does not bring in another house's scheme", () => {
+  const [ours, theirs] = ['Kadamba', 'Palash'].map((house) => `${house} Liquid Fund - Direct Plan - IDCW`);
+  expect(suggest('Kadamba Flexi Cap - Growth', [[theirs, ours]])[0]).toBe(ours);
+  expect(suggest('Kadamba Flexi Cap - Growth', [[theirs]])).not.toContain(theirs);
+  expect(suggest('Kadamba Flexi Cap - Growth', [[theirs, ours], [theirs]])[0]).toBe(theirs);
 });

@@ -1,4 +1,5 @@
-/** Ranks schemes by how well their names fit one that a statement has shortened or reworded. */
+/** Ranks schemes by a statement's prices, and by how well their names fit one that it has shortened or reworded. */
+import { groupBy } from '@shared/collections';
 import { wordsOf } from './read/wording';
 
 const SUGGESTIONS = 3;
@@ -13,6 +14,7 @@ const LONG_FORMS = new Map(
     g: 'growth',
     gr: 'growth',
     gro: 'growth',
+    cumulative: 'growth',
     dir: 'direct',
     reg: 'regular',
     div: 'idcw',
@@ -33,13 +35,31 @@ function termsOf(name: string): Set<string> {
   return new Set(words.includes('direct') ? words : [...words, 'regular']);
 }
 
-/** Gives a function from a name to the codes of the likeliest schemes. Those in `held` win a close call. */
-export function createSchemeSuggester(
+/** `arbtg` for `arbitrage`: its first letter, and then others of its letters in order. */
+function abbreviates(term: string, word: string): boolean {
+  let at = 0;
+  return term[0] === word[0] && [...term].every((letter) => (at = word.indexOf(letter, at) + 1) > 0);
+}
+
+export interface WantedFund {
+  name: string;
+  /** For each of a few of its rows, the schemes whose NAV that day was the row's price. */
+  pricedAlike: string[][];
+}
+
+/**
+ * The codes of each fund's likeliest schemes. A scheme may be listed under several names, and those in `held` win a
+ * close call. Prices come before names, so that a renamed fund is found and Direct is told from Regular.
+ */
+export function rankSchemes(
   schemes: readonly { code: string; name: string }[],
   held: ReadonlySet<string | null>,
-): (name: string) => string[] {
+  funds: readonly WantedFund[],
+): string[][] {
   const candidates = schemes.map(({ code, name }) => ({ code, terms: termsOf(name) }));
-  const having = new Map<string, typeof candidates>();
+  type Candidate = (typeof candidates)[number];
+  const byCode = groupBy(candidates, ({ code }) => code);
+  const having = new Map<string, Candidate[]>();
   for (const candidate of candidates) {
     for (const term of candidate.terms) (having.get(term) ?? having.set(term, []).get(term))?.push(candidate);
   }
@@ -48,29 +68,47 @@ export function createSchemeSuggester(
   const weightOfTerm = (term: string): number => weightOf(having.get(term)?.length ?? 0);
   const vocabulary = [...having.keys()];
 
-  return (name) => {
-    const fits = new Map<(typeof candidates)[number], number>();
-    const terms = termsOf(name);
-    // A name starts with its fund house, and no other house's scheme is worth suggesting.
-    const [house = ''] = terms;
+  function wordsFor(term: string): string[] {
+    if (having.has(term) || !/^\p{L}+$/u.test(term)) return [term];
+    const longer = vocabulary.filter((word) => word.startsWith(term));
+    return longer.length > 0 ? longer : vocabulary.filter((word) => abbreviates(term, word));
+  }
+
+  function fitsOf(terms: ReadonlySet<string>): { fits: Map<Candidate, number>; total: number } {
+    const fits = new Map<Candidate, number>();
     let total = 0;
     for (const term of terms) {
-      const isCutShort = /^\p{L}+$/u.test(term) && !having.has(term);
-      if (isCutShort && (term.length < 3 || term === 'fun')) continue;
-      const forms = isCutShort ? vocabulary.filter((word) => word.startsWith(term)) : [term];
-      const matches = new Set(forms.flatMap((form) => having.get(form) ?? []));
+      if (!having.has(term) && /^(\p{L}{1,2}|fun)$/u.test(term)) continue;
+      const matches = new Set(wordsFor(term).flatMap((word) => having.get(word) ?? []));
       const weight = weightOf(matches.size);
       total += weight;
       for (const candidate of matches) fits.set(candidate, (fits.get(candidate) ?? 0) + weight);
     }
-    return [...fits]
-      .filter(([candidate, fit]) => fit >= total * LEAST_FIT && (candidate.terms.has(house) || !having.has(house)))
-      .map(([{ code, terms: its }, fit]) => {
+    return { fits, total };
+  }
+
+  return funds.map(({ name, pricedAlike }) => {
+    const terms = termsOf(name);
+    const { fits, total } = fitsOf(terms);
+    // A name starts with its fund house. Another house's scheme may share one price by chance, but hardly two.
+    const [house = ''] = terms;
+    const isOfHouse = (candidate: Candidate): boolean => candidate.terms.has(house) || !having.has(house);
+    const hitsOf = groupBy(pricedAlike.flat(), (code) => code);
+    const priced = [...hitsOf].flatMap(([code, hits]) =>
+      (byCode.get(code) ?? []).filter((it) => hits.length > 1 || isOfHouse(it)),
+    );
+    const named = [...fits].flatMap(([candidate, fit]) =>
+      fit >= total * LEAST_FIT && isOfHouse(candidate) ? candidate : [],
+    );
+    const ranked = [...priced, ...named]
+      .map((candidate) => {
+        const { code, terms: its } = candidate;
+        const fit = fits.get(candidate) ?? 0;
         const extra = [...its].reduce((weight, term) => weight + weightOfTerm(term), 0) - fit;
-        return { code, score: fit - extra * EXTRA_WORD_COST + (held.has(code) ? HELD_BONUS : 0) };
+        const score = fit - extra * EXTRA_WORD_COST + (held.has(code) ? HELD_BONUS : 0);
+        return { code, hits: hitsOf.get(code)?.length ?? 0, score };
       })
-      .sort((a, b) => b.score - a.score)
-      .slice(0, SUGGESTIONS)
-      .map(({ code }) => code);
-  };
+      .sort((a, b) => b.hits - a.hits || b.score - a.score);
+    return [...new Set(ranked.map(({ code }) => code))].slice(0, SUGGESTIONS);
+  });
 }

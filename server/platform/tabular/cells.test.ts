@@ -74,9 +74,17 @@ describe('dates', () => {
     (cell) => expect(() => readDate(cell)).toThrow(UnreadableCell),
   );
 
-  test('a date that can only be month first refuses the file', () => {
+  test('a date that can only be month first stops a reading that took the file for day first', () => {
     expect(() => readDate('04/25/2025')).toThrow(UnreadableFile);
     expect(() => readDate('04/25/2025')).toThrow(/month first/);
+  });
+
+  test('a file whose order is known is read in it, and a date that does not fit is refused alone', () => {
+    expect(['04/03/2025', '3-Apr-25', '2025-04-03'].map((cell) => readDate(cell, 'month'))).toEqual(
+      Array(3).fill('2025-04-03'),
+    );
+    expect(() => readDate('25/04/2025', 'month')).toThrow(UnreadableCell);
+    expect(() => readDate('04/25/2025', 'day')).toThrow(UnreadableCell);
   });
 
   test('any day reads back from its display', () => {
@@ -91,7 +99,7 @@ describe('dates', () => {
 });
 
 test('codes survive a spreadsheet', () => {
-  expect(['119598', '119598.0', '1,19,598', ''].map(readCode)).toEqual(['119598', '119598', '119598', null]);
+  expect(['119598.0', '1,19,598', 'sif-120', ''].map(readCode)).toEqual(['119598', '119598', 'SIF-120', null]);
   expect(() => readCode('1.19598E+05x')).toThrow(UnreadableCell);
   expect(['inf000a01011', '-', 'Redeemed'].map(readIsin)).toEqual(['INF000A01011', null, null]);
 });

@@ -1,4 +1,5 @@
 import { EARLIEST_DATE } from '@shared/contracts/fields';
+import type { DateOrder } from '@shared/contracts/statement-reading';
 import { addDays, inIndia, type IsoDate, today } from '@shared/dates';
 import { quote, UnreadableCell, UnreadableFile } from './unreadable';
 
@@ -10,10 +11,11 @@ const ZONED_MOMENT = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.]*(?:Z|[+-]\d\d:\d\d)$/;
 const SERIAL = /^(\d{5})(?:\.\d*)?$/;
 const SERIAL_ZERO = '1899-12-30';
 
+const ALL_DIGITS = /^(?<day>\d\d?)[-/. ](?<month>\d\d?)[-/. ](?<year>\d{4}|\d\d)$/;
 const FORMS = [
   /^(?<year>\d{4})[-/. ](?<month>\d\d?|[a-z]{3,9})[-/. ](?<day>\d\d?)$/i,
   /^(?<year>(?:19|20)\d\d)(?<month>\d\d)(?<day>\d\d)$/,
-  /^(?<day>\d\d?)[-/. ](?<month>\d\d?)[-/. ](?<year>\d{4}|\d\d)$/,
+  ALL_DIGITS,
   /^(?<day>\d\d?)(?:st|nd|rd|th)?[-/. ]*(?<month>[a-z]{3,9})[-/., ']*(?<year>\d{4}|\d\d)$/i,
   /^(?<month>[a-z]{3,9})[-/. ]+(?<day>\d\d?)(?:st|nd|rd|th)?[-/., ]+(?<year>\d{4}|\d\d)$/i,
 ];
@@ -34,28 +36,41 @@ function calendarDay(year: number, month: number, day: number): IsoDate | null {
   return exists ? date.toISOString().slice(0, 10) : null;
 }
 
-function readAnyYear(cell: string): IsoDate | null {
+const withoutTime = (cell: string): string => cell.replace(WEEKDAY, '').replace(TIME_OF_DAY, '');
+
+function readAnyYear(cell: string, order: DateOrder): IsoDate | null {
+  if (cell.length > 60) return null;
   if (ZONED_MOMENT.test(cell)) return Number.isNaN(Date.parse(cell)) ? null : inIndia(cell).date;
   const serial = SERIAL.exec(cell)?.[1];
   if (serial) return addDays(SERIAL_ZERO, Number(serial));
 
-  const written = cell.replace(WEEKDAY, '').replace(TIME_OF_DAY, '');
-  const parts = FORMS.find((form) => form.test(written))?.exec(written)?.groups;
+  const written = withoutTime(cell);
+  const form = FORMS.find((it) => it.test(written));
+  const parts = form?.exec(written)?.groups;
   if (!parts?.year || !parts.month) return null;
   const [year, month, day] = [fullYear(parts.year), monthNumber(parts.month), Number(parts.day)];
-  // The file's other dates, like 04/03/2025, would read as the wrong day, so none of it can be trusted.
-  if (month > 12 && !written.startsWith(String(year)) && calendarDay(year, day, month)) {
-    throw new UnreadableFile(
-      `The date ${quote(cell)} can only be month first. Save the file with dates day first, or as in 25-Apr-2025.`,
-    );
-  }
-  return calendarDay(year, month, day);
+  return form === ALL_DIGITS && order === 'month' ? calendarDay(year, day, month) : calendarDay(year, month, day);
 }
 
-/** A day from `2025-04-03`, `03/04/2025` (day first), `3-APR-25`, `Apr 3, 2025` or a spreadsheet's serial number. */
-export function readDate(cell: string | undefined): IsoDate {
+/** The day that a date such as `03/04/2025` is in each order. Null for any other way of writing one. */
+export function readBothOrders(cell: string | undefined): Record<DateOrder, IsoDate | null> | null {
+  if (!cell || cell.length > 60 || !ALL_DIGITS.test(withoutTime(cell))) return null;
+  return { day: readAnyYear(cell, 'day'), month: readAnyYear(cell, 'month') };
+}
+
+/** The file's other dates, like 04/03/2025, would read as the wrong day, so it must be read again month first. */
+export class MonthFirstDate extends UnreadableFile {}
+
+/**
+ * A day from `2025-04-03`, `03/04/2025`, `3-APR-25`, `Apr 3, 2025` or a spreadsheet's serial number. Where the file's
+ * order is not known yet, it is day first until a date shows otherwise.
+ */
+export function readDate(cell: string | undefined, order?: DateOrder): IsoDate {
   if (!cell) throw new UnreadableCell('is missing');
-  const date = cell.length > 60 ? null : readAnyYear(cell);
-  if (!date || date < EARLIEST_DATE) throw new UnreadableCell('is not a date such as 25-Apr-2025');
-  return date;
+  const date = readAnyYear(cell, order ?? 'day');
+  if (date && date >= EARLIEST_DATE) return date;
+  const either = date ? null : readBothOrders(cell);
+  if (!either?.day && !either?.month) throw new UnreadableCell('is not a date such as 25-Apr-2025');
+  if (!order) throw new MonthFirstDate(`The date ${quote(cell)} can only be month first.`);
+  throw new UnreadableCell(`is not ${order} first, as the file's other dates are`);
 }

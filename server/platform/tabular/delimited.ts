@@ -1,21 +1,16 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
-import { HEADER_SEARCH_ROWS, headersIn, isComplete, type Layout, noHeader } from './header';
-import type { Source } from './rows';
+import { HEADER_SEARCH_ROWS, type Sheet } from './sheet';
 import { UnreadableFile } from './unreadable';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = 32 * 1024;
 const MAX_LINE_LENGTH = 4 * SLICE_LENGTH;
 
-/** Gives way between slices, so that other requests are answered while a large file is read. */
-async function* slicesOf(text: string): AsyncGenerator<string> {
-  for (let start = 0; start < text.length; start += SLICE_LENGTH) {
-    yield text.slice(start, start + SLICE_LENGTH);
-    await setImmediate();
-  }
+/** The text is parsed in slices, so that a long file's records are never all in memory. */
+function* slicesOf(text: string): Generator<string> {
+  for (let start = 0; start < text.length; start += SLICE_LENGTH) yield text.slice(start, start + SLICE_LENGTH);
 }
 
 const lineBreaksIn = (cells: readonly string[]): number =>
@@ -47,23 +42,21 @@ function eachRecord(text: string, delimiter: string, take: (cells: string[], lin
   }).finally(() => slices.destroy());
 }
 
-/** The table in a text file. Its separator is the one that makes a header of some line. */
-export function openDelimited<C extends string>(bytes: Uint8Array, layout: Layout<C>): Source<C> {
+/** A text file, as each separator would divide it. The one that makes a header of some line is its own. */
+export function openDelimited(bytes: Uint8Array, expected: string): Sheet[] {
   const text = ensureString(bytes).replace(/\r\n?/g, '\n');
-  if (!/\S/.test(text))
-    throw new UnreadableFile(`This file is empty. Download it again, or upload ${layout.expected}.`);
+  if (!/\S/.test(text)) throw new UnreadableFile(`This file is empty. Download it again, or upload ${expected}.`);
   if (/^\s*<[!?a-z]/i.test(text)) {
     throw new UnreadableFile(
-      `This is an HTML web page, such as a failed download leaves. Download it again, or upload ${layout.expected}.`,
+      `This is an HTML web page, such as a failed download leaves. Download it again, or upload ${expected}.`,
     );
   }
 
   const start = text.slice(0, SLICE_LENGTH);
-  const tried = DELIMITERS.flatMap((delimiter) => {
-    const { data } = Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROWS });
-    return headersIn(data, layout).map((header) => ({ ...header, delimiter }));
-  });
-  const header = tried.find(isComplete);
-  if (!header) throw noHeader(tried, layout);
-  return { header, cellsCanShift: true, eachRecord: (take) => eachRecord(text, header.delimiter, take) };
+  return DELIMITERS.map((delimiter) => ({
+    name: '',
+    firstRecords: Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROWS + 1 }).data,
+    cellsCanShift: true,
+    eachRecord: (take) => eachRecord(text, delimiter, take),
+  }));
 }

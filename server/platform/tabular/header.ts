@@ -1,4 +1,9 @@
+import { createHash } from 'node:crypto';
+import { tidy } from './sheet';
 import { quote, UnreadableFile } from './unreadable';
+
+/** Each column's place in the header, from 0. */
+export type Positions<Column extends string> = Partial<Record<Column, number>>;
 
 export interface Layout<Column extends string> {
   /** The titles that each column goes by. Where a header has several of them, the first one listed is used. */
@@ -8,56 +13,59 @@ export interface Layout<Column extends string> {
   maxRows: number;
   /** What to upload, to follow "Upload …" when the file is something else. */
   expected: string;
+  /** What staff have said of headers, by their keys. It stands in place of the titles. */
+  mappings?: Record<string, Positions<Column> | undefined>;
 }
 
 export interface Header<Column extends string> {
-  /** Where it stands among the file's records. */
-  index: number;
-  cells: readonly string[];
+  /** The same for every file with these titles in this order. */
+  key: string;
+  titles: string[];
   positions: [Column, number][];
   /** The groups of `needs` that it lacks. */
   lacks: (readonly Column[])[];
+  /** A title that two columns have, so that it does not say which is meant. */
+  repeatedTitle: string | null;
 }
 
-/** How far down a file its header may be. */
-export const HEADER_SEARCH_ROWS = 100;
-
-// Case, spacing, punctuation and a currency after the title make no difference.
+// Case, spacing, punctuation and a currency or the signs after the title make no difference.
 const keyOf = (title: string): string =>
-  title
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\((in )?(inr|rs\.?|₹)\)|[^a-z0-9]/g, '');
+  title.toLowerCase().replace(/\((in )?(inr|rs\.?|₹|credits?\/debits?)\)|[^\p{L}\p{M}\d]/gu, '');
 
-function asHeader<C extends string>(cells: readonly string[], index: number, layout: Layout<C>): Header<C> {
-  const keys = cells.map(keyOf);
-  const positions = (Object.keys(layout.titles) as C[]).flatMap((column): [C, number][] => {
-    const position = layout.titles[column].map((title) => keys.indexOf(keyOf(title))).find((at) => at >= 0);
-    return position === undefined ? [] : [[column, position]];
-  });
-  const lacks = layout.needs.filter((group) => !positions.some(([column]) => group.includes(column)));
-  return { index, cells, positions, lacks };
+/** Gives a function that reads any record as if it were a header. */
+export function createHeaderReader<C extends string>(layout: Layout<C>): (record: readonly string[]) => Header<C> {
+  const known = Object.entries<readonly string[]>(layout.titles).map(([column, titles]) => ({
+    column: column as C,
+    titleKeys: titles.map(keyOf),
+  }));
+  return (record) => {
+    const cells = record.map(tidy);
+    const titles = cells.slice(0, cells.findLastIndex(Boolean) + 1);
+    const keys = titles.map(keyOf);
+    const key = createHash('sha256').update(keys.join()).digest('hex').slice(0, 24);
+    const mapping = layout.mappings?.[key];
+    const positions = known.flatMap(({ column, titleKeys }): [C, number][] => {
+      const at = mapping ? mapping[column] : titleKeys.map((title) => keys.indexOf(title)).find((found) => found >= 0);
+      return at === undefined || at >= titles.length ? [] : [[column, at]];
+    });
+    const repeated = mapping ? undefined : positions.find(([, at]) => keys.lastIndexOf(keys[at] ?? '') !== at);
+    const lacks = layout.needs.filter((group) => !positions.some(([column]) => group.includes(column)));
+    return { key, titles, positions, lacks, repeatedTitle: repeated ? (titles[repeated[1]] ?? null) : null };
+  };
 }
 
-export const headersIn = <C extends string>(records: readonly string[][], layout: Layout<C>): Header<C>[] =>
-  records.slice(0, HEADER_SEARCH_ROWS).map((cells, index) => asHeader(cells, index, layout));
+export const hasAllColumns = (header: Header<string>): boolean => header.lacks.length === 0;
 
-export const isComplete = (header: Header<string>): boolean => header.lacks.length === 0;
+const listColumns = <C extends string>(groups: Layout<C>['needs'], { titles }: Layout<C>): string =>
+  groups.map((group) => group.map((column) => titles[column][0]).join(' or ')).join('; ');
 
-/** Says what the likeliest of the rows that were tried as a header lacks. */
-export function noHeader<C extends string>(tried: readonly Header<C>[], layout: Layout<C>): UnreadableFile {
-  const [nearest] = tried.filter((row) => row.positions.length > 1).sort((a, b) => a.lacks.length - b.lacks.length);
-  const lacking = (nearest?.lacks ?? layout.needs).map((group) =>
-    group.map((column) => layout.titles[column][0]).join(' or '),
+/** Why a header cannot be used, or null if it can. */
+export function faultOf<C extends string>(header: Header<C>, layout: Layout<C>): string | null {
+  if (!hasAllColumns(header)) return `The header has no column for: ${listColumns(header.lacks, layout)}.`;
+  return header.repeatedTitle && `Two columns are titled ${quote(header.repeatedTitle)}.`;
+}
+
+export const noHeader = <C extends string>(layout: Layout<C>): UnreadableFile =>
+  new UnreadableFile(
+    `No row of this file is a header with columns for: ${listColumns(layout.needs, layout)}. Upload ${layout.expected}.`,
   );
-  const cause = nearest ? 'The header has no column for' : 'No row of this file is a header with columns for';
-  return new UnreadableFile(`${cause}: ${lacking.join('; ')}. Upload ${layout.expected}.`);
-}
-
-export function refuseRepeatedTitles({ cells, positions }: Header<string>): void {
-  const keys = cells.map(keyOf);
-  const repeated = positions.find(([, at]) => keys.lastIndexOf(keys[at] ?? '') !== at);
-  if (repeated) {
-    throw new UnreadableFile(`Two columns are titled ${quote(cells[repeated[1]] ?? '')}. Remove or rename one.`);
-  }
-}

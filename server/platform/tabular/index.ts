@@ -1,34 +1,29 @@
-/** The one reader of uploaded tables: CSV, other delimited text and XLSX, with columns found by their titles. */
-import { openDelimited } from './delimited';
-import type { Layout } from './header';
+/** The one reader of uploaded tables: delimited text and workbooks, zipped or not, with columns found by their titles. */
+import { faultOf, type Layout } from './header';
 import { eachRow, type Row } from './rows';
-import { UnreadableFile } from './unreadable';
-import { openWorkbook } from './workbook';
+import { findTables } from './table';
+import { quote, UnreadableFile } from './unreadable';
 
-export { readDate } from './date-cell';
-export type { Layout } from './header';
+export { MonthFirstDate, readBothOrders, readDate } from './date-cell';
+export { faultOf, type Layout } from './header';
 export { readCode, readIsin } from './code-cell';
 export { isBlank, readNumber } from './number-cell';
-export { type Row, SHIFTED_ROW } from './rows';
+export { eachRow, type Row, SHIFTED_ROW } from './rows';
+export { findTables, type Table } from './table';
 export { quote, readCell, UnreadableCell, UnreadableFile } from './unreadable';
 
-const ZIP_SIGNATURE = 'PK\x03\x04';
-const OLD_OFFICE_SIGNATURE = '\xd0\xcf\x11\xe0';
-
-/** Hands `take` each row of the file in order. The file's content says what it is; its name is not asked. */
+/** Hands `take` each row of a file that must have one table, with known titles. A reader that can ask uses `findTables`. */
 export async function readTable<Column extends string>(
   file: Uint8Array,
   layout: Layout<Column>,
   take: (row: Row<Column>) => void,
 ): Promise<void> {
-  const start = String.fromCharCode(...file.subarray(0, 8));
-  if (start.startsWith('%PDF'))
-    throw new UnreadableFile(`This is a PDF, which cannot be read. Upload ${layout.expected}.`);
-  if (start.startsWith(OLD_OFFICE_SIGNATURE)) {
-    throw new UnreadableFile(
-      'This is an old .xls workbook, or one with a password. Save it as .xlsx or CSV with no password, and upload that.',
-    );
+  const [table, another] = await findTables(file, layout);
+  if (another) {
+    const names = [table, another].map(({ sheet }) => quote(sheet.name));
+    throw new UnreadableFile(`${names.join(' and ')} each have a table. Upload them one at a time.`);
   }
-  const source = start.startsWith(ZIP_SIGNATURE) ? await openWorkbook(file, layout) : openDelimited(file, layout);
-  await eachRow(source, layout.maxRows, take);
+  const fault = faultOf(table.header, layout);
+  if (fault) throw new UnreadableFile(`${fault} Upload ${layout.expected}.`);
+  await eachRow(table, layout, take);
 }

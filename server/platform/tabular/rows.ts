@@ -1,13 +1,7 @@
-import { type Header, refuseRepeatedTitles } from './header';
+import { createHeaderReader, faultOf, type Header, type Layout } from './header';
+import { tidy } from './sheet';
+import type { Table } from './table';
 import { tooManyRows } from './unreadable';
-
-/** A file's records, and the one among them that is the header. */
-export interface Source<Column extends string> {
-  header: Header<Column>;
-  /** In text, a stray separator moves the cells after it into the wrong columns. */
-  cellsCanShift: boolean;
-  eachRecord(take: (cells: string[], line: number) => void): Promise<void>;
-}
 
 export interface Row<Column extends string> {
   /** The line of the file, or the row of the sheet, from 1. */
@@ -18,43 +12,51 @@ export interface Row<Column extends string> {
   loneText: string | null;
   /** It has more cells than the header, so they may not be under their own titles. */
   isShifted: boolean;
+  /** It is, or stands under, a later header that lacks the layout's columns. */
+  isInOtherTable: boolean;
 }
 
-export const SHIFTED_ROW =
-  'This row has more cells than the header. Put quotation marks around any value with a comma in it.';
+export const SHIFTED_ROW = 'This row has more cells than the header, as when a value with a comma is not in quotes.';
 
-const NEEDS_TIDYING = /[^ -~]| {2}|^=/;
+/** So many known titles make a row another table's header, unless it is the first header's second line. */
+const LEAST_TITLES = 3;
 
-function tidy(cell: string): string {
-  if (!NEEDS_TIDYING.test(cell)) return cell.trim();
-  return cell
-    .normalize('NFKC')
-    .replace(/[\u00ad\u200b\u200e\u200f\ufeff\p{Surrogate}]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .replace(/[‐-―−]/g, '-')
-    .replace(/[‘’]/g, "'")
-    .trim()
-    .replace(/^="(.*)"$/, '$1');
-}
-
-/** Hands over each row below the header, but for empty ones and repeats of the header. */
+/** Hands over each row below the header, but for empty ones and later headers of the same layout. */
 export async function eachRow<C extends string>(
-  { header, cellsCanShift, eachRecord }: Source<C>,
-  maxRows: number,
+  table: Table<C>,
+  layout: Layout<C>,
   take: (row: Row<C>) => void,
 ): Promise<void> {
-  refuseRepeatedTitles(header);
-  const titles = header.cells.map(tidy);
-  const width = titles.findLastIndex(Boolean) + 1;
+  const readHeader = createHeaderReader(layout);
+  let header: Header<C> = table.header;
+  let isInOtherTable = false;
   let records = 0;
   let rows = 0;
 
-  await eachRecord((record, line) => {
-    if (records++ <= header.index) return;
+  /** Follows a later header, and says whether the record was one that the layout can use. */
+  function followHeader(texts: string[]): boolean {
+    const repeats = ({ positions, titles }: Header<C>): boolean =>
+      positions.every(([, at]) => texts[at] === titles[at]);
+    if (repeats(table.header)) header = table.header;
+    else {
+      if (texts.length < LEAST_TITLES || texts.some((text) => /^\d/.test(text))) return false;
+      const later = readHeader(texts);
+      if (faultOf(later, layout)) {
+        isInOtherTable ||= later.positions.length >= LEAST_TITLES && rows > 0;
+        return false;
+      }
+      header = later;
+    }
+    isInOtherTable = false;
+    return true;
+  }
+
+  await table.sheet.eachRecord((record, line) => {
+    if (records++ <= table.headerIndex) return;
     const texts = record.map(tidy);
     const first = texts.findIndex(Boolean);
-    if (first < 0 || header.positions.every(([, at]) => texts[at] === titles[at])) return;
-    if (++rows > maxRows) throw tooManyRows(maxRows);
+    if (first < 0 || followHeader(texts)) return;
+    if (++rows > layout.maxRows) throw tooManyRows(layout.maxRows);
 
     const last = texts.findLastIndex(Boolean);
     const cells: Row<C>['cells'] = {};
@@ -63,7 +65,8 @@ export async function eachRow<C extends string>(
       line,
       cells,
       loneText: first === last ? (texts[first] ?? null) : null,
-      isShifted: cellsCanShift && last >= width,
+      isShifted: table.sheet.cellsCanShift && last >= header.titles.length,
+      isInOtherTable,
     });
   });
 }

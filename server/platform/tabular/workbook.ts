@@ -1,57 +1,49 @@
-import { setImmediate } from 'node:timers/promises';
-import readExcelFile from 'read-excel-file/universal';
-import { headersIn, isComplete, type Layout, noHeader } from './header';
-import type { Source } from './rows';
-import { boundedWorkbook } from './unpack';
-import { quote, UnreadableFile } from './unreadable';
+import { type CellObject, read, utils, type WorkBook } from '@e965/xlsx';
+import { HEADER_SEARCH_ROWS, type Sheet } from './sheet';
+import { UnreadableFile } from './unreadable';
 
-const ROWS_PER_SLICE = 500;
+const MAX_COLUMNS = 256;
+const LAST_SHEET_ROW = 1_048_576;
 
-// A date cell has no time zone, and the reader gives its day as that of UTC.
-const asText = (cell: unknown): string => (cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? ''));
+function textOf(cell: CellObject | undefined): string {
+  if (cell?.t === 'e') return utils.format_cell(cell) || '#ERROR!';
+  // A date cell has no time zone, and is read as if it were in UTC.
+  if (cell?.v instanceof Date) return cell.v.toJSON()?.slice(0, 10) ?? '#DATE!';
+  return String(cell?.v ?? '');
+}
 
-async function sheetsOf(bytes: Uint8Array, layout: Layout<string>): Promise<{ name: string; records: string[][] }[]> {
+const recordOf = (cells: CellObject[] = []): string[] => Array.from(cells.slice(0, MAX_COLUMNS), textOf);
+
+function parseWorkbook(bytes: Uint8Array): WorkBook {
+  const valuesOnly = { cellText: false, cellHTML: false, cellFormula: false };
   try {
-    const workbook = await boundedWorkbook(bytes, layout.maxRows);
-    const sheets = await readExcelFile(new Blob([workbook as Uint8Array<ArrayBuffer>]));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, records: data.map((cells) => cells.map(asText)) }));
+    return read(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), {
+      ...valuesOnly,
+      dense: true,
+      cellDates: true,
+      UTC: true,
+    });
   } catch (error) {
-    if (error instanceof UnreadableFile) throw error;
     throw new UnreadableFile(
-      `This is a damaged workbook, or an archive of another kind. Unzip it or save it as .xlsx, or upload ${layout.expected}.`,
+      /password|encrypt/i.test(String(error))
+        ? 'This workbook has a password. Save it with none, and upload that.'
+        : 'This is a damaged workbook, or a file of another kind. Download it again.',
     );
   }
 }
 
-/** The table in a workbook, on whichever sheet has its header. */
-export async function openWorkbook<C extends string>(bytes: Uint8Array, layout: Layout<C>): Promise<Source<C>> {
-  const sheets = (await sheetsOf(bytes, layout)).map((sheet) => ({
-    ...sheet,
-    tried: headersIn(sheet.records, layout),
-  }));
-  const tables = sheets.flatMap((sheet) => {
-    const header = sheet.tried.find(isComplete);
-    return header ? [{ ...sheet, header }] : [];
+/** The sheets of an `.xlsx` or `.xls` workbook. */
+export function openWorkbook(bytes: Uint8Array): Sheet[] {
+  return Object.entries(parseWorkbook(bytes).Sheets).map(([name, sheet]) => {
+    const rows: CellObject[][] = sheet['!data'] ?? [];
+    if (rows.length > LAST_SHEET_ROW) throw new UnreadableFile('This is a damaged workbook. Download it again.');
+    return {
+      name,
+      firstRecords: Array.from(rows.slice(0, HEADER_SEARCH_ROWS + 1), recordOf),
+      cellsCanShift: false,
+      async eachRecord(take) {
+        for (const [index, cells] of rows.entries()) take(recordOf(cells), index + 1);
+      },
+    };
   });
-  const filled = tables.filter(({ records, header }) => records.length > header.index + 1);
-  if (filled.length > 1) {
-    const names = filled.slice(0, 5).map(({ name }) => quote(name));
-    throw new UnreadableFile(`The sheets ${names.join(' and ')} each have a table. Upload them one at a time.`);
-  }
-
-  const table = filled[0] ?? tables[0];
-  if (!table) {
-    const tried = sheets.flatMap((sheet) => sheet.tried);
-    throw noHeader(tried, layout);
-  }
-  return {
-    header: table.header,
-    cellsCanShift: false,
-    async eachRecord(take) {
-      for (const [index, cells] of table.records.entries()) {
-        take(cells, index + 1);
-        if (index % ROWS_PER_SLICE === 0) await setImmediate();
-      }
-    },
-  };
 }

@@ -25,14 +25,17 @@ interface FundCardProps {
   settlements: Settlements;
   isBusy: boolean;
   onChoose: (choice: FundSettlement) => Promise<void>;
+  onSettle: (change: FundSettlement) => Promise<void>;
+  /** The controls under a problem of one row. */
+  rowRemedy: (problem: StatementProblem) => ReactNode;
   onOpen: (sheet: FundSheet) => void;
 }
 
-function identityOf({ name, folio, scheme, matchedBy, holdingId }: PreviewFund): string {
+function identityOf({ name, folio, scheme, matchedBy, holdingId, added, duplicates }: PreviewFund): string {
   const isByName = scheme && (matchedBy === 'chosen' || matchedBy === 'remembered');
   return [
     folio && `Folio ${folio}`,
-    matchedBy && (holdingId ? 'Already held' : 'New holding'),
+    matchedBy && added + duplicates > 0 && (holdingId ? 'Already held' : 'New holding'),
     matchedBy && !scheme && 'No AMFI scheme',
     isByName && `${matchedBy === 'chosen' ? 'Chosen' : 'Remembered'} for “${name}”`,
   ]
@@ -42,9 +45,9 @@ function identityOf({ name, folio, scheme, matchedBy, holdingId }: PreviewFund):
 
 /** One fund of a statement: what becomes of its rows, and the controls that settle its problems. */
 export function FundCard(props: FundCardProps): ReactElement {
-  const { fund, problems, clientFunds, settlements, isBusy, onChoose, onOpen } = props;
+  const { fund, problems, clientFunds, settlements, isBusy, onChoose, onSettle, rowRemedy, onOpen } = props;
   const money = useMoney();
-  const opening = settlements.funds[fund.key]?.opening;
+  const { opening, isLeftOut } = settlements.funds[fund.key] ?? {};
   const costs = fund.rows.flatMap(({ row }) =>
     settlements.transfers[row] ? { row, ...settlements.transfers[row] } : [],
   );
@@ -71,7 +74,9 @@ export function FundCard(props: FundCardProps): ReactElement {
     </View>
   );
 
-  function remedyFor({ settleWith, row }: StatementProblem): ReactNode {
+  function remedyFor(problem: StatementProblem): ReactNode {
+    const { settleWith, row } = problem;
+    if (settleWith === null) return rowRemedy(problem);
     if (settleWith === 'opening') return opener('Enter opening balance', { name: 'opening' });
     if (settleWith === 'cost') return opener('Enter cost', { name: 'cost', row });
     if (settleWith === 'holding') {
@@ -90,7 +95,18 @@ export function FundCard(props: FundCardProps): ReactElement {
               choice: { schemeCode: it.schemeCode },
             })),
           )}
-          {opener('Search all schemes', { name: 'scheme' })}
+          <Row wrap>
+            {opener('Search all schemes', { name: 'scheme' })}
+            {fund.scheme && (
+              <Button
+                small
+                variant="secondary"
+                {...control}
+                label="Keep this scheme"
+                onPress={() => onSettle({ confirmPrices: true })}
+              />
+            )}
+          </Row>
         </>
       )
     );
@@ -107,14 +123,18 @@ export function FundCard(props: FundCardProps): ReactElement {
             </Text>
           )}
         </Stack>
-        <Row wrap justify="space-between">
-          <Row wrap gap="xs">
-            {fund.added > 0 && <Pill tone="gain" label={`${groupDigits(fund.added)} new`} />}
-            {fund.duplicates > 0 && <Pill tone="info" label={`${groupDigits(fund.duplicates)} already there`} />}
-            {fund.skipped > 0 && <Pill label={`${groupDigits(fund.skipped)} skipped`} />}
+        {fund.added + fund.duplicates + fund.skipped > 0 && (
+          <Row wrap justify="space-between">
+            <Row wrap gap="xs">
+              {fund.added > 0 && <Pill tone="gain" label={`${groupDigits(fund.added)} new`} />}
+              {fund.duplicates > 0 && <Pill tone="info" label={`${groupDigits(fund.duplicates)} already there`} />}
+              {fund.skipped > 0 && <Pill label={`${groupDigits(fund.skipped)} skipped`} />}
+            </Row>
+            {fund.added + fund.duplicates > 0 && (
+              <Text variant="label" tabular>{`Closes at ${money.units(fund.closingUnits)} units`}</Text>
+            )}
           </Row>
-          <Text variant="label" tabular>{`Closes at ${money.units(fund.closingUnits)} units`}</Text>
-        </Row>
+        )}
         <ProblemList problems={problems} remedyFor={remedyFor} />
         {fund.warnings.map((warning) => (
           <Notice key={warning} tone="info" icon={Info}>
@@ -137,6 +157,15 @@ export function FundCard(props: FundCardProps): ReactElement {
             <Button small variant="link" label="See rows" onPress={() => onOpen({ name: 'rows' })} />
             {fund.matchedBy && opener('Change scheme', { name: 'scheme' }, 'link')}
             {!opening && !fund.missing && fund.added > 0 && opener('Opening balance', { name: 'opening' }, 'link')}
+            {(isLeftOut || problems.length > 0) && (
+              <Button
+                small
+                variant="link"
+                {...control}
+                label={isLeftOut ? 'Put back' : 'Leave out'}
+                onPress={() => onSettle({ isLeftOut: !isLeftOut })}
+              />
+            )}
           </Row>
         </Stack>
       </Stack>

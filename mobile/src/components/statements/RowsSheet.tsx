@@ -3,7 +3,7 @@ import { formatCount, formatDate } from '@shared/format';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
-import { Divided, ListRow, Segmented, Sheet, Text } from '../ui';
+import { Button, Divided, ListRow, Segmented, Sheet, Text } from '../ui';
 import { FirstFew } from '../uploads/FirstFew';
 
 const STATUS_LABELS = { new: 'New', duplicate: 'Already there', skipped: 'Skipped', problem: 'Unread' } as const;
@@ -12,11 +12,22 @@ const STATUSES = Object.keys(STATUS_LABELS) as PreviewRow['status'][];
 interface RowsSheetProps {
   title: string;
   rows: readonly PreviewRow[];
+  isBusy?: boolean;
+  separateRows?: readonly number[];
+  /** Staff say that a row is, or is not, another trade than the one that it matched. */
+  onSeparate?: (row: number, isSeparate: boolean) => Promise<void>;
   onClose: () => void;
 }
 
 /** A statement's rows, by what becomes of them. */
-export function RowsSheet({ title, rows, onClose }: RowsSheetProps): ReactElement {
+export function RowsSheet({
+  title,
+  rows,
+  isBusy,
+  separateRows = [],
+  onSeparate,
+  onClose,
+}: RowsSheetProps): ReactElement {
   const money = useMoney();
   const withStatus = (status: PreviewRow['status']): PreviewRow[] => rows.filter((row) => row.status === status);
   const options = STATUSES.map((value) => ({
@@ -24,7 +35,8 @@ export function RowsSheet({ title, rows, onClose }: RowsSheetProps): ReactElemen
     label: STATUS_LABELS[value],
     count: withStatus(value).length,
   })).filter(({ count }) => count > 0);
-  const [status, setStatus] = useState(options[0]?.value ?? 'new');
+  const [picked, setStatus] = useState<PreviewRow['status']>();
+  const status = (options.find(({ value }) => value === picked) ?? options[0])?.value ?? 'new';
   const [only, another] = options;
   const header =
     only && !another ? (
@@ -39,14 +51,26 @@ export function RowsSheet({ title, rows, onClose }: RowsSheetProps): ReactElemen
         {(shown) => (
           <View>
             <Divided>
-              {shown.map(({ row, date, wording, units, amountInr, note }) => (
-                <ListRow
-                  key={row}
-                  title={wording || 'No wording'}
-                  subtitle={[`Row ${row}`, date && formatDate(date), note].filter(Boolean).join(' · ')}
-                  value={amountInr && money.rupees(amountInr)}
-                  detail={units && `${money.units(units).replace('-', '−')} units`}
-                />
+              {shown.map(({ row, date, wording, units, amountInr, note, canSeparate }) => (
+                <View key={row}>
+                  {' '}
+                  <ListRow
+                    title={wording || 'No wording'}
+                    subtitle={[`Row ${row}`, date && formatDate(date), note].filter(Boolean).join(' · ')}
+                    value={amountInr && money.rupees(amountInr)}
+                    detail={units && `${money.units(units).replace('-', '−')} units`}
+                  />
+                  {(canSeparate || separateRows.includes(row)) && onSeparate && (
+                    <Button
+                      small
+                      needsNetwork
+                      variant="link"
+                      disabled={isBusy}
+                      label={separateRows.includes(row) ? 'It is the same trade' : 'It is another trade'}
+                      onPress={() => onSeparate(row, !separateRows.includes(row))}
+                    />
+                  )}
+                </View>
               ))}
             </Divided>
           </View>

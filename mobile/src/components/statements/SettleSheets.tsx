@@ -22,7 +22,7 @@ export function OpeningSheet(props: SheetProps<FundSettlement['opening']> & { fu
   const form = useContractForm(openingBalance, {
     units: fund.missing?.units ?? entered?.units ?? '',
     costInr: entered?.costInr ?? '',
-    date: entered?.date ?? '',
+    boughtOn: entered?.boughtOn ?? '',
   });
   const before = fund.missing ? formatDate(fund.missing.date) : 'the first row';
   const remove = (): Promise<void> => onSave(undefined).then(onClose);
@@ -39,7 +39,13 @@ export function OpeningSheet(props: SheetProps<FundSettlement['opening']> & { fu
         hint={fund.missing ? 'Filled in with the least that fits. The client may have held more.' : undefined}
       />
       <TextField form={form} name="costInr" kind="amount" label="What they cost" />
-      <DateField form={form} name="date" label="Bought on" hint="Optional. It makes the XIRR truer." clearable />
+      <DateField
+        form={form}
+        name="boughtOn"
+        label="Bought on"
+        hint="Optional. It says how long the units have been held."
+        clearable
+      />
       {entered && <Button needsNetwork variant="danger" label="Remove opening balance" onPress={remove} />}
     </FormSheet>
   );

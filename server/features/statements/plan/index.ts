@@ -69,7 +69,8 @@ function applyMovements({ holding, siblings }: Placement, movements: readonly Mo
     planning,
   );
   applyDuties(allRows(), byEffect.get('duty') ?? [], file, findings);
-  applyReversals(allRows(), byEffect.get('reversal') ?? [], file, findings);
+  const reversals = movements.filter(({ effect }) => effect === 'reversal' || effect === 'reinstatement');
+  applyReversals(allRows(), reversals, file, findings);
   for (const change of netChanges) {
     settleHolding(holding);
     applyNetChange(holding, change, file, findings);

@@ -40,7 +40,7 @@ function moveToReversedTwin(original: DraftRow, twins: readonly DraftRow[], { im
 
 export function applyReversals(
   rows: readonly DraftRow[],
-  reversals: readonly (Movement & { reinstates?: boolean })[],
+  reversals: readonly Movement[],
   file: FileSource,
   findings: Findings,
 ): void {
@@ -53,7 +53,8 @@ export function applyReversals(
   const cancelled = new Set<DraftRow>();
 
   for (const reversal of reversals) {
-    const { line, date, reinstates } = reversal;
+    const { line, date, effect } = reversal;
+    const reinstates = effect === 'reinstatement';
     const field = reinstates ? 'reinstatedOn' : 'reversedOn';
     const isKnown = ({ stored }: DraftRow): boolean =>
       (!reinstates && stored?.reversedOn === date) || Boolean(stored?.sources.some((source) => source[field] === date));

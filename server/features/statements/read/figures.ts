@@ -54,7 +54,7 @@ export function completePrices(
     [cells.units, cells.nav, cells.amount].some((cell) => /^[^.]*,[^.]*$/.test(cell ?? '')) &&
     product > amount * 100n
   ) {
-    throw new UnreadableCell(`does not add up. ${worked()}. If a comma stands for the decimal point, write a point.`);
+    throw new UnreadableCell(`does not add up. ${worked()}. If a comma stands for the decimal point, correct the row.`);
   }
   return { ...figures, warning: `${worked()}, far from the amount. The amount is what is stored.` };
 }

@@ -26,7 +26,7 @@ const PAN = /[a-z]{5}\d{4}[a-z](?![a-z\d])/gi;
 export const clipAndHidePan = (text: string): string =>
   firstCharacters(text.slice(0, 300).replace(PAN, '…'), LONGEST_NAME);
 
-const digest = (text: string): string => createHash('sha256').update(text).digest('hex').slice(0, 24);
+export const shortDigest = (text: string): string => createHash('sha256').update(text).digest('hex').slice(0, 24);
 
 function readFolio(cell: string | undefined): string | null {
   if (cell === undefined || isBlank(cell)) return null;
@@ -41,14 +41,14 @@ function readFolio(cell: string | undefined): string | null {
 /** Null where the row names no fund. */
 export function readFundLabel({ cells }: StatementRow): FundLabel | null {
   // A registrar's own code, such as D180, is no AMFI code, but it tells apart names that are cut short alike.
-  const isAmfiCode = /^\d[\d,]{0,8}(\.0*)?$/.test(cells.code ?? '');
+  const isAmfiCode = /^\d[\d,]{0,8}(\.0*)?$|^SIF-\d{1,8}$/i.test(cells.code ?? '');
   const code = isAmfiCode ? readCode(cells.code) : null;
   const isin = readIsin(cells.isin) ?? readIsin(cells.code);
   const productCode = cells.productCode || (isBlank(cells.code) ? '' : (cells.code ?? ''));
   const name = clipAndHidePan(cells.name || (code ?? isin ?? productCode));
   if (!name) return null;
 
-  const schemeKey = digest(code ?? isin ?? `${wordsOf(productCode)}|${wordsOf(cells.name ?? '')}`);
+  const schemeKey = shortDigest(code ?? isin ?? `${wordsOf(productCode)}|${wordsOf(cells.name ?? '')}`);
   const folio = readFolio(cells.folio);
-  return { key: digest(`${schemeKey}|${folioKey(folio)}`), schemeKey, code, isin, name, folio };
+  return { key: shortDigest(`${schemeKey}|${folioKey(folio)}`), schemeKey, code, isin, name, folio };
 }

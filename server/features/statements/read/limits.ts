@@ -4,6 +4,7 @@ import { UnreadableFile } from '../../../platform/tabular';
 import type { Movement } from './movement';
 
 export const MAX_FUNDS = 500;
+export const MAX_INVESTORS = 50;
 const MAX_REVERSALS = 2000;
 const MAX_FACE_VALUE_ROWS = 200;
 const MAX_PAIRED_ROWS_A_DAY = 500;
@@ -14,7 +15,7 @@ export const tooMany = (limit: number, things: string): UnreadableFile =>
   );
 
 function limitOf({ effect, origin, cause, date }: Movement): [limit: number, things: string] | null {
-  if (effect === 'reversal') return [MAX_REVERSALS, 'reversals'];
+  if (effect === 'reversal' || effect === 'reinstatement') return [MAX_REVERSALS, 'reversals'];
   if (cause === 'face_value') return [MAX_FACE_VALUE_ROWS, 'changes of face value'];
   const isPaired = effect === 'duty' || origin === 'switch' || origin === 'transfer';
   return isPaired ? [MAX_PAIRED_ROWS_A_DAY, `switch, transfer and duty rows on ${date}`] : null;

@@ -1,78 +1,126 @@
-/** Reads a statement in any of its layouts into each fund's movements, with no look at what is stored. */
-import { setImmediate } from 'node:timers/promises';
-import { readTable, UnreadableFile } from '../../../platform/tabular';
-import { clipAndHidePan, type FundLabel } from './fund-label';
-import { investorsOf, severalInvestors } from './investors';
-import { STATEMENT_LAYOUT, type StatementRow } from './layout';
-import { MAX_FUNDS, refuseExcess, tooMany } from './limits';
-import type { Movement } from './movement';
-import { type Reading, createRowReader } from './reading';
+/** Reads a statement in any of its layouts into each fund's movements, with no look at the client's records. */
+import {
+  type ColumnPositions,
+  type DateOrder,
+  type ReadingSettlements,
+  type RowCells,
+  rowCells,
+  type StaffMeaning,
+  type StatementColumn,
+  type StatementReading,
+} from '@shared/contracts/statement-reading';
+import type { StatementProblem } from '@shared/contracts/statements';
+import { eachRow, faultOf, findTables, type Layout, type Table, UnreadableFile } from '../../../platform/tabular';
+import { dateOrderOf } from './conventions';
+import { clipAndHidePan } from './fund-label';
+import { readRows, type ReadRows } from './funds';
+import { type Investor, InvestorReader } from './investors';
+import { isRegistrarsHeader, STATEMENT_LAYOUT, type StatementRow } from './layout';
+import { RowReader } from './reading';
 
-const ROWS_PER_SLICE = 1000;
+export type { StatementFund } from './funds';
 
-export interface StatementFund extends FundLabel {
-  readings: Reading[];
-  movements: Movement[];
+const MAX_LISTED = 100;
+
+/** What staff said of a layout in earlier imports. */
+export interface LayoutChoice {
+  columns: ColumnPositions | null;
+  wordings: Record<string, StaffMeaning>;
+  dateOrder: DateOrder | undefined;
 }
 
-export interface Statement {
-  funds: StatementFund[];
-  /** Rows that name no fund. */
-  otherReadings: Reading[];
-  /** Rows of one day then run backwards too. */
-  isNewestFirst: boolean;
+export interface ReadOptions {
+  password?: string;
+  settlements: ReadingSettlements;
+  /** By each layout's key. */
+  remembered: Record<string, LayoutChoice>;
+}
+
+export interface Statement extends ReadRows {
   /** A registrar's figures stand over a platform's. */
   isRegistrars: boolean;
-  /** The decimals to which the file gives units, from 2 to 4. */
-  unitPlaces: number;
-  investor: string | null;
-  investorProblem: { row: number; message: string } | null;
+  investors: Investor[];
+  /** Those of the file as a whole. */
+  problems: StatementProblem[];
+  reading: Omit<StatementReading, 'investors' | 'holders'>;
 }
 
-function runsBackwards(funds: readonly StatementFund[]): boolean {
-  const steps = funds.flatMap(({ movements }) =>
-    movements.slice(1).map(({ date }, at) => date.localeCompare(movements[at]?.date ?? date)),
-  );
-  return steps.includes(-1) && !steps.includes(1);
+function layoutWith({ settlements, remembered }: ReadOptions): Layout<StatementColumn> {
+  const mappings = Object.entries(remembered).map(([key, { columns }]) => [key, columns ?? undefined]);
+  return { ...STATEMENT_LAYOUT, mappings: { ...Object.fromEntries(mappings), ...settlements.columns } };
 }
 
-/** Spreadsheets drop a figure's last zeros, so only the whole file shows its precision. */
-const unitPlacesOf = (movements: readonly Movement[]): number =>
-  [2, 3].find((places) => movements.every(({ units }) => units % 10n ** BigInt(4 - places) === 0n)) ?? 4;
-
-export async function readStatement(file: Uint8Array): Promise<Statement> {
-  const rows: StatementRow[] = [];
-  await readTable(file, STATEMENT_LAYOUT, (row) => rows.push(row));
-  if (rows.length === 0) throw new UnreadableFile('This file has a header and no transactions.');
-
-  const readRow = createRowReader();
-  const funds = new Map<string, StatementFund>();
-  const otherReadings: Reading[] = [];
-  const fundRows: StatementRow[] = [];
-  for (const [index, row] of rows.entries()) {
-    if (index % ROWS_PER_SLICE === 0) await setImmediate();
-    const { label, reading } = readRow(row);
-    if (!label) {
-      otherReadings.push(reading);
-      continue;
-    }
-    const fund = funds.get(label.key) ?? { ...label, readings: [], movements: [] };
-    if (funds.set(label.key, fund).size > MAX_FUNDS) throw tooMany(MAX_FUNDS, 'funds');
-    fund.readings.push(reading);
-    if ('movement' in reading) fund.movements.push(reading.movement);
-    fundRows.push(row);
-  }
-
-  refuseExcess([...funds.values()].flatMap(({ movements }) => movements));
-  const investors = investorsOf(fundRows);
-  const [first, second] = investors;
+function describeHeader({
+  header,
+  firstRows,
+}: Table<StatementColumn>): Pick<StatementReading, 'layoutKey' | 'header' | 'columns'> {
+  const sampleAt = (at: number): string => firstRows.find((cells) => cells[at])?.[at] ?? '';
   return {
-    funds: [...funds.values()],
-    otherReadings,
-    isNewestFirst: runsBackwards([...funds.values()]),
-    isRegistrars: rows.some(({ cells }) => cells.productCode !== undefined || cells.pan !== undefined),
-    unitPlaces: unitPlacesOf([...funds.values()].flatMap(({ movements }) => movements)),
-    investor: clipAndHidePan(first?.name ?? '') || null,
-    investorProblem: second ? { row: second.line, message: severalInvestors(investors) } : null,
+    layoutKey: header.key,
+    header: header.titles.map((title, at) => ({ title: clipAndHidePan(title), sample: clipAndHidePan(sampleAt(at)) })),
+    columns: Object.fromEntries(header.positions),
+  };
+}
+
+/** The question that must be answered before any row can be read. */
+function questionAbout(table: Table<StatementColumn>, isSheetOpen: boolean): StatementProblem | null {
+  const problem = { row: table.headerIndex + 1, fundKey: null };
+  if (isSheetOpen)
+    return { ...problem, settleWith: 'sheet', message: 'This file has several tables. Choose one to import.' };
+  const fault = faultOf(table.header, STATEMENT_LAYOUT);
+  return fault ? { ...problem, settleWith: 'columns', message: `${fault} Say which column is which.` } : null;
+}
+
+async function rowsOf(table: Table<StatementColumn>, options: ReadOptions): Promise<StatementRow[]> {
+  const isRegistrars = isRegistrarsHeader(table.header.titles);
+  const rows: StatementRow[] = [];
+  await eachRow(table, layoutWith(options), (row) => {
+    // A platform's own numbers would make its trades differ from the registrar's.
+    if (!isRegistrars) row.cells.transactionNumber = undefined;
+    const corrected = options.settlements.rows?.[row.line]?.cells;
+    rows.push(corrected ? { ...row, cells: { ...row.cells, ...corrected }, isShifted: false, loneText: null } : row);
+  });
+  if (rows.length === 0) throw new UnreadableFile('This file has a header and no transactions.');
+  return rows;
+}
+
+function correctableCells({ cells }: StatementRow): RowCells {
+  const columns = rowCells.keyof().options.filter((column) => cells[column] !== undefined);
+  return Object.fromEntries(columns.map((column) => [column, clipAndHidePan(cells[column] ?? '')]));
+}
+
+export async function readStatement(file: Uint8Array, options: ReadOptions): Promise<Statement> {
+  const { settlements } = options;
+  const tables = await findTables(file, layoutWith(options), options.password);
+  const sheets = tables.length > 1 ? tables.map(({ sheet }) => sheet.name) : [];
+  const chosen = tables.find(({ sheet }) => sheet.name === settlements.sheet);
+  const table = chosen ?? tables[0];
+  const question = questionAbout(table, sheets.length > 0 && !chosen);
+  const rows = question ? [] : await rowsOf(table, options);
+
+  const remembered = options.remembered[table.header.key];
+  const ownRows = rows.filter(({ isInOtherTable }) => !isInOtherTable);
+  const dates = dateOrderOf(ownRows, settlements.dateOrder, remembered?.dateOrder);
+  const answers = { rows: settlements.rows, wordings: { ...remembered?.wordings, ...settlements.wordings } };
+  const isRegistrars = isRegistrarsHeader(table.header.titles);
+  const reader = new RowReader(ownRows, { dateOrder: dates?.order ?? 'day', isRegistrars }, answers);
+  const investors = new InvestorReader(table.preamble);
+  const read = readRows(rows, reader, investors);
+
+  const readings = [...read.funds.flatMap((fund) => fund.readings), ...read.otherReadings];
+  const unreadLines = new Set(readings.flatMap((it) => ('problem' in it && !it.settleWith ? it.line : [])));
+  const unread = rows.filter(({ line }) => unreadLines.has(line) || settlements.rows?.[line]).slice(0, MAX_LISTED);
+  return {
+    ...read,
+    isRegistrars,
+    investors: investors.investors,
+    problems: question ? [question] : [],
+    reading: {
+      ...describeHeader(table),
+      sheets,
+      dates,
+      wordings: [...reader.questions.values()].slice(0, MAX_LISTED),
+      unreadRows: unread.map((row) => ({ row: row.line, cells: correctableCells(row) })),
+    },
   };
 }

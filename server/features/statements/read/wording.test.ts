@@ -8,7 +8,17 @@ const eventIn = (type, description?) => {
 };
 
 const WORDINGS = {
-  purchase: ['Purchase', 'Purchase Online', 'Additional Purchase', 'buy', 'PURCHASE', 'Purchase (incl. stamp duty)'],
+  purchase: [
+    'Purchase',
+    'Purchase Online',
+    'Additional Purchase',
+    'buy',
+    'PURCHASE',
+    'Purchase (incl. stamp duty)',
+    'Investment in fund',
+    'New Investment',
+    'Dividend Sweep In',
+  ],
   sip: [
     'SIP',
     'SIP Purchase',
@@ -58,12 +68,18 @@ test.each(Object.entries(WORDINGS))('the wordings of %s', (event, wordings) => {
   expect(wordings.filter((wording) => eventIn(wording) !== event)).toEqual([]);
 });
 
-test.each(['MISC', 'UNKNOWN', 'Transfer', 'Pledge', 'Equity'])('%s is not guessed at', (wording) => {
-  expect(eventIn(wording)).toBeNull();
-});
+test.each(['MISC', 'UNKNOWN', 'Transfer', 'Pledge Invocation', 'Dividend Sweep Out', 'Investment in PPF', 'Equity'])(
+  '%s is not guessed at',
+  (wording) => {
+    expect(eventIn(wording)).toBeNull();
+  },
+);
 
 test('a description is used where it says more than a coarse type', () => {
   expect(eventIn('PURCHASE', 'Bonus Units')).toBe('bonus');
+  expect(eventIn('REDEMPTION', 'Lateral Shift Out (To Palash)')).toBe('switch_out');
+  expect(eventIn('PURCHASE_SIP', 'Systematic Transfer In')).toBe('switch_in');
+  expect(eventIn('PURCHASE', 'Consolidation')).toBe('transfer_in');
   expect(eventIn('MISC', 'Sys. Investment')).toBe('sip');
   expect(eventIn('REDEMPTION', 'SIP Insufficient Balance')).toBe('sip');
   expect(eventIn('REDEMPTION', 'Purchase')).toBe('redemption');

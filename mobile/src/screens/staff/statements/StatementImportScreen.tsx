@@ -9,6 +9,7 @@ import { useNavStatus } from '../../../api/navs';
 import { useStatementImports, useStatementTemplate } from '../../../api/statements';
 import { useLeaveGuard } from '../../../components/forms';
 import { confirmDiscard } from '../../../components/forms/FormParts';
+import { PasswordSheet } from '../../../components/statements/PasswordSheet';
 import { FileCard } from '../../../components/uploads/FileCard';
 import { RefusalNotice, UploadProgress } from '../../../components/uploads/UploadState';
 import { Button, Notice, Row, Screen, Stack, Text } from '../../../components/ui';
@@ -21,7 +22,7 @@ import { type StatementFlow, useStatementFlow } from './useStatementFlow';
 function commitLabel({ problems, added, corrected }: StatementPreview): string {
   if (problems.length > 0) return `${formatCount(problems.length, 'problem')} to settle`;
   if (added > 0) return `Import ${formatCount(added, 'row')}`;
-  return corrected > 0 ? `Correct ${formatCount(corrected, 'instalment')}` : 'Nothing new to import';
+  return corrected > 0 ? `Correct ${formatCount(corrected, 'row')}` : 'Nothing new to import';
 }
 
 function ReviewFooter({ preview, flow }: { preview: StatementPreview; flow: StatementFlow }): ReactElement {
@@ -53,11 +54,11 @@ function PickCard({ flow, clientName }: { flow: StatementFlow; clientName: strin
     <FileCard
       icon={FileUp}
       title={imported ? 'Import another' : 'Choose a statement'}
-      subtitle={`For ${clientName} · Excel or CSV, up to ${formatCount(MAX_STATEMENT_ROWS, 'row')}`}
+      subtitle={`For ${clientName} · Excel, CSV or ZIP, up to ${formatCount(MAX_STATEMENT_ROWS, 'row')}`}
     >
       <Text color="muted">
-        Use the transaction statement from CAMS, KFintech, MF Central, Zerodha Coin, Kuvera or Groww, or a CSV from
-        casparser. You see what it would change first, and rows that are already there are never doubled.
+        Use the transaction statement from CAMS, KFintech, MF Central, Zerodha Coin, Kuvera, Groww or Value Research, or
+        a CSV from casparser. You see what it would change first, and rows that are already there are never doubled.
       </Text>
       {progress !== null && <UploadProgress progress={progress} />}
       {refusal && <RefusalNotice {...refusal} />}
@@ -106,27 +107,32 @@ export function StatementImportScreen({ clientId }: { clientId: string }): React
       query={useStatementImports({ query: { clientId } })}
       footer={review && <ReviewFooter preview={review.preview} flow={flow} />}
     >
-      {({ items }) =>
-        review ? (
-          <StatementReview review={review} flow={flow} clientName={clientName} />
-        ) : (
-          <>
-            {imported && (
-              <FileCard
-                icon={Check}
-                tone="gain"
-                title="Statement imported"
-                subtitle={rowsInFunds(imported.added, imported.funds.filter(({ added }) => added > 0).length)}
-              >
-                <Button label="Open the portfolio" onPress={() => nav.go('Portfolio', { clientId })} />
-              </FileCard>
-            )}
-            {imported && <HistoryGapNotice clientId={clientId} />}
-            <PickCard flow={flow} clientName={clientName} />
-            {items.length > 0 && <PastImports imports={items} onUndone={flow.reset} />}
-          </>
-        )
-      }
+      {({ items }) => (
+        <>
+          {flow.lockedFile && (
+            <PasswordSheet fileName={flow.lockedFile.name} onOpen={flow.unlock} onClose={flow.closeLocked} />
+          )}
+          {review ? (
+            <StatementReview review={review} flow={flow} clientName={clientName} />
+          ) : (
+            <>
+              {imported && (
+                <FileCard
+                  icon={Check}
+                  tone="gain"
+                  title="Statement imported"
+                  subtitle={rowsInFunds(imported.added, imported.funds.filter(({ added }) => added > 0).length)}
+                >
+                  <Button label="Open the portfolio" onPress={() => nav.go('Portfolio', { clientId })} />
+                </FileCard>
+              )}
+              {imported && <HistoryGapNotice clientId={clientId} />}
+              <PickCard flow={flow} clientName={clientName} />
+              {items.length > 0 && <PastImports imports={items} onUndone={flow.reset} />}
+            </>
+          )}
+        </>
+      )}
     </Screen>
   );
 }

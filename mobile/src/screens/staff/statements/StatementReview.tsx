@@ -1,16 +1,18 @@
-import type { FundSettlement, PreviewFund } from '@shared/contracts/statements';
+import type { FundSettlement, PreviewFund, StatementProblem } from '@shared/contracts/statements';
 import { formatCount } from '@shared/format';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FileCard } from '../../../components/uploads/FileCard';
 import { FundCard, type FundSheet } from '../../../components/statements/FundCard';
 import { ProblemList } from '../../../components/uploads/ProblemList';
+import { ReadingCard, type ReadingSheet } from '../../../components/statements/ReadingCard';
 import { RowsSheet } from '../../../components/statements/RowsSheet';
 import { CostSheet, OpeningSheet } from '../../../components/statements/SettleSheets';
 import { Tally } from '../../../components/uploads/Tally';
 import { RefusalNotice } from '../../../components/uploads/UploadState';
-import { Button, Row, Section, Text } from '../../../components/ui';
+import { Button, Row, Section } from '../../../components/ui';
 import { useAsyncPress } from '../../../hooks/useAsyncPress';
+import { ReadingSheets } from './ReadingSheets';
 import { SchemeChoiceSheet } from './SchemeChoiceSheet';
 import type { Review, StatementFlow } from './useStatementFlow';
 
@@ -22,25 +24,61 @@ interface StatementReviewProps {
 
 export function StatementReview({ review, flow, clientName }: StatementReviewProps): ReactElement {
   const { file, preview, settlements, attentionKeys } = review;
-  const { problems, clientFunds, otherRows } = preview;
+  const { problems, clientFunds, otherRows, reading } = preview;
   const [sheet, setSheet] = useState<(FundSheet & { fund: PreviewFund }) | { name: 'otherRows' } | null>(null);
+  const [readingSheet, setReadingSheet] = useState<ReadingSheet | null>(null);
+  const [settleFromSheet] = useAsyncPress(flow.settle);
   const isBusy = flow.progress !== null;
 
   const choose = ({ key }: PreviewFund, choice: FundSettlement): Promise<void> =>
-    flow.settleFund(key, { schemeCode: undefined, holdingId: undefined, ...choice });
+    flow.settleFund(key, { schemeCode: undefined, holdingId: undefined, confirmPrices: undefined, ...choice });
   const [chooseFromSheet] = useAsyncPress(choose);
   const funds = [true, false].flatMap((isOnTop) =>
     preview.funds.filter(({ key }) => attentionKeys.has(key) === isOnTop),
   );
 
+  // A wording is asked about once, among the file's other questions, and not on each of its rows.
+  const problemsOf = (key: string | null): StatementProblem[] =>
+    problems.filter(({ fundKey, settleWith }) => fundKey === key && settleWith !== 'wording');
+
+  function rowRemedy({ row, settleWith }: StatementProblem): ReactNode {
+    if (settleWith !== null) return null;
+    const control = { small: true, needsNetwork: true, variant: 'secondary', disabled: isBusy } as const;
+    const skip = (): Promise<void> => flow.settle({ rows: { ...settlements.rows, [row]: { meaning: 'skip' } } });
+    return (
+      <Row wrap>
+        <Button
+          {...control}
+          label={`Correct row ${row}`}
+          onPress={() => setReadingSheet({ name: 'correction', row })}
+        />
+        <Button {...control} label={`Skip row ${row}`} onPress={skip} />
+      </Row>
+    );
+  }
+
+  function separate(row: number, isSeparate: boolean): Promise<void> {
+    const others = (settlements.separateRows ?? []).filter((it) => it !== row);
+    return flow.settle({ separateRows: isSeparate ? [...others, row] : others });
+  }
+
   function openSheet(): ReactNode {
     const onClose = (): void => setSheet(null);
     if (!sheet) return null;
     if (sheet.name === 'otherRows') return <RowsSheet title="Rows of no fund" rows={otherRows} onClose={onClose} />;
-    const { fund } = sheet;
+    const fund = preview.funds.find(({ key }) => key === sheet.fund.key) ?? sheet.fund;
     switch (sheet.name) {
       case 'rows':
-        return <RowsSheet title={fund.scheme?.name ?? fund.name} rows={fund.rows} onClose={onClose} />;
+        return (
+          <RowsSheet
+            title={fund.scheme?.name ?? fund.name}
+            rows={fund.rows}
+            isBusy={isBusy}
+            separateRows={settlements.separateRows}
+            onSeparate={separate}
+            onClose={onClose}
+          />
+        );
       case 'scheme':
         return (
           <SchemeChoiceSheet {...{ fund, clientFunds, onClose }} onChoose={(choice) => chooseFromSheet(fund, choice)} />
@@ -67,11 +105,7 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
 
   return (
     <>
-      <FileCard
-        icon={FileSpreadsheet}
-        title={file.name}
-        subtitle={`For ${clientName} · ${preview.investor ? `The file names ${preview.investor}` : 'Nothing is stored yet'}`}
-      >
+      <FileCard icon={FileSpreadsheet} title={file.name} subtitle={`For ${clientName} · Nothing is stored yet`}>
         <Tally
           counts={[
             { label: 'New', count: preview.added, color: 'gain' },
@@ -80,12 +114,7 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
             { label: 'Problems', count: problems.length, color: 'loss' },
           ]}
         />
-        <ProblemList problems={problems.filter(({ fundKey }) => fundKey === null)} />
-        {problems.some(({ settleWith }) => !settleWith) && (
-          <Text variant="caption" color="muted">
-            A problem with no button under it is in the file itself. Mend its row, save the file and choose it again.
-          </Text>
-        )}
+        <ProblemList problems={problemsOf(null)} remedyFor={rowRemedy} />
         {flow.refusal && <RefusalNotice {...flow.refusal} />}
         <Row wrap>
           <Button
@@ -106,18 +135,39 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
           )}
         </Row>
       </FileCard>
-      <Section title="Funds" detail={formatCount(funds.length, 'fund')}>
-        {funds.map((fund) => (
-          <FundCard
-            key={fund.key}
-            {...{ fund, clientFunds, settlements, isBusy }}
-            problems={problems.filter(({ fundKey }) => fundKey === fund.key)}
-            onChoose={(choice) => choose(fund, choice)}
-            onOpen={(opened) => setSheet({ ...opened, fund })}
+      {reading && (
+        <Section title="How the file is read">
+          <ReadingCard
+            {...{ reading, settlements, isBusy }}
+            open={new Set(problems.map(({ settleWith }) => settleWith))}
+            onOpen={setReadingSheet}
           />
-        ))}
-      </Section>
+        </Section>
+      )}
+      {funds.length > 0 && (
+        <Section title="Funds" detail={formatCount(funds.length, 'fund')}>
+          {funds.map((fund) => (
+            <FundCard
+              key={fund.key}
+              {...{ fund, clientFunds, settlements, isBusy, rowRemedy }}
+              problems={problemsOf(fund.key)}
+              onChoose={(choice) => choose(fund, choice)}
+              onSettle={(change) => flow.settleFund(fund.key, change)}
+              onOpen={(opened) => setSheet({ ...opened, fund })}
+            />
+          ))}
+        </Section>
+      )}
       {openSheet()}
+      {readingSheet && (
+        <ReadingSheets
+          sheet={readingSheet}
+          review={review}
+          onSave={flow.settle}
+          onPick={settleFromSheet}
+          onClose={() => setReadingSheet(null)}
+        />
+      )}
     </>
   );
 }

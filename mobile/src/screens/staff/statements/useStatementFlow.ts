@@ -11,21 +11,29 @@ const NO_SETTLEMENTS: Settlements = { funds: {}, transfers: {} };
 
 export interface Review {
   file: PickedFile;
+  password: string | undefined;
   settlements: Settlements;
   preview: StatementPreview;
   /** The funds that had a problem at first. They stay on top, so that nothing moves as they are settled. */
   attentionKeys: ReadonlySet<string | null>;
 }
 
+type Sent = Pick<Review, 'file' | 'password' | 'settlements'>;
+
 export interface StatementFlow {
   review: Review | null;
   refusal: Refusal | null;
+  /** A file that waits for its password. */
+  lockedFile: PickedFile | null;
   /** What the last commit stored. */
   imported: StatementPreview | null;
   progress: number | null;
   /** Staff have settled something that leaving would lose. */
   hasWork: boolean;
   pick: () => Promise<void>;
+  unlock: (password: string) => Promise<void>;
+  closeLocked: () => void;
+  settle: (change: Partial<Settlements>) => Promise<void>;
   settleFund: (key: string, change: FundSettlement) => Promise<void>;
   settleTransfer: (row: number, cost: Settlements['transfers'][string] | undefined) => Promise<void>;
   commit: () => Promise<void>;
@@ -38,35 +46,43 @@ export function useStatementFlow(clientId: string): StatementFlow {
   const [review, setReview] = useState<Review | null>(null);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [imported, setImported] = useState<StatementPreview | null>(null);
+  const [lockedFile, setLockedFile] = useState<PickedFile | null>(null);
 
-  const send = (file: PickedFile, settlements: Settlements, commit?: 'true'): Promise<StatementPreview> =>
-    sendStatement({ file, query: { clientId, commit }, body: { settlements: JSON.stringify(settlements) } });
+  const send = ({ file, password, settlements }: Sent, commit?: 'true'): Promise<StatementPreview> =>
+    sendStatement({
+      file,
+      query: { clientId, commit },
+      body: { settlements: JSON.stringify(settlements), ...(password && { password }) },
+    });
 
   function reset(): void {
     for (const clear of [setReview, setRefusal, setImported]) clear(null);
   }
 
+  async function startReview(file: PickedFile, password?: string): Promise<void> {
+    // The same file again keeps the choices made by fund, but not those by row, since row numbers may have moved.
+    const funds = review?.file.name === file.name ? review.settlements.funds : {};
+    const sent = { file, password, settlements: { ...NO_SETTLEMENTS, funds } };
+    const preview = await send(sent);
+    setImported(null);
+    setReview({ ...sent, preview, attentionKeys: new Set(preview.problems.map(({ fundKey }) => fundKey)) });
+  }
+
   const [open] = useAsyncPress(async (file: PickedFile) => {
-    // A corrected file keeps the choices made by fund, but not those by row, since row numbers may have moved.
-    const settlements = {
-      ...NO_SETTLEMENTS,
-      ...(review?.file.name === file.name && { funds: review.settlements.funds }),
-    };
     setRefusal(null);
     try {
-      const preview = await send(file, settlements);
-      setImported(null);
-      setReview({ file, settlements, preview, attentionKeys: new Set(preview.problems.map(({ fundKey }) => fundKey)) });
+      await startReview(file);
     } catch (error) {
-      const failure = refusalOf(error);
-      setRefusal({ fileName: file.name, message: failure.message });
+      const { message, fields } = refusalOf(error);
+      if (fields?.password) setLockedFile(file);
+      else setRefusal({ fileName: file.name, message });
     }
   });
 
   async function settle(change: (settlements: Settlements) => Partial<Settlements>): Promise<void> {
     if (!review) return;
     const settlements = { ...review.settlements, ...change(review.settlements) };
-    const preview = await send(review.file, settlements);
+    const preview = await send({ ...review, settlements });
     setReview((current) => (current?.file === review.file ? { ...current, settlements, preview } : current));
   }
 
@@ -79,8 +95,11 @@ export function useStatementFlow(clientId: string): StatementFlow {
   }, [isFocused]);
 
   return {
-    ...{ review, refusal, imported, progress, reset },
-    hasWork: Object.keys({ ...review?.settlements.funds, ...review?.settlements.transfers }).length > 0,
+    ...{ review, refusal, lockedFile, imported, progress, reset },
+    hasWork: review !== null && JSON.stringify(review.settlements) !== JSON.stringify(NO_SETTLEMENTS),
+    unlock: async (password) => void (lockedFile && (await startReview(lockedFile, password))),
+    closeLocked: () => setLockedFile(null),
+    settle: (change) => settle(() => change),
     async pick() {
       const file = await pickFile();
       if (file) open(file);
@@ -93,7 +112,7 @@ export function useStatementFlow(clientId: string): StatementFlow {
     async commit() {
       if (!review) return;
       try {
-        const stored = await send(review.file, review.settlements, 'true');
+        const stored = await send(review, 'true');
         reset();
         setImported(stored);
       } catch (error) {

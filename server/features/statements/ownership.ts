@@ -1,0 +1,97 @@
+/** Whose a statement is, by the names in it and by who already holds its folios. */
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { ReadingSettlements, StatementInvestor, StatementReading } from '@shared/contracts/statement-reading';
+import type { StatementProblem } from '@shared/contracts/statements';
+import { folioKey } from '@shared/folio';
+import { found } from '../../http/errors';
+import type { Db } from '../../platform/db';
+import { quote } from '../../platform/tabular';
+import { holdings } from '../holdings/tables';
+import { schemes } from '../navs/tables';
+import { users } from '../users/tables';
+import { findInvestorChoices } from './choices/queries';
+import type { IdentifiedFund } from './plan/placement';
+import { type Investor, isSameName } from './read/investors';
+
+type Holders = StatementReading['holders'];
+
+const MAX_NAMED_FOLIOS = 5;
+
+/** The people whose funds the client's account may have. */
+export const listHolders = (db: Db, clientId: string): Promise<Holders> =>
+  db.select({ id: users.id, name: users.name }).from(users).where(eq(users.id, clientId));
+
+export async function identifyInvestors(
+  db: Db,
+  clientId: string,
+  investors: readonly Investor[],
+  holders: Holders,
+  answers: ReadingSettlements['investors'],
+): Promise<StatementInvestor[]> {
+  const remembered = await findInvestorChoices(db, clientId);
+
+  function match({ key, name }: Investor): Pick<StatementInvestor, 'holderId' | 'matchedBy'> {
+    const answer = answers?.[key]?.holderId;
+    if (answer !== undefined) {
+      return { holderId: answer && found(holders.filter(({ id }) => id === answer)).id, matchedBy: 'chosen' };
+    }
+    if (remembered.has(key)) return { holderId: clientId, matchedBy: 'remembered' };
+    // Where two investors have one name, it cannot say which is the holder.
+    const hasNamesake = investors.some((other) => other.key !== key && isSameName(other.name, name));
+    const holder = hasNamesake ? undefined : holders.find((it) => isSameName(it.name, name));
+    return holder ? { holderId: holder.id, matchedBy: 'name' } : { holderId: null, matchedBy: null };
+  }
+
+  // A file with one PAN and no name has nothing to ask about.
+  if (investors.length === 1 && !investors[0]?.name) return [];
+  return investors.map((investor) => {
+    const { key, name, line, folio } = investor;
+    const unnamed = folio ? `The holder of folio ${folio}` : `The investor of row ${line}`;
+    return { key, name: name || unnamed, row: line, ...match(investor) };
+  });
+}
+
+export const investorProblem = ({ name, row }: StatementInvestor, [client]: Holders): StatementProblem => ({
+  row,
+  message: `The file has rows of ${quote(name)}. Say whether that is ${client?.name}.`,
+  fundKey: null,
+  settleWith: 'investor',
+});
+
+/** The part of a folio that every way of writing it shares, here and in SQL. */
+const folioStem = (folio: string): string => folioKey(folio).split('/')[0]?.replace(/^0+/, '') ?? '';
+const FOLIO_STEM = sql`ltrim(split_part(upper(replace(${holdings.meta} ->> 'folio', ' ', '')), '/', 1), '0')`;
+
+/** The funds whose folio another client holds. A folio is its fund house and its number. */
+export async function findFundsOfOthers(
+  db: Db,
+  clientId: string,
+  funds: readonly IdentifiedFund[],
+): Promise<IdentifiedFund[]> {
+  const stems = funds.flatMap(({ folio, scheme }) => (scheme && folio && folioStem(folio)) || []);
+  if (stems.length === 0) return [];
+  const others = await db
+    .select({ folio: sql<string>`${holdings.meta} ->> 'folio'`, code: schemes.code, fundHouse: schemes.fundHouse })
+    .from(holdings)
+    .innerJoin(schemes, eq(schemes.code, holdings.schemeCode))
+    .where(and(ne(holdings.clientId, clientId), sql`${FOLIO_STEM} in ${[...new Set(stems)]}`));
+  return funds.filter(({ folio, scheme }) =>
+    others.some(
+      (other) =>
+        folioKey(other.folio) === folioKey(folio) &&
+        (other.code === scheme?.schemeCode || (other.fundHouse !== null && other.fundHouse === scheme?.fundHouse)),
+    ),
+  );
+}
+
+/** It never says who the other client is, who may be another advisor's. */
+export function folioProblem(funds: readonly IdentifiedFund[]): StatementProblem {
+  const folios = [...new Set(funds.map(({ folio }) => quote(folio ?? '')))];
+  const named = folios.slice(0, MAX_NAMED_FOLIOS).join(', ') + (folios.length > MAX_NAMED_FOLIOS ? ' and more' : '');
+  return {
+    row: funds[0]?.movements[0]?.line ?? 0,
+    message: `Another client holds ${folios.length > 1 ? 'the folios' : 'the folio'} ${named}. Check that this is the right client's file.`,
+    fundKey: null,
+    settleWith: 'folio',
+  };
+}
