@@ -8,7 +8,7 @@ import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { requeueMail } from '../../platform/mail/outbox';
 import { lockLedger } from '../ledger/service';
-import { addHistoryEvent } from '../recommendations/history';
+import { addHistoryEvent, findLastActorId } from '../recommendations/history';
 import { lockRecommendation, saveNextVersion } from '../recommendations/queries';
 import { getUserProfile } from '../users/queries';
 import { recordExecution } from './execution';
@@ -21,8 +21,10 @@ const stateOf = ({ actionStatus, owner }: Action): string =>
 async function lockAction(db: Db, caller: Caller, id: string, version: number): Promise<Action> {
   await lockRecommendation(db, caller, id);
   const action = await getAction(db, caller, id);
-  if (action.version !== version) throw conflict(`Someone changed this action first. It is now ${stateOf(action)}.`);
-  return action;
+  if (action.version === version) return action;
+  const isOwnChange = (await findLastActorId(db, id)) === caller.id;
+  const what = isOwnChange ? 'You have already changed this action' : 'Someone changed this action first';
+  throw conflict(`${what}. It is now ${stateOf(action)}.`);
 }
 
 /** Comes before the action's own lock, so that nothing is held while a long import of that client's finishes. */

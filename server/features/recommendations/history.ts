@@ -1,5 +1,5 @@
 import { groupBy } from '@shared/collections';
-import { inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, notInArray } from 'drizzle-orm';
 import type { HistoryEvent } from '@shared/contracts/recommendations';
 import type { Caller } from '../../http/caller';
 import type { Db } from '../../platform/db';
@@ -11,6 +11,18 @@ export async function addHistoryEvent(db: Db, actor: Caller, recommendationId: s
   await db
     .insert(recommendationEvents)
     .values({ ...event, recommendationId, actorId: actor.id, actorName: actor.name });
+}
+
+/** Who last changed its state. A note or a resent email changes none. */
+export async function findLastActorId(db: Db, id: string): Promise<string | null | undefined> {
+  const { recommendationId, kind, actorId, seq } = recommendationEvents;
+  const [last] = await db
+    .select({ actorId })
+    .from(recommendationEvents)
+    .where(and(eq(recommendationId, id), notInArray(kind, ['noted', 'resent'])))
+    .orderBy(desc(seq))
+    .limit(1);
+  return last?.actorId;
 }
 
 /** A client sees every step, but only the notes that were written for them, and nothing of the execution team's mail. */
