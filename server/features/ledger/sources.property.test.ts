@@ -13,6 +13,7 @@ const { advisor } = firm;
 
 const NAV = 47.3119;
 const EVENTS = ['purchase', 'instalment', 'twins', 'bounce', 'redemption', 'switch', 'reinvest', 'payout'];
+const ONLY_IN_WHOLE = `2024-06-03 A Purchase,10,${NAV},473.12`;
 const dayOf = (at: number): string => addDays('2025-01-06', 31 * at);
 await uploadNavs(
   firm.admin,
@@ -91,7 +92,7 @@ test(
           ),
           describeEvent('purchase', today(), 7000, 0),
         ];
-        const whole = registrarsStatementOf(...events.flatMap(({ registrar }) => registrar));
+        const whole = registrarsStatementOf(ONLY_IN_WHOLE, ...events.flatMap(({ registrar }) => registrar));
         const reference = await newDesk();
         await reference.desk.commit(whole);
 
@@ -144,7 +145,8 @@ test(
           } else if (source === 'platform' || source === 'registrar') {
             const lines = part.flatMap((described) => described[source]);
             const toFile = source === 'platform' ? statementOf : registrarsStatementOf;
-            if (lines.length > 0) imports.push((await desk.commit(toFile(...lines))).importId);
+            const importId = lines.length > 0 && (await desk.commit(toFile(...lines))).importId;
+            if (importId) imports.push(importId);
           } else if (source === 'action') {
             if (!hasAction) await type(source, events.at(-1));
             hasAction = true;
