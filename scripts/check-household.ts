@@ -50,9 +50,14 @@ async function check(firm: Firm): Promise<void> {
   report('Entered through the API', await compareHousehold(client, expected));
 
   const second = await firm.addClient();
+  const sameFolios = { settlements: JSON.stringify({ sharedFolios: 'import' }) };
   for (const label of ['Imported from the statement', 'Imported again']) {
     await ok(
-      advisor.upload(`/statements/import?clientId=${second.id}&commit=true`, file('cases/household/statement.csv')),
+      advisor.upload(
+        `/statements/import?clientId=${second.id}&commit=true`,
+        file('cases/household/statement.csv'),
+        sameFolios,
+      ),
     );
     report(label, await compareHousehold(second, expected));
   }

@@ -88,7 +88,7 @@ const previewFund = counts.extend({
   closingUnits: decimal,
   missing: z.object({ units: decimal, date: day }).nullable().describe('The least opening balance that would fit'),
   warnings: z.array(z.string()),
-  rows: z.array(previewRow).describe("Empty in a commit's answer"),
+  rows: z.array(previewRow).describe("Empty in a commit's answer. Of a long file's rows with no note, only the first"),
 });
 export type PreviewFund = z.infer<typeof previewFund>;
 

@@ -1,4 +1,5 @@
 /** A plan as staff see it: each fund's rows and what becomes of them. */
+import { setImmediate } from 'node:timers/promises';
 import type { Scheme } from '@shared/contracts/navs';
 import type { PreviewFund, PreviewRow, RowCounts, Settlements, StatementPreview } from '@shared/contracts/statements';
 import { fromPaise, fromUnits } from '@shared/decimal';
@@ -11,6 +12,8 @@ import type { Reading } from './read/reading';
 import type { Statement } from './read/statement';
 
 const MAX_ROW_WARNINGS = 3;
+/** Nobody reads more, and writing them all out would hold up other requests. */
+const MAX_PLAIN_ROWS = 5000;
 
 function rowOf(reading: Reading, { duplicates, matches }: Findings): PreviewRow {
   const { line: row, date, wording } = reading;
@@ -56,22 +59,33 @@ function fundOf(fund: IdentifiedFund, { byFund, findings }: Plan, suggestions: S
   };
 }
 
-export function buildPreview(
+/** Every row with a note, and the fund's share of the others. Its counts stay whole. */
+function withFewerRows(fund: PreviewFund, share: number): PreviewFund {
+  let plain = 0;
+  return { ...fund, rows: fund.rows.filter(({ note }) => note !== null || plain++ < fund.rows.length * share) };
+}
+
+export async function buildPreview(
   { otherReadings, problems: ofFile }: Statement,
   settlements: Settlements,
   identified: readonly IdentifiedFund[],
   plan: Plan,
   suggestions: ReadonlyMap<string, Scheme[]> = new Map(),
-): Omit<StatementPreview, 'reading' | 'clientFunds' | 'importId'> {
-  const funds = identified.map((fund) => fundOf(fund, plan, suggestions.get(fund.key)));
+): Promise<Omit<StatementPreview, 'reading' | 'clientFunds' | 'importId'>> {
+  const funds: PreviewFund[] = [];
+  const fundKeys = new Map<number, string>();
+  for (const fund of identified) {
+    funds.push(fundOf(fund, plan, suggestions.get(fund.key)));
+    for (const { line } of fund.readings) fundKeys.set(line, fund.key);
+    await setImmediate();
+  }
   const otherRows = otherReadings.map((reading) => rowOf(reading, plan.findings));
-  const allRows = [...funds.flatMap(({ rows }) => rows), ...otherRows];
-  const fundKeys = new Map(funds.flatMap(({ key, rows }) => rows.map(({ row }) => [row, key])));
+  const allRows = otherRows.concat(...funds.map(({ rows }) => rows));
 
   const ofRows = [
-    ...[...identified.flatMap(({ readings }) => readings), ...otherReadings].flatMap((it) =>
-      'problem' in it ? { row: it.line, message: it.problem, settleWith: it.settleWith } : [],
-    ),
+    ...[...identified.map(({ readings }) => readings), otherReadings]
+      .flatMap((readings) => readings.filter((it) => 'problem' in it))
+      .map(({ line, problem, settleWith }) => ({ row: line, message: problem, settleWith })),
     ...plan.findings.problems,
   ].map((problem) => ({ ...problem, fundKey: fundKeys.get(problem.row) ?? null }));
   const problems = [...ofFile, ...identified.flatMap((fund) => schemeProblem(fund, settlements) ?? []), ...ofRows];
@@ -79,7 +93,7 @@ export function buildPreview(
     ...countsOf(allRows),
     corrected: plan.findings.corrections.size,
     problems: problems.sort((a, b) => a.row - b.row),
-    funds,
+    funds: funds.map((fund) => withFewerRows(fund, MAX_PLAIN_ROWS / allRows.length)),
     otherRows,
   };
 }

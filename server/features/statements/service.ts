@@ -36,7 +36,7 @@ export async function previewStatement(
 ): Promise<StatementPreview> {
   const { held, funds, plan } = await planFor(db, upload, statement);
   const suggestions = await suggestSchemes(db, funds, held, upload.settlements);
-  const preview = buildPreview(statement, upload.settlements, funds, plan, suggestions);
+  const preview = await buildPreview(statement, upload.settlements, funds, plan, suggestions);
   return { ...preview, reading: statement.reading, clientFunds: held.map(asClientFund), importId: null };
 }
 
@@ -49,7 +49,7 @@ export async function commitStatement(
   // Planned under the lock, so that the second of two commits of one file finds the first one's rows.
   await lockLedger(db, clientId);
   const { held, funds, plan } = await planFor(db, upload, statement);
-  const preview = buildPreview(statement, settlements, funds, plan);
+  const preview = await buildPreview(statement, settlements, funds, plan);
   const { problems, added } = preview;
   if (problems[0]) {
     const byRow = problems.slice(0, MAX_PROBLEMS_IN_ERROR).map(({ row, message }) => [`rows.${row}`, message]);

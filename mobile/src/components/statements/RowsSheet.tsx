@@ -12,6 +12,8 @@ const STATUSES = Object.keys(STATUS_LABELS) as PreviewRow['status'][];
 interface RowsSheetProps {
   title: string;
   rows: readonly PreviewRow[];
+  /** The file is long, and not all its rows are here. */
+  isPartial?: boolean;
   isBusy?: boolean;
   separateRows?: readonly number[];
   /** Staff say that a row is, or is not, another trade than the one that it matched. */
@@ -23,6 +25,7 @@ interface RowsSheetProps {
 export function RowsSheet({
   title,
   rows,
+  isPartial,
   isBusy,
   separateRows = [],
   onSeparate,
@@ -47,6 +50,7 @@ export function RowsSheet({
 
   return (
     <Sheet tall title={title} onClose={onClose} header={header}>
+      {isPartial && <Text color="muted">The file is long, so these are its first rows and those with notes.</Text>}
       <FirstFew key={status} items={withStatus(status)} first={50}>
         {(shown) => (
           <View>

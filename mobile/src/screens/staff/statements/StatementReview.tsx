@@ -73,6 +73,7 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
           <RowsSheet
             title={fund.scheme?.name ?? fund.name}
             rows={fund.rows}
+            isPartial={fund.rows.length < fund.added + fund.duplicates + fund.skipped}
             isBusy={isBusy}
             separateRows={settlements.separateRows}
             onSeparate={separate}
