@@ -19,7 +19,8 @@ const TODO = 'Sign the nomination form';
 async function clientWithSavedTodo() {
   const firm = await server.newFirm();
   await firm.advisor.post('/todos', { clientId: firm.client.id, text: TODO });
-  await signIn(firm.client, '/more');
+  await signIn(firm.client);
+  await press('More', 'tab');
   await waitFor(async () => expect(await storedText()).toContain(TODO));
   return firm;
 }
