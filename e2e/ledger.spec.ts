@@ -55,7 +55,7 @@ test('correcting a SIP takes away its false instalments', async ({ page, firm })
   await signIn(page, firm.advisor, `/clients/${firm.client.id}`);
   const due = screenOf(page).getByRole('group', { name: /due/ });
   await expect(due).toHaveCount(3);
-  await press(page, /^Kadamba.*50,000/);
+  await press(page, /Kadamba.*50,000/);
   await page.getByRole('radio', { name: 'A correction' }).click();
   await fill(page, { Amount: '5000', 'Start date': right });
   await press(page, 'Save SIP');
