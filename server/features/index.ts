@@ -8,6 +8,7 @@ import { backupEndpoints } from './backups/routes';
 import { contactEndpoints } from './contacts/routes';
 import { dashboardEndpoints } from './dashboard/routes';
 import { fxEndpoints } from './fx/routes';
+import { holderEndpoints } from './holders/routes';
 import { holdingEndpoints } from './holdings/routes';
 import { ledgerEndpoints } from './ledger/routes';
 import { navDoubtEndpoints } from './nav-doubts/routes';
@@ -30,6 +31,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...userEndpoints,
   ...navEndpoints,
   ...statementEndpoints,
+  ...holderEndpoints,
   ...holdingEndpoints,
   ...navPointEndpoints,
   ...navDoubtEndpoints,

@@ -17,6 +17,7 @@ export const addHolding = ({ advisor, client }: Staffed, type: string, fields: o
 
 interface FundFields {
   name?: string;
+  holderId?: string;
   schemeCode?: string;
   meta?: object;
   transactions?: object[];

@@ -1,5 +1,5 @@
 export { selectLinkedFunds } from './fund-history';
-export { type FundHistory, replayFunds } from './replay';
+export { type FundHistory, replayFunds, selectHolder } from './replay';
 export { withShares } from './allocation';
 export { compareWithBenchmark } from './benchmark';
 export { findOversell, isValueInDoubt, listLeaps } from './doubts';

@@ -33,11 +33,12 @@ export type FundPosition = Omit<FundSummary, keyof Performance | 'sharePct' | 'n
 export const priceOrNull = (price: Price | null): string | null => (price === null ? null : fromPrice(price));
 
 export function fundPositionOf(fundHistory: FundHistory, day: number): FundPosition {
-  const { id, name, schemeCode, folio, assetClass, category, fundHouse } = fundHistory.fund;
+  const { id, holderId, name, schemeCode, folio, assetClass, category, fundHouse } = fundHistory.fund;
   const balance = balanceOn(fundHistory, day);
   const averageCost = costPerUnit(balance);
   return {
     id,
+    holderId,
     name,
     schemeCode,
     folio,

@@ -48,3 +48,7 @@ export function replayFunds(funds: readonly Fund[]): FundHistory[] {
   const booked = reused.map((it) => it ?? fresh.shift()!);
   return valueTransfers(booked).map((transfers, index) => ({ ...booked[index]!, transfers }));
 }
+
+/** One holder's funds, or everyone's. They are picked after the replay, since a gift's cost comes from the giver's fund. */
+export const selectHolder = (fundHistories: readonly FundHistory[], holderId: string | undefined): FundHistory[] =>
+  fundHistories.filter(({ fund }) => holderId === undefined || fund.holderId === holderId);

@@ -46,6 +46,7 @@ export interface FundLedger {
 
 export interface Fund extends FundLedger {
   id: string;
+  holderId: string;
   name: string;
   schemeCode: string | null;
   folio: string | null;

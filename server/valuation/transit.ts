@@ -11,6 +11,7 @@ import type { Fund, LedgerRow } from './rows';
 
 const IN_TRANSIT: Fund = {
   id: 'in-transit',
+  holderId: '',
   name: 'Between funds',
   schemeCode: null,
   folio: null,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ACTION_STATUSES } from '../actions';
 import { SESSION_MODES } from '../sessions';
 import { day, decimal, instant } from './responses';
-import { clientQuery } from './fields';
+import { holderQuery } from './fields';
 import { HOLDING_TYPES } from './holding-details';
 import { route } from './route';
 
@@ -59,7 +59,7 @@ export const dashboardRoutes = {
     path: '/me/dashboard',
     summary: "A client's net worth, funds and what waits for them",
     roles: ['client', 'advisor'],
-    query: clientQuery,
+    query: holderQuery,
     response: dashboard,
   }),
 };

@@ -92,6 +92,8 @@ export const email = z
 export const idParams = z.object({ id });
 /** Staff name the client; a client is their own. */
 export const clientQuery = z.object({ clientId: id.optional() });
+/** With no holder, a read is of everyone in the client's account. */
+export const holderQuery = clientQuery.extend({ holderId: id.optional() });
 export const searchText = text(0, LONGEST_NAME).optional();
 
 export const pageQuery = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, decimal, done, instant, listOf } from './responses';
-import { amount, clientQuery, id, idParams, name, oneOf, optional, REQUIRED } from './fields';
+import { amount, holderQuery, id, idParams, name, oneOf, optional, REQUIRED } from './fields';
 import { currency } from './fx';
 import { HOLDING_TYPES, type HoldingType, metaInput } from './holding-details';
 import { schemeCode } from './navs';
@@ -10,6 +10,7 @@ import { route } from './route';
 const holding = z.object({
   id: z.string(),
   clientId: z.string(),
+  holderId: z.string(),
   type: z.enum(HOLDING_TYPES),
   name: z.string(),
   schemeCode: z.string().nullable(),
@@ -44,6 +45,7 @@ export type HoldingList = z.infer<typeof holdingList>;
 
 const holdingFields = z.object({
   name,
+  holderId: optional(id).describe("The client's own, if left empty"),
   schemeCode: optional(schemeCode),
   investedInr: optional(amount),
   currentValueInr: optional(amount),
@@ -79,7 +81,7 @@ export const holdingRoutes = {
     path: '/holdings',
     summary: "A client's holdings with their values, largest first",
     roles: readers,
-    query: clientQuery.extend({ type: optional(oneOf(HOLDING_TYPES)) }),
+    query: holderQuery.extend({ type: optional(oneOf(HOLDING_TYPES)) }),
     response: holdingList,
   }),
   get: route({
@@ -102,7 +104,8 @@ export const holdingRoutes = {
   update: route({
     method: 'PATCH',
     path: '/holdings/:id',
-    summary: 'Change a holding. Details in `meta` that are not named stay as they are',
+    summary:
+      'Change a holding. Details in `meta` that are not named stay as they are. A new holder also gets the funds joined to it by switches and mergers',
     roles,
     params: idParams,
     body: holdingFields.partial(),

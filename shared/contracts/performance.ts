@@ -44,6 +44,7 @@ const position = z.object({
   name: z.string(),
   schemeCode: z.string().nullable(),
   folio: z.string().nullable(),
+  holderId: z.string(),
   assetClass: z.string().nullable(),
   category: z.string().nullable(),
   fundHouse: z.string().nullable(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { listOf } from './responses';
-import { clientQuery, dateUpToToday, idParams, oneOf, pageQuery, text } from './fields';
+import { clientQuery, dateUpToToday, holderQuery, idParams, oneOf, pageQuery, text } from './fields';
 import { realizedGains, valuedTransaction } from './gains';
 import {
   benchmarkComparison,
@@ -25,7 +25,9 @@ const rangeQuery = asOfQuery
     path: ['from'],
     message: 'This cannot be after the last day.',
   });
+const portfolioQuery = rangeQuery.safeExtend(holderQuery.shape);
 const gainsQuery = asOfQuery.extend({
+  ...holderQuery.shape,
   financialYear: z
     .string()
     .regex(/^\d{4}-\d{2}$/, 'Enter a financial year, such as 2026-27.')
@@ -41,7 +43,7 @@ export const portfolioRoutes = {
     path: '/portfolio/performance',
     summary: "The figures and chart of a client's funds together",
     roles,
-    query: rangeQuery,
+    query: portfolioQuery,
     response: portfolioPerformance,
   }),
   fundPerformance: route({
@@ -67,7 +69,7 @@ export const portfolioRoutes = {
     path: '/portfolio/benchmark',
     summary: "The portfolio beside the same cash flows in the firm's benchmark",
     roles,
-    query: rangeQuery,
+    query: portfolioQuery,
     response: benchmarkComparison,
   }),
   gains: route({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, decimal, done, listOf } from './responses';
-import { aboveZero, amount, clientQuery, date, id, idParams, oneOf } from './fields';
+import { aboveZero, amount, date, holderQuery, id, idParams, oneOf } from './fields';
 import { route } from './route';
 
 export const SIP_FREQUENCIES = ['monthly', 'quarterly'] as const;
@@ -62,7 +62,7 @@ export const sipRoutes = {
     path: '/sips',
     summary: "A client's SIPs: active ones first, by next date",
     roles: ['client', 'advisor'],
-    query: clientQuery,
+    query: holderQuery,
     response: sipList,
   }),
   get: route({

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { EnhancedStore, StateFromReducersMapObject, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { auth } from './auth';
+import { chosenHolders } from './chosenHolders';
 import { connection } from './connection';
 import { lock } from './lock';
 import { preferences } from './preferences';
@@ -14,6 +15,7 @@ const SAVED_OPTIONS = { storage: savedStorage, serialize: false, deserialize: fa
 /** The app's own state. The API's cache reads it, so the two are joined a layer higher, in `startup/openStore`. */
 export const reducers = {
   auth: auth.reducer,
+  chosenHolders: chosenHolders.reducer,
   connection: connection.reducer,
   lock: lock.reducer,
   preferences: persistReducer({ ...PERSIST_OPTIONS, key: 'preferences' }, preferences.reducer),

@@ -29,6 +29,7 @@ function makers(firm: Firm, db: Db) {
 
   return {
     client: async () => client.id,
+    holder: () => create('/holders', { name: `Relative ${++folio}` }),
     dealer: async () => execution.id,
     fund,
     otherFund: fund,

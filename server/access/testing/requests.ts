@@ -26,11 +26,14 @@ export const idFieldsOf = (route: Route): string[] =>
 export const fills = (sample: Sample, path: string): boolean =>
   path.split('.').reduce((value: any, name) => (Array.isArray(value) ? value[0] : value)?.[name], sample) !== undefined;
 
-/** The route's sample, naming the client in the query wherever the contract allows. */
+/** The route's sample, naming the client and a holder in the query wherever the contract allows. */
 export async function sampleOf(route: Route, my: Records, role: Role, firm: Firm): Promise<Sample> {
   const sample = (await SAMPLES[nameOf(route)]?.(my, role, firm)) ?? {};
-  if (!idFieldsOf(route).includes('query.clientId')) return sample;
-  return { ...sample, query: { ...sample.query, clientId: await my('client') } };
+  const query = { ...sample.query };
+  for (const kind of ['client', 'holder'] as const) {
+    if (idFieldsOf(route).includes(`query.${kind}Id`)) query[`${kind}Id`] = await my(kind);
+  }
+  return { ...sample, query };
 }
 
 export function send(caller: ApiClient, route: Route, { params, query, body, file }: Sample = {}): Promise<Reply> {

@@ -1,10 +1,10 @@
 import { dashboardRoutes } from '@shared/contracts/dashboard';
-import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
+import { resolveOwner } from '../holders/scope';
 import { loadDashboard } from './service';
 
 export const dashboardEndpoints = [
   endpoint(dashboardRoutes.get, async ({ db, caller, query }) =>
-    loadDashboard(db, await resolveClient(db, caller, query.clientId)),
+    loadDashboard(db, await resolveOwner(db, caller, query)),
   ),
 ];

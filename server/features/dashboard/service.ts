@@ -4,15 +4,18 @@ import type { Holding } from '@shared/contracts/holdings';
 import { fromPaise, type Paise, sum, toPaise } from '@shared/decimal';
 import type { Db } from '../../platform/db';
 import { withShares } from '../../valuation';
+import type { Owner } from '../holders/scope';
 import { valueAssets } from '../holdings/assets';
 import { listHoldings } from '../holdings/queries';
 import { loadPortfolioSummary } from '../portfolio/service';
 import { countRecommendations, findLatestReport, findNextSession, countOpenTodos } from './queries';
 
-export async function loadDashboard(db: Db, clientId: string): Promise<Dashboard> {
+/** Advice, sessions, to-dos and reports belong to the account, and so are the same for each holder. */
+export async function loadDashboard(db: Db, owner: Owner): Promise<Dashboard> {
+  const { clientId } = owner;
   const [holdings, funds, recommendationCounts, openTodos, session, report] = await Promise.all([
-    listHoldings(db, clientId).then((stored) => valueAssets(db, stored)),
-    loadPortfolioSummary(db, clientId),
+    listHoldings(db, owner).then((stored) => valueAssets(db, stored)),
+    loadPortfolioSummary(db, owner),
     countRecommendations(db, clientId),
     countOpenTodos(db, clientId),
     findNextSession(db, clientId),

@@ -2,6 +2,7 @@ import { DONE } from '@shared/contracts/responses';
 import { holdingRoutes } from '@shared/contracts/holdings';
 import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
+import { resolveOwner } from '../holders/scope';
 import { findHolding } from '../ledger/holding-queries';
 import { listHoldings } from './queries';
 import { createHolding, deleteHolding, lockHolding, updateHolding } from './service';
@@ -9,7 +10,7 @@ import { valueHoldingList, valueHolding } from './values';
 
 export const holdingEndpoints = [
   endpoint(holdingRoutes.list, async ({ db, caller, query }) =>
-    valueHoldingList(db, await listHoldings(db, await resolveClient(db, caller, query.clientId), query.type)),
+    valueHoldingList(db, await listHoldings(db, await resolveOwner(db, caller, query), query.type)),
   ),
 
   endpoint(holdingRoutes.get, async ({ db, caller, params }) =>

@@ -6,11 +6,13 @@ import type { Caller } from '../../http/caller';
 import { invalid, refuseProblems } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
-import { only } from '../../platform/db/sql';
+import { isOneOf, only } from '../../platform/db/sql';
+import { requireHolder } from '../holders/queries';
+import { listTiedFunds } from '../ledger/draft/holders';
 import { editRow, isFromOutside, removeRows } from '../ledger/draft/rows';
 import { changeFundNavs, lockLedger, openLedger, saveLedger } from '../ledger/service';
 import { isKnownScheme } from '../navs/queries';
-import { loadFundHistories } from '../ledger/funds';
+import { loadFundHistories, loadFunds } from '../ledger/funds';
 import { findHolding, type StoredHolding } from '../ledger/holding-queries';
 import { listHoldings } from './queries';
 import { holdings } from './tables';
@@ -22,6 +24,7 @@ function columnsOf({ clientId, type, name, meta = {}, ...fields }: NewHolding): 
   const [isFund, isForex] = [type === 'mutual_fund', type === 'forex'];
   return {
     clientId,
+    holderId: fields.holderId ?? clientId,
     type,
     name,
     schemeCode: (isFund && fields.schemeCode) || null,
@@ -39,7 +42,7 @@ async function checkScheme(db: Db, { clientId, schemeCode, meta }: Columns, stor
     throw invalid({ schemeCode: 'No scheme has this code. Upload a NAV file that lists it first.' });
   // Two holdings whose folios are unknown may well be in different ones.
   if (!meta.folio) return;
-  const twin = (await listHoldings(db, clientId, 'mutual_fund')).find(
+  const twin = (await listHoldings(db, { clientId }, 'mutual_fund')).find(
     (fund) =>
       fund.id !== stored?.id && fund.schemeCode === schemeCode && folioKey(fund.meta.folio) === folioKey(meta.folio),
   );
@@ -50,6 +53,7 @@ async function checkScheme(db: Db, { clientId, schemeCode, meta }: Columns, stor
 export async function createHolding(db: Db, fields: NewHolding): Promise<StoredHolding> {
   const columns = columnsOf(fields);
   await lockLedger(db, columns.clientId);
+  await requireHolder(db, columns.clientId, columns.holderId);
   await checkScheme(db, columns);
   return only(await db.insert(holdings).values(columns).returning());
 }
@@ -58,6 +62,13 @@ export async function createHolding(db: Db, fields: NewHolding): Promise<StoredH
 export async function lockHolding(db: Db, caller: Caller, id: string): Promise<StoredHolding> {
   await lockLedger(db, (await findHolding(db, caller, id)).clientId);
   return findHolding(db, caller, id);
+}
+
+/** A switch or a merger stays with one holder, so the funds that they join to this one change hands with it. */
+async function moveTiedFunds(db: Db, { id, clientId }: StoredHolding, holderId: string): Promise<void> {
+  const others = listTiedFunds(await loadFunds(db, clientId), id).map((fund) => fund.id);
+  if (others.length > 0)
+    await db.update(holdings).set({ holderId, updatedAt: NOW }).where(isOneOf(holdings.id, others));
 }
 
 export async function updateHolding(
@@ -69,6 +80,10 @@ export async function updateHolding(
   refuseProblems(holdingProblems(fields));
   const columns = columnsOf(fields);
   await checkScheme(db, columns, stored);
+  if (columns.holderId !== stored.holderId) {
+    await requireHolder(db, stored.clientId, columns.holderId);
+    await moveTiedFunds(db, stored, columns.holderId);
+  }
 
   const write = async (): Promise<StoredHolding> =>
     only(

@@ -1,6 +1,7 @@
-import { date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { date, foreignKey, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { HOLDING_TYPES, type HoldingMeta } from '@shared/contracts/holding-details';
 import { amount, instantNow, price, primaryId } from '../../platform/db/columns';
+import { holders } from '../holders/tables';
 import { schemes } from '../navs/tables';
 import { clientId } from '../users/tables';
 
@@ -9,6 +10,7 @@ export const holdings = pgTable(
   {
     id: primaryId(),
     clientId: clientId(),
+    holderId: uuid().notNull(),
     type: text({ enum: HOLDING_TYPES }).notNull(),
     name: text().notNull(),
     schemeCode: text().references(() => schemes.code),
@@ -21,7 +23,15 @@ export const holdings = pgTable(
     revision: uuid().notNull().defaultRandom(),
     updatedAt: instantNow(),
   },
-  (table) => [index().on(table.clientId), index().on(table.schemeCode)],
+  (table) => [
+    index().on(table.clientId),
+    index().on(table.schemeCode),
+    foreignKey({
+      name: 'holdings_holder_of_client',
+      columns: [table.clientId, table.holderId],
+      foreignColumns: [holders.clientId, holders.id],
+    }),
+  ],
 );
 
 /** The NAVs of a fund that has no scheme code. */

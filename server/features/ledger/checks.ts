@@ -4,6 +4,7 @@ import { formatDate, formatUnits } from '@shared/format';
 import { type HttpError, invalid } from '../../http/errors';
 import { type Fund, type FundLedger, type LedgerRow, type Oversell, replayUnits } from '../../valuation';
 import { isCounted } from '../../valuation/rows';
+import { listTies } from './draft/holders';
 
 /** The field to blame, given the row at fault and its own field. */
 export type FieldOf = (rowId: string, field: 'units' | 'date') => string;
@@ -37,5 +38,16 @@ export function checkLedger(fund: Fund, before: FundLedger | null | undefined, f
     [fieldOf(dividend.id, 'date')]:
       `${fund.name} would have a dividend on ${formatDate(dividend.date)} without ever holding units. ` +
       'It needs a purchase or an opening balance.',
+  });
+}
+
+export function checkHolders(funds: readonly Fund[]): void {
+  if (new Set(funds.map(({ holderId }) => holderId)).size < 2) return;
+  const [a, b] = listTies(funds).find(([one, other]) => one.holding.holderId !== other.holding.holderId) ?? [];
+  if (!a || !b) return;
+  throw invalid({
+    otherHoldingId:
+      `${a.holding.name} and ${b.holding.name} have different holders, and a ${a.row.origin === 'switch' ? 'switch' : 'merger'} ` +
+      'stays with one. Units that change hands are a gift.',
   });
 }

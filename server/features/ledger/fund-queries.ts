@@ -21,7 +21,7 @@ const PACKED_NAVS: SQL = sql`
 
 export async function readFundInfos(db: Db, clientId: string): Promise<FundInfo[]> {
   const { rows } = await db.execute<FundInfo>(sql`
-    select h.id, h.name, h.scheme_code as "schemeCode", h.meta ->> 'folio' as folio, h.revision,
+    select h.id, h.holder_id as "holderId", h.name, h.scheme_code as "schemeCode", h.meta ->> 'folio' as folio, h.revision,
       s.asset_class as "assetClass", s.category, s.fund_house as "fundHouse",
       ${selectVerdicts(sql`v.holding_id = h.id or v.scheme_code = h.scheme_code`)} as verdicts,
       case when s.code is not null then ${NAV_REVISION} end as "navRevision"

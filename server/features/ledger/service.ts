@@ -5,7 +5,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../../platform/db';
 import { lock } from '../../platform/db/sql';
-import { checkLedger, type FieldOf } from './checks';
+import { checkHolders, checkLedger, type FieldOf } from './checks';
 import type { DraftHolding } from './draft/rows';
 import { settleLedger } from './draft/settle';
 import { loadFund, loadFunds } from './funds';
@@ -27,6 +27,7 @@ export async function saveLedger(
   fieldOf: FieldOf = (_, field) => field,
 ): Promise<void> {
   await settleLedger(holdings);
+  checkHolders(holdings);
   for (const holding of holdings) {
     if (!hasChanged(holding)) continue;
     checkLedger(holding, holding.stored, fieldOf);

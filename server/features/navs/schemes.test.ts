@@ -32,7 +32,15 @@ test.each([
 test("stale schemes are those that the caller's clients still hold", async () => {
   const funds = await server.db
     .insert(holdings)
-    .values(['1', '3', '4'].map((schemeCode) => ({ clientId: client.id, type: 'mutual_fund', name: 'F', schemeCode })))
+    .values(
+      ['1', '3', '4'].map((schemeCode) => ({
+        clientId: client.id,
+        holderId: client.id,
+        type: 'mutual_fund',
+        name: 'F',
+        schemeCode,
+      })),
+    )
     .returning();
   const row = { date: '2015-01-01', units: '1', nav: '10', amountInr: '10' };
   const buys = funds.map(({ id }) => ({ ...row, holdingId: id, kind: 'buy' }));

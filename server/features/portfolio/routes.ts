@@ -1,6 +1,5 @@
 import { portfolioRoutes } from '@shared/contracts/portfolio';
 import { today } from '@shared/dates';
-import { resolveClient } from '../../access/scope';
 import { endpoint, ReadyJson } from '../../http/endpoint';
 import { found, invalid } from '../../http/errors';
 import {
@@ -11,24 +10,25 @@ import {
   portfolioPerformance,
   listRealizedGains,
   replayFunds,
+  selectHolder,
   describeTransactions,
 } from '../../valuation';
 import { getCachedResponse } from './response-cache';
 import { gainsCsv } from './gains-csv';
-import { loadFundHistories, loadFunds } from '../ledger/funds';
+import { resolveOwner } from '../holders/scope';
+import { loadFunds } from '../ledger/funds';
 import { getBenchmarkScheme, findClientOfFund } from './queries';
-import { loadBenchmarkComparison, setBenchmark } from './service';
+import { loadBenchmarkComparison, loadHolderHistories, setBenchmark } from './service';
 
 const findFundHistory = (fundHistories: FundHistory[], id: string): FundHistory =>
   found(fundHistories.filter(({ fund }) => fund.id === id));
 
 export const portfolioEndpoints = [
-  endpoint(portfolioRoutes.performance, async ({ db, caller, query: { clientId, range, from, asOf } }) => {
-    const json = await getCachedResponse(
-      db,
-      await resolveClient(db, caller, clientId),
-      ['portfolio', range, from, asOf],
-      (funds, day) => portfolioPerformance(replayFunds(funds), { range, from, asOf, today: day }),
+  endpoint(portfolioRoutes.performance, async ({ db, caller, query }) => {
+    const { range, from, asOf } = query;
+    const { clientId, holderId } = await resolveOwner(db, caller, query);
+    const json = await getCachedResponse(db, clientId, ['portfolio', holderId, range, from, asOf], (funds, day) =>
+      portfolioPerformance(selectHolder(replayFunds(funds), holderId), { range, from, asOf, today: day }),
     );
     return new ReadyJson(json);
   }),
@@ -63,16 +63,16 @@ export const portfolioEndpoints = [
   }),
 
   endpoint(portfolioRoutes.benchmark, async ({ db, caller, query }) =>
-    loadBenchmarkComparison(db, await resolveClient(db, caller, query.clientId), query),
+    loadBenchmarkComparison(db, await resolveOwner(db, caller, query), query),
   ),
 
   endpoint(portfolioRoutes.gains, async ({ db, caller, query }) => {
-    const fundHistories = await loadFundHistories(db, await resolveClient(db, caller, query.clientId));
+    const fundHistories = await loadHolderHistories(db, await resolveOwner(db, caller, query));
     return listRealizedGains(fundHistories, { ...query, today: today() });
   }),
 
   endpoint(portfolioRoutes.gainsCsv, async ({ db, caller, query }) => {
-    const fundHistories = await loadFundHistories(db, await resolveClient(db, caller, query.clientId));
+    const fundHistories = await loadHolderHistories(db, await resolveOwner(db, caller, query));
     const gains = listRealizedGains(fundHistories, { ...query, today: today() });
     return { name: `gains-${query.financialYear ?? `to-${gains.asOf}`}.csv`, content: gainsCsv(gains) };
   }),

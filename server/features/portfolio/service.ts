@@ -4,13 +4,16 @@ import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import {
   compareWithBenchmark,
+  type FundHistory,
   type FundValue,
   valueFunds,
   NO_NAVS,
   type PortfolioSummary,
   summarizePortfolio,
   replayFunds,
+  selectHolder,
 } from '../../valuation';
+import type { Owner } from '../holders/scope';
 import { isKnownScheme } from '../navs/queries';
 import { getCachedResponse } from './response-cache';
 import { loadFundHistories } from '../ledger/funds';
@@ -18,22 +21,25 @@ import { loadSchemeNavs } from '../navs/cache';
 import { readSchemeVerdicts } from '../ledger/verdict-queries';
 import { getBenchmarkScheme, storeBenchmark } from './queries';
 
+export const loadHolderHistories = async (db: Db, { clientId, holderId }: Owner): Promise<FundHistory[]> =>
+  selectHolder(await loadFundHistories(db, clientId), holderId);
+
 /** What each of a client's funds is worth now, by holding id. */
 export async function loadFundValues(db: Db, clientId: string): Promise<Map<string, FundValue>> {
   return new Map(valueFunds(await loadFundHistories(db, clientId), { today: today() }).map((fund) => [fund.id, fund]));
 }
 
-export async function loadPortfolioSummary(db: Db, clientId: string): Promise<PortfolioSummary> {
+export async function loadPortfolioSummary(db: Db, { clientId, holderId }: Owner): Promise<PortfolioSummary> {
   return JSON.parse(
-    await getCachedResponse(db, clientId, ['summary'], (funds, day) =>
-      summarizePortfolio(replayFunds(funds), { today: day }),
+    await getCachedResponse(db, clientId, ['summary', holderId], (funds, day) =>
+      summarizePortfolio(selectHolder(replayFunds(funds), holderId), { today: day }),
     ),
   );
 }
 
 export async function loadBenchmarkComparison(
   db: Db,
-  clientId: string,
+  owner: Owner,
   query: { range: NamedRange; from?: IsoDate; asOf?: IsoDate },
 ): Promise<BenchmarkComparison> {
   const scheme = await getBenchmarkScheme(db);
@@ -41,7 +47,7 @@ export async function loadBenchmarkComparison(
   const navs = (await loadSchemeNavs(db, [scheme.schemeCode])).get(scheme.schemeCode) ?? NO_NAVS;
   const verdicts = await readSchemeVerdicts(db, scheme.schemeCode);
   return compareWithBenchmark(
-    await loadFundHistories(db, clientId),
+    await loadHolderHistories(db, owner),
     scheme,
     { navs, verdicts },
     { ...query, today: today() },

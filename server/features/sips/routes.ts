@@ -1,13 +1,13 @@
 import { DONE } from '@shared/contracts/responses';
 import { sipRoutes } from '@shared/contracts/sips';
-import { resolveClient } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
+import { resolveOwner } from '../holders/scope';
 import { deleteSip } from './queries';
 import { changeTerms, findSip, getSip, listSips, lockSip, settleInstalment, startSip } from './service';
 
 export const sipEndpoints = [
   endpoint(sipRoutes.list, async ({ db, caller, query }) => {
-    const list = await listSips(db, await resolveClient(db, caller, query.clientId));
+    const list = await listSips(db, await resolveOwner(db, caller, query));
     return caller.role === 'client' ? { ...list, items: list.items.map((sip) => ({ ...sip, due: [] })) } : list;
   }),
 

@@ -13,6 +13,7 @@ import type { Fund } from '../../valuation';
 import { isCounted } from '../../valuation/rows';
 import { findFund } from '../ledger/holding-queries';
 import { lockHolding } from '../holdings/service';
+import type { Owner } from '../holders/scope';
 import { holdings } from '../holdings/tables';
 import { lockLedger } from '../ledger/service';
 import { recordTrade } from '../ledger/typed';
@@ -56,8 +57,11 @@ function describeSips(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
   });
 }
 
-export async function listSips(db: Db, clientId: string): Promise<SipList> {
-  const stored = await selectSips(db, eq(holdings.clientId, clientId));
+export async function listSips(db: Db, { clientId, holderId }: Owner): Promise<SipList> {
+  const stored = await selectSips(
+    db,
+    and(eq(holdings.clientId, clientId), holderId ? eq(holdings.holderId, holderId) : undefined),
+  );
   const funds = stored.length > 0 ? await loadFunds(db, clientId) : [];
   const ofFund = (fund: Fund): StoredSip[] => stored.filter(({ holdingId }) => holdingId === fund.id);
   const rank = ({ status }: Sip): number => SIP_STATUSES.indexOf(status);
@@ -72,7 +76,7 @@ export async function listSips(db: Db, clientId: string): Promise<SipList> {
 }
 
 export async function getSip(db: Db, { id, clientId }: { id: string; clientId: string }): Promise<Sip> {
-  return found((await listSips(db, clientId)).items.filter((sip) => sip.id === id));
+  return found((await listSips(db, { clientId })).items.filter((sip) => sip.id === id));
 }
 
 export const findSip = async (db: Db, caller: Caller, id: string): Promise<StoredSip> =>

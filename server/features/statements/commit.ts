@@ -21,9 +21,9 @@ interface ImportInfo {
 }
 
 async function insertHoldings(db: Db, clientId: string, created: readonly DraftHolding[]): Promise<void> {
-  const values = created.map(({ id, name, schemeCode, folio }) => {
+  const values = created.map(({ id, holderId, name, schemeCode, folio }) => {
     const meta: HoldingMeta = folio ? { folio } : {};
-    return { id, clientId, type: 'mutual_fund' as const, name, schemeCode, meta };
+    return { id, clientId, holderId, type: 'mutual_fund' as const, name, schemeCode, meta };
   });
   if (values.length > 0) await db.insert(holdings).values(values);
 }

@@ -24,7 +24,7 @@ async function planFor(
   const held = await loadFunds(db, clientId);
   const funds = await identifyFunds(db, clientId, statement.funds, held, settlements);
   const holdings = await draftLedger(db, held, mayHoldAny(funds));
-  return { held, funds, plan: await planImport({ statement, funds, holdings, settlements }) };
+  return { held, funds, plan: await planImport({ statement, funds, holdings, settlements, holderId: clientId }) };
 }
 
 const asClientFund = ({ id, name, folio, schemeCode }: Fund): ClientFund => ({ id, name, folio, schemeCode });

@@ -46,7 +46,7 @@ async function readInRightOrder(db: Db, upload: StatementUpload, held: Held): Pr
 
 export async function settleStatement(db: Db, upload: StatementUpload): Promise<SettledStatement> {
   const { clientId, settlements } = upload;
-  const held = await listHoldings(db, clientId, 'mutual_fund');
+  const held = await listHoldings(db, { clientId }, 'mutual_fund');
   const statement = await readInRightOrder(db, upload, held);
   const holders = await listHolders(db, clientId);
   const investors = await identifyInvestors(db, clientId, statement.investors, holders, settlements.investors);

@@ -5,6 +5,7 @@ import { invalid, refuseProblems } from '../../http/errors';
 import type { Config } from '../../platform/config';
 import type { Db } from '../../platform/db';
 import { lock, only } from '../../platform/db/sql';
+import { holders } from '../holders/tables';
 import { liftPasswordLimits } from '../auth/limits';
 import { hashPassword } from '../auth/passwords';
 import { endSignInsAndCodes } from '../auth/sign-ins';
@@ -30,6 +31,7 @@ async function saveProfile(db: Db, userId: string, settings: Settings): Promise<
     .insert(clientProfiles)
     .values({ userId, ...profile })
     .onConflictDoUpdate({ target: clientProfiles.userId, set: profile });
+  await db.insert(holders).values({ id: userId, clientId: userId }).onConflictDoNothing();
 }
 
 export async function createUser(db: Db, fields: NewUser, passwordHash: string | null): Promise<UserProfile> {

@@ -45,6 +45,7 @@ export function fund(rows: Row[], navs: Navs = {}, more: Partial<Fund> = {}): Fu
   const id = more.id ?? 'fund';
   return {
     id,
+    holderId: 'client',
     name: id,
     schemeCode: null,
     folio: null,

@@ -1,6 +1,7 @@
 import { articleRoutes } from '@shared/contracts/articles';
 import { contactRoutes } from '@shared/contracts/contacts';
 import { dashboardRoutes } from '@shared/contracts/dashboard';
+import { holderRoutes } from '@shared/contracts/holders';
 import { holdingRoutes } from '@shared/contracts/holdings';
 import { portfolioRoutes } from '@shared/contracts/portfolio';
 import { recommendationRoutes } from '@shared/contracts/recommendations';
@@ -18,6 +19,7 @@ const SAVED_ROUTES = new Set<Route>([
   articleRoutes.list,
   contactRoutes.list,
   dashboardRoutes.get,
+  holderRoutes.list,
   holdingRoutes.get,
   holdingRoutes.list,
   portfolioRoutes.benchmark,

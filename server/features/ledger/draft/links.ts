@@ -4,6 +4,7 @@ import { groupBy, leastBy } from '@shared/collections';
 import { findRecordedChanges, unitsOfKind } from '../../../valuation/face-value';
 import { FACE_VALUE_GAP_DAYS, faceValuePower } from '../../../valuation/navs';
 import { byDayEntered, isCounted, isSameValue, legValueOf } from '../../../valuation/rows';
+import { isGift } from './holders';
 import { type DraftHolding, type DraftRow, isFromOutside, isOnFile } from './rows';
 
 /** The other leg's distance in days, nearest first. */
@@ -102,6 +103,7 @@ function linkBetweenFunds(holdings: readonly DraftHolding[]): void {
   const othersNear = ({ row, holding }: Leg): Leg[] =>
     DAY_GAPS.flatMap((gap) => byDay.get(keyOf(row, row.kind === 'buy' ? 'sell' : 'buy', row.day - gap)) ?? [])
       .filter((other) => other.row.linkId === null && (isWritten(row) || isWritten(other.row)))
+      .filter((other) => other.holding.holderId === holding.holderId || isGift({ row, holding }, other))
       .filter((other) => other.holding !== holding || row.cause === 'merger');
 
   const arrivals = legs.filter(({ row }) => row.kind === 'buy').sort((a, b) => a.row.day - b.row.day);

@@ -31,6 +31,8 @@ interface PlanInput {
   settlements: Settlements;
   /** The client's funds, with those open that `mayHoldAny` picks. The plan changes them, and adds to them. */
   holdings: DraftHolding[];
+  /** Whose the new holdings are. */
+  holderId: string;
 }
 
 interface Planning extends PlanInput {
@@ -129,6 +131,7 @@ export async function planImport(input: PlanInput): Promise<Plan> {
     input.funds.filter(({ movements }) => movements.length > 0),
     holdings,
     file,
+    input.holderId,
   );
 
   for (const group of groupBy(placements, ([, { holding }]) => holding).values()) {

@@ -51,6 +51,7 @@ export function placeFunds(
   funds: readonly IdentifiedFund[],
   holdings: DraftHolding[],
   file: FileSource,
+  holderId: string,
 ): Map<IdentifiedFund, Placement> {
   const keyOf = ({ schemeCode, name }: Pick<Fund, 'schemeCode' | 'name'>): string => schemeCode ?? `|${wordsOf(name)}`;
   const byScheme = groupBy(holdings, keyOf);
@@ -80,6 +81,7 @@ export function placeFunds(
   function create({ scheme, name, folio, navs }: IdentifiedFund): DraftHolding {
     const holding: DraftHolding = {
       id: randomUUID(),
+      holderId,
       name: clipAndHidePan(scheme?.name ?? name),
       schemeCode: scheme?.schemeCode ?? null,
       folio,

@@ -4,11 +4,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDashboard } from '../../../api/dashboard';
+import { useHolderChoice } from '../../../api/holders';
 import { ActionsCard } from '../../../components/dashboard/ActionsCard';
 import { CountCard } from '../../../components/dashboard/CountCard';
 import { ReportCard, SessionCard } from '../../../components/dashboard/DiaryCards';
 import { FundsCard } from '../../../components/dashboard/FundsCard';
 import { NetWorthCard } from '../../../components/dashboard/NetWorthCard';
+import { HolderChips } from '../../../components/holders/HolderSwitch';
 import { Columns } from '../../../components/portfolio/Columns';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
 import { Avatar, Row, Screen, Touchable } from '../../../components/ui';
@@ -17,6 +19,8 @@ import { useUser } from '../../../store/hooks';
 
 export function DashboardScreen(): ReactElement {
   const nav = useNav();
+  const holder = useHolderChoice();
+  const query = useDashboard({ query: { holderId: holder.holderId } });
   const right = (
     <Row gap="none">
       <HideAmountsButton />
@@ -28,7 +32,7 @@ export function DashboardScreen(): ReactElement {
     </Row>
   );
   return (
-    <Screen title="Dashboard" width="wide" right={right} query={useDashboard()}>
+    <Screen title="Dashboard" width="wide" right={right} header={<HolderChips choice={holder} />} query={query}>
       {(dashboard) => <Cards dashboard={dashboard} />}
     </Screen>
   );

@@ -1,6 +1,8 @@
 import { HOLDING_TYPE_INFO, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
 import type { ReactElement } from 'react';
+import { useHolderChoice } from '../../../api/holders';
 import { useHoldings } from '../../../api/holdings';
+import { HolderChips } from '../../../components/holders/HolderSwitch';
 import { HoldingRow } from '../../../components/holdings/HoldingRow';
 import { HOLDING_LOOKS } from '../../../components/holdings/looks';
 import { RateNotices } from '../../../components/holdings/RateNotices';
@@ -17,7 +19,8 @@ const WORDS: Record<HoldingType, { total: string; none: string }> = {
 
 export function HoldingsScreen({ type: wanted }: { type?: string }): ReactElement {
   const nav = useNav();
-  const holdings = useHoldings();
+  const holder = useHolderChoice();
+  const holdings = useHoldings({ query: { holderId: holder.holderId } });
   const type = HOLDING_TYPES.find((known) => known === wanted) ?? 'mutual_fund';
   const shown = holdings.data?.items.filter((holding) => holding.type === type) ?? [];
   const isValued = shown.some(({ currentValueInr }) => currentValueInr !== null);
@@ -29,6 +32,7 @@ export function HoldingsScreen({ type: wanted }: { type?: string }): ReactElemen
       query={holdings}
       header={
         <>
+          <HolderChips choice={holder} />
           <Segmented
             label="Type of asset"
             options={HOLDING_TYPES.map((value) => ({ value, label: HOLDING_TYPE_INFO[value].label }))}

@@ -18,7 +18,7 @@ export function ComparisonScreen(params: ViewParams): ReactElement {
   const view = useView(params);
   const money = useMoney();
   const query = useEveryRange(view, function useRange(range, options) {
-    const request = { query: { ...view.scope, range } };
+    const request = { query: { ...view.query, range } };
     return combineQueries({
       performance: usePerformance(request, options),
       comparison: useComparison(request, options),

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useFundPerformance, useFundTransactions } from '../../../api/portfolio';
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
 import { Headline, ListScreen } from '../../../components/ui';
-import { frameOf } from './frame';
+import { fundFrameOf } from './frame';
 import { useView, type ViewParams } from './useView';
 
 export function FundHistoryScreen({ id, ...params }: ViewParams & { id: string }): ReactElement {
   const view = useView(params);
-  const frame = frameOf(view);
+  const frame = fundFrameOf(view);
   const name = useFundPerformance({ params: { id }, query: { ...view.scope, range: view.range } }).data?.name;
   return (
     <ListScreen

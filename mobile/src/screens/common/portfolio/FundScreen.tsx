@@ -14,7 +14,7 @@ import { TransactionRow } from '../../../components/portfolio/TransactionRow';
 import { Button, Card, Headline, QueryState, Screen, Section, Stack, Text } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../routing';
-import { frameOf } from './frame';
+import { fundFrameOf } from './frame';
 import { type PortfolioView, useEveryRange, useView, type ViewParams } from './useView';
 
 const RECENT_TRANSACTIONS = 5;
@@ -25,7 +25,7 @@ export function FundScreen({ id, ...params }: ViewParams & { id: string }): Reac
     return useFundPerformance({ params: { id }, query: { ...view.scope, range } }, options);
   });
   return (
-    <Screen {...frameOf(view)} title="Fund performance" query={query}>
+    <Screen {...fundFrameOf(view)} title="Fund performance" query={query}>
       {(fund) => <Fund fund={fund} view={view} />}
     </Screen>
   );

@@ -25,7 +25,7 @@ const sectionsOf = (year: GainsYear): ListSection<Booking>[] => [
 export function GainsScreen(params: ViewParams): ReactElement {
   const view = useView(params);
   const frame = frameOf(view);
-  const query = useGains({ query: view.scope });
+  const query = useGains({ query: view.query });
   const [picked, setPicked] = useState<string>();
   const gains = query.data;
   const year = gains?.years.find(({ financialYear }) => financialYear === picked);
@@ -96,7 +96,7 @@ function Summary({ gains, year, onYear, view }: SummaryProps): ReactElement {
           icon={Download}
           label="Export CSV"
           onPress={() =>
-            saveCsv(`realized-gains-${chosen ?? 'all-years'}.csv`, { query: { ...view.scope, financialYear: chosen } })
+            saveCsv(`realized-gains-${chosen ?? 'all-years'}.csv`, { query: { ...view.query, financialYear: chosen } })
           }
         />
       </Row>

@@ -38,10 +38,11 @@ export function PortfolioScreen(params: ViewParams): ReactElement {
       <HideAmountsButton />
     </Row>
   );
+  const holderName = view.holder.nameOf(view.holder.holderId);
   const message = params.asOf
     ? 'No fund had been bought by this day.'
     : isOwn
-      ? 'Your funds will show here once your advisor adds them.'
+      ? `${holderName ? `${holderName}’s` : 'Your'} funds will show here once your advisor adds them.`
       : 'Add a fund or import a statement, and it will show here.';
 
   return (
@@ -63,8 +64,8 @@ function Portfolio({ performance, view }: { performance: PortfolioPerformance; v
   const hasColumns = useHasColumns();
   const isPast = scope.asOf !== undefined;
   // A SIP has no history, so an earlier day shows none.
-  const sips = useSips(isPast ? skip : { query: { clientId: scope.clientId } }).data;
-  const comparison = useComparison({ query: { ...scope, range: offeredRangeOf(performance) } }).data;
+  const sips = useSips(isPast ? skip : { query: { clientId: scope.clientId, holderId: view.holder.holderId } }).data;
+  const comparison = useComparison({ query: { ...view.query, range: offeredRangeOf(performance) } }).data;
 
   const funds = <FundList funds={performance.funds} onOpen={openFund} />;
   return (

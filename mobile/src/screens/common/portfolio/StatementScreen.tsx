@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { skip } from '../../../api/core';
 import { STATEMENT_RANGE, usePerformance } from '../../../api/portfolio';
 import { FieldFrame, MomentInput } from '../../../components/forms';
+import { HolderChips } from '../../../components/holders/HolderSwitch';
 import { MetricGrid } from '../../../components/portfolio/MetricGrid';
 import { buildCostMetrics, currentValue } from '../../../components/portfolio/metrics/holding';
 import { totalGain } from '../../../components/portfolio/metrics/returns';
@@ -26,11 +27,12 @@ export function StatementScreen(params: ViewParams): ReactElement {
   const [typed, setTyped] = useState(params.asOf ?? usualDays[0]);
   const { data: asOf, error } = dateUpToToday.safeParse(typed);
   const view = useView({ ...params, asOf });
-  const query = usePerformance(asOf ? { query: { ...view.scope, range: STATEMENT_RANGE } } : skip);
+  const query = usePerformance(asOf ? { query: { ...view.query, range: STATEMENT_RANGE } } : skip);
 
   const header = (
     <>
       {params.clientId !== undefined && <WhoseView clientId={params.clientId} />}
+      <HolderChips choice={view.holder} />
       <Stack gap="xs">
         <FieldFrame label="Statement date" error={error?.issues[0]?.message}>
           <MomentInput

@@ -3,6 +3,7 @@ import { formatDate } from '@shared/format';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement, ReactNode } from 'react';
 import { useClient } from '../../../api/clients';
+import { HolderChips } from '../../../components/holders/HolderSwitch';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
 import { Avatar, Notice, Row, Text } from '../../../components/ui';
 import { useNav } from '../../../routing';
@@ -42,16 +43,25 @@ function PastNotice({ asOf }: { asOf: string }): ReactElement {
   );
 }
 
+type Frame = { width: 'wide'; right: ReactNode; header: ReactNode };
+
+function buildFrame({ scope: { clientId, asOf } }: PortfolioView, holderSwitch: ReactNode): Frame {
+  return {
+    width: 'wide',
+    right: <HideAmountsButton />,
+    header: Boolean(clientId || asOf || holderSwitch) && (
+      <>
+        {clientId ? <WhoseView clientId={clientId} /> : null}
+        {holderSwitch}
+        {asOf ? <PastNotice asOf={asOf} /> : null}
+      </>
+    ),
+  };
+}
+
 /** What every portfolio screen has around its content. */
-export const frameOf = ({
-  scope: { clientId, asOf },
-}: PortfolioView): { width: 'wide'; right: ReactNode; header: ReactNode } => ({
-  width: 'wide',
-  right: <HideAmountsButton />,
-  header: Boolean(clientId || asOf) && (
-    <>
-      {clientId ? <WhoseView clientId={clientId} /> : null}
-      {asOf ? <PastNotice asOf={asOf} /> : null}
-    </>
-  ),
-});
+export const frameOf = (view: PortfolioView): Frame =>
+  buildFrame(view, view.holder.holders.length > 1 && <HolderChips choice={view.holder} />);
+
+/** A fund has one holder, so its screens have no switch. */
+export const fundFrameOf = (view: PortfolioView): Frame => buildFrame(view, null);

@@ -1,5 +1,6 @@
 import { type PortfolioPerformance, type Range, RANGES } from '@shared/contracts/portfolio';
 import type { ReadOptions } from '../../../api/core';
+import { type HolderChoice, useHolderChoice } from '../../../api/holders';
 import { DEFAULT_RANGE, usePerformance } from '../../../api/portfolio';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Query } from '../../../lib/query';
@@ -13,7 +14,11 @@ export interface ViewParams {
 }
 
 export interface PortfolioView {
+  /** What the screens pass to each other, and ask a fund's routes with. */
   scope: Omit<ViewParams, 'range'>;
+  holder: HolderChoice;
+  /** The scope and the chosen holder, for the portfolio's routes. */
+  query: PortfolioView['scope'] & { holderId?: string };
   range: Range;
   setRange: (range: Range) => void;
   openFund: (id: string) => void;
@@ -21,9 +26,12 @@ export interface PortfolioView {
 
 export function useView({ clientId, asOf, range: named }: ViewParams): PortfolioView {
   const nav = useNav();
+  const holder = useHolderChoice(clientId);
   const range = RANGES.find((known) => known === named);
   return {
     scope: { clientId, asOf },
+    holder,
+    query: { clientId, asOf, holderId: holder.holderId },
     range: range ?? DEFAULT_RANGE,
     setRange: (next) => nav.setParams({ range: next }),
     openFund: useStableCallback((id: string) => nav.go('Fund', { id, clientId, asOf, range })),
@@ -46,6 +54,6 @@ export function useEveryRange<T>(
 
 export function usePortfolio(view: PortfolioView): Query<PortfolioPerformance> {
   return useEveryRange(view, function useRange(range, options) {
-    return usePerformance({ query: { ...view.scope, range } }, options);
+    return usePerformance({ query: { ...view.query, range } }, options);
   });
 }

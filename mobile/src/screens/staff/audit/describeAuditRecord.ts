@@ -2,6 +2,7 @@ import type { AuditRecord } from '@shared/contracts/audit';
 import { formatDate, formatDateTime, formatNav, formatUnits } from '@shared/format';
 
 const RECORDS: Record<string, string> = {
+  holders: 'Holder',
   holdings: 'Holding',
   fund_transactions: 'Transaction',
   holding_navs: 'NAV point',
