@@ -11,7 +11,9 @@ export const ledgerEventFields = z.object({
   nav: optional(price),
   amountInr: optional(amount),
   reversedOn: optional(dateUpToToday),
-  boughtOn: optional(dateUpToToday).describe("When an opening balance's units were bought"),
+  boughtOn: optional(dateUpToToday).describe(
+    "When units that come from outside, such as an opening balance's, were bought",
+  ),
   otherHoldingId: optional(id).describe("The other fund of a switch or a transfer, where it is one of the client's"),
   otherDate: optional(dateUpToToday).describe('The same day, unless given'),
   otherUnits: optional(units).describe('In the other fund, or after a change of face value'),
@@ -46,6 +48,12 @@ type Shape = Pick<LedgerEventFields, 'event' | 'otherHoldingId'>;
 
 export const hasOtherFund = ({ event, otherHoldingId }: Shape): boolean => Boolean(otherHoldingId && OTHER_LEG[event]);
 
+/** Units that arrive at cost from outside the client's funds bring no lots, so staff say when they were bought. */
+export function takesPurchaseDate(ledgerEvent: Shape): boolean {
+  const { kind, origin } = EVENTS[ledgerEvent.event].row;
+  return kind === 'buy' && origin === 'transfer' && !hasOtherFund(ledgerEvent);
+}
+
 export function listFieldNeeds(ledgerEvent: Shape): FieldNeeds {
   const { kind, origin, cause } = EVENTS[ledgerEvent.event].row;
   if (kind === 'dividend') return { amountInr: 'needed' };
@@ -65,8 +73,8 @@ export function ledgerEventProblems(ledgerEvent: LedgerEventFields): Problems {
   }
   if (ledgerEvent.reversedOn && ledgerEvent.reversedOn < ledgerEvent.date)
     problems.reversedOn = 'This cannot be before the transaction.';
-  if (ledgerEvent.event === 'opening' && ledgerEvent.boughtOn && ledgerEvent.boughtOn > ledgerEvent.date)
-    problems.boughtOn = 'This cannot be after the opening balance.';
+  if (takesPurchaseDate(ledgerEvent) && ledgerEvent.boughtOn && ledgerEvent.boughtOn > ledgerEvent.date)
+    problems.boughtOn = 'This cannot be after the units arrived.';
   if (ledgerEvent.otherDate && hasOtherFund(ledgerEvent)) {
     const leaves = EVENTS[ledgerEvent.event].row.kind === 'sell';
     if (leaves ? ledgerEvent.otherDate < ledgerEvent.date : ledgerEvent.otherDate > ledgerEvent.date)

@@ -1,6 +1,19 @@
 import { z } from 'zod';
+import { TAX_CLASSES } from '../tax';
 import { day, decimal, done, instant, listOf } from './responses';
-import { date, id, idParams, MEGABYTE, pageQuery, searchText } from './fields';
+import {
+  aboveZero,
+  date,
+  dateUpToToday,
+  id,
+  idParams,
+  MEGABYTE,
+  oneOf,
+  optional,
+  pageQuery,
+  price,
+  searchText,
+} from './fields';
 import { route } from './route';
 
 const MAX_NAV_FILE_BYTES = 50 * MEGABYTE;
@@ -23,6 +36,8 @@ export const scheme = z.object({
   assetClass: z.string().nullable(),
   category: z.string().nullable(),
   fundHouse: z.string().nullable(),
+  taxClass: z.enum(TAX_CLASSES).nullable().describe('What staff set, or else the default'),
+  defaultTaxClass: z.enum(TAX_CLASSES).nullable().describe("From AMFI's heading"),
   nav: decimal.nullable().describe('The latest up to today'),
   navDate: day.nullable(),
 });
@@ -131,6 +146,24 @@ export const navRoutes = {
     params: z.object({ schemeCode }),
     query: z.object({ date: date.optional() }),
     response: scheme,
+  }),
+  updateScheme: route({
+    method: 'PATCH',
+    path: '/schemes/:schemeCode',
+    summary: "Set a scheme's tax class for every client, or clear it to go back to the default",
+    roles: uploaders,
+    params: z.object({ schemeCode }),
+    body: z.object({ taxClass: optional(oneOf(TAX_CLASSES)) }),
+    response: scheme,
+  }),
+  addSchemeNav: route({
+    method: 'POST',
+    path: '/schemes/:schemeCode/navs',
+    summary: 'Store one NAV of a scheme, as an upload that can be undone',
+    roles: uploaders,
+    params: z.object({ schemeCode }),
+    body: z.object({ date: dateUpToToday, nav: aboveZero(price) }),
+    response: navImport,
   }),
   schemeNavs: route({
     method: 'GET',

@@ -10,6 +10,8 @@ export const useUndoNavImport = mutation(navRoutes.undoImport);
 export const useSchemeNavs = pagedQuery(navRoutes.schemeNavs);
 export const useSchemes = query(navRoutes.searchSchemes);
 export const useScheme = query(navRoutes.scheme);
+export const useUpdateScheme = mutation(navRoutes.updateScheme);
+export const useAddSchemeNav = mutation(navRoutes.addSchemeNav);
 export const useHistoryGaps = query(navRoutes.gaps);
 
 /** A scheme's latest NAV on or before a day, once both are given and it has loaded. */

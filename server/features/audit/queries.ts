@@ -13,7 +13,7 @@ import { users } from '../users/tables';
 import { auditLog } from './tables';
 
 const ACCOUNT_RECORDS = ['users', 'client_profiles'];
-const RATE_RECORDS = ['scheme_navs', 'nav_verdicts', 'fx_rates'];
+const RATE_RECORDS = ['schemes', 'scheme_navs', 'nav_verdicts', 'fx_rates'];
 
 const BY_ID: SortKey<{ id: number }> = [auditLog.id, z.int(), (row) => row.id];
 const BY_TIME: SortKey<{ at: string }> = [auditLog.at, z.iso.datetime().regex(/^[12]/), (row) => row.at];

@@ -5,6 +5,7 @@ import {
   listFieldNeeds,
   hasOtherFund,
   OTHER_LEG,
+  takesPurchaseDate,
 } from '@shared/contracts/ledger-events';
 import type { LedgerEvent } from '@shared/contracts/ledger';
 import { amountOf, fromPaise, tidyPrice, tidyUnits, toPrice, toUnits } from '@shared/decimal';
@@ -30,7 +31,7 @@ export function toLegs(holdingId: string, ledgerEvent: LedgerEventFields): Legs<
   });
 
   const { event, date, reversedOn = null } = ledgerEvent;
-  const boughtOn = (event === 'opening' && ledgerEvent.boughtOn) || null;
+  const boughtOn = (takesPurchaseDate(ledgerEvent) && ledgerEvent.boughtOn) || null;
   const main = { holdingId, date, reversedOn, boughtOn, ...EVENTS[event].row, ...figures('units', 'nav', 'amountInr') };
   const other = { ...main, ...figures('otherUnits', 'otherNav', 'otherAmountInr') };
   if (event === 'dividend_reinvest') return [main, { ...main, kind: 'dividend', units: '0', nav: '0' }];

@@ -4,6 +4,7 @@ import type { NavPoint } from '@shared/contracts/nav-points';
 import type { Scheme, StaleScheme } from '@shared/contracts/navs';
 import type { List } from '@shared/contracts/responses';
 import { addDays, type IsoDate, toDayNumber, today } from '@shared/dates';
+import type { TaxClass } from '@shared/tax';
 import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { found, invalid } from '../../http/errors';
@@ -31,9 +32,10 @@ export const isOpenScheme = sql`exists (
 
 /** Schemes by name, each with its latest NAV on or before `day`. */
 async function selectSchemes(db: Db, condition: SQL | undefined, day?: IsoDate): Promise<Scheme[]> {
-  const { code, name, isin, assetClass, category, fundHouse } = schemes;
+  const { code, name, isin, assetClass, category, fundHouse, defaultTaxClass } = schemes;
+  const taxClass = sql<TaxClass | null>`coalesce(${schemes.taxClass}, ${defaultTaxClass})`;
   const rows = await db
-    .select({ schemeCode: code, name, isin, assetClass, category, fundHouse })
+    .select({ schemeCode: code, name, isin, assetClass, category, fundHouse, taxClass, defaultTaxClass })
     .from(schemes)
     .where(and(condition, isListed))
     .orderBy(name, code);
@@ -47,6 +49,11 @@ async function selectSchemes(db: Db, condition: SQL | undefined, day?: IsoDate):
 
 export async function getScheme(db: Db, code: string, day?: IsoDate): Promise<Scheme> {
   return found(await selectSchemes(db, eq(schemes.code, code), day));
+}
+
+/** Null goes back to the default. */
+export async function storeTaxClass(db: Db, code: string, taxClass: TaxClass | null): Promise<void> {
+  await db.update(schemes).set({ taxClass }).where(eq(schemes.code, code));
 }
 
 /** The schemes with these codes, in the same order. */

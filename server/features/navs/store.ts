@@ -6,6 +6,7 @@ import type { Db } from '../../platform/db';
 import { type PricesByScheme, summarizeDates, toNavBatch } from './batch';
 import { beginImport, publishImport, UNFINISHED_UPLOADS } from './imports';
 import { stageNavs, writeInTurns } from './staging';
+import { findDefaultTaxClass } from './tax-class';
 
 export interface SchemeFacts {
   code: string;
@@ -30,13 +31,19 @@ function unnest<Row>(rows: readonly Row[], fields: readonly (keyof Row)[]): SQL 
 }
 
 const FIELDS = ['code', 'name', 'isin', 'reinvestIsin', 'fundHouse', 'assetClass', 'category'] as const;
-const COLUMNS = sql`code, name, isin, reinvest_isin, fund_house, asset_class, category`;
+const COLUMNS = sql`code, name, isin, reinvest_isin, fund_house, asset_class, category, default_tax_class`;
+
+const unnestSchemes = (facts: readonly SchemeFacts[]): SQL =>
+  unnest(
+    facts.map((scheme) => ({ ...scheme, defaultTaxClass: findDefaultTaxClass(scheme) })),
+    [...FIELDS, 'defaultTaxClass'],
+  );
 
 /** Adds schemes that are not listed, to be listed once their upload is stored. */
 export function stageSchemes(db: Db, upload: number, facts: readonly SchemeFacts[]): Promise<void> {
   return writeInTurns(db, facts, (tx, slice) =>
     tx.execute(sql`
-      insert into schemes as old (${COLUMNS}, added_by) select *, ${upload}::int from ${unnest(slice, FIELDS)}
+      insert into schemes as old (${COLUMNS}, added_by) select *, ${upload}::int from ${unnestSchemes(slice)}
       on conflict (code) do update set name = excluded.name, added_by = excluded.added_by
       where old.added_by in ${UNFINISHED_UPLOADS}`),
   );
@@ -57,7 +64,7 @@ export function storeSchemes(db: Db, facts: readonly SchemeFacts[], describedOn:
   return writeInTurns(db, facts, (tx, slice) =>
     tx.execute(sql`
       with renamed as (${keepBothNames(slice)})
-      insert into schemes as old (${COLUMNS}, described_on) select *, ${describedOn}::date from ${unnest(slice, FIELDS)}
+      insert into schemes as old (${COLUMNS}, described_on) select *, ${describedOn}::date from ${unnestSchemes(slice)}
       on conflict (code) do update set
         name = case when starts_with(lower(old.name), lower(excluded.name)) then old.name else excluded.name end,
         isin = coalesce(excluded.isin, old.isin),
@@ -65,6 +72,7 @@ export function storeSchemes(db: Db, facts: readonly SchemeFacts[], describedOn:
         fund_house = coalesce(excluded.fund_house, old.fund_house),
         asset_class = coalesce(excluded.asset_class, old.asset_class),
         category = coalesce(excluded.category, old.category),
+        default_tax_class = case when excluded.category is null then old.default_tax_class else excluded.default_tax_class end,
         described_on = excluded.described_on,
         added_by = null
       where old.described_on is null or old.described_on <= excluded.described_on`),

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { TAX_CLASSES } from '@shared/tax';
 import { bytes, instant, instantNow, primaryId } from '../../platform/db/columns';
 import { users } from '../users/tables';
 
@@ -14,6 +15,10 @@ export const schemes = pgTable(
     fundHouse: text(),
     assetClass: text(),
     category: text(),
+    /** From its heading. */
+    defaultTaxClass: text({ enum: TAX_CLASSES }),
+    /** What staff set, which comes before the default. */
+    taxClass: text({ enum: TAX_CLASSES }),
     /** The date of the newest file that described it. */
     describedOn: date(),
     /** The `seq` of the upload that brought it. It is not listed until that upload is stored. */

@@ -1,4 +1,4 @@
-import { listFieldNeeds, OTHER_LEG } from '@shared/contracts/ledger-events';
+import { listFieldNeeds, OTHER_LEG, takesPurchaseDate } from '@shared/contracts/ledger-events';
 import type { Holding } from '@shared/contracts/holdings';
 import { today } from '@shared/dates';
 import { EVENTS } from '@shared/ledger';
@@ -60,7 +60,7 @@ export function LedgerEventFields({
         feedsOtherLeg={isLinkedSwitch && leaves}
         labelEnding={event === 'face_value' ? 'before' : undefined}
       />
-      {event === 'opening' && (
+      {takesPurchaseDate({ event, otherHoldingId }) && (
         <DateField
           form={form}
           name="boughtOn"

@@ -1,4 +1,10 @@
-import { type checkedLedgerEvent, type NumberField, listFieldNeeds, OTHER_LEG } from '@shared/contracts/ledger-events';
+import {
+  type checkedLedgerEvent,
+  type NumberField,
+  listFieldNeeds,
+  OTHER_LEG,
+  takesPurchaseDate,
+} from '@shared/contracts/ledger-events';
 import type { LedgerEvent } from '@shared/contracts/ledger';
 import type { DueInstalment } from '@shared/contracts/sips';
 import { today } from '@shared/dates';
@@ -68,8 +74,8 @@ export function followSwitchAmount(form: LedgerEventForm, leg: keyof typeof LEG_
 export function clearUnusedFields(form: LedgerEventForm): void {
   const { event } = form.getValues();
   if (!OTHER_LEG[event]) form.setValue('otherHoldingId', '', { shouldDirty: true });
-  if (event !== 'opening') form.setValue('boughtOn', '', { shouldDirty: true });
   const otherHoldingId = form.getValues('otherHoldingId');
+  if (!takesPurchaseDate({ event, otherHoldingId })) form.setValue('boughtOn', '', { shouldDirty: true });
   if (!otherHoldingId) form.setValue('otherDate', '', { shouldDirty: true });
   const needs = listFieldNeeds({ event, otherHoldingId });
   for (const field of NUMBER_FIELDS) if (!needs[field]) form.setValue(field, '', { shouldDirty: true });

@@ -2,11 +2,13 @@ import { date as dateField } from '@shared/contracts/fields';
 import type { NavPoint } from '@shared/contracts/nav-points';
 import type { Scheme } from '@shared/contracts/navs';
 import { formatDate, formatMonth, formatNav } from '@shared/format';
+import { TAX_CLASS_NAMES } from '@shared/tax';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { type ReactElement, useState } from 'react';
-import { useScheme, useSchemeNavs } from '../../../api/navs';
+import { useScheme, useSchemeNavs, useUpdateScheme } from '../../../api/navs';
+import { TaxClassSheet } from '../../../components/capital-gains/TaxClassSheet';
 import { FieldFrame, MomentInput } from '../../../components/forms';
-import { Card, Headline, ListScreen, type ListSection, Stack, ValueRow } from '../../../components/ui';
+import { Card, Headline, ListRow, ListScreen, type ListSection, Stack, ValueRow } from '../../../components/ui';
 
 function groupByMonth(points: readonly NavPoint[]): ListSection<NavPoint>[] {
   const months = new Map<string, NavPoint[]>();
@@ -18,6 +20,8 @@ function groupByMonth(points: readonly NavPoint[]): ListSection<NavPoint>[] {
 }
 
 function SchemeFacts({ scheme }: { scheme: Scheme }): ReactElement {
+  const update = useUpdateScheme();
+  const [isClassOpen, setIsClassOpen] = useState(false);
   const facts = {
     'AMFI code': scheme.schemeCode,
     ISIN: scheme.isin,
@@ -25,11 +29,26 @@ function SchemeFacts({ scheme }: { scheme: Scheme }): ReactElement {
     Category: [scheme.assetClass, scheme.category].filter(Boolean).join(' · '),
   };
   return (
-    <Card layout="rows">
-      {Object.entries(facts).flatMap(([label, value]) =>
-        value ? <ValueRow key={label} label={label} value={value} /> : [],
+    <>
+      {' '}
+      <Card layout="rows">
+        {Object.entries(facts).flatMap(([label, value]) =>
+          value ? <ValueRow key={label} label={label} value={value} /> : [],
+        )}
+        <ListRow
+          title="Tax class"
+          value={scheme.taxClass ? TAX_CLASS_NAMES[scheme.taxClass] : 'Not classified'}
+          onPress={() => setIsClassOpen(true)}
+        />
+      </Card>
+      {isClassOpen && (
+        <TaxClassSheet
+          scheme={scheme}
+          onSave={(edit) => update({ params: { schemeCode: scheme.schemeCode }, ...edit })}
+          onClose={() => setIsClassOpen(false)}
+        />
       )}
-    </Card>
+    </>
   );
 }
 
