@@ -27,6 +27,12 @@ export function formatRupees(amount: string, option: SignOption = {}): string {
   return `${signOf(paise, option)}₹${groupDigits(fromPaise(abs(paise)))}`;
 }
 
+/** `₹1,23,45,679`, for a list. */
+export function formatWholeRupees(amount: string, option: SignOption = {}): string {
+  const rupees = divide(toPaise(amount), 100n);
+  return `${signOf(rupees, option)}₹${groupDigits(String(abs(rupees)))}`;
+}
+
 /** `₹65,459`, `₹2.88L` or `₹1.19Cr`. With `trim`, as on an axis, `₹45.00L` is `₹45L`. */
 export function formatShortRupees(amount: string, option: SignOption & { trim?: boolean } = {}): string {
   const paise = toPaise(amount);

@@ -1,4 +1,4 @@
-import { formatNav, formatRupees, formatShortRupees, formatUnits } from '@shared/format';
+import { formatNav, formatRupees, formatShortRupees, formatUnits, formatWholeRupees } from '@shared/format';
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { MASK, maskAmounts } from '../lib/maskAmounts';
 import { usePreference } from '../store/hooks';
@@ -6,6 +6,7 @@ import { usePreference } from '../store/hooks';
 export interface MoneyFormat {
   isHidden: boolean;
   rupees: typeof formatRupees;
+  whole: typeof formatWholeRupees;
   short: typeof formatShortRupees;
   /** Units and a public NAV give the amount away, so they hide with it. */
   units: typeof formatUnits;
@@ -18,6 +19,7 @@ export interface MoneyFormat {
 const SHOWN: MoneyFormat = {
   isHidden: false,
   rupees: formatRupees,
+  whole: formatWholeRupees,
   short: formatShortRupees,
   units: formatUnits,
   unitCost: formatNav,
@@ -28,6 +30,7 @@ const maskRupees = (): string => `₹${MASK}`;
 const HIDDEN: MoneyFormat = {
   isHidden: true,
   rupees: maskRupees,
+  whole: maskRupees,
   short: maskRupees,
   units: () => MASK,
   unitCost: maskRupees,
