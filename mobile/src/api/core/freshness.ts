@@ -2,6 +2,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { noteControlPlaces } from '../../lib/movedControls';
 import { useAppSelector } from '../../store/hooks';
 
 export const REFRESH_MS = 30_000;
@@ -14,23 +15,24 @@ export const isInForeground = (): boolean => AppState.currentState !== 'backgrou
  * Reloads what is in view: on coming back to the screen, the network or the foreground, and every `everyMs`.
  * A read that is not shown is reloaded when it comes to be.
  */
-export function useRefresh(refetch: () => unknown, everyMs: number, isShown: boolean): void {
+export function useRefresh(refetch: () => Promise<unknown>, everyMs: number, isShown: boolean): void {
   const screen = useContext(NavigationContext);
   const { wakeUps, isOnline } = useAppSelector((state) => state.connection);
-  const reloadIfInView = useEffectEvent(() => {
-    if (isOnline && isShown && (screen?.isFocused() ?? true)) refetch();
+  const reloadIfInView = useEffectEvent((onArrival?: () => void) => {
+    if (isOnline && isShown && (screen?.isFocused() ?? true)) void refetch().then(onArrival);
   });
 
   const seen = useRef({ wakeUps, isShown });
   useEffect(() => {
-    if (seen.current.wakeUps !== wakeUps || seen.current.isShown !== isShown) reloadIfInView();
+    if (seen.current.wakeUps !== wakeUps) reloadIfInView(noteControlPlaces);
+    else if (seen.current.isShown !== isShown) reloadIfInView();
     seen.current = { wakeUps, isShown };
   }, [wakeUps, isShown]);
 
   useEffect(() => screen?.addListener('focus', () => reloadIfInView()), [screen]);
 
   useEffect(() => {
-    const timer = setInterval(() => isInForeground() && reloadIfInView(), everyMs);
+    const timer = setInterval(() => isInForeground() && reloadIfInView(noteControlPlaces), everyMs);
     return () => clearInterval(timer);
   }, [everyMs]);
 }

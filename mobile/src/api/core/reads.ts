@@ -1,7 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { RequestOf, ResponseOf, Route } from '@shared/contracts/route';
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { type Failure, isGoneOrForbidden, isTransient } from '../../lib/errors';
+import { holdMovedControls } from '../../lib/movedControls';
 import type { ListQuery, Query } from '../../lib/query';
 import { useReportStale } from '../../lib/staleReads';
 import { useAppSelector, useIsOnline } from '../../store/hooks';
@@ -61,6 +62,7 @@ function useQueryOf<T>(key: CacheKey | typeof skip, result: CacheResult<T>, opti
 
   const refetch = async (): Promise<unknown> => (result.isUninitialized ? undefined : result.refetch());
   useRefresh(refetch, error && isTransient(error) ? RETRY_MS : pollMs, isShown);
+  useLayoutEffect(holdMovedControls, [currentData]);
 
   const isOnline = useIsOnline();
   const isHanging = useIsHanging(isFetching ? result.requestId : undefined);

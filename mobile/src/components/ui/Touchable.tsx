@@ -1,8 +1,19 @@
-import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type KeyboardEvent, type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { moveWithArrows } from '../../lib/arrowKeys';
+import { hasJustMoved, trackControl } from '../../lib/movedControls';
 import { acceptPress } from '../../lib/secondTap';
+import { toast } from '../../lib/toast';
 import { useIsOnline } from '../../store/hooks';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children' | 'disabled'> {
@@ -34,6 +45,14 @@ export function Touchable({
   // Android writes "busy" into a control's label, and takes it out only for an explicit false and another label.
   const canReportBusy = Platform.OS !== 'android' || rest['aria-label'] !== undefined;
 
+  const control = useRef<View>(null);
+  useLayoutEffect(() => (control.current ? trackControl(control.current) : undefined), []);
+
+  function press(event: GestureResponderEvent): void {
+    if (hasJustMoved(control.current)) toast('The screen has just changed. Check it, and tap again.');
+    else if (acceptPress(event, repeatable)) run();
+  }
+
   // react-native-web presses on Space only for buttons.
   const onKeyDown = (event: KeyboardEvent): void => {
     moveWithArrows(event);
@@ -44,10 +63,11 @@ export function Touchable({
 
   return (
     <Pressable
+      ref={control}
       role={role}
       aria-busy={canReportBusy && isBusy}
       disabled={isDisabled}
-      onPress={(event) => acceptPress(event, repeatable) && run()}
+      onPress={press}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
