@@ -5,6 +5,7 @@ export { DeleteButton } from './DeleteButton';
 export { FieldFrame } from './FieldFrame';
 export { FileField, pickedFile } from './FileField';
 export { Fields, SubmitButton } from './FormParts';
+export { FilterChip } from './FilterChip';
 export { FormScreen } from './FormScreen';
 export { FormSheet } from './FormSheet';
 export { MomentInput } from './MomentInput';

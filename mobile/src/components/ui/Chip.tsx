@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type ColorName, makeStyles, radius, space, TOUCH_TARGET } from '../../theme';
@@ -12,9 +13,11 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   count?: number;
   icon?: IconType;
   iconColor?: ColorName;
+  /** Ends in a chevron. */
+  opensMenu?: boolean;
 }
 
-export function Chip({ label, selected, count, icon, iconColor, ...rest }: ChipProps): ReactElement {
+export function Chip({ label, selected, count, icon, iconColor, opensMenu, ...rest }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -29,6 +32,7 @@ export function Chip({ label, selected, count, icon, iconColor, ...rest }: ChipP
           {label}
           {count !== undefined && <Text color={selected ? 'onAmber' : 'muted'}>{`\u2002${count}`}</Text>}
         </Text>
+        {opensMenu && <Icon icon={ChevronDown} size={15} />}
       </View>
     </Touchable>
   );

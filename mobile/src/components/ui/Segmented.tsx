@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { type ColorName, makeStyles, radius, space, TOUCH_TARGET } from '../../theme';
+import { Icon, type IconType } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -8,6 +9,7 @@ import { Touchable } from './Touchable';
 export interface Segment<T extends string> {
   value: T;
   label: string;
+  icon?: IconType;
   count?: number;
   /** A second line, such as a range's gain. */
   detail?: string;
@@ -83,7 +85,7 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
 function SegmentButton<T extends string>(
   props: Segment<T> & { isTight: boolean; isSelected: boolean; onSelect: (value: T) => void },
 ): ReactElement {
-  const { value, label, count, detail, detailColor = 'muted', isTight, isSelected, onSelect } = props;
+  const { value, label, icon, count, detail, detailColor = 'muted', isTight, isSelected, onSelect } = props;
   const styles = useStyles();
   return (
     <Touchable
@@ -94,6 +96,7 @@ function SegmentButton<T extends string>(
     >
       <View style={[styles.face, isTight && styles.padded, isSelected && styles.selected]}>
         <Row gap="xs">
+          {icon && <Icon icon={icon} size={15} color={isSelected ? 'onAmber' : 'muted'} />}
           <Text
             variant={isTight ? 'caption' : 'label'}
             weight="semibold"
