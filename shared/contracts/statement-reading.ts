@@ -68,7 +68,8 @@ export const readingSettlements = z.object({
   investors: z
     .record(key, z.object({ holderId: id.nullable() }))
     .optional()
-    .describe("By the investor's key: the client's id, or null to leave their rows out"),
+    .describe("By the investor's key: a holder's id, or null to leave their rows out"),
+  holderId: id.optional().describe('Whose the file is, unless it names several investors'),
   sharedFolios: z.enum(['import', 'skip']).optional().describe('What to do with folios that another client holds'),
 });
 export type ReadingSettlements = z.infer<typeof readingSettlements>;

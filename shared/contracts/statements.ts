@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { day, decimal, done, instant, listOf } from './responses';
-import { aboveZero, amount, clientQuery, dateUpToToday, id, idParams, MEGABYTE, optional, units } from './fields';
+import {
+  aboveZero,
+  amount,
+  clientQuery,
+  dateUpToToday,
+  holderQuery,
+  id,
+  idParams,
+  MEGABYTE,
+  optional,
+  units,
+} from './fields';
 import { scheme, schemeCode } from './navs';
 import { route } from './route';
 import { readingSettlements, statementReading } from './statement-reading';
@@ -56,7 +67,7 @@ const problem = z.object({
   message: z.string(),
   fundKey: z.string().nullable(),
   settleWith: z
-    .enum(['sheet', 'columns', 'wording', 'investor', 'folio', 'scheme', 'holding', 'opening', 'cost'])
+    .enum(['sheet', 'columns', 'wording', 'investor', 'holder', 'folio', 'scheme', 'holding', 'opening', 'cost'])
     .nullable()
     .describe('Null where the row is to be corrected or skipped'),
 });
@@ -84,6 +95,7 @@ const previewFund = counts.extend({
   scheme: scheme.nullable(),
   matchedBy: z.enum(['code', 'isin', 'remembered', 'chosen']).nullable(),
   suggestions: z.array(scheme),
+  holderId: z.string().describe('Whose the file makes it'),
   holdingId: z.string().nullable().describe('Null where the import creates the holding'),
   closingUnits: decimal,
   missing: z.object({ units: decimal, date: day }).nullable().describe('The least opening balance that would fit'),
@@ -94,6 +106,7 @@ export type PreviewFund = z.infer<typeof previewFund>;
 
 const clientFund = z.object({
   id: z.string(),
+  holderId: z.string(),
   name: z.string(),
   folio: z.string().nullable(),
   schemeCode: z.string().nullable(),
@@ -128,7 +141,7 @@ export const statementRoutes = {
     path: '/statements/import',
     summary: 'Preview a statement or, with commit=true, store all of it',
     roles,
-    query: clientQuery.extend({ commit: z.enum(['true', 'false']).optional() }),
+    query: holderQuery.extend({ commit: z.enum(['true', 'false']).optional() }),
     body: z.object({
       settlements: settlementsAsJson,
       password: z.string().max(200).optional().describe('Opens a ZIP'),

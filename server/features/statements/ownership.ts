@@ -8,7 +8,6 @@ import type { Db } from '../../platform/db';
 import { quote } from '../../platform/tabular';
 import { holdings } from '../holdings/tables';
 import { schemes } from '../navs/tables';
-import { users } from '../users/tables';
 import { findInvestorChoices } from './choices/queries';
 import type { IdentifiedFund } from './plan/placement';
 import { type Investor, isSameName } from './read/investors';
@@ -17,28 +16,31 @@ type Holders = StatementReading['holders'];
 
 const MAX_NAMED_FOLIOS = 5;
 
-/** The people whose funds the client's account may have. */
-export const listHolders = (db: Db, clientId: string): Promise<Holders> =>
-  db.select({ id: users.id, name: users.name }).from(users).where(eq(users.id, clientId));
+/** The one holder whom an investor's name can mean. */
+export function matchHolder(holders: Holders, name: string): Holders[number] | undefined {
+  const [holder, another] = holders.filter((it) => isSameName(it.name, name));
+  return another ? undefined : holder;
+}
 
 export async function identifyInvestors(
   db: Db,
   clientId: string,
   investors: readonly Investor[],
   holders: Holders,
-  answers: ReadingSettlements['investors'],
+  said: Pick<ReadingSettlements, 'investors' | 'holderId'>,
 ): Promise<StatementInvestor[]> {
   const remembered = await findInvestorChoices(db, clientId);
 
   function match({ key, name }: Investor): Pick<StatementInvestor, 'holderId' | 'matchedBy'> {
-    const answer = answers?.[key]?.holderId;
+    const { holderId: answer } = said.investors?.[key] ?? (investors.length === 1 ? said : {});
     if (answer !== undefined) {
       return { holderId: answer && found(holders.filter(({ id }) => id === answer)).id, matchedBy: 'chosen' };
     }
-    if (remembered.has(key)) return { holderId: clientId, matchedBy: 'remembered' };
+    const known = remembered.get(key);
+    if (known) return { holderId: known, matchedBy: 'remembered' };
     // Where two investors have one name, it cannot say which is the holder.
     const hasNamesake = investors.some((other) => other.key !== key && isSameName(other.name, name));
-    const holder = hasNamesake ? undefined : holders.find((it) => isSameName(it.name, name));
+    const holder = hasNamesake ? undefined : matchHolder(holders, name);
     return holder ? { holderId: holder.id, matchedBy: 'name' } : { holderId: null, matchedBy: null };
   }
 
@@ -51,9 +53,9 @@ export async function identifyInvestors(
   });
 }
 
-export const investorProblem = ({ name, row }: StatementInvestor, [client]: Holders): StatementProblem => ({
+export const investorProblem = ({ name, row }: StatementInvestor, [client, relative]: Holders): StatementProblem => ({
   row,
-  message: `The file has rows of ${quote(name)}. Say whether that is ${client?.name}.`,
+  message: `The file has rows of ${quote(name)}. Say ${relative ? 'which holder that is' : `whether that is ${client?.name} or a family member`}.`,
   fundKey: null,
   settleWith: 'investor',
 });

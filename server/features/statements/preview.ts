@@ -9,7 +9,8 @@ import type { Findings } from './plan/findings';
 import type { IdentifiedFund } from './plan/placement';
 import { priceMismatch } from './prices';
 import type { Reading } from './read/reading';
-import type { Statement } from './read/statement';
+import type { SettledStatement } from './settle';
+import { describeTwin, holderProblem } from './split';
 
 const MAX_ROW_WARNINGS = 3;
 /** Nobody reads more, and writing them all out would hold up other requests. */
@@ -41,21 +42,28 @@ function countsOf(rows: readonly PreviewRow[]): RowCounts {
   return { added: count('new'), duplicates: count('duplicate'), skipped: count('skipped') };
 }
 
-function fundOf(fund: IdentifiedFund, { byFund, findings }: Plan, suggestions: Scheme[] = []): PreviewFund {
+function fundOf(
+  fund: IdentifiedFund,
+  { holderOf, reading }: SettledStatement,
+  { byFund, findings }: Plan,
+  suggestions: Scheme[] = [],
+): PreviewFund {
   const planned = byFund.get(fund);
-  const rows = fund.readings.map((reading) => rowOf(reading, findings));
+  const rows = fund.readings.map((it) => rowOf(it, findings));
   const doubtful = rows.filter(({ status, note, canSeparate }) => status === 'new' && note && !canSeparate);
   const rowWarnings = doubtful.slice(0, MAX_ROW_WARNINGS).map(({ row, note }) => `Row ${row}: ${note}`);
   if (doubtful.length > MAX_ROW_WARNINGS) rowWarnings.push('More rows have notes like these.');
   const { key, name, folio, scheme, matchedBy } = fund;
   // Where staff chose the scheme, other prices are a problem.
   const otherPrices = matchedBy === 'code' || matchedBy === 'isin' ? priceMismatch(fund) : null;
+  const twin = planned?.twin && describeTwin(planned.twin, reading.holders);
   return {
     ...{ key, name, folio, scheme, matchedBy, suggestions, rows, ...countsOf(rows) },
+    holderId: holderOf(fund).holderId,
     holdingId: planned?.holding.stored ? planned.holding.id : null,
     closingUnits: fromUnits(planned?.closingUnits ?? 0n),
     missing: planned?.missing ? { ...planned.missing, units: fromUnits(planned.missing.units) } : null,
-    warnings: [...(otherPrices ? [otherPrices] : []), ...(planned?.warnings ?? []), ...rowWarnings],
+    warnings: [...[otherPrices, twin].flatMap((it) => it ?? []), ...(planned?.warnings ?? []), ...rowWarnings],
   };
 }
 
@@ -66,16 +74,17 @@ function withFewerRows(fund: PreviewFund, share: number): PreviewFund {
 }
 
 export async function buildPreview(
-  { otherReadings, problems: ofFile }: Statement,
+  statement: SettledStatement,
   settlements: Settlements,
   identified: readonly IdentifiedFund[],
   plan: Plan,
   suggestions: ReadonlyMap<string, Scheme[]> = new Map(),
 ): Promise<Omit<StatementPreview, 'reading' | 'clientFunds' | 'importId'>> {
+  const { otherReadings, problems: ofFile, holderOf } = statement;
   const funds: PreviewFund[] = [];
   const fundKeys = new Map<number, string>();
   for (const fund of identified) {
-    funds.push(fundOf(fund, plan, suggestions.get(fund.key)));
+    funds.push(fundOf(fund, statement, plan, suggestions.get(fund.key)));
     for (const { line } of fund.readings) fundKeys.set(line, fund.key);
     await setImmediate();
   }
@@ -88,7 +97,13 @@ export async function buildPreview(
       .map(({ line, problem, settleWith }) => ({ row: line, message: problem, settleWith })),
     ...plan.findings.problems,
   ].map((problem) => ({ ...problem, fundKey: fundKeys.get(problem.row) ?? null }));
-  const problems = [...ofFile, ...identified.flatMap((fund) => schemeProblem(fund, settlements) ?? []), ...ofRows];
+  const ofFunds = identified.flatMap(
+    (fund) =>
+      schemeProblem(fund, settlements) ??
+      holderProblem(fund, plan.byFund.get(fund)?.holding, holderOf(fund), statement.reading.holders) ??
+      [],
+  );
+  const problems = [...ofFile, ...ofFunds, ...ofRows];
   return {
     ...countsOf(allRows),
     corrected: plan.findings.corrections.size,

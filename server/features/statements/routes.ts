@@ -3,6 +3,7 @@ import { statementRoutes } from '@shared/contracts/statements';
 import { resolveClient } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
+import { resolveOwner } from '../holders/scope';
 import { listImports } from './queries';
 import { TEMPLATE } from './read/layout';
 import { commitStatement, previewStatement } from './service';
@@ -11,8 +12,9 @@ import { undoImport } from './undo';
 
 export const statementEndpoints = [
   stagedEndpoint(statementRoutes.import, async ({ db, caller, query, body, file }, commit) => {
-    const clientId = await resolveClient(db, caller, query.clientId);
-    const upload = { clientId, advisorId: caller.id, fileName: file.name, content: file.content, ...body };
+    const { clientId, holderId } = await resolveOwner(db, caller, query);
+    const settlements = { holderId, ...body.settlements };
+    const upload = { clientId, advisorId: caller.id, fileName: file.name, content: file.content, ...body, settlements };
     const statement = await settleStatement(db, upload);
     return query.commit === 'true'
       ? commit((tx) => commitStatement(tx, upload, statement))

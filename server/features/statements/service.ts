@@ -24,10 +24,20 @@ async function planFor(
   const held = await loadFunds(db, clientId);
   const funds = await identifyFunds(db, clientId, statement.funds, held, settlements);
   const holdings = await draftLedger(db, held, mayHoldAny(funds));
-  return { held, funds, plan: await planImport({ statement, funds, holdings, settlements, holderId: clientId }) };
+  return {
+    held,
+    funds,
+    plan: await planImport({ statement, funds, holdings, settlements, holderOf: statement.holderOf }),
+  };
 }
 
-const asClientFund = ({ id, name, folio, schemeCode }: Fund): ClientFund => ({ id, name, folio, schemeCode });
+const asClientFund = ({ id, holderId, name, folio, schemeCode }: Fund): ClientFund => ({
+  id,
+  holderId,
+  name,
+  folio,
+  schemeCode,
+});
 
 export async function previewStatement(
   db: Db,

@@ -3,14 +3,17 @@ import type { ReadingSettlements, StatementReading } from '@shared/contracts/sta
 import type { Settlements } from '@shared/contracts/statements';
 import { folioKey } from '@shared/folio';
 import type { Db } from '../../platform/db';
+import { listHolders, requireHolder } from '../holders/queries';
 import { listHoldings } from '../holdings/queries';
 import { listLayoutChoices, rememberInvestors, rememberLayout } from './choices/queries';
 import { identifyFunds } from './identify';
-import { findFundsOfOthers, folioProblem, identifyInvestors, investorProblem, listHolders } from './ownership';
+import { findFundsOfOthers, folioProblem, identifyInvestors, investorProblem } from './ownership';
+import type { HolderOf } from './plan/placement';
 import { dateOrderByNavs } from './prices';
 import { leaveOut } from './read/funds';
 import { unpackStatement } from './read/handover';
 import type { Statement, StatementFund } from './read/statement';
+import { splitAmongHolders } from './split';
 import { runTask } from './tasks';
 
 export interface StatementUpload {
@@ -24,6 +27,7 @@ export interface StatementUpload {
 
 export interface SettledStatement extends Statement {
   reading: StatementReading;
+  holderOf: HolderOf;
 }
 
 type Held = Awaited<ReturnType<typeof listHoldings>>;
@@ -46,10 +50,12 @@ async function readInRightOrder(db: Db, upload: StatementUpload, held: Held): Pr
 
 export async function settleStatement(db: Db, upload: StatementUpload): Promise<SettledStatement> {
   const { clientId, settlements } = upload;
+  const { holderId } = settlements;
+  if (holderId) await requireHolder(db, clientId, holderId);
   const held = await listHoldings(db, { clientId }, 'mutual_fund');
   const statement = await readInRightOrder(db, upload, held);
   const holders = await listHolders(db, clientId);
-  const investors = await identifyInvestors(db, clientId, statement.investors, holders, settlements.investors);
+  const investors = await identifyInvestors(db, clientId, statement.investors, holders, settlements);
 
   const strangers = new Set(investors.flatMap((it) => (it.matchedBy && !it.holderId ? it.key : [])));
   const funds = statement.funds.map((fund) => {
@@ -74,6 +80,7 @@ export async function settleStatement(db: Db, upload: StatementUpload): Promise<
       ...(ofOthers.length > skipped.size ? [folioProblem(ofOthers)] : []),
     ],
     reading: { ...statement.reading, investors, holders },
+    holderOf: splitAmongHolders(funds, { clientId, holderId, investors, held }),
   };
 }
 
@@ -85,11 +92,11 @@ export async function rememberAnswers(
   importId: string | null,
 ): Promise<void> {
   const confirmed = investors.filter(
-    ({ holderId, matchedBy }) => holderId && (matchedBy === 'chosen' || (importId && matchedBy === 'remembered')),
+    ({ matchedBy }) => matchedBy === 'chosen' || (importId && matchedBy === 'remembered'),
   );
   await rememberInvestors(
     db,
-    confirmed.map((investor) => ({ clientId, key: investor.key, importId })),
+    confirmed.flatMap((it) => (it.holderId ? { clientId, holderId: it.holderId, key: it.key, importId } : [])),
   );
 
   const columns = settlements.columns?.[key] ?? null;

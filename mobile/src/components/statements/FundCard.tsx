@@ -5,6 +5,7 @@ import type {
   Settlements,
   StatementProblem,
 } from '@shared/contracts/statements';
+import type { StatementReading } from '@shared/contracts/statement-reading';
 import { groupDigits } from '@shared/format';
 import Circle from 'lucide-react-native/icons/circle';
 import Info from 'lucide-react-native/icons/info';
@@ -23,17 +24,24 @@ interface FundCardProps {
   problems: readonly StatementProblem[];
   clientFunds: readonly ClientFund[];
   settlements: Settlements;
+  holders: StatementReading['holders'];
   isBusy: boolean;
   onChoose: (choice: FundSettlement) => Promise<void>;
   onSettle: (change: FundSettlement) => Promise<void>;
+  /** Gives a fund on record to another holder, at once. */
+  onMove: (holdingId: string, holderId: string) => Promise<void>;
   /** The controls under a problem of one row. */
   rowRemedy: (problem: StatementProblem) => ReactNode;
   onOpen: (sheet: FundSheet) => void;
 }
 
-function identityOf({ name, folio, scheme, matchedBy, holdingId, added, duplicates }: PreviewFund): string {
+function identityOf(
+  { name, folio, scheme, matchedBy, holdingId, added, duplicates }: PreviewFund,
+  holderName: string | undefined,
+): string {
   const isByName = scheme && (matchedBy === 'chosen' || matchedBy === 'remembered');
   return [
+    added + duplicates > 0 && holderName,
     folio && `Folio ${folio}`,
     matchedBy && added + duplicates > 0 && (holdingId ? 'Already held' : 'New holding'),
     matchedBy && !scheme && 'No AMFI scheme',
@@ -45,13 +53,17 @@ function identityOf({ name, folio, scheme, matchedBy, holdingId, added, duplicat
 
 /** One fund of a statement: what becomes of its rows, and the controls that settle its problems. */
 export function FundCard(props: FundCardProps): ReactElement {
-  const { fund, problems, clientFunds, settlements, isBusy, onChoose, onSettle, rowRemedy, onOpen } = props;
+  const { fund, problems, clientFunds, settlements, holders, isBusy, onChoose, onSettle, onMove, rowRemedy, onOpen } =
+    props;
   const money = useMoney();
   const { opening, isLeftOut } = settlements.funds[fund.key] ?? {};
   const costs = fund.rows.flatMap(({ row }) =>
     settlements.transfers[row] ? { row, ...settlements.transfers[row] } : [],
   );
-  const identity = identityOf(fund);
+  const nameOf = (id: string): string | undefined =>
+    holders.length > 1 ? holders.find((holder) => holder.id === id)?.name : undefined;
+  const held = clientFunds.find(({ id }) => id === fund.holdingId);
+  const identity = identityOf(fund, nameOf((held ?? fund).holderId));
 
   const control = { needsNetwork: true, disabled: isBusy };
   const opener = (label: string, sheet: FundSheet, variant: 'secondary' | 'link' = 'secondary'): ReactElement => (
@@ -79,8 +91,27 @@ export function FundCard(props: FundCardProps): ReactElement {
     if (settleWith === null) return rowRemedy(problem);
     if (settleWith === 'opening') return opener('Enter opening balance', { name: 'opening' });
     if (settleWith === 'cost') return opener('Enter cost', { name: 'cost', row });
+    if (settleWith === 'holder' && held) {
+      const button = { small: true, variant: 'secondary', ...control } as const;
+      return (
+        <Row wrap>
+          <Button
+            {...button}
+            label={`Give it to ${nameOf(fund.holderId)}`}
+            onPress={() => onMove(held.id, fund.holderId)}
+          />
+          <Button
+            {...button}
+            label={`Keep it with ${nameOf(held.holderId)}`}
+            onPress={() => onChoose({ holdingId: held.id })}
+          />
+        </Row>
+      );
+    }
     if (settleWith === 'holding') {
-      const folios = clientFunds.filter(({ schemeCode }) => schemeCode === (fund.scheme?.schemeCode ?? null));
+      const folios = clientFunds.filter(
+        ({ schemeCode, holderId }) => schemeCode === (fund.scheme?.schemeCode ?? null) && holderId === held?.holderId,
+      );
       return choices(
         folios.map(({ id, name, folio }) => ({ title: `Folio ${folio}`, subtitle: name, choice: { holdingId: id } })),
       );

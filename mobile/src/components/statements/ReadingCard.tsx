@@ -9,8 +9,8 @@ import type { ReactElement } from 'react';
 import { Card, Divided, ListRow, Pill } from '../ui';
 
 export type ReadingSheet =
-  | { name: 'sheet' | 'columns' | 'dates' | 'folios' }
-  | { name: 'wording' | 'investor'; key: string }
+  | { name: 'sheet' | 'columns' | 'dates' | 'holder' | 'folios' }
+  | { name: 'wording' | 'investor' | 'newHolder'; key: string }
   | { name: 'correction'; row: number };
 
 export const DATE_ORDERS = { day: 'Day first', month: 'Month first' };
@@ -39,7 +39,7 @@ function answerFor({ holderId, matchedBy }: StatementInvestor, { holders }: Stat
 }
 
 function linesOf(reading: StatementReading, said: ReadingSettlements, open: ReadonlySet<string | null>): Line[] {
-  const { sheets, header, columns, dates, investors, wordings } = reading;
+  const { sheets, header, columns, dates, investors, holders, wordings } = reading;
   const used = `${new Set(Object.values(columns)).size} of ${formatCount(header.length, 'column')} used`;
   const lines: (Line | false | null | undefined)[] = [
     sheets.length > 0 && {
@@ -55,6 +55,13 @@ function linesOf(reading: StatementReading, said: ReadingSettlements, open: Read
       answer: `${DATE_ORDERS[dates.order]}, ${DATE_REASONS[dates.decidedBy]}`,
       detail: DATE_EXAMPLES[dates.order],
     },
+    investors.length === 0 &&
+      holders.length > 1 && {
+        sheet: { name: 'holder' },
+        title: 'Holder',
+        answer: holders.find(({ id }) => id === said.holderId)?.name ?? 'By folio, or else the client',
+        detail: 'The file names nobody',
+      },
     ...investors.map((it): Line => ({
       sheet: { name: 'investor', key: it.key },
       title: it.name,

@@ -27,9 +27,14 @@ export async function rememberChoices(db: Db, choices: readonly FundChoice[]): P
     where exists (select from holdings where holdings.id = it."holdingId")`);
 }
 
-export async function findInvestorChoices(db: Db, clientId: string): Promise<Set<string>> {
-  const rows = await db.select().from(investorChoices).where(eq(investorChoices.clientId, clientId));
-  return new Set(rows.map(({ key }) => key));
+/** The holder that each key last stood for. */
+export async function findInvestorChoices(db: Db, clientId: string): Promise<Map<string, string>> {
+  const rows = await db
+    .select()
+    .from(investorChoices)
+    .where(eq(investorChoices.clientId, clientId))
+    .orderBy(investorChoices.seq);
+  return new Map(rows.map(({ key, holderId }) => [key, holderId]));
 }
 
 export async function rememberInvestors(db: Db, choices: (typeof investorChoices.$inferInsert)[]): Promise<void> {

@@ -1,5 +1,6 @@
 import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { ColumnPositions, DateOrder, StaffMeaning } from '@shared/contracts/statement-reading';
+import { holders } from '../../holders/tables';
 import { holdings } from '../../holdings/tables';
 import { statementImports } from '../../ledger/tables';
 import { clientId } from '../../users/tables';
@@ -20,12 +21,15 @@ export const fundChoices = pgTable(
   (table) => [index().on(table.holdingId), index().on(table.importId)],
 );
 
-/** An investor in a statement who staff said is this client. */
+/** An investor in a statement and the holder who staff said they are. */
 export const investorChoices = pgTable(
   'investor_choices',
   {
     seq: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
     clientId: clientId(),
+    holderId: uuid()
+      .notNull()
+      .references(() => holders.id, { onDelete: 'cascade' }),
     key: text().notNull(),
     importId: uuid().references(() => statementImports.id, { onDelete: 'cascade' }),
   },

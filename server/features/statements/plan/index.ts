@@ -20,7 +20,7 @@ import { type FileSource, lineOf } from './file-source';
 import { Findings } from './findings';
 import { balancesOf, checkHistory } from './history';
 import { addOpening, costArrivals, noteExplainedOpenings } from './opening';
-import { type IdentifiedFund, type Placement, placeFunds } from './placement';
+import { type HolderOf, type IdentifiedFund, type Placement, placeFunds } from './placement';
 import { applyReversals } from './reversals';
 import { applyTrades, noteMatches } from './trades';
 import { warningsAbout } from './warnings';
@@ -31,8 +31,7 @@ interface PlanInput {
   settlements: Settlements;
   /** The client's funds, with those open that `mayHoldAny` picks. The plan changes them, and adds to them. */
   holdings: DraftHolding[];
-  /** Whose the new holdings are. */
-  holderId: string;
+  holderOf: HolderOf;
 }
 
 interface Planning extends PlanInput {
@@ -42,8 +41,7 @@ interface Planning extends PlanInput {
   findings: Findings;
 }
 
-interface HoldingPlan {
-  holding: DraftHolding;
+interface HoldingPlan extends Pick<Placement, 'holding' | 'twin'> {
   closingUnits: Units;
   missing: { units: Units; date: IsoDate } | null;
   warnings: string[];
@@ -82,7 +80,7 @@ function applyMovements({ holding, siblings }: Placement, movements: readonly Mo
 
 /** `funds` all belong to the one holding, as when a scheme's name changes partway through a file. */
 function planHolding(funds: IdentifiedFund[], placement: Placement, planning: Planning): HoldingPlan {
-  const { holding, siblings, isAmbiguous } = placement;
+  const { holding, siblings, twin, isAmbiguous } = placement;
   const { statement, settlements, file, findings } = planning;
   const direction = statement.isNewestFirst ? -1 : 1;
   const movements = withSelfSwitchesAsChanges(funds.flatMap((fund) => fund.movements)).sort(
@@ -95,7 +93,7 @@ function planHolding(funds: IdentifiedFund[], placement: Placement, planning: Pl
   applyMovements(placement, movements, planning);
   const replay = replayUnits(holding);
   const warnings = [...warningsAbout(replay), ...noteExplainedOpenings(holding, findings)];
-  const planned = { holding, closingUnits: replay.closingUnits, missing: null, warnings };
+  const planned = { holding, twin, closingUnits: replay.closingUnits, missing: null, warnings };
 
   const unplaced = isAmbiguous && holding.rows.find(({ stored }) => !stored);
   if (unplaced) {
@@ -131,7 +129,7 @@ export async function planImport(input: PlanInput): Promise<Plan> {
     input.funds.filter(({ movements }) => movements.length > 0),
     holdings,
     file,
-    input.holderId,
+    input.holderOf,
   );
 
   for (const group of groupBy(placements, ([, { holding }]) => holding).values()) {

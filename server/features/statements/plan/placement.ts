@@ -21,12 +21,17 @@ export interface IdentifiedFund extends StatementFund {
   navs: NavHistory;
 }
 
+/** Whose a fund is. `isNamed` says that the file or staff named them; otherwise it is only the likeliest. */
+export type HolderOf = (fund: StatementFund) => { holderId: string; isNamed: boolean };
+
 export interface Placement {
   holding: DraftHolding;
   /** The scheme's other holdings, which may have the rows of a file that gives no folio. */
   siblings: DraftHolding[];
   /** Any new rows need staff to say which folio they are in. */
   isAmbiguous: boolean;
+  /** For a new holding: another holder's with some of the same trades, where no folio tells the two apart. */
+  twin?: DraftHolding;
 }
 
 /** Platforms leave off the digits after a folio's slash. */
@@ -51,7 +56,7 @@ export function placeFunds(
   funds: readonly IdentifiedFund[],
   holdings: DraftHolding[],
   file: FileSource,
-  holderId: string,
+  holderOf: HolderOf,
 ): Map<IdentifiedFund, Placement> {
   const keyOf = ({ schemeCode, name }: Pick<Fund, 'schemeCode' | 'name'>): string => schemeCode ?? `|${wordsOf(name)}`;
   const byScheme = groupBy(holdings, keyOf);
@@ -67,7 +72,7 @@ export function placeFunds(
     );
   }
 
-  function listOfScheme(fund: IdentifiedFund): DraftHolding[] {
+  function listInAccount(fund: IdentifiedFund): DraftHolding[] {
     const { name, scheme, folio } = fund;
     const ofScheme = byScheme.get(keyOf({ name, schemeCode: scheme?.schemeCode ?? null })) ?? [];
     if (!scheme) return ofScheme;
@@ -78,10 +83,28 @@ export function placeFunds(
     return [...ofScheme, ...schemeless.filter((it) => isAlike(it) && sharesRows(it, fund))];
   }
 
-  function create({ scheme, name, folio, navs }: IdentifiedFund): DraftHolding {
+  /** Those that the rows may go into. A family's SIPs are often alike, so equal trades don't outweigh a name. */
+  function listOfScheme(fund: IdentifiedFund): DraftHolding[] {
+    const { holderId, isNamed } = holderOf(fund);
+    const all = listInAccount(fund);
+    const own = all.filter((it) => it.holderId === holderId);
+    if (own.length === all.length) return all;
+    const ofFolio = fund.folio ? inFolio(all, fund.folio) : undefined;
+    const isUnsure = !isNamed && !own.some((it) => sharesRows(it, fund));
+    const overlapping = isUnsure ? all.filter((it) => !(it.folio && fund.folio) && sharesRows(it, fund)) : [];
+    return ofFolio ? [ofFolio] : overlapping.length > 0 ? overlapping : own;
+  }
+
+  function findTwin(fund: IdentifiedFund, { stored, holderId }: DraftHolding): DraftHolding | undefined {
+    const mayBeSame = (it: DraftHolding): boolean => it.holderId !== holderId && !(it.folio && fund.folio);
+    return stored ? undefined : listInAccount(fund).find((it) => mayBeSame(it) && sharesRows(it, fund));
+  }
+
+  function create(fund: IdentifiedFund): DraftHolding {
+    const { scheme, name, folio, navs } = fund;
     const holding: DraftHolding = {
       id: randomUUID(),
-      holderId,
+      holderId: holderOf(fund).holderId,
       name: clipAndHidePan(scheme?.name ?? name),
       schemeCode: scheme?.schemeCode ?? null,
       folio,
@@ -115,7 +138,10 @@ export function placeFunds(
   }
 
   function place(fund: IdentifiedFund): Placement {
-    const chosen = fund.holdingId ? holdings.find(({ id }) => id === fund.holdingId) : undefined;
+    const { holderId, isNamed } = holderOf(fund);
+    // What was remembered of a fund with no folio may have been of another holder's file.
+    const isSure = fund.matchedBy === 'chosen' || fund.folio !== null || !isNamed;
+    const chosen = holdings.find((it) => it.id === fund.holdingId && (isSure || it.holderId === holderId));
     const ofScheme = listOfScheme(fund);
     if (fund.folio) {
       return { holding: chosen ?? withFolio(fund, fund.folio, ofScheme), siblings: [], isAmbiguous: false };
@@ -127,5 +153,10 @@ export function placeFunds(
   }
 
   const foliosFirst = funds.toSorted((a, b) => Number(!a.folio) - Number(!b.folio));
-  return new Map(foliosFirst.map((fund) => [fund, place(fund)]));
+  return new Map(
+    foliosFirst.map((fund) => {
+      const placement = place(fund);
+      return [fund, { ...placement, twin: findTwin(fund, placement.holding) }];
+    }),
+  );
 }

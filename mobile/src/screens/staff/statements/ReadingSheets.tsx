@@ -11,8 +11,10 @@ import {
   FOLIO_CHOICES,
   type ReadingSheet,
 } from '../../../components/statements/ReadingCard';
+import { NewHolderSheet } from '../holders/HolderSheets';
 import type { Review } from './useStatementFlow';
 
+const NEW_HOLDER = { value: 'new', label: 'A new family member', detail: 'Add them, and import their rows.' };
 const LEFT_OUT = { value: '', label: 'Somebody else', detail: 'Leave their rows out.' };
 /** Another table's rows have the same numbers. */
 const NOTHING_BY_ROW = { rows: undefined, transfers: {}, separateRows: undefined };
@@ -25,11 +27,19 @@ interface ReadingSheetsProps {
   onSave: (change: Partial<Settlements>) => Promise<void>;
   /** For a picker, which has closed by then. */
   onPick: (change: Partial<Settlements>) => void;
+  onOpen: (sheet: ReadingSheet) => void;
   onClose: () => void;
 }
 
 /** The sheet in which staff say how one thing in the file is to be read. */
-export function ReadingSheets({ sheet, review, onSave, onPick, onClose }: ReadingSheetsProps): ReactElement | null {
+export function ReadingSheets({
+  sheet,
+  review,
+  onSave,
+  onPick,
+  onOpen,
+  onClose,
+}: ReadingSheetsProps): ReactElement | null {
   const { settlements: said, preview } = review;
   const { reading } = preview;
   if (!reading) return null;
@@ -61,16 +71,31 @@ export function ReadingSheets({ sheet, review, onSave, onPick, onClose }: Readin
       return picker('Another client’s folios', optionsOf(FOLIO_CHOICES), said.sharedFolios, (sharedFolios) => ({
         sharedFolios,
       }));
-    case 'investor': {
+    case 'holder': {
+      const options = reading.holders.map(({ id, name }) => ({ value: id, label: name }));
+      return picker('Whose file is it?', options, said.holderId, (holderId) => ({ holderId }));
+    }
+    case 'investor':
+    case 'newHolder': {
       const investor = reading.investors.find(({ key }) => key === sheet.key);
+      const answer = (holderId: string | null): void =>
+        onPick({ investors: { ...said.investors, [sheet.key]: { holderId } } });
+      if (sheet.name === 'newHolder') {
+        return (
+          <NewHolderSheet clientId={reading.holders[0]!.id} name={investor?.name} onAdded={answer} onClose={onClose} />
+        );
+      }
       const holders = reading.holders.map(({ id, name }) => ({ value: id, label: name, detail: 'Import their rows.' }));
-      return picker(
-        `Who is ${investor?.name}?`,
-        [...holders, LEFT_OUT],
-        investor?.matchedBy && (investor.holderId ?? ''),
-        (id) => ({
-          investors: { ...said.investors, [sheet.key]: { holderId: id || null } },
-        }),
+      return (
+        <PickerSheet
+          title={`Who is ${investor?.name}?`}
+          options={[...holders, NEW_HOLDER, LEFT_OUT]}
+          value={investor?.matchedBy && (investor.holderId ?? '')}
+          onPick={({ value }) =>
+            value === NEW_HOLDER.value ? onOpen({ ...sheet, name: 'newHolder' }) : answer(value || null)
+          }
+          onClose={onClose}
+        />
       );
     }
     case 'wording': {

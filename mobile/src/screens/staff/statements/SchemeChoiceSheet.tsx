@@ -25,13 +25,15 @@ const UNLISTED: Choice = {
 /** Every scheme by search and, before anything is typed, the client's own funds. */
 export function SchemeChoiceSheet({ fund, clientFunds, onChoose, onClose }: SchemeChoiceSheetProps): ReactElement {
   const { options: found, isSearching, ...search } = useSchemeSearch();
-  const held = clientFunds.map(({ id, name, folio, schemeCode }) => ({
-    value: id,
-    label: name,
-    detail: `The client holds this${folio ? ` in folio ${folio}` : ''}`,
-    // Where the file gives a folio, that decides the holding.
-    choice: schemeCode && fund.folio ? { schemeCode } : { holdingId: id },
-  }));
+  const held = clientFunds
+    .filter(({ holderId }) => holderId === fund.holderId)
+    .map(({ id, name, folio, schemeCode }) => ({
+      value: id,
+      label: name,
+      detail: `Already held${folio ? ` in folio ${folio}` : ''}`,
+      // Where the file gives a folio, that decides the holding.
+      choice: schemeCode && fund.folio ? { schemeCode } : { holdingId: id },
+    }));
   const options = isSearching
     ? found.map(asChoice)
     : [...fund.suggestions.map(schemeOption).map(asChoice), ...held, UNLISTED];

@@ -2,6 +2,7 @@ import type { FundSettlement, PreviewFund, StatementProblem } from '@shared/cont
 import { formatCount } from '@shared/format';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { useUpdateHolding } from '../../../api/holdings';
 import { FileCard } from '../../../components/uploads/FileCard';
 import { FundCard, type FundSheet } from '../../../components/statements/FundCard';
 import { ProblemList } from '../../../components/uploads/ProblemList';
@@ -28,6 +29,7 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
   const [sheet, setSheet] = useState<(FundSheet & { fund: PreviewFund }) | { name: 'otherRows' } | null>(null);
   const [readingSheet, setReadingSheet] = useState<ReadingSheet | null>(null);
   const [settleFromSheet] = useAsyncPress(flow.settle);
+  const updateHolding = useUpdateHolding();
   const isBusy = flow.progress !== null;
 
   const choose = ({ key }: PreviewFund, choice: FundSettlement): Promise<void> =>
@@ -55,6 +57,11 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
         <Button {...control} label={`Skip row ${row}`} onPress={skip} />
       </Row>
     );
+  }
+
+  async function moveHolding(id: string, holderId: string): Promise<void> {
+    await updateHolding({ params: { id }, body: { holderId } });
+    await flow.settle({});
   }
 
   function separate(row: number, isSeparate: boolean): Promise<void> {
@@ -151,7 +158,9 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
             <FundCard
               key={fund.key}
               {...{ fund, clientFunds, settlements, isBusy, rowRemedy }}
+              holders={reading?.holders ?? []}
               problems={problemsOf(fund.key)}
+              onMove={moveHolding}
               onChoose={(choice) => choose(fund, choice)}
               onSettle={(change) => flow.settleFund(fund.key, change)}
               onOpen={(opened) => setSheet({ ...opened, fund })}
@@ -166,6 +175,7 @@ export function StatementReview({ review, flow, clientName }: StatementReviewPro
           review={review}
           onSave={flow.settle}
           onPick={settleFromSheet}
+          onOpen={setReadingSheet}
           onClose={() => setReadingSheet(null)}
         />
       )}
