@@ -84,7 +84,7 @@ test('an advisor sees the same screens, with the client’s name and unrecorded 
   await expect(screenOf(page).getByText('₹1,000.00 a month')).toBeVisible();
   await expect(screenOf(page).getByText(/due and not recorded, from 10 Mar 2026/)).toBeVisible();
   await page.getByRole('button', { name: 'What gains have I taken?' }).click();
-  await expect(figure(page, 'Sold for')).toContainText('₹2,200.00');
+  await expect(screenOf(page)).toContainText('Gain on units sold+₹200.00');
 });
 
 test('a value that may hide a change of face value says so wherever it is shown', async ({ page, firm }) => {

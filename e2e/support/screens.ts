@@ -12,6 +12,7 @@ type IdIn = (list: string, fields?: Record<string, unknown>) => Promise<string>;
 
 async function clientScreens(idIn: IdIn): Promise<Addresses> {
   const fund = await idIn('/holdings?type=mutual_fund');
+  const sold = await idIn('/holdings', { schemeCode: DEMO_SCHEMES.kadamba.code });
   const advice = (fields: Record<string, unknown>): Promise<string> => idIn('/recommendations', fields);
   const types = ['mutual_fund', 'insurance', 'forex', 'real_estate', 'liability'];
   return {
@@ -23,6 +24,10 @@ async function clientScreens(idIn: IdIn): Promise<Addresses> {
     Comparison: '/portfolio/benchmark',
     Allocation: '/portfolio/allocation',
     Gains: '/portfolio/gains',
+    FundSales: `/portfolio/gains/funds/${sold}`,
+    Sale: `/portfolio/gains/sales/${await idIn(`/funds/${sold}/transactions`, { kind: 'sell' })}`,
+    Dividends: '/portfolio/gains/dividends',
+    Redeem: `/portfolio/funds/${sold}/redeem`,
     Statement: '/portfolio/statement',
     Holdings: ['/assets', '/assets?type=forex'],
     Holding: await Promise.all(types.map(async (type) => `/assets/${await idIn('/holdings', { type })}`)),

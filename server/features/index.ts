@@ -5,6 +5,7 @@ import { auditEndpoints } from './audit/routes';
 import type { SigningKey } from './auth/access-tokens';
 import { authEndpoints } from './auth/routes';
 import { backupEndpoints } from './backups/routes';
+import { capitalGainsEndpoints } from './capital-gains/routes';
 import { contactEndpoints } from './contacts/routes';
 import { dashboardEndpoints } from './dashboard/routes';
 import { fxEndpoints } from './fx/routes';
@@ -39,6 +40,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...sipEndpoints,
   ...fxEndpoints,
   ...portfolioEndpoints,
+  ...capitalGainsEndpoints,
   ...dashboardEndpoints,
   ...recommendationEndpoints,
   ...actionEndpoints,

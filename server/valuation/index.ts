@@ -2,6 +2,7 @@ export { selectLinkedFunds } from './fund-history';
 export { type FundHistory, replayFunds, selectHolder } from './replay';
 export { withShares } from './allocation';
 export { compareWithBenchmark } from './benchmark';
+export { listCapitalGains } from './capital-gains';
 export { findOversell, isValueInDoubt, listLeaps } from './doubts';
 export { fitsLeap } from './face-value';
 export { fundPerformance } from './fund';
@@ -29,3 +30,4 @@ export { estimateSale, type SaleEstimate, type SaleRefusal, type SaleSize } from
 export { type Fund, type FundLedger, type LedgerRow, type StoredRow, toLedgerRow, unitsAdded } from './rows';
 export { listRows, describeTransactions } from './transactions';
 export { type Oversell, replayUnits, type UnitReplay } from './units';
+export { describeRedemption } from './what-if';

@@ -10,7 +10,6 @@ export const useFundPerformance = query(portfolioRoutes.fundPerformance);
 export const useFundTransactions = pagedQuery(portfolioRoutes.fundTransactions);
 export const useComparison = query(portfolioRoutes.benchmark);
 
-export const useGains = query(portfolioRoutes.gains);
 export const useSaveGainsCsv = download(portfolioRoutes.gainsCsv);
 export const useBenchmarkSetting = query(portfolioRoutes.benchmarkSetting);
 export const useSetBenchmark = mutation(portfolioRoutes.setBenchmark);

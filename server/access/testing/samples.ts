@@ -43,7 +43,7 @@ export const SAMPLES: Record<string, Sampler> = {
   'PATCH /holders/:id': on('holder', () => ({ name: `Relative ${crypto.randomUUID()}` })),
 
   ...each(on('fund'), 'GET /holdings/:id', 'DELETE /holdings/:id', 'GET /holdings/:id/navs'),
-  ...each(on('fund'), 'GET /funds/:id/performance', 'GET /funds/:id/transactions'),
+  ...each(on('fund'), 'GET /funds/:id/performance', 'GET /funds/:id/transactions', 'GET /funds/:id/redemption'),
   'POST /holdings': forClient(async (my) => ({
     type: 'real_estate',
     name: 'Plot',

@@ -23,6 +23,7 @@ export async function readFundInfos(db: Db, clientId: string): Promise<FundInfo[
   const { rows } = await db.execute<FundInfo>(sql`
     select h.id, h.holder_id as "holderId", h.name, h.scheme_code as "schemeCode", h.meta ->> 'folio' as folio, h.revision,
       s.asset_class as "assetClass", s.category, s.fund_house as "fundHouse",
+      coalesce(s.tax_class, s.default_tax_class) as "taxClass",
       ${selectVerdicts(sql`v.holding_id = h.id or v.scheme_code = h.scheme_code`)} as verdicts,
       case when s.code is not null then ${NAV_REVISION} end as "navRevision"
     from holdings h left join schemes s on s.code = h.scheme_code

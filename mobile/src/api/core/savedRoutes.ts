@@ -1,4 +1,5 @@
 import { articleRoutes } from '@shared/contracts/articles';
+import { capitalGainsRoutes } from '@shared/contracts/capital-gains';
 import { contactRoutes } from '@shared/contracts/contacts';
 import { dashboardRoutes } from '@shared/contracts/dashboard';
 import { holderRoutes } from '@shared/contracts/holders';
@@ -17,6 +18,8 @@ import type { User } from '@shared/contracts/users';
 const SAVED_ROUTES = new Set<Route>([
   articleRoutes.get,
   articleRoutes.list,
+  capitalGainsRoutes.get,
+  capitalGainsRoutes.redemption,
   contactRoutes.list,
   dashboardRoutes.get,
   holderRoutes.list,
@@ -25,7 +28,6 @@ const SAVED_ROUTES = new Set<Route>([
   portfolioRoutes.benchmark,
   portfolioRoutes.fundPerformance,
   portfolioRoutes.fundTransactions,
-  portfolioRoutes.gains,
   portfolioRoutes.performance,
   recommendationRoutes.get,
   recommendationRoutes.list,

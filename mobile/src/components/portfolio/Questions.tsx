@@ -28,7 +28,7 @@ interface QuestionsProps {
 /** Links to the detail screens, each worded as a client's question with a one-line summary. */
 export function Questions({ performance, comparison, onOpen }: QuestionsProps): ReactElement {
   const money = useMoney();
-  const { dayChange, allocation, realizedGainInr } = performance;
+  const { dayChange, allocation } = performance;
   const signed = (amount: string): string => money.rupees(amount, { signed: true });
   const classes = allocation.assetClass.slice(0, 2).map(({ label, sharePct }) => `${label} ${formatPercent(sharePct)}`);
   const answers: Record<Question, string> = {
@@ -40,7 +40,7 @@ export function Questions({ performance, comparison, onOpen }: QuestionsProps): 
         ? `${summarizeComparison(comparison, money)} · ${performance.range}`
         : 'Returns, and the benchmark',
     Allocation: classes.join(' · ') || 'Nothing is held',
-    Gains: `${signed(realizedGainInr)} realized, year by year`,
+    Gains: 'Capital gains and dividends, for tax time',
     Statement: 'Units and cost on any earlier day',
   };
 

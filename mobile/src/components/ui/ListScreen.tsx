@@ -23,6 +23,8 @@ interface ListScreenProps<Data, Item> extends FrameProps {
   /** Groups, filters or orders the items loaded so far. Empty sections are left out. */
   sections?: (items: readonly Item[]) => ListSection<Item>[];
   empty: EmptyStateProps;
+  /** Follows the last item, as a footnote does. */
+  below?: ReactNode;
   /** `rows` share one card in each section; `cards` are drawn as they are, with gaps. */
   layout?: 'rows' | 'cards';
 }
@@ -41,7 +43,7 @@ function linesOf<Item>(section: ListSection<Item>): Line<Item>[] {
 
 /** A screen that is one long list. It draws only what is near the view, and loads the next page near the end. */
 export function ListScreen<Data, Item>(props: ListScreenProps<Data, Item>): ReactElement {
-  const { query, renderItem, keyOf, sections, empty, layout = 'rows', ...frame } = props;
+  const { query, renderItem, keyOf, sections, empty, below, layout = 'rows', ...frame } = props;
   const list = useRef<FlatList<Line<Item>>>(null);
   const { muted } = useColors();
   useScrollToTop(list);
@@ -70,7 +72,7 @@ export function ListScreen<Data, Item>(props: ListScreenProps<Data, Item>): Reac
             </View>
           }
           ListFooterComponent={
-            query.isLoadingMore ? <ActivityIndicator aria-label="Loading more" color={muted} /> : null
+            query.isLoadingMore ? <ActivityIndicator aria-label="Loading more" color={muted} /> : <>{below}</>
           }
           onEndReached={query.isFetching || query.error ? undefined : query.loadMore}
           onEndReachedThreshold={1}

@@ -2,6 +2,7 @@ import { holdingRoutes } from '@shared/contracts/holdings';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { HoldingScreen } from '../../screens/client/holdings/HoldingScreen';
 import { HoldingsScreen } from '../../screens/client/holdings/HoldingsScreen';
+import { RedeemScreen } from '../../screens/common/capital-gains/RedeemScreen';
 import { FundHistoryScreen } from '../../screens/common/portfolio/FundHistoryScreen';
 import { FundScreen } from '../../screens/common/portfolio/FundScreen';
 import { screen, tab } from '../../routing/define';
@@ -14,6 +15,7 @@ export const holdingsTab = tab({
     Holding: screen('assets/:id', HoldingScreen),
     Fund: screen('assets/:id/performance', FundScreen),
     FundHistory: screen('assets/:id/transactions', FundHistoryScreen),
+    Redeem: screen('assets/:id/redeem', RedeemScreen),
   },
   prefetch: (load) => load.one(holdingRoutes.list),
 });

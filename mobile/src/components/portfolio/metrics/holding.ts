@@ -5,15 +5,15 @@ import { type Metric, isZero } from './metric';
 
 export const navText = (nav: string | null): string => (nav === null ? NO_FIGURE : formatNav(nav));
 
-/** `Equity · Flexi Cap · Folio ending 4821`. A folio's short suffix, as in `12344821/90`, is only check digits. */
+/** A folio's short suffix, as in `12344821/90`, is only check digits. */
+export function describeFolio(folio: string): string {
+  const ending = folio.match(/\d{4}(?!\d)/)?.[0];
+  return ending ? `Folio ending ${ending}` : `Folio ${folio}`;
+}
+
+/** `Equity · Flexi Cap · Folio ending 4821` */
 export function describeFund({ assetClass, category, folio, closed }: FundPerformance): string {
-  const ending = folio?.match(/\d{4}(?!\d)/)?.[0];
-  const facts = [
-    assetClass,
-    category,
-    folio && (ending ? `Folio ending ${ending}` : `Folio ${folio}`),
-    closed && 'Closed',
-  ];
+  const facts = [assetClass, category, folio && describeFolio(folio), closed && 'Closed'];
   return [...new Set(facts)].filter(Boolean).join(' · ');
 }
 

@@ -1,5 +1,6 @@
 import type { FundPerformance } from '@shared/contracts/portfolio';
 import { groupDigits } from '@shared/format';
+import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
 import { useFundPerformance, useFundTransactions } from '../../../api/portfolio';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
@@ -11,7 +12,7 @@ import { PerformanceCard } from '../../../components/portfolio/PerformanceCard';
 import { ReturnsSection } from '../../../components/portfolio/ReturnsSection';
 import { StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
-import { Button, Card, Headline, QueryState, Screen, Section, Stack, Text } from '../../../components/ui';
+import { Button, Card, Headline, ListRow, QueryState, Screen, Section, Stack, Text } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../routing';
 import { fundFrameOf } from './frame';
@@ -33,6 +34,7 @@ export function FundScreen({ id, ...params }: ViewParams & { id: string }): Reac
 
 function Fund({ fund, view }: { fund: FundPerformance; view: PortfolioView }): ReactElement {
   const money = useMoney();
+  const nav = useNav();
   const hasColumns = useHasColumns();
   const description = describeFund(fund);
   const transactions = <RecentTransactions fund={fund} view={view} />;
@@ -62,6 +64,17 @@ function Fund({ fund, view }: { fund: FundPerformance; view: PortfolioView }): R
             <Section title="Your holding">
               <MetricGrid metrics={buildHoldingMetrics(fund, money)} />
             </Section>
+            {!fund.closed && (
+              <Card layout="rows">
+                <ListRow
+                  icon={Calculator}
+                  tone="accent"
+                  title="If I redeem"
+                  subtitle="Short- and long-term gain, and locked units"
+                  onPress={() => nav.go('Redeem', { id: fund.id, ...view.scope })}
+                />
+              </Card>
+            )}
             <ReturnsSection figures={fund} />
             {!hasColumns && transactions}
           </>

@@ -33,8 +33,9 @@ it('leads from the dashboard through the portfolio and a fund to the booked gain
   await press('Back to Portfolio');
 
   await press(/^What gains have I taken/);
-  await press('Export CSV');
+  await press('Download');
+  await press(/^Workbook for your accountant/);
   await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith(expect.stringContaining('realized-gains-all-years.csv'), expect.anything()),
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringContaining('capital-gains-2025-26.xlsx'), expect.anything()),
   );
 });

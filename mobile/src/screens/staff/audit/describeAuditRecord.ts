@@ -9,6 +9,7 @@ const RECORDS: Record<string, string> = {
   sips: 'SIP',
   statement_imports: 'Statement import',
   recommendations: 'Recommendation',
+  schemes: 'Scheme',
   scheme_navs: 'NAVs',
   nav_verdicts: 'Answer on a NAV leap',
   fx_rates: 'FX rate',
