@@ -92,7 +92,7 @@ test('an advisor settles a statement in place, imports it, and undoes it', async
   expect((await ok(firm.client.get('/holdings'))).items).toEqual([]);
 });
 
-test('the template downloads, a PDF is turned away, and nothing is sent offline', async ({ page, firm }) => {
+test('the template downloads, a damaged PDF is turned away, and nothing is sent offline', async ({ page, firm }) => {
   await page.setViewportSize(DESK);
   await signIn(page, firm.advisor, `/clients/${firm.client.id}/import`);
 
@@ -101,7 +101,7 @@ test('the template downloads, a PDF is turned away, and nothing is sent offline'
   expect(readFileSync(await (await download).path(), 'utf8')).toContain(TEMPLATE_HEADER);
 
   await choose(page, 'Choose a file', 'cas.pdf', '%PDF-1.7');
-  await expect(screenOf(page).getByRole('alert')).toContainText('Upload the Excel or CSV transaction statement');
+  await expect(screenOf(page).getByRole('alert')).toContainText('This PDF is damaged');
 
   await page.context().setOffline(true);
   await expect(page.getByRole('button', { name: 'Choose a file' })).toBeDisabled();

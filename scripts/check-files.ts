@@ -4,7 +4,7 @@
  *
  *   npx tsx scripts/check-files.ts FOLDER
  *
- * FOLDER has data/{amfi,nav,statements,xls} and cases/statements.
+ * FOLDER has data/{amfi,nav,statements,xls} and cases/{statements,cas}.
  */
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
@@ -15,6 +15,7 @@ import { type ApiClient, ok } from '../server/testing/api-client';
 import { withBuiltServer } from '../server/testing/built-server';
 import { createFirm, type Firm } from '../server/testing/firm';
 import { StatementImporter } from '../server/testing/statements';
+import { casCases } from './cas-cases';
 import { statementCases } from './statement-cases';
 
 interface Sample {
@@ -146,4 +147,5 @@ await withBuiltServer(async ({ url }) => {
   for (const sample of ['statements', 'xls'].flatMap(samplesIn)) await report(sample, checkStatement(firm, sample));
   for (const [name, check] of statementCases(firm, join(folder, 'cases', 'statements')))
     await report({ name }, check());
+  for (const [name, check] of casCases(firm, join(folder, 'cases', 'cas'))) await report({ name }, check());
 });

@@ -67,9 +67,21 @@ const problem = z.object({
   message: z.string(),
   fundKey: z.string().nullable(),
   settleWith: z
-    .enum(['sheet', 'columns', 'wording', 'investor', 'holder', 'folio', 'scheme', 'holding', 'opening', 'cost'])
+    .enum([
+      'sheet',
+      'columns',
+      'wording',
+      'investor',
+      'holder',
+      'folio',
+      'scheme',
+      'holding',
+      'opening',
+      'cost',
+      'omission',
+    ])
     .nullable()
-    .describe('Null where the row is to be corrected or skipped'),
+    .describe('Null where the row is to be corrected or skipped. An omission is to leave its fund out'),
 });
 export type StatementProblem = z.infer<typeof problem>;
 
@@ -144,7 +156,7 @@ export const statementRoutes = {
     query: holderQuery.extend({ commit: z.enum(['true', 'false']).optional() }),
     body: z.object({
       settlements: settlementsAsJson,
-      password: z.string().max(200).optional().describe('Opens a ZIP'),
+      password: z.string().max(200).optional().describe('Opens a PDF or a ZIP'),
     }),
     upload: { maxBytes: MAX_STATEMENT_BYTES },
     response: statementPreview,

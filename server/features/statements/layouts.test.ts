@@ -112,7 +112,6 @@ test('the template can be downloaded, filled in and uploaded', async () => {
 });
 
 test.each([
-  ['a PDF', '%PDF-1.4', /PDF.*Upload the Excel or CSV/],
   ['decimal commas', statementOf('2025-04-03 A SIP,"354,214","28,2315",10000'), /decimal comma/],
   ['a flood of duty rows', statementOf(...Array(501).fill('2025-04-03 A Stamp Duty,,,1')), /more than 500 switch/],
   ['no rows', TEMPLATE_HEADER, /no transactions/],

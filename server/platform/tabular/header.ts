@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { tidy } from './sheet';
+import { type Sheet, tidy } from './sheet';
 import { quote, UnreadableFile } from './unreadable';
 
 /** Each column's place in the header, from 0. */
@@ -13,6 +13,8 @@ export interface Layout<Column extends string> {
   maxRows: number;
   /** What to upload, to follow "Upload …" when the file is something else. */
   expected: string;
+  /** Makes a table of the one kind of PDF that the layout knows. Any PDF is refused without it. */
+  openPdf?: (bytes: Uint8Array, password?: string) => Promise<Sheet>;
   /** What staff have said of headers, by their keys. It stands in place of the titles. */
   mappings?: Record<string, Positions<Column> | undefined>;
 }

@@ -48,7 +48,7 @@ export async function findTables<C extends string>(
   password?: string,
 ): Promise<[Table<C>, ...Table<C>[]]> {
   const readHeader = createHeaderReader(layout);
-  const tried = (await openSheets(file, layout.expected, password)).flatMap((sheet) => candidatesIn(sheet, readHeader));
+  const tried = (await openSheets(file, layout, password)).flatMap((sheet) => candidatesIn(sheet, readHeader));
   const complete = tried.filter(({ header, firstRows }) => hasAllColumns(header) && firstRows.length > 0);
   const [first, ...others] = [...groupBy(complete, ({ sheet }) => sheet.name).values()].flatMap((its) => its[0] ?? []);
   const likeliest =

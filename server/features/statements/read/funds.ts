@@ -1,6 +1,7 @@
 /** Gathers a statement's rows by fund. */
 import type { DateOrder } from '@shared/contracts/statement-reading';
 import type { IsoDate } from '@shared/dates';
+import type { Units } from '@shared/decimal';
 import { readBothOrders } from '../../../platform/tabular';
 import { attachTaxes, markReinstatements } from './follow-ups';
 import { type FundLabel, shortDigest } from './fund-label';
@@ -16,6 +17,8 @@ export interface StatementFund extends FundLabel {
   investorKey: string | null;
   readings: Reading[];
   movements: Movement[];
+  /** The registrar's balance at the statement's end, where the file gives one that its rows add up to. */
+  closing?: { line: number; date: IsoDate; units: Units };
   /** Some prices whose day depends on the order of the file's dates. */
   dateSamples: (Record<DateOrder, IsoDate> & { price: number })[];
 }
@@ -85,5 +88,6 @@ export function readRows(rows: readonly StatementRow[], reader: RowReader, inves
 export const leaveOut = (fund: StatementFund, reason: string): StatementFund => ({
   ...fund,
   movements: [],
+  closing: undefined,
   readings: fund.readings.map(({ line, date, wording }) => ({ line, date, wording, skipped: reason })),
 });

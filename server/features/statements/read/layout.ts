@@ -39,7 +39,7 @@ export const STATEMENT_LAYOUT: Layout<StatementColumn> = {
   needs: [['date'], ['name', 'code', 'isin'], ['type'], ['units'], ['amount', 'nav']],
   maxRows: MAX_STATEMENT_ROWS,
   expected:
-    'the Excel or CSV transaction statement from CAMS, KFintech, MF Central or the platform, a CSV from casparser, or our template',
+    'the CAS PDF, the Excel or CSV transaction statement from CAMS, KFintech, MF Central or the platform, or our template',
 };
 
 /** Titles that only CAMS, KFintech, MF Central and casparser use. */

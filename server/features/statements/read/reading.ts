@@ -10,7 +10,7 @@ import { isCompleted, meaningOf, meaningOfChoice, wordsOf } from './wording';
 
 /** One row of the file, and what became of it. */
 export type Reading = { line: number; date: IsoDate | null; wording: string } & (
-  RowResult | { problem: string; settleWith: 'wording' | null }
+  RowResult | { problem: string; settleWith: 'wording' | 'omission' | null }
 );
 
 const SKIPPED_BY_STAFF = { skipped: 'Staff chose to skip it.' };

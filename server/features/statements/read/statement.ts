@@ -11,6 +11,7 @@ import {
 } from '@shared/contracts/statement-reading';
 import type { StatementProblem } from '@shared/contracts/statements';
 import { eachRow, faultOf, findTables, type Layout, type Table, UnreadableFile } from '../../../platform/tabular';
+import { checkBalances } from './balances';
 import { dateOrderOf } from './conventions';
 import { clipAndHidePan } from './fund-label';
 import { readRows, type ReadRows } from './funds';
@@ -45,9 +46,12 @@ export interface Statement extends ReadRows {
   reading: Omit<StatementReading, 'investors' | 'holders'>;
 }
 
+// Loaded when needed, as the PDF library is large.
+const openPdf: Layout<string>['openPdf'] = async (...file) => (await import('./cas/sheet')).openCas(...file);
+
 function layoutWith({ settlements, remembered }: ReadOptions): Layout<StatementColumn> {
   const mappings = Object.entries(remembered).map(([key, { columns }]) => [key, columns ?? undefined]);
-  return { ...STATEMENT_LAYOUT, mappings: { ...Object.fromEntries(mappings), ...settlements.columns } };
+  return { ...STATEMENT_LAYOUT, openPdf, mappings: { ...Object.fromEntries(mappings), ...settlements.columns } };
 }
 
 function describeHeader({
@@ -106,6 +110,7 @@ export async function readStatement(file: Uint8Array, options: ReadOptions): Pro
   const reader = new RowReader(ownRows, { dateOrder: dates?.order ?? 'day', isRegistrars }, answers);
   const investors = new InvestorReader(table.preamble);
   const read = readRows(rows, reader, investors);
+  if (isRegistrars) checkBalances(read.funds, rows);
 
   const readings = [...read.funds.flatMap((fund) => fund.readings), ...read.otherReadings];
   const unreadLines = new Set(readings.flatMap((it) => ('problem' in it && !it.settleWith ? it.line : [])));

@@ -54,11 +54,11 @@ function PickCard({ flow, clientName }: { flow: StatementFlow; clientName: strin
     <FileCard
       icon={FileUp}
       title={imported ? 'Import another' : 'Choose a statement'}
-      subtitle={`For ${clientName} · Excel, CSV or ZIP, up to ${formatCount(MAX_STATEMENT_ROWS, 'row')}`}
+      subtitle={`For ${clientName} · PDF, Excel, CSV or ZIP, up to ${formatCount(MAX_STATEMENT_ROWS, 'row')}`}
     >
       <Text color="muted">
-        Use the transaction statement from CAMS, KFintech, MF Central, Zerodha Coin, Kuvera, Groww or Value Research, or
-        a CSV from casparser. You see what it would change first, and rows that are already there are never doubled.
+        Use the detailed CAS PDF, or the transaction statement from CAMS, KFintech, MF Central, Zerodha Coin, Kuvera,
+        Groww or Value Research. You see what it would change first, and rows that are already there are never doubled.
       </Text>
       {progress !== null && <UploadProgress progress={progress} />}
       {refusal && <RefusalNotice {...refusal} />}
