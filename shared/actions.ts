@@ -14,13 +14,19 @@ export const ACTION_LABELS: Record<ActionStatus, string> = {
 
 export const ACTION_STAFF = ['advisor', 'execution', 'admin'] as const;
 
-export type ActionMove = Move<{ status: ActionStatus }>;
+export type ActionMove = Move<{ status: ActionStatus; withdrawnAt?: Instant | null }>;
 
 /** From each status, the usual next move comes first. */
 export const ACTION_MOVES: readonly ActionMove[] = [
   { from: ['not_started'], to: 'in_progress', by: ACTION_STAFF, label: 'Start' },
   { from: ['done'], to: 'in_progress', by: ACTION_STAFF, label: 'Reopen', needsNote: true },
-  { from: ['failed'], to: 'in_progress', by: ACTION_STAFF, label: 'Try again' },
+  {
+    from: ['failed'],
+    to: 'in_progress',
+    by: ACTION_STAFF,
+    label: 'Try again',
+    obstacle: ({ withdrawnAt }) => (withdrawnAt ? 'It was withdrawn.' : undefined),
+  },
   { from: ['not_started', 'in_progress'], to: 'done', by: ACTION_STAFF, label: 'Mark done' },
   { from: ['not_started', 'in_progress'], to: 'failed', by: ACTION_STAFF, label: 'Mark failed', needsNote: true },
 ];

@@ -15,6 +15,8 @@ import { ledgerEndpoints } from './ledger/routes';
 import { navDoubtEndpoints } from './nav-doubts/routes';
 import { navPointEndpoints } from './nav-points/routes';
 import { navEndpoints } from './navs/routes';
+import { orderEndpoints } from './orders/routes';
+import { planEndpoints } from './plans/routes';
 import { portfolioEndpoints } from './portfolio/routes';
 import { recommendationEndpoints } from './recommendations/routes';
 import { reportEndpoints } from './reports/routes';
@@ -43,6 +45,8 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...capitalGainsEndpoints,
   ...dashboardEndpoints,
   ...recommendationEndpoints,
+  ...orderEndpoints,
+  ...planEndpoints,
   ...actionEndpoints,
   ...sessionEndpoints,
   ...reportEndpoints,

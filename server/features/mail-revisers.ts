@@ -1,10 +1,11 @@
 import type { Revisers } from '../platform/mail/worker';
-import { reviseApprovalMail } from './recommendations/approval-mail';
+import { writeApprovalMail, writeWithdrawalMail } from './recommendations/approval-mail';
 import { getUserProfile } from './users/queries';
 
 /** A retry or a Resend may come long after its mail was written, so each kind is brought up to date before an attempt. */
 export const mailRevisers = (appUrl: string): Revisers => ({
-  approval: (db, { aboutId }) => reviseApprovalMail(db, aboutId, appUrl),
+  approval: (db, { aboutId }) => writeApprovalMail(db, aboutId, appUrl),
+  withdrawal: (db, { aboutId }) => writeWithdrawalMail(db, aboutId, appUrl),
   async invitation(db, { userId }) {
     const { disabled, hasPassword } = await getUserProfile(db, userId);
     return disabled || hasPassword ? null : {};

@@ -6,6 +6,7 @@ import {
   aboveZero,
   amount,
   clientQuery,
+  date,
   dateUpToToday,
   id,
   idParams,
@@ -46,11 +47,17 @@ const folioChoice = z.object({ holdingId: z.string(), name: z.string(), folio: z
 export type FolioChoice = z.infer<typeof folioChoice>;
 
 export const executionFields = z.object({
-  kind: oneOf(['buy', 'sell']),
+  /** Only for advice with no order. */
+  kind: oneOf(['buy', 'sell']).optional(),
   date: dateUpToToday,
   units: aboveZero(units),
   nav: aboveZero(price),
   amountInr: aboveZero(amount),
+  /** What a switch bought. Its amount and day are those of the sale unless they are given. */
+  otherUnits: optional(aboveZero(units)),
+  otherNav: optional(aboveZero(price)),
+  otherAmountInr: optional(aboveZero(amount)),
+  otherDate: optional(dateUpToToday),
   /** Needed only where the client holds the fund in several folios. */
   holdingId: optional(id),
   /** For a purchase into a folio that is not on record yet. */
@@ -66,6 +73,9 @@ const moveFields = noteFields.extend({
   version,
   note: optional(noteFields.shape.note),
   transaction: executionFields.optional(),
+  /** For an order that starts instalments: the first one's day where it has moved, and the folio of a new holding. */
+  startDate: optional(date),
+  ...executionFields.pick({ holdingId: true, folio: true }).shape,
   confirmJump,
 });
 export type MoveRequest = z.output<typeof moveFields>;

@@ -2,12 +2,23 @@ import { z } from 'zod';
 import { ACTION_STATUSES } from '../actions';
 import { TRANSACTION_KINDS } from '../ledger';
 import { day, decimal, done, instant, listOf } from './responses';
-import { amount, clientQuery, id, idParams, name, oneOf, optional, pageQuery, text } from './fields';
+import { amount, clientQuery, id, idParams, name, oneOf, optional, pageQuery, REQUIRED, text } from './fields';
+import { order, orderFields, orderProblems, outlook } from './orders';
+import { evenIfFieldsFail, type Problems, reporting } from './problems';
 import { route } from './route';
 
 export const RECOMMENDATION_STATUSES = ['pending', 'approved', 'rejected'] as const;
 export const EMAIL_STATUSES = ['queued', 'sent', 'failed'] as const;
-export const EVENT_KINDS = ['approved', 'rejected', 'moved', 'assigned', 'noted', 'recorded', 'resent'] as const;
+export const EVENT_KINDS = [
+  'approved',
+  'rejected',
+  'moved',
+  'assigned',
+  'noted',
+  'recorded',
+  'resent',
+  'withdrawn',
+] as const;
 
 const historyEvent = z.object({
   id: z.string(),
@@ -32,6 +43,10 @@ export const recommendationSummary = z.object({
   rationale: z.string(),
   instrument: z.string(),
   schemeCode: z.string().nullable(),
+  schemeName: z.string().nullable(),
+  order: order.nullable(),
+  planId: z.string().nullable(),
+  planTitle: z.string().nullable(),
   isFund: z.boolean().describe('It names a scheme, or a fund that the client holds'),
   amountInr: decimal.nullable(),
   sessionId: z.string().nullable(),
@@ -48,6 +63,7 @@ export const recommendationSummary = z.object({
   startedAt: instant.nullable(),
   closedAt: instant.nullable().describe('When it was marked done or failed'),
   failureReason: z.string().nullable(),
+  withdrawnAt: instant.nullable().describe('A withdrawn action stands as failed, and cannot be tried again'),
   owner: z.object({ id: z.string(), name: z.string() }).nullable(),
   emailStatus: z.enum(EMAIL_STATUSES).nullable(),
   emailRetrying: z.boolean(),
@@ -84,13 +100,22 @@ const position = z.object({
 export type Position = z.infer<typeof position>;
 
 export const recommendationFields = z.object({
-  title: name,
+  /** An order writes its own where there is none. */
+  title: optional(name),
   rationale: text(1, 5000),
-  instrument: text(1, 200),
+  /** An order always writes its own, and the scheme code too. */
+  instrument: optional(text(1, 200)),
   amountInr: optional(amount),
   sessionId: optional(id),
   schemeCode: optional(text(1, 20)),
+  order: optional(orderFields),
 });
+export type RecommendationFields = z.output<typeof recommendationFields>;
+
+export function adviceProblems(advice: Omit<RecommendationFields, 'rationale'>): Problems {
+  if (advice.order) return orderProblems(advice.order, advice.amountInr);
+  return { ...(!advice.title && { title: REQUIRED }), ...(!advice.instrument && { instrument: REQUIRED }) };
+}
 
 /** The version that the caller saw. A newer one on the server gives a 409. */
 export const version = z.int32({ error: 'Send the version that you saw.' });
@@ -100,6 +125,7 @@ export const rejection = z.object({ reason });
 const listQuery = pageQuery.extend({
   ...clientQuery.shape,
   status: oneOf([...RECOMMENDATION_STATUSES, 'decided']).optional(),
+  sessionId: id.optional(),
 });
 
 export const recommendationRoutes = {
@@ -135,12 +161,22 @@ export const recommendationRoutes = {
     params: idParams,
     response: listOf(position),
   }),
+  outlook: route({
+    method: 'GET',
+    path: '/recommendations/:id/outlook',
+    summary: "What a pending order would do to the client's allocation, and the gain that it would realize",
+    roles: ['client', 'advisor'],
+    params: idParams,
+    response: outlook,
+  }),
   create: route({
     method: 'POST',
     path: '/recommendations',
-    summary: 'Recommend something, or reissue a decided recommendation',
+    summary: 'Recommend something, or reissue a decided recommendation. Reissuing withdraws an action that is not done',
     roles: ['advisor'],
-    body: recommendationFields.extend({ clientId: id, reissuedFromId: optional(id) }),
+    body: recommendationFields
+      .extend({ clientId: id, reissuedFromId: optional(id) })
+      .superRefine(reporting(adviceProblems), evenIfFieldsFail),
     response: recommendation,
     status: 201,
   }),
@@ -168,6 +204,15 @@ export const recommendationRoutes = {
     roles: ['client'],
     params: idParams,
     body: z.object({ version: version.optional() }),
+    response: recommendation,
+  }),
+  withdraw: route({
+    method: 'POST',
+    path: '/actions/:id/withdraw',
+    summary: 'Withdraw an action that is not done, and email the execution team',
+    roles: ['advisor'],
+    params: idParams,
+    body: z.object({ version, reason }),
     response: recommendation,
   }),
   reject: route({

@@ -3,6 +3,9 @@ import { day, decimal, done, listOf } from './responses';
 import { aboveZero, amount, date, holderQuery, id, idParams, oneOf } from './fields';
 import { route } from './route';
 
+/** Instalments into a fund, from one fund to another, or out to the bank. Only an order starts an STP or an SWP. */
+export const SIP_KINDS = ['sip', 'stp', 'swp'] as const;
+export type SipKind = (typeof SIP_KINDS)[number];
 export const SIP_FREQUENCIES = ['monthly', 'quarterly'] as const;
 export type SipFrequency = (typeof SIP_FREQUENCIES)[number];
 export const SIP_STATUSES = ['active', 'paused', 'stopped'] as const;
@@ -23,8 +26,11 @@ export type DueInstalment = z.infer<typeof dueInstalment>;
 
 const sip = z.object({
   id: z.string(),
-  holdingId: z.string(),
+  kind: z.enum(SIP_KINDS),
+  holdingId: z.string().describe('The fund that a SIP buys, or that an STP or SWP sells'),
   fundName: z.string(),
+  toHoldingId: z.string().nullable().describe('The fund that an STP buys'),
+  toFundName: z.string().nullable(),
   amountInr: decimal,
   frequency: z.enum(SIP_FREQUENCIES),
   nextDate: day.describe('Today or later. Nothing falls due on it unless the SIP is active'),
@@ -37,7 +43,9 @@ const sip = z.object({
 export type Sip = z.infer<typeof sip>;
 
 const sipList = listOf(sip).extend({
-  monthlyTotalInr: decimal.describe('Of the active SIPs, with a third of each quarterly one'),
+  monthlyTotalInr: decimal.describe(
+    'Of the active SIPs, with a third of each quarterly one. STPs and SWPs are left out',
+  ),
 });
 export type SipList = z.infer<typeof sipList>;
 
@@ -60,7 +68,7 @@ export const sipRoutes = {
   list: route({
     method: 'GET',
     path: '/sips',
-    summary: "A client's SIPs: active ones first, by next date",
+    summary: "A client's SIPs, STPs and SWPs: active ones first, by next date",
     roles: ['client', 'advisor'],
     query: holderQuery,
     response: sipList,

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { addDays, today } from '@shared/dates';
 import type { Db } from '../../platform/db';
 import { outbox } from '../../platform/mail/tables';
-import { move, newAction, recommend } from '../../testing/recommendations';
+import { move, newAction, recommend, RECOMMENDATION } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { addFund, row } from '../../testing/holdings';
@@ -43,6 +43,7 @@ function makers(firm: Firm, db: Db) {
     },
     session: () => create('/sessions', SLOT),
     advice: () => idOf(recommend(firm)),
+    plan: () => create('/plans', { title: 'Plan', steps: [RECOMMENDATION] }),
     rejectedRecommendation: async () =>
       idOf(ok(client.post(`/recommendations/${await idOf(recommend(firm))}/reject`, { reason: 'Not now' }))),
     action: () => idOf(newAction(firm, OF_SCHEME)),

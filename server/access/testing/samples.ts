@@ -2,7 +2,7 @@
 import type { Role } from '@shared/roles';
 import { today } from '@shared/dates';
 import { RECOMMENDATION } from '../../testing/recommendations';
-import type { Upload } from '../../testing/api-client';
+import { ok, type Upload } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { row } from '../../testing/holdings';
 import { uploadNavs } from '../../testing/nav-files';
@@ -31,6 +31,13 @@ const switchOut = async (my: Records) => ({
   ...{ otherHoldingId: await my('otherFund'), otherUnits: '1', otherNav: '10', otherAmountInr: '10' },
 });
 const purchase = async (my: Records) => ({ kind: 'buy', ...trade, date: today(), holdingId: await my('advisedFund') });
+const switchOrder = async (my: Records) => ({
+  amountInr: '10',
+  order: {
+    ...{ kind: 'switch', fromHoldingId: await my('fund'), toHoldingId: await my('otherFund') },
+    ...{ holderId: await my('client'), sipId: await my('sip') },
+  },
+});
 const STATEMENT = statementOf(`${DAY} B Purchase,7,10,70`);
 
 export const SAMPLES: Record<string, Sampler> = {
@@ -81,20 +88,24 @@ export const SAMPLES: Record<string, Sampler> = {
     return { query: { commit: 'true' }, body: { settlements }, file: { name: 'statement.csv', content: STATEMENT } };
   },
 
+  'GET /recommendations': async (my) => ({ query: { sessionId: await my('session') } }),
   'POST /recommendations': forClient(async (my) => ({
     ...RECOMMENDATION,
     sessionId: await my('session'),
     reissuedFromId: await my('rejectedRecommendation'),
+    ...(await switchOrder(my)),
   })),
   'PATCH /recommendations/:id': on('advice', async (my) => ({
     clientId: await my('client'),
     sessionId: await my('session'),
+    ...(await switchOrder(my)),
   })),
   ...each(
     on('advice'),
     'DELETE /recommendations/:id',
     'POST /recommendations/:id/approve',
     'GET /recommendations/:id/positions',
+    'GET /recommendations/:id/outlook',
   ),
   'POST /recommendations/:id/reject': on('advice', () => ({ reason: 'Not now' })),
   ...each(on('action'), 'GET /recommendations/:id', 'GET /actions/:id/assignees', 'GET /actions/:id/folios'),
@@ -105,7 +116,22 @@ export const SAMPLES: Record<string, Sampler> = {
   'POST /actions/:id/transaction': on('doneAction', async (my) => ({ ...(await purchase(my)), version: 3 })),
   'PUT /actions/:id/owner': on('action', async (my) => ({ ownerId: await my('dealer'), version: 2 })),
   'POST /actions/:id/notes': on('action', () => ({ note: 'A short note' })),
+  'POST /actions/:id/withdraw': on('action', () => ({ version: 2, reason: 'No longer needed' })),
   'POST /actions/:id/resend': on('actionWithFailedEmail'),
+
+  ...each(
+    forClient(async (my) => ({
+      ...{ title: 'Plan', rationale: 'Why', sessionId: await my('session') },
+      steps: [{ ...(await switchOrder(my)), sessionId: await my('session') }],
+    })),
+    'POST /plans',
+    'POST /plans/preview',
+  ),
+  ...each(on('plan'), 'GET /plans/:id', 'GET /plans/:id/outlook', 'DELETE /plans/:id'),
+  async 'POST /plans/:id/decision'(my, _role, { advisor }) {
+    const { id, steps } = await ok(advisor.get(`/plans/${await my('plan')}`));
+    return { params: { id }, body: { steps: [{ id: steps[0].id, version: 1, approve: true }] } };
+  },
 
   'POST /sessions': forClient(() => SLOT),
   ...each(on('session'), 'GET /sessions/:id', 'DELETE /sessions/:id'),

@@ -1,37 +1,31 @@
-/** The one transaction that completes an action. */
+/** Completing an action does what its order says. The caller holds the ledger's lock and the action's, in that order. */
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Action, Execution } from '@shared/contracts/actions';
-import { inIndia } from '@shared/dates';
-import { abs, toPaise } from '@shared/decimal';
-import { folioKey } from '@shared/folio';
-import { formatDate, formatRupees } from '@shared/format';
+import type { Order } from '@shared/contracts/orders';
+import { inIndia, type IsoDate, toDayNumber } from '@shared/dates';
+import { abs, amountOf, fromPaise, fromUnits, toPaise, toPrice, toUnits } from '@shared/decimal';
+import { formatDate, formatRupees, formatUnits } from '@shared/format';
+import { isTradeOrder, orderTakes } from '@shared/orders';
 import type { Caller } from '../../http/caller';
-import { conflict, forbidden, found, HttpError, invalid } from '../../http/errors';
+import { conflict, forbidden, found, HttpError, invalid, refuseProblems } from '../../http/errors';
 import type { Db } from '../../platform/db';
-import { only } from '../../platform/db/sql';
-import { createHolding } from '../holdings/service';
-import { lockLedger } from '../ledger/service';
+import { countFreeUnits } from '../../valuation';
+import { isSameValue } from '../../valuation/rows';
+import { switchProblems } from '../ledger/both-sides';
+import { loadFundHistories } from '../ledger/funds';
+import { type Legs, toLegs } from '../ledger/legs';
+import { needsConfirming } from '../ledger/prices';
+import type { NewTransaction } from '../ledger/tables';
 import { recordTrade } from '../ledger/typed';
-import { listSchemesByCode } from '../navs/queries';
+import { changeOrderedSip, startOrderedSip } from '../orders/sip-orders';
 import { addHistoryEvent } from '../recommendations/history';
-import { listFolios } from '../recommendations/positions';
-import { recommendations } from '../recommendations/tables';
+import { type RecommendationRow, recommendations } from '../recommendations/tables';
+import { findAdvisedHolding, findOrderedHoldings, type FolioRequest } from './order-holdings';
 
-async function openHolding(db: Db, { clientId, schemeCode }: Action, { kind, folio }: Execution): Promise<string> {
-  if (kind === 'sell') throw invalid({ kind: 'The client has no such holding to sell from.' });
-  if (!schemeCode) throw invalid({ folio: 'This fund has no scheme code, so the advisor must add the folio first.' });
-  const { name } = only(await listSchemesByCode(db, [schemeCode]));
-  return (await createHolding(db, { clientId, type: 'mutual_fund', name, schemeCode, meta: { folio } })).id;
-}
-
-async function holdingFor(db: Db, action: Action, execution: Execution): Promise<string> {
-  const { holdingId, folio } = execution;
-  const folios = await listFolios(db, action.id);
-  if (holdingId) return found(folios.filter((it) => it.holdingId === holdingId)).holdingId;
-  const [match, another] = folio ? folios.filter((it) => folioKey(it.folio) === folioKey(folio)) : folios;
-  if (another) throw invalid({ holdingId: 'The client holds this fund in several folios. Choose one.' });
-  return match?.holdingId ?? openHolding(db, action, execution);
-}
+/** What completing an action adds to its row. */
+type Completion = Partial<
+  Pick<RecommendationRow, 'transactionId' | 'fromHoldingId' | 'toHoldingId' | 'sipId' | 'sipBefore'>
+>;
 
 /** The rows that completed the client's actions. */
 async function listExecutedRows(db: Db, clientId: string): Promise<Set<string | null>> {
@@ -49,34 +43,113 @@ function describeAmountDoubt({ amountInr: approved }: Action, { amountInr }: Exe
   return `The client approved ${formatRupees(approved)}, and this is ${formatRupees(amountInr)}.`;
 }
 
+async function askAboutUnitsLeft(db: Db, { clientId }: Action, { holdingId, date }: NewTransaction): Promise<void> {
+  const history = found((await loadFundHistories(db, clientId)).filter(({ fund }) => fund.id === holdingId));
+  const { held } = countFreeUnits(history, toDayNumber(date));
+  if (held === 0n) return;
+  const left = formatUnits(fromUnits(held));
+  throw needsConfirming('confirmJump', `The client approved selling all units, and this leaves ${left}.`);
+}
+
 /** The ledger's refusals tell how many units are held, which is for the advisor alone. */
 function withoutFigures(error: unknown, caller: Caller, { date }: Execution): unknown {
   if (!(error instanceof HttpError) || error.status !== 422 || caller.role === 'advisor') return error;
   return invalid({ units: `Selling these on ${formatDate(date)} would take more units than are on record.` });
 }
 
-/** Gives the id of the transaction in the client's ledger. */
-export async function recordExecution(db: Db, caller: Caller, action: Action, execution: Execution): Promise<string> {
-  const { kind, date, units, nav, amountInr, confirmJump } = execution;
+function toCashRow(holdingId: string, kind: 'buy' | 'sell', execution: Execution): Legs<NewTransaction> {
+  const { date, units, nav, amountInr } = execution;
+  return [{ holdingId, kind, origin: 'cash', date, units, nav, amountInr }];
+}
+
+function toSwitchLegs(fromId: string, toId: string, execution: Execution): Legs<NewTransaction> {
+  const { date, units, nav, amountInr, otherUnits, otherNav } = execution;
+  if (!otherUnits) throw invalid({ otherUnits: 'Give the units that the switch bought.' });
+  if (!otherNav) throw invalid({ otherNav: 'Give the NAV that the switch bought at.' });
+  const [otherDate, otherAmountInr] = [execution.otherDate ?? date, execution.otherAmountInr ?? amountInr];
+  if (otherDate < date) throw invalid({ otherDate: 'Units cannot arrive before they leave.' });
+  const worth = amountOf(toUnits(otherUnits), toPrice(otherNav));
+  if (!isSameValue(Number(worth), Number(toPaise(otherAmountInr)))) {
+    const [bought, moved] = [fromPaise(worth), otherAmountInr].map((amount) => formatRupees(amount));
+    throw invalid({ otherUnits: `These units are worth ${bought} at this NAV, and the switch moved ${moved}.` });
+  }
+  const other = { otherHoldingId: toId, otherDate, otherUnits, otherNav, otherAmountInr };
+  const event = { event: 'switch_out', date, units, nav, amountInr, ...other } as const;
+  refuseProblems(switchProblems(event));
+  return toLegs(fromId, event);
+}
+
+async function planTrade(db: Db, action: Action, execution: Execution): Promise<[Legs<NewTransaction>, Completion]> {
+  const { order } = action;
+  if (!order) {
+    const { kind } = execution;
+    if (!kind) throw invalid({ kind: 'Say whether it was a purchase or a sale.' });
+    return [toCashRow(await findAdvisedHolding(db, action, { ...execution, kind }), kind, execution), {}];
+  }
+  if (!isTradeOrder(order.kind)) throw invalid({ transaction: 'This order is for instalments, and has no one trade.' });
+  const kind = order.from ? 'sell' : 'buy';
+  if (execution.kind && execution.kind !== kind) throw invalid({ kind: `The client approved an order to ${kind}.` });
+  const { fromId, toId } = await findOrderedHoldings(db, action, order, execution);
+  const legs = fromId && toId ? toSwitchLegs(fromId, toId, execution) : toCashRow((fromId ?? toId)!, kind, execution);
+  return [legs, { fromHoldingId: fromId, toHoldingId: toId }];
+}
+
+/** Records a purchase, a sale or both legs of a switch. A switch's transaction is its sale. */
+export async function recordExecution(
+  db: Db,
+  caller: Caller,
+  action: Action,
+  execution: Execution,
+): Promise<Completion> {
+  const { confirmJump } = execution;
   const approvedOn = inIndia(action.decidedAt).date;
   if (caller.role === 'admin') throw forbidden('An admin cannot record transactions.');
   if (!action.isFund) throw invalid({ transaction: 'This action is not about a mutual fund.' });
   if (action.executed) throw conflict("This action's transaction is already recorded. The advisor can correct it.");
-  if (date < approvedOn) throw invalid({ date: `This cannot be before the approval on ${formatDate(approvedOn)}.` });
+  if (execution.date < approvedOn) {
+    throw invalid({ date: `This cannot be before the approval on ${formatDate(approvedOn)}.` });
+  }
 
-  await lockLedger(db, action.clientId);
-  const holdingId = await holdingFor(db, action, execution);
-  const row = { holdingId, kind, origin: 'cash', date, units, nav, amountInr } as const;
+  const [legs, holdings] = await planTrade(db, action, execution);
   await addHistoryEvent(db, caller, action.id, { kind: 'recorded' });
   const executed = await listExecutedRows(db, action.clientId);
-  try {
-    return await recordTrade(db, action.clientId, [row], {
-      confirmJump,
-      doubt: describeAmountDoubt(action, execution),
-      // The advisor may have typed the trade already, or a statement may have brought it as it settled.
-      joins: ({ id, date, cause }) => date >= approvedOn && cause !== 'opening' && !executed.has(id),
-    });
-  } catch (error) {
-    throw withoutFigures(error, caller, execution);
+  const transactionId = await recordTrade(db, action.clientId, legs, {
+    confirmJump,
+    doubt: describeAmountDoubt(action, execution),
+    // The advisor may have typed the trade already, or a statement may have brought it as it settled.
+    joins: ({ id, date, cause }) => date >= approvedOn && cause !== 'opening' && !executed.has(id),
+  }).catch((error) => Promise.reject(withoutFigures(error, caller, execution)));
+  if (action.order?.allUnits && !confirmJump) await askAboutUnitsLeft(db, action, legs[0]);
+  return { ...holdings, transactionId };
+}
+
+interface CompletionRequest extends FolioRequest {
+  transaction?: Execution;
+  startDate?: IsoDate | null;
+}
+
+async function startInstalments(db: Db, action: Action, order: Order, request: CompletionRequest): Promise<Completion> {
+  const approvedOn = inIndia(action.decidedAt).date;
+  if (request.startDate && request.startDate < approvedOn) {
+    throw invalid({ startDate: `This cannot be before the approval on ${formatDate(approvedOn)}.` });
   }
+  const { fromId, toId } = await findOrderedHoldings(db, action, order, request);
+  const startDate = request.startDate ?? order.startDate!;
+  const started = await startOrderedSip(db, { ...action, order }, { fromId, toId, startDate });
+  return { ...started, fromHoldingId: fromId, toHoldingId: toId };
+}
+
+/** An order for one trade changes nothing until its transaction is given. */
+export async function completeOrder(
+  db: Db,
+  caller: Caller,
+  action: Action,
+  request: CompletionRequest,
+): Promise<Completion> {
+  const { order } = action;
+  if (request.transaction) return recordExecution(db, caller, action, request.transaction);
+  if (!order || isTradeOrder(order.kind)) return {};
+  if (orderTakes(order.kind, 'sip')) return changeOrderedSip(db, { ...action, order });
+  // A card that was reopened has started its SIP already.
+  return order.sipId ? {} : startInstalments(db, action, order, request);
 }

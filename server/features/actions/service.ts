@@ -8,10 +8,11 @@ import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { requeueMail } from '../../platform/mail/outbox';
 import { lockLedger } from '../ledger/service';
+import { undoSipOrder } from '../orders/sip-orders';
 import { addHistoryEvent, findLastActorId } from '../recommendations/history';
 import { lockRecommendation, saveNextVersion } from '../recommendations/queries';
 import { getUserProfile } from '../users/queries';
-import { recordExecution } from './execution';
+import { completeOrder, recordExecution } from './execution';
 import { getAction, listAssignees } from './queries';
 
 const stateOf = ({ actionStatus, owner }: Action): string =>
@@ -41,8 +42,10 @@ async function ownerAfterMove(db: Db, caller: Caller, { clientId, owner }: Actio
 export async function moveAction(db: Db, caller: Caller, id: string, request: MoveRequest): Promise<void> {
   const { actionStatus: to, note, confirmJump } = request;
   const transaction = request.transaction && { confirmJump, ...request.transaction };
-  if (transaction) await lockLedgerOf(db, caller, id);
+  const { clientId, order } = await getAction(db, caller, id);
+  if (transaction || (order && !isOpen(to))) await lockLedger(db, clientId);
   const action = await lockAction(db, caller, id, request.version);
+  if (action.withdrawnAt) throw conflict('This action was withdrawn by the advisor, so it cannot be tried again.');
   const move = openMoves(ACTION_MOVES, { status: action.actionStatus }, caller.role).find((it) => it.to === to);
   if (!move) throw conflict(`This action is ${stateOf(action)}, so it cannot move to "${ACTION_LABELS[to]}".`);
   const noteFault = move.needsNote && reason.safeParse(note ?? '').error?.issues[0];
@@ -55,7 +58,8 @@ export async function moveAction(db: Db, caller: Caller, id: string, request: Mo
     startedAt: action.startedAt ?? (to === 'in_progress' ? NOW : null),
     closedAt: isOpen(to) ? null : NOW,
     failureReason: to === 'failed' ? note : null,
-    transactionId: transaction && (await recordExecution(db, caller, action, transaction)),
+    ...(to === 'done' && (await completeOrder(db, caller, action, { ...request, transaction }))),
+    ...(to === 'failed' && (await undoSipOrder(db, action))),
   });
   await addHistoryEvent(db, caller, id, {
     kind: 'moved',
@@ -75,7 +79,7 @@ export async function recordForDoneAction(
   await lockLedgerOf(db, caller, id);
   const action = await lockAction(db, caller, id, version);
   if (action.actionStatus !== 'done') throw conflict(`This action is ${stateOf(action)}. Mark it done first.`);
-  await saveNextVersion(db, action, { transactionId: await recordExecution(db, caller, action, execution) });
+  await saveNextVersion(db, action, await recordExecution(db, caller, action, execution));
 }
 
 export async function assignAction(

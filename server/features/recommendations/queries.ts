@@ -1,5 +1,6 @@
-import { and, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { MOST_STEPS } from '@shared/contracts/plans';
 import type { List } from '@shared/contracts/responses';
 import type { Recommendation, recommendationRoutes, RecommendationSummary } from '@shared/contracts/recommendations';
 import type { ParsedRequestOf } from '@shared/contracts/route';
@@ -11,8 +12,13 @@ import { type PageRequest, pagingByTime } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
 import { outbox } from '../../platform/mail/tables';
+import { holders } from '../holders/tables';
 import { holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
+import { schemes } from '../navs/tables';
+import { toOrder } from '../orders/columns';
+import { plans } from '../plans/tables';
+import { getSession } from '../sessions/queries';
 import { sessions } from '../sessions/tables';
 import { clientProfiles, users } from '../users/tables';
 import { withHistory } from './history';
@@ -22,10 +28,13 @@ const clients = alias(users, 'clients');
 const advisors = alias(users, 'advisors');
 const owners = alias(users, 'owners');
 const reissues = alias(recommendations, 'reissues');
+const fromHoldings = alias(holdings, 'from_holdings');
+const toHoldings = alias(holdings, 'to_holdings');
 
 /** Joins a recommendation to the client's holdings of its fund: by scheme or, where it names none, by name. */
 export const holdsRecommendedFund = sql`${holdings.clientId} = ${recommendations.clientId}
   and ${holdings.type} = 'mutual_fund'
+  and ${holdings.holderId} = coalesce(${recommendations.holderId}, ${holdings.holderId})
   and case when ${recommendations.schemeCode} is null then lower(${holdings.name}) = lower(${recommendations.instrument})
     else ${holdings.schemeCode} = ${recommendations.schemeCode} end`;
 
@@ -35,7 +44,14 @@ const summaryColumns = {
   ...ownColumns,
   clientName: clients.name,
   advisorName: advisors.name,
-  isFund: sql<boolean>`${recommendations.schemeCode} is not null
+  schemeName: schemes.name,
+  planTitle: plans.title,
+  holderName: sql<
+    string | null
+  >`case when ${holders.id} is not null then coalesce(${holders.name}, ${clients.name}) end`,
+  fromFolio: sql<string | null>`${fromHoldings.meta} ->> 'folio'`,
+  toFolio: sql<string | null>`${toHoldings.meta} ->> 'folio'`,
+  isFund: sql<boolean>`${recommendations.schemeCode} is not null or ${recommendations.orderKind} is not null
     or exists (select from ${holdings} where ${holdsRecommendedFund})`,
   session: { number: sessions.number, startsAt: sessions.startsAt },
   reissuedAsId: reissues.id,
@@ -66,6 +82,11 @@ async function selectSummaries(
     .innerJoin(advisors, eq(advisors.id, recommendations.advisorId))
     .leftJoin(owners, eq(owners.id, recommendations.ownerId))
     .leftJoin(sessions, eq(sessions.id, recommendations.sessionId))
+    .leftJoin(schemes, eq(schemes.code, recommendations.schemeCode))
+    .leftJoin(plans, eq(plans.id, recommendations.planId))
+    .leftJoin(holders, eq(holders.id, recommendations.holderId))
+    .leftJoin(fromHoldings, eq(fromHoldings.id, recommendations.fromHoldingId))
+    .leftJoin(toHoldings, eq(toHoldings.id, recommendations.toHoldingId))
     .leftJoin(reissues, eq(reissues.reissuedFromId, recommendations.id))
     .leftJoin(outbox, eq(outbox.id, recommendations.emailId))
     .leftJoin(
@@ -76,6 +97,7 @@ async function selectSummaries(
     .orderBy(...orderBy);
   return rows.map(({ executed, ...row }) => ({
     ...row,
+    order: toOrder(row, row),
     executed: executed && {
       ...executed,
       units: tidyUnits(executed.units),
@@ -83,6 +105,9 @@ async function selectSummaries(
     },
   }));
 }
+
+export const listInPlanOrder = (db: Db, where: SQL | undefined): Promise<RecommendationSummary[]> =>
+  selectSummaries(db, where, { orderBy: [asc(recommendations.planStep)], limit: MOST_STEPS });
 
 export type Order = [by: 'createdAt' | 'decidedAt' | 'closedAt', direction: 'asc' | 'desc'];
 
@@ -157,6 +182,8 @@ function selectionFor(status: ListQuery['status']): [where: SQL | undefined, ord
 export async function listRecommendations(db: Db, caller: Caller, query: ListQuery): Promise<List<Recommendation>> {
   const [ofStatus, order] = selectionFor(query.status);
   const ofClients = await ofClientOrScope(db, caller, recommendations.clientId, query.clientId);
-  const { items, nextCursor } = await listSummaries(db, and(ofClients, ofStatus), order, query);
+  const session = query.sessionId && (await getSession(db, caller, query.sessionId));
+  const ofSession = session ? eq(recommendations.sessionId, session.id) : undefined;
+  const { items, nextCursor } = await listSummaries(db, and(ofClients, ofStatus, ofSession), order, query);
   return { items: await withHistory(db, caller, items), nextCursor };
 }

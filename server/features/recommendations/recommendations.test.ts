@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { addDays, today } from '@shared/dates';
 import { RECOMMENDATION, move, newAction, recommend } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
 import { uploadNavs } from '../../testing/nav-files';
@@ -82,7 +83,7 @@ test('nobody outside the scope reaches advice, and the desk sees none until it i
   expect((await advisor.post(`/recommendations/${id}/approve`)).status).toBe(403);
 
   const session = await ok(
-    neighbour.client.post('/sessions/request', { date: '2099-01-05', time: '11:00', mode: 'video' }),
+    neighbour.client.post('/sessions/request', { date: addDays(today(), 7), time: '11:00', mode: 'video' }),
   );
   const theirs = await newAction(neighbour);
   for (const link of [{ clientId: neighbour.client.id }, { sessionId: session.id }, { reissuedFromId: theirs.id }]) {

@@ -2,6 +2,7 @@ import { and } from 'drizzle-orm';
 import { ACTION_LABELS } from '@shared/actions';
 import type { RecommendationSummary } from '@shared/contracts/recommendations';
 import { type Instant, inIndia } from '@shared/dates';
+import { describeInstrument, orderLabel } from '@shared/orders';
 import { ofClientOrScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { type CsvCell, toCsv, toCsvLines } from '../../platform/csv';
@@ -28,7 +29,7 @@ const COLUMNS: Record<string, (row: RecommendationSummary) => CsvCell | undefine
   'Recommended (IST)': (row) => indianTime(row.createdAt),
   'Review session': (row) => row.session?.number,
   Title: (row) => row.title,
-  Instrument: (row) => row.instrument,
+  Instrument: describeInstrument,
   'Scheme code': (row) => row.schemeCode,
   'Amount (INR)': (row) => figure(row.amountInr),
   Rationale: (row) => row.rationale,
@@ -46,6 +47,10 @@ const COLUMNS: Record<string, (row: RecommendationSummary) => CsvCell | undefine
   NAV: (row) => figure(row.executed?.nav),
   Reference: (row) => row.id,
   'Reissue of': (row) => row.reissuedFromId,
+  Plan: (row) => row.planTitle,
+  Order: (row) => row.order && orderLabel(row.order),
+  Holder: (row) => row.order?.holderName,
+  'Withdrawn (IST)': (row) => indianTime(row.withdrawnAt),
 };
 
 export async function registerCsv(db: Db, caller: Caller, clientId: string | undefined): Promise<string> {

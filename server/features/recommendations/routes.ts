@@ -3,11 +3,14 @@ import { recommendationRoutes as routes } from '@shared/contracts/recommendation
 import { today } from '@shared/dates';
 import { endpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
-import { approveRecommendation, rejectRecommendation } from './decisions';
+import { loadClientAccount } from '../orders/account';
+import { forecastOrders } from '../orders/outlook';
+import { decideRecommendation } from './decisions';
 import { listPositions } from './positions';
 import { getRecommendation, getRecommendationSummary, listRecommendations } from './queries';
 import { registerCsv } from './register';
 import { createRecommendation, deleteRecommendation, editRecommendation } from './service';
+import { withdrawAction } from './withdrawal';
 
 export const recommendationEndpoints = [
   endpoint(routes.list, ({ db, caller, query }) => listRecommendations(db, caller, query)),
@@ -18,13 +21,19 @@ export const recommendationEndpoints = [
     wholeList(await listPositions(db, await getRecommendationSummary(db, caller, params.id))),
   ),
 
+  endpoint(routes.outlook, async ({ db, caller, params }) => {
+    const { clientId, status, order, amountInr } = await getRecommendationSummary(db, caller, params.id);
+    const steps = status === 'pending' ? [order && { order, amountInr }] : [];
+    return forecastOrders(db, await loadClientAccount(db, clientId), steps);
+  }),
+
   endpoint(routes.register, async ({ db, caller, query }) => ({
     name: `advice-register-${today()}.csv`,
     content: await registerCsv(db, caller, query.clientId),
   })),
 
-  endpoint(routes.create, async ({ db, caller, body }) =>
-    getRecommendation(db, caller, await createRecommendation(db, caller, body)),
+  endpoint(routes.create, async ({ db, caller, body, appUrl }) =>
+    getRecommendation(db, caller, await createRecommendation(db, caller, body, appUrl)),
   ),
 
   endpoint(routes.update, async ({ db, caller, params, body }) => {
@@ -38,12 +47,17 @@ export const recommendationEndpoints = [
   }),
 
   endpoint(routes.approve, async ({ db, caller, params, body, appUrl }) => {
-    await approveRecommendation(db, caller, { ...params, ...body }, appUrl);
+    await decideRecommendation(db, caller, { ...params, ...body }, appUrl);
     return getRecommendation(db, caller, params.id);
   }),
 
-  endpoint(routes.reject, async ({ db, caller, params, body }) => {
-    await rejectRecommendation(db, caller, { ...params, ...body }, body.reason);
+  endpoint(routes.reject, async ({ db, caller, params, body, appUrl }) => {
+    await decideRecommendation(db, caller, { ...params, ...body }, appUrl);
+    return getRecommendation(db, caller, params.id);
+  }),
+
+  endpoint(routes.withdraw, async ({ db, caller, params, body, appUrl }) => {
+    await withdrawAction(db, caller, { ...params, ...body }, appUrl);
     return getRecommendation(db, caller, params.id);
   }),
 ];

@@ -1,12 +1,30 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, integer, type PgColumn, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  type PgColumn,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ACTION_STATUSES } from '@shared/actions';
+import type { Order } from '@shared/contracts/orders';
 import { EVENT_KINDS, RECOMMENDATION_STATUSES } from '@shared/contracts/recommendations';
+import type { SipStatus } from '@shared/contracts/sips';
+import { ORDER_KINDS } from '@shared/orders';
 import { amount, instant, instantNow, primaryId } from '../../platform/db/columns';
 import { outbox } from '../../platform/mail/tables';
+import { holders } from '../holders/tables';
+import { holdings } from '../holdings/tables';
 import { fundTransactions } from '../ledger/tables';
 import { schemes } from '../navs/tables';
+import { plans } from '../plans/tables';
 import { sessions } from '../sessions/tables';
+import { sips } from '../sips/tables';
 import { clientId, users } from '../users/tables';
 
 export const recommendations = pgTable(
@@ -19,6 +37,7 @@ export const recommendations = pgTable(
       .notNull()
       .references(() => users.id),
     sessionId: uuid().references(() => sessions.id),
+    /** For an order, where the money goes or, if that is the bank, where it comes from. */
     schemeCode: text().references(() => schemes.code),
     reissuedFromId: uuid().references((): PgColumn => recommendations.id),
     title: text().notNull(),
@@ -27,6 +46,18 @@ export const recommendations = pgTable(
     amountInr: amount(),
     version: integer().notNull().default(1),
     createdAt: instantNow(),
+
+    planId: uuid().references(() => plans.id),
+    planStep: integer(),
+    orderKind: text({ enum: ORDER_KINDS }),
+    orderTerms: jsonb().$type<Omit<Order, 'kind' | 'holderId' | 'fromHoldingId' | 'toHoldingId' | 'sipId'>>(),
+    holderId: uuid().references(() => holders.id, { onDelete: 'set null' }),
+    fromHoldingId: uuid().references(() => holdings.id, { onDelete: 'set null' }),
+    toHoldingId: uuid().references(() => holdings.id, { onDelete: 'set null' }),
+    /** The SIP that the order changes or stops, or that completing it started. */
+    sipId: uuid().references(() => sips.id, { onDelete: 'set null' }),
+    /** What completing the order replaced in that SIP. */
+    sipBefore: jsonb().$type<{ amountInr: string } | { status: SipStatus }>(),
 
     status: text({ enum: RECOMMENDATION_STATUSES }).notNull().default('pending'),
     decidedAt: instant(),
@@ -37,6 +68,7 @@ export const recommendations = pgTable(
     startedAt: instant(),
     closedAt: instant(),
     failureReason: text(),
+    withdrawnAt: instant(),
     transactionId: uuid().references(() => fundTransactions.id, { onDelete: 'set null' }),
     emailId: uuid().references(() => outbox.id, { onDelete: 'set null' }),
     /** An action's client, title and instrument, kept by a trigger so that one index serves the board's search. */
@@ -45,6 +77,10 @@ export const recommendations = pgTable(
   (table) => [
     index().on(table.clientId, table.status),
     index().on(table.sessionId),
+    index().on(table.planId),
+    index().on(table.fromHoldingId),
+    index().on(table.toHoldingId),
+    index().on(table.sipId),
     index().on(table.emailId),
     index().on(table.ownerId, table.actionStatus, table.decidedAt),
     uniqueIndex().on(table.transactionId),

@@ -1,6 +1,6 @@
 /** Tells which SIP each of a fund's instalments belongs to, and which instalments the ledger lacks. */
 import { leastBy } from '@shared/collections';
-import type { DueInstalment } from '@shared/contracts/sips';
+import type { DueInstalment, SipKind } from '@shared/contracts/sips';
 import { fromDayNumber, type IsoDate, toDayNumber } from '@shared/dates';
 import { abs, fromPrice, fromUnits, toPaise } from '@shared/decimal';
 import { unitsAllotted } from '@shared/ledger';
@@ -15,18 +15,23 @@ const DAYS_LATE = 20;
 const isOtherAmount = ({ amount }: LedgerRow, { amountInr }: Pick<Instalment, 'amountInr'>): boolean =>
   abs(amount - toPaise(amountInr)) * 100n > toPaise(amountInr);
 
+const MAY_BE_INSTALMENT: Record<SipKind, (row: LedgerRow) => boolean> = {
+  sip: ({ kind, origin }) => kind === 'buy' && (origin === 'sip' || origin === 'cash'),
+  stp: ({ kind, origin }) => kind === 'sell' && origin === 'switch',
+  swp: ({ kind, origin }) => kind === 'sell' && origin === 'cash',
+};
+
 /** The row that records each instalment. A row stands for one at most, and a bounced one counts: nothing is owed. */
 export function matchInstalments<Due extends Instalment>(
   instalments: readonly Due[],
   rows: readonly LedgerRow[],
+  kind: SipKind = 'sip',
 ): Map<Due, LedgerRow> {
-  const purchases = rows
-    .filter(({ kind, origin }) => kind === 'buy' && (origin === 'sip' || origin === 'cash'))
-    .sort((a, b) => a.day - b.day);
-  const days = purchases.map(({ day }) => day);
+  const trades = rows.filter(MAY_BE_INSTALMENT[kind]).sort((a, b) => a.day - b.day);
+  const days = trades.map(({ day }) => day);
   const pairs = instalments.flatMap((instalment) => {
     const day = toDayNumber(instalment.date);
-    return purchases
+    return trades
       .slice(indexOn(days, day - DAYS_EARLY - 1) + 1, indexOn(days, day + DAYS_LATE) + 1)
       .map((row) => ({ instalment, row, otherAmount: isOtherAmount(row, instalment), gap: row.day - day }))
       .filter(({ row, otherAmount }) => row.origin === 'sip' || !otherAmount); // Some statements call a SIP a purchase.

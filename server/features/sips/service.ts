@@ -1,7 +1,15 @@
 import { groupBy } from '@shared/collections';
 import type { ParsedRequestOf } from '@shared/contracts/route';
 import { and, eq } from 'drizzle-orm';
-import { type Sip, SIP_STATUSES, type SipList, type sipRoutes } from '@shared/contracts/sips';
+import {
+  type DueInstalment,
+  type Sip,
+  SIP_KINDS,
+  SIP_STATUSES,
+  type SipKind,
+  type SipList,
+  type sipRoutes,
+} from '@shared/contracts/sips';
 import { addDays, type IsoDate, today } from '@shared/dates';
 import { divide, fromPaise, sum, toPaise } from '@shared/decimal';
 import { inScope } from '../../access/scope';
@@ -17,7 +25,9 @@ import type { Owner } from '../holders/scope';
 import { holdings } from '../holdings/tables';
 import { lockLedger } from '../ledger/service';
 import { recordTrade } from '../ledger/typed';
-import { loadFunds } from '../ledger/funds';
+import { type Legs, toLegs } from '../ledger/legs';
+import type { NewTransaction } from '../ledger/tables';
+import { loadFund, loadFunds } from '../ledger/funds';
 import { allotmentOf, findLikeliestSip, matchInstalments } from './matching';
 import { insertSip, saveSip, selectSips, type StoredSip } from './queries';
 import { anchoredOn, datesAround, instalmentsBefore, MONTHS_APART, withCorrectedTerms, withTerms } from './schedule';
@@ -26,18 +36,19 @@ import { sips } from './tables';
 type NewSip = ParsedRequestOf<typeof sipRoutes.create>['body'];
 type SipChanges = ParsedRequestOf<typeof sipRoutes.update>['body'];
 
-/** A fund's SIPs are read together, since they draw on the same rows. */
-function describeSips(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
+/** A fund's SIPs of one kind are read together, since they draw on the same rows. */
+function describeSips(fund: Fund, kind: SipKind, stored: StoredSip[], funds: Fund[]): Sip[] {
+  const now = today();
   const tomorrow = addDays(now, 1);
   const expected = stored.flatMap((sip) =>
     instalmentsBefore(sip, tomorrow)
       .filter(({ date }) => !sip.skippedDates.includes(date))
       .map((instalment) => ({ ...instalment, sip })),
   );
-  const matches = matchInstalments(expected, fund.rows);
+  const matches = matchInstalments(expected, fund.rows, kind);
   const owners = new Map([...matches].map(([{ sip }, row]) => [row, sip]));
   const paidBySip = groupBy(
-    fund.rows.filter((row) => isCounted(row) && (row.origin === 'sip' || owners.has(row))),
+    fund.rows.filter((row) => isCounted(row) && ((kind === 'sip' && row.origin === 'sip') || owners.has(row))),
     (row) => owners.get(row) ?? findLikeliestSip(row, stored),
   );
 
@@ -48,6 +59,7 @@ function describeSips(fund: Fund, stored: StoredSip[], now: IsoDate): Sip[] {
     return {
       ...sip,
       fundName: fund.name,
+      toFundName: funds.find(({ id }) => id === sip.toHoldingId)?.name ?? null,
       startDate: sip.anchorDate,
       nextDate: datesAround(sip, isTodaySettled ? tomorrow : now).next,
       instalments: paid.length,
@@ -63,14 +75,17 @@ export async function listSips(db: Db, { clientId, holderId }: Owner): Promise<S
     and(eq(holdings.clientId, clientId), holderId ? eq(holdings.holderId, holderId) : undefined),
   );
   const funds = stored.length > 0 ? await loadFunds(db, clientId) : [];
-  const ofFund = (fund: Fund): StoredSip[] => stored.filter(({ holdingId }) => holdingId === fund.id);
   const rank = ({ status }: Sip): number => SIP_STATUSES.indexOf(status);
   const items = funds
-    .filter((fund) => ofFund(fund).length > 0)
-    .flatMap((fund) => describeSips(fund, ofFund(fund), today()))
+    .flatMap((fund) =>
+      SIP_KINDS.flatMap((kind) => {
+        const its = stored.filter((sip) => sip.holdingId === fund.id && sip.kind === kind);
+        return its.length > 0 ? describeSips(fund, kind, its, funds) : [];
+      }),
+    )
     .sort((a, b) => rank(a) - rank(b) || a.nextDate.localeCompare(b.nextDate));
 
-  const active = items.filter(({ status }) => status === 'active');
+  const active = items.filter(({ kind, status }) => kind === 'sip' && status === 'active');
   const yearly = sum(active.map((sip) => toPaise(sip.amountInr) * BigInt(12 / MONTHS_APART[sip.frequency])));
   return { ...wholeList(items), monthlyTotalInr: fromPaise(divide(yearly, 12n)) };
 }
@@ -115,6 +130,22 @@ export async function changeTerms(
   await saveSip(db, sip.id, withTerms(sip, { ...terms, nextDate }, today()));
 }
 
+async function toInstalmentLegs(
+  db: Db,
+  sip: StoredSip,
+  { allotment, amountInr }: DueInstalment,
+): Promise<Legs<NewTransaction>> {
+  const noNav = conflict('There is no NAV for this instalment yet. Enter it as a transaction.');
+  if (!allotment) throw noNav;
+  const trade = { ...allotment, holdingId: sip.holdingId, amountInr };
+  if (sip.kind === 'sip') return [{ ...trade, kind: 'buy', origin: 'sip' }];
+  if (!sip.toHoldingId) return [{ ...trade, kind: 'sell', origin: 'cash' }];
+  const bought = allotmentOf(trade, (await loadFund(db, sip.clientId, sip.toHoldingId)).navs, today());
+  if (!bought) throw noNav;
+  const other = { otherDate: bought.date, otherUnits: bought.units, otherNav: bought.nav, otherAmountInr: amountInr };
+  return toLegs(sip.holdingId, { event: 'switch_out', ...trade, ...other, otherHoldingId: sip.toHoldingId });
+}
+
 export async function settleInstalment(db: Db, sip: StoredSip, date: IsoDate, skipped: boolean): Promise<void> {
   const due = (await getSip(db, sip)).due.find((instalment) => instalment.date === date);
   if (!due) throw conflict('This instalment is not due, or is already recorded.');
@@ -122,14 +153,6 @@ export async function settleInstalment(db: Db, sip: StoredSip, date: IsoDate, sk
     await saveSip(db, sip.id, { skippedDates: [...sip.skippedDates, date] });
     return;
   }
-  if (!due.allotment) throw conflict('There is no NAV for this instalment yet. Enter it as a transaction.');
   // It is due because no row records it: one that looks the same is another SIP's.
-  const row = {
-    ...due.allotment,
-    holdingId: sip.holdingId,
-    kind: 'buy',
-    origin: 'sip',
-    amountInr: due.amountInr,
-  } as const;
-  await recordTrade(db, sip.clientId, [row], { confirmDuplicate: true });
+  await recordTrade(db, sip.clientId, await toInstalmentLegs(db, sip, due), { confirmDuplicate: true });
 }

@@ -1,5 +1,5 @@
 import { date, index, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
-import { SIP_FREQUENCIES, SIP_STATUSES } from '@shared/contracts/sips';
+import { SIP_FREQUENCIES, SIP_KINDS, SIP_STATUSES } from '@shared/contracts/sips';
 import type { IsoDate } from '@shared/dates';
 import { amount, primaryId } from '../../platform/db/columns';
 import { holdings } from '../holdings/tables';
@@ -13,9 +13,13 @@ export const sips = pgTable(
   'sips',
   {
     id: primaryId(),
+    kind: text({ enum: SIP_KINDS }).notNull().default('sip'),
+    /** The fund that a SIP buys, or that an STP or SWP sells. */
     holdingId: uuid()
       .notNull()
       .references(() => holdings.id, { onDelete: 'cascade' }),
+    /** The fund that an STP buys. */
+    toHoldingId: uuid().references(() => holdings.id, { onDelete: 'cascade' }),
     amountInr: amount().notNull(),
     frequency: text({ enum: SIP_FREQUENCIES }).notNull(),
     status: text({ enum: SIP_STATUSES }).notNull(),
@@ -28,5 +32,5 @@ export const sips = pgTable(
     /** Instalments that staff marked as never paid. */
     skippedDates: jsonb().$type<string[]>().notNull().default([]),
   },
-  (table) => [index().on(table.holdingId)],
+  (table) => [index().on(table.holdingId), index().on(table.toHoldingId)],
 );

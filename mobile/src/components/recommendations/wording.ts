@@ -42,6 +42,7 @@ const PLAIN_EVENTS = {
   rejected: 'Rejected',
   noted: 'Note',
   recorded: 'Transaction recorded',
+  withdrawn: 'Withdrawn',
   resent: 'Email queued again',
 };
 
