@@ -4,3 +4,6 @@ export const folioKey = (folio: string | null | undefined): string =>
     .toUpperCase()
     .replace(/\s|\/\s*0+\s*$/g, '')
     .replace(/\b0+(?=\d)/g, '');
+
+/** The number before the slash, which every way of writing a folio shares. */
+export const folioStem = (folio: string): string => folioKey(folio).split('/')[0]?.replace(/^0+/, '') ?? '';

@@ -6,6 +6,7 @@ import type { SigningKey } from './auth/access-tokens';
 import { authEndpoints } from './auth/routes';
 import { backupEndpoints } from './backups/routes';
 import { capitalGainsEndpoints } from './capital-gains/routes';
+import { balanceEndpoints } from './balances/routes';
 import { contactEndpoints } from './contacts/routes';
 import { dashboardEndpoints } from './dashboard/routes';
 import { fxEndpoints } from './fx/routes';
@@ -35,6 +36,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...navEndpoints,
   ...statementEndpoints,
   ...holderEndpoints,
+  ...balanceEndpoints,
   ...holdingEndpoints,
   ...navPointEndpoints,
   ...navDoubtEndpoints,

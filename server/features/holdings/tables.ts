@@ -1,9 +1,14 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { date, foreignKey, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { HOLDING_TYPES, type HoldingMeta } from '@shared/contracts/holding-details';
 import { amount, instantNow, price, primaryId } from '../../platform/db/columns';
 import { holders } from '../holders/tables';
 import { schemes } from '../navs/tables';
 import { clientId } from '../users/tables';
+
+/** As `folioStem`, of a holding's `meta`. */
+export const folioStemIn = (meta: SQLWrapper): SQL<string> =>
+  sql`ltrim(split_part(upper(replace(${meta} ->> 'folio', ' ', '')), '/', 1), '0')`;
 
 export const holdings = pgTable(
   'holdings',
@@ -26,6 +31,7 @@ export const holdings = pgTable(
   (table) => [
     index().on(table.clientId),
     index().on(table.schemeCode),
+    index('holdings_by_folio').on(folioStemIn(table.meta)),
     foreignKey({
       name: 'holdings_holder_of_client',
       columns: [table.clientId, table.holderId],

@@ -39,9 +39,11 @@ export const statementImports = pgTable(
     createdHoldingIds: jsonb().$type<string[]>().notNull(),
     /** The holdings that had no folio and took the statement's. */
     folioHoldingIds: jsonb().$type<string[]>().notNull(),
+    /** The registrar's file that this is one client's share of. */
+    feedImportId: uuid(),
     createdAt: instantNow(),
   },
-  (table) => [index().on(table.clientId)],
+  (table) => [index().on(table.clientId), index().on(table.feedImportId)],
 );
 
 export const fundTransactions = pgTable(

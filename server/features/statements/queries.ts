@@ -1,4 +1,4 @@
-import { desc, eq, or } from 'drizzle-orm';
+import { and, desc, eq, isNull, or } from 'drizzle-orm';
 import type { StatementImport } from '@shared/contracts/statements';
 import type { Db } from '../../platform/db';
 import { isOneOf } from '../../platform/db/sql';
@@ -9,7 +9,7 @@ export const listImports = (db: Db, clientId: string): Promise<StatementImport[]
   db
     .select()
     .from(statementImports)
-    .where(eq(statementImports.clientId, clientId))
+    .where(and(eq(statementImports.clientId, clientId), isNull(statementImports.feedImportId)))
     .orderBy(desc(statementImports.createdAt));
 
 /** An ISIN may be either of a scheme's two, and AMFI gives a few to more than one scheme. */

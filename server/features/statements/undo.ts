@@ -8,6 +8,7 @@ import { conflict, found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { isOneOf } from '../../platform/db/sql';
 import { quote } from '../../platform/tabular';
+import { removeBalances } from '../balances/store';
 import { holdingNavs, holdings } from '../holdings/tables';
 import { lacksCost, linkLegs } from '../ledger/draft/links';
 import { type DraftHolding, type DraftRow, removeRows } from '../ledger/draft/rows';
@@ -121,6 +122,7 @@ async function restoreHoldings(db: Db, stored: StoredImport, drafts: readonly Dr
 /** The caller holds the client's lock, and has read `stored` under it. */
 export async function removeImport(db: Db, stored: StoredImport): Promise<void> {
   await restoreHoldings(db, stored, await removeSources(db, stored));
+  await removeBalances(db, stored.id, [stored.clientId]);
   await db.delete(statementImports).where(eq(statementImports.id, stored.id));
 }
 
