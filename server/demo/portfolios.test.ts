@@ -15,9 +15,10 @@ test.each(['2027-01-31', '2027-03-01', '2027-05-01', '2027-08-10', '2027-10-20',
     for (const [, tell] of PORTFOLIOS) {
       const story: Story = { rows: [], sips: [] };
       const navsByFund = new Map<string, ReturnType<typeof navsOf>>();
-      await tell(async (scheme) => {
-        navsByFund.set(scheme.name, navsOf(scheme, Number(scheme.code ?? 1), today()));
-        return new FundStory(scheme.name, navsByFund.get(scheme.name)!, story);
+      await tell(async (scheme, holder = '') => {
+        const id = `${holder} ${scheme.name}`;
+        navsByFund.set(id, navsOf(scheme, Number(scheme.code ?? 1), today()));
+        return new FundStory(id, navsByFund.get(id)!, story);
       });
       expect(story.rows.filter(({ date }) => date > day)).toEqual([]);
       for (const [fund, navs] of navsByFund) {

@@ -14,6 +14,7 @@ const auditRecord = z.object({
   actorName: z.string().nullable(),
   clientId: z.string().nullable(),
   clientName: z.string().nullable(),
+  holderName: z.string().nullable().describe('Who was given a holding, where this change gave it to another holder'),
   holdingName: z.string().nullable().describe('The holding that the row belongs to, also once it is deleted'),
   record: z.string().describe('The table, such as fund_transactions'),
   operation: z.enum(AUDIT_OPERATIONS),

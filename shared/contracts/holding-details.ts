@@ -2,10 +2,27 @@
 import { z } from 'zod';
 import { amount, date, optional, text } from './fields';
 
-export const HOLDING_TYPES = ['mutual_fund', 'insurance', 'forex', 'real_estate', 'liability'] as const;
+export const HOLDING_TYPES = ['mutual_fund', 'insurance', 'forex', 'real_estate', 'other', 'liability'] as const;
 export type HoldingType = (typeof HOLDING_TYPES)[number];
 
+export const ASSET_KINDS = {
+  deposit: 'Deposit',
+  ppf: 'PPF',
+  epf: 'EPF',
+  nps: 'NPS',
+  shares: 'Shares',
+  gold: 'Gold',
+  bank_balance: 'Bank balance',
+  other: 'Other',
+};
+export type AssetKind = keyof typeof ASSET_KINDS;
+
+export const isAssetKind = (kind: unknown): kind is AssetKind =>
+  typeof kind === 'string' && Object.hasOwn(ASSET_KINDS, kind);
+
 const FORMATS = {
+  // Only other assets are held to the list: on any other type, `kind` may be a firm's own detail.
+  assetKind: text(1, 1000),
   line: text(1, 120),
   paragraph: text(1, 1000),
   rupees: amount,
@@ -22,6 +39,8 @@ export const DETAILS = {
   premiumInr: { label: 'Yearly premium', format: 'rupees' },
   renewalDate: { label: 'Next renewal', format: 'date' },
   maturityDate: { label: 'Matures on', format: 'date' },
+  kind: { label: 'Kind', format: 'assetKind' },
+  valuedOn: { label: 'Value as of', format: 'date' },
   heldAt: { label: 'Held at', format: 'line' },
   address: { label: 'Address', format: 'paragraph' },
   purchaseDate: { label: 'Bought on', format: 'date' },
@@ -51,6 +70,11 @@ export const HOLDING_TYPE_INFO: Record<HoldingType, HoldingTypeInfo> = {
   },
   forex: { label: 'Forex', countsAs: 'asset', details: ['heldAt', 'notes'] },
   real_estate: { label: 'Real estate', countsAs: 'asset', details: ['address', 'purchaseDate', 'notes'] },
+  other: {
+    label: 'Other assets',
+    countsAs: 'asset',
+    details: ['kind', 'valuedOn', 'maturityDate', 'heldAt', 'nominee', 'notes'],
+  },
   liability: {
     label: 'Liabilities',
     countsAs: 'liability',

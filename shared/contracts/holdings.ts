@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { day, decimal, done, instant, listOf } from './responses';
-import { amount, holderQuery, id, idParams, name, oneOf, optional, REQUIRED } from './fields';
+import { amount, dateUpToToday, holderQuery, id, idParams, name, oneOf, optional, REQUIRED } from './fields';
 import { currency } from './fx';
-import { HOLDING_TYPES, type HoldingType, metaInput } from './holding-details';
+import { ASSET_KINDS, HOLDING_TYPES, type HoldingType, isAssetKind, metaInput } from './holding-details';
 import { schemeCode } from './navs';
 import { evenIfFieldsFail, type Problems, reporting } from './problems';
 import { route } from './route';
@@ -59,12 +59,25 @@ export type HoldingFields = z.infer<typeof holdingFields>;
 const NEEDED: Partial<Record<HoldingType, (keyof HoldingFields)[]>> = {
   forex: ['currency', 'foreignAmount'],
   real_estate: ['currentValueInr'],
+  other: ['currentValueInr'],
   liability: ['currentValueInr'],
 };
 
+function otherAssetProblems(meta: HoldingFields['meta']): Problems {
+  const problems: Problems = {};
+  if (meta?.kind && !isAssetKind(meta.kind))
+    problems['meta.kind'] = `Choose one of ${Object.keys(ASSET_KINDS).join(', ')}.`;
+  const fault = meta?.valuedOn && dateUpToToday.safeParse(meta.valuedOn).error?.issues[0];
+  if (fault) problems['meta.valuedOn'] = fault.message;
+  return problems;
+}
+
 export function holdingProblems(fields: HoldingFields & { type: HoldingType }): Problems {
   const needed = HOLDING_TYPES.includes(fields.type) ? (NEEDED[fields.type] ?? []) : [];
-  return Object.fromEntries(needed.filter((key) => fields[key] == null).map((key) => [key, REQUIRED]));
+  return {
+    ...Object.fromEntries(needed.filter((key) => fields[key] == null).map((key) => [key, REQUIRED])),
+    ...(fields.type === 'other' && otherAssetProblems(fields.meta)),
+  };
 }
 
 export const newHolding = holdingFields

@@ -8,6 +8,7 @@ import { resolveClient } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { paging, type SortKey } from '../../http/paging';
 import type { Db } from '../../platform/db';
+import { holders } from '../holders/tables';
 import { holdings } from '../holdings/tables';
 import { users } from '../users/tables';
 import { auditLog } from './tables';
@@ -34,6 +35,11 @@ const holdingName = sql<string | null>`coalesce(
     where deletion.record = 'holdings' and deletion.operation = 'delete' and deletion.before ->> 'id' = ${holdingId}
     limit 1))`;
 
+const holderName = sql<string | null>`(
+  select coalesce(holder.name, ${clients.name}) from ${holders} holder
+  where ${auditLog.record} = 'holdings' and holder.id = (${auditLog.after} ->> 'holder_id')::uuid
+    and ${auditLog.before} ->> 'holder_id' <> ${auditLog.after} ->> 'holder_id')`;
+
 async function listAuditRecords(db: Db, where: SQL | undefined, query: AuditQuery): Promise<List<AuditRecord>> {
   const { actorId, from, to } = query;
   // Between dates, the index on time finds the page without walking through every later entry.
@@ -54,6 +60,7 @@ async function listAuditRecords(db: Db, where: SQL | undefined, query: AuditQuer
       ...getTableColumns(auditLog),
       actorName: users.name,
       clientName: clients.name,
+      holderName,
       holdingName,
       before: withNumbersAsText(auditLog.before),
       after: withNumbersAsText(auditLog.after),

@@ -51,6 +51,11 @@ test('the client comes first under the name of their account, and family members
   expect((await advisor.send('DELETE', `/holders/${child}`)).body.message).toMatch(/^Ananya Rao still has a holding/);
   await ok(advisor.patch(`/holdings/${fund}`, { holderId: spouse }));
   await ok(advisor.send('DELETE', `/holders/${child}`));
+  expect((await ok(advisor.get(`/audit?clientId=${client.id}&limit=3`))).items).toMatchObject([
+    { record: 'holders', operation: 'delete', before: { name: 'Ananya Rao' } },
+    { record: 'holdings', operation: 'update', holderName: 'Meera Rao' },
+    { record: 'holdings', operation: 'insert', holderName: null },
+  ]);
   expect((await client.get(`/me/dashboard?holderId=${child}`)).status).toBe(404);
 });
 

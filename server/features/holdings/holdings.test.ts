@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addDays, today } from '@shared/dates';
 import { ok } from '../../testing/api-client';
 import { addFund, addHolding, row } from '../../testing/holdings';
 import { uploadNavs } from '../../testing/nav-files';
@@ -24,6 +25,30 @@ test('each type is listed with its value, and cover is never counted', async () 
     { name: 'Endowment', currentValueInr: '865000.00' },
     { name: 'Term', currentValueInr: '0.00', meta: { coverInr: '10000000.00' } },
   ]);
+});
+
+test("another asset has a kind and its value's day, and counts in net worth", async () => {
+  const firm = await server.newFirm();
+  const meta = { kind: 'ppf', valuedOn: '2026-03-31', maturityDate: '2033-04-01' };
+  const { id } = await addHolding(firm, 'other', { currentValueInr: '12,50,000', meta });
+  expect((await addHolding(firm, 'other', { currentValueInr: '50' })).meta).toEqual({
+    kind: 'other',
+    valuedOn: today(),
+  });
+  expect(await ok(firm.client.get('/me/dashboard'))).toMatchObject({
+    netWorthInr: '1250050.00',
+    assetsByType: [{ type: 'other', valueInr: '1250050.00' }],
+  });
+
+  const change = (fields) => firm.advisor.patch(`/holdings/${id}`, fields);
+  expect((await ok(change({ name: 'PPF', currentValueInr: '1250000' }))).meta).toEqual(meta);
+  expect((await ok(change({ currentValueInr: '1300000' }))).meta).toEqual({ ...meta, valuedOn: today() });
+  expect((await ok(change({ currentValueInr: '1', meta: { valuedOn: '2026-09-30' } }))).meta.valuedOn).toBe(
+    '2026-09-30',
+  );
+  const { body } = await change({ currentValueInr: null, meta: { kind: 'art', valuedOn: addDays(today(), 1) } });
+  expect(Object.keys(body.fields)).toEqual(['currentValueInr', 'meta.kind', 'meta.valuedOn']);
+  expect((await addHolding(firm, 'insurance', { meta: { kind: 'Term' } })).meta).toEqual({ kind: 'Term' });
 });
 
 test('a change keeps the details that it does not name, and a blank removes one', async () => {

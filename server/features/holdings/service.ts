@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { HoldingMeta } from '@shared/contracts/holding-details';
 import { type HoldingFields, holdingProblems, type NewHolding } from '@shared/contracts/holdings';
+import { today } from '@shared/dates';
+import { toPaise } from '@shared/decimal';
 import { folioKey } from '@shared/folio';
 import type { Caller } from '../../http/caller';
 import { invalid, refuseProblems } from '../../http/errors';
@@ -22,6 +24,7 @@ type Columns = Omit<StoredHolding, 'id' | 'revision' | 'updatedAt'>;
 /** Keeps only what the type is valued by, so that no stored figure can disagree with a computed one. */
 function columnsOf({ clientId, type, name, meta = {}, ...fields }: NewHolding): Columns {
   const [isFund, isForex] = [type === 'mutual_fund', type === 'forex'];
+  const details = type === 'other' ? { ...meta, kind: meta.kind ?? 'other', valuedOn: meta.valuedOn ?? today() } : meta;
   return {
     clientId,
     holderId: fields.holderId ?? clientId,
@@ -32,7 +35,7 @@ function columnsOf({ clientId, type, name, meta = {}, ...fields }: NewHolding): 
     currentValueInr: isFund || isForex ? null : (fields.currentValueInr ?? '0'),
     currency: (isForex && fields.currency) || null,
     foreignAmount: (isForex && fields.foreignAmount) || null,
-    meta: Object.fromEntries(Object.entries(meta).filter(([, value]) => value != null)) as HoldingMeta,
+    meta: Object.fromEntries(Object.entries(details).filter(([, value]) => value != null)) as HoldingMeta,
   };
 }
 
@@ -76,7 +79,13 @@ export async function updateHolding(
   stored: StoredHolding,
   changes: Partial<HoldingFields>,
 ): Promise<StoredHolding> {
-  const fields = { ...stored, ...changes, meta: { ...stored.meta, ...changes.meta } };
+  // A new value must not pass for one of the old value's day.
+  const isRevalued =
+    stored.type === 'other' &&
+    changes.currentValueInr &&
+    toPaise(changes.currentValueInr) !== toPaise(stored.currentValueInr ?? '0');
+  const meta = { ...stored.meta, ...(isRevalued && { valuedOn: today() }), ...changes.meta };
+  const fields = { ...stored, ...changes, meta };
   refuseProblems(holdingProblems(fields));
   const columns = columnsOf(fields);
   await checkScheme(db, columns, stored);

@@ -15,7 +15,8 @@ const COLORS: Record<HoldingType, ColorName> = {
   real_estate: 'blue',
   insurance: 'violet',
   forex: 'teal',
-  liability: 'grey',
+  other: 'grey',
+  liability: 'loss',
 };
 
 export function NetWorthCard({ dashboard, onPress }: { dashboard: Dashboard; onPress: () => void }): ReactElement {

@@ -2,6 +2,7 @@ import type { HoldingType } from '@shared/contracts/holding-details';
 import Banknote from 'lucide-react-native/icons/banknote';
 import House from 'lucide-react-native/icons/house';
 import Landmark from 'lucide-react-native/icons/landmark';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { Tone } from '../../theme';
@@ -49,6 +50,14 @@ export const HOLDING_LOOKS: Record<HoldingType, HoldingLook> = {
     noun: 'property',
     valueLabel: 'Current value',
     investedLabel: 'Bought for',
+  },
+  other: {
+    icon: PiggyBank,
+    tone: 'gain',
+    kind: 'Other asset',
+    noun: 'asset',
+    valueLabel: 'Value',
+    investedLabel: 'Put in',
   },
   liability: {
     icon: Landmark,

@@ -1,4 +1,10 @@
-import { type DetailKey, DETAILS, HOLDING_TYPE_INFO } from '@shared/contracts/holding-details';
+import {
+  ASSET_KINDS,
+  type DetailKey,
+  DETAILS,
+  HOLDING_TYPE_INFO,
+  isAssetKind,
+} from '@shared/contracts/holding-details';
 import type { Holding } from '@shared/contracts/holdings';
 import { fromScaled, toScaled } from '@shared/decimal';
 import { formatDate, formatDateTime, formatNav, formatPercent } from '@shared/format';
@@ -16,6 +22,8 @@ export const foreignAmountOf = ({ currency, foreignAmount }: Holding, money: Mon
 export const formatRate = (rate: string): string =>
   formatNav(Number(rate) < 1 ? rate : fromScaled(toScaled(rate, 4), 4));
 
+const formatKind = (kind: string): string => (isAssetKind(kind) ? ASSET_KINDS[kind] : kind);
+
 /** The line under a holding's name. */
 export function summaryOf(holding: Holding, money: MoneyFormat): string {
   const { type, meta, fetchedAt } = holding;
@@ -24,6 +32,10 @@ export function summaryOf(holding: Holding, money: MoneyFormat): string {
     insurance: [meta.insurer, meta.coverInr && `Cover ${money.short(meta.coverInr, { trim: true })}`],
     forex: [fetchedAt && `Rate as of ${formatDateTime(fetchedAt)}`],
     real_estate: [meta.address],
+    other: [
+      meta.kind !== 'other' && meta.kind && formatKind(meta.kind),
+      meta.maturityDate && `Matures ${formatDate(meta.maturityDate)}`,
+    ],
     liability: [meta.lender, meta.interestRatePct && formatPercent(meta.interestRatePct)],
   }[type];
   return parts.filter(Boolean).join(' · ');
@@ -58,7 +70,14 @@ const labelOf = (key: string): string =>
 
 /** Its type's own details first, then any others that it has. */
 export function detailsOf({ type, meta, schemeCode, updatedAt }: Holding, money: MoneyFormat): Fact[] {
-  const writers = { line: String, paragraph: String, rupees: money.rupees, percent: formatPercent, date: formatDate };
+  const writers = {
+    assetKind: formatKind,
+    line: String,
+    paragraph: String,
+    rupees: money.rupees,
+    percent: formatPercent,
+    date: formatDate,
+  };
   const details = [...new Set([...HOLDING_TYPE_INFO[type].details, ...Object.keys(meta)])].map((key): MaybeFact => {
     const value = meta[key];
     if (!Object.hasOwn(DETAILS, key)) return [labelOf(key), value];

@@ -1,5 +1,6 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
+import { useHolderChoice } from '../../../api/holders';
 import { useHolding, useHoldings } from '../../../api/holdings';
 import { HoldingValue } from '../../../components/holdings/HoldingValue';
 import { HOLDING_LOOKS } from '../../../components/holdings/looks';
@@ -12,7 +13,8 @@ import { useNav } from '../../../routing';
 export function HoldingScreen({ id }: { id: string }): ReactElement {
   const nav = useNav();
   const money = useMoney();
-  const query = withListFallback(useHolding({ params: { id } }), useHoldings(), id);
+  const { holderId, nameOf } = useHolderChoice();
+  const query = withListFallback(useHolding({ params: { id } }), useHoldings({ query: { holderId } }), id);
 
   return (
     <Screen title="Asset detail" query={query}>
@@ -20,7 +22,7 @@ export function HoldingScreen({ id }: { id: string }): ReactElement {
         <>
           <HoldingValue
             holding={holding}
-            subtitle={HOLDING_LOOKS[holding.type].kind}
+            subtitle={[HOLDING_LOOKS[holding.type].kind, nameOf(holding.holderId)].filter(Boolean).join(' · ')}
             note={holding.type === 'insurance' ? 'Your net worth counts this value, not the cover.' : undefined}
           />
           {holding.fund && (

@@ -10,11 +10,12 @@ import { Card, ListScreen, Money, Segmented, Stack, Text } from '../../../compon
 import { useNav } from '../../../routing';
 
 const WORDS: Record<HoldingType, { total: string; none: string }> = {
-  mutual_fund: { total: 'Value of your funds', none: 'No mutual funds' },
-  insurance: { total: 'Surrender value of your policies', none: 'No insurance policies' },
-  forex: { total: 'Your forex in rupees', none: 'No foreign currency' },
-  real_estate: { total: 'Value of your property', none: 'No real estate' },
-  liability: { total: 'What you owe', none: 'No liabilities' },
+  mutual_fund: { total: 'Value of funds', none: 'No mutual funds' },
+  insurance: { total: 'Surrender value of policies', none: 'No insurance policies' },
+  forex: { total: 'Forex in rupees', none: 'No foreign currency' },
+  real_estate: { total: 'Value of property', none: 'No real estate' },
+  other: { total: 'Value of other assets', none: 'No other assets' },
+  liability: { total: 'Amount owed', none: 'No liabilities' },
 };
 
 export function HoldingsScreen({ type: wanted }: { type?: string }): ReactElement {
@@ -53,7 +54,13 @@ export function HoldingsScreen({ type: wanted }: { type?: string }): ReactElemen
         </>
       }
       sections={() => [{ items: open }, { title: 'Closed funds', items: shown.filter(({ fund }) => fund?.closed) }]}
-      renderItem={(holding) => <HoldingRow holding={holding} onPress={() => nav.go('Holding', { id: holding.id })} />}
+      renderItem={(holding) => (
+        <HoldingRow
+          holding={holding}
+          holderName={holder.holderId ? undefined : holder.nameOf(holding.holderId)}
+          onPress={() => nav.go('Holding', { id: holding.id })}
+        />
+      )}
       empty={{
         icon: HOLDING_LOOKS[type].icon,
         title: WORDS[type].none,

@@ -1,6 +1,7 @@
 import { HOLDING_TYPE_INFO, HOLDING_TYPES, type HoldingType } from '@shared/contracts/holding-details';
 import type { HoldingList } from '@shared/contracts/holdings';
 import type { ReactElement } from 'react';
+import { useHolderChoice } from '../../../api/holders';
 import { AddRow } from '../../../components/holdings/AddRow';
 import { HoldingRow } from '../../../components/holdings/HoldingRow';
 import { HOLDING_LOOKS } from '../../../components/holdings/looks';
@@ -10,6 +11,7 @@ import { useNav } from '../../../routing';
 
 export function HoldingSections({ clientId, holdings }: { clientId: string; holdings: HoldingList }): ReactElement[] {
   const nav = useNav();
+  const { nameOf } = useHolderChoice(clientId);
 
   function sectionOf(type: HoldingType): ReactElement {
     const items = holdings.items.filter((holding) => holding.type === type);
@@ -23,6 +25,7 @@ export function HoldingSections({ clientId, holdings }: { clientId: string; hold
             <HoldingRow
               key={holding.id}
               holding={holding}
+              holderName={nameOf(holding.holderId)}
               onPress={() => nav.go(holding.fund ? 'FundLedger' : 'EditHolding', { clientId, id: holding.id })}
             />
           ))}

@@ -3,12 +3,14 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useClient } from '../../../api/clients';
+import { useHolders } from '../../../api/holders';
 import { useHoldings } from '../../../api/holdings';
 import { useSips } from '../../../api/sips';
 import { Avatar, Button, Headline, Row, Screen, Stack, Text } from '../../../components/ui';
 import { combineQueries } from '../../../lib/query';
 import { useNav } from '../../../routing';
 import { useIsWide } from '../../../theme';
+import { FamilySection } from '../holders/FamilySection';
 import { NavLeapNotice } from '../nav-doubts/NavLeapNotice';
 import { HistoryGapNotice } from '../navs/HistoryGaps';
 import { DueInstalments } from '../sips/DueInstalments';
@@ -20,15 +22,17 @@ export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElemen
   const isWide = useIsWide();
   const records = combineQueries({
     client: useClient({ params: { id: clientId } }),
+    holders: useHolders({ query: { clientId } }),
     holdings: useHoldings({ query: { clientId } }),
     sips: useSips({ query: { clientId } }),
   });
 
   return (
     <Screen title="Workspace" width="wide" query={records}>
-      {({ client, holdings, sips }) => {
+      {({ client, holders, holdings, sips }) => {
         const due = <DueInstalments clientId={clientId} sips={sips.items} />;
         const held = <HoldingSections clientId={clientId} holdings={holdings} />;
+        const family = <FamilySection clientId={clientId} holders={holders.items} holdings={holdings.items} />;
         const plans = holdings.items.some(({ fund }) => fund) && <SipSection clientId={clientId} sips={sips} />;
         return (
           <>
@@ -41,6 +45,7 @@ export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElemen
                 <Stack style={SIDE}>
                   {due}
                   <ServiceRows clientId={clientId} />
+                  {family}
                   {plans}
                 </Stack>
               </Row>
@@ -50,6 +55,7 @@ export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElemen
                 {due}
                 {held}
                 {plans}
+                {family}
               </>
             )}
           </>

@@ -5,12 +5,14 @@ import {
   HOLDING_TYPES,
   type HoldingType,
 } from '@shared/contracts/holding-details';
-import { type Holding, newHolding } from '@shared/contracts/holdings';
+import { type Holding, type NewHolding, newHolding } from '@shared/contracts/holdings';
+import { today } from '@shared/dates';
 import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
+import { useHolderChoice } from '../../../api/holders';
 import { useAddHolding, useDeleteHolding, useHolding, useUpdateHolding } from '../../../api/holdings';
 import { HOLDING_LOOKS } from '../../../components/holdings/looks';
-import { FormScreen, useContractForm } from '../../../components/forms';
+import { type Edit, FormScreen, useContractForm } from '../../../components/forms';
 import { Loaded } from '../../../components/ui';
 import { useNav } from '../../../routing';
 import { HoldingFields } from './HoldingFields';
@@ -19,6 +21,12 @@ const FUND_DELETION =
   'Its transactions, NAV points and SIPs go with it, and its gains leave the portfolio. This can’t be undone.';
 
 const asTyped = (key: DetailKey, value = ''): string => (DETAILS[key].format === 'rupees' ? groupDigits(value) : value);
+
+/** The server dates a new value today, so the day that the form shows goes with it even where it was left as it was. */
+function withValuesDay({ body, was }: Edit<NewHolding>, { type, meta }: NewHolding): Edit<NewHolding> {
+  const isRevalued = type === 'other' && body.currentValueInr !== undefined;
+  return { was, body: isRevalued ? { ...body, meta: { ...body.meta, valuedOn: meta?.valuedOn } } : body };
+}
 
 export function NewHoldingScreen({ clientId, type }: { clientId: string; type?: string }): ReactElement {
   return <HoldingForm clientId={clientId} type={HOLDING_TYPES.find((known) => known === type) ?? 'mutual_fund'} />;
@@ -41,10 +49,13 @@ interface HoldingFormProps {
 function HoldingForm({ clientId, type, holding }: HoldingFormProps): ReactElement {
   const nav = useNav();
   const [add, update, remove] = [useAddHolding(), useUpdateHolding(), useDeleteHolding()];
+  const { holders } = useHolderChoice(clientId);
   const { noun } = HOLDING_LOOKS[type];
   const isFund = type === 'mutual_fund';
+  const details = holding?.meta ?? { kind: 'deposit', valuedOn: today() };
   const form = useContractForm(newHolding, {
     clientId,
+    holderId: holding?.holderId ?? clientId,
     type,
     name: holding?.name ?? '',
     schemeCode: holding?.schemeCode ?? '',
@@ -52,7 +63,7 @@ function HoldingForm({ clientId, type, holding }: HoldingFormProps): ReactElemen
     currentValueInr: groupDigits((!isFund && type !== 'forex' && holding?.currentValueInr) || ''),
     currency: holding?.currency ?? '',
     foreignAmount: groupDigits(holding?.foreignAmount ?? ''),
-    meta: Object.fromEntries(HOLDING_TYPE_INFO[type].details.map((key) => [key, asTyped(key, holding?.meta[key])])),
+    meta: Object.fromEntries(HOLDING_TYPE_INFO[type].details.map((key) => [key, asTyped(key, details[key])])),
   });
 
   return (
@@ -62,7 +73,9 @@ function HoldingForm({ clientId, type, holding }: HoldingFormProps): ReactElemen
       record={holding}
       submitLabel={`Save ${noun}`}
       savedMessage="Saved"
-      onSubmit={(body, edit) => (holding ? update({ params: { id: holding.id }, ...edit }) : add({ body }))}
+      onSubmit={(body, edit) =>
+        holding ? update({ params: { id: holding.id }, ...withValuesDay(edit, body) }) : add({ body })
+      }
       onSaved={isFund && !holding ? ({ id }) => nav.replace('FundLedger', { clientId, id }) : undefined}
       remove={
         holding && {
@@ -74,7 +87,7 @@ function HoldingForm({ clientId, type, holding }: HoldingFormProps): ReactElemen
         }
       }
     >
-      <HoldingFields form={form} type={type} />
+      <HoldingFields form={form} type={type} holders={holders} isNew={!holding} />
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactElement } from 'react';
+import { useHolderChoice } from '../../../api/holders';
 import { useHolding } from '../../../api/holdings';
 import { useFundTransactions } from '../../../api/portfolio';
 import { HoldingValue } from '../../../components/holdings/HoldingValue';
@@ -51,7 +52,12 @@ function FundSummary({ holding }: { holding: Holding }): ReactElement {
   const { id, clientId, schemeCode, meta, fund } = holding;
   const nav = useNav();
   const money = useMoney();
-  const identity = [schemeCode ? `Scheme ${schemeCode}` : 'No scheme code', meta.folio && `Folio ${meta.folio}`];
+  const holderName = useHolderChoice(clientId).nameOf(holding.holderId);
+  const identity = [
+    holderName,
+    schemeCode ? `Scheme ${schemeCode}` : 'No scheme code',
+    meta.folio && `Folio ${meta.folio}`,
+  ];
   const position =
     fund?.nav &&
     fund.navDate &&

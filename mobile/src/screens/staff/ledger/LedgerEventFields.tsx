@@ -4,6 +4,7 @@ import { today } from '@shared/dates';
 import { EVENTS } from '@shared/ledger';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useHolderChoice } from '../../../api/holders';
 import { useHoldings } from '../../../api/holdings';
 import { DateField, PickerField } from '../../../components/forms';
 import { Divider, Text } from '../../../components/ui';
@@ -24,6 +25,7 @@ export function LedgerEventFields({
   isNew: boolean;
 }): ReactElement {
   const holdings = useHoldings({ query: { clientId: fund.clientId } }).data?.items ?? [];
+  const { nameOf } = useHolderChoice(fund.clientId);
   const [event, date, otherHoldingId, otherDate] = useWatch({
     control: form.control,
     name: ['event', 'date', 'otherHoldingId', 'otherDate'],
@@ -32,6 +34,10 @@ export function LedgerEventFields({
   const otherFund = holdings.find(({ id }) => id === otherHoldingId);
   const leaves = EVENTS[event].row.kind === 'sell';
   const isLinkedSwitch = EVENTS[event].row.origin === 'switch' && otherFund !== undefined;
+  const isGift = EVENTS[event].row.cause === 'gift';
+  const others = holdings.filter(
+    ({ id, holderId }) => id !== fund.id && (isGift || holderId === fund.holderId || id === otherHoldingId),
+  );
   const own = { form, needs, fund, date };
 
   function onOtherFund(): void {
@@ -79,7 +85,7 @@ export function LedgerEventFields({
             name="otherHoldingId"
             label={leaves ? 'Into' : 'From'}
             hint="The two sides are saved, changed and deleted together."
-            options={[...fundOptions(holdings.filter(({ id }) => id !== fund.id)), NO_OTHER_FUND]}
+            options={[...fundOptions(others, nameOf), NO_OTHER_FUND]}
             onPick={onOtherFund}
           />
         </>

@@ -3,6 +3,7 @@ import { newSip, type Sip, SIP_FREQUENCY_LABELS, SIP_STATUS_LABELS } from '@shar
 import { groupDigits } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useHolderChoice } from '../../../api/holders';
 import { useHoldings } from '../../../api/holdings';
 import { useAddSip, useDeleteSip, useSip, useUpdateSip } from '../../../api/sips';
 import {
@@ -23,6 +24,7 @@ const NEXT_DATE_HINT = 'Later instalments keep this day of the month. From a pas
 
 export function NewSipScreen({ clientId }: { clientId: string }): ReactElement {
   const holdings = useHoldings({ query: { clientId } });
+  const { nameOf } = useHolderChoice(clientId);
   const add = useAddSip();
   const form = useContractForm(newSip, {
     holdingId: '',
@@ -44,7 +46,7 @@ export function NewSipScreen({ clientId }: { clientId: string }): ReactElement {
         form={form}
         name="holdingId"
         label="Fund"
-        options={fundOptions(holdings.data?.items)}
+        options={fundOptions(holdings.data?.items, nameOf)}
         isLoading={holdings.isFetching}
       />
       <TextField form={form} name="amountInr" label="Amount" kind="amount" />
