@@ -1,4 +1,4 @@
-export { selectLinkedFunds } from './fund-history';
+export { selectLinkedFunds } from './booked-funds';
 export { type FundHistory, replayFunds, selectHolder } from './replay';
 export { withShares } from './allocation';
 export { compareWithBenchmark } from './benchmark';

@@ -6,7 +6,7 @@
  */
 import { LRUCache } from 'lru-cache';
 import { findFaceValueChanges } from './face-value';
-import { type FundHistory as BookedFund, replayFunds as bookFunds } from './fund-history';
+import { type BookedFund, bookFunds } from './booked-funds';
 import { buildQuotes } from './quotes';
 import { byDayEntered, type Fund, isCounted } from './rows';
 import { type Transfers, valueTransfers } from './transfers';

@@ -1,7 +1,8 @@
 /** Reads what a client's funds are valued from. */
 import { type SQL, sql } from 'drizzle-orm';
+import { PRICE_PLACES } from '@shared/decimal';
 import type { Db } from '../../platform/db';
-import type { Fund, NavVerdict, StoredRow } from '../../valuation';
+import { type Fund, navHistory, type NavHistory, type NavVerdict, NO_NAVS, type StoredRow } from '../../valuation';
 import { NAV_REVISION } from '../navs/changes';
 import { selectVerdicts } from './verdict-queries';
 
@@ -13,11 +14,18 @@ export type FundInfo = Omit<Fund, 'rows' | 'navs'> & {
 };
 
 /** Day numbers and NAVs as two comma-separated lists, which cross from the database far faster than rows. */
-export type PackedNavs = { days: string | null; navs: string | null };
+type PackedNavs = { days: string | null; navs: string | null };
 type StoredLedger = PackedNavs & { id: string; revision: string; rows: StoredRow[] | null };
 
 const PACKED_NAVS: SQL = sql`
   string_agg((date - date '1970-01-01')::text, ',' order by date) as days, string_agg(nav::text, ',' order by date) as navs`;
+
+export function unpackNavs({ days, navs }: PackedNavs): NavHistory {
+  if (days === null || navs === null) return NO_NAVS;
+  // A NAV has at most 15 digits, so the nearest double rounds back to it exactly.
+  const prices = navs.split(',').map((nav) => Math.round(Number(nav) * 10 ** PRICE_PLACES));
+  return navHistory(new Int32Array(days.split(',').map(Number)), new Float64Array(prices));
+}
 
 export async function readFundInfos(db: Db, clientId: string): Promise<FundInfo[]> {
   const { rows } = await db.execute<FundInfo>(sql`
@@ -46,5 +54,3 @@ export async function readLedgers(db: Db, holdingIds: string[]): Promise<StoredL
     where h.id = any(${sql.param(holdingIds)}::uuid[])`);
   return rows;
 }
-
-export { readNavRevisions } from '../navs/cache';

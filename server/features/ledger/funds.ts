@@ -7,12 +7,11 @@ import {
   type FundHistory,
   type Fund,
   type FundLedger,
-  type NavHistory,
   replayFunds,
   toLedgerRow,
 } from '../../valuation';
-import { bytesOfNavs, loadCachedNavs, unpackNavs } from './nav-cache';
-import { type FundInfo, readFundInfos, readNavRevisions, readLedgers } from './fund-queries';
+import { bytesOfNavs, loadCachedNavs } from '../navs/cache';
+import { type FundInfo, readFundInfos, readLedgers, unpackNavs } from './fund-queries';
 
 const BYTES_PER_ROW = 320;
 
@@ -77,9 +76,3 @@ export const loadFund = async (db: Db, clientId: string, id: string): Promise<Fu
 
 export const loadFundHistories = async (db: Db, clientId: string): Promise<FundHistory[]> =>
   replayFunds(await loadFunds(db, clientId));
-
-/** The NAVs of each of the codes that is a known scheme. */
-export async function loadSchemeNavs(db: Db, codes: readonly string[]): Promise<Map<string, NavHistory>> {
-  const navs = await loadCachedNavs(db, await readNavRevisions(db, [...codes]));
-  return new Map([...navs].map(([code, { history }]) => [code, history]));
-}

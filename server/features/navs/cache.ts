@@ -70,7 +70,7 @@ export async function loadCachedNavs(db: Db, revisions: ReadonlyMap<string, stri
   return result;
 }
 
-export async function readNavRevisions(db: Db, codes: readonly string[]): Promise<Map<string, string>> {
+async function readNavRevisions(db: Db, codes: readonly string[]): Promise<Map<string, string>> {
   const { rows } = await db.execute<{ revision: string; known: string[] }>(sql`
     select ${NAV_REVISION} as revision,
       array(select code from schemes where code = any(${sql.param(codes)}::text[])) as known`);

@@ -1,5 +1,5 @@
 /**
- * Replays a client's funds together, since a transfer carries its cost and lots from one fund into another.
+ * Books a client's funds together, since a transfer carries its cost and lots from one fund into another.
  *
  * Each fund is booked in its own order. When one meets a transfer in, it waits while the other fund is booked as far as
  * the linked transfer out. Every row is booked once, and a transfer in always after its transfer out.
@@ -11,7 +11,7 @@ import { type Fund, isCounted, type LedgerRow } from './rows';
 import { replayUnits, type UnitStep } from './units';
 
 /** A fund with its whole history booked. No figure in it depends on the valuation date. */
-export interface FundHistory {
+export interface BookedFund {
   fund: Fund;
   bookedRows: readonly BookedRow[];
   /** The day of each booked row. */
@@ -54,7 +54,7 @@ export function selectLinkedFunds(funds: readonly Fund[], id: string): Fund[] {
   return funds.filter((fund) => fund.id === id || (isLinked && hasLinks(fund)));
 }
 
-export function replayFunds(funds: readonly Fund[]): FundHistory[] {
+export function bookFunds(funds: readonly Fund[]): BookedFund[] {
   const departures = departuresByLink(funds);
   const departureFor = (row: LedgerRow, fundIndex: number): Departure | undefined => {
     const departure = row.kind === 'buy' ? departures.get(transferLink(row)) : undefined;
