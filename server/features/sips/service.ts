@@ -1,4 +1,3 @@
-import { groupBy } from '@shared/collections';
 import type { ParsedRequestOf } from '@shared/contracts/route';
 import { and, eq } from 'drizzle-orm';
 import {
@@ -18,7 +17,6 @@ import { conflict, found, invalid, notFound } from '../../http/errors';
 import { wholeList } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import type { Fund } from '../../valuation';
-import { isCounted } from '../../valuation/rows';
 import { findFund } from '../ledger/holding-queries';
 import { lockHolding } from '../holdings/service';
 import type { Owner } from '../holders/scope';
@@ -28,33 +26,19 @@ import { recordTrade } from '../ledger/typed';
 import { type Legs, toLegs } from '../ledger/legs';
 import type { NewTransaction } from '../ledger/tables';
 import { loadFund, loadFunds } from '../ledger/funds';
-import { allotmentOf, findLikeliestSip, matchInstalments } from './matching';
+import { sortInstalments } from './instalments';
+import { allotmentOf } from './matching';
 import { insertSip, saveSip, selectSips, type StoredSip } from './queries';
-import { anchoredOn, datesAround, instalmentsBefore, MONTHS_APART, withCorrectedTerms, withTerms } from './schedule';
+import { anchoredOn, datesAround, MONTHS_APART, withCorrectedTerms, withTerms } from './schedule';
 import { sips } from './tables';
 
 type NewSip = ParsedRequestOf<typeof sipRoutes.create>['body'];
 type SipChanges = ParsedRequestOf<typeof sipRoutes.update>['body'];
 
-/** A fund's SIPs of one kind are read together, since they draw on the same rows. */
 function describeSips(fund: Fund, kind: SipKind, stored: StoredSip[], funds: Fund[]): Sip[] {
   const now = today();
   const tomorrow = addDays(now, 1);
-  const expected = stored.flatMap((sip) =>
-    instalmentsBefore(sip, tomorrow)
-      .filter(({ date }) => !sip.skippedDates.includes(date))
-      .map((instalment) => ({ ...instalment, sip })),
-  );
-  const matches = matchInstalments(expected, fund.rows, kind);
-  const owners = new Map([...matches].map(([{ sip }, row]) => [row, sip]));
-  const paidBySip = groupBy(
-    fund.rows.filter((row) => isCounted(row) && ((kind === 'sip' && row.origin === 'sip') || owners.has(row))),
-    (row) => owners.get(row) ?? findLikeliestSip(row, stored),
-  );
-
-  return stored.map((sip) => {
-    const due = expected.filter((instalment) => instalment.sip === sip && !matches.has(instalment));
-    const paid = paidBySip.get(sip) ?? [];
+  return sortInstalments(fund.rows, kind, stored, now).map(({ sip, paid, due }) => {
     const isTodaySettled = sip.status === 'active' && !due.some(({ date }) => date === now);
     return {
       ...sip,

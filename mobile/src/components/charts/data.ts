@@ -2,7 +2,7 @@ import type { UnknownStretch } from '@shared/contracts/portfolio';
 import type { ColorName } from '../../theme';
 import type { Mark } from './geometry/marks';
 import type { BaseMotion, ChartPoint } from './geometry/outline';
-import type { AxisUnit } from './geometry/value-axis';
+import type { AxisUnit } from '@shared/charts/value-axis';
 
 /** What the cursor reads out for one day. */
 export interface Reading {

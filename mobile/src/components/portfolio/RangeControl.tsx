@@ -3,7 +3,7 @@ import { NO_FIGURE } from '@shared/format';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
-import { CRORE } from '../charts/geometry/value-axis';
+import { CRORE } from '@shared/charts/value-axis';
 import { gainColor, Segmented } from '../ui';
 
 interface RangeControlProps {

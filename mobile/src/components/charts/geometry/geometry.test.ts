@@ -1,12 +1,12 @@
 import { addDays } from '@shared/dates';
 import fc from 'fast-check';
 import { bridgeSpans } from './bridge';
-import { dateTicks, LABEL_CHARACTER_WIDTH } from './date-axis';
+import { dateTicks, LABEL_CHARACTER_WIDTH } from '@shared/charts/date-axis';
 import { HEADROOM, layOutChart, nearestIndex, snapIndex } from './layout';
 import { placeMarks } from './marks';
 import { outline } from './outline';
 import { trendPoints } from './trend';
-import { valueTicks } from './value-axis';
+import { valueTicks } from '@shared/charts/value-axis';
 
 const SEEDED = { seed: 7, numRuns: 200 };
 const SHAPE = { width: 326, height: 224, unit: 'rupees', motion: 'flows' } as const;

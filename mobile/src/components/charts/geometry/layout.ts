@@ -1,7 +1,7 @@
 import { toDayNumber } from '@shared/dates';
-import { type DateTick, dateTicks, LABEL_CHARACTER_WIDTH } from './date-axis';
+import { type DateTick, dateTicks, LABEL_CHARACTER_WIDTH } from '@shared/charts/date-axis';
 import { type BaseMotion, type ChartPoint, outline, type Vertex } from './outline';
-import { type AxisUnit, type ValueTick, valueTicks } from './value-axis';
+import { type AxisUnit, type ValueTick, valueTicks } from '@shared/charts/value-axis';
 
 /** Room above the plot for the cursor's label, and below it for the dates. */
 export const HEADROOM = 34;

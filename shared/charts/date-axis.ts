@@ -1,5 +1,5 @@
-import { addDays, addMonths, daysBetween, type IsoDate } from '@shared/dates';
-import { formatDate, formatDayMonth, formatMonth } from '@shared/format';
+import { addDays, addMonths, daysBetween, type IsoDate } from '../dates';
+import { formatDate, formatDayMonth, formatMonth } from '../format';
 
 export interface DateTick {
   x: number;

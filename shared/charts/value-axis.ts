@@ -1,4 +1,4 @@
-import { formatShortRupees, groupDigits } from '@shared/format';
+import { formatShortRupees, groupDigits } from '../format';
 
 /** What a chart measures: sums of money, or the price of one unit. */
 export type AxisUnit = 'rupees' | 'price';
