@@ -4,7 +4,8 @@
  *
  *   npx tsx scripts/check-household.ts FOLDER
  *
- * FOLDER has data/amfi and data/nav, and cases/household with holdings.json, statement.csv and expected.json.
+ * FOLDER has data/amfi and data/nav, and cases/household with holdings.json, statement.csv, expected.json and
+ * capital-gains.json.
  */
 import { readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
@@ -12,8 +13,9 @@ import { ok, type Upload } from '../server/testing/api-client';
 import { createFirm, type Firm } from '../server/testing/firm';
 import { addFund } from '../server/testing/holdings';
 import { withBuiltServer } from '../server/testing/built-server';
+import { compareGainsByApi, compareGainsInWorkbook, compareGainsOnScreen, type ExpectedGains } from './household/capital-gains';
 import { compareHousehold, type ExpectedOnDate, type Outcome } from './household/expected';
-import { compareScreen } from './household/screen';
+import { compareScreen, withClientPage } from './household/screen';
 
 interface HouseholdFund {
   schemeCode: string;
@@ -32,6 +34,7 @@ const json = <Shape>(path: string): Shape => JSON.parse(String(file(path).conten
 
 const funds = json<HouseholdFund[]>('cases/household/holdings.json');
 const expected = json<ExpectedOnDate[]>('cases/household/expected.json');
+const gains = json<ExpectedGains>('cases/household/capital-gains.json');
 
 function report(check: string, outcomes: Outcome[]): void {
   const wrong = outcomes.filter(({ matches }) => !matches);
@@ -48,6 +51,8 @@ async function check(firm: Firm): Promise<void> {
     await addFund(firm, { schemeCode, name, meta: { folio }, transactions });
   }
   report('Entered through the API', await compareHousehold(client, expected));
+  report('Capital gains by API', await compareGainsByApi(client, gains));
+  report('Capital gains in the workbook', await compareGainsInWorkbook(client, gains));
 
   const second = await firm.addClient();
   const sameFolios = { settlements: JSON.stringify({ sharedFolios: 'import' }) };
@@ -62,10 +67,15 @@ async function check(firm: Firm): Promise<void> {
     report(label, await compareHousehold(second, expected));
   }
 
+  report('Capital gains from the statement', await compareGainsByApi(second, gains));
+
   const { asOf } = await ok(client.get('/portfolio/performance'));
   const latest = expected.find((date) => date.asOf === asOf)?.portfolio.All;
   if (!latest) throw new Error(`The valuation date is ${asOf}, for which no figures are expected`);
-  report('On the screen', await compareScreen(client, latest));
+  await withClientPage(client, async (page) => {
+ report('On the screen', await compareScreen(page, latest));
+ report('Capital gains on the screen', await compareGainsOnScreen(page, gains));
+});
 }
 
 await withBuiltServer(async ({ url }) => check(await createFirm(url)));

@@ -1,5 +1,5 @@
 /** Looks for a portfolio's headline figures on the client's own screen, in Chromium. */
-import { chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import { formatPercent, formatRupees } from '@shared/format';
 import ensureChromium, { chromiumOnPath } from '../../e2e/support/chromium';
 import { PHONE } from '../../e2e/support/viewports';
@@ -16,7 +16,7 @@ const AMOUNTS = [
 ];
 const PERCENTAGES = ['absoluteReturnPct', 'xirrPct'];
 
-export async function compareScreen(client: Person, expected: Expected): Promise<Outcome[]> {
+export async function withClientPage(client: Person, look: (page: Page) => Promise<void>): Promise<void> {
   ensureChromium();
   const browser = await chromium.launch({ executablePath: chromiumOnPath() });
   try {
@@ -25,6 +25,14 @@ export async function compareScreen(client: Person, expected: Expected): Promise
     await page.getByLabel('Email').fill(client.email);
     await page.getByLabel('Password').fill(PASSWORD);
     await page.getByRole('button', { name: 'Sign in' }).click();
+    await page.getByRole('tab', { name: 'Portfolio' }).waitFor();
+    await look(page);
+  } finally {
+    await browser.close();
+  }
+}
+
+export async function compareScreen(page: Page, expected: Expected): Promise<Outcome[]> {
     await page.getByRole('tab', { name: 'Portfolio' }).click();
     const screen = page.getByRole('main').filter({ hasText: 'Unrealized gain' });
     const shown = (await screen.textContent()) ?? '';
@@ -37,7 +45,4 @@ export async function compareScreen(client: Person, expected: Expected): Promise
       ...AMOUNTS.map((figure) => look(figure, formatRupees(expected[figure]!))),
       ...PERCENTAGES.map((figure) => look(figure, formatPercent(expected[figure] ?? null))),
     ];
-  } finally {
-    await browser.close();
-  }
 }
