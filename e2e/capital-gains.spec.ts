@@ -38,7 +38,7 @@ test('the advisor supplies what is missing, and the lots then show their terms',
   await page.getByRole('textbox', { name: 'NAV' }).fill('14');
   await press(page, 'Save');
 
-  await press(page, 'Sheesham Multi Asset Fund, short-term +₹150.00, long-term +₹1,100.00');
+  await press(page, 'Sheesham Multi Asset Fund Short-term +₹150.00 Long-term +₹1,100.00');
   await expect(screenOf(page)).toContainText('Bought 12 Sep 2016Long-term');
   await expect(screenOf(page)).toContainText('31 Jan 2018 cost, used instead₹1,400.00');
 });
@@ -74,7 +74,7 @@ test('each holder has their own gains and workbook, which open offline and hide'
   await walk();
   await screen.getByRole('button', { name: 'Hide amounts' }).click();
   await expect(screen).not.toContainText(/₹\d/);
-  await press(page, 'Champa Value Fund, short-term ₹••••');
+  await press(page, 'Champa Value Fund Short-term ₹••••');
   await expect(screen).toContainText('Bought 3 Apr 2025Short-term');
   await expect(screen).not.toContainText(/150|3,750|3,600/);
 });

@@ -91,7 +91,7 @@ test('what did I book: each sale at both costs, in the CSV', async ({ page }) =>
   await ask(page, 'What gains have I taken?');
   await ask(page, 'Download');
   const download = page.waitForEvent('download');
-  await ask(page, 'One row for each sale');
+  await page.getByRole('button', { name: 'One row for each sale' }).click();
   expect((await download).suggestedFilename()).toBe('realized-gains-2025-26.csv');
   expect(await readFile(await (await download).path(), 'utf8')).toContain('2200.00,2000.00,200.00');
 });

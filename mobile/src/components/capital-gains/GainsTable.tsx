@@ -1,36 +1,44 @@
 /** A year's gains: a card for equity funds and one for the others, in a short-term and a long-term column. */
 import type { CapitalGains, GainsFund, TermCells } from '@shared/contracts/capital-gains';
 import { splitFundName } from '@shared/fund-name';
-import { GROUP_NAMES, TERM_NAMES } from '@shared/tax';
+import { GROUP_NAMES, type Term, TERM_NAMES, TERMS } from '@shared/tax';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
-import { space } from '../../theme';
+import { space, useIsWide } from '../../theme';
 import { describeFolio } from '../portfolio/metrics/holding';
 import { Card, Icon, Money, PlanTag, Row, Stack, Text, Touchable } from '../ui';
 
-const COLUMN_WIDTH = 104;
+const COLUMN_WIDTH = { phone: 104, wide: 150 };
 
 /** Where the lead and both columns don't fit one line, the columns go below it and keep their places. */
-function Line({ lead, short, long }: { lead?: ReactNode; short: ReactNode; long: ReactNode }): ReactElement {
-  const column = [styles.column, { minWidth: COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, 1.3) }];
+function Line({ lead, cellOf }: { lead?: ReactNode; cellOf: (term: Term) => ReactNode }): ReactElement {
+  const minWidth = COLUMN_WIDTH[useIsWide() ? 'wide' : 'phone'] * Math.min(useWindowDimensions().fontScale, 1.3);
   return (
     <Row wrap gap="xs">
       {lead}
       <Row wrap gap="xs" justify="flex-end" style={styles.columns}>
-        <View style={column}>{short}</View>
-        <View style={column}>{long}</View>
+        {TERMS.map((term) => (
+          <View key={term} style={[styles.column, { minWidth }]}>
+            {cellOf(term)}
+          </View>
+        ))}
       </Row>
     </Row>
   );
 }
 
-/** A screen reader meets the figures far from the columns' titles. */
-function useSpokenCells(): (name: string, cells: TermCells) => string {
+/** It names its own term to a screen reader, which meets it far from the column's title. */
+function GainCell({ cells, term, isTotal }: { cells: TermCells; term: Term; isTotal?: boolean }): ReactElement {
   const { rupees } = useMoney();
-  const say = (amount: string | null): string => (amount === null ? 'none' : rupees(amount, { signed: true }));
-  return (name, cells) => `${name}, short-term ${say(cells.shortTermInr)}, long-term ${say(cells.longTermInr)}`;
+  const amount = cells[`${term}TermInr`];
+  const spoken = `${TERM_NAMES[term]} ${amount === null ? 'none' : rupees(amount, { signed: true })}`;
+  return (
+    <View role="img" aria-label={spoken}>
+      <Money signed variant="label" weight={isTotal ? 'semibold' : undefined} color={amount === null ? 'muted' : isTotal ? undefined : 'text'} amount={amount} />
+    </View>
+  );
 }
 
 interface FundLineProps {
@@ -43,21 +51,16 @@ interface FundLineProps {
 
 function FundLine({ fund, cells, showsFolio, onPress }: FundLineProps): ReactElement {
   const { shortName, plan } = splitFundName(fund.name);
-  const folio = showsFolio && fund.folio ? describeFolio(fund.folio) : null;
-  const spoken = useSpokenCells()([shortName, plan, folio].filter(Boolean).join(', '), cells);
-  const cell = (amount: string | null): ReactElement => (
-    <Money signed variant="label" color={amount === null ? 'muted' : 'text'} amount={amount} />
-  );
   return (
-    <Touchable aria-label={spoken} onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       <Row justify="space-between">
         <Text weight="medium">
           {shortName}
-          {folio && <Text variant="caption" color="muted">{`  ${folio}`}</Text>}
+          {showsFolio && fund.folio && <Text variant="caption" color="muted">{`  ${describeFolio(fund.folio)}`}</Text>}
         </Text>
         <Icon icon={ChevronRight} size={16} />
       </Row>
-      <Line lead={plan && <PlanTag plan={plan} />} short={cell(cells.shortTermInr)} long={cell(cells.longTermInr)} />
+      <Line lead={plan && <PlanTag plan={plan} />} cellOf={(term) => <GainCell cells={cells} term={term} />} />
     </Touchable>
   );
 }
@@ -68,34 +71,18 @@ interface GainsTableProps {
 }
 
 export function GainsTable({ gains: { groups, funds }, onOpenFund }: GainsTableProps): ReactElement {
-  const speak = useSpokenCells();
-  const title = (words: string): ReactElement => (
-    <Text variant="label" color="muted">
-      {words}
-    </Text>
-  );
-  const total = (amount: string | null): ReactElement => (
-    <Money signed variant="label" weight="semibold" color={amount === null ? 'muted' : undefined} amount={amount} />
-  );
   return (
     <Stack gap="sm">
       <View aria-hidden style={styles.titles}>
-        <Line short={title(TERM_NAMES.short)} long={title(TERM_NAMES.long)} />
+        <Line cellOf={(term) => (<Text variant="label" color="muted">{TERM_NAMES[term]}</Text>)} />
       </View>
       <Stack>
         {groups.map((group) => (
           <Card key={group.group} layout="rows">
-            <View
-              accessible
-              role="heading"
-              aria-level={2}
-              aria-label={speak(GROUP_NAMES[group.group], group)}
-              style={styles.row}
-            >
+            <View accessible role="heading" aria-level={2} style={styles.row}>
               <Line
                 lead={<Text variant="strong">{GROUP_NAMES[group.group]}</Text>}
-                short={total(group.shortTermInr)}
-                long={total(group.longTermInr)}
+                cellOf={(term) => <GainCell isTotal cells={group} term={term} />}
               />
             </View>
             {group.funds.map(({ holdingId, ...cells }) => {
@@ -113,7 +100,7 @@ export function GainsTable({ gains: { groups, funds }, onOpenFund }: GainsTableP
 }
 
 const styles = StyleSheet.create({
-  titles: { paddingHorizontal: space.lg + 1 },
+  titles: { paddingTop: space.xs, paddingHorizontal: space.lg + 1 },
   row: { gap: space.xs, paddingVertical: space.md },
   columns: { marginLeft: 'auto' },
   column: { alignItems: 'flex-end' },

@@ -93,7 +93,7 @@ function Estimate({ id, holding, view }: { id: string; holding: Redemption; view
                   aria-describedby={noteId}
                   inputMode="decimal"
                   maxLength={24}
-                  placeholder={allLabel}
+                  placeholder={money.isHidden ? MASK : groupDigits(holding.freeInr!)}
                   invalid={error !== undefined}
                   value={money.isHidden && !isTyping && text !== '' ? MASK : text}
                   onChangeText={setText}

@@ -55,7 +55,7 @@ function useYearList(params: GainsParams): YearList {
     },
     listing: (items, header) => ({
       query: { ...query, data: items && { items } },
-      header: (
+      header: (above || header) && (
         <>
           {above}
           {header}
