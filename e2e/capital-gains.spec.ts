@@ -47,7 +47,9 @@ test('each holder has their own gains and workbook, which open offline and hide'
   const spouse = await ok(firm.advisor.post('/holders', { clientId: firm.client.id, name: 'Demo Spouse' }));
   const earlier = row('2024-06-03', 'sell', 10, 21);
   await addSchemeFund(firm, 'Kadamba Flexi Cap Fund', EQUITY, [row('2022-01-03', 'buy', 200, 20), earlier, SALE]);
-  await addSchemeFund(firm, 'Champa Value Fund', EQUITY, [row('2025-04-03', 'buy', 150, 24), SALE], { holderId: spouse.id });
+  await addSchemeFund(firm, 'Champa Value Fund', EQUITY, [row('2025-04-03', 'buy', 150, 24), SALE], {
+    holderId: spouse.id,
+  });
   const screen = screenOf(page);
   async function walk(): Promise<void> {
     await expect(screen).toContainText('Gain on units sold+₹750.00');

@@ -13,7 +13,12 @@ import { ok, type Upload } from '../server/testing/api-client';
 import { createFirm, type Firm } from '../server/testing/firm';
 import { addFund } from '../server/testing/holdings';
 import { withBuiltServer } from '../server/testing/built-server';
-import { compareGainsByApi, compareGainsInWorkbook, compareGainsOnScreen, type ExpectedGains } from './household/capital-gains';
+import {
+  compareGainsByApi,
+  compareGainsInWorkbook,
+  compareGainsOnScreen,
+  type ExpectedGains,
+} from './household/capital-gains';
 import { compareHousehold, type ExpectedOnDate, type Outcome } from './household/expected';
 import { compareScreen, withClientPage } from './household/screen';
 
@@ -73,9 +78,9 @@ async function check(firm: Firm): Promise<void> {
   const latest = expected.find((date) => date.asOf === asOf)?.portfolio.All;
   if (!latest) throw new Error(`The valuation date is ${asOf}, for which no figures are expected`);
   await withClientPage(client, async (page) => {
- report('On the screen', await compareScreen(page, latest));
- report('Capital gains on the screen', await compareGainsOnScreen(page, gains));
-});
+    report('On the screen', await compareScreen(page, latest));
+    report('Capital gains on the screen', await compareGainsOnScreen(page, gains));
+  });
 }
 
 await withBuiltServer(async ({ url }) => check(await createFirm(url)));

@@ -26,12 +26,15 @@ function compare(label: string, got: Figures | undefined, expected: Figures, tol
   return Object.entries(expected).map(([field, value]) => {
     const given = got?.[field];
     const isNumber = field.endsWith('Inr') || field === 'units';
-    const matches = isNumber ? Math.abs(Number(given) - Number(value)) <= (field === 'units' ? 0 : tolerance) : given === value;
+    const matches = isNumber
+      ? Math.abs(Number(given) - Number(value)) <= (field === 'units' ? 0 : tolerance)
+      : given === value;
     return { figure: `${label} ${field}`, got: given, expected: value, matches };
   });
 }
 
-const bySale = (a: Figures, b: Figures): number => `${a.soldOn} ${a.schemeCode}`.localeCompare(`${b.soldOn} ${b.schemeCode}`);
+const bySale = (a: Figures, b: Figures): number =>
+  `${a.soldOn} ${a.schemeCode}`.localeCompare(`${b.soldOn} ${b.schemeCode}`);
 
 function compareYear(year: string, got: Figures & { lots: Figures[] }, { lots, ...totals }: ExpectedYear): Outcome[] {
   const gotLots = got.lots.toSorted(bySale);
@@ -66,7 +69,8 @@ export async function compareGainsInWorkbook(client: ApiClient, expected: Expect
   for (const [year, figures] of Object.entries(expected)) {
     const { Sheets } = read(await ok(client.get(`/portfolio/capital-gains.xlsx?financialYear=${year}`)));
     const summary = utils.sheet_to_json<unknown[]>(Sheets.Summary!, { header: 1 });
-    const gainOf = (label: RegExp): number => sumOf(summary.filter(([name]) => label.test(String(name))).map((row) => row[4]));
+    const gainOf = (label: RegExp): number =>
+      sumOf(summary.filter(([name]) => label.test(String(name))).map((row) => row[4]));
     const lots = utils.sheet_to_json<Figures>(Sheets.Lots!).map((row) => ({
       schemeCode: codes.get(row.Fund),
       boughtOn: SSF.format('yyyy-mm-dd', row['Bought on']),
@@ -79,7 +83,11 @@ export async function compareGainsInWorkbook(client: ApiClient, expected: Expect
       taxClass: row.Class ? String(row.Class).toLowerCase() : null,
       term: TERMS[String(row.Term)] ?? null,
     }));
-    const totals = { shortTermInr: gainOf(/short-term$/), longTermInr: gainOf(/long-term$/), unclassifiedInr: gainOf(/^Not classified$/) };
+    const totals = {
+      shortTermInr: gainOf(/short-term$/),
+      longTermInr: gainOf(/long-term$/),
+      unclassifiedInr: gainOf(/^Not classified$/),
+    };
     outcomes.push(...compareYear(year, { ...totals, lots }, figures));
 
     const balances = utils.sheet_to_json<Figures>(Sheets['Schedule 112A']!).map((row) => row['Balance (14)']);
@@ -108,7 +116,9 @@ export async function compareGainsOnScreen(page: Page, expected: ExpectedGains):
       unclassifiedInr: after('Not classified'),
       totalGainInr: after('Gain on units sold'),
     };
-    outcomes.push(...compare(`${year} screen`, shown, { ...totals, totalGainInr: totalOf(Object.values(totals)) }, YEAR_TOLERANCE));
+    outcomes.push(
+      ...compare(`${year} screen`, shown, { ...totals, totalGainInr: totalOf(Object.values(totals)) }, YEAR_TOLERANCE),
+    );
   }
   return outcomes;
 }

@@ -33,16 +33,16 @@ export async function withClientPage(client: Person, look: (page: Page) => Promi
 }
 
 export async function compareScreen(page: Page, expected: Expected): Promise<Outcome[]> {
-    await page.getByRole('tab', { name: 'Portfolio' }).click();
-    const screen = page.getByRole('main').filter({ hasText: 'Unrealized gain' });
-    const shown = (await screen.textContent()) ?? '';
+  await page.getByRole('tab', { name: 'Portfolio' }).click();
+  const screen = page.getByRole('main').filter({ hasText: 'Unrealized gain' });
+  const shown = (await screen.textContent()) ?? '';
 
-    const look = (figure: string, text: string): Outcome => {
-      const matches = shown.includes(text);
-      return { figure: `Portfolio screen ${figure}`, got: matches ? text : 'not shown', expected: text, matches };
-    };
-    return [
-      ...AMOUNTS.map((figure) => look(figure, formatRupees(expected[figure]!))),
-      ...PERCENTAGES.map((figure) => look(figure, formatPercent(expected[figure] ?? null))),
-    ];
+  const look = (figure: string, text: string): Outcome => {
+    const matches = shown.includes(text);
+    return { figure: `Portfolio screen ${figure}`, got: matches ? text : 'not shown', expected: text, matches };
+  };
+  return [
+    ...AMOUNTS.map((figure) => look(figure, formatRupees(expected[figure]!))),
+    ...PERCENTAGES.map((figure) => look(figure, formatPercent(expected[figure] ?? null))),
+  ];
 }

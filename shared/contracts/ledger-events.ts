@@ -14,6 +14,7 @@ export const ledgerEventFields = z.object({
   boughtOn: optional(dateUpToToday).describe(
     "When units that come from outside, such as an opening balance's, were bought",
   ),
+  withheldInr: optional(amount).describe('The STT and TDS that were taken before a sale or a dividend was paid'),
   otherHoldingId: optional(id).describe("The other fund of a switch or a transfer, where it is one of the client's"),
   otherDate: optional(dateUpToToday).describe('The same day, unless given'),
   otherUnits: optional(units).describe('In the other fund, or after a change of face value'),
@@ -53,6 +54,9 @@ export function takesPurchaseDate(ledgerEvent: Shape): boolean {
   const { kind, origin } = EVENTS[ledgerEvent.event].row;
   return kind === 'buy' && origin === 'transfer' && !hasOtherFund(ledgerEvent);
 }
+
+export const takesWithheldTax = (event: LedgerEventKind): boolean =>
+  event === 'redemption' || event === 'switch_out' || event === 'dividend_payout';
 
 export function listFieldNeeds(ledgerEvent: Shape): FieldNeeds {
   const { kind, origin, cause } = EVENTS[ledgerEvent.event].row;

@@ -30,6 +30,7 @@ export type Transaction = z.infer<typeof transaction>;
 const ledgerEvent = recorded.extend({
   event: z.enum(LEDGER_EVENT_KINDS),
   boughtOn: day.nullable(),
+  withheldInr: decimal.nullable(),
   otherHoldingId: z.string().nullable(),
   otherDate: day.nullable(),
   otherUnits: decimal.nullable(),

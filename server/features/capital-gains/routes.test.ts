@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { ok } from '../../testing/api-client';
 import { addFund, row } from '../../testing/holdings';
 import { dailyNavFile } from '../../testing/nav-files';
+import { listSchemes, SCHEMES, StatementImporter, statementOf } from '../../testing/statements';
 import { startTestServer } from '../../testing/test-server';
 
 const server = await startTestServer();
@@ -64,6 +65,26 @@ test('gains are one holder’s, and a gift keeps its cost and date', async () =>
   const stranger = await firm.addClient();
   expect((await stranger.get(`${GAINS}&holderId=${spouse.id}`)).status).toBe(404);
   expect((await client.get('/portfolio/capital-gains?financialYear=2025-27')).status).toBe(422);
+});
+
+test('typed STT and TDS count in the sale value, through a statement, its undo and a correction', async () => {
+  const firm = await server.newFirm();
+  const { advisor, client } = firm;
+  await listSchemes(firm.admin);
+  const id = await addFund(firm, { schemeCode: SCHEMES.A.code, transactions: [row('2025-05-05', 'buy', 100, 10)] });
+  const sale = { event: 'redemption', date: '2025-11-12', units: 100, nav: 12, amountInr: 1160, withheldInr: 40 };
+  const path = `/transactions/${(await ok(advisor.post(`/holdings/${id}/entries`, sale))).id}`;
+  const saleValues = async () => (await ok(client.get(GAINS))).lots.map(({ saleInr }) => saleInr);
+  expect(await saleValues()).toEqual(['1200.00']);
+
+  const desk = new StatementImporter(advisor, client);
+  const { importId } = await desk.commit(statementOf('2025-11-12 A Redemption,100,12,1160'));
+  expect(await saleValues()).toEqual(['1200.00']);
+  expect(await ok(advisor.patch(path, { withheldInr: 41 }))).toMatchObject({ withheldInr: '41.00' });
+  await ok(desk.undo(importId));
+  expect(await saleValues()).toEqual(['1201.00']);
+  await ok(advisor.patch(path, { withheldInr: null }));
+  expect(await saleValues()).toEqual(['1160.00']);
 });
 
 test('the workbook has figures as numbers, dates as dates and names as text', async () => {

@@ -6,6 +6,7 @@ import {
   hasOtherFund,
   OTHER_LEG,
   takesPurchaseDate,
+  takesWithheldTax,
 } from '@shared/contracts/ledger-events';
 import type { LedgerEvent } from '@shared/contracts/ledger';
 import { amountOf, fromPaise, tidyPrice, tidyUnits, toPrice, toUnits } from '@shared/decimal';
@@ -32,8 +33,10 @@ export function toLegs(holdingId: string, ledgerEvent: LedgerEventFields): Legs<
 
   const { event, date, reversedOn = null } = ledgerEvent;
   const boughtOn = (takesPurchaseDate(ledgerEvent) && ledgerEvent.boughtOn) || null;
-  const main = { holdingId, date, reversedOn, boughtOn, ...EVENTS[event].row, ...figures('units', 'nav', 'amountInr') };
-  const other = { ...main, ...figures('otherUnits', 'otherNav', 'otherAmountInr') };
+  const common = { holdingId, date, reversedOn, boughtOn, ...EVENTS[event].row };
+  const withheldInr = takesWithheldTax(event) ? (ledgerEvent.withheldInr ?? '0') : undefined;
+  const main = { ...common, withheldInr, ...figures('units', 'nav', 'amountInr') };
+  const other = { ...common, ...figures('otherUnits', 'otherNav', 'otherAmountInr') };
   if (event === 'dividend_reinvest') return [main, { ...main, kind: 'dividend', units: '0', nav: '0' }];
   if (event === 'face_value') return [main, { ...other, kind: 'buy' }];
   if (!hasOtherFund(ledgerEvent)) return [main];

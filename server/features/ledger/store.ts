@@ -24,7 +24,9 @@ const ROWS_PER_READ = 2000;
 const PLACES: Record<string, number | undefined> = {
   units: UNIT_PLACES,
   nav: PRICE_PLACES,
-  ...Object.fromEntries(['amount', 'stampDuty', 'stt', 'tds', 'cost'].map((field) => [field, AMOUNT_PLACES])),
+  ...Object.fromEntries(
+    ['amount', 'stampDuty', 'stt', 'tds', 'withheld', 'cost'].map((field) => [field, AMOUNT_PLACES]),
+  ),
 };
 const writeFigure = (key: string, value: unknown): unknown =>
   typeof value === 'bigint' ? fromScaled(value, PLACES[key]!, 0) : value;

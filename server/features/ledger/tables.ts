@@ -110,4 +110,6 @@ export interface NewTransaction {
   linkId?: string | null;
   reversedOn?: IsoDate | null;
   boughtOn?: IsoDate | null;
+  /** Left out, an edited row keeps what it has. */
+  withheldInr?: string;
 }

@@ -43,12 +43,13 @@ interface TypedLeg {
   replaced?: DraftRow;
 }
 
-const toTypedRow = ({ units, nav, amountInr, cause = null, ...fields }: NewTransaction): TypedRow => ({
+const toTypedRow = ({ units, nav, amountInr, withheldInr, cause = null, ...fields }: NewTransaction): TypedRow => ({
   ...fields,
   cause,
   units: toUnits(units),
   nav: toPrice(nav),
   amount: toPaise(amountInr),
+  withheld: withheldInr ? toPaise(withheldInr) : undefined,
 });
 
 const holdingIn = (holdings: DraftHolding[], id: string): DraftHolding => found(holdings.filter((it) => it.id === id));

@@ -36,7 +36,13 @@ function GainCell({ cells, term, isTotal }: { cells: TermCells; term: Term; isTo
   const spoken = `${TERM_NAMES[term]} ${amount === null ? 'none' : rupees(amount, { signed: true })}`;
   return (
     <View role="img" aria-label={spoken}>
-      <Money signed variant="label" weight={isTotal ? 'semibold' : undefined} color={amount === null ? 'muted' : isTotal ? undefined : 'text'} amount={amount} />
+      <Money
+        signed
+        variant="label"
+        weight={isTotal ? 'semibold' : undefined}
+        color={amount === null ? 'muted' : isTotal ? undefined : 'text'}
+        amount={amount}
+      />
     </View>
   );
 }
@@ -74,7 +80,13 @@ export function GainsTable({ gains: { groups, funds }, onOpenFund }: GainsTableP
   return (
     <Stack gap="sm">
       <View aria-hidden style={styles.titles}>
-        <Line cellOf={(term) => (<Text variant="label" color="muted">{TERM_NAMES[term]}</Text>)} />
+        <Line
+          cellOf={(term) => (
+            <Text variant="label" color="muted">
+              {TERM_NAMES[term]}
+            </Text>
+          )}
+        />
       </View>
       <Stack>
         {groups.map((group) => (

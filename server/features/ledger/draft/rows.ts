@@ -36,7 +36,9 @@ export interface DraftHolding extends Fund {
 }
 
 /** A row as staff type it. */
-export type TypedRow = TradeFigures & Pick<LedgerRow, 'kind'> & Partial<Pick<LedgerRow, 'reversedOn' | 'boughtOn'>>;
+export type TypedRow = TradeFigures &
+  Pick<LedgerRow, 'kind'> &
+  Partial<Pick<LedgerRow, 'reversedOn' | 'boughtOn' | 'withheld'>>;
 
 // New rows follow every stored row of their day.
 const FIRST_NEW_SEQ = 2 ** 50;
@@ -58,7 +60,7 @@ export function addTypedRow(holding: DraftHolding, typed: TypedRow): DraftRow {
     linkId: null,
     reversedOn: typed.reversedOn ?? null,
     boughtOn: typed.boughtOn ?? null,
-    withheld: 0n,
+    withheld: typed.withheld ?? 0n,
     sources: [],
     standsAlone: false,
     stored: null,
@@ -87,6 +89,7 @@ export const toTypedSource = (typed: TypedRow): TradeSource => ({
   trade: pickTradeFigures(typed),
   reversedOn: typed.reversedOn ?? undefined,
   boughtOn: typed.boughtOn ?? undefined,
+  withheld: typed.withheld || undefined,
 });
 
 /** Notes a typed row's figures as its source, before something else changes them. */
@@ -103,9 +106,10 @@ export function addSource(row: DraftRow, source: Source): void {
 /** Corrects a row. What its files said is kept, so that importing them again still finds it. */
 export function editRow(row: DraftRow, typed: TypedRow): void {
   const [trade, reversedOn, boughtOn] = [pickTradeFigures(typed), typed.reversedOn ?? null, typed.boughtOn ?? null];
+  const { withheld = row.withheld } = typed;
   row.kind = typed.kind;
   if (row.sources.length === 0) {
-    Object.assign(row, trade, { day: toDayNumber(trade.date), reversedOn, boughtOn });
+    Object.assign(row, trade, { day: toDayNumber(trade.date), reversedOn, boughtOn, withheld });
     return;
   }
 
@@ -127,6 +131,7 @@ export function editRow(row: DraftRow, typed: TypedRow): void {
     edit.boughtOn = boughtOn ?? undefined;
     edit.cost = needsCost ? edit.trade.amount : undefined;
   }
+  if (withheld !== row.withheld) edit.withheld = withheld;
   if (reversedOn !== row.reversedOn) {
     edit.reversedOn = reversedOn ?? undefined;
     edit.reinstatedOn = reversedOn ? undefined : row.reversedOn!;

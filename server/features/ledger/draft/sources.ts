@@ -30,6 +30,8 @@ export interface Source {
   stampDuty?: Paise;
   stt?: Paise;
   tds?: Paise;
+  /** STT and TDS together, as staff type them. */
+  withheld?: Paise;
   /** What staff said that units from outside had cost. */
   cost?: Paise;
   boughtOn?: IsoDate;
@@ -100,8 +102,9 @@ export function combineSources(sources: readonly Source[]): StandingFigures {
     (source) => Number(source !== edit),
     ({ trade }) => -SPECIFICITY[trade.origin],
   )!.trade;
-  const given = (field: 'cost' | 'stt' | 'tds'): Paise | undefined =>
+  const given = (field: 'cost' | 'stt' | 'tds' | 'withheld'): Paise | undefined =>
     edit?.[field] ?? best[field] ?? sources.find((source) => source[field] !== undefined)?.[field];
+  const taxesOnFile = (given('stt') ?? 0n) + (given('tds') ?? 0n);
   return {
     ...best.trade,
     origin,
@@ -109,6 +112,6 @@ export function combineSources(sources: readonly Source[]): StandingFigures {
     amount: (origin === 'transfer' ? given('cost') : undefined) ?? amountWithDuty(best, sources),
     reversedOn: findReversal(sources),
     boughtOn: best.boughtOn ?? null,
-    withheld: (given('stt') ?? 0n) + (given('tds') ?? 0n),
+    withheld: edit?.withheld ?? (taxesOnFile || given('withheld') || 0n),
   };
 }

@@ -1,4 +1,4 @@
-import { listFieldNeeds, OTHER_LEG, takesPurchaseDate } from '@shared/contracts/ledger-events';
+import { listFieldNeeds, OTHER_LEG, takesPurchaseDate, takesWithheldTax } from '@shared/contracts/ledger-events';
 import type { Holding } from '@shared/contracts/holdings';
 import { today } from '@shared/dates';
 import { EVENTS } from '@shared/ledger';
@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useHolderChoice } from '../../../api/holders';
 import { useHoldings } from '../../../api/holdings';
-import { DateField, PickerField } from '../../../components/forms';
+import { DateField, PickerField, TextField } from '../../../components/forms';
 import { Divider, Text } from '../../../components/ui';
 import { fundOptions } from '../holdings/fundOptions';
 import { clearUnusedFields, type LedgerEventForm } from './eventValues';
@@ -66,6 +66,15 @@ export function LedgerEventFields({
         feedsOtherLeg={isLinkedSwitch && leaves}
         labelEnding={event === 'face_value' ? 'before' : undefined}
       />
+      {takesWithheldTax(event) && (
+        <TextField
+          form={form}
+          name="withheldInr"
+          kind="amount"
+          label="STT and TDS (optional)"
+          hint="What was taken before it was paid. Capital gains add it back."
+        />
+      )}
       {takesPurchaseDate({ event, otherHoldingId }) && (
         <DateField
           form={form}

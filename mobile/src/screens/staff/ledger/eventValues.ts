@@ -4,6 +4,7 @@ import {
   listFieldNeeds,
   OTHER_LEG,
   takesPurchaseDate,
+  takesWithheldTax,
 } from '@shared/contracts/ledger-events';
 import type { LedgerEvent } from '@shared/contracts/ledger';
 import type { DueInstalment } from '@shared/contracts/sips';
@@ -29,6 +30,7 @@ export const blankEventValues = (): LedgerEventValues => ({
   date: today(),
   reversedOn: '',
   boughtOn: '',
+  withheldInr: '',
   otherHoldingId: '',
   otherDate: '',
 });
@@ -53,6 +55,7 @@ export function toEventValues(ledgerEvent: LedgerEvent): LedgerEventValues {
     date: ledgerEvent.date,
     reversedOn: ledgerEvent.reversedOn ?? '',
     boughtOn: ledgerEvent.boughtOn ?? '',
+    withheldInr: ledgerEvent.withheldInr ? groupDigits(ledgerEvent.withheldInr) : '',
     otherHoldingId: ledgerEvent.otherHoldingId ?? '',
     otherDate: ledgerEvent.otherDate === ledgerEvent.date ? '' : (ledgerEvent.otherDate ?? ''),
   };
@@ -74,6 +77,7 @@ export function followSwitchAmount(form: LedgerEventForm, leg: keyof typeof LEG_
 export function clearUnusedFields(form: LedgerEventForm): void {
   const { event } = form.getValues();
   if (!OTHER_LEG[event]) form.setValue('otherHoldingId', '', { shouldDirty: true });
+  if (!takesWithheldTax(event)) form.setValue('withheldInr', '', { shouldDirty: true });
   const otherHoldingId = form.getValues('otherHoldingId');
   if (!takesPurchaseDate({ event, otherHoldingId })) form.setValue('boughtOn', '', { shouldDirty: true });
   if (!otherHoldingId) form.setValue('otherDate', '', { shouldDirty: true });
