@@ -46,7 +46,7 @@ test('one choice of holder serves every tab, hides with the amounts, and opens o
   await expect(screen).toContainText('₹1,230.00');
   await screen.getByRole('button', { name: 'Hide amounts' }).click();
   await openTab(page, 'Assets');
-  await screen.getByRole('tab', { name: 'Other assets' }).click();
+  await screen.getByRole('tab', { name: 'Other' }).click();
   await screen.getByRole('button', { name: 'Her PPF' }).click();
   await expect(screen).toContainText(/Other asset · Meera Rao.*KindPPF/);
   await expect(screen).not.toContainText('70,000');

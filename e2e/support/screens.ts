@@ -14,7 +14,7 @@ async function clientScreens(idIn: IdIn): Promise<Addresses> {
   const fund = await idIn('/holdings?type=mutual_fund');
   const sold = await idIn('/holdings', { schemeCode: DEMO_SCHEMES.kadamba.code });
   const advice = (fields: Record<string, unknown>): Promise<string> => idIn('/recommendations', fields);
-  const types = ['mutual_fund', 'insurance', 'forex', 'real_estate', 'liability'];
+  const types = ['mutual_fund', 'insurance', 'forex', 'real_estate', 'other', 'liability'];
   return {
     Dashboard: '/dashboard',
     Portfolio: '/portfolio',
@@ -29,7 +29,7 @@ async function clientScreens(idIn: IdIn): Promise<Addresses> {
     Dividends: '/portfolio/gains/dividends',
     Redeem: `/portfolio/funds/${sold}/redeem`,
     Statement: '/portfolio/statement',
-    Holdings: ['/assets', '/assets?type=forex'],
+    Holdings: ['/assets', '/assets?type=forex', '/assets?type=other'],
     Holding: await Promise.all(types.map(async (type) => `/assets/${await idIn('/holdings', { type })}`)),
     Recommendations: ['/advice', '/advice?tab=decided', '/advice?tab=actions'],
     Recommendation: [
@@ -66,7 +66,7 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
     Workspace: at,
     NavLeaps: '/clients/nav-leaps',
     Portfolio: `${at}/portfolio`,
-    NewHolding: `${at}/holdings/new`,
+    NewHolding: [`${at}/holdings/new`, `${at}/holdings/new?type=other`],
     EditHolding: `${at}/holdings/${await their('/holdings', { type: 'insurance' })}`,
     FundLedger: `${at}/funds/${fund}`,
     NavPoints: `${at}/funds/${fund}/navs`,

@@ -23,6 +23,7 @@ const pair = (field, theirs, mine) => ({ theirs: { [field]: theirs }, mine: { [f
 const EDITS = {
   'PATCH /users/:id': { params: { id: firm.client.id }, ...pair('name', 'Theirs', 'Mine'), other: { phone: '123456' } },
   'PATCH /clients/:id': pair('interests', ['tax'], ['gold']),
+  'PATCH /holders/:id': pair('name', 'Theirs', 'Mine'),
   'PATCH /holdings/:id': { ...pair('meta', { nominee: 'A' }, { nominee: 'B' }), other: { meta: { notes: 'Kept' } } },
   'PATCH /transactions/:id': { ...pair('amountInr', '1001', '1002'), other: { date: '2026-01-06' } },
   'PUT /holdings/:id/navs/:date': { theirs: { date: DAY, nav: '10.1' }, mine: { date: DAY, nav: '10.2' } },

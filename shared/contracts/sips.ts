@@ -29,6 +29,7 @@ const sip = z.object({
   kind: z.enum(SIP_KINDS),
   holdingId: z.string().describe('The fund that a SIP buys, or that an STP or SWP sells'),
   fundName: z.string(),
+  holderName: z.string().nullable().describe('Null in an account with one holder, or a list of one holder'),
   toHoldingId: z.string().nullable().describe('The fund that an STP buys'),
   toFundName: z.string().nullable(),
   amountInr: decimal,

@@ -87,6 +87,7 @@ test("each read gives one holder's part, and follows a holding to its new holder
     (await read('/sips', holderId)).monthlyTotalInr,
     (await read('/holdings', holderId)).items.length,
   ];
+  expect((await read('/sips')).items).toMatchObject([{ holderName: 'Meera Rao' }]);
   expect(await holderOf(own)).toBe(client.id);
   expect(await summaryOf()).toEqual(['1070.00', '1120.00', '20.00', '500.00', 3]);
   expect(await summaryOf(client.id)).toEqual(['1000.00', '1000.00', '0.00', '0.00', 1]);

@@ -13,7 +13,7 @@ const selectHolders = (db: Db, where: SQL | undefined): Promise<Holder[]> =>
     .from(holders)
     .innerJoin(users, eq(users.id, holders.clientId))
     .where(where)
-    .orderBy(sql`${holders.id} <> ${holders.clientId}`, holders.createdAt, holders.name);
+    .orderBy(holders.seq);
 
 /** The client first. */
 export const listHolders = (db: Db, clientId: string): Promise<Holder[]> =>

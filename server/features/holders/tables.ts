@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { check, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { instantNow, primaryId } from '../../platform/db/columns';
+import { bigint, check, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { primaryId } from '../../platform/db/columns';
 import { clientId } from '../users/tables';
 
 /** Every client has a row here with their own id and no name, since their account has it. */
@@ -10,7 +10,7 @@ export const holders = pgTable(
     id: primaryId(),
     clientId: clientId(),
     name: text(),
-    createdAt: instantNow(),
+    seq: bigint({ mode: 'number' }).generatedByDefaultAsIdentity(),
   },
   (table) => [
     unique('holders_of_client').on(table.clientId, table.id),

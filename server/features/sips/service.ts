@@ -19,6 +19,7 @@ import type { Db } from '../../platform/db';
 import type { Fund } from '../../valuation';
 import { findFund } from '../ledger/holding-queries';
 import { lockHolding } from '../holdings/service';
+import { listHolders } from '../holders/queries';
 import type { Owner } from '../holders/scope';
 import { holdings } from '../holdings/tables';
 import { lockLedger } from '../ledger/service';
@@ -35,7 +36,7 @@ import { sips } from './tables';
 type NewSip = ParsedRequestOf<typeof sipRoutes.create>['body'];
 type SipChanges = ParsedRequestOf<typeof sipRoutes.update>['body'];
 
-function describeSips(fund: Fund, kind: SipKind, stored: StoredSip[], funds: Fund[]): Sip[] {
+function describeSips(fund: Fund, kind: SipKind, stored: StoredSip[], funds: Fund[]): Omit<Sip, 'holderName'>[] {
   const now = today();
   const tomorrow = addDays(now, 1);
   return sortInstalments(fund.rows, kind, stored, now).map(({ sip, paid, due }) => {
@@ -59,12 +60,15 @@ export async function listSips(db: Db, { clientId, holderId }: Owner): Promise<S
     and(eq(holdings.clientId, clientId), holderId ? eq(holdings.holderId, holderId) : undefined),
   );
   const funds = stored.length > 0 ? await loadFunds(db, clientId) : [];
+  const holders = stored.length > 0 && !holderId ? await listHolders(db, clientId) : [];
+  const names = new Map(holders.length > 1 ? holders.map(({ id, name }) => [id, name]) : []);
   const rank = ({ status }: Sip): number => SIP_STATUSES.indexOf(status);
   const items = funds
     .flatMap((fund) =>
       SIP_KINDS.flatMap((kind) => {
         const its = stored.filter((sip) => sip.holdingId === fund.id && sip.kind === kind);
-        return its.length > 0 ? describeSips(fund, kind, its, funds) : [];
+        const holderName = names.get(fund.holderId) ?? null;
+        return its.length > 0 ? describeSips(fund, kind, its, funds).map((sip) => ({ ...sip, holderName })) : [];
       }),
     )
     .sort((a, b) => rank(a) - rank(b) || a.nextDate.localeCompare(b.nextDate));

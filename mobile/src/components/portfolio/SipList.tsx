@@ -52,6 +52,7 @@ export function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): Rea
               {money.rupees(sip.amountInr)}
             </Text>
             {` ${sip.frequency}`}
+            {sip.holderName && ` · ${sip.holderName}`}
           </Text>
           <Text variant="caption" color="muted">
             {paid}

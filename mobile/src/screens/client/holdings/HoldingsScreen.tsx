@@ -6,6 +6,7 @@ import { HolderChips } from '../../../components/holders/HolderSwitch';
 import { HoldingRow } from '../../../components/holdings/HoldingRow';
 import { HOLDING_LOOKS } from '../../../components/holdings/looks';
 import { RateNotices } from '../../../components/holdings/RateNotices';
+import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
 import { Card, ListScreen, Money, Segmented, Stack, Text } from '../../../components/ui';
 import { useNav } from '../../../routing';
 
@@ -17,6 +18,11 @@ const WORDS: Record<HoldingType, { total: string; none: string }> = {
   other: { total: 'Value of other assets', none: 'No other assets' },
   liability: { total: 'Amount owed', none: 'No liabilities' },
 };
+
+const TABS = HOLDING_TYPES.map((value) => ({
+  value,
+  label: value === 'other' ? 'Other' : HOLDING_TYPE_INFO[value].label,
+}));
 
 export function HoldingsScreen({ type: wanted }: { type?: string }): ReactElement {
   const nav = useNav();
@@ -30,13 +36,14 @@ export function HoldingsScreen({ type: wanted }: { type?: string }): ReactElemen
   return (
     <ListScreen
       title="Assets"
+      right={<HideAmountsButton />}
       query={holdings}
       header={
         <>
           <HolderChips choice={holder} />
           <Segmented
             label="Type of asset"
-            options={HOLDING_TYPES.map((value) => ({ value, label: HOLDING_TYPE_INFO[value].label }))}
+            options={TABS}
             value={type}
             onChange={(picked) => nav.setParams({ type: picked })}
           />

@@ -80,7 +80,7 @@ function schemesOf({ scheme_code, first_scheme_code, last_scheme_code }: Record<
 
 /** An audit record in words: a title, its subject, and its key values or each changed column. */
 export function describeAuditRecord(auditRecord: AuditRecord, wording: Wording): { title: string; lines: string[] } {
-  const { record, operation, before, after, holdingName } = auditRecord;
+  const { record, operation, before, after, holderName, holdingName } = auditRecord;
   const row = after ?? before ?? {};
   const shown = (column: string, from = row): string => valueOf(column, from[column], wording);
   const columns = Object.keys(row).filter((column) => !UNLISTED_COLUMNS.test(column));
@@ -91,6 +91,7 @@ export function describeAuditRecord(auditRecord: AuditRecord, wording: Wording):
     .map((column) => `${labelOf(column)} ${shown(column)}`)
     .join(' · ');
   const changes = changed?.map((column) => `${labelOf(column)}: ${shown(column, before!)} → ${shown(column)}`) ?? [];
+  if (changed && before.holder_id !== after.holder_id) changes.push(`Given to ${holderName ?? 'a former holder'}`);
   return {
     title: `${RECORDS[record] ?? labelOf(record)} ${OPERATIONS[operation]}`,
     lines: [String(subject), figures, ...changes, row.password_set ? 'Password set' : ''].filter(Boolean),

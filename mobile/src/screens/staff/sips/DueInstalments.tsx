@@ -33,6 +33,7 @@ function DueRow({ clientId, sip, due }: { clientId: string; sip: Sip; due: DueIn
   const nav = useNav();
   const money = useMoney();
   const settle = useSettleInstalment();
+  const name = sip.holderName ? `${sip.fundName} (${sip.holderName})` : sip.fundName;
   const params = { id: sip.id };
 
   async function record(): Promise<void> {
@@ -41,7 +42,7 @@ function DueRow({ clientId, sip, due }: { clientId: string; sip: Sip; due: DueIn
   }
 
   async function markUnpaid(): Promise<void> {
-    const message = `The instalment of ${formatDate(date)} in ${sip.fundName} will no longer be listed as due.`;
+    const message = `The instalment of ${formatDate(date)} in ${name} will no longer be listed as due.`;
     if (await confirm({ title: 'Was it never paid?', message, action: 'Mark as not paid' }))
       await settle({ params, body: { date, skipped: true } });
   }
@@ -50,11 +51,11 @@ function DueRow({ clientId, sip, due }: { clientId: string; sip: Sip; due: DueIn
     nav.go('NewLedgerEvent', { clientId, holdingId: sip.holdingId, sipId: sip.id, dueDate: date });
 
   return (
-    <View role="group" aria-label={`${sip.fundName}, due ${formatDate(date)}`}>
+    <View role="group" aria-label={`${name}, due ${formatDate(date)}`}>
       <ListRow
         leading={<DateTile date={date} />}
         longTitle
-        title={sip.fundName}
+        title={name}
         subtitle={
           allotment
             ? `${money.units(allotment.units)} units at ${formatNav(allotment.nav)} on ${formatDate(allotment.date)}`
