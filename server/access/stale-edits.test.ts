@@ -23,7 +23,7 @@ const pair = (field, theirs, mine) => ({ theirs: { [field]: theirs }, mine: { [f
 const EDITS = {
   'PATCH /users/:id': { params: { id: firm.client.id }, ...pair('name', 'Theirs', 'Mine'), other: { phone: '123456' } },
   'PATCH /clients/:id': pair('interests', ['tax'], ['gold']),
-  'PATCH /holders/:id': pair('name', 'Theirs', 'Mine'),
+  'PATCH /holders/:id': pair('name', 'Meera Rao', 'Mira Rao'),
   'PATCH /holdings/:id': { ...pair('meta', { nominee: 'A' }, { nominee: 'B' }), other: { meta: { notes: 'Kept' } } },
   'PATCH /transactions/:id': { ...pair('amountInr', '1001', '1002'), other: { date: '2026-01-06' } },
   'PUT /holdings/:id/navs/:date': { theirs: { date: DAY, nav: '10.1' }, mine: { date: DAY, nav: '10.2' } },
@@ -33,6 +33,7 @@ const EDITS = {
   },
   'PATCH /sips/:id': { ...pair('amountInr', '600', '700'), other: { status: 'paused' } },
   'PUT /fx-rates/:currency': { params: { currency: 'EUR' }, ...pair('perUsd', '0.81', '0.82') },
+  'PATCH /schemes/:schemeCode': { params: { schemeCode: SCHEMES.A.code }, ...pair('taxClass', 'debt', 'other') },
   'PUT /benchmark': { ...pair('schemeCode', SCHEMES.A.code, SCHEMES.B.code), readAs: ['scheme'] },
   'PATCH /recommendations/:id': { ...pair('amountInr', '600', '700'), other: { title: 'Renamed' } },
   'PATCH /sessions/:id': { ...pair('time', '11:00', '12:00'), other: { mode: 'phone' } },
