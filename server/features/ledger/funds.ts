@@ -3,13 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { MEGABYTE } from '@shared/contracts/fields';
 import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
-import {
-  type FundHistory,
-  type Fund,
-  type FundLedger,
-  replayFunds,
-  toLedgerRow,
-} from '../../valuation';
+import { type FundHistory, type Fund, type FundLedger, replayFunds, toLedgerRow } from '../../valuation';
 import { bytesOfNavs, loadCachedNavs } from '../navs/cache';
 import { type FundInfo, readFundInfos, readLedgers, unpackNavs } from './fund-queries';
 
