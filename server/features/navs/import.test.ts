@@ -47,6 +47,8 @@ test.each([
     isin: 'INF000K01011',
     assetClass: 'Debt',
     category: 'Liquid',
+    taxClass: 'debt',
+    defaultTaxClass: 'debt',
     fundHouse: 'Kadamba',
     nav: '12.50',
     navDate: '2025-04-03',

@@ -14,7 +14,10 @@ test('the OpenAPI document describes routes by their contracts', async () => {
   expect(openapi).toBe('3.1.0');
   expect(paths['/todos'].post.requestBody.content['application/json'].schema.required).toEqual(['text', 'clientId']);
   expect(paths['/todos'].post.responses[201].content['application/json'].schema.properties).toHaveProperty('dueDate');
-  expect(paths['/todos/{id}'].delete.parameters).toMatchObject([{ name: 'id', in: 'path', required: true }]);
+  expect(paths['/todos/{id}'].delete.parameters).toMatchObject([
+    { name: 'id', in: 'path', required: true },
+    { $ref: '#/components/parameters/IdempotencyKey' },
+  ]);
   expect(paths['/reports'].post.requestBody.content['multipart/form-data'].schema.required).toContain('file');
   expect(paths['/auth/login'].post.security).toEqual([]);
 });
