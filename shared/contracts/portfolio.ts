@@ -34,7 +34,7 @@ const gainsQuery = asOfQuery.extend({
     .optional(),
 });
 
-const benchmarkSetting = z.object({ scheme: benchmarkScheme.nullable() });
+const benchmarkSetting = z.object({ schemeCode: z.string().nullable(), scheme: benchmarkScheme.nullable() });
 export type BenchmarkSetting = z.infer<typeof benchmarkSetting>;
 
 export const portfolioRoutes = {

@@ -20,6 +20,9 @@ const light = {
   teal: '#1fb393',
   blue: '#5f8fc0',
   violet: '#8e6fb8',
+  rose: '#d0709a',
+  olive: '#8a9a3c',
+  clay: '#9c6644',
   grey: '#909194',
   scrim: 'rgba(11, 13, 16, 0.45)',
 };
@@ -49,6 +52,9 @@ const dark: Colors = {
   teal: '#4fc8a6',
   blue: '#74a0c8',
   violet: '#9b82c2',
+  rose: '#dd86ac',
+  olive: '#a5b555',
+  clay: '#b57d59',
   grey: '#6f7780',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
@@ -57,7 +63,16 @@ export const PALETTES = { light, dark };
 export type Scheme = keyof typeof PALETTES;
 
 /** The colours of a chart's series, in order. */
-export const SERIES = ['amber', 'teal', 'blue', 'violet', 'grey'] as const satisfies ColorName[];
+export const SERIES = [
+  'blue',
+  'teal',
+  'amber',
+  'violet',
+  'rose',
+  'olive',
+  'clay',
+  'grey',
+] as const satisfies ColorName[];
 
 /** Each meaning's colour for text and icons, and the tint that it stands on. */
 export const TONES = {

@@ -108,7 +108,7 @@ test('staff pick the benchmark from the stored schemes, and a client is compared
 
   await uploadNavs(advisor, [{ code: '900001', nav: '110', date: '02-Mar-2026' }]);
   expect(await ok(client.get('/portfolio/benchmark'))).toMatchObject({ status: 'ready', differenceInr: '500.00' });
-  expect(await ok(advisor.put('/benchmark', { schemeCode: null }))).toEqual({ scheme: null });
+  expect(await ok(advisor.put('/benchmark', { schemeCode: null }))).toEqual({ schemeCode: null, scheme: null });
 });
 
 test('a range may open on any day up to its last', async () => {

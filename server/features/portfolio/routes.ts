@@ -17,7 +17,7 @@ import { getCachedResponse } from './response-cache';
 import { gainsCsv } from './gains-csv';
 import { resolveOwner } from '../holders/scope';
 import { loadFunds } from '../ledger/funds';
-import { getBenchmarkScheme, findClientOfFund } from './queries';
+import { getBenchmark, findClientOfFund } from './queries';
 import { loadBenchmarkComparison, loadHolderHistories, setBenchmark } from './service';
 
 const findFundHistory = (fundHistories: FundHistory[], id: string): FundHistory =>
@@ -77,7 +77,7 @@ export const portfolioEndpoints = [
     return { name: `gains-${query.financialYear ?? `to-${gains.asOf}`}.csv`, content: gainsCsv(gains) };
   }),
 
-  endpoint(portfolioRoutes.benchmarkSetting, async ({ db }) => ({ scheme: await getBenchmarkScheme(db) })),
+  endpoint(portfolioRoutes.benchmarkSetting, ({ db }) => getBenchmark(db)),
 
   endpoint(portfolioRoutes.setBenchmark, ({ db, body }) => setBenchmark(db, body.schemeCode)),
 ];

@@ -19,7 +19,7 @@ import { getCachedResponse } from './response-cache';
 import { loadFundHistories } from '../ledger/funds';
 import { loadSchemeNavs } from '../navs/cache';
 import { readSchemeVerdicts } from '../ledger/verdict-queries';
-import { getBenchmarkScheme, storeBenchmark } from './queries';
+import { getBenchmark, getClientBenchmark, storeBenchmark, storeClientBenchmark } from './queries';
 
 export const loadHolderHistories = async (db: Db, { clientId, holderId }: Owner): Promise<FundHistory[]> =>
   selectHolder(await loadFundHistories(db, clientId), holderId);
@@ -42,7 +42,7 @@ export async function loadBenchmarkComparison(
   owner: Owner,
   query: { range: NamedRange; from?: IsoDate; asOf?: IsoDate },
 ): Promise<BenchmarkComparison> {
-  const scheme = await getBenchmarkScheme(db);
+  const scheme = (await getClientBenchmark(db, owner.clientId)).scheme ?? (await getBenchmark(db)).scheme;
   if (!scheme) return { status: 'not_set' };
   const navs = (await loadSchemeNavs(db, [scheme.schemeCode])).get(scheme.schemeCode) ?? NO_NAVS;
   const verdicts = await readSchemeVerdicts(db, scheme.schemeCode);
@@ -54,10 +54,24 @@ export async function loadBenchmarkComparison(
   );
 }
 
-export async function setBenchmark(db: Db, schemeCode: string | null): Promise<BenchmarkSetting> {
+async function refuseUnknownScheme(db: Db, schemeCode: string | null): Promise<void> {
   if (schemeCode !== null && !(await isKnownScheme(db, schemeCode))) {
     throw invalid({ schemeCode: 'No stored scheme has this code.' });
   }
+}
+
+export async function setBenchmark(db: Db, schemeCode: string | null): Promise<BenchmarkSetting> {
+  await refuseUnknownScheme(db, schemeCode);
   await storeBenchmark(db, schemeCode);
-  return { scheme: await getBenchmarkScheme(db) };
+  return getBenchmark(db);
+}
+
+export async function setClientBenchmark(
+  db: Db,
+  clientId: string,
+  schemeCode: string | null,
+): Promise<BenchmarkSetting> {
+  await refuseUnknownScheme(db, schemeCode);
+  await storeClientBenchmark(db, clientId, schemeCode);
+  return getClientBenchmark(db, clientId);
 }
