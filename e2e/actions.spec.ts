@@ -49,7 +49,7 @@ test('advice goes from the advisor through the client and the desk into the port
   await signIn(page, firm.execution, /^http\S+/m.exec(mail()!.text)![0]);
   await press(page, 'Start');
   await expect(screenOf(page).getByText('In progress')).toBeVisible();
-  await press(page, 'Mark done and record transaction');
+  await choose(page, 'Record trade');
   await page.getByRole('radio', { name: 'Purchase' }).click();
   await page.getByLabel('Amount').fill('9,950');
   await page.getByLabel('NAV').fill('50');
@@ -136,14 +136,14 @@ test('a failed email is flagged, filtered and sent again', async ({ page, firm, 
   await newAction(firm);
 
   await signIn(page, firm.execution, '/board');
-  await page.getByRole('radio', { name: /Email failed\s1/ }).click();
+  await page.getByRole('checkbox', { name: /Email failed\s1/ }).click();
   await expect(page.getByRole('article')).toHaveText([/Lost in the post.*Email failed/]);
   await press(page, 'Resend');
   await expect(page.getByRole('article')).toHaveCount(0);
   await expect.poll(emailStatus).toBe('sent');
 });
 
-test('a long lane pages, search narrows it, and the register downloads', async ({ page, firm }) => {
+test('a long lane pages, search narrows it, and the export is what is shown', async ({ page, firm }) => {
   for (let number = 1; number <= 30; number++) await newAction(firm, { title: `Action ${number}.`, amountInr: '1000' });
   await signIn(page, firm.execution, '/board');
   await expect(lane(page, 'Not started')).toContainText(/^Not started\s30₹30,000/);
@@ -158,6 +158,6 @@ test('a long lane pages, search narrows it, and the register downloads', async (
   await expect(lane(page, 'Not started')).toContainText(/^Not started\s2₹2,000/);
   await expect(page.getByRole('article')).toHaveText([/Action 3\./, /Action 30\./]);
 
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export register')]);
-  expect((await readFile(await download.path(), 'utf8')).trim().split('\r\n')).toHaveLength(31);
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export what is shown')]);
+  expect((await readFile(await download.path(), 'utf8')).trim().split('\r\n')).toHaveLength(3);
 });

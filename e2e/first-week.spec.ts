@@ -168,7 +168,8 @@ test('a firm’s first week', async ({ browser, installation, signedIn }) => {
 
   await test.step('execution records the purchase from its email, and it reaches the portfolio', async () => {
     const execution = await signedIn('execution@firm.example', await mailed(EXECUTION, /http\S+/));
-    await execution.tap('Mark done and record transaction');
+    await execution.tap('More options');
+    await execution.tapInSheet('Record trade');
     await execution.page.getByRole('radio', { name: 'Purchase' }).click();
     await execution.enter({ NAV: '60' });
     await expect(execution.heading('Action')).toBeVisible();

@@ -1,6 +1,7 @@
 import { forgetExpiredSignIns } from './features/auth/housekeeping';
 import { serveBackupRequests, HANDOVER_POLL_MS } from './features/backups/handover';
 import { keepDailyBackup } from './features/backups/kept';
+import { mailDueNews, NEWS_POLL_MS } from './features/news/mail';
 import { deleteAbandonedFiles } from './features/reports/files';
 import { forgetOldKeys } from './http/idempotency';
 import type { Config } from './platform/config';
@@ -19,11 +20,13 @@ export async function deleteExpiredRecords(db: Db): Promise<void> {
 }
 
 /** What a server does by the clock. Each job is safe for several servers to repeat. */
-export function listJobs(db: Db, { DATABASE_URL, DATA_DIR }: Config): Job[] {
+export function listJobs(db: Db, { DATABASE_URL, DATA_DIR, NEWS_DELAY_MS }: Config, appUrl: string): Job[] {
   const housekeeping = { name: 'Housekeeping', everyMs: 10 * MINUTE_MS, run: () => deleteExpiredRecords(db) };
-  if (DATABASE_URL) return [housekeeping];
+  const news = { name: "Clients' news", everyMs: NEWS_POLL_MS, run: () => mailDueNews(db, NEWS_DELAY_MS, appUrl) };
+  if (DATABASE_URL) return [housekeeping, news];
   return [
     housekeeping,
+    news,
     { name: 'Database upkeep', everyMs: MINUTE_MS, firstAfterMs: 10_000, run: () => vacuumAndCheckpoint(db) },
     {
       name: 'The daily backup',

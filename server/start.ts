@@ -41,8 +41,9 @@ export async function startServer(config: Config, prepare?: (db: Db) => Promise<
     if (!(await ensureFirstAdmin(db, config))) reportNoUser(app, config);
     if (!config.SMTP_URL) app.log.warn('SMTP_URL is not set, so no email or sign-in code can be sent.');
     await listen(app, config);
-    const stopMail = startMailWorker(db, config, mailRevisers(appUrlOf(config, app.listeningOrigin)), app.log);
-    const stopJobs = startJobs(listJobs(db, config), app.log);
+    const appUrl = appUrlOf(config, app.listeningOrigin);
+    const stopMail = startMailWorker(db, config, mailRevisers(appUrl), app.log);
+    const stopJobs = startJobs(listJobs(db, config, appUrl), app.log);
 
     async function stop(): Promise<void> {
       await app.close();

@@ -1,6 +1,7 @@
 /** An approved recommendation becomes an action. These are its states and the moves between them. */
 import { addDays, daysBetween, inIndia, type Instant, type IsoDate } from './dates';
 import type { Move } from './moves';
+import { isTradeOrder, type OrderKind } from './orders';
 
 export const ACTION_STATUSES = ['not_started', 'in_progress', 'done', 'failed'] as const;
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
@@ -44,3 +45,22 @@ export const daysSince = (moment: Instant, day: IsoDate): number => daysBetween(
 
 export const isOverdue = (action: { actionStatus: ActionStatus; decidedAt: Instant }, today: IsoDate): boolean =>
   isOpen(action.actionStatus) && inIndia(action.decidedAt).date < overdueBefore(today);
+
+export const TRADE_DUE_AFTER_DAYS = 7;
+
+/** An order that was done before this day should have its trade on record. */
+export const tradeDueBefore = (today: IsoDate): IsoDate => addDays(today, -TRADE_DUE_AFTER_DAYS);
+
+interface DoneOrder {
+  actionStatus: ActionStatus | null;
+  closedAt: Instant | null;
+  order: { kind: OrderKind } | null;
+  executed: object | null;
+}
+
+export const isTradeMissing = ({ actionStatus, closedAt, order, executed }: DoneOrder, today: IsoDate): boolean =>
+  actionStatus === 'done' &&
+  order !== null &&
+  isTradeOrder(order.kind) &&
+  !executed &&
+  inIndia(closedAt!).date < tradeDueBefore(today);

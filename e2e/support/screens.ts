@@ -107,7 +107,7 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
 async function executionScreens(idIn: IdIn): Promise<Addresses> {
   const action = await idIn('/actions', { actionStatus: 'in_progress', isFund: true });
   return {
-    Actions: '/board',
+    Actions: ['/board', '/board?layout=table'],
     Action: `/board/${action}`,
     RecordTransaction: `/board/${action}/transaction`,
     ServiceRequestQueue: '/requests',

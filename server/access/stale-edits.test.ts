@@ -40,6 +40,7 @@ const EDITS = {
   'PATCH /reports/:id': { ...pair('title', 'Theirs', 'Mine'), other: { periodEnd: '2026-01-06' } },
   'PATCH /service-requests/:id': pair('status', 'in_progress', 'resolved'),
   'PATCH /articles/:id': { ...pair('title', 'Theirs', 'Mine'), other: { body: 'Rewritten.' } },
+  'PUT /me/news': pair('wantsEmails', false, true),
   'PATCH /todos/:id': { ...pair('text', 'Theirs', 'Mine'), other: { done: true } },
 };
 
@@ -48,7 +49,7 @@ const edits = allEndpoints(undefined)
   .filter(isEditRoute);
 const needsVersion = ({ body }) => body.shape.version?.safeParse(undefined).success === false;
 const cases = (routes) => routes.map((route) => [nameOf(route), route]);
-const roleFor = ({ roles }) => ['advisor', 'admin', 'execution'].find((role) => roles.includes(role));
+const roleFor = ({ roles }) => ['advisor', 'admin', 'execution', 'client'].find((role) => roles.includes(role));
 
 describe('a stale copy replaces nothing unseen', () => {
   test.each(cases(edits.filter((route) => !needsVersion(route))))('%s', async (name, route) => {

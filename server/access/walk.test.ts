@@ -99,7 +99,7 @@ describe("a list holds nothing of a neighbour's", () => {
 
   test.each(cases(lists))('%s', async (_, route) => {
     // Clients are meant to see all of the firm's staff.
-    const open = [...SHARED_KINDS, 'dealer'];
+    const open = [...SHARED_KINDS, 'dealer', 'owner'];
     const [theirs, siblings] = [await idsOf(neighbour, open), await idsOf(sibling, open)];
     for (const role of scopedRoles(route)) {
       const queries = idFieldsOf(route).includes('query.clientId') ? [{}, { clientId: home.client.id }] : [{}];

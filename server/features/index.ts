@@ -18,6 +18,7 @@ import { navPointEndpoints } from './nav-points/routes';
 import { navEndpoints } from './navs/routes';
 import { orderEndpoints } from './orders/routes';
 import { planEndpoints } from './plans/routes';
+import { newsEndpoints } from './news/routes';
 import { portfolioEndpoints } from './portfolio/routes';
 import { recommendationEndpoints } from './recommendations/routes';
 import { reportEndpoints } from './reports/routes';
@@ -50,6 +51,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...orderEndpoints,
   ...planEndpoints,
   ...actionEndpoints,
+  ...newsEndpoints,
   ...sessionEndpoints,
   ...reportEndpoints,
   ...serviceRequestEndpoints,

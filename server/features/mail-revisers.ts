@@ -1,4 +1,5 @@
 import type { Revisers } from '../platform/mail/worker';
+import { reviseNewsMail } from './news/mail';
 import { writeApprovalMail, writeWithdrawalMail } from './recommendations/approval-mail';
 import { getUserProfile } from './users/queries';
 
@@ -6,6 +7,7 @@ import { getUserProfile } from './users/queries';
 export const mailRevisers = (appUrl: string): Revisers => ({
   approval: (db, { aboutId }) => writeApprovalMail(db, aboutId, appUrl),
   withdrawal: (db, { aboutId }) => writeWithdrawalMail(db, aboutId, appUrl),
+  news: (db, { userId }) => reviseNewsMail(db, userId),
   async invitation(db, { userId }) {
     const { disabled, hasPassword } = await getUserProfile(db, userId);
     return disabled || hasPassword ? null : {};

@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Route } from '@shared/contracts/route';
+import { transactionBy } from './actor';
 import type { Caller } from './caller';
 import type { Config } from '../platform/config';
 import type { Db } from '../platform/db';
@@ -33,9 +33,7 @@ export function mount(
   function commit(request: FastifyRequest, write: (db: Db) => Promise<unknown>): Promise<ReadyJson> {
     const caller = callers.get(request);
     const key = request.headers['idempotency-key'];
-    return db.transaction(async (tx) => {
-      // The audit log's triggers read who is writing from here.
-      if (caller) await tx.execute(sql`select set_config('pfd.actor', ${caller.id}, true)`);
+    return transactionBy(db, caller, async (tx) => {
       const run = async (): Promise<string> => toJson(route, await write(tx));
       return new ReadyJson(
         await (caller && key

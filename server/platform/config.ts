@@ -49,6 +49,9 @@ export const settings = z.object({
   MAIL_RETRY_BASE_MS: wholeNumber(1, 86_400_000)
     .default(30_000)
     .describe("delay before an email's first retry (30000)"),
+  NEWS_DELAY_MS: wholeNumber(0, 86_400_000)
+    .default(600_000)
+    .describe("how long a client's news is gathered into one email (600000)"),
   BACKUP_PASSPHRASE: z.string().optional().describe('encrypts what pfd backup writes, and opens it for pfd restore'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], { error: 'Give silent, error, warn or info.' })

@@ -4,6 +4,7 @@ import { SESSION_MODES } from '../sessions';
 import { day, decimal, instant } from './responses';
 import { holderQuery } from './fields';
 import { HOLDING_TYPES } from './holding-details';
+import { waiting } from './recommendations';
 import { route } from './route';
 
 const count = z.number();
@@ -36,7 +37,12 @@ const dashboard = z.object({
   valueTrend: z.array(z.object({ date: day, valueInr: decimal })).describe("The funds' value over the past year"),
 
   pendingRecommendations: count,
+  toDecide: z
+    .array(z.object({ id: z.string(), title: z.string(), steps: count.nullable() }))
+    .describe('Pending advice, oldest first. A plan is one item, with its own id and its number of steps'),
+  waitingOnClient: z.array(waiting.extend({ id: z.string(), title: z.string(), amountInr: decimal.nullable() })),
   openTodos: count,
+  nextTodoDate: day.nullable().describe('The earliest due date of an open to-do'),
   actions: z.record(z.enum(ACTION_STATUSES), count),
   nextSession: z
     .object({

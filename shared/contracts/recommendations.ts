@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ACTION_STATUSES } from '../actions';
-import { TRANSACTION_KINDS } from '../ledger';
+import { SOURCE_QUALITIES, TRANSACTION_KINDS } from '../ledger';
 import { day, decimal, done, instant, listOf } from './responses';
 import { amount, clientQuery, id, idParams, name, oneOf, optional, pageQuery, REQUIRED, text } from './fields';
 import { order, orderFields, orderProblems, outlook } from './orders';
@@ -18,6 +18,11 @@ export const EVENT_KINDS = [
   'recorded',
   'resent',
   'withdrawn',
+  'waiting',
+  'resumed',
+  'referenced',
+  'reversed',
+  'unlinked',
 ] as const;
 
 const historyEvent = z.object({
@@ -33,11 +38,14 @@ const historyEvent = z.object({
 });
 export type HistoryEvent = z.infer<typeof historyEvent>;
 
+export const waiting = z.object({ note: z.string(), by: z.string(), since: instant });
+
 export const recommendationSummary = z.object({
   id: z.string(),
   version: z.number(),
   clientId: z.string(),
   clientName: z.string(),
+  clientPhone: z.string().nullable(),
   advisorName: z.string(),
   title: z.string(),
   rationale: z.string(),
@@ -48,12 +56,14 @@ export const recommendationSummary = z.object({
   planId: z.string().nullable(),
   planTitle: z.string().nullable(),
   isFund: z.boolean().describe('It names a scheme, or a fund that the client holds'),
+  folios: z.array(z.string()).describe('The folios that it is carried out in, with the one that it sells from first'),
   amountInr: decimal.nullable(),
   sessionId: z.string().nullable(),
   session: z.object({ number: z.number(), startsAt: instant }).nullable(),
   createdAt: instant,
   reissuedFromId: z.string().nullable(),
   reissuedAsId: z.string().nullable(),
+  remindedAt: instant.nullable().describe('When the client was last reminded of it'),
 
   status: z.enum(RECOMMENDATION_STATUSES),
   decidedAt: instant.nullable(),
@@ -65,6 +75,9 @@ export const recommendationSummary = z.object({
   failureReason: z.string().nullable(),
   withdrawnAt: instant.nullable().describe('A withdrawn action stands as failed, and cannot be tried again'),
   owner: z.object({ id: z.string(), name: z.string() }).nullable(),
+  handledBy: z.string().nullable().describe('Who marked it done or failed'),
+  reference: z.string().nullable().describe("The order's number on the platform where it was placed"),
+  waiting: waiting.nullable().describe('What an open action needs from the client'),
   emailStatus: z.enum(EMAIL_STATUSES).nullable(),
   emailRetrying: z.boolean(),
   executed: z
@@ -78,6 +91,14 @@ export const recommendationSummary = z.object({
     })
     .nullable()
     .describe('The purchase or sale that carried it out'),
+  switchedInto: z
+    .object({ holdingId: z.string(), units: decimal, nav: decimal })
+    .nullable()
+    .describe('What that sale bought, where it is a leg of a switch'),
+  matchedTrade: z
+    .object({ date: day, units: decimal, amountInr: decimal, source: z.enum(SOURCE_QUALITIES) })
+    .nullable()
+    .describe('A stored trade that fits this open order. A move to done confirms it'),
 });
 export type RecommendationSummary = z.infer<typeof recommendationSummary>;
 
@@ -204,6 +225,14 @@ export const recommendationRoutes = {
     roles: ['client'],
     params: idParams,
     body: z.object({ version: version.optional() }),
+    response: recommendation,
+  }),
+  remind: route({
+    method: 'POST',
+    path: '/recommendations/:id/remind',
+    summary: 'Email the client now about pending advice, or an action that waits on them. At most once an hour',
+    roles: ['advisor', 'execution'],
+    params: idParams,
     response: recommendation,
   }),
   withdraw: route({

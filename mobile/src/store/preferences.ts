@@ -4,6 +4,7 @@ export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   hideAmounts: boolean;
   biometricLock: boolean;
+  boardLayout?: 'lanes' | 'table';
 }
 
 const initialState: Preferences = { theme: 'system', hideAmounts: false, biometricLock: false };

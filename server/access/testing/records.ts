@@ -48,6 +48,11 @@ function makers(firm: Firm, db: Db) {
       idOf(ok(client.post(`/recommendations/${await idOf(recommend(firm))}/reject`, { reason: 'Not now' }))),
     action: () => idOf(newAction(firm, OF_SCHEME)),
     doneAction: async () => idOf(ok(move(execution, await newAction(firm, OF_SCHEME), 'done'))),
+    owner: async () => (await ok(move(execution, await newAction(firm), 'in_progress'))).owner.id,
+    async waitingAction() {
+      const { id, version } = await newAction(firm);
+      return idOf(ok(execution.put(`/actions/${id}/waiting`, { note: 'Please pay.', version })));
+    },
     async actionWithFailedEmail() {
       const { id } = await newAction(firm);
       await expect.poll(async () => (await ok(advisor.get(`/recommendations/${id}`))).emailStatus).toBe('sent');

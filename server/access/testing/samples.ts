@@ -115,6 +115,18 @@ export const SAMPLES: Record<string, Sampler> = {
   }),
   'POST /actions/:id/transaction': on('doneAction', async (my) => ({ ...(await purchase(my)), version: 3 })),
   'PUT /actions/:id/owner': on('action', async (my) => ({ ownerId: await my('dealer'), version: 2 })),
+  'PUT /actions/:id/waiting': on('action', () => ({ note: 'Please sign the mandate.', version: 2 })),
+  'PUT /actions/:id/reference': on('action', () => ({ reference: 'P-1', version: 2 })),
+  ...each(
+    async (my, role) => (role === 'client' ? {} : { query: { ownerId: await my('owner') } }),
+    'GET /actions',
+    'GET /actions/summary',
+  ),
+  'POST /actions/export': forClient(async (my) => ({ ownerId: await my('owner'), ids: [await my('action')] })),
+  'POST /actions/bulk': async (my) => ({
+    body: { command: 'start', actions: [{ id: await my('action'), version: 2 }] },
+  }),
+  'POST /recommendations/:id/remind': on('waitingAction'),
   'POST /actions/:id/notes': on('action', () => ({ note: 'A short note' })),
   'POST /actions/:id/withdraw': on('action', () => ({ version: 2, reason: 'No longer needed' })),
   'POST /actions/:id/resend': on('actionWithFailedEmail'),

@@ -1,44 +1,61 @@
-import { and, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
-import { isOpen, OPEN_STATUSES, overdueBefore } from '@shared/actions';
-import type { Action, Assignee, BoardFilter, BoardQuery } from '@shared/contracts/actions';
+import { and, eq, exists, type SQL, sql } from 'drizzle-orm';
+import type { Action, Assignee, BoardQuery, BoardScope, BoardView, Person } from '@shared/contracts/actions';
 import type { List } from '@shared/contracts/responses';
-import { fromIndianTime, today } from '@shared/dates';
-import { ofClientOrScope } from '../../access/scope';
+import { inScope, ofClientOrScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { notFound } from '../../http/errors';
 import type { Db } from '../../platform/db';
-import { contains } from '../../platform/db/sql';
-import { hasFailed } from '../../platform/mail/status';
-import { getRecommendationSummary, isAction, type Order, listSummaries } from '../recommendations/queries';
+import { contains, isOneOf } from '../../platform/db/sql';
+import { getRecommendationSummary, isAction, listSummaries } from '../recommendations/queries';
+import { writeAdviceCsv } from '../recommendations/register';
 import { recommendations } from '../recommendations/tables';
 import { users } from '../users/tables';
+import { inBoardView, orderOf, ownsActionIn } from './filters';
 
-export const FILTERS: Record<BoardFilter, (caller: Caller) => SQL | undefined> = {
-  all: () => sql`true::boolean`,
-  mine: (caller) => eq(recommendations.ownerId, caller.id),
-  email_failed: () => hasFailed(recommendations.emailId),
-  overdue: () =>
-    and(
-      inArray(recommendations.actionStatus, OPEN_STATUSES),
-      lt(recommendations.decidedAt, fromIndianTime(overdueBefore(today()), '00:00')),
-    ),
-};
-
-/** One or two letters match only at the start of a word, which is all that a trigram index can find of them. */
-const matching = (q: string): SQL => contains(recommendations.searchText, q.length < 3 ? ` ${q}` : q);
+const MOST_CLIENTS_LISTED = 50;
 
 export async function listActions(db: Db, caller: Caller, query: BoardQuery): Promise<List<Action>> {
-  const { actionStatus, filter = 'all', q } = query;
-  const where = and(
-    await ofClientOrScope(db, caller, recommendations.clientId, query.clientId),
-    actionStatus ? eq(recommendations.actionStatus, actionStatus) : isAction,
-    FILTERS[filter](caller),
-    q ? matching(q) : undefined,
-  );
-  // The closed lanes only ever grow, so their oldest cards are the least wanted.
-  const order: Order = actionStatus && !isOpen(actionStatus) ? ['closedAt', 'desc'] : ['decidedAt', 'asc'];
-  return (await listSummaries(db, where, order, query)) as List<Action>;
+  return (await listSummaries(db, await inBoardView(db, caller, query), orderOf(query), query)) as List<Action>;
 }
+
+/** A 404 unless every one of them is an action that the caller may reach. */
+export async function requireActions(db: Db, caller: Caller, ids: readonly string[]): Promise<SQL | undefined> {
+  const named = and(isOneOf(recommendations.id, ids), isAction, inScope(caller, recommendations.clientId));
+  if ((await db.$count(recommendations, named)) < new Set(ids).size) throw notFound();
+  return named;
+}
+
+export async function exportBoard(db: Db, caller: Caller, view: BoardView & { ids?: string[] }): Promise<string> {
+  const shown = await inBoardView(db, caller, view);
+  return writeAdviceCsv(db, view.ids ? await requireActions(db, caller, view.ids) : shown, orderOf(view));
+}
+
+export async function listBoardClients(
+  db: Db,
+  caller: Caller,
+  { clientId, q }: Pick<BoardScope, 'clientId' | 'q'>,
+): Promise<Person[]> {
+  const actions = db
+    .select({ id: recommendations.id })
+    .from(recommendations)
+    .where(and(eq(recommendations.clientId, users.id), eq(recommendations.status, 'approved')));
+  return db
+    .select({ id: users.id, name: users.name })
+    .from(users)
+    .where(
+      and(
+        eq(users.role, 'client'),
+        await ofClientOrScope(db, caller, users.id, clientId),
+        q ? contains(users.name, q) : undefined,
+        exists(actions),
+      ),
+    )
+    .orderBy(sql`lower(${users.name})`, users.id)
+    .limit(MOST_CLIENTS_LISTED);
+}
+
+export const listBoardOwners = (db: Db, caller: Caller): Promise<Person[]> =>
+  db.select({ id: users.id, name: users.name }).from(users).where(ownsActionIn(caller)).orderBy(users.name);
 
 export async function getAction(db: Db, caller: Caller, id: string): Promise<Action> {
   const summary = await getRecommendationSummary(db, caller, id);

@@ -7,13 +7,17 @@ import { conflict, found, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { requeueMail } from '../../platform/mail/outbox';
+import { matchOrderTrades } from '../ledger/order-trades';
 import { lockLedger } from '../ledger/service';
+import { addNews } from '../news/queue';
 import { undoSipOrder } from '../orders/sip-orders';
 import { addHistoryEvent, findLastActorId } from '../recommendations/history';
 import { lockRecommendation, saveNextVersion } from '../recommendations/queries';
+import { NOT_WAITING } from '../recommendations/tables';
 import { getUserProfile } from '../users/queries';
 import { completeOrder, recordExecution } from './execution';
 import { getAction, listAssignees } from './queries';
+import { confirmMatchedTrade, releaseTrade } from './trades';
 
 const stateOf = ({ actionStatus, owner }: Action): string =>
   `${ACTION_LABELS[actionStatus].toLowerCase()}${owner ? `, with ${owner.name}` : ''}`;
@@ -42,8 +46,10 @@ async function ownerAfterMove(db: Db, caller: Caller, { clientId, owner }: Actio
 export async function moveAction(db: Db, caller: Caller, id: string, request: MoveRequest): Promise<void> {
   const { actionStatus: to, note, confirmJump } = request;
   const transaction = request.transaction && { confirmJump, ...request.transaction };
-  const { clientId, order } = await getAction(db, caller, id);
-  if (transaction || (order && !isOpen(to))) await lockLedger(db, clientId);
+  const { clientId, order, actionStatus: from } = await getAction(db, caller, id);
+  const isStart = from === 'not_started' && to === 'in_progress';
+  const touchesLedger = Boolean(transaction ?? request.trade) || (order !== null && !isStart);
+  if (touchesLedger) await lockLedger(db, clientId);
   const action = await lockAction(db, caller, id, request.version);
   if (action.withdrawnAt) throw conflict('This action was withdrawn by the advisor, so it cannot be tried again.');
   const move = openMoves(ACTION_MOVES, { status: action.actionStatus }, caller.role).find((it) => it.to === to);
@@ -58,6 +64,9 @@ export async function moveAction(db: Db, caller: Caller, id: string, request: Mo
     startedAt: action.startedAt ?? (to === 'in_progress' ? NOW : null),
     closedAt: isOpen(to) ? null : NOW,
     failureReason: to === 'failed' ? note : null,
+    ...(!isOpen(to) && NOT_WAITING),
+    ...(to === 'done' && !transaction && (await confirmMatchedTrade(db, caller, action))),
+    ...(to === 'failed' && (await releaseTrade(db, caller, action, request.trade))),
     ...(to === 'done' && (await completeOrder(db, caller, action, { ...request, transaction }))),
     ...(to === 'failed' && (await undoSipOrder(db, action))),
   });
@@ -68,6 +77,8 @@ export async function moveAction(db: Db, caller: Caller, id: string, request: Mo
     note,
     noteForClient: to === 'failed' || request.noteForClient,
   });
+  if (touchesLedger) await matchOrderTrades(db, clientId);
+  if (!isOpen(to)) await addNews(db, 'action', [action]);
 }
 
 export async function recordForDoneAction(
@@ -80,6 +91,7 @@ export async function recordForDoneAction(
   const action = await lockAction(db, caller, id, version);
   if (action.actionStatus !== 'done') throw conflict(`This action is ${stateOf(action)}. Mark it done first.`);
   await saveNextVersion(db, action, await recordExecution(db, caller, action, execution));
+  await matchOrderTrades(db, action.clientId);
 }
 
 export async function assignAction(
@@ -95,6 +107,37 @@ export async function assignAction(
   if (ownerId === (action.owner?.id ?? null)) return;
   await saveNextVersion(db, action, { ownerId });
   await addHistoryEvent(db, caller, id, { kind: 'assigned', ownerName: owner?.name });
+}
+
+/** A note puts the action on hold until the client does what it asks, and null ends that. */
+export async function setWaiting(
+  db: Db,
+  caller: Caller,
+  id: string,
+  { note, version }: { note: string | null; version: number },
+): Promise<void> {
+  const action = await lockAction(db, caller, id, version);
+  if (!isOpen(action.actionStatus)) throw conflict(`This action is ${stateOf(action)}, so it waits on nobody.`);
+  if (note === (action.waiting?.note ?? null)) return;
+  await saveNextVersion(db, action, {
+    ...(note === null ? NOT_WAITING : { waitingSince: NOW, waitingNote: note, waitingBy: caller.name }),
+    ownerId: await ownerAfterMove(db, caller, action),
+    remindedAt: null,
+  });
+  await addHistoryEvent(db, caller, id, note ? { kind: 'waiting', note, noteForClient: true } : { kind: 'resumed' });
+  if (note) await addNews(db, 'action', [action]);
+}
+
+export async function setReference(
+  db: Db,
+  caller: Caller,
+  id: string,
+  { reference, version }: { reference?: string | null; version: number },
+): Promise<void> {
+  const action = await lockAction(db, caller, id, version);
+  if (reference === undefined || reference === action.reference) return;
+  await saveNextVersion(db, action, { reference });
+  await addHistoryEvent(db, caller, id, { kind: 'referenced', note: reference });
 }
 
 export async function resendApproval(db: Db, caller: Caller, id: string): Promise<void> {

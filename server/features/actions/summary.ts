@@ -1,14 +1,18 @@
 import { and, countDistinct, inArray, sql } from 'drizzle-orm';
 import { ACTION_STATUSES, type ActionStatus, OPEN_STATUSES } from '@shared/actions';
-import { BOARD_FILTERS, type BoardFilter, type BoardSummary, type Total } from '@shared/contracts/actions';
+import {
+  BOARD_FILTERS,
+  type BoardFilter,
+  type BoardScope,
+  type BoardSummary,
+  type Total,
+} from '@shared/contracts/actions';
 import { totalOf } from '@shared/decimal';
-import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
-import { isAction } from '../recommendations/queries';
 import { recommendations } from '../recommendations/tables';
-import { FILTERS } from './queries';
+import { FILTERS, inBoardScope } from './filters';
 
 const add = (totals: Total[]): Total => ({
   count: totals.reduce((count, total) => count + total.count, 0),
@@ -18,10 +22,10 @@ const add = (totals: Total[]): Total => ({
 const byKey = <Key extends string, Value>(keys: readonly Key[], valueOf: (key: Key) => Value): Record<Key, Value> =>
   Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
 
-/** Reads only the index `actions_totals`, which therefore has every column that a filter tests. */
-export async function summarizeBoard(db: Db, caller: Caller): Promise<BoardSummary> {
+/** With no search it reads only the index `actions_totals`, which therefore has every column that a filter tests. */
+export async function summarizeBoard(db: Db, caller: Caller, scope: BoardScope): Promise<BoardSummary> {
   const { actionStatus, amountInr, clientId } = recommendations;
-  const onBoard = and(isAction, inScope(caller, clientId));
+  const onBoard = await inBoardScope(db, caller, scope);
   const passes = byKey(BOARD_FILTERS, (filter) => sql<boolean | null>`${FILTERS[filter](caller)}`.as(`is_${filter}`));
   const [groups, open] = await Promise.all([
     db

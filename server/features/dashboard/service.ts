@@ -8,19 +8,29 @@ import type { Owner } from '../holders/scope';
 import { valueAssets } from '../holdings/assets';
 import { listHoldings } from '../holdings/queries';
 import { loadPortfolioSummary } from '../portfolio/service';
-import { countRecommendations, findLatestReport, findNextSession, countOpenTodos } from './queries';
+import {
+  countRecommendations,
+  findLatestReport,
+  findNextSession,
+  listToDecide,
+  listWaitingOnClient,
+  summarizeTodos,
+} from './queries';
 
 /** Advice, sessions, to-dos and reports belong to the account, and so are the same for each holder. */
 export async function loadDashboard(db: Db, owner: Owner): Promise<Dashboard> {
   const { clientId } = owner;
-  const [holdings, funds, recommendationCounts, openTodos, session, report] = await Promise.all([
-    listHoldings(db, owner).then((stored) => valueAssets(db, stored)),
-    loadPortfolioSummary(db, owner),
-    countRecommendations(db, clientId),
-    countOpenTodos(db, clientId),
-    findNextSession(db, clientId),
-    findLatestReport(db, clientId),
-  ]);
+  const [holdings, funds, recommendationCounts, toDecide, waitingOnClient, todoCounts, session, report] =
+    await Promise.all([
+      listHoldings(db, owner).then((stored) => valueAssets(db, stored)),
+      loadPortfolioSummary(db, owner),
+      countRecommendations(db, clientId),
+      listToDecide(db, clientId),
+      listWaitingOnClient(db, clientId),
+      summarizeTodos(db, clientId),
+      findNextSession(db, clientId),
+      findLatestReport(db, clientId),
+    ]);
 
   const ofType = (type: HoldingType): Holding[] => holdings.filter((holding) => holding.type === type);
   const totalOf = (type: HoldingType): Paise =>
@@ -53,7 +63,9 @@ export async function loadDashboard(db: Db, owner: Owner): Promise<Dashboard> {
     valueTrend: funds.trend,
 
     ...recommendationCounts,
-    openTodos,
+    toDecide,
+    waitingOnClient,
+    ...todoCounts,
     nextSession: session,
     latestReport: report,
   };

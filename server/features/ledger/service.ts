@@ -4,15 +4,23 @@
  */
 import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../../platform/db';
-import { lock } from '../../platform/db/sql';
+import { lock, tryLock } from '../../platform/db/sql';
 import { checkHolders, checkLedger, type FieldOf } from './checks';
 import type { DraftHolding } from './draft/rows';
 import { settleLedger } from './draft/settle';
 import { loadFund, loadFunds } from './funds';
+import { clientOfHolder, matchOrderTrades } from './order-trades';
 import { draftLedger, hasChanged, storeDraft } from './store';
 
+const lockKeyOf = (clientId: string): string => `ledger ${clientId}`;
+
 /** Take this before reading anything that a write depends on. Taking it twice is harmless. */
-export const lockLedger = (db: Db, clientId: string): Promise<void> => lock(db, `ledger ${clientId}`);
+export const lockLedger = (db: Db, clientId: string): Promise<void> => lock(db, lockKeyOf(clientId));
+
+/** For a write that must not wait for an import. Whoever holds the ledger matches its orders on saving. */
+export async function matchOrderTradesIfFree(db: Db, clientId: string): Promise<void> {
+  if (await tryLock(db, lockKeyOf(clientId))) await matchOrderTrades(db, clientId);
+}
 
 /** A draft of all the client's funds, in which those named may be changed. */
 export async function openLedger(db: Db, clientId: string, holdingIds: readonly string[]): Promise<DraftHolding[]> {
@@ -34,6 +42,7 @@ export async function saveLedger(
     await setImmediate();
   }
   await storeDraft(db, holdings);
+  if (holdings[0]) await matchOrderTrades(db, clientOfHolder(holdings[0].holderId));
 }
 
 /** Changes the NAVs that value a fund. They can show a change of face value, so its units are checked as after a write. */

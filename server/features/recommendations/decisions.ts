@@ -5,6 +5,7 @@ import { conflict, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { lock } from '../../platform/db/sql';
 import { queueMail } from '../../platform/mail/outbox';
+import { matchOrderTradesIfFree } from '../ledger/service';
 import { loadClientAccount, type SizedOrder } from '../orders/account';
 import { toOrder } from '../orders/columns';
 import { fitOrders } from '../orders/fit';
@@ -62,6 +63,7 @@ export async function storeDecisions(
   const emailId = await queueMail(db, { ...letter, kind: 'approval', userId: client.id, aboutId });
   const ids = approved.map(({ id }) => id);
   await db.update(recommendations).set({ emailId }).where(inArray(recommendations.id, ids));
+  if (approved.some(({ orderKind }) => orderKind)) await matchOrderTradesIfFree(db, client.id);
 }
 
 export async function decideRecommendation(

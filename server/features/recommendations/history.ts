@@ -28,7 +28,7 @@ export async function findLastActorId(db: Db, id: string): Promise<string | null
 /** A client sees every step, but only the notes that were written for them, and nothing of the execution team's mail. */
 function asClientSeesIt(event: HistoryEvent): HistoryEvent[] {
   if (event.noteForClient) return [event];
-  return event.kind === 'noted' || event.kind === 'resent' ? [] : [{ ...event, note: null }];
+  return ['noted', 'resent', 'referenced'].includes(event.kind) ? [] : [{ ...event, note: null }];
 }
 
 /** The only reader of history, so no response can miss the rule for internal notes. */

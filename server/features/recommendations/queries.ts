@@ -1,10 +1,11 @@
-import { and, asc, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { MOST_STEPS } from '@shared/contracts/plans';
 import type { List } from '@shared/contracts/responses';
 import type { Recommendation, recommendationRoutes, RecommendationSummary } from '@shared/contracts/recommendations';
 import type { ParsedRequestOf } from '@shared/contracts/route';
 import { tidyPrice, tidyUnits } from '@shared/decimal';
+import { SOURCE_QUALITIES } from '@shared/ledger';
 import { inScope, ofClientOrScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
@@ -14,7 +15,7 @@ import { only } from '../../platform/db/sql';
 import { outbox } from '../../platform/mail/tables';
 import { holders } from '../holders/tables';
 import { holdings } from '../holdings/tables';
-import { fundTransactions } from '../ledger/tables';
+import { fundTransactions, transactionSources } from '../ledger/tables';
 import { schemes } from '../navs/tables';
 import { toOrder } from '../orders/columns';
 import { plans } from '../plans/tables';
@@ -22,12 +23,14 @@ import { getSession } from '../sessions/queries';
 import { sessions } from '../sessions/tables';
 import { clientProfiles, users } from '../users/tables';
 import { withHistory } from './history';
-import { type RecommendationRow, recommendations } from './tables';
+import { orderMatches, recommendationEvents as events, type RecommendationRow, recommendations } from './tables';
 
 const clients = alias(users, 'clients');
 const advisors = alias(users, 'advisors');
 const owners = alias(users, 'owners');
 const reissues = alias(recommendations, 'reissues');
+const arrivals = alias(fundTransactions, 'arrivals');
+const matches = alias(fundTransactions, 'matches');
 const fromHoldings = alias(holdings, 'from_holdings');
 const toHoldings = alias(holdings, 'to_holdings');
 
@@ -43,7 +46,9 @@ const { searchText: _searchText, ...ownColumns } = getTableColumns(recommendatio
 const summaryColumns = {
   ...ownColumns,
   clientName: clients.name,
+  clientPhone: clients.phone,
   advisorName: advisors.name,
+  folios: sql<string[]>`action_folios(${recommendations})`,
   schemeName: schemes.name,
   planTitle: plans.title,
   holderName: sql<
@@ -56,12 +61,26 @@ const summaryColumns = {
   session: { number: sessions.number, startsAt: sessions.startsAt },
   reissuedAsId: reissues.id,
   owner: { id: owners.id, name: owners.name },
+  handledBy: sql<string | null>`case when ${recommendations.closedAt} is not null then (
+    select ${events.actorName} from ${events}
+    where ${events.recommendationId} = ${recommendations.id} and ${events.toStatus} is not null
+    order by ${events.seq} desc limit 1) end`,
   // Sent mail is pruned from the outbox.
   emailStatus: sql<RecommendationSummary['emailStatus']>`case when ${recommendations.actionStatus} is not null
     then coalesce(${outbox.status}, 'sent') end`,
   emailRetrying: sql<boolean>`coalesce(${outbox.status} = 'queued' and ${outbox.failedAttempts} > 0, false)`,
   executed: { holdingId, date, kind, units, nav, amountInr },
+  switchedInto: { holdingId: arrivals.holdingId, units: arrivals.units, nav: arrivals.nav },
+  matchedTrade: { date: matches.date, units: matches.units, amountInr: matches.amountInr },
+  matchSources: sql<string[]>`array(select ${transactionSources.quality} from ${transactionSources}
+    where ${transactionSources.transactionId} = ${matches.id})`,
 };
+
+const tidyTrade = <Trade extends { units: string; nav: string }>(trade: Trade): Trade => ({
+  ...trade,
+  units: tidyUnits(trade.units),
+  nav: tidyPrice(trade.nav),
+});
 
 async function selectSummaries(
   db: Db,
@@ -93,15 +112,24 @@ async function selectSummaries(
       fundTransactions,
       and(eq(fundTransactions.id, recommendations.transactionId), isNull(fundTransactions.reversedOn)),
     )
+    .leftJoin(
+      arrivals,
+      and(eq(arrivals.linkId, fundTransactions.linkId), eq(arrivals.kind, 'buy'), ne(arrivals.holdingId, holdingId)),
+    )
+    .leftJoin(orderMatches, eq(orderMatches.recommendationId, recommendations.id))
+    .leftJoin(matches, eq(matches.id, orderMatches.transactionId))
     .where(sql`${recommendations.id} = any(array${page})`)
     .orderBy(...orderBy);
-  return rows.map(({ executed, ...row }) => ({
+  return rows.map(({ executed, switchedInto, matchedTrade, matchSources, ...row }) => ({
     ...row,
     order: toOrder(row, row),
-    executed: executed && {
-      ...executed,
-      units: tidyUnits(executed.units),
-      nav: tidyPrice(executed.nav),
+    waiting: row.waitingSince ? { since: row.waitingSince, note: row.waitingNote!, by: row.waitingBy! } : null,
+    executed: executed && tidyTrade(executed),
+    switchedInto: switchedInto && tidyTrade(switchedInto),
+    matchedTrade: matchedTrade && {
+      ...matchedTrade,
+      units: tidyUnits(matchedTrade.units),
+      source: SOURCE_QUALITIES.find((quality) => matchSources.includes(quality)) ?? 'typed',
     },
   }));
 }

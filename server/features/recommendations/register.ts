@@ -1,4 +1,4 @@
-import { and } from 'drizzle-orm';
+import { and, type SQL } from 'drizzle-orm';
 import { ACTION_LABELS } from '@shared/actions';
 import type { RecommendationSummary } from '@shared/contracts/recommendations';
 import { type Instant, inIndia } from '@shared/dates';
@@ -7,7 +7,7 @@ import { ofClientOrScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { type CsvCell, toCsv, toCsvLines } from '../../platform/csv';
 import type { Db } from '../../platform/db';
-import { listSummaries, sharedWith } from './queries';
+import { listSummaries, type Order, sharedWith } from './queries';
 import { recommendations } from './tables';
 
 /** Read and written in slices, so that other requests go between them. */
@@ -37,7 +37,7 @@ const COLUMNS: Record<string, (row: RecommendationSummary) => CsvCell | undefine
   'Decided (IST)': (row) => indianTime(row.decidedAt),
   'Reason for rejecting': (row) => row.rejectReason,
   Outcome: (row) => row.actionStatus && ACTION_LABELS[row.actionStatus],
-  'Handled by': (row) => row.owner?.name,
+  'Handled by': (row) => row.handledBy ?? row.owner?.name,
   'Closed (IST)': (row) => indianTime(row.closedAt),
   'Reason for failing': (row) => row.failureReason,
   Transaction: (row) => row.executed?.kind,
@@ -51,16 +51,24 @@ const COLUMNS: Record<string, (row: RecommendationSummary) => CsvCell | undefine
   Order: (row) => row.order && orderLabel(row.order),
   Holder: (row) => row.order?.holderName,
   'Withdrawn (IST)': (row) => indianTime(row.withdrawnAt),
+  Folio: (row) => row.folios.join(', '),
+  'All units': (row) => figure(row.order?.units),
+  'Order reference': (row) => row.reference,
+  'Waiting on client': (row) => row.waiting?.note,
 };
 
-export async function registerCsv(db: Db, caller: Caller, clientId: string | undefined): Promise<string> {
-  const where = and(await ofClientOrScope(db, caller, recommendations.clientId, clientId), sharedWith(caller));
+export async function writeAdviceCsv(db: Db, where: SQL | undefined, order: Order): Promise<string> {
   let csv = toCsv([Object.keys(COLUMNS)]);
   let cursor: string | undefined;
   do {
-    const page = await listSummaries(db, where, ['createdAt', 'asc'], { cursor, limit: SLICE });
+    const page = await listSummaries(db, where, order, { cursor, limit: SLICE });
     csv += toCsvLines(page.items.map((row) => Object.values(COLUMNS).map((cellOf) => cellOf(row) ?? null)));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return csv;
+}
+
+export async function registerCsv(db: Db, caller: Caller, clientId: string | undefined): Promise<string> {
+  const where = and(await ofClientOrScope(db, caller, recommendations.clientId, clientId), sharedWith(caller));
+  return writeAdviceCsv(db, where, ['createdAt', 'asc']);
 }

@@ -9,6 +9,7 @@ import { decideRecommendation } from './decisions';
 import { listPositions } from './positions';
 import { getRecommendation, getRecommendationSummary, listRecommendations } from './queries';
 import { registerCsv } from './register';
+import { remindClient } from './reminders';
 import { createRecommendation, deleteRecommendation, editRecommendation } from './service';
 import { withdrawAction } from './withdrawal';
 
@@ -53,6 +54,11 @@ export const recommendationEndpoints = [
 
   endpoint(routes.reject, async ({ db, caller, params, body, appUrl }) => {
     await decideRecommendation(db, caller, { ...params, ...body }, appUrl);
+    return getRecommendation(db, caller, params.id);
+  }),
+
+  endpoint(routes.remind, async ({ db, caller, params }) => {
+    await remindClient(db, caller, params.id);
     return getRecommendation(db, caller, params.id);
   }),
 

@@ -13,6 +13,7 @@ import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
 import { lockLedger } from '../ledger/service';
 import { isKnownScheme } from '../navs/queries';
+import { addNews } from '../news/queue';
 import { loadClientAccount, type SizedOrder } from '../orders/account';
 import { toOrder, toOrderColumns } from '../orders/columns';
 import { writeOrders } from '../orders/write';
@@ -79,7 +80,8 @@ export async function insertRecommendations(db: Db, advisor: Caller, rows: reado
   const created = await db
     .insert(recommendations)
     .values(rows.map((row) => ({ ...row, advisorId: advisor.id })))
-    .returning({ id: recommendations.id });
+    .returning({ id: recommendations.id, clientId: recommendations.clientId });
+  await addNews(db, 'advice', created);
   return created.map(({ id }) => id);
 }
 
@@ -129,6 +131,7 @@ export async function editRecommendation(db: Db, caller: Caller, id: string, edi
   }
   refuseProblems(adviceProblems(edited));
   await saveNextVersion(db, row, { ...(await writeAdvice(db, edited)), advisorId: caller.id });
+  if (edited.clientId !== row.clientId) await addNews(db, 'advice', [{ id, clientId: edited.clientId }]);
 }
 
 /** A plan goes with its last step. */

@@ -46,6 +46,7 @@ export const recommendations = pgTable(
     amountInr: amount(),
     version: integer().notNull().default(1),
     createdAt: instantNow(),
+    remindedAt: instant(),
 
     planId: uuid().references(() => plans.id),
     planStep: integer(),
@@ -69,9 +70,14 @@ export const recommendations = pgTable(
     closedAt: instant(),
     failureReason: text(),
     withdrawnAt: instant(),
+    reference: text(),
+    /** These three are set together, and only while the action is open. */
+    waitingSince: instant(),
+    waitingNote: text(),
+    waitingBy: text(),
     transactionId: uuid().references(() => fundTransactions.id, { onDelete: 'set null' }),
     emailId: uuid().references(() => outbox.id, { onDelete: 'set null' }),
-    /** An action's client, title and instrument, kept by a trigger so that one index serves the board's search. */
+    /** An action's client, words, folios and reference, kept by a trigger so that one index serves the board's search. */
     searchText: text(),
   },
   (table) => [
@@ -88,14 +94,42 @@ export const recommendations = pgTable(
     index().on(table.createdAt, table.id),
     index().on(table.decidedAt, table.id),
     index('actions_by_age').on(table.actionStatus, table.decidedAt, table.id),
+    index('actions_open')
+      .on(table.decidedAt, table.id)
+      .where(sql`${table.actionStatus} in ('not_started', 'in_progress')`),
     index('actions_by_closing').on(table.actionStatus, table.closedAt, table.id),
     index('actions_totals')
-      .on(table.actionStatus, table.clientId, table.ownerId, table.emailId, table.decidedAt, table.amountInr)
+      .on(
+        table.actionStatus,
+        table.clientId,
+        table.ownerId,
+        table.emailId,
+        table.decidedAt,
+        table.amountInr,
+        table.orderKind,
+        table.waitingSince,
+        table.closedAt,
+        table.transactionId,
+        table.id,
+      )
       .where(sql`${table.actionStatus} is not null`),
     index('actions_search').using('gin', table.searchText.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
   ],
 );
 export type RecommendationRow = typeof recommendations.$inferSelect;
+
+export const NOT_WAITING = { waitingSince: null, waitingNote: null, waitingBy: null };
+
+/** The stored trade that fits an open order, until staff confirm it. `matchOrderTrades` keeps it. */
+export const orderMatches = pgTable('order_matches', {
+  recommendationId: uuid()
+    .primaryKey()
+    .references(() => recommendations.id),
+  transactionId: uuid()
+    .notNull()
+    .unique('order_matches_transaction_id_unique')
+    .references(() => fundTransactions.id, { onDelete: 'cascade' }),
+});
 
 /** Append-only, by a trigger. Names are kept as they were at the time. */
 export const recommendationEvents = pgTable(

@@ -3,11 +3,14 @@ import { conflict } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { NOW } from '../../platform/db/columns';
 import { queueMail } from '../../platform/mail/outbox';
+import { matchOrderTrades } from '../ledger/order-trades';
 import { lockLedger } from '../ledger/service';
+import { addNews } from '../news/queue';
 import { undoSipOrder } from '../orders/sip-orders';
 import { writeWithdrawalMail } from './approval-mail';
 import { addHistoryEvent } from './history';
 import { getRecommendationSummary, lockRecommendation, saveNextVersion } from './queries';
+import { NOT_WAITING } from './tables';
 
 interface Withdrawal {
   id: string;
@@ -31,10 +34,12 @@ export async function withdrawAction(
   if (version !== undefined && version !== action.version) {
     throw conflict('This action has changed since you opened it. Please read it again.');
   }
-  if (action.executed) throw conflict('This action has a trade on record. Reverse or unlink that first.');
+  if (action.executed)
+    throw conflict('This action has a trade on record. Mark it failed first, which reverses or unlinks that.');
 
   await saveNextVersion(db, action, {
     ...(await undoSipOrder(db, action)),
+    ...NOT_WAITING,
     actionStatus: 'failed',
     failureReason: reason,
     closedAt: NOW,
@@ -47,6 +52,8 @@ export async function withdrawAction(
     note: reason,
     noteForClient: true,
   });
+  await matchOrderTrades(db, action.clientId);
+  await addNews(db, 'action', [action]);
   // The card now reports this email, since it is the one that the team must not miss.
   const letter = await writeWithdrawalMail(db, id, appUrl);
   const emailId = await queueMail(db, { ...letter, kind: 'withdrawal', userId: action.clientId, aboutId: id });

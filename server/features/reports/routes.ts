@@ -3,6 +3,7 @@ import { type Report, reportRoutes } from '@shared/contracts/reports';
 import { resolveClient } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
+import { addNews } from '../news/queue';
 import { openReportFile, storeReportFile } from './files';
 import { requirePdf } from './pdf-check';
 import { addReport, changeReport, deleteReport, getReport, listReports, type StoredReport } from './queries';
@@ -29,7 +30,11 @@ export const reportEndpoints = [
     await resolveClient(db, caller, body.clientId);
     await requirePdf(file.content);
     const id = await storeReportFile(db, file.content);
-    return commit(async (tx) => withFileUrl(await addReport(tx, { ...body, id })));
+    return commit(async (tx) => {
+      const report = await addReport(tx, { ...body, id });
+      await addNews(tx, 'report', [report]);
+      return withFileUrl(report);
+    });
   }),
 
   endpoint(reportRoutes.update, async ({ db, caller, params, body }) =>

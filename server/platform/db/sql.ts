@@ -20,6 +20,14 @@ export async function lock(db: Db, key: string): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
 
+/** As `lock`, but gives false where it would have to wait. */
+export async function tryLock(db: Db, key: string): Promise<boolean> {
+  const { rows } = await db.execute<{ held: boolean }>(
+    sql`select pg_try_advisory_xact_lock(hashtextextended(${key}, 0)) as held`,
+  );
+  return only(rows).held;
+}
+
 export const inMilliseconds = (ms: number): SQL<string> => sql`now() + ${ms} * interval '1 millisecond'`;
 
 /** As `inArray`, with the list as one parameter, so that it may be of any length. */

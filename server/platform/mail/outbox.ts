@@ -53,10 +53,13 @@ function lease(db: Db, chosen: PgSelect): Promise<OutboxMail[]> {
     .returning();
 }
 
-/** Invitations go last, since they come by the hundred and must not hold up a sign-in code or an approval. */
+/** Invitations and news go last, since they come by the hundred and must not hold up a sign-in code or an approval. */
 export function claimDueMail(db: Db, limit: number, inFlight: string[]): Promise<OutboxMail[]> {
   const due = selectIds(db, and(eq(outbox.status, 'queued'), lte(outbox.dueAt, NOW), notInArray(outbox.id, inFlight)));
-  return lease(db, due.orderBy(sql`${outbox.kind} is not distinct from 'invitation'`, outbox.dueAt).limit(limit));
+  return lease(
+    db,
+    due.orderBy(sql`coalesce(${outbox.kind} in ('invitation', 'news'), false)`, outbox.dueAt).limit(limit),
+  );
 }
 
 export async function extendLeases(db: Db, ids: string[]): Promise<void> {
@@ -107,7 +110,8 @@ export async function abandonQueuedMail(db: Db): Promise<void> {
 
 /** Deletes old mail, but for a failure that its record still shows. Mail that is no longer in the outbox counts as sent. */
 export async function pruneMail(db: Db): Promise<void> {
-  const isSettled = or(eq(outbox.status, 'sent'), and(eq(outbox.status, 'failed'), isNull(outbox.aboutId)));
+  const isUnshown = or(isNull(outbox.aboutId), eq(outbox.kind, 'news'));
+  const isSettled = or(eq(outbox.status, 'sent'), and(eq(outbox.status, 'failed'), isUnshown));
   const old = selectIds(db, and(isSettled, lt(outbox.dueAt, inMilliseconds(-KEPT_MS)))).limit(PRUNED_AT_ONCE);
   await db.delete(outbox).where(sql`${outbox.id} = any(array${old})`);
 }

@@ -7,7 +7,9 @@ export const outbox = pgTable(
   {
     id: primaryId(),
     /** Null for mail that goes exactly as it was written. Each kind has a reviser, which runs before every attempt. */
-    kind: text({ enum: ['approval', 'withdrawal', 'invitation', 'session_to_client', 'session_to_scheduling'] }),
+    kind: text({
+      enum: ['approval', 'withdrawal', 'invitation', 'news', 'session_to_client', 'session_to_scheduling'],
+    }),
     /** Whose mail it is, and the record that it is about. Neither is a reference, since mail may outlive its record. */
     userId: uuid(),
     aboutId: uuid(),

@@ -1,5 +1,7 @@
 import type { Action } from '@shared/contracts/actions';
+import { describeInstrument } from '@shared/orders';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Hash from 'lucide-react-native/icons/hash';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
@@ -7,7 +9,8 @@ import { View } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
 import { makeStyles, space } from '../../theme';
 import { Avatar, Button, Card, IconButton, type IconType, Money, Notice, Row, Stack, Text, Touchable } from '../ui';
-import { AgeMark, EmailMark, EmailTrouble, Mark } from './ActionMarks';
+import { AgeMark, EmailTrouble, Mark } from './ActionMarks';
+import { MatchNotice, MissingTradeNotice, WaitingNotice } from './ActionNotices';
 import { FailureNotice } from './ActionProgress';
 import { timeTaken } from '../recommendations/wording';
 
@@ -49,15 +52,18 @@ export function ActionCard({ action, next, onRecord, onOpen, onMenu, onResend }:
                 {title}
               </Text>
               <Text variant="caption" color="muted" numberOfLines={2}>
-                {action.instrument}
+                {describeInstrument(action)}
               </Text>
             </View>
             <Row wrap justify="space-between" style={styles.wraps}>
-              <Mark icon={UserRound} text={owner?.name ?? 'Unclaimed'} />
-              <EmailMark action={action} />
+              <Mark icon={UserRound} text={action.handledBy ?? owner?.name ?? 'Unclaimed'} />
+              {action.reference !== null && <Mark icon={Hash} text={action.reference} />}
             </Row>
           </Touchable>
           <EmailTrouble action={action} onResend={onResend} />
+          <MatchNotice action={action} />
+          <WaitingNotice action={action} />
+          <MissingTradeNotice action={action} />
           {failureReason !== null && <FailureNotice reason={failureReason} />}
           {executed && <Mark icon={ReceiptIndianRupee} text={`Executed ${rupees(executed.amountInr)}`} />}
           {onRecord && (
@@ -68,7 +74,7 @@ export function ActionCard({ action, next, onRecord, onOpen, onMenu, onResend }:
         </Stack>
         <Row wrap gap="none">
           {amountInr === null ? (
-            <Mark text="No amount" />
+            <Mark text={action.order?.allUnits ? 'All units' : 'No amount'} />
           ) : (
             <Money variant="label" weight="semibold" tabular={false} amount={amountInr} />
           )}

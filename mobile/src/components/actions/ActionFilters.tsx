@@ -1,41 +1,40 @@
-import { OVERDUE_AFTER_DAYS } from '@shared/actions';
-import { BOARD_FILTERS, type BoardFilter, type BoardSummary } from '@shared/contracts/actions';
+import type { BoardFilter } from '@shared/contracts/actions';
 import Clock from 'lucide-react-native/icons/clock';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailX from 'lucide-react-native/icons/mail-x';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentProps, ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { Chip, Row } from '../ui';
+import { Chip } from '../ui';
 
-const CHIPS: Record<BoardFilter, ComponentProps<typeof Chip>> = {
-  all: { label: 'All' },
-  mine: { label: 'Mine', icon: UserRound },
-  email_failed: { label: 'Email failed', icon: MailX, iconColor: 'loss' },
-  overdue: { label: `Open over ${OVERDUE_AFTER_DAYS} days`, icon: Clock, iconColor: 'accent' },
-};
+const CHIPS: (ComponentProps<typeof Chip> & { filter: BoardFilter; isRare?: boolean })[] = [
+  { filter: 'overdue', label: 'Overdue', icon: Clock },
+  { filter: 'waiting', label: 'Waiting on client', icon: Hourglass },
+  { filter: 'matched', label: 'Seen in file', icon: FileCheck },
+  { filter: 'no_trade', label: 'No trade', icon: FileQuestionMark, iconColor: 'loss', isRare: true },
+  { filter: 'email_failed', label: 'Email failed', icon: MailX, iconColor: 'loss', isRare: true },
+];
 
 interface ActionFiltersProps {
-  summary: BoardSummary | undefined;
-  value: BoardFilter;
-  onChange: (filter: BoardFilter) => void;
+  countOf: (filter: BoardFilter) => number | undefined;
+  value: BoardFilter | undefined;
+  onChange: (filter: BoardFilter | undefined) => void;
 }
 
-export function ActionFilters({ summary, value, onChange }: ActionFiltersProps): ReactElement {
-  const countOf = (filter: BoardFilter): number | undefined =>
-    summary && Object.values(summary.lanes[filter]).reduce((total, { count }) => total + count, 0);
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-      <Row role="radiogroup" aria-label="Filter">
-        {BOARD_FILTERS.map((filter) => (
-          <Chip
-            key={filter}
-            {...CHIPS[filter]}
-            count={countOf(filter)}
-            selected={filter === value}
-            onPress={() => onChange(filter)}
-          />
-        ))}
-      </Row>
-    </ScrollView>
-  );
+/** At most one is on. The chip for a rare trouble shows only while there is some. */
+export function ActionFilters({ countOf, value, onChange }: ActionFiltersProps): ReactElement[] {
+  return CHIPS.flatMap(({ filter, isRare, ...chip }) => {
+    const [count, isOn] = [countOf(filter), filter === value];
+    if (isRare && !count && !isOn) return [];
+    return (
+      <Chip
+        key={filter}
+        {...chip}
+        role="checkbox"
+        count={count}
+        selected={isOn}
+        onPress={() => onChange(isOn ? undefined : filter)}
+      />
+    );
+  });
 }

@@ -1,10 +1,8 @@
-/** The marks on an action's card, such as its age and the state of its email. */
+/** The marks on an action's card, such as its age and any trouble with its email. */
 import { isOverdue } from '@shared/actions';
 import type { Action } from '@shared/contracts/actions';
 import { today } from '@shared/dates';
 import Clock from 'lucide-react-native/icons/clock';
-import Mail from 'lucide-react-native/icons/mail';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
@@ -36,17 +34,6 @@ export function AgeMark({ action }: { action: Action }): ReactElement {
   return (
     <View>
       {actionStatus === 'done' && closedAt ? <Mark text={shortDay(closedAt)} /> : <Mark icon={Clock} text={age} />}
-    </View>
-  );
-}
-
-/** Shown while the approval email is sent or queued without trouble. */
-export function EmailMark({ action: { emailStatus, emailRetrying } }: { action: Action }): ReactElement | null {
-  if (emailStatus === 'failed' || emailRetrying) return null;
-  const isSent = emailStatus === 'sent';
-  return (
-    <View>
-      <Mark icon={isSent ? MailCheck : Mail} text={isSent ? 'Email sent' : 'Email queued'} />
     </View>
   );
 }

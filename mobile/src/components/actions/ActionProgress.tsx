@@ -10,15 +10,22 @@ import { Icon, Notice, Row, Stack, Text, Touchable } from '../ui';
 import { RecommendationLine } from '../recommendations/RecommendationLine';
 import { History, Quote } from '../recommendations/History';
 import { ActionPill } from '../recommendations/StatusPill';
+import { WaitingNotice } from './ActionNotices';
 import { Stepper } from './Stepper';
+import { describeExecuted } from './wording';
 
-export function Handler({ action: { owner, closedAt } }: { action: Recommendation }): ReactElement {
-  const withNobody = closedAt ? 'Your execution team' : 'Waiting for your execution team';
+export function Handler({
+  action: { owner, closedAt, handledBy, withdrawnAt },
+}: {
+  action: Recommendation;
+}): ReactElement {
+  const whileOpen = owner ? `With ${owner.name}` : 'Waiting for your execution team';
+  const onceClosed = `${withdrawnAt ? 'Withdrawn' : 'Handled'} by ${handledBy ?? 'your execution team'}`;
   return (
     <Row gap="xs" style={styles.shrinks}>
       <Icon icon={UserRound} size={13} />
       <Text variant="caption" color="muted" numberOfLines={2}>
-        {owner ? `${closedAt ? 'Handled by' : 'With'} ${owner.name}` : withNobody}
+        {closedAt ? onceClosed : whileOpen}
       </Text>
     </Row>
   );
@@ -42,9 +49,10 @@ interface ActionProgressProps {
 /** Where an approved recommendation stands, as its client follows it. */
 export function ActionProgress({ action, onOpen, onOpenFund, onContact }: ActionProgressProps): ReactElement {
   const { actionStatus, failureReason, executed, history, closedAt } = action;
-  const { rupees } = useMoney();
+  const money = useMoney();
   const [showsHistory, setShowsHistory] = useState(false);
-  const latestNote = !closedAt && !showsHistory && history.at(-1)?.note;
+  const latest = history.at(-1);
+  const latestNote = !closedAt && !showsHistory && latest?.kind !== 'waiting' && latest?.note;
   return (
     <View style={styles.row}>
       <Stack gap="sm">
@@ -59,9 +67,13 @@ export function ActionProgress({ action, onOpen, onOpenFund, onContact }: Action
         </Touchable>
         <Stepper action={action} />
         {failureReason !== null && <FailureNotice reason={failureReason} onContact={onContact} />}
+        <WaitingNotice action={action} title="This is waiting on you" />
         {executed && (
-          <Notice tone="gain" action={{ label: 'View fund', onPress: () => onOpenFund(executed.holdingId) }}>
-            {`${executed.kind === 'buy' ? 'Bought' : 'Sold'} for ${rupees(executed.amountInr)}`}
+          <Notice
+            tone={actionStatus === 'done' ? 'gain' : 'neutral'}
+            action={{ label: 'View fund', onPress: () => onOpenFund((action.switchedInto ?? executed).holdingId) }}
+          >
+            {describeExecuted(action, money)}
           </Notice>
         )}
         {latestNote && <Quote text={latestNote} />}

@@ -11,7 +11,6 @@ import { ACTION_ICONS, ACTION_TONES } from '../recommendations/actionStatus';
 export interface Lane {
   status: ActionStatus;
   cards: ListQuery<ResponseOf<typeof actionRoutes.list>>;
-  /** The count as text: `3`, or `25+` while a search has more pages. The total is then unknown too. */
   count?: string;
   amountInr?: string;
   emptyText: string;

@@ -3,7 +3,7 @@ import { formatCount } from '@shared/format';
 import type { ReactElement } from 'react';
 import { Money, Text } from '../ui';
 
-/** `6 open actions worth ₹14,23,400.00 across 5 clients` */
+/** `6 open actions for 5 clients · ₹14.23L` */
 export function OpenTotal({ open }: { open: BoardSummary['open'] | undefined }): ReactElement {
   if (!open?.count) return <Text color="muted">{open ? 'No open actions' : ' '}</Text>;
   return (
@@ -11,9 +11,8 @@ export function OpenTotal({ open }: { open: BoardSummary['open'] | undefined }):
       <Text weight="semibold" color="text">
         {formatCount(open.count, 'open action')}
       </Text>
-      {' worth '}
-      <Money amount={open.amountInr} color="text" />
-      {` ${open.clients === 1 ? 'for' : 'across'} ${formatCount(open.clients, 'client')}`}
+      {` for ${formatCount(open.clients, 'client')} · `}
+      <Money short weight="regular" amount={open.amountInr} />
     </Text>
   );
 }

@@ -14,7 +14,7 @@ interface Step {
   color: ColorName;
 }
 
-function stepsOf({ actionStatus, decidedAt, startedAt, closedAt }: RecommendationSummary): Step[] {
+function stepsOf({ actionStatus, decidedAt, startedAt, closedAt, withdrawnAt }: RecommendationSummary): Step[] {
   const status = actionStatus ?? 'not_started';
   const color = TONES[ACTION_TONES[status === 'failed' ? 'not_started' : status]].ink;
   const on = (word: string, moment: string | null): string =>
@@ -27,7 +27,7 @@ function stepsOf({ actionStatus, decidedAt, startedAt, closedAt }: Recommendatio
       ? { label: on('Started', started), state: status === 'in_progress' ? 'current' : 'passed', color }
       : { label: status === 'failed' ? 'Never started' : 'In progress', state: 'ahead', color },
     status === 'failed'
-      ? { label: on('Failed', closedAt), state: 'failed', color: 'loss' }
+      ? { label: on(withdrawnAt ? 'Withdrawn' : 'Failed', closedAt), state: 'failed', color: 'loss' }
       : { label: on('Done', closedAt), state: status === 'done' ? 'passed' : 'ahead', color },
   ];
 }

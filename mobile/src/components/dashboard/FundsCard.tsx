@@ -24,7 +24,7 @@ export function FundsCard({ dashboard, onPress }: { dashboard: Dashboard; onPres
       </View>
       {first && valueTrend.length > 1 && (
         <View style={styles.trend}>
-          <TrendArea values={valueTrend.map(({ valueInr }) => Number(valueInr))} height={hasColumns ? 220 : 44} />
+          <TrendArea values={valueTrend.map(({ valueInr }) => Number(valueInr))} height={hasColumns ? 220 : 76} />
         </View>
       )}
       <Row justify="space-between" wrap style={styles.captions}>

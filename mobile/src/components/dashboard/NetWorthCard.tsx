@@ -5,7 +5,7 @@ import { formatDateTime } from '@shared/format';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { type ColorName, space, useIsSmallPhone } from '../../theme';
+import { type ColorName, space } from '../../theme';
 import { DoubtNotice } from '../portfolio/DoubtNotice';
 import { Money, Notice, Row, ShareBar, Stack, Swatch, Text } from '../ui';
 import { LinkCard } from './LinkCard';
@@ -42,9 +42,9 @@ function Breakdown({
   valueInDoubt,
   ratesAsOf,
 }: Dashboard): ReactElement {
-  const isSmallPhone = useIsSmallPhone();
   const parts = assetsByType.map(({ type, valueInr }) => ({
     label: HOLDING_TYPE_INFO[type].label,
+    examples: type === 'other' && ' · PPF, EPF, deposits',
     color: COLORS[type],
     valueInr,
     size: Number(valueInr),
@@ -68,17 +68,22 @@ function Breakdown({
       {parts.length > 0 && (
         <>
           <ShareBar parts={parts} />
-          <Row wrap justify="space-between" style={styles.halves}>
-            {parts.map(({ label, color, valueInr }) => (
-              <Row key={label} style={[styles.half, styles.key, isSmallPhone && styles.whole]}>
+          <Stack gap="sm">
+            {parts.map(({ label, examples, color, valueInr }) => (
+              <Row key={label}>
                 <Swatch color={color} />
-                <Text variant="caption" color="muted" style={styles.keyName}>
+                <Text variant="label" weight="regular" style={styles.keyName}>
                   {label}
+                  {examples && (
+                    <Text variant="caption" color="muted">
+                      {examples}
+                    </Text>
+                  )}
                 </Text>
-                <Money short variant="caption" amount={valueInr} />
+                <Money short variant="label" amount={valueInr} />
               </Row>
             ))}
-          </Row>
+          </Stack>
         </>
       )}
       {valueInDoubt && <DoubtNotice />}
@@ -97,7 +102,5 @@ const styles = StyleSheet.create({
   breakdown: { marginTop: 10 },
   halves: { columnGap: space.sm, rowGap: 5, justifyContent: 'space-between' },
   half: { minWidth: '47.5%' },
-  whole: { width: '100%' },
-  key: { gap: 6 },
   keyName: { flexGrow: 1 },
 });

@@ -44,6 +44,11 @@ const PLAIN_EVENTS = {
   recorded: 'Transaction recorded',
   withdrawn: 'Withdrawn',
   resent: 'Email queued again',
+  waiting: 'Waiting on client',
+  resumed: 'No longer waiting',
+  referenced: 'Order reference changed',
+  reversed: 'Trade reversed',
+  unlinked: 'Trade unlinked',
 };
 
 export function describeEvent(event: HistoryEvent): string {

@@ -34,7 +34,8 @@ export interface Column<Item, SortKey extends string = never> {
 }
 
 interface Sort<SortKey> {
-  key: SortKey;
+  /** Undefined while the order is no column's. */
+  key: SortKey | undefined;
   direction: 'asc' | 'desc';
   onSort: (key: SortKey) => void;
 }

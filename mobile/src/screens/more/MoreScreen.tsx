@@ -14,6 +14,7 @@ import { firstScreenOf, type Tab } from '../../routing/define';
 import { useOverflowTabs } from '../../routing/tabs';
 import { useUser } from '../../store/hooks';
 import { DeviceSettings } from './DeviceSettings';
+import { NewsSetting } from './NewsSetting';
 
 const CLIENT_SERVICES = [
   { screen: 'ServiceRequests', title: 'Service requests', icon: MessageSquareText },
@@ -51,6 +52,7 @@ export function MoreScreen(): ReactElement {
             title={user.name}
             subtitle={user.role === 'client' ? user.email : `${ROLE_LABELS[user.role]} · ${user.email}`}
           />
+          {user.role === 'client' && <NewsSetting />}
           <ListRow
             icon={KeyRound}
             title={user.hasPassword ? 'Change password' : 'Set a password'}

@@ -1,17 +1,14 @@
 import type { Dashboard } from '@shared/contracts/dashboard';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDashboard } from '../../../api/dashboard';
 import { useHolderChoice } from '../../../api/holders';
-import { ActionsCard } from '../../../components/dashboard/ActionsCard';
-import { CountCard } from '../../../components/dashboard/CountCard';
-import { ReportCard, SessionCard } from '../../../components/dashboard/DiaryCards';
+import { DiaryCard } from '../../../components/dashboard/DiaryCard';
 import { FundsCard } from '../../../components/dashboard/FundsCard';
+import { NeedsYouCard } from '../../../components/dashboard/NeedsYouCard';
 import { NetWorthCard } from '../../../components/dashboard/NetWorthCard';
 import { HolderChips } from '../../../components/holders/HolderSwitch';
-import { Columns } from '../../../components/portfolio/Columns';
+import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
 import { Avatar, Row, Screen, Touchable } from '../../../components/ui';
 import { useNav } from '../../../routing';
@@ -40,39 +37,37 @@ export function DashboardScreen(): ReactElement {
 
 function Cards({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { go } = useNav();
-  const { pendingRecommendations, openTodos, nextSession, actions, latestReport } = dashboard;
+  const { latestReport } = dashboard;
+  const hasColumns = useHasColumns();
+  const openPending = (): void => go('Recommendations', { tab: 'pending' });
+  const needsYou = (
+    <NeedsYouCard
+      dashboard={dashboard}
+      onOpenPlan={openPending}
+      onOpenAdvice={(id) => go('Recommendation', { id })}
+      onOpenPending={openPending}
+    />
+  );
   return (
     <Columns
       hasHeading={false}
       main={
         <>
+          {!hasColumns && needsYou}
           <NetWorthCard dashboard={dashboard} onPress={() => go('Holdings')} />
           {dashboard.hasFunds && <FundsCard dashboard={dashboard} onPress={() => go('Portfolio')} />}
         </>
       }
       side={
         <>
-          <Row wrap gap="md" align="stretch">
-            <CountCard
-              icon={Lightbulb}
-              tone="accent"
-              count={`${pendingRecommendations} pending`}
-              subject="Recommendations"
-              onPress={() => go('Recommendations', { tab: 'pending' })}
-            />
-            <CountCard
-              icon={ListChecks}
-              tone="info"
-              count={`${openTodos} open`}
-              subject="To-dos"
-              onPress={() => go('Todos')}
-            />
-          </Row>
-          <SessionCard session={nextSession} onPress={() => go('Sessions')} />
-          <ActionsCard actions={actions} onPress={() => go('Recommendations', { tab: 'actions' })} />
-          <ReportCard
-            report={latestReport}
-            onPress={() => (latestReport ? go('Report', { id: latestReport.id }) : go('Reports'))}
+          {hasColumns && needsYou}
+          <DiaryCard
+            dashboard={dashboard}
+            onOpenSessions={() => go('Sessions')}
+            onOpenTodos={() => go('Todos')}
+            onOpenPending={openPending}
+            onOpenActions={() => go('Recommendations', { tab: 'actions' })}
+            onOpenReport={() => (latestReport ? go('Report', { id: latestReport.id }) : go('Reports'))}
           />
         </>
       }

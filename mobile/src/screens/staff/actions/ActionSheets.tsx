@@ -1,23 +1,35 @@
 import { ACTION_LABELS, type ActionMove } from '@shared/actions';
-import { type Action, noteFields } from '@shared/contracts/actions';
+import { type Action, moveFields, noteFields, referenceFields, type TradeOutcome } from '@shared/contracts/actions';
 import { reason } from '@shared/contracts/recommendations';
 import { ROLE_LABELS } from '@shared/roles';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { useAddActionNote, useAssignees, useMoveAction } from '../../../api/actions';
+import { useAddActionNote, useAssignees, useMoveAction, useSetReference, useSetWaiting } from '../../../api/actions';
 import type { Command } from '../../../components/actions/ActionCard';
-import { FormSheet, PickerSheet, SwitchField, TextField, useContractForm } from '../../../components/forms';
+import { describeTrade } from '../../../components/actions/wording';
+import {
+  ChipsField,
+  FormSheet,
+  optionsOf,
+  PickerSheet,
+  SwitchField,
+  TextField,
+  useContractForm,
+} from '../../../components/forms';
 import { Divided, ListRow, Sheet, Text, toast } from '../../../components/ui';
-import { failureOf } from '../../../lib/errors';
-import { useActionPage } from './useActionPage';
+import { useMoney } from '../../../hooks/useMoney';
+import { useUser } from '../../../store/hooks';
+import { useSeenAction } from './useSeenAction';
 
-interface SheetProps {
+export interface SheetProps {
   action: Action;
   onClose: () => void;
 }
 
-const reasonFields = noteFields.extend({ note: reason });
+const reasonFields = noteFields.extend({ note: reason, trade: moveFields.shape.trade });
+const withTrade = reasonFields.refine(({ trade }) => trade, { path: ['trade'], error: 'Choose one.' });
 
 const FOR_CLIENT = {
   name: 'noteForClient',
@@ -29,22 +41,30 @@ function Subject({ action }: { action: Action }): ReactElement {
   return <Text color="muted">{[action.title, action.clientName, ACTION_LABELS[action.actionStatus]].join(' · ')}</Text>;
 }
 
-/** A move that needs a reason: failing, or reopening. */
-export function MoveSheet({ action, move, onClose }: SheetProps & { move: ActionMove }): ReactElement {
-  const params = { id: action.id };
-  const isFailing = move.to === 'failed';
-  const form = useContractForm(reasonFields, { note: '', noteForClient: false });
-  const send = useMoveAction();
-  // After a version conflict, a second submit uses the action's current version, so the reason needn't be retyped.
-  const [isTold, setIsTold] = useState(false);
-  const latest = useActionPage(action.id).data;
-  const seen = (isTold && latest) || action;
+const TRADE_HINTS: Record<TradeOutcome, string> = {
+  reverse: 'It stays listed in the client’s portfolio as reversed, and no longer counts.',
+  unlink: 'It still counts in the client’s portfolio, but no longer as this action’s.',
+};
+const TRADE_OPTIONS = optionsOf({ reverse: 'Reverse it', unlink: 'Unlink it' });
 
-  async function submit(note: z.output<typeof reasonFields>): Promise<void> {
-    await send({ params, body: { ...note, actionStatus: move.to, version: seen.version } }).catch((error: unknown) => {
-      if (failureOf(error).status === 409) setIsTold(true);
-      throw error;
-    });
+/** A move that needs a reason: failing, or reopening. Failing also settles any trade on record. */
+export function MoveSheet({ action, move, onClose }: SheetProps & { move: ActionMove }): ReactElement {
+  const money = useMoney();
+  const isAdmin = useUser().role === 'admin';
+  const isFailing = move.to === 'failed';
+  const [seen, onFailure] = useSeenAction(action);
+  const executed = isFailing ? seen.executed : null;
+  const form = useContractForm(executed ? withTrade : reasonFields, {
+    note: '',
+    noteForClient: false,
+    trade: undefined,
+  });
+  const trade = useWatch({ control: form.control, name: 'trade' });
+  const send = useMoveAction();
+
+  async function submit(fields: z.output<typeof reasonFields>): Promise<void> {
+    const body = { ...fields, actionStatus: move.to, version: seen.version };
+    await send({ params: { id: action.id }, body }).catch(onFailure);
     toast(`Moved to ${ACTION_LABELS[move.to]}: ${action.title}`);
   }
 
@@ -66,7 +86,63 @@ export function MoveSheet({ action, move, onClose }: SheetProps & { move: Action
         kind="multiline"
         hint={isFailing ? 'The client sees this reason.' : undefined}
       />
+      {executed && (
+        <ChipsField
+          form={form}
+          name="trade"
+          label={`Its trade of ${describeTrade(executed, money)}`}
+          options={TRADE_OPTIONS.filter(({ value }) => !isAdmin || value === 'unlink')}
+          hint={
+            trade ? TRADE_HINTS[trade] : 'Reverse a trade that did not stand. Unlink one that was not for this action.'
+          }
+        />
+      )}
       {!isFailing && <SwitchField form={form} {...FOR_CLIENT} />}
+    </FormSheet>
+  );
+}
+
+const waitingFields = noteFields.pick({ note: true });
+
+export function WaitingSheet({ action, onClose }: SheetProps): ReactElement {
+  const form = useContractForm(waitingFields, { note: action.waiting?.note ?? '' });
+  const [seen, onFailure] = useSeenAction(action);
+  const send = useSetWaiting();
+  async function submit({ note }: z.output<typeof waitingFields>): Promise<void> {
+    await send({ params: { id: action.id }, body: { note, version: seen.version } }).catch(onFailure);
+    toast(`Waiting on ${action.clientName}`);
+  }
+  return (
+    <FormSheet title="Wait on the client" submitLabel="Tell the client" form={form} onSubmit={submit} onClose={onClose}>
+      <Subject action={seen} />
+      <TextField
+        autoFocus
+        form={form}
+        name="note"
+        label="What they need to do"
+        kind="multiline"
+        hint="This stays on their Dashboard until you stop waiting, or the action is closed."
+      />
+    </FormSheet>
+  );
+}
+
+export function ReferenceSheet({ action, onClose }: SheetProps): ReactElement {
+  const form = useContractForm(referenceFields, { reference: action.reference ?? '' });
+  const [seen, onFailure] = useSeenAction(action);
+  const send = useSetReference();
+  const submit = (fields: z.output<typeof referenceFields>): Promise<unknown> =>
+    send({ params: { id: action.id }, body: { ...fields, version: seen.version } }).catch(onFailure);
+  return (
+    <FormSheet title="Order reference" form={form} onSubmit={submit} onClose={onClose}>
+      <Subject action={seen} />
+      <TextField
+        autoFocus
+        form={form}
+        name="reference"
+        label="Reference"
+        hint="The order’s number where you placed it."
+      />
     </FormSheet>
   );
 }

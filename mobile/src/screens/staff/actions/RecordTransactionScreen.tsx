@@ -1,56 +1,77 @@
 import { type Action, type Execution, executionFields, type FolioChoice } from '@shared/contracts/actions';
+import { aboveZero, amount, oneOf, price, units } from '@shared/contracts/fields';
 import { inIndia, today } from '@shared/dates';
 import { groupDigits } from '@shared/format';
+import { splitFundName } from '@shared/fund-name';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useFolios, useMoveAction, useRecordTransaction } from '../../../api/actions';
 import { useNavOn } from '../../../api/navs';
-import { RecommendationLine } from '../../../components/recommendations/RecommendationLine';
-import { ChipsField, DateField, FormScreen, optionsOf, TextField, useContractForm } from '../../../components/forms';
+import { MatchNotice } from '../../../components/actions/ActionNotices';
+import { ChipsField, DateField, FormScreen, optionsOf, useContractForm } from '../../../components/forms';
 import { saveConfirming } from '../../../components/ledger/confirmations';
+import { deriveTradePart } from '../../../components/ledger/trade';
 import { TradeFields } from '../../../components/ledger/TradeFields';
-import { Card, Loaded, Stack, Text } from '../../../components/ui';
+import { OrderSummary } from '../../../components/orders/OrderSummary';
+import { Card, Loaded, SectionHeader, Stack, Text } from '../../../components/ui';
 import { combineQueries } from '../../../lib/query';
+import { asksForFolio, FOLIO_NEEDED, FolioFields, startingFolio } from './FolioFields';
 import { useActionPage } from './useActionPage';
+import { useSeenAction } from './useSeenAction';
 
-const TITLE = 'Record transaction';
+const TITLE = 'Record trade';
 const KINDS = optionsOf({ buy: 'Purchase', sell: 'Sale' });
-const NEW_FOLIO = { value: '', label: 'A new folio' };
+const WAY_OUT = { units: 'units', nav: 'nav', amount: 'amountInr' } as const;
+const WAY_IN = { units: 'otherUnits', nav: 'otherNav', amount: 'otherAmountInr' } as const;
 
-// A folio's name is needed only to tell a new one from those on record.
-const besideOthers = executionFields.refine(({ holdingId, folio }) => holdingId || folio, {
-  path: ['folio'],
-  error: 'Choose a folio above, or enter the new one.',
-});
+/** An order says which way its trade goes, and a switch has a second leg. */
+function fieldsFor({ order }: Action, folios: FolioChoice[]): typeof executionFields {
+  const fields = executionFields.extend({
+    ...(!order && { kind: oneOf(['buy', 'sell']) }),
+    ...(order?.kind === 'switch' && {
+      otherUnits: aboveZero(units),
+      otherNav: aboveZero(price),
+      otherAmountInr: aboveZero(amount),
+    }),
+  }) as unknown as typeof executionFields;
+  return folios.length > 0 ? fields.refine(...FOLIO_NEEDED) : fields;
+}
 
 function TransactionForm({ action, folios }: { action: Action; folios: FolioChoice[] }): ReactElement {
-  const { id, version, schemeCode } = action;
+  const { id, order } = action;
   const [move, record] = [useMoveAction(), useRecordTransaction()];
-  const isHeld = folios.length > 0;
-  const isDone = action.actionStatus === 'done';
-  const form = useContractForm(isHeld ? besideOthers : executionFields, {
+  const [{ version, actionStatus }, onFailure] = useSeenAction(action);
+  const isDone = actionStatus === 'done';
+  const switched = order?.from && order.to && { from: order.from, to: order.to };
+  const approved = groupDigits(action.amountInr ?? '');
+  const form = useContractForm(fieldsFor(action, folios), {
     // No default, because a sale saved as a purchase by mistake would make the portfolio wrong.
     kind: undefined,
     date: today(),
-    units: '',
+    units: groupDigits(order?.units ?? ''),
     nav: '',
-    amountInr: groupDigits(action.amountInr ?? ''),
-    holdingId: folios.length === 1 ? folios[0]?.holdingId : '',
-    folio: '',
+    amountInr: approved,
+    ...(switched && { otherDate: '', otherUnits: '', otherNav: '', otherAmountInr: approved }),
+    ...startingFolio(action, folios),
   });
-  const [date, holdingId] = useWatch({ control: form.control, name: ['date', 'holdingId'] });
-  const knownNav = useNavOn(schemeCode, date);
-  const held = folios.map((it) => ({ value: it.holdingId, label: it.folio ?? it.name }));
+  const [date, otherDate] = useWatch({ control: form.control, name: ['date', 'otherDate'] });
+  const knownNav = useNavOn(order?.from ? order.from.schemeCode : action.schemeCode, date);
+  const knownOtherNav = useNavOn(switched?.to.schemeCode ?? null, otherDate || date);
 
-  const submit = (transaction: Execution): Promise<unknown> =>
-    saveConfirming(({ confirmJump }) =>
-      isDone
-        ? record({ params: { id }, body: { ...transaction, confirmJump, version } })
-        : move({
-            params: { id },
-            body: { actionStatus: 'done', version, transaction: { ...transaction, confirmJump } },
-          }),
-    );
+  function followWayOut(amountLeaving: string): void {
+    const nav = String(form.getValues('otherNav') ?? '');
+    form.setValue('otherAmountInr', groupDigits(amountLeaving));
+    if (nav)
+      form.setValue('otherUnits', groupDigits(deriveTradePart('units', { units: '', nav, amount: amountLeaving })));
+  }
+
+  const submit = (execution: Execution): Promise<unknown> =>
+    saveConfirming(({ confirmJump }) => {
+      const transaction = { ...execution, confirmJump };
+      return isDone
+        ? record({ params: { id }, body: { ...transaction, version } })
+        : move({ params: { id }, body: { actionStatus: 'done', version, transaction } });
+    }).catch(onFailure);
 
   return (
     <FormScreen
@@ -61,26 +82,36 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
       onSubmit={submit}
     >
       <Card>
-        <Stack gap="xs">
+        <Stack gap="sm">
           <Text variant="caption" color="muted">{`Approved by ${action.clientName}`}</Text>
-          <Text variant="subheading">{action.title}</Text>
-          <RecommendationLine recommendation={action} />
+          <OrderSummary forStaff detail="full" recommendation={action} />
+          <MatchNotice action={action} />
         </Stack>
       </Card>
-      <ChipsField form={form} name="kind" label="Transaction" options={KINDS} />
+      {!order && <ChipsField form={form} name="kind" label="Transaction" options={KINDS} />}
+      {switched && <SectionHeader title={`Out of ${splitFundName(switched.from.name).shortName}`} />}
       <DateField form={form} name="date" label="Trade date" min={inIndia(action.decidedAt).date} max={today()} />
-      <TradeFields form={form} names={{ units: 'units', nav: 'nav', amount: 'amountInr' }} knownNav={knownNav} />
-      {isHeld && (
-        <ChipsField form={form} name="holdingId" label="Folio" options={schemeCode ? [...held, NEW_FOLIO] : held} />
+      <TradeFields
+        form={form}
+        names={WAY_OUT}
+        knownNav={knownNav}
+        onAmountLeaving={switched ? followWayOut : undefined}
+      />
+      {switched && (
+        <>
+          <SectionHeader title={`Into ${splitFundName(switched.to.name).shortName}`} />
+          <TradeFields form={form} names={WAY_IN} labelEnding="switched in" knownNav={knownOtherNav} />
+          <DateField
+            clearable
+            form={form}
+            name="otherDate"
+            label="Date switched in, if later"
+            min={date}
+            max={today()}
+          />
+        </>
       )}
-      {!holdingId && schemeCode !== null && (
-        <TextField
-          form={form}
-          name="folio"
-          label={isHeld ? 'New folio number' : 'Folio number (optional)'}
-          hint="A purchase opens a new holding in the client’s portfolio."
-        />
-      )}
+      <FolioFields form={form} action={action} folios={folios} />
     </FormScreen>
   );
 }
@@ -88,7 +119,7 @@ function TransactionForm({ action, folios }: { action: Action; folios: FolioChoi
 export function RecordTransactionScreen({ id }: { id: string }): ReactElement {
   return (
     <Loaded title={TITLE} query={combineQueries({ action: useActionPage(id), folios: useFolios({ params: { id } }) })}>
-      {({ action, folios }) => <TransactionForm action={action} folios={folios.items} />}
+      {({ action, folios }) => <TransactionForm action={action} folios={asksForFolio(action) ? folios.items : []} />}
     </Loaded>
   );
 }

@@ -1,11 +1,12 @@
 import type { ActionStatus } from '@shared/actions';
-import type { BoardFilter, BoardSummary } from '@shared/contracts/actions';
-import { totalOf } from '@shared/decimal';
+import type { BoardSummary } from '@shared/contracts/actions';
 import { groupDigits } from '@shared/format';
 import { useActions } from '../../../api/actions';
+import { skip } from '../../../api/core';
 import { ACTION_POLLING } from '../../../api/polling';
 import type { Lane } from '../../../components/actions/Lanes';
 import { useTeamScope } from '../../../hooks/useTeamScope';
+import type { Board } from './useBoardView';
 
 const PAGE_SIZE = 25;
 
@@ -17,30 +18,22 @@ const WHEN_EMPTY: Record<ActionStatus, string> = {
 };
 
 interface View {
-  filter: BoardFilter;
-  q: string;
+  board: Board;
   summary: BoardSummary | undefined;
+  isShown: boolean;
 }
 
-/** A search is totalled from its cards, since the server keeps totals only for the filters. */
-function totalOfMatches({ data, hasMore }: Lane['cards']): Pick<Lane, 'count' | 'amountInr'> {
-  if (!data) return {};
-  const count = groupDigits(data.items.length);
-  if (hasMore) return { count: `${count}+` };
-  return { count, amountInr: totalOf(data.items.map(({ amountInr }) => amountInr)) };
-}
-
-function useLane(status: ActionStatus, { filter, q, summary }: View): Lane {
-  const query = { actionStatus: status, filter, q: q || undefined, limit: PAGE_SIZE };
-  const cards = useActions({ query }, { ...ACTION_POLLING, keepPrevious: true });
+function useLane(status: ActionStatus, { board: { scope, filter, isNarrowed }, summary, isShown }: View): Lane {
+  const query = { ...scope, actionStatus: status, filter, limit: PAGE_SIZE };
+  const cards = useActions(isShown ? { query } : skip, { ...ACTION_POLLING, keepPrevious: true });
   const withScope = useTeamScope(WHEN_EMPTY[status]);
   const whenEmpty = status === 'not_started' ? withScope : WHEN_EMPTY[status];
-  const total = summary?.lanes[filter][status];
+  const total = summary?.lanes[filter ?? 'all'][status];
   return {
     status,
     cards,
-    emptyText: q || filter !== 'all' ? 'Nothing in this lane matches.' : whenEmpty,
-    ...(q ? totalOfMatches(cards) : total && { count: groupDigits(total.count), amountInr: total.amountInr }),
+    emptyText: isNarrowed ? 'Nothing in this lane matches.' : whenEmpty,
+    ...(total && { count: groupDigits(total.count), amountInr: total.amountInr }),
   };
 }
 
