@@ -13,8 +13,8 @@ async function inEachView(page: Page, check: () => Promise<void>) {
     'Kadamba Flexi Cap Fund ₹',
     'What changed?',
     'How does it compare?',
-    'How is it spread?',
-    'What gains have I taken?',
+    'Allocation',
+    'Capital gains',
     'Does it match',
   ]) {
     await ask(page, view);
@@ -46,7 +46,7 @@ test('what changed: a bridge that adds up, and the funds behind it', async ({ pa
   ]) {
     await expect(figure(page, step)).toBeVisible();
   }
-  await expect(figure(page, 'Amaltas Fund')).toContainText('−₹100.00');
+  await expect(figure(page, 'Amaltas Fund')).toContainText('−₹100');
 
   await page.getByRole('tab', { name: '1M' }).click();
   await expect(figure(page, 'Opening value')).toContainText('₹4,300.00');
@@ -77,10 +77,14 @@ test('is it any good: the firm picks a benchmark, and the client sees the differ
   await expect(figure(page, 'Behind the benchmark')).toContainText('−₹230.00');
   await expect(figure(page, 'Time-weighted return')).toContainText('+4.65%');
   await expect(chartOf(page)).toHaveAttribute('aria-valuetext', /Your funds ₹4,500.00. Benchmark ₹4,730.00/);
+  // The two are level until the last day, so their lines would coincide.
+  await expect(chartOf(page)).toHaveAccessibleName(/Difference goes from ₹0.00 on 2 Feb 2026 to −₹230.00/);
+  await ask(page, 'Chart both values');
+  await expect(chartOf(page)).toHaveAccessibleName(/Your funds goes from ₹4,300.00/);
 });
 
 test('where is it: a share unfolds into its funds', async ({ page }) => {
-  await ask(page, 'How is it spread?');
+  await ask(page, 'Allocation');
   await page.getByRole('tab', { name: 'Fund house' }).click();
   await ask(page, '100.00%');
   await ask(page, 'Amaltas Fund');
@@ -88,7 +92,7 @@ test('where is it: a share unfolds into its funds', async ({ page }) => {
 });
 
 test('what did I book: each sale at both costs, in the CSV', async ({ page }) => {
-  await ask(page, 'What gains have I taken?');
+  await ask(page, 'Capital gains');
   await ask(page, 'Download');
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'One row for each sale' }).click();

@@ -1,6 +1,8 @@
+import { addDays, today } from '@shared/dates';
+import { formatDate } from '@shared/format';
 import { addFund, row } from '../server/testing/holdings';
 import { expect, ok, openTab, screenOf, signIn, test } from './support';
-import { addCheckFund, BUY, figure, SELL } from './support/portfolio';
+import { addCheckFund, BUY, chartOf, figure, SELL } from './support/portfolio';
 
 test('Acceptance check 2: fund gains', async ({ page, firm }) => {
   await addCheckFund(firm, [BUY]);
@@ -53,7 +55,8 @@ test('funds sort by value and gain, closed ones are folded away, and an old NAV 
   const names = screenOf(page).getByText(/^(Kadamba Flexi Cap|Amaltas|Neem) Fund$/);
   await expect(names).toHaveText([/Amaltas/, /Kadamba/]);
   await expect(screenOf(page).getByText('Old NAV · 2 Mar 2026')).toHaveCount(2);
-  await page.getByRole('radio', { name: 'Gain' }).click();
+  await figure(page, 'Sort by Value').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Gain' }).click();
   await expect(names).toHaveText([/Kadamba/, /Amaltas/]);
   await page.getByRole('button', { name: '1 closed fund' }).click();
   await expect(names).toHaveText([/Kadamba/, /Amaltas/, /Neem/]);
@@ -83,7 +86,7 @@ test('an advisor sees the same screens, with the client’s name and unrecorded 
   await expect(screenOf(page).getByText(`As ${firm.client.name} sees it`)).toBeVisible();
   await expect(screenOf(page).getByText('₹1,000.00 a month')).toBeVisible();
   await expect(screenOf(page).getByText(/due and not recorded, from 10 Mar 2026/)).toBeVisible();
-  await page.getByRole('button', { name: 'What gains have I taken?' }).click();
+  await figure(page, 'Capital gains').click();
   await expect(screenOf(page)).toContainText('Gain on units sold+₹200.00');
 });
 
@@ -95,4 +98,68 @@ test('a value that may hide a change of face value says so wherever it is shown'
     await page.goto(new URL(path, page.url()).href);
     await expect(screenOf(page).getByText(/may be far out/)).toBeVisible();
   }
+});
+
+test('a financial year, two typed dates and three years each give their own gain', async ({ page, firm }) => {
+  const navs = { '2024-04-01': 10, '2025-03-31': 12, '2025-09-30': 13, '2026-03-31': 15, '2026-06-01': 20 };
+  await addFund(firm, { transactions: [row('2024-04-01', 'buy', 100, 10)], navs });
+  await signIn(page, firm.client, '/portfolio');
+  const sheet = page.getByRole('dialog');
+  const show = () => sheet.getByRole('button', { name: 'Show' }).click();
+
+  await figure(page, 'Choose dates').click();
+  await sheet.getByRole('radio', { name: '2025-26' }).click();
+  await show();
+  await expect(figure(page, 'Gain from 1 Apr 2025 to 31 Mar 2026')).toContainText('+₹300.00');
+  await page.reload();
+  await expect(figure(page, 'Value on 31 Mar 2026')).toContainText('₹1,500.00');
+
+  await figure(page, 'Choose dates').click();
+  await sheet.getByLabel('From', { exact: true }).fill('1/4/26');
+  await show();
+  await expect(sheet).toContainText('This cannot be after the last day.');
+  await sheet.getByLabel('From', { exact: true }).fill('1/10/25');
+  await show();
+  await expect(figure(page, 'Gain from 1 Oct 2025 to 31 Mar 2026')).toContainText('+₹200.00');
+
+  await figure(page, 'Kadamba Flexi Cap Fund').click();
+  await expect(page.getByRole('heading', { name: 'Fund performance' })).toBeVisible();
+  await expect(figure(page, 'Gain from 1 Oct 2025 to 31 Mar 2026')).toContainText('+₹200.00');
+  await page.getByRole('tab', { name: '3Y' }).click();
+  await expect(figure(page, 'Gain since 1 Apr 2024')).toContainText('+₹1,000.00');
+});
+
+test('a fund shows its SIP, and a closed one opens on the years in which it was held', async ({ page, firm }) => {
+  const holdingId = await addCheckFund(firm);
+  const nextDate = addDays(today(), 5);
+  await ok(firm.advisor.post('/sips', { holdingId, amountInr: '3000', frequency: 'monthly', nextDate }));
+  const transactions = [row('2019-01-07', 'buy', 100, 10), row('2021-02-01', 'sell', 100, 15)];
+  const closed = await addFund(firm, { name: 'Neem Fund', transactions, navs: { '2026-03-02': 18 } });
+
+  await signIn(page, firm.client, `/portfolio/funds/${holdingId}`);
+  await expect(screenOf(page)).toContainText(`₹3,000 monthly SIPNext on ${formatDate(nextDate)}Active`);
+  await page.goto(`/portfolio/funds/${closed}`);
+  await expect(chartOf(page)).toHaveAccessibleName(/from ₹1,000.00 on 7 Jan 2019 to ₹0.00 on 1 Feb 2021/);
+  await expect(chartOf(page)).not.toContainText('−₹');
+});
+
+test('an advisor records a target, and the client sees how far they are from it', async ({ page, firm }) => {
+  const heading = 'Open Ended Schemes(Equity Scheme - Flexi Cap Fund)';
+  const content = `Scheme Code;ISIN Div Payout/ ISIN Growth;ISIN Div Reinvestment;Scheme Name;Net Asset Value;Date\n${heading}\n990801;-;-;Tamarind Fund;60;02-Mar-2026\n`;
+  await ok(firm.advisor.upload('/navs/import', { name: 'NAVAll.txt', content }));
+  await addFund(firm, { schemeCode: '990801', transactions: [BUY] });
+
+  await signIn(page, firm.advisor, `/clients/${firm.client.id}/portfolio/allocation`);
+  await figure(page, 'Record a target').click();
+  await page.getByLabel('Equity (%)').fill('70');
+  await page.getByLabel('Gold and silver (%)').fill('20');
+  await figure(page, 'Save').click();
+  await expect(screenOf(page).getByRole('alert')).toContainText('The shares add up to 90%, not 100%.');
+  await page.getByLabel('Debt (%)').fill('10%');
+  await figure(page, 'Save').click();
+  await expect(figure(page, 'Change the target')).toBeVisible();
+
+  await signIn(page, firm.client, '/portfolio');
+  await figure(page, 'Equity is 30.0 points over target').click();
+  await expect(page.getByRole('group', { name: 'Gold and silver' })).toContainText('−20.0 points₹1,200 under');
 });

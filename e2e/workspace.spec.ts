@@ -80,7 +80,7 @@ test('an advisor enters a fund, its transactions, NAV points and a SIP', async (
   await fill(page, { NAV: '60' });
   await expect(field(page, 'Units')).toHaveValue('50.000');
   await press(page, 'Save transaction');
-  await expect(button(page, '₹3,000.00 monthly')).toContainText('2 instalments');
+  await expect(button(page, '₹3,000 monthly')).toContainText('2 instalments');
   await expect(withoutNav).toBeHidden();
 
   expect(await ok(client.get('/portfolio/performance'))).toMatchObject({

@@ -28,7 +28,7 @@ interface CalculatedPerformance {
   performance: Performance;
 }
 
-export type FundPosition = Omit<FundSummary, keyof Performance | 'sharePct' | 'navTrend'>;
+export type FundPosition = Omit<FundSummary, keyof Performance | 'sharePct'>;
 
 export const priceOrNull = (price: Price | null): string | null => (price === null ? null : fromPrice(price));
 

@@ -46,8 +46,7 @@ export function firstDay(fundHistories: readonly FundHistory[], end: number): nu
   return first <= end ? first : null;
 }
 
-export const monthsBefore = (day: number, months: number): number =>
-  toDayNumber(addMonths(fromDayNumber(day), -months));
+const monthsBefore = (day: number, months: number): number => toDayNumber(addMonths(fromDayNumber(day), -months));
 
 /** Null where nothing has happened by `end`. */
 export function periodOf(

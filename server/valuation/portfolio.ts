@@ -5,38 +5,25 @@ import {
   type PortfolioPerformance,
   type SeriesPoint,
 } from '@shared/contracts/portfolio';
-import { fromPaise, type Paise, percentOf, PRICE_PLACES, sum, toPaise } from '@shared/decimal';
+import { fromPaise, type Paise, percentOf, sum, toPaise } from '@shared/decimal';
 import type { FundHistory } from './replay';
 import { allocationBy, largestFirst } from './allocation';
 import { calculateRangeGain } from './changes';
-import { factorOf } from './face-value';
 import { calculateFigures, type ValueSummary, summarizeValue } from './figures';
 import { findUnknownStretches } from './missing-history';
-import { indexOn } from './navs';
 import { type FundPosition, fundPositionOf, calculatePerformance, type RangeQuery } from './performance';
-import { firstDay, type Moment, monthsBefore, periodOf, valuationDate } from './period';
+import { firstDay, type Moment, periodOf, valuationDate } from './period';
 import { positionOn, valueOn } from './position';
 import type { Fund } from './rows';
-import { pickChartDays, closeOn, spreadDaysEvenly, toSeriesPoint } from './series';
+import { pickChartDays, closeOn, toSeriesPoint } from './series';
 import { withMoneyInTransit } from './transit';
 import { valueEachDay, type DailyValues } from './daily-values';
 
-const NAV_TREND_POINTS = 27;
 const VALUE_TREND_POINTS = 90;
 const TOP_CONTRIBUTORS = 3;
 
 export type PortfolioSummary = ValueSummary & { trend: SeriesPoint[] };
 export type FundValue = FundPosition & ValueSummary & { sharePct: string | null };
-
-function navTrend({ quotes: { days, prices, changes } }: FundHistory, yearAgo: number, end: number): number[] {
-  const start = Math.max(yearAgo, days[0] ?? Infinity);
-  if (start > end) return [];
-  return spreadDaysEvenly(start, end, NAV_TREND_POINTS).map((day) => {
-    let price = prices[indexOn(days, day)]!;
-    for (const change of changes) if (change.day > day && change.day <= end) price *= factorOf(change);
-    return Math.round(price) / 10 ** PRICE_PLACES;
-  });
-}
 
 interface RangeGain {
   fund: Fund;
@@ -75,7 +62,6 @@ export function portfolioPerformance(fundHistories: readonly FundHistory[], quer
   const { date, dailyValues, performance } = calculatePerformance(counted, 'portfolio', query);
   const { day } = date;
   const total = toPaise(performance.currentValueInr);
-  const yearAgo = monthsBefore(day, 12);
   const funds = fundHistories
     // On an earlier day, a fund that was bought since is no part of the portfolio.
     .filter((fundHistory) => !query.asOf || firstDay([fundHistory], day) !== null)
@@ -89,7 +75,6 @@ export function portfolioPerformance(fundHistories: readonly FundHistory[], quer
     .map(({ fundHistory, value, position }) =>
       Object.assign(position, listFigures(fundHistory, query, dailyValues), {
         sharePct: percentOf(value, total),
-        navTrend: navTrend(fundHistory, yearAgo, day),
       }),
     );
   const gains = fundHistories.map((fundHistory) => ({

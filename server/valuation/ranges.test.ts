@@ -115,8 +115,7 @@ test("the day's change needs two NAVs at most 7 days apart", () => {
 
 test('a fund whose last NAV is older than the others has the same figures in the list as on its screen', () => {
   const lagging = fund([buy('2024-01-01', 100, 10)], { '2026-05-01': 14, '2026-06-01': 15 });
-  const { sharePct, navTrend, ...listed } = valuePortfolio([lagging, { ...opened(), id: 'later' }], { range: '1M' })
-    .funds[1];
+  const { sharePct, ...listed } = valuePortfolio([lagging, { ...opened(), id: 'later' }], { range: '1M' }).funds[1];
   expect(listed).toMatchObject({ rangeGainInr: '100.00', twrPct: '7.14' });
   expect(valueFund(lagging, { range: '1M' })).toMatchObject(listed);
 });

@@ -37,7 +37,7 @@ export function toSeriesPoint(day: number, { value, netInvested }: Close): Serie
 }
 
 /** Up to `count` days from `start` to `end`, both included. */
-export function spreadDaysEvenly(start: number, end: number, count: number): number[] {
+function spreadDaysEvenly(start: number, end: number, count: number): number[] {
   const gaps = Math.min(count - 1, end - start);
   return Array.from({ length: gaps + 1 }, (_, index) => start + (index && Math.round((index * (end - start)) / gaps)));
 }

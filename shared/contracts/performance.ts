@@ -2,9 +2,6 @@
 import { z } from 'zod';
 import { day, decimal } from './responses';
 
-/** The ranges that the app offers. */
-export const RANGES = ['1M', '6M', '1Y', 'All'] as const;
-export type Range = (typeof RANGES)[number];
 export const NAMED_RANGES = ['1M', '6M', '1Y', '3Y', '5Y', 'All'] as const;
 export type NamedRange = (typeof NAMED_RANGES)[number];
 export const MAX_SERIES_POINTS = 400;
@@ -57,7 +54,6 @@ const position = z.object({
 const fundSummary = figures.extend({
   ...position.shape,
   sharePct: decimal.nullable().describe("Of the portfolio's value"),
-  navTrend: z.array(z.number()).describe('NAVs of the past year, evenly spaced, for drawing only'),
 });
 export type FundSummary = z.infer<typeof fundSummary>;
 

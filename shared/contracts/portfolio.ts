@@ -34,6 +34,7 @@ const gainsQuery = asOfQuery.extend({
     .optional(),
 });
 
+const benchmarkChoice = z.object({ schemeCode: text(1, 20).nullable() });
 const benchmarkSetting = z.object({ schemeCode: z.string().nullable(), scheme: benchmarkScheme.nullable() });
 export type BenchmarkSetting = z.infer<typeof benchmarkSetting>;
 
@@ -67,7 +68,7 @@ export const portfolioRoutes = {
   benchmark: route({
     method: 'GET',
     path: '/portfolio/benchmark',
-    summary: "The portfolio beside the same cash flows in the firm's benchmark",
+    summary: "The portfolio beside the same cash flows in the client's benchmark, or else the firm's",
     roles,
     query: portfolioQuery,
     response: benchmarkComparison,
@@ -100,7 +101,24 @@ export const portfolioRoutes = {
     path: '/benchmark',
     summary: "Pick the firm's benchmark from the stored schemes, or clear it",
     roles: ['advisor', 'admin'],
-    body: z.object({ schemeCode: text(1, 20).nullable() }),
+    body: benchmarkChoice,
+    response: benchmarkSetting,
+  }),
+  clientBenchmark: route({
+    method: 'GET',
+    path: '/clients/:id/benchmark',
+    summary: "The scheme that takes the place of the firm's benchmark for one client",
+    roles: ['advisor'],
+    params: idParams,
+    response: benchmarkSetting,
+  }),
+  setClientBenchmark: route({
+    method: 'PUT',
+    path: '/clients/:id/benchmark',
+    summary: "Pick a client's own benchmark, or clear it",
+    roles: ['advisor'],
+    params: idParams,
+    body: benchmarkChoice,
     response: benchmarkSetting,
   }),
 };

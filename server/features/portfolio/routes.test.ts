@@ -111,6 +111,22 @@ test('staff pick the benchmark from the stored schemes, and a client is compared
   expect(await ok(advisor.put('/benchmark', { schemeCode: null }))).toEqual({ schemeCode: null, scheme: null });
 });
 
+test("a client's own benchmark takes the place of the firm's, for that client alone", async () => {
+  const firm = await server.newFirm();
+  const { advisor, client } = firm;
+  const other = await firm.addClient();
+  await uploadNavs(advisor, [{ code: '900002' }, { code: '900003' }]);
+  await ok(advisor.put('/benchmark', { schemeCode: '900002' }));
+  const choose = (schemeCode) => advisor.put(`/clients/${client.id}/benchmark`, { schemeCode });
+  const schemeOf = async (person) => (await ok(person.get('/portfolio/benchmark'))).scheme.schemeCode;
+
+  expect((await choose('900004')).status).toBe(422);
+  await ok(choose('900003'));
+  expect([await schemeOf(client), await schemeOf(other)]).toEqual(['900003', '900002']);
+  await ok(choose(null));
+  expect(await schemeOf(client)).toBe('900002');
+});
+
 test('a range may open on any day up to its last', async () => {
   const firm = await server.newFirm();
   const fund = await addFund(firm, { navs: NAVS, transactions: [BUY, SELL] });

@@ -1,5 +1,6 @@
 import { portfolioRoutes } from '@shared/contracts/portfolio';
 import { today } from '@shared/dates';
+import { resolveClient } from '../../access/scope';
 import { endpoint, ReadyJson } from '../../http/endpoint';
 import { found, invalid } from '../../http/errors';
 import {
@@ -17,13 +18,15 @@ import { getCachedResponse } from './response-cache';
 import { gainsCsv } from './gains-csv';
 import { resolveOwner } from '../holders/scope';
 import { loadFunds } from '../ledger/funds';
-import { getBenchmark, findClientOfFund } from './queries';
-import { loadBenchmarkComparison, loadHolderHistories, setBenchmark } from './service';
+import { targetEndpoints } from '../targets/routes';
+import { getBenchmark, getClientBenchmark, findClientOfFund } from './queries';
+import { loadBenchmarkComparison, loadHolderHistories, setBenchmark, setClientBenchmark } from './service';
 
 const findFundHistory = (fundHistories: FundHistory[], id: string): FundHistory =>
   found(fundHistories.filter(({ fund }) => fund.id === id));
 
 export const portfolioEndpoints = [
+  ...targetEndpoints,
   endpoint(portfolioRoutes.performance, async ({ db, caller, query }) => {
     const { range, from, asOf } = query;
     const { clientId, holderId } = await resolveOwner(db, caller, query);
@@ -80,4 +83,12 @@ export const portfolioEndpoints = [
   endpoint(portfolioRoutes.benchmarkSetting, ({ db }) => getBenchmark(db)),
 
   endpoint(portfolioRoutes.setBenchmark, ({ db, body }) => setBenchmark(db, body.schemeCode)),
+
+  endpoint(portfolioRoutes.clientBenchmark, async ({ db, caller, params }) =>
+    getClientBenchmark(db, await resolveClient(db, caller, params.id)),
+  ),
+
+  endpoint(portfolioRoutes.setClientBenchmark, async ({ db, caller, params, body }) =>
+    setClientBenchmark(db, await resolveClient(db, caller, params.id), body.schemeCode),
+  ),
 ];

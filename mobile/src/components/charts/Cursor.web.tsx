@@ -1,59 +1,94 @@
-import type { CSSProperties, ReactElement } from 'react';
-import { fonts, space, typography, useColors } from '../../theme';
-import { CAPTION, HALO, type PlacedCursor, RING_RADIUS } from './geometry/cursor';
+import { type CSSProperties, type ReactElement, useLayoutEffect, useRef } from 'react';
+import { type Colors, fonts, typography, useColors } from '../../theme';
+import { PARTS } from './data';
+import { CAPTION, DOT_RADIUS, RING_RADIUS } from './geometry/cursor';
+import type { CursorProps, Scrubber } from './scrubber';
 
-const FONT = `${typography.micro.fontSize}px ${fonts.semibold}`;
 const LAYER: CSSProperties = {
   position: 'absolute',
   inset: 0,
   overflow: 'visible',
   pointerEvents: 'none',
-  font: FONT,
   fontVariantNumeric: 'tabular-nums',
 };
+const NAME = { fontFamily: fonts.regular, fontSize: typography.caption.fontSize, y: 13 };
+const FIGURE = { fontFamily: fonts.semibold, fontSize: typography.strong.fontSize, y: 31 };
+const LABEL = { fontFamily: fonts.semibold, fontSize: typography.micro.fontSize };
 
-const ruler = document.createElement('canvas').getContext('2d')!;
-ruler.font = FONT;
+type Shapes = Record<string, SVGElement>;
 
-/** A canvas has no tabular digits, and a zero is as wide as one. */
-const measureText = (text: string): number => ruler.measureText(text.replace(/\d/g, '0')).width;
+function update(shape: SVGElement | undefined, attributes: Record<string, string | number>, text?: string): void {
+  if (!shape) return;
+  for (const [name, value] of Object.entries(attributes)) {
+    if (shape.getAttribute(name) !== String(value)) shape.setAttribute(name, String(value));
+  }
+  if (text === undefined || text === shape.textContent) return;
+  if (shape.firstChild) shape.firstChild.nodeValue = text;
+  else shape.append(text);
+}
+
+function draw(shapes: Shapes, scrubber: Scrubber, colors: Colors): void {
+  const index = scrubber.index.get();
+  const { reading, cursor } = scrubber.show(index ?? scrubber.lastIndex);
+  const { x, dotY, ringY, rules, caption, cover } = cursor;
+  // No figure is left in the page at rest, where "Hide amounts" would miss it.
+  const shown = (text: string): string => (index === null ? '' : text);
+
+  update(shapes.scrubbed, { display: index === null ? 'none' : 'inline' });
+  update(shapes.line, {}, shown(reading.line));
+  update(shapes.base, {}, shown(reading.base));
+  update(shapes.gap, { fill: colors[reading.gapColor] }, shown(reading.gap));
+  update(shapes.cover, { x: cover.left, width: cover.width });
+  update(shapes.rule, { d: rules.map(({ top, height }) => `M${x} ${top}v${height}`).join('') });
+  update(shapes.ring, { cx: x, cy: ringY ?? 0, r: ringY === null ? 0 : RING_RADIUS - 0.75 });
+  update(shapes.dot, { cx: x, cy: dotY ?? 0, r: dotY === null ? 0 : DOT_RADIUS - 0.5 });
+  update(shapes.pill, { x: caption.left, width: caption.width });
+  update(shapes.caption, { x: caption.left + caption.width / 2 }, shown(reading.caption));
+}
 
 /**
- * The cursor as shapes in one still drawing. A box that moves or changes size makes the browser sort the whole page
- * into layers again, which costs a quarter of each frame.
+ * The cursor and its read-out, as shapes in one still drawing that each move updates in place. A render by React, or a
+ * box that moves or changes size, would each cost a quarter of a slow phone's frame.
  */
-export function Cursor({ cursor, caption }: { cursor: PlacedCursor; caption: string }): ReactElement {
-  const { amber, card, chartLine, inputBorder, muted, text } = useColors();
-  const { x, y, clearance, hasDot, ringY, rules, chartWidth } = cursor;
-  const width = Math.min(measureText(caption) + 2 * space.sm, chartWidth);
-  const left = Math.min(Math.max(0, x - width / 2), chartWidth - width);
+export function Cursor({ scrubber, legendHeight }: CursorProps): ReactElement {
+  const colors = useColors();
+  const svg = useRef<SVGSVGElement>(null);
+  useLayoutEffect(() => {
+    const found = [...svg.current!.querySelectorAll<SVGElement>('[data-shape]')];
+    const shapes: Shapes = Object.fromEntries(found.map((shape) => [shape.dataset.shape, shape]));
+    const redraw = (): void => draw(shapes, scrubber, colors);
+    redraw();
+    return scrubber.index.subscribe(redraw);
+  }, [scrubber, colors]);
+
+  const { card, chartLine, muted, text } = colors;
+  const { width, height } = scrubber.layout;
+  const columns = { line: { x: 0 }, base: { x: width * 0.36 }, gap: { x: width, textAnchor: 'end' } } as const;
+  const onAxis = { y: height - CAPTION.height, height: CAPTION.height };
+  const overPlot = `translate(0 ${legendHeight})`;
   return (
-    <svg aria-hidden width="100%" height="100%" fill="none" style={LAYER}>
-      <path d={rules.map(({ top, height }) => `M${x} ${top}v${height}`).join('')} stroke={inputBorder} />
-      {ringY !== null && (
-        <circle cx={x} cy={ringY} r={RING_RADIUS - 0.75} fill={card} stroke={muted} strokeWidth={1.5} />
-      )}
-      <circle
-        cx={x}
-        cy={y}
-        r={clearance + HALO.width / 2}
-        stroke={amber}
-        strokeWidth={HALO.width}
-        strokeOpacity={HALO.opacity}
-      />
-      {hasDot && <circle cx={x} cy={y} r={clearance - 1} fill={chartLine} stroke={card} strokeWidth={2} />}
-      <rect x={left} y={CAPTION.top} width={width} height={CAPTION.height} rx={CAPTION.radius} fill={text} />
-      <text
-        x={left + width / 2}
-        y={CAPTION.top + CAPTION.height / 2}
-        textAnchor="middle"
-        dominantBaseline="central"
-        textLength={width === chartWidth ? width - 2 * space.sm : undefined}
-        lengthAdjust="spacingAndGlyphs"
-        fill={card}
-      >
-        {caption}
-      </text>
+    <svg ref={svg} aria-hidden width="100%" height="100%" style={LAYER}>
+      <g data-shape="scrubbed">
+        <g data-testid="chart-readout">
+          <rect width={width} height={legendHeight} fill={card} />
+          {PARTS.map((part) => (
+            <g key={part}>
+              <text {...NAME} {...columns[part]} fill={muted}>
+                {scrubber.data.names[part]}
+              </text>
+              <text data-shape={part} {...FIGURE} {...columns[part]} fill={text} />
+            </g>
+          ))}
+        </g>
+        <g transform={overPlot}>
+          <rect data-shape="cover" {...onAxis} fill={card} />
+          <path data-shape="rule" stroke={muted} />
+          <circle data-shape="ring" fill={card} stroke={muted} strokeWidth={1.5} />
+          <rect data-shape="pill" {...onAxis} rx={CAPTION.radius} fill={text} />
+          <text data-shape="caption" {...LABEL} y={height - 6.5} textAnchor="middle" fill={card} />
+        </g>
+      </g>
+      <circle data-shape="dot" transform={overPlot} fill={chartLine} stroke={card} strokeWidth={2} />
     </svg>
   );
 }

@@ -19,7 +19,7 @@ export const Plot = memo(function Plot({ data, layout }: { data: ChartData; layo
   const label = { fill: colors.muted, fontSize: 11, fontFamily: fonts.regular };
 
   return (
-    <View aria-hidden style={styles.plot}>
+    <View aria-hidden testID="chart-plot" style={styles.plot}>
       <Svg width={width + BLEED} height={height} viewBox={`${-BLEED} 0 ${width + BLEED} ${height}`}>
         {layout.valueTicks.map((tick) => {
           const y = Math.round(scale.y(tick.value));

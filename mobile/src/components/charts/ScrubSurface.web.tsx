@@ -1,6 +1,6 @@
-import { type CSSProperties, type KeyboardEvent, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type CSSProperties, type KeyboardEvent, type ReactElement, useLayoutEffect, useRef } from 'react';
 import { radius } from '../../theme';
-import { FINGER_REACH, MOUSE_REACH, type ScrubSurfaceProps, strideOf } from './scrub';
+import { FINGER_REACH, MOUSE_REACH, type ScrubSurfaceProps } from './scrubber';
 
 // The browser keeps vertical drags for scrolling, and cancels the pointer when it takes one.
 const SURFACE: CSSProperties = {
@@ -12,32 +12,39 @@ const SURFACE: CSSProperties = {
   outlineOffset: 4,
 };
 
-export function ScrubSurface(props: ScrubSurfaceProps): ReactElement {
-  const { children, height, label, valueText, index, lastIndex, onPoint, onIndex } = props;
-  const rest = (): void => onIndex(lastIndex);
-
+export function ScrubSurface({ scrubber, height, children }: ScrubSurfaceProps): ReactElement {
+  const { lastIndex, stride, rest } = scrubber;
   const surface = useRef<HTMLDivElement>(null);
 
-  function follow({ clientX, pointerType }: Pick<PointerEvent, 'clientX' | 'pointerType'>): void {
-    const left = surface.current?.getBoundingClientRect().left ?? 0;
-    onPoint(clientX - left, pointerType === 'mouse' ? MOUSE_REACH : FINGER_REACH);
-  }
+  useLayoutEffect(() => {
+    const element = surface.current!;
+    function announce(): void {
+      const index = scrubber.index.get() ?? scrubber.lastIndex;
+      element.setAttribute('aria-valuenow', String(index));
+      element.setAttribute('aria-valuetext', scrubber.describe(index));
+    }
+    announce();
+    return scrubber.index.subscribe(announce);
+  }, [scrubber]);
 
   // Moves are taken at the window, since React and react-native-web would each walk the whole tree for every one.
-  const takeMove = useEffectEvent((event: Event) => {
-    if (!surface.current?.contains(event.target as Node)) return;
-    event.stopPropagation();
-    if (event instanceof PointerEvent) follow(event);
-  });
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const element = surface.current!;
+    function follow(event: Event): void {
+      if (!element.contains(event.target as Node)) return;
+      if (event.type !== 'pointerdown') event.stopPropagation();
+      if (!(event instanceof PointerEvent)) return;
+      const reach = event.pointerType === 'mouse' ? MOUSE_REACH : FINGER_REACH;
+      scrubber.pointAt(event.clientX - element.getBoundingClientRect().left, reach);
+    }
     const listening = new AbortController();
     const options = { capture: true, passive: true, signal: listening.signal };
-    for (const type of ['pointermove', 'touchmove']) window.addEventListener(type, (event) => takeMove(event), options);
+    for (const type of ['pointerdown', 'pointermove', 'touchmove']) window.addEventListener(type, follow, options);
     return () => listening.abort();
-  }, []);
+  }, [scrubber]);
 
   function step(event: KeyboardEvent): void {
-    const stride = strideOf(lastIndex);
+    const index = scrubber.index.get() ?? lastIndex;
     const target = {
       ArrowLeft: index - 1,
       ArrowDown: index - 1,
@@ -50,7 +57,7 @@ export function ScrubSurface(props: ScrubSurfaceProps): ReactElement {
     }[event.key];
     if (target === undefined || event.altKey || event.metaKey) return;
     event.preventDefault();
-    onIndex(target);
+    scrubber.moveTo(target);
   }
 
   return (
@@ -58,15 +65,12 @@ export function ScrubSurface(props: ScrubSurfaceProps): ReactElement {
       ref={surface}
       role="slider"
       tabIndex={0}
-      aria-label={label}
+      aria-label={scrubber.data.summary}
       aria-valuemin={0}
       aria-valuemax={lastIndex}
-      aria-valuenow={index}
-      aria-valuetext={valueText}
       style={SURFACE}
-      onPointerUp={follow}
-      onPointerCancel={rest}
-      onPointerLeave={({ pointerType }) => pointerType === 'mouse' && rest()}
+      onPointerLeave={rest}
+      onBlur={rest}
       onKeyDown={step}
     >
       {/* A fixed size and a layer of its own keep each move's layout and painting from spreading to the page. */}

@@ -1,34 +1,12 @@
-import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useWidth } from '../../hooks/useWidth';
 import { useColors } from '../../theme';
 import { pathThrough, trendPoints } from './geometry/trend';
 import { useFade } from './useFade';
 
-const SPARKLINE_HEIGHT = 20;
 const END_DOT = 3;
-
-/** A row's trend: teal where it ends above its start, coral where below. */
-export const Sparkline = memo(function Sparkline({ values }: { values: readonly number[] }): ReactElement {
-  const colors = useColors();
-  const width = useWindowDimensions().width < 360 ? 36 : 64;
-  const change = (values.at(-1) ?? 0) - (values[0] ?? 0);
-  return (
-    <View aria-hidden>
-      <Svg width={width} height={SPARKLINE_HEIGHT}>
-        <Path
-          d={pathThrough(trendPoints(values, width, SPARKLINE_HEIGHT, 1))}
-          fill="none"
-          stroke={change > 0 ? colors.gain : change < 0 ? colors.loss : colors.grey}
-          strokeWidth={1.25}
-          strokeLinejoin="round"
-          strokeLinecap="round"
-        />
-      </Svg>
-    </View>
-  );
-});
 
 /** A card's trend, as wide as the card. */
 export function TrendArea({ values, height }: { values: readonly number[]; height: number }): ReactElement {

@@ -4,6 +4,8 @@ import type { Mark } from './geometry/marks';
 import type { BaseMotion, ChartPoint } from './geometry/outline';
 import type { AxisUnit } from '@shared/charts/value-axis';
 
+export const PARTS = ['line', 'base', 'gap'] as const;
+
 /** What the cursor reads out for one day. */
 export interface Reading {
   /** The day, and what was bought or sold on it. */
@@ -22,8 +24,13 @@ export interface ChartData {
   unknownStretches: UnknownStretch[];
   unit: AxisUnit;
   motion: BaseMotion;
-  names: { line: string; base: string; gap: string };
-  read: (index: number) => Reading;
+  /** True where the main line can go below zero, as a difference can and a value cannot. */
+  isSigned?: boolean;
+  /** Of the two lines. */
+  legend: { line: string; base: string };
+  /** Of a reading's figures. */
+  names: Record<(typeof PARTS)[number], string>;
+  read: (index: number, amounts: 'rupees' | 'whole' | 'short') => Reading;
   /** The whole chart in words, for screen readers. */
   summary: string;
   hidesAxis: boolean;

@@ -1,49 +1,53 @@
-import type { AllocationSlice, FundSummary } from '@shared/contracts/portfolio';
+import type { PortfolioPerformance } from '@shared/contracts/portfolio';
 import { formatCount, formatPercent } from '@shared/format';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, space, TOUCH_TARGET } from '../../theme';
+import { space, TOUCH_TARGET } from '../../theme';
 import { Donut } from '../charts/Donut';
 import { Card, Icon, ListRow, Money, Row, Swatch, Text, Touchable } from '../ui';
-import { colorOfRank } from './fundOrder';
+import { FundTitle } from './FundTitle';
+import { type ColoredSlice, colorSlices, type Grouping } from './slices';
 
 interface AllocationCardProps {
-  totalInr: string;
-  slices: readonly AllocationSlice[];
-  funds: readonly FundSummary[];
+  performance: PortfolioPerformance;
+  grouping: Grouping;
   onOpenFund: (id: string) => void;
 }
 
 /** The portfolio as a ring, above its shares, each of which unfolds into its funds. */
-export function AllocationCard({ slices, totalInr, ...rest }: AllocationCardProps): ReactElement {
+export function AllocationCard(props: AllocationCardProps): ReactElement {
+  const { performance, grouping } = props;
+  const slices = colorSlices(performance.allocation[grouping], grouping);
   return (
     <Card layout="rows">
       <View style={styles.ring}>
-        <Donut parts={slices.map(({ valueInr }, rank) => ({ size: Number(valueInr), color: colorOfRank(rank) }))}>
-          <Money short variant="heading" amount={totalInr} />
+        <Donut parts={slices.map(({ valueInr, color }) => ({ size: Number(valueInr), color }))}>
+          <Money short variant="heading" amount={performance.currentValueInr} />
           <Text variant="caption" color="muted">
             {`in ${formatCount(slices.flatMap(({ fundIds }) => fundIds).length, 'fund')}`}
           </Text>
         </Donut>
       </View>
-      {slices.map((slice, rank) => (
-        <SliceRow key={slice.label} slice={slice} color={colorOfRank(rank)} {...rest} />
+      {slices.map((slice) => (
+        <SliceRow key={slice.label} slice={slice} {...props} />
       ))}
     </Card>
   );
 }
 
-function SliceRow(
-  props: Pick<AllocationCardProps, 'funds' | 'onOpenFund'> & { slice: AllocationSlice; color: ColorName },
-): ReactElement {
-  const { slice, color, funds, onOpenFund } = props;
+function SliceRow({
+  slice,
+  performance,
+  grouping,
+  onOpenFund,
+}: AllocationCardProps & { slice: ColoredSlice }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View style={isOpen && styles.open}>
       <ListRow
-        leading={<Swatch color={color} />}
+        leading={<Swatch color={slice.color} />}
         title={slice.label}
         subtitle={
           <Row gap="xs">
@@ -54,20 +58,22 @@ function SliceRow(
           </Row>
         }
         value={formatPercent(slice.sharePct)}
-        detail={<Money variant="caption" color="muted" amount={slice.valueInr} />}
+        detail={<Money whole variant="caption" color="muted" amount={slice.valueInr} />}
         chevron={false}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen &&
-        funds
+        performance.funds
           .filter(({ id }) => slice.fundIds.includes(id))
-          .map(({ id, name, currentValueInr }) => (
-            <Touchable key={id} onPress={() => onOpenFund(id)} style={styles.fund}>
-              <Text variant="label" color="accent">
-                {name}
-              </Text>
-              <Money variant="label" amount={currentValueInr} />
+          .map((fund) => (
+            <Touchable key={fund.id} onPress={() => onOpenFund(fund.id)} style={styles.fund}>
+              <FundTitle
+                whole
+                name={fund.name}
+                note={slice.isMerged ? fund[grouping] : null}
+                amount={fund.currentValueInr}
+              />
             </Touchable>
           ))}
     </View>
@@ -79,10 +85,8 @@ const styles = StyleSheet.create({
   open: { paddingBottom: space.xs },
   fund: {
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.md,
+    justifyContent: 'center',
+    paddingVertical: space.sm,
     paddingLeft: space.sm + space.md,
   },
 });

@@ -1,12 +1,14 @@
 import type { BenchmarkComparison } from '@shared/contracts/portfolio';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Scale from 'lucide-react-native/icons/scale';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useMoney } from '../../hooks/useMoney';
+import { space } from '../../theme';
 import { Chart } from '../charts/Chart';
-import { Card, Divider, EmptyState, Stack, Text } from '../ui';
-import { benchmarkChart } from './chartData';
-import { benchmarkDifference, missingBenchmark, type ReadyComparison, sinceStart } from './metrics/range';
+import { Button, Card, Divider, EmptyState, FundName, Row, Stack, Text } from '../ui';
+import { benchmarkChart, differenceChart, wouldCoincide } from './chartData';
 import { HeadlineGain } from './HeadlineGain';
+import { benchmarkDifference, missingBenchmark, type ReadyComparison, sinceStart } from './metrics/range';
 
 /** The portfolio beside the benchmark, or why they can't be compared. */
 export function ComparisonCard({ comparison }: { comparison: BenchmarkComparison }): ReactElement {
@@ -23,15 +25,35 @@ export function ComparisonCard({ comparison }: { comparison: BenchmarkComparison
 
 function Compared({ comparison }: { comparison: ReadyComparison }): ReactElement {
   const money = useMoney();
-  const chart = useMemo(() => benchmarkChart(comparison, money), [comparison, money]);
+  const [chosen, setChosen] = useState<boolean>();
+  const showsDifference = chosen ?? wouldCoincide(comparison);
+  const chart = useMemo(
+    () => (showsDifference ? differenceChart : benchmarkChart)(comparison, money),
+    [showsDifference, comparison, money],
+  );
   return (
     <Stack>
       <HeadlineGain metric={benchmarkDifference(comparison, money)} />
-      <Text variant="caption" color="muted">
-        {`The benchmark is your own payments, on the same days, in ${comparison.scheme.name} ${sinceStart(comparison)}.`}
-      </Text>
-      <Divider />
-      {chart && <Chart data={chart} />}
+      <Stack gap="xs">
+        <Text variant="caption" color="muted">
+          {`The benchmark is your own payments ${sinceStart(comparison)}, on the same days, in`}
+        </Text>
+        <FundName name={comparison.scheme.name} variant="label" />
+      </Stack>
+      <Stack gap="xs">
+        <Divider />
+        {chart && <Chart data={chart} />}
+        <Row justify="flex-end" style={{ marginVertical: -space.md }}>
+          <Button
+            small
+            repeatable
+            variant="link"
+            icon={ArrowLeftRight}
+            label={showsDifference ? 'Chart both values' : 'Chart the difference'}
+            onPress={() => setChosen(!showsDifference)}
+          />
+        </Row>
+      </Stack>
     </Stack>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { space } from '../../theme';
 import { SpanBar } from '../charts/SpanBar';
 import { Card, Section, Text, Touchable } from '../ui';
-
 import { FundTitle } from './FundTitle';
 
 const SIDES = [
@@ -30,7 +29,7 @@ export function Contributors({ contributors, onOpenFund }: ContributorsProps): R
         )}
         {contributors[side].map((fund) => (
           <Touchable key={fund.id} onPress={() => onOpenFund(fund.id)} style={{ gap: 6, paddingVertical: 10 }}>
-            <FundTitle signed name={fund.name} amount={fund.gainInr} />
+            <FundTitle whole signed name={fund.name} amount={fund.gainInr} />
             <SpanBar from={0} size={sizeOf(fund) / largest} color={color} />
           </Touchable>
         ))}

@@ -1,3 +1,4 @@
+import { splitFundName } from '@shared/fund-name';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Notice } from '../ui';
@@ -6,7 +7,7 @@ import { Notice } from '../ui';
 export function DoubtNotice({ name = 'a fund' }: { name?: string }): ReactElement {
   return (
     <Notice icon={TriangleAlert}>
-      {`The value of ${name} may be far out: its NAV has leapt, and your advisor has yet to confirm why.`}
+      {`The value of ${splitFundName(name).shortName} may be far out: its NAV has leapt, and your advisor has yet to confirm why.`}
     </Notice>
   );
 }

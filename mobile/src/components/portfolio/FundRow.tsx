@@ -1,21 +1,17 @@
 import type { FundSummary } from '@shared/contracts/portfolio';
-import { formatDate, formatPercent } from '@shared/format';
+import { formatDate } from '@shared/format';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useMoney } from '../../hooks/useMoney';
-import { type ColorName, space } from '../../theme';
-import { Sparkline } from '../charts/Trend';
-import { gainColor, Pill, Row, Swatch, Text, Touchable } from '../ui';
-import { displayReturn } from './metrics/metric';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space } from '../../theme';
+import { Pill, Row, Text, Touchable } from '../ui';
 import { FundTitle } from './FundTitle';
-import type { FundOrder } from './fundOrder';
+import { displayReturn } from './metrics/metric';
 
 interface FundRowProps {
   fund: FundSummary;
-  color: ColorName;
-  /** The row shows the figure that the list is sorted by. */
-  order: FundOrder;
+  /** Its holder, and its folio where that tells it from another. */
+  note: string;
   onOpen: (id: string) => void;
 }
 
@@ -23,41 +19,26 @@ interface FundRowProps {
 const shownPart = ({ rangeGainInr: _gain, twrPct: _return, ...shown }: FundSummary): string => JSON.stringify(shown);
 
 const looksTheSame = (a: FundRowProps, b: FundRowProps): boolean =>
-  a.color === b.color &&
-  a.order === b.order &&
-  a.onOpen === b.onOpen &&
-  (a.fund === b.fund || shownPart(a.fund) === shownPart(b.fund));
+  a.note === b.note && a.onOpen === b.onOpen && (a.fund === b.fund || shownPart(a.fund) === shownPart(b.fund));
 
-export const FundRow = memo(function FundRow({ fund, color, order, onOpen }: FundRowProps): ReactElement {
-  const money = useMoney();
-  const result =
-    order === 'Gain'
-      ? { text: money.short(fund.totalGainInr, { signed: true }), color: gainColor(fund.totalGainInr) }
-      : displayReturn(order === 'XIRR' ? fund.xirrPct : fund.absoluteReturnPct);
-  const isUnused = fund.firstDate === null;
+/** A closed fund has no value, so it shows what it gained. */
+export const FundRow = memo(function FundRow({ fund, note, onOpen }: FundRowProps): ReactElement {
+  const returns =
+    fund.firstDate === null ? (
+      <Text variant="caption" color="muted">
+        No transactions yet
+      </Text>
+    ) : (
+      <View style={styles.returns}>
+        <Return label="Gain" percent={fund.absoluteReturnPct} />
+        <Return label="XIRR" percent={fund.xirrPct} />
+      </View>
+    );
+  const amount = fund.closed ? fund.totalGainInr : fund.currentValueInr;
 
   return (
     <Touchable onPress={() => onOpen(fund.id)} style={styles.row}>
-      <FundTitle name={fund.name} amount={fund.currentValueInr} />
-      <Row>
-        <Swatch color={color} />
-        <Row grow gap="none">
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {isUnused ? 'No transactions yet' : fund.category}
-          </Text>
-          {!isUnused && (
-            <Text
-              variant="caption"
-              color="muted"
-              style={styles.share}
-            >{`${fund.category ? '\u00a0· ' : ''}${formatPercent(fund.sharePct)}`}</Text>
-          )}
-        </Row>
-        {fund.navTrend.length > 1 && <Sparkline values={fund.navTrend} />}
-        <Text variant="label" weight="semibold" color={result.color} align="right" tabular style={styles.result}>
-          {result.text}
-        </Text>
-      </Row>
+      <FundTitle whole name={fund.name} note={note} amount={amount} signed={fund.closed} detail={returns} />
       {fund.navStale && (
         <Row>
           <Pill
@@ -71,8 +52,20 @@ export const FundRow = memo(function FundRow({ fund, color, order, onOpen }: Fun
   );
 }, looksTheSame);
 
-const styles = StyleSheet.create({
-  row: { gap: space.xs, paddingVertical: space.md },
-  share: { flexShrink: 0 },
-  result: { minWidth: 60, flexShrink: 0 },
-});
+const RETURN_WIDTH = 96;
+
+function Return({ label, percent }: { label: string; percent: string | null }): ReactElement {
+  const { text, color } = displayReturn(percent);
+  return (
+    <Row gap="xs" justify="space-between" style={{ minWidth: RETURN_WIDTH * useWindowDimensions().fontScale }}>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text variant="caption" weight="medium" color={percent === null ? 'muted' : color} tabular>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: space.xs, paddingVertical: space.md }, returns: { gap: 1 } });

@@ -1,21 +1,50 @@
-import type { ReactElement } from 'react';
+import { splitFundName } from '@shared/fund-name';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Money, Row, Text } from '../ui';
+import { Money, PlanTag, Row, Stack, Text } from '../ui';
 
-/** A fund's name with an amount at its right, or under it where the amount would squeeze the name. */
-export function FundTitle({ name, amount, signed }: { name: string; amount: string; signed?: boolean }): ReactElement {
+interface FundTitleProps {
+  name: string;
+  /** Beside the plan's tag: a holder, a folio. */
+  note?: string | null;
+  amount: string;
+  signed?: boolean;
+  /** In whole rupees, as lists are. */
+  whole?: boolean;
+  /** Under the amount. */
+  detail?: ReactNode;
+}
+
+/** A fund's short name with an amount at its right, above its plan tag. The name wraps, and is never cut. */
+export function FundTitle({ name, note, detail, ...amount }: FundTitleProps): ReactElement {
+  const { shortName, plan } = splitFundName(name);
   return (
-    <Row wrap align="flex-start" gap="md" style={styles.row}>
-      <Text variant="strong" numberOfLines={4} style={styles.name}>
-        {name}
-      </Text>
-      <Money amount={amount} signed={signed} style={styles.amount} />
-    </Row>
+    <Stack gap="xs">
+      <Row wrap align="flex-start" gap="md" style={styles.row}>
+        <Text variant="strong" style={styles.words}>
+          {shortName}
+        </Text>
+        <Money {...amount} style={styles.amount} />
+      </Row>
+      {Boolean(plan || note || detail) && (
+        <Row align="flex-start">
+          <Row grow wrap style={styles.row}>
+            {plan && <PlanTag plan={plan} />}
+            {note ? (
+              <Text variant="caption" color="muted">
+                {note}
+              </Text>
+            ) : null}
+          </Row>
+          {detail}
+        </Row>
+      )}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   row: { rowGap: 2 },
-  name: { flexGrow: 1, flexBasis: 124 },
+  words: { flexGrow: 1, flexBasis: 124 },
   amount: { marginLeft: 'auto' },
 });

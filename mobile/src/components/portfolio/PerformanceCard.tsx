@@ -1,4 +1,4 @@
-import type { FundPerformance, PortfolioPerformance, Range } from '@shared/contracts/portfolio';
+import type { FundPerformance, PortfolioPerformance } from '@shared/contracts/portfolio';
 import { formatDate } from '@shared/format';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -9,45 +9,44 @@ import { Chart } from '../charts/Chart';
 import { MarkLegend } from '../charts/Marks';
 import { navDateText } from '../navs/navDate';
 import { Button, Card, Divider, Money, Row, Text } from '../ui';
-import { navChart, valueChart } from './chartData';
+import { navChart, valueChart, whileHeld } from './chartData';
 import { Explained } from './Explained';
-import { currentValue } from './metrics/holding';
-import { rangeGain } from './metrics/range';
-import { totalGain } from './metrics/returns';
 import { GainLine } from './GainLine';
-import { RangeControl } from './RangeControl';
+import { currentValue } from './metrics/holding';
+import type { Metric } from './metrics/metric';
+import { dayChange, rangeGain } from './metrics/range';
+import { totalGain, xirr } from './metrics/returns';
+import { type RangeChooser, RangeControl } from './RangeControl';
 
 interface PerformanceCardProps {
   performance: PortfolioPerformance | FundPerformance;
-  onRange: (range: Range) => void;
+  chooser: RangeChooser;
   /** True when the screen shows a past date. */
   isPast: boolean;
   /** False where the screen's title already gives it. */
   showsNavDate?: boolean;
 }
 
-/** The value, the gain and the chart, of a portfolio or of one fund. */
-export function PerformanceCard({
-  performance,
-  onRange,
-  isPast,
-  showsNavDate = true,
-}: PerformanceCardProps): ReactElement {
+/** The value, the returns and the chart, of a portfolio or of one fund. */
+export function PerformanceCard(props: PerformanceCardProps): ReactElement {
+  const { performance, chooser, isPast, showsNavDate = true } = props;
   const money = useMoney();
   const [showsNav, setShowsNav] = useState(false);
   const isFund = 'marks' in performance;
-  const chart = useMemo(
-    () => ('marks' in performance && showsNav && navChart(performance, money)) || valueChart(performance, money),
-    [performance, showsNav, money],
-  );
+  const chart = useMemo(() => {
+    if (!('marks' in performance)) return valueChart(performance, money);
+    const held = whileHeld(performance);
+    return (showsNav && navChart(held, money)) || valueChart(held, money);
+  }, [performance, showsNav, money]);
   const value = {
     ...currentValue(performance, money),
     ...(isPast && { label: `Value on ${formatDate(performance.asOf)}` }),
   };
   const gain = rangeGain(performance, money);
+  const change = dayChange(performance, money);
 
   return (
-    <Card style={chart ? styles.card : undefined}>
+    <Card style={styles.card}>
       <Explained metric={value}>
         <Row justify="space-between" wrap style={styles.labels}>
           <Text variant="label" color="muted">
@@ -64,6 +63,10 @@ export function PerformanceCard({
       <Explained metric={totalGain(performance, money)} style={styles.gain}>
         <GainLine {...performance} />
       </Explained>
+      <Row wrap align="flex-start" style={styles.labels}>
+        <KeyFigure metric={xirr(performance)} noteColor="muted" />
+        {!(isFund && performance.closed) && <KeyFigure metric={change} noteColor={change.color} />}
+      </Row>
       {chart && (
         <>
           <Divider style={styles.divider} />
@@ -73,6 +76,7 @@ export function PerformanceCard({
               <MarkLegend marks={chart.marks} />
               <Button
                 small
+                repeatable
                 variant="link"
                 icon={ArrowLeftRight}
                 label={showsNav ? 'Value' : 'NAV'}
@@ -81,25 +85,45 @@ export function PerformanceCard({
               />
             </Row>
           )}
-          <RangeControl performance={performance} onChange={onRange} />
-          <Explained metric={gain} style={styles.rangeGain}>
-            <Text variant="label" weight="regular" color="muted">
-              {gain.label}
-            </Text>
-            <Money signed variant="label" weight="semibold" amount={performance.rangeGainInr} />
-          </Explained>
+          <RangeControl performance={performance} chooser={chooser}>
+            <Explained metric={gain} style={styles.rangeGain}>
+              <Text variant="label" weight="regular" color="muted">
+                {gain.label}
+              </Text>
+              <Money signed variant="label" weight="semibold" amount={performance.rangeGainInr} />
+            </Explained>
+          </RangeControl>
         </>
       )}
     </Card>
   );
 }
 
+function KeyFigure({ metric, noteColor }: { metric: Metric; noteColor: Metric['color'] }): ReactElement {
+  return (
+    <Explained metric={metric} style={styles.keyFigure}>
+      <Text variant="caption" color="muted">
+        {metric.label}
+      </Text>
+      <Row wrap align="baseline" gap="xs" style={styles.labels}>
+        <Text variant="prose" weight="semibold" color={metric.color} tabular>
+          {metric.text}
+        </Text>
+        <Text variant="caption" color={noteColor ?? 'muted'} tabular>
+          {metric.note}
+        </Text>
+      </Row>
+    </Explained>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { paddingBottom: space.xs },
+  card: { paddingTop: 14, paddingBottom: 0 },
   labels: { rowGap: 0 },
   // A full-size tap target that adds no space between this line and the value.
-  gain: { minHeight: TOUCH_TARGET, marginTop: -space.xs, paddingTop: 6, paddingBottom: space.md },
-  divider: { marginBottom: space.md },
+  gain: { minHeight: TOUCH_TARGET, marginTop: -space.xs, paddingTop: space.sm, paddingBottom: space.md },
+  keyFigure: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minHeight: TOUCH_TARGET, paddingBottom: space.md },
+  divider: { marginBottom: space.sm },
   legend: { marginTop: -space.md, marginBottom: -space.xs },
   rangeGain: {
     minHeight: TOUCH_TARGET,

@@ -1,35 +1,96 @@
-import { type Performance, type Range, RANGES } from '@shared/contracts/portfolio';
-import { NO_FIGURE } from '@shared/format';
-import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useMoney } from '../../hooks/useMoney';
-import { CRORE } from '@shared/charts/value-axis';
-import { gainColor, Segmented } from '../ui';
+import { NAMED_RANGES, type NamedRange, type Performance } from '@shared/contracts/portfolio';
+import { formatDate } from '@shared/format';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { makeStyles, radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { Icon, Row, Segmented, Stack, Text, Touchable } from '../ui';
+import { type Dates, DatesSheet } from './DatesSheet';
+import { firstDayOf } from './metrics/range';
+
+export interface RangeChooser {
+  /** True while the figures are still those of the range before. */
+  isSwitching: boolean;
+  setRange: (range: NamedRange) => void;
+  setDates: (dates: Dates) => void;
+}
 
 interface RangeControlProps {
   performance: Performance;
-  onChange: (range: Range) => void;
+  chooser: RangeChooser;
+  /** The line under the control, which by default gives the range's dates. */
+  children?: ReactNode;
 }
 
-export const offeredRangeOf = ({ range }: Performance): Range => RANGES.find((offered) => offered === range) ?? 'All';
+const OPTIONS = NAMED_RANGES.map((range) => ({ value: range, label: range }));
+/** Below this window width, seven thumb-sized targets don't fit across a card. */
+const ONE_ROW_FROM = 384;
 
-/** The four ranges, each with its gain. */
-export function RangeControl({ performance, onChange }: RangeControlProps): ReactElement {
-  const money = useMoney();
-  const isNarrow = useWindowDimensions().width < 360;
-  // Four segments on a small phone have no room for the decimals of tens of crores.
-  const write = (gain: string): string =>
-    isNarrow && Math.abs(Number(gain)) >= 10 * CRORE
-      ? money.short(String(Math.round(Number(gain) / CRORE) * CRORE), { signed: true, trim: true })
-      : money.short(gain, { signed: true });
-  const options = RANGES.map((range) => {
-    const { gainInr } = performance.ranges[range];
-    return {
-      value: range,
-      label: range,
-      detail: gainInr === null ? NO_FIGURE : write(gainInr),
-      detailColor: gainColor(gainInr),
-    };
-  });
-  return <Segmented label="Range" options={options} value={offeredRangeOf(performance)} onChange={onChange} />;
+/** The named ranges, and a calendar for any other. It marks the range whose figures are on the screen. */
+export function RangeControl({ performance, chooser, children }: RangeControlProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { range, start, firstDate, asOf } = performance;
+  const isOneRow = width / fontScale >= ONE_ROW_FROM;
+  const ink = range === null ? 'onAmber' : 'text';
+
+  const calendar = (
+    <Touchable
+      aria-label="Choose dates"
+      onPress={() => setIsChoosing(true)}
+      style={[styles.calendar, range === null && styles.chosen]}
+    >
+      {chooser.isSwitching ? (
+        <ActivityIndicator aria-label="Loading" color={colors[ink]} />
+      ) : (
+        <Icon icon={CalendarDays} size={19} color={ink} strokeWidth={1.8} />
+      )}
+    </Touchable>
+  );
+  return (
+    <Stack gap={isOneRow ? 'none' : 'sm'}>
+      <Row style={!isOneRow && styles.widened}>
+        <View style={styles.grows}>
+          <Segmented label="Range" options={OPTIONS} value={range} onChange={chooser.setRange} />
+        </View>
+        {isOneRow && calendar}
+      </Row>
+      <Row gap="md" style={!isOneRow && styles.lastRow}>
+        <View style={styles.grows}>
+          {children ?? (
+            <Text variant="caption" color="muted" style={styles.dates}>
+              {`${formatDate(range === null ? firstDayOf(performance) : (start ?? asOf))} to ${formatDate(asOf)}`}
+            </Text>
+          )}
+        </View>
+        {!isOneRow && calendar}
+      </Row>
+      {isChoosing && (
+        <DatesSheet
+          dates={{ first: firstDayOf(performance), last: asOf }}
+          earliest={firstDate ?? asOf}
+          onChoose={chooser.setDates}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </Stack>
+  );
 }
+
+const useStyles = makeStyles((colors) => ({
+  grows: { flex: 1, minWidth: 0 },
+  widened: { marginHorizontal: -5 },
+  lastRow: { marginBottom: space.sm },
+  dates: { paddingTop: 6, paddingHorizontal: 2 },
+  calendar: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control + 2,
+    backgroundColor: colors.well,
+  },
+  chosen: { backgroundColor: colors.amber },
+}));

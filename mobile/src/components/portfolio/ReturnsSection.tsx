@@ -11,7 +11,7 @@ export function ReturnsSection({ figures }: { figures: Figures }): ReactElement 
   return (
     <Section title="Returns" detail={figures.firstDate && `Since ${formatDate(figures.firstDate)}`}>
       <MetricGrid metrics={buildReturnMetrics(figures, useMoney())} />
-      <Footnote>Select any figure to see how it is worked out.</Footnote>
+      <Footnote>Select a figure to see how it is worked out.</Footnote>
     </Section>
   );
 }

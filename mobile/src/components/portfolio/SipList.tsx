@@ -1,10 +1,11 @@
 import { type Sip, SIP_STATUS_LABELS, type SipList as Sips } from '@shared/contracts/sips';
 import { formatCount, formatDate } from '@shared/format';
+import { splitFundName } from '@shared/fund-name';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
 import { memo, type ReactElement } from 'react';
 import { useMoney } from '../../hooks/useMoney';
-import { Card, DateTile, ListRow, Pill, Section, Text } from '../ui';
+import { Card, DateTile, ListRow, Pill, PlanTag, Row, Section, Text } from '../ui';
 import { isZero } from './metrics/metric';
 
 interface SipListProps {
@@ -38,21 +39,30 @@ export function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): Rea
       ? 'No instalments yet'
       : `${formatCount(sip.instalments, 'instalment')} · ${money.short(sip.instalmentsInr)} so far`;
   const due = sip.due[0] && `${sip.due.length} due and not recorded, from ${formatDate(sip.due[0].date)}`;
+  const { shortName, plan } = splitFundName(sip.fundName);
   const status = SIP_STATUS_LABELS[sip.status];
 
   return (
     <ListRow
-      title={sip.fundName}
+      wholeTitle
+      title={shortName}
       accessibilityHint={isActive ? `The next instalment is on ${formatDate(sip.nextDate)}` : undefined}
       leading={<DateTile date={isActive ? sip.nextDate : null} icon={sip.status === 'paused' ? Pause : Square} />}
       subtitle={
         <>
+          {Boolean(plan || sip.holderName) && (
+            <Row wrap style={{ rowGap: 2 }}>
+              {plan && <PlanTag plan={plan} />}
+              <Text variant="caption" color="muted">
+                {sip.holderName}
+              </Text>
+            </Row>
+          )}
           <Text variant="caption" color="muted">
             <Text variant="label" weight="semibold" color="text" tabular>
-              {money.rupees(sip.amountInr)}
+              {money.whole(sip.amountInr)}
             </Text>
             {` ${sip.frequency}`}
-            {sip.holderName && ` · ${sip.holderName}`}
           </Text>
           <Text variant="caption" color="muted">
             {paid}

@@ -6,7 +6,6 @@ import { useMoney } from '../../hooks/useMoney';
 import { space } from '../../theme';
 import { Row, Text, Touchable } from '../ui';
 import { navText } from './metrics/holding';
-
 import { FundTitle } from './FundTitle';
 
 /** A fund as a registrar's statement lists it. */
@@ -24,10 +23,7 @@ export function StatementLine({ fund, onPress }: { fund: FundSummary; onPress: (
   ];
   return (
     <Touchable onPress={onPress} style={styles.line}>
-      <View>
-        <FundTitle name={fund.name} amount={fund.currentValueInr} />
-        {fund.folio ? <Text variant="caption" color="muted">{`Folio ${fund.folio}`}</Text> : null}
-      </View>
+      <FundTitle name={fund.name} note={fund.folio && `Folio ${fund.folio}`} amount={fund.currentValueInr} />
       <Row wrap align="flex-start">
         {cells.map(({ label, text, isOld }) => (
           <View key={label} style={styles.cell}>

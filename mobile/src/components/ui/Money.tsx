@@ -12,6 +12,8 @@ interface MoneyProps extends Omit<TextProps, 'children'> {
   signed?: boolean;
   /** In lakhs and crores. */
   short?: boolean;
+  /** In whole rupees, as lists are. */
+  whole?: boolean;
   /** Takes its parent's width and shrinks to fit it, as `hero` and `figure` always do. */
   fit?: boolean;
 }
@@ -30,9 +32,11 @@ export function gainColor(figure: string | null): ColorName {
   return value > 0 ? 'gain' : value < 0 ? 'loss' : 'text';
 }
 
-export function Money({ amount, signed, short, fit, variant, color, style, ...rest }: MoneyProps): ReactElement {
+export function Money(props: MoneyProps): ReactElement {
+  const { amount, signed, short, whole, fit, variant, color, style, ...rest } = props;
   const money = useMoney();
-  const text = amount === null ? NO_FIGURE : (short ? money.short : money.rupees)(amount, { signed });
+  const text =
+    amount === null ? NO_FIGURE : (short ? money.short : whole ? money.whole : money.rupees)(amount, { signed });
   const shared = { tabular: true, variant, color: color ?? (signed ? gainColor(amount) : undefined), ...rest };
   const isHeadline = variant === 'hero' || variant === 'figure';
 

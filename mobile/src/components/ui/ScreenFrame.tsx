@@ -8,12 +8,14 @@ import { useCoverTabBar } from '../../routing/tabBarCover';
 import { useWayBack } from '../../routing/useWayBack';
 import { useIsLocked } from '../../store/hooks';
 import { makeStyles, READABLE_WIDTH, space, useColors, useIsWide } from '../../theme';
-import { BackBar, type HeaderProps, LargeTitle } from './ScreenHeader';
+import { BackBar, type HeaderProps, LargeTitle, ScrolledBar } from './ScreenHeader';
 import { StaleBanner } from './StaleBanner';
 
 export interface FrameProps extends HeaderProps {
   /** Above the content in every state: a search field, segments, filters. */
   header?: ReactNode;
+  /** Once a large title has scrolled away, a bar takes its place, with these controls at its right. */
+  rightWhenScrolled?: ReactNode;
   /** Stays at the bottom. On a screen opened from another, it takes the tab bar's place. */
   footer?: ReactNode;
   /** How far content spreads on a wide screen: a readable column, two columns' worth, or all of it. */
@@ -27,12 +29,21 @@ interface Parts {
   top: ReactNode;
   scrollProps: Pick<
     ScrollViewProps,
-    'contentContainerStyle' | 'refreshControl' | 'keyboardShouldPersistTaps' | 'tabIndex' | 'style'
+    | 'contentContainerStyle'
+    | 'refreshControl'
+    | 'keyboardShouldPersistTaps'
+    | 'tabIndex'
+    | 'style'
+    | 'onScroll'
+    | 'scrollEventThrottle'
   >;
 }
 
 // Without a tab stop, a screen that has no controls could not be scrolled from a keyboard.
 const KEYBOARD_SCROLLING = Platform.select({ web: { tabIndex: 0, style: { outlineOffset: -2 } } as const });
+
+/** How far a large title and the row under it reach. */
+const HEADER_HEIGHT = 88;
 
 const MAX_WIDTHS = { readable: READABLE_WIDTH, wide: 1120, full: undefined };
 
@@ -40,7 +51,18 @@ const MAX_WIDTHS = { readable: READABLE_WIDTH, wide: 1120, full: undefined };
 export function ScreenFrame(
   props: FrameProps & { query?: Query<unknown>; children: (parts: Parts) => ReactNode },
 ): ReactElement {
-  const { title, subtitle, right, header, footer, width = 'readable', isForm, query, children } = props;
+  const {
+    title,
+    subtitle,
+    right,
+    rightWhenScrolled,
+    header,
+    footer,
+    width = 'readable',
+    isForm,
+    query,
+    children,
+  } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -54,6 +76,12 @@ export function ScreenFrame(
   useSystemBack(isFocused && !isLocked && back?.go);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
+  const [isScrolled, setIsScrolled] = useState(false);
+  const watchesScroll = Boolean(rightWhenScrolled) && !back;
+  const hasBar = watchesScroll && isScrolled;
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) =>
+    setIsScrolled(nativeEvent.contentOffset.y > HEADER_HEIGHT);
+
   const column = [styles.column, isWide && styles.wideColumn, { maxWidth: MAX_WIDTHS[width] }];
   const bottomInset = coversTabBar || isWide ? insets.bottom : 0;
   const contentContainerStyle = [
@@ -65,7 +93,7 @@ export function ScreenFrame(
   ];
   const top = (!back || Boolean(header)) && (
     <View style={styles.top}>
-      {!back && <LargeTitle title={title} subtitle={subtitle} right={right} />}
+      {!back && <LargeTitle title={title} subtitle={subtitle} right={!hasBar && right} />}
       {header}
     </View>
   );
@@ -81,6 +109,11 @@ export function ScreenFrame(
     >
       {back && <BackBar title={title} right={right} back={back} isForm={isForm} />}
       <StaleBanner />
+      {hasBar && (
+        <ScrolledBar title={title} style={column}>
+          {rightWhenScrolled}
+        </ScrolledBar>
+      )}
       {children({
         top,
         scrollProps: {
@@ -88,6 +121,7 @@ export function ScreenFrame(
           refreshControl,
           keyboardShouldPersistTaps: 'handled',
           ...KEYBOARD_SCROLLING,
+          ...(watchesScroll && { onScroll, scrollEventThrottle: 50 }),
         },
       })}
       {Boolean(footer) && (

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useArrivalFocus } from '../../hooks/useArrivalFocus';
 import type { WayBack } from '../../routing/useWayBack';
 import { makeStyles, space, TOUCH_TARGET, useIsSmallPhone } from '../../theme';
@@ -45,6 +45,23 @@ export function LargeTitle({ title, subtitle, right }: HeaderProps): ReactElemen
         {right}
       </Slot>
     </Row>
+  );
+}
+
+/** Lies over the top of the content, so that nothing moves when it appears. */
+export function ScrolledBar(props: { title: string; style: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.anchor}>
+      <View style={styles.overlay}>
+        <Row gap="xs" style={[props.style, styles.scrolled]}>
+          <Text aria-hidden variant="subheading" weight="bold" maxFontSizeMultiplier={1.3} style={styles.barTitle}>
+            {props.title}
+          </Text>
+          {props.children}
+        </Row>
+      </View>
+    </View>
   );
 }
 
@@ -99,6 +116,17 @@ const useStyles = makeStyles((colors) => ({
   large: { minHeight: TOUCH_TARGET, marginBottom: -space.xs },
   words: { flexGrow: 1, flexShrink: 1 },
   smallerTitle: { fontSize: 24 },
+  anchor: { zIndex: 1 },
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+  scrolled: { minHeight: 50 },
+  barTitle: { flexGrow: 1, flexShrink: 0 },
   bar: {
     minHeight: 48,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { type ColorName, makeStyles, radius, space, TOUCH_TARGET } from '../../theme';
+import { makeStyles, radius, space, TOUCH_TARGET } from '../../theme';
 import { Icon, type IconType } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -11,16 +11,16 @@ export interface Segment<T extends string> {
   label: string;
   icon?: IconType;
   count?: number;
-  /** A second line, such as a range's gain. */
+  /** A second line, such as a total. */
   detail?: string;
-  detailColor?: ColorName;
 }
 
 interface SegmentedProps<T extends string> {
   /** What the choice is about, for screen readers. */
   label: string;
   options: readonly Segment<T>[];
-  value: T;
+  /** Null where the view is none of these. */
+  value: T | null;
   onChange: (value: T) => void;
 }
 
@@ -85,7 +85,7 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
 function SegmentButton<T extends string>(
   props: Segment<T> & { isTight: boolean; isSelected: boolean; onSelect: (value: T) => void },
 ): ReactElement {
-  const { value, label, icon, count, detail, detailColor = 'muted', isTight, isSelected, onSelect } = props;
+  const { value, label, icon, count, detail, isTight, isSelected, onSelect } = props;
   const styles = useStyles();
   return (
     <Touchable
@@ -113,13 +113,7 @@ function SegmentButton<T extends string>(
           )}
         </Row>
         {detail !== undefined && (
-          <Text
-            variant="micro"
-            weight="semibold"
-            tabular
-            numberOfLines={1}
-            color={isSelected ? 'onAmber' : detailColor}
-          >
+          <Text variant="micro" weight="semibold" tabular numberOfLines={1} color={isSelected ? 'onAmber' : 'muted'}>
             {detail}
           </Text>
         )}

@@ -2,6 +2,7 @@ import { GainsScreen } from '../../screens/common/capital-gains/GainsScreen';
 import { RedeemScreen } from '../../screens/common/capital-gains/RedeemScreen';
 import { DividendsScreen, FundSalesScreen, SaleScreen } from '../../screens/common/capital-gains/YearLists';
 import { AllocationScreen } from '../../screens/common/portfolio/AllocationScreen';
+import { BreakdownScreen } from '../../screens/common/portfolio/BreakdownScreen';
 import { ChangesScreen } from '../../screens/common/portfolio/ChangesScreen';
 import { ComparisonScreen } from '../../screens/common/portfolio/ComparisonScreen';
 import { FundHistoryScreen } from '../../screens/common/portfolio/FundHistoryScreen';
@@ -18,6 +19,7 @@ const screensUnder = (root: string) => ({
   Changes: screen(`${root}/changes`, ChangesScreen),
   Comparison: screen(`${root}/benchmark`, ComparisonScreen),
   Allocation: screen(`${root}/allocation`, AllocationScreen),
+  Breakdown: screen(`${root}/allocation/categories`, BreakdownScreen),
   Gains: screen(`${root}/gains`, GainsScreen),
   FundSales: screen(`${root}/gains/funds/:id`, FundSalesScreen),
   Sale: screen(`${root}/gains/sales/:id`, SaleScreen),

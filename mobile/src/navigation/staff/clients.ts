@@ -11,6 +11,8 @@ import { EditLedgerEventScreen, NewLedgerEventScreen } from '../../screens/staff
 import { FundLedgerScreen } from '../../screens/staff/ledger/FundLedgerScreen';
 import { NavPointsScreen } from '../../screens/staff/ledger/NavPointsScreen';
 import { NavLeapsScreen } from '../../screens/staff/nav-doubts/NavLeapsScreen';
+import { ClientBenchmarkScreen } from '../../screens/staff/portfolio/BenchmarkScreen';
+import { TargetScreen } from '../../screens/staff/portfolio/TargetScreen';
 import { ClientReportsScreen } from '../../screens/staff/reports/ClientReportsScreen';
 import { EditReportScreen } from '../../screens/staff/reports/EditReportScreen';
 import { NewReportScreen } from '../../screens/staff/reports/NewReportScreen';
@@ -41,6 +43,8 @@ export const clientsTab = tab({
     EditSip: screen('clients/:clientId/sips/:id', EditSipScreen),
     ClientLog: screen('clients/:clientId/log', ClientLogScreen),
     ...clientPortfolioScreens,
+    Target: screen('clients/:clientId/target', TargetScreen),
+    ClientBenchmark: screen('clients/:clientId/benchmark', ClientBenchmarkScreen),
     StatementImport: screen('clients/:clientId/import', StatementImportScreen),
     ClientRecommendations: screen('clients/:clientId/recommendations', StaffRecommendationsScreen),
     ...recommendationScreensAt('clients/:clientId/recommendations'),

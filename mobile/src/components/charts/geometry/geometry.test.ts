@@ -104,6 +104,12 @@ describe('the layout', () => {
     }
   });
 
+  it('goes below zero only for a difference', () => {
+    const lowest = (shape) => layOutChart(days([5000, 5000], [0, -2500]), shape).valueTicks[0].value;
+    expect(lowest(SHAPE)).toBe(0);
+    expect(lowest({ ...SHAPE, isSigned: true })).toBeLessThanOrEqual(-2500);
+  });
+
   it('finds the nearest day, also beyond either end', () => {
     expect([-5, 4, 6, 24, 99].map((x) => nearestIndex([0, 10, 40], x))).toEqual([0, 0, 1, 1, 2]);
   });

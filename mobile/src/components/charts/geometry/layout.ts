@@ -3,11 +3,11 @@ import { type DateTick, dateTicks, LABEL_CHARACTER_WIDTH } from '@shared/charts/
 import { type BaseMotion, type ChartPoint, outline, type Vertex } from './outline';
 import { type AxisUnit, type ValueTick, valueTicks } from '@shared/charts/value-axis';
 
-/** Room above the plot for the cursor's label, and below it for the dates. */
-export const HEADROOM = 34;
-const FOOTROOM = 24;
+/** Room above the plot for a mark, and below it for the dates. */
+export const HEADROOM = 12;
+const FOOTROOM = 26;
 const AXIS_GAP = 17;
-const STEP_HEIGHT = 27;
+const STEP_HEIGHT = 33;
 const MOST_STEPS = 6;
 
 interface ChartShape {
@@ -15,6 +15,7 @@ interface ChartShape {
   height: number;
   unit: AxisUnit;
   motion: BaseMotion;
+  isSigned?: boolean;
 }
 
 export interface ChartLayout {
@@ -30,14 +31,16 @@ export interface ChartLayout {
   dateTicks: DateTick[];
 }
 
-/** Places one or more points, in date order, in a box. */
-export function layOutChart(points: readonly ChartPoint[], { width, height, unit, motion }: ChartShape): ChartLayout {
+/** Places one or more points, in date order, in a box. Unless it is signed, a base line below zero rests on zero. */
+export function layOutChart(points: readonly ChartPoint[], shape: ChartShape): ChartLayout {
+  const { width, height, unit, motion, isSigned } = shape;
   const vertices = outline(points, motion);
   const levels = vertices.flatMap(({ line, base }) => (base === null ? [line] : [line, base]));
   const plotBottom = height - FOOTROOM;
   const plotHeight = plotBottom - HEADROOM;
   const steps = Math.max(3, Math.min(MOST_STEPS, Math.floor(plotHeight / STEP_HEIGHT)));
-  const ticks = valueTicks(Math.min(...levels), Math.max(...levels), steps, unit);
+  const floor = isSigned ? -Infinity : 0;
+  const ticks = valueTicks(Math.max(floor, Math.min(...levels)), Math.max(...levels), steps, unit);
   const low = ticks[0]?.value ?? 0;
   const high = ticks.at(-1)?.value ?? 1;
   const plotWidth = width - AXIS_GAP - Math.max(4, ...ticks.map(({ label }) => label.length)) * LABEL_CHARACTER_WIDTH;
@@ -48,7 +51,7 @@ export function layOutChart(points: readonly ChartPoint[], { width, height, unit
   const span = toDayNumber(last) - firstDay;
   const scale = {
     x: (day: number) => (span === 0 ? plotWidth / 2 : ((day - firstDay) / span) * plotWidth),
-    y: (value: number) => plotBottom - ((value - low) / (high - low)) * plotHeight,
+    y: (value: number) => plotBottom - ((Math.max(floor, value) - low) / (high - low)) * plotHeight,
   };
   const xs = points.map(({ date }) => scale.x(toDayNumber(date)));
 

@@ -26,7 +26,7 @@ function valueExplanation(subject: PortfolioPerformance | FundPerformance, money
       : ` The value includes ${money.rupees(subject.inTransitInr)} that is being switched between funds.`;
     return held === 0
       ? `You hold no units now. What your funds earned is in your total gain.${inTransit}`
-      : `You hold ${formatCount(held, 'fund')}, worth ${value} on ${formatDate(subject.asOf)}. A fund’s value is its units times its latest NAV.${inTransit}`;
+      : `You hold ${formatCount(held, 'fund')}, worth ${value} on ${formatDate(subject.asOf)}. A fund’s value is its units times its NAV as of that day.${inTransit}`;
   }
   const { units, nav, navDate } = subject;
   if (isZero(units)) return 'You hold no units of this fund now. What it earned is in your total gain.';
@@ -75,7 +75,7 @@ export function buildHoldingMetrics(fund: FundPerformance, money: MoneyFormat): 
       label: navDate ? `NAV on ${formatDate(navDate)}` : 'NAV',
       text: navText(nav),
       explanation: navDate
-        ? `One unit was worth ${navText(nav)} on ${formatDate(navDate)}. That is the fund’s net asset value, and the latest on record.`
+        ? `One unit was worth ${navText(nav)} on ${formatDate(navDate)}. That is the fund’s net asset value.`
         : 'No NAV has been recorded for this fund yet.',
     },
     {

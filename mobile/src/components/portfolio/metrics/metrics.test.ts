@@ -1,7 +1,7 @@
 import type { Figures } from '@shared/contracts/portfolio';
 import { formatRupees, formatShortRupees, formatUnits } from '@shared/format';
-import { benchmarkDifference, type ReadyComparison, summarizeComparison } from './range';
-import { netInvestedNote, buildReturnMetrics } from './returns';
+import { benchmarkDifference, type ReadyComparison } from './range';
+import { netInvestedNote, buildReturnMetrics, xirr } from './returns';
 
 const money = { isHidden: false, rupees: formatRupees, short: formatShortRupees, units: formatUnits };
 const explain = (figures: object) =>
@@ -30,8 +30,8 @@ it('calls a loss a loss', () => {
     'Realized gain': expect.stringContaining('₹200.00 less than their average cost'),
     Dividends: expect.stringContaining('₹300.00, of which ₹100.00 bought more units'),
     'Absolute return': expect.stringContaining('a loss of ₹500.00 on ₹5,000.00 invested, which is −10.00%'),
-    XIRR: expect.stringContaining('shrunk by 7.50%'),
   });
+  expect(xirr(IN_LOSS as Figures).explanation).toContain('shrunk by 7.50%');
 });
 
 it('speaks of no units, and of net invested below zero, once everything is sold', () => {
@@ -42,10 +42,10 @@ it('speaks of no units, and of net invested below zero, once everything is sold'
 });
 
 it.each([
-  ['0.02', 'Level with the benchmark', 'Level with the benchmark'],
-  ['-85261.14', '₹85,261 behind the benchmark', 'Behind the benchmark'],
-  ['288000.00', '₹2.88L ahead of the benchmark', 'Ahead of the benchmark'],
-])('words a difference of %s from the benchmark', (differenceInr, line, label) => {
+  ['0.02', 'Level with the benchmark'],
+  ['-85261.14', 'Behind the benchmark'],
+  ['288000.00', 'Ahead of the benchmark'],
+])('words a difference of %s from the benchmark', (differenceInr, label) => {
   const comparison = {
     differenceInr,
     scheme: { name: 'Neem' },
@@ -53,6 +53,5 @@ it.each([
     valueInr: '0',
     benchmarkValueInr: '0',
   };
-  expect(summarizeComparison(comparison as ReadyComparison, money)).toBe(line);
   expect(benchmarkDifference(comparison as ReadyComparison, money).label).toBe(label);
 });

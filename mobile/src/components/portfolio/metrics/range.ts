@@ -1,12 +1,28 @@
 import type { BenchmarkComparison, MissingHistory, Performance } from '@shared/contracts/portfolio';
+import { addDays, type IsoDate } from '@shared/dates';
+import { splitFundName } from '@shared/fund-name';
 import { formatCount, formatDate, formatPercent, NO_FIGURE } from '@shared/format';
 import type { MoneyFormat } from '../../../hooks/useMoney';
-import { displayGain, displayReturn, type Metric, describeGainOrLoss, isNegative, unsigned } from './metric';
+import { displayGain, displayReturn, type Metric, describeGainOrLoss, isNegative, isZero, unsigned } from './metric';
 
 export type ReadyComparison = Extract<BenchmarkComparison, { status: 'ready' }>;
 
 export const sinceStart = ({ start, asOf }: Pick<Performance, 'start' | 'asOf'>): string =>
   `since ${formatDate(start ?? asOf)}`;
+
+/** The first day whose change counts. A range opens at the close of its start, unless it starts from nothing. */
+export function firstDayOf({ start, asOf, firstDate, bridge }: Performance): IsoDate {
+  if (start === null || start === asOf) return asOf;
+  return start === firstDate && (!bridge || isZero(bridge.openingInr)) ? start : addDays(start, 1);
+}
+
+/** `since 6 Jan 2026`, or for chosen dates `from 1 Apr 2025 to 31 Mar 2026` */
+export const describeRange = (performance: Performance): string =>
+  performance.range === null
+    ? `from ${formatDate(firstDayOf(performance))} to ${formatDate(performance.asOf)}`
+    : sinceStart(performance);
+
+const shortNameOf = ({ name }: { name: string }): string => splitFundName(name).shortName;
 
 const moved = (percent: string): string =>
   `${isNegative(percent) ? 'fell' : 'rose'} ${formatPercent(unsigned(percent))}`;
@@ -16,10 +32,12 @@ const MOST_NAMED_FUNDS = 3;
 /** `Neem Liquid Fund has no NAV for 21 Jul 2026` */
 export function describeMissingHistory(funds: readonly MissingHistory[]): string {
   const [first, another] = funds;
-  if (first && !another) return `${first.name} has no NAV for ${formatDate(first.missingOn)}`;
-  const names = funds.slice(0, MOST_NAMED_FUNDS).map(({ name }) => name);
-  if (funds.length > names.length) names.push(formatCount(funds.length - names.length, 'other fund'));
-  return `NAV history is missing for ${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+  if (first && !another) return `${shortNameOf(first)} has no NAV for ${formatDate(first.missingOn)}`;
+  // Two plans or folios of one fund have one short name.
+  const names = [...new Set(funds.map(shortNameOf))].slice(0, MOST_NAMED_FUNDS);
+  const others = funds.filter((fund) => !names.includes(shortNameOf(fund))).length;
+  if (others > 0) names.push(formatCount(others, 'other fund'));
+  return `NAV history is missing for ${[names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')}`;
 }
 
 const explainMissingHistory = (funds: readonly MissingHistory[]): string =>
@@ -28,11 +46,11 @@ const explainMissingHistory = (funds: readonly MissingHistory[]): string =>
 export function rangeGain(performance: Performance, money: MoneyFormat): Metric {
   if (!performance.bridge) {
     const explanation = explainMissingHistory(performance.missingHistory);
-    return { label: `Gain ${sinceStart(performance)}`, text: NO_FIGURE, explanation };
+    return { label: `Gain ${describeRange(performance)}`, text: NO_FIGURE, explanation };
   }
   const { openingInr, moneyInInr, moneyOutInr, gainInr, closingInr } = performance.bridge;
   return {
-    label: `${isNegative(gainInr) ? 'Loss' : 'Gain'} ${sinceStart(performance)}`,
+    label: `${isNegative(gainInr) ? 'Loss' : 'Gain'} ${describeRange(performance)}`,
     ...displayGain(gainInr, money),
     explanation:
       `The value went from ${money.rupees(openingInr)} to ${money.rupees(closingInr)}. You put in ${money.rupees(moneyInInr)} ` +
@@ -40,11 +58,17 @@ export function rangeGain(performance: Performance, money: MoneyFormat): Metric 
   };
 }
 
-export function dayChange({ dayChange: change, asOf }: Performance, money: MoneyFormat): Metric | null {
-  if (!change) return null;
+export function dayChange({ dayChange: change, asOf }: Performance, money: MoneyFormat): Metric {
+  const label = 'Day’s change';
+  if (!change) {
+    const explanation = 'A day’s change needs units that were held through two NAVs, at most 7 days apart.';
+    return { label, text: NO_FIGURE, explanation };
+  }
   return {
-    label: `Since the previous NAV, ${formatDate(change.since)}`,
+    label,
     ...displayGain(change.gainInr, money),
+    text: money.whole(change.gainInr, { signed: true }),
+    note: change.gainPct === null ? undefined : displayReturn(change.gainPct).text,
     explanation: `From ${formatDate(change.since)} to ${formatDate(asOf)} you had ${describeGainOrLoss(change.gainInr, money)}, leaving aside any money that went in or out.`,
   };
 }
@@ -54,25 +78,19 @@ export function timeWeightedReturn(performance: Performance): Metric {
   return {
     label: 'Time-weighted return',
     ...displayReturn(twrPct),
-    note: `Since ${formatDate(performance.start ?? performance.asOf)}`,
+    note: describeRange(performance).replace(/^./, (letter) => letter.toUpperCase()),
     explanation:
       missingHistory.length > 0
         ? explainMissingHistory(missingHistory)
         : twrPct === null
           ? 'No units were held from one day to the next in this range, so there is no return to measure.'
-          : `What you held ${moved(twrPct)} ${sinceStart(performance)}, whatever you paid in or took out. It judges the funds over ` +
+          : `What you held ${moved(twrPct)} ${describeRange(performance)}, whatever you paid in or took out. It judges the funds over ` +
             'the whole range, and isn’t a yearly rate. XIRR also counts your timing.',
   };
 }
 
 // Units are allotted to three decimals, so even the benchmark itself ends a few paise from the benchmark.
 const isLevel = (differenceInr: string): boolean => Math.abs(Number(differenceInr)) < 1;
-
-/** `₹12,000 ahead of the benchmark` */
-export function summarizeComparison({ differenceInr }: ReadyComparison, money: MoneyFormat): string {
-  if (isLevel(differenceInr)) return 'Level with the benchmark';
-  return `${money.short(unsigned(differenceInr))} ${isNegative(differenceInr) ? 'behind' : 'ahead of'} the benchmark`;
-}
 
 export function benchmarkDifference(comparison: ReadyComparison, money: MoneyFormat): Metric {
   const { scheme, start, differenceInr, valueInr, benchmarkValueInr } = comparison;
@@ -81,7 +99,7 @@ export function benchmarkDifference(comparison: ReadyComparison, money: MoneyFor
     ...displayGain(differenceInr, money),
     ...(isLevel(differenceInr) && { color: 'text' }),
     explanation:
-      `Had your money been in ${scheme.name} from ${formatDate(start)}, with the same payments in and out on the same days, ` +
+      `Had your money been in ${shortNameOf(scheme)} from ${formatDate(start)}, with the same payments in and out on the same days, ` +
       `it would stand at ${money.rupees(benchmarkValueInr)}. Your funds stand at ${money.rupees(valueInr)}.`,
   };
 }
@@ -96,14 +114,14 @@ export function buildBenchmarkMetrics(comparison: ReadyComparison, money: MoneyF
       explanation:
         benchmarkTwrPct === null
           ? 'No units were held from one day to the next in this range, so there is no return to measure.'
-          : `${scheme.name} ${moved(benchmarkTwrPct)} in this range, which is the figure to hold beside your time-weighted return.`,
+          : `${shortNameOf(scheme)} ${moved(benchmarkTwrPct)} in this range, which is the figure to hold beside your time-weighted return.`,
     },
 
     {
       label: 'Benchmark’s gain',
       ...displayGain(benchmarkGainInr, money),
       note: `Yours is ${money.short(gainInr, { signed: true })}`,
-      explanation: `The same payments in ${scheme.name} would have made ${describeGainOrLoss(benchmarkGainInr, money)} ${sinceStart(comparison)}. You had ${describeGainOrLoss(gainInr, money)}.`,
+      explanation: `The same payments in ${shortNameOf(scheme)} would have made ${describeGainOrLoss(benchmarkGainInr, money)} ${sinceStart(comparison)}. You had ${describeGainOrLoss(gainInr, money)}.`,
     },
   ];
 }
@@ -114,7 +132,7 @@ export function missingBenchmark(comparison: Exclude<BenchmarkComparison, ReadyC
   message: string;
 } {
   if (comparison.status === 'not_set') {
-    return { title: 'No benchmark yet', message: 'Once the firm picks an index fund to compare with, it shows here.' };
+    return { title: 'No benchmark yet', message: 'Once your advisor picks a fund to compare with, it shows here.' };
   }
   if (comparison.status === 'no_history') {
     return { title: 'Nothing to compare', message: 'No money was invested in this range. Try a longer one.' };
@@ -127,6 +145,6 @@ export function missingBenchmark(comparison: Exclude<BenchmarkComparison, ReadyC
     firstNavDate && lastNavDate ? ` Its NAVs run from ${formatDate(firstNavDate)} to ${formatDate(lastNavDate)}.` : '';
   return {
     title: 'The benchmark doesn’t cover this range',
-    message: `${scheme.name} has no NAV for ${formatDate(missingOn)}.${stored}`,
+    message: `${shortNameOf(scheme)} has no NAV for ${formatDate(missingOn)}.${stored}`,
   };
 }

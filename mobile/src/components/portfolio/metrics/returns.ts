@@ -12,7 +12,6 @@ function totalInvested(figures: Figures, money: MoneyFormat): Metric {
   return {
     label: 'Total invested',
     text: money.rupees(totalInvestedInr),
-    note: hasRedeemed ? `Before ${money.short(redeemedInr)} redeemed` : 'All that you put in',
     explanation:
       `You have put in ${money.rupees(totalInvestedInr)}${since(figures)}. ` +
       (hasRedeemed ? `The ${money.rupees(redeemedInr)} that you took out doesn’t reduce it. ` : '') +
@@ -25,7 +24,6 @@ function unrealizedGain({ unrealizedGainInr, currentValueInr, costInr }: Figures
   return {
     label: 'Unrealized gain',
     ...displayGain(unrealizedGainInr, money),
-    note: holdsNothing ? 'No units held' : 'On units you still hold',
     explanation: holdsNothing
       ? 'You hold no units, so nothing is left to rise or fall.'
       : `The units that you hold are worth ${money.rupees(currentValueInr)} and cost ${money.rupees(costInr)}, which is ` +
@@ -37,7 +35,6 @@ function realizedGain({ realizedGainInr }: Figures, money: MoneyFormat): Metric 
   return {
     label: 'Realized gain',
     ...displayGain(realizedGainInr, money),
-    note: 'On units sold',
     explanation: isZero(realizedGainInr)
       ? 'You have realized no gain or loss so far. One is realized when units are sold or switched.'
       : `The units that you sold or switched brought in ${money.rupees(unsigned(realizedGainInr))} ${isNegative(realizedGainInr) ? 'less' : 'more'} than their ` +
@@ -49,22 +46,21 @@ function dividends({ dividendsInr, reinvestedDividendsInr }: Figures, money: Mon
   const shown = { label: 'Dividends', ...displayGain(dividendsInr, money) };
   if (isZero(dividendsInr)) {
     const explanation = 'No dividend (IDCW) has been paid. A growth plan keeps its earnings in the NAV instead.';
-    return { ...shown, note: 'None paid', explanation };
+    return { ...shown, explanation };
   }
-  const [note, use] = isZero(reinvestedDividendsInr)
-    ? ['Paid out to you', 'all of it paid out to you']
+  const use = isZero(reinvestedDividendsInr)
+    ? 'all of it paid out to you'
     : reinvestedDividendsInr === dividendsInr
-      ? ['Reinvested', 'all of which bought more units']
-      : ['Paid out and reinvested', `of which ${money.rupees(reinvestedDividendsInr)} bought more units`];
+      ? 'all of which bought more units'
+      : `of which ${money.rupees(reinvestedDividendsInr)} bought more units`;
   const explanation = `Dividends (IDCW) come to ${money.rupees(dividendsInr)}, ${use}. They count in your total gain.`;
-  return { ...shown, note, explanation };
+  return { ...shown, explanation };
 }
 
 function absoluteReturn({ absoluteReturnPct, totalGainInr, totalInvestedInr }: Figures, money: MoneyFormat): Metric {
   return {
     label: 'Absolute return',
     ...displayReturn(absoluteReturnPct),
-    note: 'Total gain ÷ invested',
     explanation:
       absoluteReturnPct === null
         ? 'Nothing was paid in, so there is no amount to measure a return against.'
@@ -83,12 +79,12 @@ export function xirr(figures: Figures): Metric {
     const explanation =
       'XIRR is a yearly rate. It shows once money has been in for a full year, where a rate fits the payments, and where any transferred units have a NAV for their day.' +
       (firstDate ? ` Your first was on ${formatDate(firstDate)}.` : '');
-    return { ...shown, note: isYearOld(figures) ? 'Not known' : 'Needs a year invested', explanation };
+    return { ...shown, note: isYearOld(figures) ? 'not known' : 'needs a year', explanation };
   }
   const explanation =
     `Your money has ${isNegative(xirrPct) ? 'shrunk' : 'grown'} by ${formatPercent(unsigned(xirrPct))} for each year that it was invested, ` +
     'counting the day on which each rupee went in or came out. It is the figure to hold beside a deposit’s interest rate.';
-  return { ...shown, note: 'Annualized return', explanation };
+  return { ...shown, note: 'a year', explanation };
 }
 
 export function totalGain(figures: Figures, money: MoneyFormat): Metric {
@@ -103,8 +99,10 @@ export function totalGain(figures: Figures, money: MoneyFormat): Metric {
 }
 
 export const buildReturnMetrics = (figures: Figures, money: MoneyFormat): Metric[] =>
-  [totalInvested, unrealizedGain, realizedGain, dividends, absoluteReturn, xirr].map((build) => build(figures, money));
+  [totalInvested, unrealizedGain, realizedGain, dividends, totalGain, absoluteReturn].map((build) =>
+    build(figures, money),
+  );
 
 export const netInvestedNote = ({ netInvestedInr }: Figures): string =>
   'Net invested is purchases less redemptions and dividends, so the gap between the two lines is your total gain.' +
-  (isNegative(netInvestedInr) ? ' It is below zero because you have taken out more than you put in.' : '');
+  (isNegative(netInvestedInr) ? ' You have taken out more than you put in, so its line rests on zero.' : '');

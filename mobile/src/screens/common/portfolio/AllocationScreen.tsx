@@ -1,69 +1,115 @@
+import { type Drift, MARKED_DRIFT_POINTS } from '@shared/allocation';
 import type { PortfolioPerformance } from '@shared/contracts/portfolio';
-import ChartPie from 'lucide-react-native/icons/chart-pie';
+import type { Target } from '@shared/contracts/targets';
+import { formatDate } from '@shared/format';
+import Layers from 'lucide-react-native/icons/layers';
+import TargetIcon from 'lucide-react-native/icons/target';
 import { type ReactElement, useState } from 'react';
-import { AllocationCard } from '../../../components/portfolio/AllocationCard';
-import { useHasColumns } from '../../../components/portfolio/Columns';
+import { useTarget } from '../../../api/targets';
+import { Columns } from '../../../components/portfolio/Columns';
+import { findWorstDrift, listDrifts, overOrUnder } from '../../../components/portfolio/drift';
+import { DriftCard } from '../../../components/portfolio/DriftCard';
 import { Footnote } from '../../../components/portfolio/Footnote';
-import { Row, Screen, Section, Segmented, Stack } from '../../../components/ui';
-import { frameOf } from './frame';
-import { usePortfolio, useView, type ViewParams } from './useView';
+import { Card, Headline, ListRow, Screen, Stack, Text } from '../../../components/ui';
+import { useMoney } from '../../../hooks/useMoney';
+import { combineQueries } from '../../../lib/query';
+import { useNav } from '../../../routing';
+import { Breakdown, findNothingHeld, useHeldFunds } from './BreakdownScreen';
+import { frameOf, fundFrameOf } from './frame';
+import { type PortfolioView, useView, type ViewParams } from './useView';
 
-type Grouping = keyof PortfolioPerformance['allocation'];
-
-const GROUPINGS = [
-  { value: 'assetClass', label: 'Asset class' },
-  { value: 'category', label: 'Category' },
-  { value: 'fundHouse', label: 'Fund house' },
-] as const;
-
-const NOTHING_HELD = {
-  icon: ChartPie,
-  title: 'Nothing is held',
-  message: 'This shows how your money is spread while you hold units.',
-};
-
+/** The actual allocation against the target or, where none applies, by itself. */
 export function AllocationScreen(params: ViewParams): ReactElement {
   const view = useView(params);
-  const [chosen, setChosen] = useState<Grouping>('assetClass');
-  const hasColumns = useHasColumns();
+  const query = combineQueries({ performance: useHeldFunds(view), target: useTarget(params.clientId) });
+  const drifts = query.data ? listDrifts(query.data.performance, query.data.target, view.query) : [];
+  // The target is for everyone, so its view has no switch, unless that is how it was reached.
+  const [hasSwitch] = useState(view.holder.holderId !== undefined);
 
   return (
     <Screen
-      {...frameOf(view)}
+      {...(drifts.length > 0 && !hasSwitch ? fundFrameOf(view) : frameOf(view))}
       title="Allocation"
-      query={usePortfolio(view)}
-      empty={({ allocation }) => allocation.assetClass.length === 0 && NOTHING_HELD}
+      query={query}
+      empty={({ performance }) => findNothingHeld(performance)}
     >
-      {({ allocation, funds, currentValueInr }) => {
-        const cardFor = (grouping: Grouping): ReactElement => (
-          <AllocationCard
-            key={grouping}
-            slices={allocation[grouping]}
-            totalInr={currentValueInr}
-            funds={funds}
-            onOpenFund={view.openFund}
-          />
-        );
-        return (
+      {({ performance, target }) =>
+        drifts.length > 0 ? (
+          <AgainstTarget performance={performance} target={target} drifts={drifts} view={view} />
+        ) : (
           <>
-            {hasColumns ? (
-              <Row align="flex-start" gap="lg">
-                {GROUPINGS.map(({ value, label }) => (
-                  <Stack key={value} grow>
-                    <Section title={label}>{cardFor(value)}</Section>
-                  </Stack>
-                ))}
-              </Row>
-            ) : (
-              <>
-                <Segmented label="Group by" options={GROUPINGS} value={chosen} onChange={setChosen} />
-                {cardFor(chosen)}
-              </>
+            <Breakdown performance={performance} view={view} startsBy="assetClass" />
+            {target.agreedOn && view.holder.holderId && <Footnote>Choose Everyone to see your target.</Footnote>}
+            {view.scope.clientId && (
+              <Card layout="rows">
+                <TargetRow clientId={view.scope.clientId} target={target} />
+              </Card>
             )}
-            <Footnote>Each fund is counted in full under one heading, as AMFI lists it.</Footnote>
           </>
-        );
-      }}
+        )
+      }
     </Screen>
+  );
+}
+
+interface AgainstTargetProps {
+  performance: PortfolioPerformance;
+  target: Target;
+  drifts: Drift[];
+  view: PortfolioView;
+}
+
+function AgainstTarget({ performance: { allocation }, target, drifts, view }: AgainstTargetProps): ReactElement {
+  const nav = useNav();
+  const money = useMoney();
+  const worst = findWorstDrift(drifts);
+  const whose = view.holder.holders.length > 1 ? 'Everyone · ' : '';
+  const unclassified = allocation.assetClass.find((slice) => !drifts.some(({ label }) => label === slice.label));
+  const leftOut = unclassified ? `, less ${money.whole(unclassified.valueInr)} that has no asset class` : '';
+  const categories = allocation.category.map(({ label }) => label);
+
+  return (
+    <>
+      <Stack gap="none" style={{ paddingHorizontal: 2 }}>
+        <Headline>
+          {worst ? `${worst.label} is ${overOrUnder(worst)} your target` : 'You are close to your target'}
+        </Headline>
+        <Text variant="label" weight="regular" color="muted">
+          {`${whose}Target agreed on ${formatDate(target.agreedOn!)}`}
+        </Text>
+      </Stack>
+      <Columns
+        hasHeading={false}
+        main={
+          <>
+            <DriftCard drifts={drifts} />
+            <Footnote>{`Mutual funds only${leftOut}. Drift of over ${MARKED_DRIFT_POINTS} points is marked.`}</Footnote>
+          </>
+        }
+        side={
+          <Card layout="rows">
+            <ListRow
+              icon={Layers}
+              title="See it by category"
+              subtitle={`${categories.slice(0, 3).join(', ')}${categories.length > 3 ? ' and more' : ''}`}
+              onPress={() => nav.go('Breakdown', view.scope)}
+            />
+            {view.scope.clientId && <TargetRow clientId={view.scope.clientId} target={target} />}
+          </Card>
+        }
+      />
+    </>
+  );
+}
+
+function TargetRow({ clientId, target }: { clientId: string; target: Target }): ReactElement {
+  const nav = useNav();
+  return (
+    <ListRow
+      icon={TargetIcon}
+      title={target.agreedOn ? 'Change the target' : 'Record a target'}
+      subtitle="Only you see this row"
+      onPress={() => nav.go('Target', { clientId })}
+    />
   );
 }

@@ -15,22 +15,28 @@ import { usePortfolio, useView, type ViewParams } from './useView';
 export function ChangesScreen(params: ViewParams): ReactElement {
   const view = useView(params);
   const money = useMoney();
+  const query = usePortfolio(view);
   return (
-    <Screen {...frameOf(view)} title="What changed" query={usePortfolio(view)}>
+    <Screen {...frameOf(view)} title="What changed" query={query}>
       {(performance) => {
-        const { start, asOf, bridge, contributors } = performance;
-        const lastMove = dayChange(performance, money);
+        const { bridge, contributors, dayChange: change } = performance;
         return (
           <Columns
             main={
               <>
-                {lastMove && (
+                {change && (
                   <Card>
-                    <HeadlineGain metric={lastMove} percent={performance.dayChange?.gainPct} />
+                    <HeadlineGain
+                      metric={{
+                        ...dayChange(performance, money),
+                        label: `Day’s change, since ${formatDate(change.since)}`,
+                      }}
+                      percent={change.gainPct}
+                    />
                   </Card>
                 )}
-                <Section title="Over a range" detail={start && `${formatDate(start)} to ${formatDate(asOf)}`}>
-                  <RangeControl performance={performance} onChange={view.setRange} />
+                <Section title="Over a range">
+                  <RangeControl performance={performance} chooser={query.chooser} />
                   {bridge ? (
                     <BridgeCard performance={performance} bridge={bridge} />
                   ) : (

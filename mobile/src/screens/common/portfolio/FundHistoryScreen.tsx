@@ -1,16 +1,16 @@
 import { groupBy } from '@shared/collections';
 import { financialYearOf } from '@shared/dates';
 import type { ReactElement } from 'react';
-import { useFundPerformance, useFundTransactions } from '../../../api/portfolio';
+import { DEFAULT_RANGE, useFundPerformance, useFundTransactions } from '../../../api/portfolio';
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
-import { Headline, ListScreen } from '../../../components/ui';
+import { FundName, ListScreen } from '../../../components/ui';
 import { fundFrameOf } from './frame';
 import { useView, type ViewParams } from './useView';
 
 export function FundHistoryScreen({ id, ...params }: ViewParams & { id: string }): ReactElement {
   const view = useView(params);
   const frame = fundFrameOf(view);
-  const name = useFundPerformance({ params: { id }, query: { ...view.scope, range: view.range } }).data?.name;
+  const name = useFundPerformance({ params: { id }, query: { ...view.scope, range: DEFAULT_RANGE } }).data?.name;
   return (
     <ListScreen
       {...frame}
@@ -19,7 +19,7 @@ export function FundHistoryScreen({ id, ...params }: ViewParams & { id: string }
       header={
         <>
           {frame.header}
-          {name !== undefined && <Headline>{name}</Headline>}
+          {name !== undefined && <FundName name={name} variant="subheading" />}
         </>
       }
       query={useFundTransactions({ params: { id }, query: view.scope })}

@@ -1,61 +1,97 @@
 import type { FundPerformance } from '@shared/contracts/portfolio';
 import { groupDigits } from '@shared/format';
+import { splitFundName } from '@shared/fund-name';
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
-import { useFundPerformance, useFundTransactions } from '../../../api/portfolio';
+import { skip } from '../../../api/core';
+import { DEFAULT_RANGE, useFundPerformance, useFundTransactions } from '../../../api/portfolio';
+import { useSips } from '../../../api/sips';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
 import { DoubtNotice } from '../../../components/portfolio/DoubtNotice';
+import { FundSips } from '../../../components/portfolio/FundSips';
 import { MetricGrid } from '../../../components/portfolio/MetricGrid';
 import { describeFund, buildHoldingMetrics } from '../../../components/portfolio/metrics/holding';
 import { MissingHistoryNotice } from '../../../components/portfolio/MissingHistoryNotice';
 import { PerformanceCard } from '../../../components/portfolio/PerformanceCard';
+import type { RangeChooser } from '../../../components/portfolio/RangeControl';
 import { ReturnsSection } from '../../../components/portfolio/ReturnsSection';
 import { StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
 import { TransactionRow } from '../../../components/portfolio/TransactionRow';
-import { Button, Card, Headline, ListRow, QueryState, Screen, Section, Stack, Text } from '../../../components/ui';
+import {
+  Button,
+  Card,
+  Headline,
+  ListRow,
+  PlanTag,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../routing';
 import { fundFrameOf } from './frame';
-import { type PortfolioView, useEveryRange, useView, type ViewParams } from './useView';
+import { type PortfolioView, useRanges, useView, type ViewParams } from './useView';
 
 const RECENT_TRANSACTIONS = 5;
 
 export function FundScreen({ id, ...params }: ViewParams & { id: string }): ReactElement {
-  const view = useView(params);
-  const query = useEveryRange(view, function useRange(range, options) {
-    return useFundPerformance({ params: { id }, query: { ...view.scope, range } }, options);
+  const { clientId, asOf } = params;
+  const usual = useFundPerformance(
+    { params: { id }, query: { clientId, asOf, range: DEFAULT_RANGE } },
+    { isShown: false },
+  );
+  const view = useView(params, usual.data?.closed ? 'All' : DEFAULT_RANGE);
+  const query = useRanges(view, function useRange(start, options) {
+    return useFundPerformance(start === skip ? skip : { params: { id }, query: { ...view.scope, ...start } }, options);
   });
   return (
     <Screen {...fundFrameOf(view)} title="Fund performance" query={query}>
-      {(fund) => <Fund fund={fund} view={view} />}
+      {(fund) => <Fund fund={fund} view={view} chooser={query.chooser} />}
     </Screen>
   );
 }
 
-function Fund({ fund, view }: { fund: FundPerformance; view: PortfolioView }): ReactElement {
+function Fund({
+  fund,
+  view,
+  chooser,
+}: {
+  fund: FundPerformance;
+  view: PortfolioView;
+  chooser: RangeChooser;
+}): ReactElement {
   const money = useMoney();
   const nav = useNav();
   const hasColumns = useHasColumns();
-  const description = describeFund(fund);
+  const isPast = view.scope.asOf !== undefined;
+  // A SIP has no history, so an earlier day shows none.
+  const sips = useSips(isPast ? skip : { query: { clientId: view.scope.clientId } }).data;
+  const { shortName, plan } = splitFundName(fund.name);
+  const description = [view.holder.nameOf(fund.holderId), describeFund(fund)].filter(Boolean).join(' · ');
   const transactions = <RecentTransactions fund={fund} view={view} />;
 
   return (
     <>
-      <Stack gap="none" style={{ paddingHorizontal: 2 }}>
-        <Headline>{fund.name}</Headline>
-        {description !== '' && (
+      <Stack gap="xs" style={{ paddingHorizontal: 2 }}>
+        <Headline>{shortName}</Headline>
+        <Row wrap style={{ rowGap: 2 }}>
+          {plan && <PlanTag plan={plan} />}
           <Text variant="label" weight="regular" color="muted">
             {description}
           </Text>
-        )}
+        </Row>
       </Stack>
       <Columns
         main={
           <>
-            <PerformanceCard performance={fund} onRange={view.setRange} isPast={view.scope.asOf !== undefined} />
+            <PerformanceCard performance={fund} chooser={chooser} isPast={isPast} />
             <MissingHistoryNotice performance={fund} />
             {fund.valueInDoubt && <DoubtNotice name="this fund" />}
             <StaleNavNotice funds={[fund]} />
+            {sips && <FundSips fundId={fund.id} sips={sips.items} />}
             {hasColumns && transactions}
           </>
         }

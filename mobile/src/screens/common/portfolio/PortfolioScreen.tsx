@@ -2,19 +2,21 @@ import type { PortfolioPerformance } from '@shared/contracts/portfolio';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { skip } from '../../../api/core';
-import { useComparison } from '../../../api/portfolio';
 import { useSips } from '../../../api/sips';
+import { useTarget } from '../../../api/targets';
+import { HolderMenu } from '../../../components/holders/HolderSwitch';
 import { navDateText } from '../../../components/navs/navDate';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
-import { netInvestedNote } from '../../../components/portfolio/metrics/returns';
 import { DoubtNotice } from '../../../components/portfolio/DoubtNotice';
+import { listDrifts } from '../../../components/portfolio/drift';
 import { Footnote } from '../../../components/portfolio/Footnote';
 import { FundList } from '../../../components/portfolio/FundList';
 import { HideAmountsButton } from '../../../components/portfolio/HideAmountsButton';
+import { netInvestedNote } from '../../../components/portfolio/metrics/returns';
 import { MissingHistoryNotice } from '../../../components/portfolio/MissingHistoryNotice';
 import { PerformanceCard } from '../../../components/portfolio/PerformanceCard';
-import { Questions } from '../../../components/portfolio/Questions';
-import { offeredRangeOf } from '../../../components/portfolio/RangeControl';
+import { LookCloser, Shortcuts } from '../../../components/portfolio/PortfolioLinks';
+import type { RangeChooser } from '../../../components/portfolio/RangeControl';
 import { ReturnsSection } from '../../../components/portfolio/ReturnsSection';
 import { SipList } from '../../../components/portfolio/SipList';
 import { StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
@@ -38,6 +40,12 @@ export function PortfolioScreen(params: ViewParams): ReactElement {
       <HideAmountsButton />
     </Row>
   );
+  const rightWhenScrolled = (
+    <>
+      <HolderMenu choice={view.holder} />
+      <HideAmountsButton />
+    </>
+  );
   const holderName = view.holder.nameOf(view.holder.holderId);
   const message = params.asOf
     ? 'No fund had been bought by this day.'
@@ -50,31 +58,46 @@ export function PortfolioScreen(params: ViewParams): ReactElement {
       {...frameOf(view)}
       title="Portfolio"
       right={right}
+      rightWhenScrolled={rightWhenScrolled}
       query={query}
       empty={({ funds }) => funds.length === 0 && { icon: TrendingUp, title: 'No mutual funds yet', message }}
     >
-      {(performance) => <Portfolio performance={performance} view={view} />}
+      {(performance) => <Portfolio performance={performance} view={view} chooser={query.chooser} />}
     </Screen>
   );
 }
 
-function Portfolio({ performance, view }: { performance: PortfolioPerformance; view: PortfolioView }): ReactElement {
-  const { scope, range, setRange, openFund } = view;
+interface PortfolioProps {
+  performance: PortfolioPerformance;
+  view: PortfolioView;
+  chooser: RangeChooser;
+}
+
+function Portfolio({ performance, view, chooser }: PortfolioProps): ReactElement {
+  const { scope, holder, openFund } = view;
   const nav = useNav();
   const hasColumns = useHasColumns();
   const isPast = scope.asOf !== undefined;
   // A SIP has no history, so an earlier day shows none.
-  const sips = useSips(isPast ? skip : { query: { clientId: scope.clientId, holderId: view.holder.holderId } }).data;
-  const comparison = useComparison({ query: { ...view.query, range: offeredRangeOf(performance) } }).data;
+  const sips = useSips(isPast ? skip : { query: { clientId: scope.clientId, holderId: holder.holderId } }).data;
+  const drifts = listDrifts(performance, useTarget(scope.clientId).data, view.query);
 
-  const funds = <FundList funds={performance.funds} onOpen={openFund} />;
+  const funds = (
+    <FundList
+      funds={performance.funds}
+      holderNameOf={(id) => (holder.holderId ? undefined : holder.nameOf(id))}
+      onOpen={openFund}
+      onOpenClosed={view.openClosedFund}
+    />
+  );
   return (
     <Columns
+      hasHeading={false}
       main={
         <>
           <PerformanceCard
             performance={performance}
-            onRange={setRange}
+            chooser={chooser}
             isPast={isPast}
             showsNavDate={scope.clientId !== undefined}
           />
@@ -86,14 +109,15 @@ function Portfolio({ performance, view }: { performance: PortfolioPerformance; v
       }
       side={
         <>
+          <Shortcuts
+            classes={performance.allocation.assetClass}
+            drifts={drifts}
+            onOpen={(name) => nav.go(name, scope)}
+          />
           <ReturnsSection figures={performance} />
           {!hasColumns && funds}
-          <Questions
-            performance={performance}
-            comparison={comparison}
-            onOpen={(name) => nav.go(name, { ...scope, range })}
-          />
           {sips && <SipList sips={sips} onOpenFund={openFund} />}
+          <LookCloser onOpen={(name) => nav.go(name, { ...scope, ...view.start })} />
           <Footnote>{netInvestedNote(performance)}</Footnote>
         </>
       }

@@ -34,7 +34,7 @@ function PastNotice({ asOf }: { asOf: string }): ReactElement {
     <Notice
       tone="info"
       icon={History}
-      action={{ label: 'Show latest', onPress: () => nav.setParams({ asOf: undefined }) }}
+      action={{ label: 'Show latest', onPress: () => nav.setParams({ asOf: undefined, from: undefined }) }}
     >
       {dateUpToToday.safeParse(asOf).success
         ? `As of ${formatDate(asOf)}. Everything after that day is left out.`

@@ -32,7 +32,7 @@ it('leads from the dashboard through the portfolio and a fund to the booked gain
   expect(await screen.findByText('40.000 units at ₹55.0000')).toBeOnTheScreen();
   await press('Back to Portfolio');
 
-  await press(/^What gains have I taken/);
+  await press(/^Capital gains/);
   await press('Download');
   await press(/^Workbook for your accountant/);
   await waitFor(() =>

@@ -7,6 +7,8 @@ const RECORDS: Record<string, string> = {
   fund_transactions: 'Transaction',
   holding_navs: 'NAV point',
   sips: 'SIP',
+  target_allocations: 'Target allocation',
+  client_benchmarks: 'Benchmark',
   statement_imports: 'Statement import',
   recommendations: 'Recommendation',
   schemes: 'Scheme',
@@ -36,6 +38,7 @@ const KEY_COLUMNS = [
   'first_date',
   'last_date',
   'period_end',
+  'shares',
   'role',
   'advisor',
 ];
@@ -57,6 +60,10 @@ interface Wording {
 function valueOf(column: string, value: unknown, { rupees }: Wording): string {
   if (value === null || value === undefined) return 'none';
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  if (column === 'shares')
+    return Object.entries(value)
+      .map(([assetClass, share]) => `${assetClass} ${Number(share)}%`)
+      .join(', ');
   if (typeof value === 'object')
     return (
       Object.values(value)

@@ -3,8 +3,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Scale from 'lucide-react-native/icons/scale';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Tags from 'lucide-react-native/icons/tags';
+import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { Card, Chip, ListRow, Row, Section } from '../../../components/ui';
 import { useNav } from '../../../routing';
@@ -14,6 +16,8 @@ const LINKS = [
   { screen: 'ClientSessions', title: 'Sessions', icon: CalendarDays },
   { screen: 'ClientReports', title: 'Reports', icon: FileText },
   { screen: 'ClientTodos', title: 'To-dos', icon: ListChecks },
+  { screen: 'Target', title: 'Target allocation', icon: Target },
+  { screen: 'ClientBenchmark', title: 'Benchmark', icon: Scale },
   { screen: 'ClientInterests', title: 'Interests', icon: Tags },
   { screen: 'ClientLog', title: 'Audit log', icon: ScrollText },
 ] as const;
