@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { addDays, today } from '../shared/dates';
 import type { Locator, Page } from '@playwright/test';
 import { RECOMMENDATION, move, newAction } from '../server/testing/recommendations';
 import { addPerson } from '../server/testing/firm';
@@ -22,12 +23,18 @@ test('advice goes from the advisor through the client and the desk into the port
 }) => {
   await uploadNavs(firm.advisor, [{ code: '930001', name: 'Tamal Large Cap Fund', nav: '50' }]);
   await ok(
-    firm.advisor.post('/sessions', { clientId: firm.client.id, date: '2099-01-05', time: '11:00', mode: 'video' }),
+    firm.advisor.post('/sessions', {
+      clientId: firm.client.id,
+      date: addDays(today(), 7),
+      time: '11:00',
+      mode: 'video',
+    }),
   );
 
   await signIn(page, firm.advisor, '/advice');
   await press(page, 'New recommendation');
   await press(page.getByRole('dialog'), firm.client.name);
+  await page.getByRole('radio', { name: 'Other advice' }).click();
   await page.getByLabel('Title').fill('Invest the bonus');
   await press(page, 'Scheme');
   await page.getByRole('searchbox').fill('tamal');

@@ -5,6 +5,7 @@ import { auditEndpoints } from './audit/routes';
 import type { SigningKey } from './auth/access-tokens';
 import { authEndpoints } from './auth/routes';
 import { backupEndpoints } from './backups/routes';
+import { bookEndpoints } from './book/routes';
 import { capitalGainsEndpoints } from './capital-gains/routes';
 import { balanceEndpoints } from './balances/routes';
 import { contactEndpoints } from './contacts/routes';
@@ -50,6 +51,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...recommendationEndpoints,
   ...orderEndpoints,
   ...planEndpoints,
+  ...bookEndpoints,
   ...actionEndpoints,
   ...newsEndpoints,
   ...sessionEndpoints,

@@ -97,8 +97,15 @@ export type OrderEstimate = z.infer<typeof orderEstimate>;
 
 export const outlook = z.object({
   allocation: z
-    .array(z.object({ assetClass: z.string(), beforePct: decimal.nullable(), afterPct: decimal.nullable() }))
-    .describe("Of the whole account's mutual funds. Instalments to come are not counted"),
+    .array(
+      z.object({
+        assetClass: z.string(),
+        beforePct: decimal.nullable(),
+        afterPct: decimal.nullable(),
+        targetPct: decimal.nullable().describe('Null where no target is recorded'),
+      }),
+    )
+    .describe("Of the whole account's classified funds. Instalments to come are not counted"),
   gain: gainByTerm.nullable().describe('Null where nothing is sold'),
   steps: z.array(orderEstimate).describe('In the order given'),
 });

@@ -54,6 +54,7 @@ export const recommendationSummary = z.object({
   schemeName: z.string().nullable(),
   order: order.nullable(),
   planId: z.string().nullable(),
+  planStep: z.number().nullable().describe('Its place in the plan'),
   planTitle: z.string().nullable(),
   isFund: z.boolean().describe('It names a scheme, or a fund that the client holds'),
   folios: z.array(z.string()).describe('The folios that it is carried out in, with the one that it sells from first'),

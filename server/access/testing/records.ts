@@ -26,6 +26,9 @@ function makers(firm: Firm, db: Db) {
   const create = (path: string, body: object) => idOf(ok(advisor.post(path, { clientId: client.id, ...body })));
   const fund = () =>
     addFund(firm, { meta: { folio: `F${++folio}` }, transactions: [row(DAY, 'buy', 100, 10)], navs: { [DAY]: 10 } });
+  let plan: Promise<any> | undefined;
+  const planOnce = () =>
+    (plan ??= ok(advisor.post('/plans', { clientId: client.id, title: 'Plan', steps: [RECOMMENDATION] })));
 
   return {
     client: async () => client.id,
@@ -43,7 +46,8 @@ function makers(firm: Firm, db: Db) {
     },
     session: () => create('/sessions', SLOT),
     advice: () => idOf(recommend(firm)),
-    plan: () => create('/plans', { title: 'Plan', steps: [RECOMMENDATION] }),
+    plan: () => idOf(planOnce()),
+    planStep: async () => (await planOnce()).steps[0].id,
     rejectedRecommendation: async () =>
       idOf(ok(client.post(`/recommendations/${await idOf(recommend(firm))}/reject`, { reason: 'Not now' }))),
     action: () => idOf(newAction(firm, OF_SCHEME)),

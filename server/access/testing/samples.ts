@@ -2,7 +2,7 @@
 import type { Role } from '@shared/roles';
 import { today } from '@shared/dates';
 import { RECOMMENDATION } from '../../testing/recommendations';
-import { ok, type Upload } from '../../testing/api-client';
+import type { Upload } from '../../testing/api-client';
 import type { Firm } from '../../testing/firm';
 import { row } from '../../testing/holdings';
 import { uploadNavs } from '../../testing/nav-files';
@@ -111,7 +111,12 @@ export const SAMPLES: Record<string, Sampler> = {
   ...each(on('action'), 'GET /recommendations/:id', 'GET /actions/:id/assignees', 'GET /actions/:id/folios'),
   'PATCH /actions/:id': async (my, role) => ({
     params: { id: await my('action') },
-    body: { actionStatus: 'done', version: 2, transaction: role === 'admin' ? undefined : await purchase(my) },
+    body: {
+      actionStatus: 'done',
+      version: 2,
+      holdingId: await my('advisedFund'),
+      transaction: role === 'admin' ? undefined : await purchase(my),
+    },
   }),
   'POST /actions/:id/transaction': on('doneAction', async (my) => ({ ...(await purchase(my)), version: 3 })),
   'PUT /actions/:id/owner': on('action', async (my) => ({ ownerId: await my('dealer'), version: 2 })),
@@ -140,10 +145,16 @@ export const SAMPLES: Record<string, Sampler> = {
     'POST /plans/preview',
   ),
   ...each(on('plan'), 'GET /plans/:id', 'GET /plans/:id/outlook', 'DELETE /plans/:id'),
-  async 'POST /plans/:id/decision'(my, _role, { advisor }) {
-    const { id, steps } = await ok(advisor.get(`/plans/${await my('plan')}`));
-    return { params: { id }, body: { steps: [{ id: steps[0].id, version: 1, approve: true }] } };
-  },
+  'POST /plans/:id/decision': on('plan', async (my) => ({
+    steps: [{ id: await my('planStep'), version: 1, approve: true }],
+  })),
+  ...each(
+    async (my) => ({
+      body: { holdingIds: [await my('fund')], rationale: 'Why', amountInr: '10', order: { kind: 'redemption' } },
+    }),
+    'POST /recommendations/bulk',
+    'POST /recommendations/bulk/preview',
+  ),
 
   'POST /sessions': forClient(() => SLOT),
   ...each(on('session'), 'GET /sessions/:id', 'DELETE /sessions/:id'),

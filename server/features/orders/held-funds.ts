@@ -28,9 +28,9 @@ export function describeHeldFund(history: FundHistory, holderName: string): Held
   };
 }
 
-export async function listHeldFunds(db: Db, clientId: string): Promise<HeldFund[]> {
+export async function listHeldFunds(db: Db, clientId: string, schemeCode?: string): Promise<HeldFund[]> {
   const holders = await listHolders(db, clientId);
-  return (await loadFundHistories(db, clientId)).map((history) =>
-    describeHeldFund(history, nameOfHolder(holders, history.fund.holderId)),
-  );
+  return (await loadFundHistories(db, clientId))
+    .filter(({ fund }) => !schemeCode || fund.schemeCode === schemeCode)
+    .map((history) => describeHeldFund(history, nameOfHolder(holders, history.fund.holderId)));
 }

@@ -1,17 +1,16 @@
 /** What some orders would do to a client's funds, at today's NAVs. */
+import { ASSET_CLASSES, type TargetShares } from '@shared/allocation';
 import type { GainByTerm, OrderEstimate, Outlook } from '@shared/contracts/orders';
 import { toDayNumber, today } from '@shared/dates';
 import { fromPaise, fromUnits, type Paise, percentOf, sum, toPaise } from '@shared/decimal';
 import { isTradeOrder } from '@shared/orders';
 import type { Db } from '../../platform/db';
 import type { SaleEstimate } from '../../valuation';
-import { largestFirst } from '../../valuation/allocation';
 import { valueOn } from '../../valuation/position';
 import { listSchemesByCode } from '../navs/queries';
+import { getTarget } from '../targets/queries';
 import type { ClientAccount, SizedOrder } from './account';
 import { type Fit, fitOrders } from './fit';
-
-const UNCLASSIFIED = 'Unclassified';
 
 function totalGains(sales: readonly SaleEstimate[]): GainByTerm {
   const total = (term: 'shortTerm' | 'longTerm' | 'unclassified'): Paise => sum(sales.map((sale) => sale[term]));
@@ -30,22 +29,21 @@ export const toEstimate = ({ problem, sale }: Fit): OrderEstimate => ({
 
 type ValueByClass = Map<string, Paise>;
 
+/** As on the Allocation screen, funds with no class are left out. */
 function addTo(values: ValueByClass, assetClass: string | null | undefined, amount: Paise): void {
-  const key = assetClass ?? UNCLASSIFIED;
-  values.set(key, (values.get(key) ?? 0n) + amount);
+  if (assetClass) values.set(assetClass, (values.get(assetClass) ?? 0n) + amount);
 }
 
-function compareAllocations(before: ValueByClass, after: ValueByClass): Outlook['allocation'] {
+function compareAllocations(before: ValueByClass, after: ValueByClass, target: TargetShares): Outlook['allocation'] {
   const shareIn = (values: ValueByClass, assetClass: string): string | null =>
     percentOf(values.get(assetClass) ?? 0n, sum([...values.values()]));
-  return [...after]
-    .filter(([assetClass, value]) => value > 0n || before.get(assetClass))
-    .sort(([a], [b]) => largestFirst(before.get(a) ?? 0n, before.get(b) ?? 0n))
-    .map(([assetClass]) => ({
-      assetClass,
-      beforePct: shareIn(before, assetClass),
-      afterPct: shareIn(after, assetClass),
-    }));
+  const hasTarget = Object.keys(target).length > 0;
+  return ASSET_CLASSES.filter((it) => before.get(it) || after.get(it) || target[it]).map((assetClass) => ({
+    assetClass,
+    beforePct: shareIn(before, assetClass),
+    afterPct: shareIn(after, assetClass),
+    targetPct: hasTarget ? (target[assetClass] ?? '0.00') : null,
+  }));
 }
 
 export async function forecastOrders(
@@ -76,7 +74,7 @@ export async function forecastOrders(
   }
   const sales = fits.flatMap(({ sale }) => sale ?? []);
   return {
-    allocation: compareAllocations(before, after),
+    allocation: compareAllocations(before, after, (await getTarget(db, account.clientId)).shares),
     gain: sales.length > 0 ? totalGains(sales) : null,
     steps: fits.map(toEstimate),
   };

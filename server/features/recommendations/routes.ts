@@ -1,10 +1,12 @@
+import { bulkAdviceRoutes } from '@shared/contracts/bulk-advice';
 import { DONE } from '@shared/contracts/responses';
 import { recommendationRoutes as routes } from '@shared/contracts/recommendations';
 import { today } from '@shared/dates';
-import { endpoint } from '../../http/endpoint';
+import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { loadClientAccount } from '../orders/account';
 import { forecastOrders } from '../orders/outlook';
+import { draftBulkAdvice, sendBulkAdvice, toOutcome } from './bulk';
 import { decideRecommendation } from './decisions';
 import { listPositions } from './positions';
 import { getRecommendation, getRecommendationSummary, listRecommendations } from './queries';
@@ -36,6 +38,15 @@ export const recommendationEndpoints = [
   endpoint(routes.create, async ({ db, caller, body, appUrl }) =>
     getRecommendation(db, caller, await createRecommendation(db, caller, body, appUrl)),
   ),
+
+  stagedEndpoint(bulkAdviceRoutes.preview, async ({ db, caller, body }) =>
+    toOutcome(await draftBulkAdvice(db, caller, body)),
+  ),
+
+  stagedEndpoint(bulkAdviceRoutes.send, async ({ db, caller, body }, commit) => {
+    const drafts = await draftBulkAdvice(db, caller, body);
+    return commit((transaction) => sendBulkAdvice(transaction, caller, drafts));
+  }),
 
   endpoint(routes.update, async ({ db, caller, params, body }) => {
     await editRecommendation(db, caller, params.id, body);

@@ -48,11 +48,11 @@ export async function checkLinks(
   }
 }
 
-type NewRow = Omit<typeof recommendations.$inferInsert, 'advisorId'>;
+export type NewRow = Omit<typeof recommendations.$inferInsert, 'advisorId'>;
 
 /** An order writes the instrument and the scheme, so that what the client reads is what will be done. */
 export function toAdviceColumns(
-  fields: RecommendationFields,
+  fields: Omit<RecommendationFields, 'order'>,
   written: SizedOrder | null,
 ): Omit<NewRow, 'clientId'> & Pick<RecommendationRow, 'amountInr' | 'schemeCode'> {
   const { title, rationale, instrument, sessionId = null, amountInr = null, schemeCode = null } = fields;

@@ -36,6 +36,12 @@ export async function withdrawAction(
   }
   if (action.executed)
     throw conflict('This action has a trade on record. Mark it failed first, which reverses or unlinks that.');
+  // Its replacement would otherwise be carried out on top of it.
+  if (action.matchedTrade) {
+    throw conflict(
+      'A trade that fits this order has arrived. Confirm it on the board, or mark the action failed first.',
+    );
+  }
 
   await saveNextVersion(db, action, {
     ...(await undoSipOrder(db, action)),

@@ -4,6 +4,7 @@ import { contactRoutes } from '@shared/contracts/contacts';
 import { dashboardRoutes } from '@shared/contracts/dashboard';
 import { holderRoutes } from '@shared/contracts/holders';
 import { holdingRoutes } from '@shared/contracts/holdings';
+import { planRoutes } from '@shared/contracts/plans';
 import { portfolioRoutes } from '@shared/contracts/portfolio';
 import { recommendationRoutes } from '@shared/contracts/recommendations';
 import { reportRoutes } from '@shared/contracts/reports';
@@ -26,6 +27,7 @@ const SAVED_ROUTES = new Set<Route>([
   holderRoutes.list,
   holdingRoutes.get,
   holdingRoutes.list,
+  planRoutes.get,
   portfolioRoutes.benchmark,
   portfolioRoutes.fundPerformance,
   portfolioRoutes.fundTransactions,

@@ -1,9 +1,11 @@
 /** The parts of a recommendation's page that the client, the advisor and the execution team all see. */
 import type { RecommendationSummary } from '@shared/contracts/recommendations';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
+import { OrderSummary } from '../orders/OrderSummary';
 import { Card, Headline, Money, Notice, Row, Section, Stack, Text, ValueRow } from '../ui';
 import { sessionLabel } from './wording';
 
@@ -21,9 +23,15 @@ export function RecommendationHeader({ recommendation, children }: Props & { chi
 }
 
 export function RecommendationFacts({ recommendation, forStaff }: Props & { forStaff?: boolean }): ReactElement {
+  const { order, instrument, schemeName, schemeCode } = recommendation;
   return (
     <Card layout="rows">
-      {recommendation.amountInr !== null && (
+      {order && (
+        <View style={styles.order}>
+          <OrderSummary detail="full" recommendation={recommendation} forStaff={forStaff} />
+        </View>
+      )}
+      {!order && recommendation.amountInr !== null && (
         <Stack gap="none" style={styles.amount}>
           <Text variant="label" color="muted">
             Amount
@@ -32,9 +40,13 @@ export function RecommendationFacts({ recommendation, forStaff }: Props & { forS
         </Stack>
       )}
       {forStaff && <ValueRow label="Client" value={recommendation.clientName} />}
-      <ValueRow label="Instrument" value={recommendation.instrument} />
-      {forStaff && recommendation.schemeCode !== null && (
-        <ValueRow label="Scheme code" value={recommendation.schemeCode} />
+      {!order && <ValueRow label="Instrument" value={instrument} />}
+      {!order && schemeName !== null && schemeName !== instrument && <ValueRow label="Scheme" value={schemeName} />}
+      {forStaff && order?.to && order.from?.schemeCode && (
+        <ValueRow label="From scheme code" value={order.from.schemeCode} />
+      )}
+      {forStaff && schemeCode !== null && (
+        <ValueRow label={order?.from && order.to ? 'To scheme code' : 'Scheme code'} value={schemeCode} />
       )}
       {recommendation.session && <ValueRow label="Review session" value={sessionLabel(recommendation.session)} />}
       <ValueRow label="Advisor" value={recommendation.advisorName} />
@@ -69,7 +81,18 @@ export function ReissueLinks({ recommendation, onOpen }: Props & { onOpen: (id: 
   );
 }
 
+export function PlanLink({ recommendation, onOpen }: Props & { onOpen: (id: string) => void }): ReactElement | null {
+  const { planId, planTitle } = recommendation;
+  if (planId === null) return null;
+  return (
+    <Notice tone="info" icon={ListOrdered} action={{ label: 'See plan', onPress: () => onOpen(planId) }}>
+      {`This is a step of the plan “${planTitle}”.`}
+    </Notice>
+  );
+}
+
 const styles = StyleSheet.create({
+  order: { paddingVertical: space.lg },
   amount: { paddingTop: space.md, paddingBottom: space.lg },
   paragraph: { paddingHorizontal: 2 },
 });

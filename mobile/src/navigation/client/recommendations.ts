@@ -1,5 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { prefetchRecommendations, usePendingRecommendationCount } from '../../api/recommendations';
+import { PlanScreen } from '../../screens/client/recommendations/PlanScreen';
 import { RecommendationScreen } from '../../screens/client/recommendations/RecommendationScreen';
 import { RecommendationsScreen } from '../../screens/client/recommendations/RecommendationsScreen';
 import { screen, tab } from '../../routing/define';
@@ -10,6 +11,7 @@ export const recommendationsTab = tab({
   screens: {
     Recommendations: screen('advice', RecommendationsScreen),
     Recommendation: screen('advice/:id', RecommendationScreen),
+    Plan: screen('advice/plans/:id', PlanScreen),
   },
   useBadge: usePendingRecommendationCount,
   prefetch: prefetchRecommendations('pending', 'approved'),

@@ -1,4 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { SchemeHoldersScreen } from '../../screens/staff/book/SchemeHoldersScreen';
+import { NewPlanScreen } from '../../screens/staff/recommendations/NewPlanScreen';
+import { StaffPlanScreen } from '../../screens/staff/recommendations/StaffPlanScreen';
 import {
   EditRecommendationScreen,
   NewRecommendationScreen,
@@ -12,6 +15,8 @@ import { screen, tab } from '../../routing/define';
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- navigation is typed from these entries
 export const recommendationScreensAt = (path: string) => ({
   NewRecommendation: screen(`${path}/new`, NewRecommendationScreen),
+  NewPlan: screen(`${path}/plans/new`, NewPlanScreen),
+  StaffPlan: screen(`${path}/plans/:id`, StaffPlanScreen),
   StaffRecommendation: screen(`${path}/:id`, StaffRecommendationScreen),
   EditRecommendation: screen(`${path}/:id/edit`, EditRecommendationScreen),
   ReissueRecommendation: screen(`${path}/:id/reissue`, ReissueRecommendationScreen),
@@ -22,6 +27,7 @@ export const recommendationsTab = tab({
   icon: Lightbulb,
   screens: {
     StaffRecommendations: screen('advice', StaffRecommendationsScreen),
+    SchemeHolders: screen('advice/schemes/:schemeCode', SchemeHoldersScreen),
     ...recommendationScreensAt('advice/:clientId'),
   },
 });

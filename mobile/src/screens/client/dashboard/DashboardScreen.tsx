@@ -43,7 +43,7 @@ function Cards({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const needsYou = (
     <NeedsYouCard
       dashboard={dashboard}
-      onOpenPlan={openPending}
+      onOpenPlan={(id) => nav.go('Plan', { id })}
       onOpenAdvice={(id) => go('Recommendation', { id })}
       onOpenPending={openPending}
     />

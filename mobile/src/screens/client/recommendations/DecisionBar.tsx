@@ -1,9 +1,11 @@
 import { type Recommendation, rejection } from '@shared/contracts/recommendations';
 import { formatRupees } from '@shared/format';
+import { describeInstrument } from '@shared/orders';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useApproveRecommendation, useRejectRecommendation } from '../../../api/recommendations';
 import { FormSheet, TextField, useContractForm } from '../../../components/forms';
+import { ConfirmOrdersSheet } from '../../../components/orders/ConfirmOrdersSheet';
 import { Button, confirm, Row, Text, toast } from '../../../components/ui';
 import { useIsOnline } from '../../../store/hooks';
 
@@ -39,18 +41,25 @@ function RejectSheet({ recommendation, onDecided, onClose }: DecisionProps & { o
 }
 
 export function DecisionBar({ recommendation, onDecided }: DecisionProps): ReactElement {
-  const { id, version, title, instrument, amountInr } = recommendation;
+  const { title, order, amountInr } = recommendation;
   const approve = useApproveRecommendation();
-  // A copy from when Reject was pressed, so that an edit arriving behind the sheet is not rejected unseen.
+  // A copy from when a button was pressed, so that an edit arriving behind the sheet is not decided unseen.
   const [rejecting, setRejecting] = useState<Recommendation>();
+  const [approving, setApproving] = useState<Recommendation>();
 
-  async function confirmAndApprove(): Promise<void> {
-    const what = amountInr === null ? instrument : `${formatRupees(amountInr)} · ${instrument}`;
-    const message = `${title}\n${what}\n\nWe will email your execution team to carry it out. This is final.`;
-    if (!(await confirm({ title: 'Approve this recommendation?', message, action: 'Approve' }))) return;
+  async function send({ id, version }: Recommendation): Promise<void> {
     await approve({ params: { id }, body: { version } });
     toast('Approved. We are emailing your execution team.');
     onDecided('actions');
+  }
+
+  async function confirmAndApprove(): Promise<void> {
+    if (order) return setApproving(recommendation);
+    const instrument = describeInstrument(recommendation);
+    const what = amountInr === null ? instrument : `${formatRupees(amountInr)} · ${instrument}`;
+    const message = `${title}\n${what}\n\nWe will email your execution team to carry it out. This is final.`;
+    if (await confirm({ title: 'Approve this recommendation?', message, action: 'Approve' }))
+      await send(recommendation);
   }
 
   return (
@@ -64,6 +73,13 @@ export function DecisionBar({ recommendation, onDecided }: DecisionProps): React
         <Button grow needsNetwork variant="secondary" label="Reject" onPress={() => setRejecting(recommendation)} />
         <Button grow needsNetwork icon={Check} label="Approve" onPress={confirmAndApprove} />
       </Row>
+      {approving && (
+        <ConfirmOrdersSheet
+          steps={[{ ...approving, reason: null }]}
+          onConfirm={() => send(approving)}
+          onClose={() => setApproving(undefined)}
+        />
+      )}
       {rejecting && (
         <RejectSheet recommendation={rejecting} onDecided={onDecided} onClose={() => setRejecting(undefined)} />
       )}

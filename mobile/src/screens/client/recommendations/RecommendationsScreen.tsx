@@ -10,6 +10,7 @@ import {
 import { QUEUE_POLLING } from '../../../api/polling';
 import { ActionProgress } from '../../../components/actions/ActionProgress';
 import { RecommendationCard } from '../../../components/recommendations/RecommendationCard';
+import { foldWaitingPlans } from '../../../components/recommendations/planSteps';
 import { groupBySession } from '../../../components/actions/sessionGroups';
 import { ListScreen, Segmented } from '../../../components/ui';
 import { useNav } from '../../../routing';
@@ -43,11 +44,12 @@ export function RecommendationsScreen({ tab: asked }: { tab?: Tab }): ReactEleme
     { value: 'decided', label: 'Decided' },
     { value: 'actions', label: 'Actions' },
   ] as const;
+  const query = useRecommendations(ownRecommendationsRequest(isActions ? 'approved' : tab), QUEUE_POLLING);
 
   return (
     <ListScreen
       title="Recommendations"
-      query={useRecommendations(ownRecommendationsRequest(isActions ? 'approved' : tab), QUEUE_POLLING)}
+      query={query}
       header={
         <Segmented
           label="Recommendations"
@@ -58,7 +60,7 @@ export function RecommendationsScreen({ tab: asked }: { tab?: Tab }): ReactEleme
       }
       empty={EMPTY[tab]}
       layout={isActions ? 'rows' : 'cards'}
-      sections={isActions ? groupBySession : undefined}
+      sections={isActions ? groupBySession : (items) => [{ items: foldWaitingPlans(items) }]}
       renderItem={(recommendation) => {
         const open = (): void => nav.go('Recommendation', { id: recommendation.id });
         return isActions ? (
@@ -69,7 +71,12 @@ export function RecommendationsScreen({ tab: asked }: { tab?: Tab }): ReactEleme
             onContact={() => nav.go('Contacts')}
           />
         ) : (
-          <RecommendationCard recommendation={recommendation} onPress={open} />
+          <RecommendationCard
+            recommendation={recommendation}
+            among={query.data?.items ?? []}
+            onOpen={open}
+            onOpenPlan={(id) => nav.go('Plan', { id })}
+          />
         );
       }}
     />

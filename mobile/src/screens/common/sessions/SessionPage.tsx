@@ -9,6 +9,7 @@ import { confirm, Screen } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useUser } from '../../../store/hooks';
 import { CompleteSheet } from './CompleteSheet';
+import { SessionAdvice } from './SessionAdvice';
 
 const CANCELLING = {
   title: 'Cancel this session?',
@@ -55,6 +56,9 @@ export function SessionPage({ id, extras }: { id: string; extras?: (session: Ses
       {(session) => (
         <>
           <SessionDetails session={session} forStaff={role !== 'client'} now={now} />
+          {session.status === 'completed' && (role === 'client' || role === 'advisor') && (
+            <SessionAdvice session={session} forAdvisor={role === 'advisor'} />
+          )}
           {extras?.(session)}
           {isCompleting && <CompleteSheet session={session} onClose={() => setIsCompleting(false)} />}
         </>

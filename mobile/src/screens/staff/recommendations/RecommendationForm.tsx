@@ -1,65 +1,27 @@
-import { type Recommendation, recommendationFields } from '@shared/contracts/recommendations';
-import { SESSION_STATUS_LABELS } from '@shared/sessions';
-import { groupDigits } from '@shared/format';
+import type { Recommendation } from '@shared/contracts/recommendations';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import type { z } from 'zod';
+import { useHeldFunds } from '../../../api/orders';
+import { useAddPlan } from '../../../api/plans';
 import { useAddRecommendation, useEditRecommendation, useRecommendation } from '../../../api/recommendations';
-import { skip } from '../../../api/core';
-import { useScheme } from '../../../api/navs';
-import { useSessions } from '../../../api/sessions';
-import { sessionLabel } from '../../../components/recommendations/wording';
-import { type Form, FormScreen, PickerField, TextField, useContractForm } from '../../../components/forms';
+import { type Edit, FormScreen, TextField } from '../../../components/forms';
 import { Loaded, Notice } from '../../../components/ui';
 import { useNav } from '../../../routing';
 import { ForClient } from '../clients/ForClient';
-import { SchemeField } from '../navs/SchemeField';
+import { AdviceFields, SessionField, useLatestReviewId } from './AdviceFields';
+import { type AdviceForm, type AdviceValues, toStep, toSteps, useAdviceForm } from './adviceForm';
+import { canWithdraw } from './WithdrawButton';
 
-type RecommendationForm = Form<z.input<typeof recommendationFields>, z.output<typeof recommendationFields>>;
-
-const useRecommendationForm = (start: Partial<Recommendation>): RecommendationForm =>
-  useContractForm(recommendationFields, {
-    title: start.title ?? '',
-    schemeCode: start.schemeCode ?? '',
-    instrument: start.instrument ?? '',
-    amountInr: groupDigits(start.amountInr ?? ''),
-    sessionId: start.sessionId ?? '',
-    rationale: start.rationale ?? '',
-  });
-
-function RecommendationFields({ form, clientId }: { form: RecommendationForm; clientId: string }): ReactElement {
-  const sessions = useSessions({ query: { clientId, limit: 200 } });
-  const schemeCode = useWatch({ control: form.control, name: 'schemeCode' });
-  const scheme = useScheme(schemeCode ? { params: { schemeCode } } : skip).data;
-  const options = (sessions.data?.items ?? []).map((session) => ({
-    value: session.id,
-    label: sessionLabel(session),
-    detail: SESSION_STATUS_LABELS[session.status],
-  }));
+function RecommendationFields(props: {
+  form: AdviceForm;
+  clientId: string;
+  start: Recommendation | undefined;
+}): ReactElement {
+  const { form, clientId, start } = props;
   return (
     <>
       <ForClient clientId={clientId} />
-      <TextField form={form} name="title" label="Title" placeholder="Add to your large-cap core" />
-      <SchemeField
-        form={form}
-        name="schemeCode"
-        label="Scheme (optional)"
-        valueLabel={scheme?.name}
-        noneLabel="Not a mutual fund"
-        hint="With a scheme, the purchase or sale can be recorded from the action board."
-        onPick={(picked) =>
-          picked && form.setValue('instrument', picked.name, { shouldDirty: true, shouldValidate: true })
-        }
-      />
-      <TextField form={form} name="instrument" label="Instrument" />
-      <TextField form={form} name="amountInr" label="Amount (optional)" kind="amount" />
-      <PickerField
-        form={form}
-        name="sessionId"
-        label="Review session"
-        options={[...options, { value: '', label: 'Between sessions' }]}
-        isLoading={sessions.isFetching}
-      />
+      <AdviceFields form={form} clientId={clientId} start={start ?? {}} canSplit={!start} />
+      <SessionField form={form} name="sessionId" clientId={clientId} />
       <TextField
         form={form}
         name="rationale"
@@ -74,37 +36,64 @@ function RecommendationFields({ form, clientId }: { form: RecommendationForm; cl
 function NewRecommendationForm({ clientId, original }: { clientId: string; original?: Recommendation }): ReactElement {
   const nav = useNav();
   const add = useAddRecommendation();
-  // A recommendation usually follows the latest session.
-  const latestReview = useSessions({ query: { clientId, status: 'completed', limit: 1 } }).data?.items[0];
-  const form = useRecommendationForm({ ...original, sessionId: latestReview?.id ?? original?.sessionId });
+  const addPlan = useAddPlan();
+  const funds = useHeldFunds({ query: { clientId } }).data?.items ?? [];
+  const sessionId = useLatestReviewId(clientId) ?? original?.sessionId;
+  const form = useAdviceForm({ ...original, sessionId }, 'recommendation');
+
+  async function send(values: AdviceValues): Promise<['StaffPlan' | 'StaffRecommendation', string]> {
+    const steps = toSteps(values, funds);
+    if (steps.length > 1 && !original) {
+      const title = values.title ?? 'Move money to another fund house';
+      return ['StaffPlan', (await addPlan({ body: { clientId, title, steps } })).id];
+    }
+    const body = { ...toStep(values), rationale: values.rationale!, clientId, reissuedFromId: original?.id };
+    return ['StaffRecommendation', (await add({ body })).id];
+  }
+
   return (
     <FormScreen
       title={original ? 'Reissue' : 'New recommendation'}
       form={form}
       submitLabel="Send to client"
       savedMessage="Sent to the client"
-      onSubmit={(fields) => add({ body: { ...fields, clientId, reissuedFromId: original?.id } })}
-      onSaved={({ id }) => nav.replace('StaffRecommendation', { clientId, id })}
+      onSubmit={send}
+      onSaved={([screen, id]) => nav.replace(screen, { clientId, id })}
     >
       {original?.rejectReason && <Notice tone="loss">{`The client’s reason: ${original.rejectReason}`}</Notice>}
-      <RecommendationFields form={form} clientId={clientId} />
+      {original && canWithdraw(original) && (
+        <Notice>Sending this withdraws the earlier action, and tells the execution team to stop.</Notice>
+      )}
+      {original?.actionStatus === 'done' && (
+        <Notice>The earlier action is done. This would be carried out as well.</Notice>
+      )}
+      <RecommendationFields form={form} clientId={clientId} start={original} />
     </FormScreen>
   );
+}
+
+const WORDS = ['title', 'rationale', 'sessionId'];
+
+/** Words are sent one by one. What is advised goes whole, if any part of it changed. */
+function toChanges(values: AdviceValues, { body: changed }: Edit<AdviceValues>): object {
+  const isAdviceChanged = Object.keys(changed).some((key) => !WORDS.includes(key));
+  const isSent = (key: string): boolean => (WORDS.includes(key) ? key in changed : isAdviceChanged);
+  return Object.fromEntries(Object.entries(toStep(values)).filter(([key]) => isSent(key)));
 }
 
 function EditRecommendationForm({ recommendation }: { recommendation: Recommendation }): ReactElement {
   const { id, clientId } = recommendation;
   const update = useEditRecommendation();
-  const form = useRecommendationForm(recommendation);
+  const form = useAdviceForm(recommendation, 'recommendation');
   return (
     <FormScreen
       title="Edit recommendation"
       form={form}
       savedMessage="Recommendation updated"
       record={recommendation}
-      onSubmit={(_, edit) => update({ params: { id }, ...edit })}
+      onSubmit={(values, edit) => update({ params: { id }, was: edit.was, body: toChanges(values, edit) })}
     >
-      <RecommendationFields form={form} clientId={clientId} />
+      <RecommendationFields form={form} clientId={clientId} start={recommendation} />
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import { QUEUE_POLLING } from '../../../api/polling';
 import {
   RecommendationFacts,
   RecommendationHeader,
+  PlanLink,
   Rationale,
   ReissueLinks,
 } from '../../../components/recommendations/RecommendationDetail';
@@ -17,6 +18,8 @@ import { ActionPill, DecisionPill } from '../../../components/recommendations/St
 import { Button, Notice, Row, Screen, toast } from '../../../components/ui';
 import { confirmDelete } from '../../../lib/confirm';
 import { useNav } from '../../../routing';
+import { Reminder } from './Reminder';
+import { WithdrawButton } from './WithdrawButton';
 
 function PendingChoices({ recommendation: { id, clientId } }: { recommendation: Recommendation }): ReactElement {
   const nav = useNav();
@@ -90,6 +93,14 @@ export function StaffRecommendationScreen({ clientId, id }: { clientId: string; 
           {recommendation.rejectReason !== null && (
             <Notice tone="loss">{`The client’s reason: ${recommendation.rejectReason}`}</Notice>
           )}
+          {recommendation.withdrawnAt !== null && (
+            <Notice tone="loss">{`Withdrawn: ${recommendation.failureReason}`}</Notice>
+          )}
+          {recommendation.status === 'pending' && <Reminder recommendation={recommendation} />}
+          <PlanLink
+            recommendation={recommendation}
+            onOpen={(planId) => nav.go('StaffPlan', { clientId, id: planId })}
+          />
           <ReissueLinks
             recommendation={recommendation}
             onOpen={(other) => nav.replace('StaffRecommendation', { clientId, id: other })}
@@ -99,6 +110,7 @@ export function StaffRecommendationScreen({ clientId, id }: { clientId: string; 
           <Rationale recommendation={recommendation} title="Rationale" />
           <FundPlace title="In their portfolio now" positions={positions} onOpenFund={openFund} />
           <HistorySection forStaff recommendation={recommendation} />
+          <WithdrawButton recommendation={recommendation} />
         </>
       )}
     </Screen>

@@ -1,0 +1,4 @@
+import { bookRoutes as routes } from '@shared/contracts/book';
+import { pagedQuery } from './core';
+
+export const useSchemeHolders = pagedQuery(routes.schemeHolders);
