@@ -73,7 +73,8 @@ export const SAMPLES: Record<string, Sampler> = {
   'POST /sips': forClient(async (my) => ({ ...SIP, holdingId: await my('fund') })),
   'GET /sips/:id': on('sip'),
   'PATCH /sips/:id': on('sip', () => ({ status: 'paused' })),
-  'DELETE /sips/:id': on('sip'),
+  ...each(on('sip'), 'DELETE /sips/:id', 'POST /sips/:id/end'),
+  'POST /sips/suggestions': async (my) => ({ body: { holdingIds: [await my('fund')] } }),
   'POST /sips/:id/instalments': on('sip', () => ({ date: DAY, skipped: true })),
 
   // NAVs are the whole firm's, so there is no neighbour's upload to keep out.

@@ -10,23 +10,27 @@ import type { Instalment } from './tables';
 
 /** Holidays and slow debits move an allotment from its due day. The window is under a month, so it holds one instalment. */
 const DAYS_EARLY = 7;
-const DAYS_LATE = 20;
+export const DAYS_LATE = 20;
 
-const isOtherAmount = ({ amount }: LedgerRow, { amountInr }: Pick<Instalment, 'amountInr'>): boolean =>
-  abs(amount - toPaise(amountInr)) * 100n > toPaise(amountInr);
+export type MatchableRow = Pick<LedgerRow, 'kind' | 'origin' | 'day' | 'amount'>;
 
-const MAY_BE_INSTALMENT: Record<SipKind, (row: LedgerRow) => boolean> = {
+export const isOtherAmount = (
+  { amount }: Pick<LedgerRow, 'amount'>,
+  { amountInr }: Pick<Instalment, 'amountInr'>,
+): boolean => abs(amount - toPaise(amountInr)) * 100n > toPaise(amountInr);
+
+const MAY_BE_INSTALMENT: Record<SipKind, (row: MatchableRow) => boolean> = {
   sip: ({ kind, origin }) => kind === 'buy' && (origin === 'sip' || origin === 'cash'),
   stp: ({ kind, origin }) => kind === 'sell' && origin === 'switch',
   swp: ({ kind, origin }) => kind === 'sell' && origin === 'cash',
 };
 
 /** The row that records each instalment. A row stands for one at most, and a bounced one counts: nothing is owed. */
-export function matchInstalments<Due extends Instalment>(
+export function matchInstalments<Due extends Instalment, Row extends MatchableRow>(
   instalments: readonly Due[],
-  rows: readonly LedgerRow[],
+  rows: readonly Row[],
   kind: SipKind = 'sip',
-): Map<Due, LedgerRow> {
+): Map<Due, Row> {
   const trades = rows.filter(MAY_BE_INSTALMENT[kind]).sort((a, b) => a.day - b.day);
   const days = trades.map(({ day }) => day);
   const pairs = instalments.flatMap((instalment) => {
@@ -38,8 +42,8 @@ export function matchInstalments<Due extends Instalment>(
   });
   pairs.sort((a, b) => Number(a.otherAmount) - Number(b.otherAmount) || Math.abs(a.gap) - Math.abs(b.gap));
 
-  const matches = new Map<Due, LedgerRow>();
-  const taken = new Set<LedgerRow>();
+  const matches = new Map<Due, Row>();
+  const taken = new Set<Row>();
   for (const { instalment, row } of pairs) {
     if (matches.has(instalment) || taken.has(row)) continue;
     matches.set(instalment, row);

@@ -1,9 +1,13 @@
 import { DONE } from '@shared/contracts/responses';
+import { sipSuggestionRoutes } from '@shared/contracts/sip-suggestions';
 import { sipRoutes } from '@shared/contracts/sips';
+import { ofClientOrScope } from '../../access/scope';
 import { endpoint } from '../../http/endpoint';
 import { resolveOwner } from '../holders/scope';
+import { holdings } from '../holdings/tables';
 import { deleteSip } from './queries';
 import { changeTerms, findSip, getSip, listSips, lockSip, settleInstalment, startSip } from './service';
+import { addOfferedSips, endSip, suggestSips } from './suggestions';
 
 export const sipEndpoints = [
   endpoint(sipRoutes.list, async ({ db, caller, query }) => {
@@ -30,5 +34,18 @@ export const sipEndpoints = [
     const sip = await lockSip(db, caller, params.id);
     await settleInstalment(db, sip, body.date, body.skipped ?? false);
     return getSip(db, sip);
+  }),
+
+  endpoint(sipSuggestionRoutes.list, async ({ db, caller, query }) =>
+    suggestSips(db, await ofClientOrScope(db, caller, holdings.clientId, query.clientId)),
+  ),
+
+  endpoint(sipSuggestionRoutes.accept, async ({ db, caller, body }) => ({
+    added: await addOfferedSips(db, caller, body.holdingIds),
+  })),
+
+  endpoint(sipSuggestionRoutes.end, async ({ db, caller, params }) => {
+    await endSip(db, await lockSip(db, caller, params.id));
+    return DONE;
   }),
 ];
