@@ -127,6 +127,7 @@ export type ClientFund = z.infer<typeof clientFund>;
 
 const statementPreview = counts.extend({
   corrected: z.number().describe('The duplicates whose figures replace those on record'),
+  balances: z.number().describe("The closing balances, as a CAS has them, that are kept as the registrar's"),
   problems: z.array(problem),
   reading: statementReading.nullable().describe("Null in a commit's answer"),
   funds: z.array(previewFund),

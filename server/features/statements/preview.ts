@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Scheme } from '@shared/contracts/navs';
 import type { PreviewFund, PreviewRow, RowCounts, Settlements, StatementPreview } from '@shared/contracts/statements';
 import { fromPaise, fromUnits } from '@shared/decimal';
+import { findUnheldBalance, listClosingBalances } from './closing';
 import { schemeProblem } from './identify';
 import type { Plan } from './plan';
 import type { Findings } from './plan/findings';
@@ -100,12 +101,14 @@ export async function buildPreview(
   const ofFunds = identified.flatMap(
     (fund) =>
       schemeProblem(fund, settlements) ??
+      findUnheldBalance(fund, plan) ??
       holderProblem(fund, plan.byFund.get(fund)?.holding, holderOf(fund), statement.reading.holders) ??
       [],
   );
   const problems = [...ofFile, ...ofFunds, ...ofRows];
   return {
     ...countsOf(allRows),
+    balances: listClosingBalances(identified, plan).length,
     corrected: plan.findings.corrections.size,
     problems: problems.sort((a, b) => a.row - b.row),
     funds: funds.map((fund) => withFewerRows(fund, MAX_PLAIN_ROWS / allRows.length)),

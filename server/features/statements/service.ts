@@ -3,10 +3,12 @@ import { formatCount } from '@shared/format';
 import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import type { Fund } from '../../valuation';
+import { storeBalances } from '../balances/store';
 import { lockLedger } from '../ledger/service';
 import { loadFunds } from '../ledger/funds';
 import { draftLedger } from '../ledger/store';
 import { rememberChoices } from './choices/queries';
+import { listClosingBalances } from './closing';
 import { storeImport } from './commit';
 import { choicesIn, identifyFunds, suggestSchemes } from './identify';
 import { type Plan, planImport } from './plan';
@@ -69,6 +71,10 @@ export async function commitStatement(
 
   const changedFunds = preview.funds.filter((fund) => fund.added > 0).length;
   const importId = await storeImport(db, { clientId, fileName, added, funds: changedFunds }, plan);
+  await storeBalances(
+    db,
+    listClosingBalances(funds, plan).map((balance) => ({ ...balance, importId })),
+  );
   await rememberChoices(db, choicesIn(plan, importId));
   await rememberAnswers(db, upload, statement.reading, importId);
   // The response is kept for a repeat of the request, and the file's own rows should not be.
