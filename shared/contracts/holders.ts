@@ -22,7 +22,8 @@ export const holderRoutes = {
     method: 'GET',
     path: '/holders',
     summary: "The people in a client's account: the client, then family members in the order added",
-    roles: readers,
+    // An admin gives waiting folios to holders.
+    roles: [...readers, 'admin'],
     query: clientQuery,
     response: listOf(holder),
   }),

@@ -16,7 +16,7 @@ export const tags = z
   .max(30, 'Use at most 30.')
   .transform((values) => [...new Set(values)]);
 
-const phone = text(1, 24).regex(/^\+?[\d ()-]{6,}$/, 'Enter a phone number, such as +91 98765 43210.');
+export const phone = text(1, 24).regex(/^\+?[\d ()-]{6,}$/, 'Enter a phone number, such as +91 98765 43210.');
 
 export const user = z.object({
   id: z.string(),
@@ -117,6 +117,20 @@ export const userRoutes = {
     roles: ['admin'],
     params: idParams,
     response: userProfile,
+  }),
+  uninvited: route({
+    method: 'GET',
+    path: '/invitations/waiting',
+    summary: 'How many clients have an invitation that waits to be sent',
+    roles: ['admin'],
+    response: z.object({ clients: z.number() }),
+  }),
+  inviteAll: route({
+    method: 'POST',
+    path: '/invitations',
+    summary: 'Email every client whose invitation waits',
+    roles: ['admin'],
+    response: z.object({ clients: z.number() }),
   }),
   unreached: route({
     method: 'GET',

@@ -4,7 +4,7 @@ import { wholeList } from '../../http/paging';
 import { findLastUnreached } from '../../platform/mail/status';
 import { hashPassword } from '../auth/passwords';
 import { getUser } from '../auth/queries';
-import { inviteUser, sendInvitation } from './invitation';
+import { countUninvited, inviteAllClients, inviteUser, sendInvitation } from './invitation';
 import { getUserProfile, getClient, listClients, listStaff, listUnreached } from './queries';
 import { changeUser, createUser } from './service';
 import { listTeams } from './teams';
@@ -26,6 +26,8 @@ export const userEndpoints = [
   }),
   endpoint(userRoutes.unreached, async ({ db }) => wholeList(await listUnreached(db))),
   endpoint(userRoutes.invite, ({ db, params, appUrl }) => sendInvitation(db, params.id, appUrl)),
+  endpoint(userRoutes.uninvited, async ({ db }) => ({ clients: await countUninvited(db) })),
+  stagedEndpoint(userRoutes.inviteAll, async ({ db, appUrl }) => ({ clients: await inviteAllClients(db, appUrl) })),
 
   stagedEndpoint(userRoutes.create, async ({ body, appUrl }, commit) => {
     const passwordHash = body.password ? await hashPassword(body.password) : null;
