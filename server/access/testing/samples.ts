@@ -44,6 +44,9 @@ export const SAMPLES: Record<string, Sampler> = {
   'GET /clients/:id': on('client'),
   'GET /audit': async (my) => ({ query: { actorId: await my('client') } }),
   'PATCH /clients/:id': on('client', () => ({ interests: ['tax'] })),
+  ...each(on('client'), 'GET /clients/:id/target', 'DELETE /clients/:id/target', 'GET /clients/:id/benchmark'),
+  'PUT /clients/:id/target': on('client', () => ({ shares: { Equity: '100' }, agreedOn: DAY })),
+  'PUT /clients/:id/benchmark': on('client', () => ({ schemeCode: null })),
 
   'POST /holders': forClient(() => ({ name: `Relative ${crypto.randomUUID()}` })),
   ...each(on('holder'), 'GET /holders/:id', 'DELETE /holders/:id'),
