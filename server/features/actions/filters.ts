@@ -1,6 +1,6 @@
 /** Which cards a view of the board has. Its rows, its totals and its export all go by these. */
-import { and, eq, inArray, isNotNull, isNull, lt, ne, or, type SQL, sql } from 'drizzle-orm';
-import { OPEN_STATUSES, overdueBefore, tradeDueBefore } from '@shared/actions';
+import { and, eq, inArray, isNotNull, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { ACTION_STAFF, OPEN_STATUSES, overdueBefore, tradeDueBefore } from '@shared/actions';
 import type { BoardFilter, BoardScope, BoardView } from '@shared/contracts/actions';
 import { fromIndianTime, today } from '@shared/dates';
 import { isTradeOrder, ORDER_KINDS } from '@shared/orders';
@@ -46,7 +46,7 @@ function matching(q: string): SQL | undefined {
 /** The condition on `users` for those who own a card on the caller's board. */
 export const ownsActionIn = (caller: Caller): SQL | undefined =>
   and(
-    ne(users.role, 'client'),
+    inArray(users.role, ACTION_STAFF),
     sql`exists (select from ${recommendations} where ${ownerId} = ${users.id} and ${inScope(caller, recommendations.clientId)})`,
   );
 

@@ -1,5 +1,5 @@
-import { and, asc, eq, getTableColumns, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, asc, eq, getTableColumns, isNotNull, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import { MOST_STEPS } from '@shared/contracts/plans';
 import type { List } from '@shared/contracts/responses';
 import type { Recommendation, recommendationRoutes, RecommendationSummary } from '@shared/contracts/recommendations';
@@ -15,7 +15,7 @@ import { only } from '../../platform/db/sql';
 import { outbox } from '../../platform/mail/tables';
 import { holders } from '../holders/tables';
 import { holdings } from '../holdings/tables';
-import { fundTransactions, transactionSources } from '../ledger/tables';
+import { fundTransactions } from '../ledger/tables';
 import { schemes } from '../navs/tables';
 import { toOrder } from '../orders/columns';
 import { plans } from '../plans/tables';
@@ -23,16 +23,11 @@ import { getSession } from '../sessions/queries';
 import { sessions } from '../sessions/tables';
 import { clientProfiles, users } from '../users/tables';
 import { withHistory } from './history';
-import { orderMatches, recommendationEvents as events, type RecommendationRow, recommendations } from './tables';
+import { recommendationEvents as events, type RecommendationRow, recommendations } from './tables';
 
 const clients = alias(users, 'clients');
-const advisors = alias(users, 'advisors');
 const owners = alias(users, 'owners');
 const reissues = alias(recommendations, 'reissues');
-const arrivals = alias(fundTransactions, 'arrivals');
-const matches = alias(fundTransactions, 'matches');
-const fromHoldings = alias(holdings, 'from_holdings');
-const toHoldings = alias(holdings, 'to_holdings');
 
 /** Joins a recommendation to the client's holdings of its fund: by scheme or, where it names none, by name. */
 export const holdsRecommendedFund = sql`${holdings.clientId} = ${recommendations.clientId}
@@ -43,19 +38,32 @@ export const holdsRecommendedFund = sql`${holdings.clientId} = ${recommendations
 
 const { holdingId, date, kind, units, nav, amountInr } = fundTransactions;
 const { searchText: _searchText, ...ownColumns } = getTableColumns(recommendations);
+/** In place of a join: with more than eight of those, PostgreSQL takes longer to plan the query than to run it. */
+const lookUp = <Value = string | null>(value: SQLWrapper, key: PgColumn, id: PgColumn): SQL<Value> =>
+  sql`(select ${value} from ${key.table} where ${key} = ${id})`;
+
+const folio = sql`${holdings.meta} ->> 'folio'`;
+
+const switchedInto = sql<RecommendationSummary['switchedInto']>`(
+  select json_build_object('holdingId', t.holding_id, 'units', t.units::text, 'nav', t.nav::text) from fund_transactions t
+  where t.link_id = ${fundTransactions.linkId} and t.kind = 'buy' and t.holding_id <> ${holdingId})`;
+
+const matchedTrade = sql<{ date: string; units: string; amountInr: string; sources: string[] } | null>`(
+  select json_build_object('date', t.date, 'units', t.units::text, 'amountInr', t.amount_inr::text,
+    'sources', array(select quality from transaction_sources where transaction_id = t.id))
+  from order_matches m join fund_transactions t on t.id = m.transaction_id where m.recommendation_id = ${recommendations.id})`;
+
 const summaryColumns = {
   ...ownColumns,
   clientName: clients.name,
   clientPhone: clients.phone,
-  advisorName: advisors.name,
+  advisorName: lookUp<string>(users.name, users.id, recommendations.advisorId),
   folios: sql<string[]>`action_folios(${recommendations})`,
-  schemeName: schemes.name,
-  planTitle: plans.title,
-  holderName: sql<
-    string | null
-  >`case when ${holders.id} is not null then coalesce(${holders.name}, ${clients.name}) end`,
-  fromFolio: sql<string | null>`${fromHoldings.meta} ->> 'folio'`,
-  toFolio: sql<string | null>`${toHoldings.meta} ->> 'folio'`,
+  schemeName: lookUp(schemes.name, schemes.code, recommendations.schemeCode),
+  planTitle: lookUp(plans.title, plans.id, recommendations.planId),
+  holderName: lookUp(sql`coalesce(${holders.name}, ${clients.name})`, holders.id, recommendations.holderId),
+  fromFolio: lookUp(folio, holdings.id, recommendations.fromHoldingId),
+  toFolio: lookUp(folio, holdings.id, recommendations.toHoldingId),
   isFund: sql<boolean>`${recommendations.schemeCode} is not null or ${recommendations.orderKind} is not null
     or exists (select from ${holdings} where ${holdsRecommendedFund})`,
   session: { number: sessions.number, startsAt: sessions.startsAt },
@@ -70,10 +78,8 @@ const summaryColumns = {
     then coalesce(${outbox.status}, 'sent') end`,
   emailRetrying: sql<boolean>`coalesce(${outbox.status} = 'queued' and ${outbox.failedAttempts} > 0, false)`,
   executed: { holdingId, date, kind, units, nav, amountInr },
-  switchedInto: { holdingId: arrivals.holdingId, units: arrivals.units, nav: arrivals.nav },
-  matchedTrade: { date: matches.date, units: matches.units, amountInr: matches.amountInr },
-  matchSources: sql<string[]>`array(select ${transactionSources.quality} from ${transactionSources}
-    where ${transactionSources.transactionId} = ${matches.id})`,
+  switchedInto,
+  matchedTrade,
 };
 
 const tidyTrade = <Trade extends { units: string; nav: string }>(trade: Trade): Trade => ({
@@ -98,29 +104,17 @@ async function selectSummaries(
     .select(summaryColumns)
     .from(recommendations)
     .innerJoin(clients, eq(clients.id, recommendations.clientId))
-    .innerJoin(advisors, eq(advisors.id, recommendations.advisorId))
     .leftJoin(owners, eq(owners.id, recommendations.ownerId))
     .leftJoin(sessions, eq(sessions.id, recommendations.sessionId))
-    .leftJoin(schemes, eq(schemes.code, recommendations.schemeCode))
-    .leftJoin(plans, eq(plans.id, recommendations.planId))
-    .leftJoin(holders, eq(holders.id, recommendations.holderId))
-    .leftJoin(fromHoldings, eq(fromHoldings.id, recommendations.fromHoldingId))
-    .leftJoin(toHoldings, eq(toHoldings.id, recommendations.toHoldingId))
     .leftJoin(reissues, eq(reissues.reissuedFromId, recommendations.id))
     .leftJoin(outbox, eq(outbox.id, recommendations.emailId))
     .leftJoin(
       fundTransactions,
       and(eq(fundTransactions.id, recommendations.transactionId), isNull(fundTransactions.reversedOn)),
     )
-    .leftJoin(
-      arrivals,
-      and(eq(arrivals.linkId, fundTransactions.linkId), eq(arrivals.kind, 'buy'), ne(arrivals.holdingId, holdingId)),
-    )
-    .leftJoin(orderMatches, eq(orderMatches.recommendationId, recommendations.id))
-    .leftJoin(matches, eq(matches.id, orderMatches.transactionId))
     .where(sql`${recommendations.id} = any(array${page})`)
     .orderBy(...orderBy);
-  return rows.map(({ executed, switchedInto, matchedTrade, matchSources, ...row }) => ({
+  return rows.map(({ executed, switchedInto, matchedTrade, ...row }) => ({
     ...row,
     order: toOrder(row, row),
     waiting: row.waitingSince ? { since: row.waitingSince, note: row.waitingNote!, by: row.waitingBy! } : null,
@@ -129,7 +123,7 @@ async function selectSummaries(
     matchedTrade: matchedTrade && {
       ...matchedTrade,
       units: tidyUnits(matchedTrade.units),
-      source: SOURCE_QUALITIES.find((quality) => matchSources.includes(quality)) ?? 'typed',
+      source: SOURCE_QUALITIES.find((quality) => matchedTrade.sources.includes(quality)) ?? 'typed',
     },
   }));
 }
