@@ -1,5 +1,5 @@
 import type { Action } from '@shared/contracts/actions';
-import { describeInstrument } from '@shared/orders';
+import { describeInstrument, orderLabel } from '@shared/orders';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Hash from 'lucide-react-native/icons/hash';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
@@ -8,10 +8,25 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
 import { makeStyles, space } from '../../theme';
-import { Avatar, Button, Card, IconButton, type IconType, Money, Notice, Row, Stack, Text, Touchable } from '../ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  Icon,
+  IconButton,
+  type IconType,
+  Money,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../ui';
 import { AgeMark, EmailTrouble, Mark } from './ActionMarks';
 import { MatchNotice, MissingTradeNotice, WaitingNotice } from './ActionNotices';
 import { FailureNotice } from './ActionProgress';
+import { OrderFunds } from './OrderFunds';
+import { ORDER_ICONS } from '../orders/icons';
 import { timeTaken } from '../recommendations/wording';
 
 export interface Command {
@@ -31,6 +46,34 @@ export interface ActionCardProps {
   onResend: () => unknown;
 }
 
+function Subject({ action }: { action: Action }): ReactElement {
+  const { order, title, clientName } = action;
+  if (!order) {
+    return (
+      <View>
+        <Text variant="strong" numberOfLines={3}>
+          {title}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {describeInstrument(action)}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <Stack gap="xs">
+      <Row gap="xs">
+        <Icon icon={ORDER_ICONS[order.kind]} size={15} />
+        <Text variant="strong">
+          {orderLabel(order)}
+          {order.holderName !== clientName && <Text variant="caption" color="muted">{` · ${order.holderName}`}</Text>}
+        </Text>
+      </Row>
+      <OrderFunds order={order} />
+    </Stack>
+  );
+}
+
 export function ActionCard({ action, next, onRecord, onOpen, onMenu, onResend }: ActionCardProps): ReactElement {
   const { title, clientName, amountInr, owner, executed, failureReason, closedAt } = action;
   const styles = useStyles();
@@ -47,14 +90,7 @@ export function ActionCard({ action, next, onRecord, onOpen, onMenu, onResend }:
               </Text>
               <AgeMark action={action} />
             </Row>
-            <View>
-              <Text variant="strong" numberOfLines={3}>
-                {title}
-              </Text>
-              <Text variant="caption" color="muted" numberOfLines={2}>
-                {describeInstrument(action)}
-              </Text>
-            </View>
+            <Subject action={action} />
             <Row wrap justify="space-between" style={styles.wraps}>
               <Mark icon={UserRound} text={action.handledBy ?? owner?.name ?? 'Unclaimed'} />
               {action.reference !== null && <Mark icon={Hash} text={action.reference} />}

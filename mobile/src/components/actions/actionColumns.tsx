@@ -3,7 +3,6 @@ import { ACTION_LABELS, isOpen, isOverdue, isTradeMissing } from '@shared/action
 import type { Action } from '@shared/contracts/actions';
 import { today } from '@shared/dates';
 import { NO_FIGURE } from '@shared/format';
-import { splitFundName } from '@shared/fund-name';
 import { describeInstrument, orderLabel, PER_PERIOD } from '@shared/orders';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { iconOfAdvice } from '../orders/icons';
 import { ACTION_TONES } from '../recommendations/actionStatus';
 import { ageOf, shortDay } from '../recommendations/wording';
 import { type Column, Icon, Row, Text, Touchable } from '../ui';
+import { OrderFunds } from './OrderFunds';
 import { SEEN_IN } from './wording';
 
 function Aside({ children, color = 'muted' }: { children: ReactNode; color?: ColorName }): ReactNode {
@@ -24,20 +24,21 @@ function Aside({ children, color = 'muted' }: { children: ReactNode; color?: Col
   );
 }
 
-function Fund({ name, isTarget, isAlone }: { name: string; isTarget: boolean; isAlone: boolean }): ReactElement {
-  const { shortName, plan } = splitFundName(name);
+function ClientCell({ action: { clientName, order } }: { action: Action }): ReactElement {
+  const holder = order?.holderName !== clientName && order?.holderName;
   return (
-    <Text variant="caption">
-      {isTarget ? `→ ${shortName}` : shortName}
-      {plan && <Text variant="micro" color="muted">{`${isAlone ? '\n' : '  '}${plan.replaceAll(' ', '\u00a0')}`}</Text>}
-    </Text>
+    <>
+      <Text variant="label" weight="semibold" numberOfLines={holder ? 1 : 2}>
+        {clientName}
+      </Text>
+      <Aside>{holder}</Aside>
+    </>
   );
 }
 
 function OrderCell({ action }: { action: Action }): ReactElement {
   const { order } = action;
   const styles = useStyles();
-  const funds = [order?.from, order?.to].filter((fund) => fund != null);
   return (
     <Row gap="xs">
       <Row style={styles.kind}>
@@ -45,10 +46,9 @@ function OrderCell({ action }: { action: Action }): ReactElement {
         <Text variant="label">{order ? orderLabel(order) : 'Advice'}</Text>
       </Row>
       <View style={styles.funds}>
-        {funds.map(({ name }, index) => (
-          <Fund key={index} name={name} isTarget={index > 0} isAlone={funds.length === 1} />
-        ))}
-        {!order && (
+        {order ? (
+          <OrderFunds order={order} />
+        ) : (
           <>
             <Aside color="text">{action.title}</Aside>
             <Text variant="micro" color="muted">
@@ -65,7 +65,7 @@ function FolioCell({ action: { order, folios } }: { action: Action }): ReactElem
   const named = order?.from ?? order?.to;
   const isNew = order !== null && !order.from && !order.toHoldingId;
   return (
-    <Text variant="caption" color="muted" tabular>
+    <Text variant="caption" color="muted">
       {(named ? named.folio : folios.join(', ')) || (isNew ? 'New folio' : NO_FIGURE)}
     </Text>
   );
@@ -151,17 +151,10 @@ export const listActionColumns = (userId: string, commands: RowCommands): Column
     title: 'Client and holder',
     width: 126,
     grow: 1,
-    cell: ({ clientName, order }) => (
-      <>
-        <Text variant="label" weight="semibold" numberOfLines={1}>
-          {clientName}
-        </Text>
-        <Aside>{order?.holderName !== clientName && order?.holderName}</Aside>
-      </>
-    ),
+    cell: (action) => <ClientCell action={action} />,
   },
-  { title: 'Order', width: 380, grow: 5, cell: (action) => <OrderCell action={action} /> },
-  { title: 'Folio', width: 84, cell: (action) => <FolioCell action={action} /> },
+  { title: 'Order', width: 372, grow: 5, cell: (action) => <OrderCell action={action} /> },
+  { title: 'Folio', width: 90, cell: (action) => <FolioCell action={action} /> },
   { title: 'Amount', width: 96, align: 'right', cell: (action) => <AmountCell action={action} /> },
   { title: 'Age', width: 64, align: 'right', sortKey: 'age', cell: (action) => <AgeCell action={action} /> },
   {
@@ -169,7 +162,9 @@ export const listActionColumns = (userId: string, commands: RowCommands): Column
     width: 68,
     grow: 1,
     cell: ({ owner }) => (
-      <Aside color={owner ? 'text' : 'muted'}>{owner?.id === userId ? 'You' : (owner?.name ?? NO_FIGURE)}</Aside>
+      <Text variant="caption" color={owner ? 'text' : 'muted'} numberOfLines={2}>
+        {owner?.id === userId ? 'You' : (owner?.name ?? NO_FIGURE)}
+      </Text>
     ),
   },
   { title: 'Status and reference', width: 148, cell: (action) => <StatusCell action={action} {...commands} /> },
@@ -177,7 +172,7 @@ export const listActionColumns = (userId: string, commands: RowCommands): Column
 
 const useStyles = makeStyles((colors) => ({
   kind: { minWidth: 98, columnGap: 6 },
-  funds: { flex: 1, paddingVertical: space.xs },
+  funds: { flex: 1, paddingVertical: 1 },
   confirm: {
     minHeight: 24,
     justifyContent: 'center',

@@ -11,17 +11,23 @@ interface FilterChipProps<T extends string> extends PickerOptions<Option<T>> {
   value: T | undefined;
   /** For a value that may not be among the options. */
   valueLabel?: string;
+  /** For options that are loaded only when they are wanted. */
+  onOpen?: () => void;
   onChange: (value: T | undefined) => void;
 }
 
 /** A chip that names a filter and its choice, and opens the list of choices. */
 export function FilterChip<T extends string>(props: FilterChipProps<T>): ReactElement {
-  const { label, anyLabel, value, valueLabel, onChange, options, ...picker } = props;
+  const { label, anyLabel, value, valueLabel, onOpen, onChange, options, ...picker } = props;
   const [isOpen, setIsOpen] = useState(false);
   const chosen = valueLabel ?? options.find((option) => option.value === value)?.label ?? '…';
+  function open(): void {
+    onOpen?.();
+    setIsOpen(true);
+  }
   return (
     <>
-      <Chip opensMenu label={value ? `${label}: ${chosen}` : label} onPress={() => setIsOpen(true)} />
+      <Chip opensMenu label={value ? `${label}: ${chosen}` : label} onPress={open} />
       {isOpen && (
         <PickerSheet<Option<T | ''>>
           {...picker}

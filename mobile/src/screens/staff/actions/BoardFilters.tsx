@@ -48,12 +48,16 @@ function ClientFilter({ board: { scope, change } }: { board: Board }): ReactElem
 
 function OwnerFilter({ board: { scope, change } }: { board: Board }): ReactElement {
   const user = useUser();
-  const others = useBoardOwners().data?.items.filter(({ id }) => id !== user.id) ?? [];
+  const [wasOpened, setWasOpened] = useState(false);
+  const isColleague = ![undefined, 'none', user.id].includes(scope.ownerId);
+  const owners = useBoardOwners(wasOpened || isColleague ? {} : skip);
+  const others = owners.data?.items.filter(({ id }) => id !== user.id) ?? [];
   return (
     <FilterChip
       label="Owner"
       anyLabel="Anyone"
       options={[{ value: user.id, label: 'You' }, { value: 'none', label: 'Unclaimed' }, ...others.map(optionOf)]}
+      onOpen={() => setWasOpened(true)}
       value={scope.ownerId}
       onChange={(ownerId) => change({ ownerId })}
     />
