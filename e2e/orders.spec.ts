@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { addDays, today } from '../shared/dates';
 import { row } from '../server/testing/holdings';
 import { addEquityFund, addTaxSaver, listOrderSchemes, ORDER_SCHEMES } from '../server/testing/orders';
-import { newAction } from '../server/testing/recommendations';
+import { newAction, recommend } from '../server/testing/recommendations';
 import { expect, ok, screenOf, signIn, test } from './support';
 
 const press = (within: Locator, name: string | RegExp) => within.getByRole('button', { name }).click();
@@ -37,7 +37,7 @@ test('an advisor builds a plan, and the client decides each step and confirms on
   await expect(step).toContainText('Only 100.000 units, worth ₹5,000.00, are free');
   await pick(page, step, 'From', 'Tamal Mid Cap');
   await step.getByLabel('Amount', { exact: true }).fill('2,50,000');
-  await expect(step).toContainText('realizes +₹1,00,000. All long-term.');
+  await expect(step).toContainText('Gain +₹1,00,000. All long-term.');
   await press(step, 'Add to plan');
 
   await press(screen, 'Add a step');
@@ -63,6 +63,17 @@ test('an advisor builds a plan, and the client decides each step and confirms on
   await press(sheetOf(page), 'Confirm and send 1 order');
   await expect(page.getByRole('tab', { name: 'Actions' })).toHaveAttribute('aria-selected', 'true');
   expect((await ok(firm.execution.get('/actions'))).items).toMatchObject([{ order: { kind: 'switch' } }]);
+});
+
+test('a client sees what one order does, and confirms its folio and units', async ({ page, firm }) => {
+  const order = { kind: 'redemption', fromHoldingId: await addEquityFund(firm), allUnits: true };
+  const { id } = await recommend(firm, { order, amountInr: null });
+  await signIn(page, firm.client, `/advice/${id}`);
+  await expect(screenOf(page)).toContainText(/Gain it realizes.*\+₹4,00,000/);
+  await press(screenOf(page), 'Approve');
+  await expect(sheetOf(page)).toContainText(/10,000\.000 units.*Folio ending 4823/);
+  await press(sheetOf(page), 'Confirm and send 1 order');
+  await expect(page.getByRole('tab', { name: 'Actions' })).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a switch between fund houses goes as a redemption and a purchase', async ({ page, firm }) => {

@@ -135,7 +135,7 @@ async function startInstalments(db: Db, action: Action, order: Order, request: C
   }
   const { fromId, toId } = await findOrderedHoldings(db, action, order, request);
   const startDate = request.startDate ?? order.startDate!;
-  const started = await startOrderedSip(db, { ...action, order }, { fromId, toId, startDate });
+  const started = await startOrderedSip(db, { ...action, order }, { fromId, toId, startDate, earliest: approvedOn });
   return { ...started, fromHoldingId: fromId, toHoldingId: toId };
 }
 

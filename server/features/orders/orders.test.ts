@@ -1,5 +1,6 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { addDays, today } from '@shared/dates';
+import { addDays, addMonths, today } from '@shared/dates';
 import { ok } from '../../testing/api-client';
 import { addFund, row } from '../../testing/holdings';
 import { addEquityFund, addTaxSaver, listOrderSchemes, ORDER_SCHEMES } from '../../testing/orders';
@@ -161,6 +162,16 @@ describe('an order for instalments', () => {
     });
     await ok(move(execution, await reopen(again), 'failed', { note: 'The bank declined it' }));
     expect((await sips()).items).toEqual([]);
+  });
+
+  test('approved after its first date, starts from the next and owes nothing', async () => {
+    const { client, fund, propose, finish, sips } = await newClient();
+    const { id } = await ok(propose({ kind: 'sip_start', toHoldingId: fund, ...NEXT_WEEK }, '5000'));
+    const missed = addDays(today(), -3);
+    await server.db.execute(sql`
+      update recommendations set order_terms = order_terms || jsonb_build_object('startDate', ${missed}::text) where id = ${id}`);
+    await ok(finish(await ok(client.post(`/recommendations/${id}/approve`, {}))));
+    expect((await sips()).items).toMatchObject([{ startDate: addMonths(missed, 1), due: [] }]);
   });
 
   test('changes and stops a SIP, and a failure restores it', async () => {

@@ -7,7 +7,7 @@ import { conflict } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { type RecommendationRow, recommendations } from '../recommendations/tables';
 import { deleteSip, insertSip, saveSip, selectSips, type StoredSip } from '../sips/queries';
-import { anchoredOn, withCorrectedTerms, withTerms } from '../sips/schedule';
+import { anchoredOn, datesAround, type Schedule, withCorrectedTerms, withTerms } from '../sips/schedule';
 import { sips } from '../sips/tables';
 import type { SizedOrder } from './account';
 
@@ -16,19 +16,19 @@ type SipColumns = Partial<Pick<RecommendationRow, 'sipId' | 'sipBefore'>>;
 const findSip = async (db: Db, { sipId }: Pick<Order, 'sipId'>): Promise<StoredSip | undefined> =>
   sipId ? (await selectSips(db, eq(sips.id, sipId)))[0] : undefined;
 
+/** No instalment falls due before `earliest`, so a client who approves after the first date starts from the next. */
 export async function startOrderedSip(
   db: Db,
   { order, amountInr }: SizedOrder,
-  { fromId, toId, startDate }: { fromId: string | null; toId: string | null; startDate: IsoDate },
+  { fromId, toId, startDate, earliest }: { fromId: string | null; toId: string | null; startDate: IsoDate; earliest: IsoDate },
 ): Promise<SipColumns> {
+  const terms: Schedule = { amountInr: amountInr!, frequency: order.frequency!, status: 'active', earlier: [], ...anchoredOn(startDate) };
   const sipId = await insertSip(db, {
     kind: order.sipKind!,
     holdingId: (fromId ?? toId)!,
     toHoldingId: fromId && toId,
-    amountInr: amountInr!,
-    frequency: order.frequency!,
-    status: 'active',
-    ...anchoredOn(startDate),
+    ...terms,
+    anchorDate: datesAround(terms, earliest).next,
   });
   return { sipId };
 }

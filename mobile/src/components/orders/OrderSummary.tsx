@@ -25,7 +25,8 @@ const EVERY = { monthly: 'Every month', quarterly: 'Every quarter' } as const;
 
 function describeFolio({ folio }: OrderFund, isNew: boolean, forStaff?: boolean): string | null {
   if (folio === null) return isNew ? 'New folio' : null;
-  return forStaff ? `Folio ${folio}` : `Folio ending ${folio.replace(/\s*\/.*/, '').slice(-4)}`;
+  // The two digits after a slash are a check, which clients do not know a folio by.
+  return forStaff ? `Folio ${folio}` : `Folio ending ${folio.replace(/\s*\/\s*\d\d?$/, '').slice(-4)}`;
 }
 
 function describeTerms(order: Order, isFull: boolean, bank: string, money: MoneyFormat): string | null {
@@ -47,7 +48,7 @@ function Size({ advice: { order, amountInr }, isFull }: { advice: Advice; isFull
   const amount = amountInr ?? order?.estimateInr;
   if (!amount) return null;
   return (
-    <Text variant="subheading" tabular>
+    <Text variant="subheading" tabular style={styles.size}>
       {order?.allUnits && !isFull && aside('about ')}
       {order?.units && isFull ? `${money.units(order.units)} units` : (isFull ? money.rupees : money.whole)(amount)}
       {order?.frequency && !(isFull && order.startDate) && aside(` ${PER_PERIOD[order.frequency]}`)}
@@ -127,6 +128,7 @@ export function OrderSummary({ recommendation, detail, forStaff, children }: Ord
 
 const styles = StyleSheet.create({
   body: { paddingTop: space.xs },
+  size: { marginLeft: 'auto' },
   heading: { rowGap: 0 },
   label: { minWidth: 38, flexShrink: 0 },
 });

@@ -1,9 +1,9 @@
 import type { GainByTerm, Outlook } from '@shared/contracts/orders';
 import { NO_FIGURE } from '@shared/format';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type MoneyFormat, useMoney } from '../../hooks/useMoney';
-import { space } from '../../theme';
+import { PHONE_UNDER, space } from '../../theme';
 import { colorOfClass } from '../portfolio/colors';
 import { Card, gainColor, ListRow, Row, Section, ShareBar, Stack, Swatch, Text } from '../ui';
 
@@ -30,13 +30,14 @@ export function describeTerms(gain: Omit<GainByTerm, 'totalInr'>, money: MoneyFo
 
 function AllocationTable({ allocation }: { allocation: Allocation }): ReactElement {
   const lines = LINES.filter(([, field]) => field !== 'targetPct' || allocation[0]?.targetPct != null);
-  // A phone has room for bars beside three classes.
-  const hasBars = allocation.length <= 3;
-  const cell = hasBars ? styles.cell : styles.sharedCell;
+  const { width, fontScale } = useWindowDimensions();
+  // A phone has room for a bar beside three classes. With more, it goes under them.
+  const isBarBeside = fontScale <= 1 && (allocation.length <= 3 || width >= PHONE_UNDER);
+  const cell = isBarBeside ? styles.cell : styles.sharedCell;
   return (
     <Stack gap="sm" role="table" aria-label="Allocation" style={styles.table}>
       <Row role="row" gap="xs">
-        <View role="columnheader" aria-label="When" style={hasBars ? styles.lead : styles.label} />
+        <View role="columnheader" aria-label="When" style={isBarBeside ? styles.lead : styles.label} />
         {allocation.map(({ assetClass }) => (
           <Row key={assetClass} role="columnheader" wrap gap="xs" justify="flex-end" style={cell}>
             <Swatch color={colorOfClass(assetClass)} />
@@ -53,12 +54,12 @@ function AllocationTable({ allocation }: { allocation: Allocation }): ReactEleme
         } as const;
         const parts = allocation.map((it) => ({ size: Number(it[field]), color: colorOfClass(it.assetClass) }));
         return (
-          <Row key={label} role="row" gap="xs">
-            <Row role="rowheader" style={hasBars && styles.lead}>
+          <Fragment key={label}><Row role="row" gap="xs">
+            <Row role="rowheader" style={isBarBeside && styles.lead}>
               <Text variant="label" {...look} style={styles.label}>
                 {label}
               </Text>
-              {hasBars && (
+              {isBarBeside && (
                 <Stack grow>
                   <ShareBar parts={parts} />
                 </Stack>
@@ -70,6 +71,7 @@ function AllocationTable({ allocation }: { allocation: Allocation }): ReactEleme
               </Text>
             ))}
           </Row>
+{!isBarBeside && <ShareBar parts={parts} />}</Fragment>
         );
       })}
     </Stack>
@@ -111,6 +113,6 @@ const styles = StyleSheet.create({
   table: { paddingVertical: space.lg },
   lead: { flex: 1, minWidth: 50 },
   label: { minWidth: 50, flexShrink: 0 },
-  cell: { width: 54 },
+  cell: { width: 56 },
   sharedCell: { flex: 1 },
 });

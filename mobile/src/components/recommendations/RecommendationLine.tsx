@@ -5,9 +5,10 @@ import { Money, Text } from '../ui';
 
 /** An order's own title has said the rest already. */
 function describeSubject(recommendation: RecommendationSummary): string {
-  const { order, title } = recommendation;
+  const { order, title, clientId } = recommendation;
   if (!order) return describeInstrument(recommendation);
-  return title === writeTitle(order) ? order.holderName : `${writeTitle(order)} · ${order.holderName}`;
+  if (title === writeTitle(order)) return order.holderName;
+  return order.holderId === clientId ? writeTitle(order) : `${writeTitle(order)} · ${order.holderName}`;
 }
 
 /** `₹1,50,000.00 · Chinar Short Duration Fund` */

@@ -27,7 +27,7 @@ const OPTIONS = [
 export function StepChoice({ title, choice, error, onChange }: StepChoiceProps): ReactElement {
   const styles = useStyles();
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <View role="radiogroup" aria-label={title} style={styles.track}>
         {OPTIONS.map(({ approve, label, icon, ink }) => {
           const isChosen = choice.approve === approve;
@@ -54,6 +54,7 @@ export function StepChoice({ title, choice, error, onChange }: StepChoiceProps):
       </View>
       {choice.approve === false && (
         <Input
+          multiline
           aria-label="Reason"
           invalid={error !== undefined}
           value={choice.reason}

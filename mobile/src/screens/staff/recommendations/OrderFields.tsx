@@ -5,6 +5,7 @@ import { SIP_FREQUENCY_LABELS } from '@shared/contracts/sips';
 import { today } from '@shared/dates';
 import { totalOf } from '@shared/decimal';
 import { formatRupees, formatUnits, formatWholeRupees } from '@shared/format';
+import { splitFundName } from '@shared/fund-name';
 import { type OrderKind, orderTakes, PER_PERIOD } from '@shared/orders';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useState } from 'react';
@@ -35,12 +36,14 @@ function describeFund({ holderName, folio, currentValueInr, units, freeUnits, fr
       ? `${formatUnits(units)} units, all free`
       : `${formatUnits(freeUnits)} of ${formatUnits(units)} units free, worth ${formatWholeRupees(freeValueInr)}`;
   const held = Number(units) > 0 ? [formatWholeRupees(currentValueInr), free] : ['No units now'];
-  return [holderName, folio && `Folio ${folio}`, ...held].filter(Boolean).join(' · ');
+  return `${folio ? `${holderName} · Folio ${folio}` : holderName}\n${held.join(' · ')}`;
 }
+
+const shorten = (name: string): string => Object.values(splitFundName(name)).filter(Boolean).join(' · ');
 
 const toOption = (fund: HeldFund): Option & { fundHouse: string | null } => ({
   value: fund.holdingId,
-  label: fund.name,
+  label: shorten(fund.name),
   detail: describeFund(fund),
   fundHouse: fund.fundHouse,
 });
@@ -123,7 +126,7 @@ function SipField({ form, clientId }: PartProps): ReactElement {
       const holder = funds.find(({ holdingId }) => holdingId === sip.holdingId)?.holderName;
       const terms = `${sip.kind.toUpperCase()} of ${formatRupees(sip.amountInr)} ${PER_PERIOD[sip.frequency]}`;
       const detail = [holder, terms, sip.toFundName && `to ${sip.toFundName}`, sip.status === 'paused' && 'Paused'];
-      return { value: sip.id, label: sip.fundName, detail: detail.filter(Boolean).join(' · ') };
+      return { value: sip.id, label: shorten(sip.fundName), detail: detail.filter(Boolean).join(' · ') };
     });
   return (
     <PickerField
@@ -163,7 +166,7 @@ function SaleNotice({ form, clientId }: PartProps): ReactElement | null {
     <Notice
       role="status"
       tone="info"
-    >{`Sells about ${sold}, and realizes ${gain}. ${describeTerms(data, money)}.`}</Notice>
+    >{`Sells about ${sold}.\nGain ${gain}. ${describeTerms(data, money)}.`}</Notice>
   );
 }
 
