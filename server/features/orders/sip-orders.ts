@@ -20,9 +20,20 @@ const findSip = async (db: Db, { sipId }: Pick<Order, 'sipId'>): Promise<StoredS
 export async function startOrderedSip(
   db: Db,
   { order, amountInr }: SizedOrder,
-  { fromId, toId, startDate, earliest }: { fromId: string | null; toId: string | null; startDate: IsoDate; earliest: IsoDate },
+  {
+    fromId,
+    toId,
+    startDate,
+    earliest,
+  }: { fromId: string | null; toId: string | null; startDate: IsoDate; earliest: IsoDate },
 ): Promise<SipColumns> {
-  const terms: Schedule = { amountInr: amountInr!, frequency: order.frequency!, status: 'active', earlier: [], ...anchoredOn(startDate) };
+  const terms: Schedule = {
+    amountInr: amountInr!,
+    frequency: order.frequency!,
+    status: 'active',
+    earlier: [],
+    ...anchoredOn(startDate),
+  };
   const sipId = await insertSip(db, {
     kind: order.sipKind!,
     holdingId: (fromId ?? toId)!,

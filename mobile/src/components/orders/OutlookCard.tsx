@@ -54,24 +54,26 @@ function AllocationTable({ allocation }: { allocation: Allocation }): ReactEleme
         } as const;
         const parts = allocation.map((it) => ({ size: Number(it[field]), color: colorOfClass(it.assetClass) }));
         return (
-          <Fragment key={label}><Row role="row" gap="xs">
-            <Row role="rowheader" style={isBarBeside && styles.lead}>
-              <Text variant="label" {...look} style={styles.label}>
-                {label}
-              </Text>
-              {isBarBeside && (
-                <Stack grow>
-                  <ShareBar parts={parts} />
-                </Stack>
-              )}
+          <Fragment key={label}>
+            <Row role="row" gap="xs">
+              <Row role="rowheader" style={isBarBeside && styles.lead}>
+                <Text variant="label" {...look} style={styles.label}>
+                  {label}
+                </Text>
+                {isBarBeside && (
+                  <Stack grow>
+                    <ShareBar parts={parts} />
+                  </Stack>
+                )}
+              </Row>
+              {allocation.map(({ assetClass, [field]: share }) => (
+                <Text key={assetClass} role="cell" variant="label" align="right" tabular {...look} style={cell}>
+                  {share === null ? NO_FIGURE : `${Number(share).toFixed(1)}%`}
+                </Text>
+              ))}
             </Row>
-            {allocation.map(({ assetClass, [field]: share }) => (
-              <Text key={assetClass} role="cell" variant="label" align="right" tabular {...look} style={cell}>
-                {share === null ? NO_FIGURE : `${Number(share).toFixed(1)}%`}
-              </Text>
-            ))}
-          </Row>
-{!isBarBeside && <ShareBar parts={parts} />}</Fragment>
+            {!isBarBeside && <ShareBar parts={parts} />}
+          </Fragment>
         );
       })}
     </Stack>

@@ -163,10 +163,7 @@ function SaleNotice({ form, clientId }: PartProps): ReactElement | null {
   const sold = `${money.units(data.units)} units for ${money.whole(data.amountInr)}`;
   const gain = money.whole(totalOf([data.shortTermInr, data.longTermInr, data.unclassifiedInr]), { signed: true });
   return (
-    <Notice
-      role="status"
-      tone="info"
-    >{`Sells about ${sold}.\nGain ${gain}. ${describeTerms(data, money)}.`}</Notice>
+    <Notice role="status" tone="info">{`Sells about ${sold}.\nGain ${gain}. ${describeTerms(data, money)}.`}</Notice>
   );
 }
 
