@@ -43,7 +43,7 @@ function Cards({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const needsYou = (
     <NeedsYouCard
       dashboard={dashboard}
-      onOpenPlan={(id) => nav.go('Plan', { id })}
+      onOpenPlan={(id) => go('Plan', { id })}
       onOpenAdvice={(id) => go('Recommendation', { id })}
       onOpenPending={openPending}
     />
