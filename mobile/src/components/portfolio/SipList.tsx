@@ -20,7 +20,7 @@ export const SipList = memo(function SipList({ sips, onOpenFund }: SipListProps)
   return (
     <Section
       title={`SIPs · ${items.length}`}
-      detail={isZero(monthlyTotalInr) ? 'None active' : `${money.rupees(monthlyTotalInr)} a month`}
+      detail={isZero(monthlyTotalInr) ? 'No active SIP' : `${money.rupees(monthlyTotalInr)} a month`}
     >
       <Card layout="rows">
         {items.map((sip) => (
@@ -30,6 +30,10 @@ export const SipList = memo(function SipList({ sips, onOpenFund }: SipListProps)
     </Section>
   );
 });
+
+/** Where an STP's or an SWP's money goes. A SIP needs no such words. */
+const describeOutflow = ({ kind, toFundName }: Sip): string | null =>
+  ({ sip: null, stp: `STP to ${splitFundName(toFundName ?? '').shortName}`, swp: 'SWP to the bank' })[kind];
 
 export function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): ReactElement {
   const money = useMoney();
@@ -62,7 +66,7 @@ export function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): Rea
             <Text variant="label" weight="semibold" color="text" tabular>
               {money.whole(sip.amountInr)}
             </Text>
-            {` ${sip.frequency}`}
+            {` ${[sip.frequency, describeOutflow(sip)].filter(Boolean).join(' ')}`}
           </Text>
           <Text variant="caption" color="muted">
             {paid}

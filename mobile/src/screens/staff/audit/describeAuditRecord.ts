@@ -42,8 +42,8 @@ const KEY_COLUMNS = [
   'role',
   'advisor',
 ];
-/** Links between rows, which mean nothing to a reader, and a flag that has a line of its own. */
-const UNLISTED_COLUMNS = /(^id|_ids?|^seq|^password_set)$/;
+/** Links between rows, which mean nothing to a reader, and what has a line of its own: a flag, and an order's terms. */
+const UNLISTED_COLUMNS = /(^id|_ids?|^seq|^order_terms|^sip_before|^password_set)$/;
 
 function labelOf(column: string): string {
   const words = column
