@@ -4,7 +4,7 @@ import { useColors } from '../../theme';
 import { Row, Text } from '../ui';
 import type { Mark, MarkKind, PlacedMark } from './geometry/marks';
 
-const NAMES: Record<MarkKind, string> = { buy: 'Buy', sell: 'Sell', sip: 'SIP instalment' };
+const NAMES: Record<MarkKind, string> = { buy: 'Buy', sell: 'Sell', sip: 'SIP' };
 
 /** Goes inside an `Svg`. */
 export function MarkGlyph({ kind, x, y, isLarge }: PlacedMark): ReactElement {

@@ -5,7 +5,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { makeStyles, radius, space, useColors } from '../../theme';
 import { Card, Money, Row, Stack, Swatch, Text } from '../ui';
 import { colorOfClass } from './colors';
-import { overOrUnder, toOneDecimal } from './drift';
+import { driftPoints, overOrUnder, toOneDecimal } from './drift';
 import { isNegative, isZero, unsigned } from './metrics/metric';
 
 /** Each asset class's share as a bar, with a tick at its target. */
@@ -25,7 +25,7 @@ function DriftRow({ drift }: { drift: Drift }): ReactElement {
   const { label, valueInr, sharePct, targetPct, driftPct, driftInr, isMarked } = drift;
   const color = colorOfClass(label);
   const backgroundColor = useColors()[color];
-  const points = toOneDecimal(driftPct);
+  const points = driftPoints(drift);
   const sign = isZero(points) ? '' : isNegative(driftPct) ? '−' : '+';
 
   return (
@@ -76,7 +76,7 @@ function Caption({ children }: { children: string }): ReactElement {
 const useStyles = makeStyles((colors) => ({
   row: { paddingVertical: space.lg },
   grows: { flexGrow: 1 },
-  track: { height: 10, marginVertical: 2, borderRadius: radius.round, backgroundColor: colors.well },
+  track: { height: 10, marginVertical: 2, borderRadius: radius.round, backgroundColor: colors.hairline },
   bar: { height: 10, borderRadius: radius.round },
   target: {
     position: 'absolute',

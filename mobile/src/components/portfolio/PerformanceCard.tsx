@@ -87,7 +87,7 @@ export function PerformanceCard(props: PerformanceCardProps): ReactElement {
           )}
           <RangeControl performance={performance} chooser={chooser}>
             <Explained metric={gain} style={styles.rangeGain}>
-              <Text variant="label" weight="regular" color="muted">
+              <Text variant="label" weight="regular" color="muted" style={styles.rangeLabel}>
                 {gain.label}
               </Text>
               <Money signed variant="label" weight="semibold" amount={performance.rangeGainInr} />
@@ -125,12 +125,14 @@ const styles = StyleSheet.create({
   keyFigure: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minHeight: TOUCH_TARGET, paddingBottom: space.md },
   divider: { marginBottom: space.sm },
   legend: { marginTop: -space.md, marginBottom: -space.xs },
+  rangeLabel: { flexGrow: 1, flexBasis: 140 },
   rangeGain: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
+    paddingVertical: space.xs,
     justifyContent: 'space-between',
     columnGap: space.sm,
   },

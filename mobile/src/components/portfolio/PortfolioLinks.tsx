@@ -8,11 +8,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement, ReactNode } from 'react';
 import { Card, ListRow, Section } from '../ui';
-import { findWorstDrift, overOrUnder, toOneDecimal } from './drift';
+import { driftPoints, findWorstDrift, overOrUnder, toOneDecimal } from './drift';
 
 function summarizeAllocation(classes: readonly AllocationSlice[], drifts: readonly Drift[]): string {
   const worst = findWorstDrift(drifts);
-  if (worst) return `${worst.label} is ${toOneDecimal(worst.driftPct)} points ${overOrUnder(worst)} target`;
+  if (worst) return `${worst.label} is ${driftPoints(worst)} points ${overOrUnder(worst)} target`;
   if (drifts.length > 0) return 'Close to your target';
   const largest = classes.slice(0, 2).map(({ label, sharePct }) => `${label} ${toOneDecimal(sharePct)}%`);
   return largest.join(' · ') || 'Nothing is held';

@@ -18,7 +18,7 @@ export interface RangeChooser {
 interface RangeControlProps {
   performance: Performance;
   chooser: RangeChooser;
-  /** The line under the control, which by default gives the range's dates. */
+  /** In a card, the line under the control. Elsewhere that line gives the range's dates. */
   children?: ReactNode;
 }
 
@@ -34,6 +34,7 @@ export function RangeControl({ performance, chooser, children }: RangeControlPro
   const [isChoosing, setIsChoosing] = useState(false);
   const { range, start, firstDate, asOf } = performance;
   const isOneRow = width / fontScale >= ONE_ROW_FROM;
+  const isInCard = children !== undefined;
   const ink = range === null ? 'onAmber' : 'text';
 
   const calendar = (
@@ -51,13 +52,13 @@ export function RangeControl({ performance, chooser, children }: RangeControlPro
   );
   return (
     <Stack gap={isOneRow ? 'none' : 'sm'}>
-      <Row style={!isOneRow && styles.widened}>
+      <Row style={!isOneRow && isInCard && styles.widened}>
         <View style={styles.grows}>
           <Segmented label="Range" options={OPTIONS} value={range} onChange={chooser.setRange} />
         </View>
         {isOneRow && calendar}
       </Row>
-      <Row gap="md" style={!isOneRow && styles.lastRow}>
+      <Row gap="md" style={!isOneRow && isInCard && styles.lastRow}>
         <View style={styles.grows}>
           {children ?? (
             <Text variant="caption" color="muted" style={styles.dates}>

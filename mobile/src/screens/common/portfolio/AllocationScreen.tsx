@@ -17,6 +17,7 @@ import { useNav } from '../../../routing';
 import { Breakdown, findNothingHeld, useHeldFunds } from './BreakdownScreen';
 import { frameOf, fundFrameOf } from './frame';
 import { type PortfolioView, useView, type ViewParams } from './useView';
+import { useWaitingPlanId, WaitingPlanRow } from './WaitingPlanRow';
 
 /** The actual allocation against the target or, where none applies, by itself. */
 export function AllocationScreen(params: ViewParams): ReactElement {
@@ -62,6 +63,7 @@ interface AgainstTargetProps {
 function AgainstTarget({ performance: { allocation }, target, drifts, view }: AgainstTargetProps): ReactElement {
   const nav = useNav();
   const money = useMoney();
+  const planId = useWaitingPlanId(view.scope.clientId === undefined);
   const worst = findWorstDrift(drifts);
   const whose = view.holder.holders.length > 1 ? 'Everyone · ' : '';
   const unclassified = allocation.assetClass.find((slice) => !drifts.some(({ label }) => label === slice.label));
@@ -88,6 +90,7 @@ function AgainstTarget({ performance: { allocation }, target, drifts, view }: Ag
         }
         side={
           <Card layout="rows">
+            {planId && <WaitingPlanRow id={planId} />}
             <ListRow
               icon={Layers}
               title="See it by category"
@@ -108,7 +111,7 @@ function TargetRow({ clientId, target }: { clientId: string; target: Target }): 
     <ListRow
       icon={TargetIcon}
       title={target.agreedOn ? 'Change the target' : 'Record a target'}
-      subtitle="Only you see this row"
+      subtitle="The client does not see this row"
       onPress={() => nav.go('Target', { clientId })}
     />
   );
