@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
+import { addLetterhead } from './features/firm/letterhead';
 import { mailRevisers } from './features/mail-revisers';
 import { ensureFirstAdmin } from './features/users/service';
 import { listJobs } from './jobs';
@@ -42,7 +43,13 @@ export async function startServer(config: Config, prepare?: (db: Db) => Promise<
     if (!config.SMTP_URL) app.log.warn('SMTP_URL is not set, so no email or sign-in code can be sent.');
     await listen(app, config);
     const appUrl = appUrlOf(config, app.listeningOrigin);
-    const stopMail = startMailWorker(db, config, mailRevisers(appUrl), app.log);
+    const stopMail = startMailWorker(
+      db,
+      config,
+      mailRevisers(appUrl),
+      (body) => addLetterhead(db, body, appUrl),
+      app.log,
+    );
     const stopJobs = startJobs(listJobs(db, config, appUrl), app.log);
 
     async function stop(): Promise<void> {

@@ -85,6 +85,8 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
     ClientSession: `${at}/sessions/${await their('/sessions')}`,
     ClientReports: `${at}/reports`,
     NewReport: `${at}/reports/new`,
+    NewReview: `${at}/reports/review`,
+    PublishReviews: '/clients/reviews',
     ClientReport: `${at}/reports/${report}`,
     EditReport: `${at}/reports/${report}/edit`,
     ClientTodos: `${at}/todos`,
@@ -129,6 +131,7 @@ async function adminScreens(idIn: IdIn): Promise<Addresses> {
     StaffUser: `/directory/${await idIn('/staff')}`,
     FirmLog: '/audit',
     Backups: '/backups',
+    Firm: '/firm',
   };
 }
 

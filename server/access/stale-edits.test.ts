@@ -41,6 +41,7 @@ const EDITS = {
   'PATCH /service-requests/:id': pair('status', 'in_progress', 'resolved'),
   'PATCH /articles/:id': { ...pair('title', 'Theirs', 'Mine'), other: { body: 'Rewritten.' } },
   'PUT /me/news': pair('wantsEmails', false, true),
+  'PATCH /firm': { ...pair('name', 'Theirs', 'Mine'), other: { registrationNumber: 'ARN-000000' } },
   'PATCH /todos/:id': { ...pair('text', 'Theirs', 'Mine'), other: { done: true } },
 };
 

@@ -7,6 +7,7 @@ import { listSchemes } from '../testing/statements';
 import { startTestServer } from '../testing/test-server';
 import { recordsOf } from './testing/records';
 import { fills, idFieldsOf, nameOf, sampleOf, send } from './testing/requests';
+import { SAMPLES } from './testing/samples';
 
 const registered = [];
 subscribe('fastify.initialization', ({ fastify }) =>
@@ -29,7 +30,7 @@ const sibling = recordsOf({ ...home, client: await home.addClient() }, db);
 /** Every client may read what the firm publishes. */
 const SHARED_KINDS = ['publishedArticle'];
 
-test('every registered route has a contract, and only signing in, health and the API document are public', () => {
+test('every registered route has a contract, and only signing in, health, the firm and the API document are public', () => {
   const withoutContract = registered.filter(
     (name) => !name.startsWith('HEAD') && !routes.some((route) => nameOf(route) === name.replace('/api', '')),
   );
@@ -41,12 +42,13 @@ test('every registered route has a contract, and only signing in, health and the
     '/auth/refresh',
     '/auth/logout',
     '/health',
+    '/firm',
   ]);
 });
 
 test('an admin reaches no holding, figure or report', () => {
   const money =
-    /^\/(holdings|transactions|funds|portfolio|sips|statements|reports|me\/dashboard)|\/(positions|folios)$/;
+    /^\/(holdings|transactions|funds|portfolio|sips|statements|reports|reviews|me\/dashboard)|\/(positions|folios)$/;
   expect(guarded.filter(({ path, roles }) => money.test(path) && roles.includes('admin')).map(nameOf)).toEqual([]);
 });
 
@@ -102,9 +104,10 @@ describe("a list holds nothing of a neighbour's", () => {
     const open = [...SHARED_KINDS, 'dealer', 'owner'];
     const [theirs, siblings] = [await idsOf(neighbour, open), await idsOf(sibling, open)];
     for (const role of scopedRoles(route)) {
+      const { query: required } = (await SAMPLES[nameOf(route)]?.(recordsOf(home, db), role, home)) ?? {};
       const queries = idFieldsOf(route).includes('query.clientId') ? [{}, { clientId: home.client.id }] : [{}];
       const replies = await Promise.all(
-        queries.map((query) => send(home[role], route, { query: { ...query, limit: '200' } })),
+        queries.map((query) => send(home[role], route, { query: { ...required, ...query, limit: '200' } })),
       );
       expect(replies.at(-1).status).toBe(200);
       const text = replies.map(({ body }) => (Buffer.isBuffer(body) ? body : JSON.stringify(body))).join();

@@ -10,6 +10,7 @@ import { capitalGainsEndpoints } from './capital-gains/routes';
 import { balanceEndpoints } from './balances/routes';
 import { contactEndpoints } from './contacts/routes';
 import { dashboardEndpoints } from './dashboard/routes';
+import { firmEndpoints } from './firm/routes';
 import { fxEndpoints } from './fx/routes';
 import { holderEndpoints } from './holders/routes';
 import { holdingEndpoints } from './holdings/routes';
@@ -23,6 +24,7 @@ import { newsEndpoints } from './news/routes';
 import { portfolioEndpoints } from './portfolio/routes';
 import { recommendationEndpoints } from './recommendations/routes';
 import { reportEndpoints } from './reports/routes';
+import { reviewEndpoints } from './reviews/routes';
 import { serviceRequestEndpoints } from './service-requests/routes';
 import { sessionEndpoints } from './sessions/routes';
 import { sipEndpoints } from './sips/routes';
@@ -34,6 +36,7 @@ import { userEndpoints } from './users/routes';
 export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...authEndpoints(key),
   ...systemEndpoints,
+  ...firmEndpoints,
   ...userEndpoints,
   ...navEndpoints,
   ...statementEndpoints,
@@ -56,6 +59,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...newsEndpoints,
   ...sessionEndpoints,
   ...reportEndpoints,
+  ...reviewEndpoints,
   ...serviceRequestEndpoints,
   ...articleEndpoints,
   ...contactEndpoints,

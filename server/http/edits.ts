@@ -57,7 +57,8 @@ function refuseReplacingUnseen(was: RecordFields, before: RecordFields, after: R
 function guardEdit({ route, handle }: Endpoint, reader: Endpoint | undefined): Endpoint {
   async function readRecord(db: Db, call: Call): Promise<RecordFields> {
     if (!reader) throw invalid({ was: 'This route does not take `was`.' });
-    if (!reader.route.roles.includes(call.caller.role)) throw forbidden();
+    const { roles } = reader.route;
+    if (roles !== 'public' && !roles.includes(call.caller.role)) throw forbidden();
     const record = await reader.handle(
       { ...call, db, query: reader.route.query?.parse({}) } as never,
       undefined as never,

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { APP_NAME } from '@shared/firm';
 import { type ReactElement, useContext, useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { usePrefetch } from '../api/core/prefetch';
-import { APP_NAME } from '../components/ui';
 import { cacheAppFiles } from '../lib/offlineShell';
+import { useAppSelector } from '../store/hooks';
 import { SchemeContext, useColors, useIsWide } from '../theme';
 import { routeNameOf, type Tab } from '../routing/define';
 import { linkingFor } from './linking';
@@ -17,10 +18,6 @@ const Tabs = createBottomTabNavigator();
 // A browser's Back retraces every step. Android's leads to the first tab, and from there out of the app.
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
-const DOCUMENT_TITLE = {
-  formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
-};
-
 /** The app for one role: its tabs, their stacks and their URLs. */
 export function RoleNavigator({ tabs }: { tabs: readonly Tab[] }): ReactElement {
   const isWide = useIsWide();
@@ -31,12 +28,14 @@ export function RoleNavigator({ tabs }: { tabs: readonly Tab[] }): ReactElement 
     [dark, page],
   );
   const linking = useMemo(() => linkingFor(tabs), [tabs]);
+  const firmName = useAppSelector(({ firm }) => firm.name ?? APP_NAME);
+  const formatter = (options?: { title?: string }): string => [options?.title, firmName].filter(Boolean).join(' · ');
   useEffect(() => cacheAppFiles(), []);
   usePrefetch(useMemo(() => tabs.flatMap(({ prefetch }) => prefetch ?? []), [tabs]));
 
   return (
     <TabsContext value={tabs}>
-      <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter }}>
         <Tabs.Navigator
           backBehavior={BACK_BEHAVIOR}
           screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignOut } from '../api/auth';
-import { APP_NAME, Avatar, BrandMark, Divider, IconButton, Row, Stack, Text } from '../components/ui';
+import { Avatar, Brand, Divider, IconButton, Row, Stack, Text } from '../components/ui';
 import { useUser } from '../store/hooks';
 import { makeStyles, radius, space, TOUCH_TARGET } from '../theme';
 import { TabButton, type TabItem } from './TabButton';
@@ -21,15 +21,9 @@ export function SideRail({ items }: { items: TabItem[] }): ReactElement {
       role="navigation"
       style={[styles.rail, { width: RAIL_WIDTH + left, paddingLeft: left, paddingTop: top, paddingBottom: bottom }]}
     >
-      <Row style={styles.brand}>
-        <BrandMark size={30} />
-        <Stack gap="none" grow>
-          <Text variant="strong">{APP_NAME}</Text>
-          <Text variant="caption" color="muted">
-            {role === 'client' ? 'Your finances' : 'Staff workspace'}
-          </Text>
-        </Stack>
-      </Row>
+      <View style={styles.brand}>
+        <Brand caption={role === 'client' ? 'Your finances' : 'Staff workspace'} />
+      </View>
       <ScrollView contentContainerStyle={styles.inset}>
         <View role="tablist" aria-label="Main" aria-orientation="vertical">
           {items.map((item) => (
@@ -75,7 +69,7 @@ function RailItem(item: TabItem): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   rail: { backgroundColor: colors.page, borderRightWidth: 1, borderColor: colors.hairline },
-  brand: { gap: 10, padding: 20 },
+  brand: { padding: 20, paddingRight: space.md },
   inset: { paddingHorizontal: space.md },
   item: { minHeight: TOUCH_TARGET, paddingVertical: 2, borderRadius: radius.control, outlineOffset: -2 },
   face: { flexGrow: 1, gap: 10, paddingHorizontal: 10, borderRadius: radius.control },

@@ -2,18 +2,25 @@ import { AppState } from 'react-native';
 import { isInForeground, REFRESH_MS } from '../api/core/freshness';
 import { sendPendingSignOuts } from '../api/core/pendingSignOuts';
 import { adoptSignIn, refreshUser } from '../api/core/signIn';
+import { loadFirm } from '../api/firm';
 import { recheckReachability, watchReachability } from '../lib/reachability';
 import type { AppStore } from '../store';
 import { reachabilityChanged, wokeUp } from '../store/connection';
 import { watchSignIn } from '../store/secureStore';
 
-/** Keeps the sign-in in step with the server: at launch, at each wake-up and on a timer. Returns how to stop. */
+/**
+ * Keeps the sign-in in step with the server: at launch, at each wake-up and on a timer. The firm's name and logo are
+ * loaded once a launch. Returns how to stop.
+ */
 function watchAccount(store: AppStore): () => void {
+  let firmLoad: Promise<unknown> | undefined;
+
   function catchUp(): void {
     const { auth, connection } = store.getState();
     if (!connection.isOnline) return;
     // Whatever fails here is tried again at the next turn.
     void Promise.allSettled([sendPendingSignOuts(), auth.signIn && refreshUser(store)]);
+    firmLoad ??= loadFirm(store).catch(() => (firmLoad = undefined));
   }
 
   let { wakeUps } = store.getState().connection;

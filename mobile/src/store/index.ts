@@ -4,6 +4,7 @@ import { persistReducer } from 'redux-persist';
 import { auth } from './auth';
 import { chosenHolders } from './chosenHolders';
 import { connection } from './connection';
+import { firm } from './firm';
 import { lock } from './lock';
 import { preferences } from './preferences';
 import { saved } from './saved';
@@ -17,6 +18,7 @@ export const reducers = {
   auth: auth.reducer,
   chosenHolders: chosenHolders.reducer,
   connection: connection.reducer,
+  firm: persistReducer({ ...PERSIST_OPTIONS, key: 'firm' }, firm.reducer),
   lock: lock.reducer,
   preferences: persistReducer({ ...PERSIST_OPTIONS, key: 'preferences' }, preferences.reducer),
   saved: persistReducer({ ...PERSIST_OPTIONS, ...SAVED_OPTIONS, key: 'saved' }, saved.reducer),

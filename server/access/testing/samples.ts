@@ -169,6 +169,13 @@ export const SAMPLES: Record<string, Sampler> = {
   ...each(on('report'), 'GET /reports/:id', 'GET /reports/:id/file', 'DELETE /reports/:id'),
   'PATCH /reports/:id': on('report', () => ({ title: 'Renamed' })),
 
+  ...each(
+    forClient(async (my) => ({ from: DAY, asOf: today(), holderId: await my('holder'), replace: true })),
+    'POST /reviews',
+    'POST /reviews/preview',
+  ),
+  'GET /reviews/awaiting': async () => ({ query: { from: DAY, asOf: today() } }),
+
   'GET /service-requests/:id': on('request'),
   'PATCH /service-requests/:id': async (my, role) =>
     role === 'client'

@@ -8,10 +8,8 @@ import {
   fundPerformance,
   selectLinkedFunds,
   listRows,
-  portfolioPerformance,
   listRealizedGains,
   replayFunds,
-  selectHolder,
   describeTransactions,
 } from '../../valuation';
 import { getCachedResponse } from './response-cache';
@@ -20,7 +18,13 @@ import { resolveOwner } from '../holders/scope';
 import { loadFunds } from '../ledger/funds';
 import { targetEndpoints } from '../targets/routes';
 import { getBenchmark, getClientBenchmark, findClientOfFund } from './queries';
-import { loadBenchmarkComparison, loadHolderHistories, setBenchmark, setClientBenchmark } from './service';
+import {
+  loadBenchmarkComparison,
+  loadHolderHistories,
+  loadPerformanceJson,
+  setBenchmark,
+  setClientBenchmark,
+} from './service';
 
 const findFundHistory = (fundHistories: FundHistory[], id: string): FundHistory =>
   found(fundHistories.filter(({ fund }) => fund.id === id));
@@ -28,12 +32,7 @@ const findFundHistory = (fundHistories: FundHistory[], id: string): FundHistory 
 export const portfolioEndpoints = [
   ...targetEndpoints,
   endpoint(portfolioRoutes.performance, async ({ db, caller, query }) => {
-    const { range, from, asOf } = query;
-    const { clientId, holderId } = await resolveOwner(db, caller, query);
-    const json = await getCachedResponse(db, clientId, ['portfolio', holderId, range, from, asOf], (funds, day) =>
-      portfolioPerformance(selectHolder(replayFunds(funds), holderId), { range, from, asOf, today: day }),
-    );
-    return new ReadyJson(json);
+    return new ReadyJson(await loadPerformanceJson(db, await resolveOwner(db, caller, query), query));
   }),
 
   endpoint(portfolioRoutes.fundPerformance, async ({ db, caller, params: { id }, query }) => {

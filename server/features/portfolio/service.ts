@@ -8,6 +8,7 @@ import {
   type FundValue,
   valueFunds,
   NO_NAVS,
+  portfolioPerformance,
   type PortfolioSummary,
   summarizePortfolio,
   replayFunds,
@@ -29,6 +30,19 @@ export async function loadFundValues(db: Db, clientId: string): Promise<Map<stri
   return new Map(valueFunds(await loadFundHistories(db, clientId), { today: today() }).map((fund) => [fund.id, fund]));
 }
 
+interface RangeRequest {
+  range: NamedRange;
+  from?: IsoDate;
+  asOf?: IsoDate;
+}
+
+export function loadPerformanceJson(db: Db, { clientId, holderId }: Owner, query: RangeRequest): Promise<string> {
+  const { range, from, asOf } = query;
+  return getCachedResponse(db, clientId, ['portfolio', holderId, range, from, asOf], (funds, day) =>
+    portfolioPerformance(selectHolder(replayFunds(funds), holderId), { range, from, asOf, today: day }),
+  );
+}
+
 export async function loadPortfolioSummary(db: Db, { clientId, holderId }: Owner): Promise<PortfolioSummary> {
   return JSON.parse(
     await getCachedResponse(db, clientId, ['summary', holderId], (funds, day) =>
@@ -37,11 +51,7 @@ export async function loadPortfolioSummary(db: Db, { clientId, holderId }: Owner
   );
 }
 
-export async function loadBenchmarkComparison(
-  db: Db,
-  owner: Owner,
-  query: { range: NamedRange; from?: IsoDate; asOf?: IsoDate },
-): Promise<BenchmarkComparison> {
+export async function loadBenchmarkComparison(db: Db, owner: Owner, query: RangeRequest): Promise<BenchmarkComparison> {
   const scheme = (await getClientBenchmark(db, owner.clientId)).scheme ?? (await getBenchmark(db)).scheme;
   if (!scheme) return { status: 'not_set' };
   const navs = (await loadSchemeNavs(db, [scheme.schemeCode])).get(scheme.schemeCode) ?? NO_NAVS;

@@ -1,4 +1,5 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { type Report, reportRoutes } from '@shared/contracts/reports';
 import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { found } from '../../http/errors';
@@ -8,6 +9,11 @@ import { deleteReportFile } from './files';
 import { reports } from './tables';
 
 export type StoredReport = typeof reports.$inferSelect;
+
+export const withFileUrl = (report: StoredReport): Report => ({
+  ...report,
+  fileUrl: `/api${reportRoutes.file.path.replace(':id', report.id)}`,
+});
 
 const byId = (caller: Caller, id: string): SQL | undefined =>
   and(eq(reports.id, id), inScope(caller, reports.clientId));

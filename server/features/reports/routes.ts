@@ -1,17 +1,12 @@
 import { DONE } from '@shared/contracts/responses';
-import { type Report, reportRoutes } from '@shared/contracts/reports';
+import { reportRoutes } from '@shared/contracts/reports';
 import { resolveClient } from '../../access/scope';
 import { endpoint, stagedEndpoint } from '../../http/endpoint';
 import { wholeList } from '../../http/paging';
 import { addNews } from '../news/queue';
 import { openReportFile, storeReportFile } from './files';
 import { requirePdf } from './pdf-check';
-import { addReport, changeReport, deleteReport, getReport, listReports, type StoredReport } from './queries';
-
-const withFileUrl = (report: StoredReport): Report => ({
-  ...report,
-  fileUrl: `/api${reportRoutes.file.path.replace(':id', report.id)}`,
-});
+import { addReport, changeReport, deleteReport, getReport, listReports, withFileUrl } from './queries';
 
 export const reportEndpoints = [
   endpoint(reportRoutes.list, async ({ db, caller, query }) => {

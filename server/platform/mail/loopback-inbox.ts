@@ -6,6 +6,8 @@ import { SMTPServer } from 'smtp-server';
 
 export interface ReceivedMail {
   to: string[];
+  senderName: string;
+  html?: string;
   subject: string;
   text: string;
   messageId: string;
@@ -33,10 +35,12 @@ export async function startLoopbackInbox(): Promise<LoopbackInbox> {
       const to = envelope.rcptTo.map(({ address }) => address);
       buffer(stream)
         .then((raw) => PostalMime.parse(raw))
-        .then(async ({ subject = '', text = '', messageId = '' }) => {
+        .then(async ({ from, html, subject = '', text = '', messageId = '' }) => {
           await inbox.beforeAccepting?.();
           (inbox.refusing ? inbox.refused : inbox.received).push({
             to,
+            senderName: from?.name ?? '',
+            html,
             subject,
             text,
             messageId,

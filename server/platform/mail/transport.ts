@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type SendMailOptions } from 'nodemailer';
 import type { Config } from '../config';
 import type { OutboxMail } from './outbox';
 
@@ -8,8 +8,13 @@ import type { OutboxMail } from './outbox';
  */
 const TIMEOUTS_MS = { connectionTimeout: 5 * 60_000, greetingTimeout: 5 * 60_000, socketTimeout: 10 * 60_000 };
 
+/** A mail's body as the firm sends it, and the name that stands in place of MAIL_FROM's. */
+export type Letterhead = Pick<SendMailOptions, 'text' | 'html' | 'attachments'> & { senderName: string | null };
+
+type Send = (mail: Pick<OutboxMail, 'id' | 'recipient' | 'subject'> & Letterhead) => Promise<void>;
+
 /** Makes the function that hands one mail to the firm's mail server, or throws. */
-export function createSender({ SMTP_URL, MAIL_FROM }: Config): (mail: OutboxMail) => Promise<void> {
+export function createSender({ SMTP_URL, MAIL_FROM }: Config): Send {
   if (!SMTP_URL) return () => Promise.reject(new Error('SMTP_URL is not set'));
 
   const url = new URL(SMTP_URL);
@@ -19,8 +24,11 @@ export function createSender({ SMTP_URL, MAIL_FROM }: Config): (mail: OutboxMail
   const transport = createTransport(url.href);
   const domain = /@([^\s>]+)/.exec(MAIL_FROM)?.[1] ?? 'localhost';
 
-  return async ({ id, recipient, subject, body }) => {
+  const address = /<([^<>]+)>\s*$/.exec(MAIL_FROM)?.[1] ?? MAIL_FROM;
+
+  return async ({ id, recipient, subject, senderName, text, html, attachments }) => {
+    const from = senderName ? { name: senderName, address } : MAIL_FROM;
     // The same id on every attempt lets the receiver drop a copy that a crash made us send twice.
-    await transport.sendMail({ from: MAIL_FROM, to: recipient, subject, text: body, messageId: `<${id}@${domain}>` });
+    await transport.sendMail({ from, to: recipient, subject, text, html, attachments, messageId: `<${id}@${domain}>` });
   };
 }

@@ -15,7 +15,7 @@ import {
   markSent,
   type OutboxMail,
 } from './outbox';
-import { createSender } from './transport';
+import { createSender, type Letterhead } from './transport';
 
 const POLL_MS = 500;
 /** Each mail has a connection of its own, and Microsoft 365 refuses a fourth. */
@@ -40,6 +40,7 @@ export function startMailWorker(
   db: Db,
   config: Config,
   revisers: Revisers,
+  addLetterhead: (body: string) => Promise<Letterhead>,
   log: FastifyBaseLogger,
 ): () => Promise<void> {
   const send = createSender(config);
@@ -55,15 +56,18 @@ export function startMailWorker(
     return revisers[kind](db, { userId, aboutId });
   }
 
+  function failToPrepare(error: Error): never {
+    log.error(withoutValues(error), 'A mail could not be prepared');
+    throw new Error('The portal could not read the records for this email');
+  }
+
   async function attempt(claimed: OutboxMail): Promise<Outcome> {
     const mail = { ...claimed };
     try {
-      const changes = await revise(claimed).catch((error: Error) => {
-        log.error(withoutValues(error), 'A mail could not be prepared');
-        throw new Error('The portal could not read the records for this email');
-      });
+      const changes = await revise(claimed).catch(failToPrepare);
       if (!changes) return () => discardMail(db, mail);
-      await send(Object.assign(mail, changes));
+      Object.assign(mail, changes);
+      await send({ ...mail, ...(await addLetterhead(mail.body).catch(failToPrepare)) });
       return () => markSent(db, mail);
     } catch (error) {
       const cause = causeOf(error as Error);

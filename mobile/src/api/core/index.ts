@@ -1,4 +1,4 @@
 export type { Prefetch } from './prefetch';
 export { pagedQuery, query, type ReadOptions, skip } from './reads';
-export { download, upload, useFetchFile } from './transfers';
+export { download, fileQuery, upload, useFetchFile } from './transfers';
 export { mutation } from './writes';

@@ -63,22 +63,32 @@ export function useFetchFile(): (url: string) => Promise<ArrayBuffer> {
   return useCallback((url) => sendSignedIn(store, { ...AS_FILE, url }), [store]);
 }
 
+/** The hook that fetches the bytes of a route's file. */
+export function fileQuery<R extends Route & { response: string }>(
+  route: R,
+): () => (...args: RequestArguments<R>) => Promise<ArrayBuffer> {
+  return function useFileQuery() {
+    const store = useAppStore();
+    return (...[request]) => {
+      const parts = request as RequestParts | undefined;
+      return sendSignedIn(store, {
+        ...AS_FILE,
+        method: route.method,
+        url: urlOf(route.path, parts),
+        data: parts?.body,
+      });
+    };
+  };
+}
+
 /** The hook that saves a route's file under a name: a download on the web, the share sheet on a phone. */
 export function download<R extends Route & { response: string }>(
   route: R,
 ): () => (fileName: string, ...args: RequestArguments<R>) => Promise<void> {
+  const useFileQuery = fileQuery(route);
   return function useDownload() {
-    const store = useAppStore();
-    return async (fileName, ...[request]) => {
-      const parts = request as RequestParts | undefined;
-      const url = urlOf(route.path, parts);
-      const bytes = await sendSignedIn<ArrayBuffer>(store, {
-        ...AS_FILE,
-        method: route.method,
-        url,
-        data: parts?.body,
-      });
-      await saveFile(fileName.replace(/[\\/:*?"<>|%#]/g, '-'), route.response, bytes);
-    };
+    const fetchFile = useFileQuery();
+    return async (fileName, ...args) =>
+      saveFile(fileName.replace(/[\\/:*?"<>|%#]/g, '-'), route.response, await fetchFile(...args));
   };
 }

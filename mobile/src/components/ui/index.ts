@@ -1,7 +1,7 @@
 export { confirm } from '../../lib/confirm';
 export { toast } from '../../lib/toast';
 export { ProgressBar, ShareBar, Swatch } from './Bars';
-export { APP_NAME, BrandMark } from './Brand';
+export { Brand, BrandMark } from './Brand';
 export { Button, IconButton } from './Button';
 export { Card, Divided, Divider } from './Card';
 export { Checkbox } from './Checkbox';

@@ -16,6 +16,8 @@ import { TargetScreen } from '../../screens/staff/portfolio/TargetScreen';
 import { ClientReportsScreen } from '../../screens/staff/reports/ClientReportsScreen';
 import { EditReportScreen } from '../../screens/staff/reports/EditReportScreen';
 import { NewReportScreen } from '../../screens/staff/reports/NewReportScreen';
+import { NewReviewScreen } from '../../screens/staff/reviews/NewReviewScreen';
+import { PublishReviewsScreen } from '../../screens/staff/reviews/PublishReviewsScreen';
 import { ClientSessionsScreen } from '../../screens/staff/sessions/ClientSessionsScreen';
 import { NewSessionScreen } from '../../screens/staff/sessions/NewSessionScreen';
 import { StaffSessionScreen } from '../../screens/staff/sessions/StaffSessionScreen';
@@ -53,6 +55,8 @@ export const clientsTab = tab({
     ClientSession: screen('clients/:clientId/sessions/:id', StaffSessionScreen),
     ClientReports: screen('clients/:clientId/reports', ClientReportsScreen),
     NewReport: screen('clients/:clientId/reports/new', NewReportScreen),
+    NewReview: screen('clients/:clientId/reports/review', NewReviewScreen),
+    PublishReviews: screen('clients/reviews', PublishReviewsScreen),
     ClientReport: screen('clients/:clientId/reports/:id', ReportScreen),
     EditReport: screen('clients/:clientId/reports/:id/edit', EditReportScreen),
     ClientTodos: screen('clients/:clientId/todos', ClientTodosScreen),

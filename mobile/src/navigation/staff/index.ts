@@ -4,6 +4,7 @@ import { recommendationsTab } from './recommendations';
 import { articlesTab } from './articles';
 import { auditTab } from './audit';
 import { backupsTab } from './backups';
+import { firmTab } from './firm';
 import { actionsTab } from './actions';
 import { adminClientsTab, clientsTab } from './clients';
 import { usersTab } from './users';
@@ -24,6 +25,7 @@ export const STAFF_TABS = {
     navsTab,
     auditTab,
     backupsTab,
+    firmTab,
     moreTab,
   ],
 } as const;

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { APP_NAME, BrandMark, Row, Stack, Text } from '../../components/ui';
+import { Brand, Stack, Text } from '../../components/ui';
 import { useFieldInView } from '../../hooks/useFieldInView';
 import { makeStyles, radius, space, useIsWide } from '../../theme';
 
@@ -26,10 +26,7 @@ export function AuthPage({ title, lead, children }: AuthPageProps): ReactElement
         contentContainerStyle={[styles.centre, { paddingBottom: bottom + space.xl }]}
       >
         <Stack gap="xl" style={[styles.column, isWide && styles.card]}>
-          <Row gap="md">
-            <BrandMark size={44} />
-            <Text variant="subheading">{APP_NAME}</Text>
-          </Row>
+          <Brand large />
           <Stack gap="xs">
             <Text role="heading" aria-level={1} variant="title">
               {title}

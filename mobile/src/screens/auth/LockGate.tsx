@@ -1,8 +1,9 @@
+import { APP_NAME } from '@shared/firm';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { AppState, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSignOut } from '../../api/auth';
-import { APP_NAME, BrandMark, Button, Stack } from '../../components/ui';
+import { BrandMark, Button, Stack } from '../../components/ui';
 import { useIsPrivacyCoverShown } from '../../hooks/useIsPrivacyCoverShown';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { promptBiometrics } from '../../lib/biometrics';

@@ -22,6 +22,7 @@ import { SipList } from '../../../components/portfolio/SipList';
 import { StaleNavNotice } from '../../../components/portfolio/StaleNavNotice';
 import { Row, Screen, Text } from '../../../components/ui';
 import { useNav } from '../../../routing';
+import { ReviewRow } from '../reviews/ReviewRow';
 import { frameOf } from './frame';
 import { type PortfolioView, usePortfolio, useView, type ViewParams } from './useView';
 
@@ -117,7 +118,9 @@ function Portfolio({ performance, view, chooser }: PortfolioProps): ReactElement
           <ReturnsSection figures={performance} />
           {!hasColumns && funds}
           {sips && <SipList sips={sips} onOpenFund={openFund} />}
-          <LookCloser onOpen={(name) => nav.go(name, { ...scope, ...view.start })} />
+          <LookCloser onOpen={(name) => nav.go(name, { ...scope, ...view.start })}>
+            <ReviewRow query={{ ...view.query, ...view.start }} lastDay={performance.asOf} />
+          </LookCloser>
           <Footnote>{netInvestedNote(performance)}</Footnote>
         </>
       }

@@ -1,8 +1,9 @@
+import FileChartLine from 'lucide-react-native/icons/file-chart-line';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useReports } from '../../../api/reports';
 import { ReportList } from '../../../components/reports/ReportList';
-import { Button } from '../../../components/ui';
+import { Button, Row } from '../../../components/ui';
 import { useNav } from '../../../routing';
 import { ForClient } from '../clients/ForClient';
 
@@ -12,10 +13,26 @@ export function ClientReportsScreen({ clientId }: { clientId: string }): ReactEl
     <ReportList
       header={<ForClient clientId={clientId} />}
       query={useReports({ query: { clientId } })}
-      whenEmpty="Upload a PDF for the client to read and print."
+      whenEmpty="Publish a portfolio review, or upload a PDF of your own."
       onOpen={(id) => nav.go('ClientReport', { clientId, id })}
       footer={
-        <Button needsNetwork icon={Upload} label="New report" onPress={() => nav.go('NewReport', { clientId })} />
+        <Row wrap>
+          <Button
+            grow
+            needsNetwork
+            variant="secondary"
+            icon={Upload}
+            label="New report"
+            onPress={() => nav.go('NewReport', { clientId })}
+          />
+          <Button
+            grow
+            needsNetwork
+            icon={FileChartLine}
+            label="New review"
+            onPress={() => nav.go('NewReview', { clientId })}
+          />
+        </Row>
       }
     />
   );
