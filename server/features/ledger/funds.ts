@@ -8,6 +8,8 @@ import { bytesOfNavs, loadCachedNavs } from '../navs/cache';
 import { type FundInfo, readFundInfos, readLedgers, unpackNavs } from './fund-queries';
 
 const BYTES_PER_ROW = 320;
+/** Each statement holds up the embedded database for as long as it runs. */
+const LEDGERS_AT_ONCE = 10;
 
 /** Its NAVs are the holding's own, which count only where it has no scheme. */
 type CachedLedger = Pick<FundLedger, 'rows' | 'navs'> & { revision: string };
@@ -25,10 +27,16 @@ async function loadCachedLedgers(db: Db, infos: readonly FundInfo[]): Promise<Ma
     if (cached?.revision === revision) result.set(id, cached);
     else missing.push(id);
   }
-  for (const stored of missing.length > 0 ? await readLedgers(db, missing) : []) {
-    const ledger = { revision: stored.revision, rows: (stored.rows ?? []).map(toLedgerRow), navs: unpackNavs(stored) };
-    cache.set(stored.id, ledger);
-    result.set(stored.id, ledger);
+  while (missing.length > 0) {
+    for (const stored of await readLedgers(db, missing.splice(0, LEDGERS_AT_ONCE))) {
+      const ledger = {
+        revision: stored.revision,
+        rows: (stored.rows ?? []).map(toLedgerRow),
+        navs: unpackNavs(stored),
+      };
+      cache.set(stored.id, ledger);
+      result.set(stored.id, ledger);
+    }
   }
   return result;
 }

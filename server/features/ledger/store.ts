@@ -15,10 +15,10 @@ import {
 import type { Db } from '../../platform/db';
 import { inSlices } from '../../platform/db/sql';
 import type { Fund } from '../../valuation';
-import type { DraftHolding, DraftRow, Provenance } from './draft/rows';
+import { type DraftHolding, type DraftRow, draftStoredRow, ONLY_TYPED, type Provenance } from './draft/rows';
 import type { Source } from './draft/sources';
 
-const ROWS_PER_READ = 2000;
+const ROWS_PER_READ = 500;
 
 /** The decimal places of each figure in a source's details. */
 const PLACES: Record<string, number | undefined> = {
@@ -30,8 +30,15 @@ const PLACES: Record<string, number | undefined> = {
 };
 const writeFigure = (key: string, value: unknown): unknown =>
   typeof value === 'bigint' ? fromScaled(value, PLACES[key]!, 0) : value;
-const readFigure = (key: string, value: unknown): unknown =>
-  PLACES[key] === undefined ? value : toScaled(value as string, PLACES[key]);
+
+/** Changes `details` in place. */
+function readFigures(details: Record<string, unknown>): void {
+  for (const key in details) {
+    const places = PLACES[key];
+    if (places !== undefined) details[key] = toScaled(details[key] as string, places);
+    else if (key === 'trade') readFigures(details[key] as Record<string, unknown>);
+  }
+}
 
 /** Whether two sources say the same of a row, whichever imports they are of. */
 export function isSameReport(a: Source, b: Source): boolean {
@@ -39,20 +46,24 @@ export function isSameReport(a: Source, b: Source): boolean {
   return isDeepStrictEqual(reportOf(a), reportOf(b));
 }
 
-const ONLY_TYPED: Provenance = { sources: [], standsAlone: false };
+type StoredSource = Pick<Source, 'importId' | 'quality'> &
+  Pick<Provenance, 'standsAlone'> & { id: string; details: Record<string, unknown> | null };
 
 async function readProvenances(db: Db, ids: readonly string[]): Promise<Map<string, Provenance>> {
-  const provenances = new Map<string, Provenance>();
+  const provenances = new Map<string, Provenance & { sources: Source[] }>();
   for (let start = 0; start < ids.length; start += ROWS_PER_READ) {
-    const { rows } = await db.execute<{ id: string; standsAlone: boolean; sources: string | null }>(sql`
-      select id, stands_alone as "standsAlone", sources::text
-      from fund_transactions, lateral (
-        select jsonb_agg(details || jsonb_build_object('importId', import_id, 'quality', quality) order by position) as sources
-        from transaction_sources where transaction_id = id
-      ) its
-      where id = any(${sql.param(ids.slice(start, start + ROWS_PER_READ))}::uuid[]) and (stands_alone or sources is not null)`);
-    for (const { id, standsAlone, sources } of rows) {
-      provenances.set(id, { standsAlone, sources: JSON.parse(sources ?? '[]', readFigure) as Source[] });
+    const { rows } = await db.execute<StoredSource>(sql`
+      select id, stands_alone as "standsAlone", import_id as "importId", quality, details
+      from fund_transactions left join lateral (
+        select * from transaction_sources where transaction_id = id offset 0
+      ) its on true
+      where id = any(${sql.param(ids.slice(start, start + ROWS_PER_READ))}::uuid[]) and (stands_alone or details is not null)
+      order by position`);
+    for (const { id, standsAlone, importId, quality, details } of rows) {
+      if (!provenances.has(id)) provenances.set(id, { standsAlone, sources: [] });
+      if (!details) continue;
+      readFigures(details);
+      provenances.get(id)!.sources.push(Object.assign(details, { importId, quality }));
     }
     await setImmediate();
   }
@@ -76,10 +87,7 @@ export async function draftLedger(
     ...fund,
     stored: fund,
     isOpen: isOpen(fund),
-    rows: fund.rows.map((row) => {
-      const stored = Object.assign({}, row, provenances.get(row.id) ?? ONLY_TYPED);
-      return Object.assign({ stored }, stored);
-    }),
+    rows: fund.rows.map((row) => draftStoredRow(row, provenances.get(row.id) ?? ONLY_TYPED)),
   }));
 }
 
@@ -154,6 +162,17 @@ async function storeSources(db: Db, rows: readonly DraftRow[]): Promise<void> {
   );
 }
 
+const hasNewSources = ({ sources, stored }: DraftRow): boolean => sources !== stored?.sources;
+
+/** A holding's revision stands for its rows' sources too. A change to a row replaces it by a trigger. */
+async function reviseForSources(db: Db, holdings: readonly DraftHolding[]): Promise<void> {
+  await inSlices(
+    db,
+    holdings.filter((holding) => holding.rows.some(hasNewSources) && !hasChanged(holding)).map(({ id }) => id),
+    (ids) => sql`update holdings set revision = gen_random_uuid() where id = any(${sql.param(ids)}::uuid[])`,
+  );
+}
+
 /** New rows are stored in the order in which they were added. */
 export async function storeDraft(db: Db, holdings: readonly DraftHolding[]): Promise<void> {
   const removed = holdings.flatMap(({ rows, stored, isOpen }) => {
@@ -176,6 +195,7 @@ export async function storeDraft(db: Db, holdings: readonly DraftHolding[]): Pro
   );
   await storeSources(
     db,
-    holdings.flatMap(({ rows }) => rows.filter(({ sources, stored }) => sources !== stored?.sources)),
+    holdings.flatMap(({ rows }) => rows.filter(hasNewSources)),
   );
+  await reviseForSources(db, holdings);
 }

@@ -50,27 +50,48 @@ export const wasTyped = ({ sources }: DraftRow): boolean => sources.length === 0
 export const isFromOutside = ({ kind, origin, cause, linkId }: DraftRow): boolean =>
   kind === 'buy' && origin === 'transfer' && cause !== 'face_value' && linkId === null;
 
-export function addTypedRow(holding: DraftHolding, typed: TypedRow): DraftRow {
-  const row: DraftRow = {
-    id: randomUUID(),
-    seq: FIRST_NEW_SEQ + holding.rows.length,
-    day: toDayNumber(typed.date),
-    kind: typed.kind,
-    ...pickTradeFigures(typed),
-    linkId: null,
-    reversedOn: typed.reversedOn ?? null,
-    boughtOn: typed.boughtOn ?? null,
-    withheld: typed.withheld ?? 0n,
-    sources: [],
-    standsAlone: false,
-    stored: null,
-  };
+/** Spelt out, since rows that are spread or assigned together take several times the memory and are slow to read. */
+const draftRow = (row: LedgerRow, { sources, standsAlone }: Provenance, stored: DraftRow['stored']): DraftRow => ({
+  id: row.id,
+  seq: row.seq,
+  date: row.date,
+  day: row.day,
+  kind: row.kind,
+  origin: row.origin,
+  cause: row.cause,
+  units: row.units,
+  nav: row.nav,
+  amount: row.amount,
+  linkId: row.linkId,
+  reversedOn: row.reversedOn,
+  boughtOn: row.boughtOn,
+  withheld: row.withheld,
+  sources,
+  standsAlone,
+  stored,
+});
+
+export const ONLY_TYPED: Provenance = { sources: [], standsAlone: false };
+
+export const draftStoredRow = (row: LedgerRow, provenance: Provenance): DraftRow =>
+  draftRow(row, provenance, draftRow(row, provenance, null));
+
+function addNewRow(holding: DraftHolding, kind: TransactionKind, figures: Omit<TypedRow, 'kind'>): DraftRow {
+  const { date, origin, cause, units, nav, amount, reversedOn = null, boughtOn = null, withheld = 0n } = figures;
+  const [id, seq, day] = [randomUUID(), FIRST_NEW_SEQ + holding.rows.length, toDayNumber(date)];
+  const row = draftRow(
+    { id, seq, date, day, kind, origin, cause, units, nav, amount, linkId: null, reversedOn, boughtOn, withheld },
+    ONLY_TYPED,
+    null,
+  );
   holding.rows.push(row);
   return row;
 }
 
+export const addTypedRow = (holding: DraftHolding, typed: TypedRow): DraftRow => addNewRow(holding, typed.kind, typed);
+
 export function addRow(holding: DraftHolding, kind: TransactionKind, source: TradeSource): DraftRow {
-  const row = addTypedRow(holding, { ...source.trade, kind });
+  const row = addNewRow(holding, kind, source.trade);
   row.sources = [source];
   return row;
 }

@@ -106,9 +106,11 @@ export function combineSources(sources: readonly Source[]): StandingFigures {
     edit?.[field] ?? best[field] ?? sources.find((source) => source[field] !== undefined)?.[field];
   const taxesOnFile = (given('stt') ?? 0n) + (given('tds') ?? 0n);
   return {
-    ...best.trade,
+    date: best.trade.date,
     origin,
     cause,
+    units: best.trade.units,
+    nav: best.trade.nav,
     amount: (origin === 'transfer' ? given('cost') : undefined) ?? amountWithDuty(best, sources),
     reversedOn: findReversal(sources),
     boughtOn: best.boughtOn ?? null,
