@@ -9,7 +9,8 @@ import { NAV_REVISION } from './changes';
 import { HIDDEN_UPLOADS, PACKED_MONTHS, type PackedMonths, unpackMonths } from './months';
 
 /** Each statement holds up the embedded database for as long as it runs. */
-const SCHEMES_AT_ONCE = 50;
+const WHOLE_HISTORIES_AT_ONCE = 10;
+const UPDATES_AT_ONCE = 50;
 
 interface SchemeNavs {
   revision: string;
@@ -56,8 +57,9 @@ export async function loadCachedNavs(db: Db, revisions: ReadonlyMap<string, stri
   }
 
   const unread = [...outdated.keys()];
+  const atOnce = unread.every((code) => outdated.get(code)) ? UPDATES_AT_ONCE : WHOLE_HISTORIES_AT_ONCE;
   while (unread.length > 0) {
-    const codes = unread.splice(0, SCHEMES_AT_ONCE);
+    const codes = unread.splice(0, atOnce);
     const cachedRevisions = codes.map((code) => outdated.get(code)?.revision ?? null);
     for (const { code, revision, keptThrough, ...packed } of await readChangedMonths(db, codes, cachedRevisions)) {
       const { days, prices } = unpackMonths(packed);

@@ -4,6 +4,7 @@ import { firstCharacters, formatDate, formatNav } from '@shared/format';
 import type { UploadedFile } from '../../http/endpoint';
 import { conflict, invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
+import { giveWay } from '../../platform/give-way';
 import { tasksOf } from '../../platform/workers';
 import { indexOn } from '../../valuation/navs';
 import { type NavBatch, summarizeDates } from './batch';
@@ -66,6 +67,7 @@ async function findNewSchemes(db: Db, { schemes, navs }: NavFile): Promise<Schem
   const added: SchemeFacts[] = [];
   for (let start = 0; start < navs.codes.length; start += CODES_AT_ONCE) {
     const codes = navs.codes.slice(start, start + CODES_AT_ONCE);
+    await giveWay();
     const known = await findKnownCodes(db, codes);
     for (const code of codes.filter((each) => !known.has(each))) {
       const facts = described.get(code);

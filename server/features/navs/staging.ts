@@ -1,8 +1,8 @@
 /** Writes a hidden upload's NAVs in many short transactions, since a long one stops everyone on the embedded database. */
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { ne, type SQL, sql } from 'drizzle-orm';
 import { fromDayNumber, type IsoDate } from '@shared/dates';
 import type { Db } from '../../platform/db';
+import { giveWay } from '../../platform/give-way';
 import type { NavBatch } from './batch';
 import { lockNavs } from './changes';
 import { decodeEntries, encodeEntries, findStandingEntry, type NavEntry, withEntry } from './entries';
@@ -47,7 +47,7 @@ export async function writeInTurns<Row>(
       await lockNavs(tx);
       await write(tx, waiting.splice(0));
     });
-    await nextTurn();
+    await giveWay();
   }
   for (const row of rows) if (waiting.push(row) === ROWS_PER_TURN) await takeTurn();
   if (waiting.length > 0) await takeTurn();

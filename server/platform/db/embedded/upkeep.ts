@@ -1,8 +1,11 @@
 import { sql } from 'drizzle-orm';
+import { giveWay } from '../../give-way';
 import type { Db } from '../types';
 
 /** A vacuum reads the pages changed since the last one and cannot be interrupted, so none is left to grow long. */
 const MOST_CHANGED_ROWS = 2000;
+/** A table's large values are listed as a table of their own. In less memory, a vacuum waits for the disk every 2 MB. */
+const VACUUM_OPTIONS = `process_toast false, buffer_usage_limit '16MB'`;
 
 /** Does what a PostgreSQL server's background processes would, one table at a time. */
 export async function vacuumAndCheckpoint(db: Db): Promise<void> {
@@ -12,13 +15,15 @@ export async function vacuumAndCheckpoint(db: Db): Promise<void> {
       n_dead_tup + n_ins_since_vacuum > least(50 + n_live_tup * 0.2, ${MOST_CHANGED_ROWS}) as "vacuum",
       schemaname <> 'pg_toast' and n_mod_since_analyze > 50 + n_live_tup * 0.1 as "analyze"
     from pg_stat_all_tables`);
-  for (const { name, vacuum, analyze } of rows) {
-    // A table's large values are listed as a table of their own.
-    if (vacuum) await db.execute(sql`vacuum (process_toast false) ${sql.raw(name)}`);
-    if (analyze) await db.execute(sql`analyze ${sql.raw(name)}`);
+  const statements = rows.flatMap(({ name, vacuum, analyze }) => [
+    ...(vacuum ? [`vacuum (${VACUUM_OPTIONS}) ${name}`] : []),
+    ...(analyze ? [`analyze ${name}`] : []),
+  ]);
+  // A checkpoint keeps recovery from a crash short.
+  for (const statement of [...statements, 'checkpoint']) {
+    await giveWay();
+    await db.execute(sql.raw(statement));
   }
-  // Keeps recovery from a crash short.
-  await db.execute(sql`checkpoint`);
 }
 
 /** For after a restore or migration, while nobody is waiting. */
