@@ -61,7 +61,7 @@ export function ActionsScreen(params: BoardParams): ReactElement {
   const putInUrl = useEffectEvent(
     (words: string) => words !== (params.q ?? '') && board.change({ q: words || undefined }),
   );
-  useEffect(() => void putInUrl(q), [q]);
+  useEffect(() => void putInUrl(q), [q, params.q]);
 
   const summary = useActionSummary({ query: board.scope }, { ...ACTION_POLLING, keepPrevious: true });
   const lanes = useLanes({ board, summary: summary.data, isShown: !isTable });

@@ -76,6 +76,7 @@ export function BoardFilters({ board, summary, hasStatus }: BoardFiltersProps): 
   // A chip counts its cards whatever their status, so choosing it widens a status that would hide some.
   const countOf = (counted: BoardFilter): number | undefined => summary && totalIn(summary, 'all', counted).count;
   function chooseFilter(chosen: BoardFilter | undefined): void {
+    if (!hasStatus) return change({ filter: chosen });
     const isSomeClosed = chosen && summary && totalIn(summary, 'open', chosen).count < countOf(chosen)!;
     change({ filter: chosen, actionStatus: isSomeClosed ? 'all' : undefined });
   }

@@ -1,5 +1,5 @@
 import { isOpen } from '@shared/actions';
-import { type Action, type BoardView, type BulkCommand, MOST_AT_ONCE } from '@shared/contracts/actions';
+import { type Action, type BoardView, type BulkCommand } from '@shared/contracts/actions';
 import { totalOf } from '@shared/decimal';
 import { formatCount, groupDigits } from '@shared/format';
 import { isTradeOrder } from '@shared/orders';
@@ -30,6 +30,9 @@ const COMMANDS: Record<BulkCommand, { label: string; icon: IconType; past: strin
   start: { label: 'Start', icon: Play, past: 'started' },
   done: { label: 'Done', icon: Check, past: 'marked done' },
 };
+
+/** Few enough that a busy server answers well before the request times out. */
+const SENT_AT_ONCE = 40;
 
 interface Report {
   past: string;
@@ -97,8 +100,8 @@ export function BulkBar({ selection, view }: { selection: Selection<Action>; vie
   async function run(command: BulkCommand): Promise<void> {
     if (command === 'done' && !(await confirmDone(items))) return;
     const messages = new Map<string, string>();
-    for (let start = 0; start < items.length; start += MOST_AT_ONCE) {
-      const actions = items.slice(start, start + MOST_AT_ONCE).map(({ id, version }) => ({ id, version }));
+    for (let start = 0; start < items.length; start += SENT_AT_ONCE) {
+      const actions = items.slice(start, start + SENT_AT_ONCE).map(({ id, version }) => ({ id, version }));
       for (const { id, message } of (await send({ body: { command, actions } })).failures) messages.set(id, message);
     }
     const { past } = COMMANDS[command];
