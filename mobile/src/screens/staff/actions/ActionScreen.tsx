@@ -18,6 +18,7 @@ import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
 import { TOUCH_TARGET, useIsWide } from '../../../theme';
 import { Reminder } from '../recommendations/Reminder';
+import { WithdrawButton } from '../recommendations/WithdrawButton';
 import { type ActionCommands, useActionCommands } from './useActionCommands';
 import { type ActionWithHistory, useActionPage } from './useActionPage';
 
@@ -118,7 +119,12 @@ export function ActionScreen({ id }: { id: string }): ReactElement {
   function page(action: ActionWithHistory): ReactNode {
     const openFund = (holdingId: string): void => nav.go('Fund', { id: holdingId, clientId: action.clientId });
     const facts = <RecommendationFacts forStaff recommendation={action} />;
-    const progress = <Progress action={action} commands={commands} />;
+    const progress = (
+      <>
+        <Progress action={action} commands={commands} />
+        {isAdvisor && <WithdrawButton recommendation={action} />}
+      </>
+    );
     const executed = <Executed action={action} onOpenFund={isAdvisor ? openFund : undefined} />;
     const rationale = <Rationale recommendation={action} title="The advisor’s reasons" />;
     const history = <HistorySection forStaff recommendation={action} />;
