@@ -34,7 +34,12 @@ const EDITS = {
   'PATCH /sips/:id': { ...pair('amountInr', '600', '700'), other: { status: 'paused' } },
   'PUT /fx-rates/:currency': { params: { currency: 'EUR' }, ...pair('perUsd', '0.81', '0.82') },
   'PATCH /schemes/:schemeCode': { params: { schemeCode: SCHEMES.A.code }, ...pair('taxClass', 'debt', 'other') },
-  'PUT /benchmark': { ...pair('schemeCode', SCHEMES.A.code, SCHEMES.B.code), readAs: ['scheme'] },
+  'PUT /benchmark': pair('schemeCode', SCHEMES.A.code, SCHEMES.B.code),
+  'PUT /clients/:id/benchmark': pair('schemeCode', SCHEMES.A.code, SCHEMES.B.code),
+  'PUT /clients/:id/target': {
+    theirs: { shares: { Equity: '100' }, agreedOn: DAY },
+    mine: { shares: { Equity: '50', Debt: '50' }, agreedOn: DAY },
+  },
   'PATCH /recommendations/:id': { ...pair('amountInr', '600', '700'), other: { title: 'Renamed' } },
   'PATCH /sessions/:id': { ...pair('time', '11:00', '12:00'), other: { mode: 'phone' } },
   'PATCH /reports/:id': { ...pair('title', 'Theirs', 'Mine'), other: { periodEnd: '2026-01-06' } },
