@@ -22,9 +22,9 @@ test('an advisor enters a fund, its transactions, NAV points and a SIP', async (
   test.slow();
   const client = await firm.addClient({ name: 'Demo Client Z' });
   await signIn(page, firm.advisor);
-  await page.getByLabel('Search clients').fill('client z');
-  await expect(button(page, 'Test client')).toBeHidden();
-  await press(page, 'Demo Client Z');
+  await page.getByLabel('Search by name, email, folio or fund').fill('client z');
+  await expect(screenOf(page).getByText('Test client')).toBeHidden();
+  await screenOf(page).getByText('Demo Client Z').click();
 
   await press(page, 'Add fund');
   await press(page, 'Save fund');

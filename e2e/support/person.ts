@@ -18,7 +18,15 @@ export class Person {
 
   field = (label: string): Locator => this.page.getByLabel(label, { exact: true }).filter({ visible: true });
 
-  tap = (name: string | RegExp): Promise<void> => screenOf(this.page).getByRole('button', { name }).first().click();
+  /** A button, or a table's link to a row. */
+  tap(name: string | RegExp): Promise<void> {
+    const screen = screenOf(this.page);
+    return screen
+      .getByRole('button', { name })
+      .or(screen.getByRole('cell').getByRole('link', { name }))
+      .first()
+      .click();
+  }
 
   tapInSheet = (name: string | RegExp): Promise<void> =>
     this.page.getByRole('dialog').getByRole('button', { name }).click();

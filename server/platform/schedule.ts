@@ -7,7 +7,8 @@ export interface Job {
   everyMs: number;
   /** The wait before the first run, if it is not the usual one. */
   firstAfterMs?: number;
-  run(): Promise<unknown>;
+  /** A long run should end early once `stopping` is aborted. */
+  run(stopping: AbortSignal): Promise<unknown>;
 }
 
 /** Repeats each job until the returned function is called, which waits for those that are running. */
@@ -17,7 +18,7 @@ export function startJobs(jobs: Job[], log: FastifyBaseLogger): () => Promise<un
 
   async function repeat({ name, everyMs, firstAfterMs = everyMs, run }: Job): Promise<void> {
     for (let wait = firstAfterMs; await waited(wait); wait = everyMs) {
-      await run().catch((error: Error) => log.error(withoutValues(error), `${name} failed`));
+      await run(stopping.signal).catch((error: Error) => log.error(withoutValues(error), `${name} failed`));
     }
   }
 

@@ -8,6 +8,7 @@ import type { Db } from '../../platform/db';
 import { schemaVersion } from '../../platform/db/migrations';
 import { writeWhole } from '../../platform/files';
 import { attemptCounts, familiarNetworks, secrets, signInCodes, signIns } from '../auth/tables';
+import { bookClients, bookRevisions } from '../book/tables';
 import { listSequences, listTables } from './catalog';
 import { encrypt } from './encryption';
 import { COMPRESSION, FORMAT, markerLine } from './format';
@@ -15,9 +16,16 @@ import { slicesOf } from './rows';
 import { type Snapshot, withSnapshot } from './snapshot';
 
 /** Not records, and whoever held the signing key from a backup could sign in as anyone. */
-export const LEFT_OUT: string[] = [secrets, signIns, signInCodes, attemptCounts, familiarNetworks, idempotencyKeys].map(
-  (table) => getTableName(table),
-);
+export const LEFT_OUT: string[] = [
+  secrets,
+  signIns,
+  signInCodes,
+  attemptCounts,
+  familiarNetworks,
+  idempotencyKeys,
+  bookClients,
+  bookRevisions,
+].map((table) => getTableName(table));
 
 /** A backup's text, a marker or a slice of rows at a time. */
 export async function* backupText(snapshot: Snapshot): AsyncGenerator<string> {

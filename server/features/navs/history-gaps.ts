@@ -19,8 +19,10 @@ interface Days {
   to: number;
 }
 
-/** The holes that leave some day of `held` with no NAV in the week up to it. Those after the last NAV are only stale. */
-function findHoles({ days, gaps }: NavHistory, held: Days): Days[] {
+/** The holes that leave some of these days with no NAV in the week up to it. Those after the last NAV are only stale. */
+export function findHolesWhileHeld({ days, gaps }: NavHistory, { from, to }: Days): Days[] {
+  const held = { from: Math.max(from, FIRST_PUBLISHED_DAY), to };
+  if (held.from >= held.to) return [];
   const holes = gaps
     .filter(({ previousDay, day }) => day > held.from && previousDay + FRESH_NAV_DAYS < held.to)
     .map(({ previousDay, day }) => ({ from: previousDay + 1, to: day - 1 }));
@@ -52,10 +54,10 @@ export async function listHistoryGaps(db: Db, ofHoldings: SQL): Promise<HistoryG
   return [...byScheme].flatMap(([schemeCode, funds]) => {
     const holes = funds
       .map(({ firstDate, lastDate, isClosed }) => ({
-        from: Math.max(toDayNumber(firstDate!), FIRST_PUBLISHED_DAY),
+        from: toDayNumber(firstDate!),
         to: isClosed ? toDayNumber(lastDate!) : Infinity,
       }))
-      .flatMap((days) => (days.from < days.to ? findHoles(navs.get(schemeCode)!, days) : []));
+      .flatMap((days) => findHolesWhileHeld(navs.get(schemeCode)!, days));
     if (holes.length === 0) return [];
     return {
       schemeCode,

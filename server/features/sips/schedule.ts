@@ -1,6 +1,7 @@
 /** When a SIP's instalments fall due. */
-import type { SipFrequency, SipStatus } from '@shared/contracts/sips';
+import type { SipFrequency, SipKind, SipStatus } from '@shared/contracts/sips';
 import { addMonths, type IsoDate } from '@shared/dates';
+import { divide, type Paise, sum, toPaise } from '@shared/decimal';
 import type { Instalment } from './tables';
 
 export const MONTHS_APART: Record<SipFrequency, number> = { monthly: 1, quarterly: 3 };
@@ -12,6 +13,14 @@ export interface Schedule {
   anchorDate: IsoDate;
   anchorDay: number;
   earlier: Instalment[];
+}
+
+/** What the running SIPs come to in a month. STPs and SWPs are not counted. */
+export function calculateMonthlyTotal(
+  sips: readonly (Pick<Schedule, 'amountInr' | 'frequency' | 'status'> & { kind: SipKind })[],
+): Paise {
+  const active = sips.filter(({ kind, status }) => kind === 'sip' && status === 'active');
+  return divide(sum(active.map((sip) => toPaise(sip.amountInr) * BigInt(12 / MONTHS_APART[sip.frequency]))), 12n);
 }
 
 export const anchoredOn = (date: IsoDate): Pick<Schedule, 'anchorDate' | 'anchorDay'> => ({

@@ -10,7 +10,7 @@ import {
   type sipRoutes,
 } from '@shared/contracts/sips';
 import { addDays, type IsoDate, today } from '@shared/dates';
-import { divide, fromPaise, sum, toPaise } from '@shared/decimal';
+import { fromPaise, sum } from '@shared/decimal';
 import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
 import { conflict, found, invalid, notFound } from '../../http/errors';
@@ -30,7 +30,7 @@ import { loadFund, loadFunds } from '../ledger/funds';
 import { sortInstalments } from './instalments';
 import { allotmentOf } from './matching';
 import { insertSip, saveSip, selectSips, type StoredSip } from './queries';
-import { anchoredOn, datesAround, MONTHS_APART, withCorrectedTerms, withTerms } from './schedule';
+import { anchoredOn, calculateMonthlyTotal, datesAround, withCorrectedTerms, withTerms } from './schedule';
 import { sips } from './tables';
 
 type NewSip = ParsedRequestOf<typeof sipRoutes.create>['body'];
@@ -73,9 +73,7 @@ export async function listSips(db: Db, { clientId, holderId }: Owner): Promise<S
     )
     .sort((a, b) => rank(a) - rank(b) || a.nextDate.localeCompare(b.nextDate));
 
-  const active = items.filter(({ kind, status }) => kind === 'sip' && status === 'active');
-  const yearly = sum(active.map((sip) => toPaise(sip.amountInr) * BigInt(12 / MONTHS_APART[sip.frequency])));
-  return { ...wholeList(items), monthlyTotalInr: fromPaise(divide(yearly, 12n)) };
+  return { ...wholeList(items), monthlyTotalInr: fromPaise(calculateMonthlyTotal(items)) };
 }
 
 export async function getSip(db: Db, { id, clientId }: { id: string; clientId: string }): Promise<Sip> {

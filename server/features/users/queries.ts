@@ -19,7 +19,7 @@ const sortName = sql<string>`lower(${users.name})`;
 
 const { userId, ...profileColumns } = getTableColumns(clientProfiles);
 
-const invitationColumns = {
+export const invitationColumns = {
   invitationStatus: sql<UserProfile['invitationStatus']>`case
     when ${users.passwordHash} is not null or ${users.disabled} then null
     when ${users.invitedAt} is null then 'waiting'

@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   ActivityIndicator,
@@ -29,6 +30,8 @@ export interface Column<Item, SortKey extends string = never> {
   /** Its share of any width that is left over. */
   grow?: number;
   align?: 'right';
+  /** Stands clear of a right-aligned column before it. */
+  inset?: boolean;
   sortKey?: SortKey;
   cell: (item: Item) => ReactNode;
 }
@@ -38,6 +41,8 @@ interface Sort<SortKey> {
   key: SortKey | undefined;
   direction: 'asc' | 'desc';
   onSort: (key: SortKey) => void;
+  /** Marks the other columns that can be sorted by, where their headings have room. */
+  marksAll?: boolean;
 }
 
 interface TableProps<Data, Item, SortKey extends string> {
@@ -60,12 +65,16 @@ const ARIA_SORTS = { asc: 'ascending', desc: 'descending' } as const;
 
 const useTextScale = (): number => Math.min(useWindowDimensions().fontScale, 2);
 
-const sizeOf = ({ width, grow = 0, align }: Omit<Column<never>, 'cell' | 'sortKey'>, scale: number): ViewStyle => ({
+const sizeOf = (
+  { width, grow = 0, align, inset }: Omit<Column<never>, 'cell' | 'sortKey'>,
+  scale: number,
+): ViewStyle => ({
   width: width * scale,
   flexGrow: grow,
   justifyContent: 'center',
   alignItems: align === 'right' ? 'flex-end' : 'stretch',
-  paddingHorizontal: CELL_PADDING,
+  paddingLeft: inset ? space.xl : CELL_PADDING,
+  paddingRight: CELL_PADDING,
 });
 
 function Heading<Item, SortKey extends string>(props: {
@@ -92,6 +101,7 @@ function Heading<Item, SortKey extends string>(props: {
         <Touchable repeatable onPress={() => sort.onSort(sortKey)} style={[styles.sorter, align && styles.right]}>
           {words}
           {direction && <Icon icon={direction === 'asc' ? ArrowUp : ArrowDown} size={13} color="text" />}
+          {!direction && sort.marksAll && <Icon icon={ChevronsUpDown} size={13} />}
         </Touchable>
       ) : (
         words

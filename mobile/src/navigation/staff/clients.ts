@@ -4,6 +4,7 @@ import { ClientUserScreen, NewClientScreen, NewStaffScreen } from '../../screens
 import { ClientInterestsScreen } from '../../screens/staff/users/ClientInterestsScreen';
 import { StaffRecommendationsScreen } from '../../screens/staff/recommendations/StaffRecommendationsScreen';
 import { ClientLogScreen } from '../../screens/staff/audit/AuditLogScreens';
+import { BookScreen } from '../../screens/staff/book/BookScreen';
 import { ClientsScreen } from '../../screens/staff/clients/ClientsScreen';
 import { WorkspaceScreen } from '../../screens/staff/clients/WorkspaceScreen';
 import { EditHoldingScreen, NewHoldingScreen } from '../../screens/staff/holdings/HoldingFormScreen';
@@ -32,7 +33,7 @@ export const clientsTab = tab({
   label: 'Clients',
   icon: Users,
   screens: {
-    Clients: screen('clients', ClientsScreen),
+    Clients: screen('clients', BookScreen),
     Workspace: screen('clients/:clientId', WorkspaceScreen),
     NavLeaps: screen('clients/nav-leaps', NavLeapsScreen),
     NewHolding: screen('clients/:clientId/holdings/new', NewHoldingScreen),
@@ -68,7 +69,7 @@ export const clientsTab = tab({
 export const adminClientsTab = tab({
   ...clientsTab,
   screens: {
-    Clients: clientsTab.screens.Clients,
+    Clients: screen('clients', ClientsScreen),
     ClientUser: screen('clients/:clientId/account', ClientUserScreen),
     NewClient: screen('clients/new', NewClientScreen),
     // Also here, so that saving one of the first steps leads back to the rest.

@@ -10,7 +10,10 @@ const INVITATION_PILLS = {
 } as const;
 
 /** The pill for an account that is not in ordinary use. */
-export function statePillOf({ disabled, invitationStatus }: UserProfile): ReactElement | undefined {
+export function statePillOf({
+  disabled,
+  invitationStatus,
+}: Pick<UserProfile, 'disabled' | 'invitationStatus'>): ReactElement | undefined {
   if (disabled) return <Pill label="Disabled" />;
   return invitationStatus ? <Pill {...INVITATION_PILLS[invitationStatus]} /> : undefined;
 }
