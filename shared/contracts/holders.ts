@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { clientQuery, id, idParams, name } from './fields';
 import { done, listOf } from './responses';
 import { route } from './route';
+import { target } from './targets';
 
 export const MOST_HOLDERS = 30;
 
@@ -25,7 +26,7 @@ export const holderRoutes = {
     // An admin gives waiting folios to holders.
     roles: [...readers, 'admin'],
     query: clientQuery,
-    response: listOf(holder),
+    response: listOf(holder).extend({ target: target.describe('The allocation that they aim at together') }),
   }),
   get: route({
     method: 'GET',

@@ -7,7 +7,7 @@ import { route } from './route';
 
 const assetClass = z.enum(ASSET_CLASSES);
 
-const target = z.object({
+export const target = z.object({
   shares: z.partialRecord(assetClass, decimal).describe('Percentages of the mutual funds. Empty where none is set'),
   agreedOn: day.nullable(),
 });

@@ -1,4 +1,5 @@
 import { type Holder, holderRoutes } from '@shared/contracts/holders';
+import type { Target } from '@shared/contracts/targets';
 import { useMemo } from 'react';
 import { holderChosen } from '../store/chosenHolders';
 import { useAppDispatch, useAppSelector, useUser } from '../store/hooks';
@@ -12,6 +13,8 @@ export const useDeleteHolder = mutation(holderRoutes.remove);
 export interface HolderChoice {
   /** The client first. Empty until they are loaded. */
   holders: readonly Holder[];
+  /** The allocation that they aim at together. */
+  target: Target | undefined;
   /** Undefined for everyone. */
   holderId: string | undefined;
   choose: (holderId: string | undefined) => void;
@@ -24,15 +27,16 @@ export function useHolderChoice(staffsClientId?: string): HolderChoice {
   const dispatch = useAppDispatch();
   const ownId = useUser().id;
   const clientId = staffsClientId ?? ownId;
-  const loaded = useHolders({ query: { clientId: staffsClientId } }).data?.items;
+  const loaded = useHolders({ query: { clientId: staffsClientId } }).data;
   const chosen = useAppSelector((state) => state.chosenHolders[clientId]);
 
   return useMemo(() => {
-    const holders = loaded ?? [];
+    const holders = loaded?.items ?? [];
     const nameOf = (id: string | undefined): string | undefined =>
       holders.length > 1 ? holders.find((holder) => holder.id === id)?.name : undefined;
     return {
       holders,
+      target: loaded?.target,
       // The advisor may have deleted the chosen one since.
       holderId: loaded && nameOf(chosen) === undefined ? undefined : chosen,
       choose: (holderId) => void dispatch(holderChosen({ clientId, holderId })),

@@ -14,7 +14,7 @@ test('an advisor records, replaces and removes a target, which the client reads 
   expect(await ok(client.get(path))).toEqual({ shares: { Equity: '62.50', Debt: '37.50' }, agreedOn });
 
   await ok(advisor.put(path, { shares: { 'Gold and silver': '100' }, agreedOn }));
-  expect((await ok(client.get(path))).shares).toEqual({ 'Gold and silver': '100.00' });
+  expect((await ok(client.get('/holders'))).target.shares).toEqual({ 'Gold and silver': '100.00' });
 
   await ok(advisor.send('DELETE', path));
   expect(await ok(client.get(path))).toEqual(NONE);

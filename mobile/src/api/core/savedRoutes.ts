@@ -12,7 +12,6 @@ import type { Route } from '@shared/contracts/route';
 import { serviceRequestRoutes } from '@shared/contracts/service-requests';
 import { sessionRoutes } from '@shared/contracts/sessions';
 import { sipRoutes } from '@shared/contracts/sips';
-import { targetRoutes } from '@shared/contracts/targets';
 import { todoRoutes } from '@shared/contracts/todos';
 import type { User } from '@shared/contracts/users';
 
@@ -42,7 +41,6 @@ const SAVED_ROUTES = new Set<Route>([
   sessionRoutes.get,
   sessionRoutes.list,
   sipRoutes.list,
-  targetRoutes.get,
   todoRoutes.list,
 ]);
 

@@ -1,7 +1,7 @@
 import { splitFundName } from '@shared/fund-name';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Money, PlanTag, Row, Stack, Text } from '../ui';
+import { FundTags, Money, Row, Stack, Text } from '../ui';
 
 interface FundTitleProps {
   name: string;
@@ -28,14 +28,9 @@ export function FundTitle({ name, note, detail, ...amount }: FundTitleProps): Re
       </Row>
       {Boolean(plan || note || detail) && (
         <Row align="flex-start">
-          <Row grow wrap style={styles.row}>
-            {plan && <PlanTag plan={plan} />}
-            {note ? (
-              <Text variant="caption" color="muted">
-                {note}
-              </Text>
-            ) : null}
-          </Row>
+          <Stack grow>
+            <FundTags plan={plan} note={note} />
+          </Stack>
           {detail}
         </Row>
       )}

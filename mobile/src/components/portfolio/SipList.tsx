@@ -5,7 +5,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
 import { memo, type ReactElement } from 'react';
 import { useMoney } from '../../hooks/useMoney';
-import { Card, DateTile, ListRow, Pill, PlanTag, Row, Section, Text } from '../ui';
+import { Card, DateTile, FundTags, ListRow, Pill, Section, Text } from '../ui';
 import { isZero } from './metrics/metric';
 
 interface SipListProps {
@@ -54,14 +54,7 @@ export function SipRow({ sip, onPress }: { sip: Sip; onPress: () => void }): Rea
       leading={<DateTile date={isActive ? sip.nextDate : null} icon={sip.status === 'paused' ? Pause : Square} />}
       subtitle={
         <>
-          {Boolean(plan || sip.holderName) && (
-            <Row wrap style={{ rowGap: 2 }}>
-              {plan && <PlanTag plan={plan} />}
-              <Text variant="caption" color="muted">
-                {sip.holderName}
-              </Text>
-            </Row>
-          )}
+          <FundTags plan={plan} note={sip.holderName} />
           <Text variant="caption" color="muted">
             <Text variant="label" weight="semibold" color="text" tabular>
               {money.whole(sip.amountInr)}

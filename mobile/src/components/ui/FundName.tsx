@@ -16,6 +16,21 @@ export function PlanTag({ plan }: { plan: string }): ReactElement {
   );
 }
 
+/** The line under a fund's short name: its plan tag, and a holder or a folio. */
+export function FundTags({ plan, note }: { plan: string | null; note?: string | null }): ReactElement | null {
+  if (!plan && !note) return null;
+  return (
+    <Row wrap style={styles.tags}>
+      {plan && <PlanTag plan={plan} />}
+      {note ? (
+        <Text variant="caption" color="muted">
+          {note}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
 interface FundNameProps {
   name: string;
   /** Stands beside the tag, as a holder or a folio does. */
@@ -29,16 +44,7 @@ export function FundName({ name, note, variant = 'strong' }: FundNameProps): Rea
   return (
     <Stack gap="xs" style={styles.shrinks}>
       <Text variant={variant}>{shortName}</Text>
-      {plan || note ? (
-        <Row wrap style={styles.tags}>
-          {plan && <PlanTag plan={plan} />}
-          {note ? (
-            <Text variant="caption" color="muted">
-              {note}
-            </Text>
-          ) : null}
-        </Row>
-      ) : null}
+      <FundTags plan={plan} note={note} />
     </Stack>
   );
 }

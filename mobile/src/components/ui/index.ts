@@ -8,7 +8,7 @@ export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { DateTile } from './DateTile';
 export { EmptyState } from './EmptyState';
-export { FundName, PlanTag } from './FundName';
+export { FundName, FundTags, PlanTag } from './FundName';
 export { Headline } from './Headline';
 export { Avatar, Icon, IconDisc, type IconType } from './Icon';
 export { Input, SearchField } from './Input';

@@ -5,7 +5,7 @@ import { formatDate } from '@shared/format';
 import Layers from 'lucide-react-native/icons/layers';
 import TargetIcon from 'lucide-react-native/icons/target';
 import { type ReactElement, useState } from 'react';
-import { useTarget } from '../../../api/targets';
+import { useHolders } from '../../../api/holders';
 import { Columns } from '../../../components/portfolio/Columns';
 import { findWorstDrift, listDrifts, overOrUnder } from '../../../components/portfolio/drift';
 import { DriftCard } from '../../../components/portfolio/DriftCard';
@@ -22,8 +22,11 @@ import { useWaitingPlanId, WaitingPlanRow } from './WaitingPlanRow';
 /** The actual allocation against the target or, where none applies, by itself. */
 export function AllocationScreen(params: ViewParams): ReactElement {
   const view = useView(params);
-  const query = combineQueries({ performance: useHeldFunds(view), target: useTarget(params.clientId) });
-  const drifts = query.data ? listDrifts(query.data.performance, query.data.target, view.query) : [];
+  const query = combineQueries({
+    performance: useHeldFunds(view),
+    holders: useHolders({ query: { clientId: params.clientId } }),
+  });
+  const drifts = query.data ? listDrifts(query.data.performance, query.data.holders.target, view.query) : [];
   // The target is for everyone, so its view has no switch, unless that is how it was reached.
   const [hasSwitch] = useState(view.holder.holderId !== undefined);
 
@@ -34,7 +37,7 @@ export function AllocationScreen(params: ViewParams): ReactElement {
       query={query}
       empty={({ performance }) => findNothingHeld(performance)}
     >
-      {({ performance, target }) =>
+      {({ performance, holders: { target } }) =>
         drifts.length > 0 ? (
           <AgainstTarget performance={performance} target={target} drifts={drifts} view={view} />
         ) : (

@@ -3,7 +3,6 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { skip } from '../../../api/core';
 import { useSips } from '../../../api/sips';
-import { useTarget } from '../../../api/targets';
 import { HolderMenu } from '../../../components/holders/HolderSwitch';
 import { navDateText } from '../../../components/navs/navDate';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
@@ -81,7 +80,7 @@ function Portfolio({ performance, view, chooser }: PortfolioProps): ReactElement
   const isPast = scope.asOf !== undefined;
   // A SIP has no history, so an earlier day shows none.
   const sips = useSips(isPast ? skip : { query: { clientId: scope.clientId, holderId: holder.holderId } }).data;
-  const drifts = listDrifts(performance, useTarget(scope.clientId).data, view.query);
+  const drifts = listDrifts(performance, holder.target, view.query);
 
   const funds = (
     <FundList

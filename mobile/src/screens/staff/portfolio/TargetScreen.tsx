@@ -11,7 +11,7 @@ const TITLE = 'Target allocation';
 
 export function TargetScreen({ clientId }: { clientId: string }): ReactElement {
   return (
-    <Loaded title={TITLE} query={useTarget(clientId)}>
+    <Loaded title={TITLE} query={useTarget({ params: { id: clientId } })}>
       {(target) => <TargetForm clientId={clientId} target={target} />}
     </Loaded>
   );
