@@ -1,23 +1,38 @@
 import { Readable } from 'node:stream';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
-import { HEADER_SEARCH_ROWS, type Sheet } from './sheet';
+import { type Content, inBlocks } from './content';
+import { HEADER_SEARCH_ROWS, MAX_LINE_LENGTH, type Sheet } from './sheet';
+import { isSingleQuoted, openSingleQuoted } from './single-quoted';
 import { UnreadableFile } from './unreadable';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = 32 * 1024;
-const MAX_LINE_LENGTH = 4 * SLICE_LENGTH;
+const BLOCK_BYTES = 1024 * 1024;
+const LINE_FEED = 0x0a;
 
-/** The text is parsed in slices, so that a long file's records are never all in memory. */
-function* slicesOf(text: string): Generator<string> {
-  for (let start = 0; start < text.length; start += SLICE_LENGTH) yield text.slice(start, start + SLICE_LENGTH);
+const decode = (bytes: Uint8Array): string => ensureString(bytes).replace(/\r\n?/g, '\n');
+
+/** The text in slices, so that a long file is never all in memory. Blocks end with a line, and so between characters. */
+async function* slicesOf(content: Content): AsyncGenerator<string> {
+  const utf16Mark = content.start.subarray(0, content.start[0]! >= 0xfe ? 2 : 0);
+  function endOf(block: Buffer): number {
+    const end = block.lastIndexOf(LINE_FEED, -2) + 1 || block.length - 1;
+    return utf16Mark.length > 0 ? end + (end % 2) : end;
+  }
+  let mark: Uint8Array = new Uint8Array();
+  for await (const block of inBlocks(content.pieces(), BLOCK_BYTES, endOf)) {
+    const text = decode(Buffer.concat([mark, block]));
+    mark = utf16Mark;
+    for (let start = 0; start < text.length; start += SLICE_LENGTH) yield text.slice(start, start + SLICE_LENGTH);
+  }
 }
 
 const lineBreaksIn = (cells: readonly string[]): number =>
   cells.reduce((count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count), 0);
 
-function eachRecord(text: string, delimiter: string, take: (cells: string[], line: number) => void): Promise<void> {
-  const slices = Readable.from(slicesOf(text), { highWaterMark: 1 });
+function eachRecord(content: Content, delimiter: string, take: (cells: string[], line: number) => void): Promise<void> {
+  const slices = Readable.from(slicesOf(content), { highWaterMark: 1 });
   let line = 1;
   let unfinishedLength = 0;
   return new Promise<void>((resolve, reject) => {
@@ -43,8 +58,9 @@ function eachRecord(text: string, delimiter: string, take: (cells: string[], lin
 }
 
 /** A text file, as each separator would divide it. The one that makes a header of some line is its own. */
-export function openDelimited(bytes: Uint8Array, expected: string): Sheet[] {
-  const text = ensureString(bytes).replace(/\r\n?/g, '\n');
+export async function openDelimited(content: Content, expected: string): Promise<Sheet[]> {
+  let text = '';
+  for await (const slice of slicesOf(content)) if ((text += slice).length >= SLICE_LENGTH) break;
   if (!/\S/.test(text)) throw new UnreadableFile(`This file is empty. Download it again, or upload ${expected}.`);
   if (/^\s*<[!?a-z]/i.test(text)) {
     throw new UnreadableFile(
@@ -52,11 +68,11 @@ export function openDelimited(bytes: Uint8Array, expected: string): Sheet[] {
     );
   }
 
-  const start = text.slice(0, SLICE_LENGTH);
+  if (isSingleQuoted(text)) return [openSingleQuoted(text, () => slicesOf(content))];
   return DELIMITERS.map((delimiter) => ({
     name: '',
-    firstRecords: Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROWS + 1 }).data,
+    firstRecords: Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROWS + 1 }).data,
     cellsCanShift: true,
-    eachRecord: (take) => eachRecord(text, delimiter, take),
+    eachRecord: (take) => eachRecord(content, delimiter, take),
   }));
 }

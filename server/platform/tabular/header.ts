@@ -11,6 +11,8 @@ export interface Layout<Column extends string> {
   /** A header needs one column of each group. */
   needs: readonly (readonly Column[])[];
   maxRows: number;
+  /** What a ZIP may unpack to, where that is more than a workbook may. */
+  maxUnpackedMb?: number;
   /** What to upload, to follow "Upload …" when the file is something else. */
   expected: string;
   /** Makes a table of the one kind of PDF that the layout knows. Any PDF is refused without it. */

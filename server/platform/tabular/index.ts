@@ -1,4 +1,4 @@
-/** The one reader of uploaded tables: delimited text and workbooks, zipped or not, with columns found by their titles. */
+/** The one reader of uploaded tables: delimited text, DBF and workbooks, zipped or not, with columns found by their titles. */
 import { faultOf, type Layout } from './header';
 import { eachRow, type Row } from './rows';
 import { findTables } from './table';
@@ -9,7 +9,10 @@ export { faultOf, type Layout } from './header';
 export { readCode, readIsin } from './code-cell';
 export { isBlank, readNumber } from './number-cell';
 export { eachRow, type Row, SHIFTED_ROW } from './rows';
-export { findTables, type Table } from './table';
+export { type FileBytes, type OpenFile } from './content';
+export { openSheets } from './open';
+export { type Sheet } from './sheet';
+export { findTableIn, findTables, type Table } from './table';
 export { quote, readCell, UnreadableCell, UnreadableFile } from './unreadable';
 
 /** Hands `take` each row of a file that must have one table, with known titles. A reader that can ask uses `findTables`. */

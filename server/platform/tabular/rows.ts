@@ -12,6 +12,8 @@ export interface Row<Column extends string> {
   loneText: string | null;
   /** It has more cells than the header, so they may not be under their own titles. */
   isShifted: boolean;
+  /** It has fewer, as the last row of a file that was cut short does. */
+  isShort: boolean;
   /** It is, or stands under, a later header that lacks the layout's columns. */
   isInOtherTable: boolean;
 }
@@ -66,6 +68,7 @@ export async function eachRow<C extends string>(
       cells,
       loneText: first === last ? (texts[first] ?? null) : null,
       isShifted: table.sheet.cellsCanShift && last >= header.titles.length,
+      isShort: table.sheet.cellsCanShift && record.length < header.titles.length,
       isInOtherTable,
     });
   });

@@ -1,5 +1,6 @@
 /** How far down a file its header may be. */
 export const HEADER_SEARCH_ROWS = 100;
+export const MAX_LINE_LENGTH = 128 * 1024;
 
 /** Records of text. Every form of file is opened as these, and nothing above them knows the form. */
 export interface Sheet {

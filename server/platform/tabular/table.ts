@@ -38,6 +38,15 @@ function candidatesIn<C extends string>(sheet: Sheet, readHeader: (record: strin
   }));
 }
 
+/** The sheet's table of this layout, with or without rows. For a reader that knows a file by its columns. */
+export function findTableIn<C extends string>(sheet: Sheet, layout: Layout<C>): Table<C> | undefined {
+  const readHeader = createHeaderReader(layout);
+  const isHeader = (record: string[]): boolean => record.length > 1 && hasAllColumns(readHeader(record));
+  const headerIndex = sheet.firstRecords.slice(0, HEADER_SEARCH_ROWS).findIndex(isHeader);
+  const firstRecords = sheet.firstRecords.slice(0, headerIndex + 2);
+  return headerIndex < 0 ? undefined : { ...candidatesIn({ ...sheet, firstRecords }, readHeader)[headerIndex]!, sheet };
+}
+
 /**
  * One table for each sheet that has the layout's columns and some rows. Where none has, the likeliest table alone,
  * whose header says what it lacks.
