@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { setFlagsFromString } from 'node:v8';
 import { program } from 'commander';
-import { backUp, giveAdminNewPassword, restore } from './commands';
+import { backUp, giveAdminNewPassword, importFiles, restore } from './commands';
 import { readConfig, settings } from './platform/config';
 import { outageBehind } from './platform/db/outage';
 import { OperatorError } from './platform/operator-error';
@@ -61,6 +61,18 @@ program
     const demo = await startDemo(process.env);
     stopOnSignal(demo);
     console.log(demo.welcome);
+  });
+
+program
+  .command('import <files...>')
+  .description("load NAV files and registrars' feeds, also while the server runs")
+  .action(async (files: string[]) => {
+    const showProgress = (text: string): unknown => process.stderr.isTTY && process.stderr.write(`\r\x1b[K${text}`);
+    await importFiles(readConfig(process.env), files, showProgress, ({ line, isRefused }) => {
+      showProgress('');
+      console.log(line);
+      if (isRefused) process.exitCode = 1;
+    });
   });
 
 program

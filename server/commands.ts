@@ -1,6 +1,6 @@
 /** The commands that work on an installation's database without serving it. */
 import { existsSync } from 'node:fs';
-import { dirname, resolve } from 'node:path';
+import { basename, dirname, resolve } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { passphrase as newPassphrase } from '@shared/contracts/backups';
 import { resetAdmin } from './features/auth/reset-admin';
@@ -10,6 +10,8 @@ import { INDEX_SUFFIX } from './features/backups/parts';
 import { checkBackup } from './features/backups/read';
 import { restoreBackup } from './features/backups/restore';
 import { writeBackup } from './features/backups/write';
+import { requestImport } from './features/feeds/command/handover';
+import { type FileOutcome, type FileToImport, findFileFault, importFileAt } from './features/feeds/command/import-file';
 import { users } from './features/users/tables';
 import type { Config } from './platform/config';
 import { type Db, openDatabase } from './platform/db';
@@ -47,6 +49,30 @@ export async function backUp(config: Config, file: string): Promise<string> {
     throw error;
   });
   return `Backed up to ${file}${passphrase ? ', encrypted' : ''}`;
+}
+
+export async function importFiles(
+  config: Config,
+  paths: readonly string[],
+  showProgress: (text: string) => void,
+  showOutcome: (outcome: FileOutcome) => void,
+): Promise<void> {
+  async function importEach(importOne: (path: string, file: FileToImport) => Promise<FileOutcome>): Promise<void> {
+    for (const path of paths) {
+      const name = basename(path);
+      const onProgress = (text: string): void => showProgress(`${name}: ${text}`);
+      const { line, isRefused } =
+        (await findFileFault(path)) ?? (await importOne(path, { name, password: config.FEED_PASSWORD, onProgress }));
+      showOutcome({ line: `${path}: ${line}`, isRefused });
+    }
+  }
+  await withInstallation(config, async (db) => {
+    await upgradeStore(db, config);
+    await importEach((path, file) => importFileAt(db, path, file));
+  }).catch((error: unknown) => {
+    if (error instanceof StoreInUse) return importEach((path, file) => requestImport(config.DATA_DIR, path, file));
+    throw error;
+  });
 }
 
 /** A running server would go on with a signing key that the restore replaces, and could write in the middle of it. */

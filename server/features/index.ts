@@ -11,6 +11,7 @@ import { balanceEndpoints } from './balances/routes';
 import { contactEndpoints } from './contacts/routes';
 import { dashboardEndpoints } from './dashboard/routes';
 import { firmEndpoints } from './firm/routes';
+import { feedEndpoints } from './feeds/routes';
 import { fxEndpoints } from './fx/routes';
 import { holderEndpoints } from './holders/routes';
 import { holdingEndpoints } from './holdings/routes';
@@ -41,6 +42,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...navEndpoints,
   ...statementEndpoints,
   ...holderEndpoints,
+  ...feedEndpoints,
   ...balanceEndpoints,
   ...holdingEndpoints,
   ...navPointEndpoints,

@@ -5,7 +5,7 @@ import type { Caller } from './caller';
 /** A transaction whose changes the audit log's triggers put down to the caller. */
 export function transactionBy<Result>(
   db: Db,
-  caller: Caller | undefined,
+  caller: Pick<Caller, 'id'> | undefined,
   write: (tx: Db) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {

@@ -3,10 +3,18 @@ import type { ParsedRequestOf, ResponseOf, Route } from '@shared/contracts/route
 import type { Caller } from './caller';
 import type { Config } from '../platform/config';
 import type { Db } from '../platform/db';
+import type { OpenFile } from '../platform/tabular';
 
 export interface UploadedFile {
   name: string;
   content: Buffer;
+}
+
+/** The handler must close it. */
+export interface SpooledFile {
+  name: string;
+  content: OpenFile;
+  close(): Promise<void>;
 }
 
 export interface FileResponse {
@@ -24,7 +32,7 @@ type HandlerResult<R extends Route> = R['response'] extends string ? FileRespons
 type Call<R extends Route> = ParsedRequestOf<R> & {
   db: Db;
   caller: R['roles'] extends 'public' ? undefined : Caller;
-  file: R['upload'] extends object ? UploadedFile : undefined;
+  file: R['upload'] extends { isSpooled: true } ? SpooledFile : R['upload'] extends object ? UploadedFile : undefined;
   config: Config;
   /** The app's address, for links in mail. */
   appUrl: string;

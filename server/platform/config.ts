@@ -52,6 +52,7 @@ export const settings = z.object({
   NEWS_DELAY_MS: wholeNumber(0, 86_400_000)
     .default(600_000)
     .describe("how long a client's news is gathered into one email (600000)"),
+  FEED_PASSWORD: z.string().optional().describe('opens a ZIP for pfd import'),
   BACKUP_PASSPHRASE: z.string().optional().describe('encrypts what pfd backup writes, and opens it for pfd restore'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], { error: 'Give silent, error, warn or info.' })

@@ -73,7 +73,7 @@ const suggestion = z.object({
   holderId: z.string().nullable().describe('Null where the investor would be a new holder'),
   holderName: z.string().nullable(),
   reason: z.enum(['email', 'phone', 'name', 'similar_name']),
-  isStrong: z.boolean().describe('Two things agree, so it may be assigned in bulk'),
+  isStrong: z.boolean().describe('Nothing speaks against it, so it may be assigned in bulk'),
 });
 export type ClientSuggestion = z.infer<typeof suggestion>;
 
@@ -125,7 +125,7 @@ export const feedRoutes = {
     summary: "Store a registrar's file for the whole firm. It goes on if the caller leaves",
     roles,
     body: z.object({ password: z.string().max(200).optional().describe('Opens a ZIP') }),
-    upload: { maxBytes: MAX_FEED_MB * MEGABYTE },
+    upload: { maxBytes: MAX_FEED_MB * MEGABYTE, isSpooled: true },
     response: feedImport,
   }),
   imports: route({

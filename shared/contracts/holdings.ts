@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { registrarBalance } from './balances';
 import { day, decimal, done, instant, listOf } from './responses';
 import { amount, dateUpToToday, holderQuery, id, idParams, name, oneOf, optional, REQUIRED } from './fields';
 import { currency } from './fx';
@@ -33,6 +34,7 @@ const holding = z.object({
       closed: z.boolean(),
     })
     .nullable(),
+  registrar: registrarBalance.nullable(),
   meta: z.record(z.string(), z.string()),
   updatedAt: instant,
 });

@@ -12,8 +12,8 @@ export interface Route {
   query?: z.ZodType;
   /** The JSON body or, beside `upload`, the multipart text fields. */
   body?: z.ZodType;
-  /** Takes a multipart `file` of at most this size. */
-  upload?: { maxBytes: number };
+  /** Takes a multipart `file` of at most this size. A spooled one goes to the disk, and is never in memory. */
+  upload?: { maxBytes: number; isSpooled?: true };
   /** The JSON response, or the media type of a file. */
   response: z.ZodType | string;
   status?: 201;

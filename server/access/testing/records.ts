@@ -5,6 +5,7 @@ import type { Db } from '../../platform/db';
 import { outbox } from '../../platform/mail/tables';
 import { move, newAction, recommend, RECOMMENDATION } from '../../testing/recommendations';
 import { ok } from '../../testing/api-client';
+import { writeFeed } from '../../testing/feeds';
 import type { Firm } from '../../testing/firm';
 import { addFund, row } from '../../testing/holdings';
 import { makePdf } from '../../testing/pdf';
@@ -29,6 +30,25 @@ function makers(firm: Firm, db: Db) {
   let plan: Promise<any> | undefined;
   const planOnce = () =>
     (plan ??= ok(advisor.post('/plans', { clientId: client.id, title: 'Plan', steps: [RECOMMENDATION] })));
+  function sendFeed(number: string, type = 'NEW') {
+    const { isin, name } = SCHEMES.C;
+    const line = {
+      house: '1',
+      product: '1C',
+      isin,
+      fund: name,
+      folio: number,
+      date: DAY,
+      type,
+      units: '1',
+      amount: '10',
+    };
+    return ok(advisor.upload('/feeds/import', writeFeed('MFSD201', [line])));
+  }
+  async function waitingFolio(number = `W${++folio}`, type?: string): Promise<string> {
+    await sendFeed(number, type);
+    return (await ok(advisor.get('/feeds/waiting'))).items.find((item: any) => item.folio === number).id;
+  }
 
   return {
     client: async () => client.id,
@@ -43,6 +63,13 @@ function makers(firm: Firm, db: Db) {
     async statement() {
       await new StatementImporter(advisor, client).commit(statementOf(`${DAY} A:${++folio} Purchase,100,10,1000`));
       return (await ok(advisor.get(`/statements/imports?clientId=${client.id}`))).items[0].id;
+    },
+    feed: async () => (await sendFeed(`W${++folio}`)).importId,
+    waitingFolio: () => waitingFolio(),
+    async folioWithWording() {
+      const number = `W${++folio}`;
+      await addFund(firm, { ...OF_SCHEME, meta: { folio: number } });
+      return waitingFolio(number, `X${folio}`);
     },
     session: () => create('/sessions', SLOT),
     advice: () => idOf(recommend(firm)),

@@ -38,6 +38,7 @@ const switchOrder = async (my: Records) => ({
     ...{ holderId: await my('client'), sipId: await my('sip') },
   },
 });
+const ownerOf = async (my: Records) => ({ clientId: await my('client'), holderId: await my('client') });
 const STATEMENT = statementOf(`${DAY} B Purchase,7,10,70`);
 
 export const SAMPLES: Record<string, Sampler> = {
@@ -84,6 +85,19 @@ export const SAMPLES: Record<string, Sampler> = {
   'DELETE /navs/imports/:id': async (_my, _role, { admin }) => ({
     params: { id: (await uploadNavs(admin, [{ code: '999' }])).importId },
   }),
+
+  'DELETE /feeds/imports/:id': on('feed'),
+  'GET /feeds/waiting/:id': on('folioWithWording'),
+  'POST /feeds/waiting/:id/assign': on('waitingFolio', ownerOf),
+  'POST /feeds/waiting/:id/settle': on('folioWithWording', () => ({ meaning: 'purchase' })),
+  'POST /feeds/assign': async (my) => ({
+    body: { assignments: [{ ...(await ownerOf(my)), folioIds: [await my('waitingFolio')] }] },
+  }),
+  ...each(
+    async (my) => ({ body: { folioIds: [await my('waitingFolio')] } }),
+    'POST /feeds/ignore',
+    'POST /feeds/retry',
+  ),
 
   'DELETE /statements/imports/:id': on('statement'),
   async 'POST /statements/import'(my, _role, { advisor, client }) {

@@ -8,7 +8,7 @@ import { mkdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Db } from '../../platform/db';
-import { lockDataDir } from '../../platform/db/embedded/directory';
+import { isHeld } from '../../platform/db/embedded/directory';
 import { DRAFT_SUFFIX } from '../../platform/files';
 import { OperatorError } from '../../platform/operator-error';
 import { backupsFolder, listBackupsFolder } from './kept';
@@ -35,12 +35,6 @@ export async function serveBackupRequests(db: Db, dataDir: string): Promise<void
       await writeBackup(db, backupPathFor(path)).finally(() => rm(path, { force: true }));
   }
 }
-
-const isHeld = (dataDir: string): Promise<boolean> =>
-  lockDataDir(dataDir).then(
-    (unlock) => unlock().then(() => false),
-    () => true,
-  );
 
 export async function requestBackup(dataDir: string, path: string, passphrase?: string): Promise<void> {
   await mkdir(backupsFolder(dataDir), { recursive: true, mode: 0o700 });

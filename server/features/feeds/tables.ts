@@ -83,7 +83,8 @@ export const feedParts = pgTable(
     digest: text().notNull(),
     /** Null until the part has been tried, and again once staff have answered. */
     reason: text({ enum: WAITING_REASONS }),
-    question: jsonb().$type<FolioQuestion>(),
+    /** The same for all the folio's parts, and `partId` says which it is about. */
+    question: jsonb().$type<FolioQuestion & { partId?: number }>(),
     holderId: uuid().references(() => holders.id, { onDelete: 'set null' }),
     /** Staff chose the holder. Otherwise it is whoever held the folio when it was last tried. */
     isAssigned: boolean().notNull().default(false),

@@ -11,6 +11,7 @@ export async function valueAssets(db: Db, stored: readonly StoredHolding[]): Pro
   return stored.map((holding) => ({
     ...holding,
     fund: null,
+    registrar: null,
     rateInr: null,
     fetchedAt: null,
     ...(holding.foreignAmount && holding.currency ? toRupees(holding.foreignAmount, holding.currency, rates) : null),

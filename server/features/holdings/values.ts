@@ -3,6 +3,7 @@ import { fromPaise, toPaise } from '@shared/decimal';
 import { wholeList } from '../../http/paging';
 import type { Db } from '../../platform/db';
 import { only } from '../../platform/db/sql';
+import { findBalances } from '../balances/queries';
 import { loadFundValues } from '../portfolio/service';
 import { valueAssets } from './assets';
 import type { StoredHolding } from '../ledger/holding-queries';
@@ -11,10 +12,13 @@ import type { StoredHolding } from '../ledger/holding-queries';
 async function valueHoldings(db: Db, stored: readonly StoredHolding[]): Promise<Holding[]> {
   const someFund = stored.find(({ type }) => type === 'mutual_fund');
   const funds = someFund && (await loadFundValues(db, someFund.clientId));
+  const ids = stored.map(({ id }) => id);
+  const balances = someFund && (await findBalances(db, ids));
   return (await valueAssets(db, stored)).map((holding) => {
     const fund = funds?.get(holding.id);
+    const registrar = balances?.get(holding.id) ?? null;
     return fund
-      ? { ...holding, fund, currentValueInr: fund.currentValueInr, investedInr: fund.totalInvestedInr }
+      ? { ...holding, fund, registrar, currentValueInr: fund.currentValueInr, investedInr: fund.totalInvestedInr }
       : holding;
   });
 }

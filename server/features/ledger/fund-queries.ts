@@ -1,5 +1,6 @@
 /** Reads what a client's funds are valued from. */
 import { type SQL, sql } from 'drizzle-orm';
+import type { IsoDate } from '@shared/dates';
 import { PRICE_PLACES } from '@shared/decimal';
 import type { Db } from '../../platform/db';
 import { type Fund, navHistory, type NavHistory, type NavVerdict, NO_NAVS, type StoredRow } from '../../valuation';
@@ -8,6 +9,7 @@ import { selectVerdicts } from './verdict-queries';
 
 /** A fund without its history, and the tokens that tell whether that has changed. */
 export type FundInfo = Omit<Fund, 'rows' | 'navs'> & {
+  clientId: string;
   verdicts: NavVerdict[];
   revision: string;
   navRevision: string | null;
@@ -27,30 +29,43 @@ export function unpackNavs({ days, navs }: PackedNavs): NavHistory {
   return navHistory(new Int32Array(days.split(',').map(Number)), new Float64Array(prices));
 }
 
-export async function readFundInfos(db: Db, clientId: string): Promise<FundInfo[]> {
+/** `where` is a condition on the holding, named `h`. */
+export async function selectFundInfos(db: Db, where: SQL): Promise<FundInfo[]> {
   const { rows } = await db.execute<FundInfo>(sql`
-    select h.id, h.holder_id as "holderId", h.name, h.scheme_code as "schemeCode", h.meta ->> 'folio' as folio, h.revision,
+    select h.id, h.client_id as "clientId", h.holder_id as "holderId", h.name,
+      h.scheme_code as "schemeCode", h.meta ->> 'folio' as folio, h.revision,
       s.asset_class as "assetClass", s.category, s.fund_house as "fundHouse",
       coalesce(s.tax_class, s.default_tax_class) as "taxClass",
       ${selectVerdicts(sql`v.holding_id = h.id or v.scheme_code = h.scheme_code`)} as verdicts,
       case when s.code is not null then ${NAV_REVISION} end as "navRevision"
     from holdings h left join schemes s on s.code = h.scheme_code
-    where h.client_id = ${clientId} and h.type = 'mutual_fund'
+    where ${where} and h.type = 'mutual_fund'
     order by h.name, h.id`);
   return rows;
 }
 
-/** One statement, so that each token belongs to the rows beside it. */
-export async function readLedgers(db: Db, holdingIds: string[]): Promise<StoredLedger[]> {
+export const readFundInfos = (db: Db, clientId: string): Promise<FundInfo[]> =>
+  selectFundInfos(db, sql`h.client_id = ${clientId}`);
+
+/**
+ * One statement, so that each token belongs to the rows beside it. Where `since` has a day in a holding's place, its
+ * earlier rows are left out, but for opening balances.
+ */
+export async function readLedgers(
+  db: Db,
+  holdingIds: string[],
+  since: (IsoDate | null)[] = [],
+): Promise<StoredLedger[]> {
   const { rows } = await db.execute<StoredLedger>(sql`
     select h.id, h.revision, own.days, own.navs, (
       select json_agg(t) from (
         select id, seq, date, kind, origin, cause, units::text, nav::text, amount_inr::text as "amountInr",
           link_id as "linkId", reversed_on as "reversedOn", bought_on as "boughtOn", withheld_inr::text as "withheldInr"
-        from fund_transactions where holding_id = h.id order by date, seq
+        from fund_transactions where holding_id = h.id and (since is null or date >= since or cause = 'opening')
+        order by date, seq
       ) t
     ) as rows
-    from holdings h, lateral (select ${PACKED_NAVS} from holding_navs where holding_id = h.id) own
-    where h.id = any(${sql.param(holdingIds)}::uuid[])`);
+    from unnest(${sql.param(holdingIds)}::uuid[], ${sql.param(since)}::date[]) as wanted (id, since)
+    join holdings h on h.id = wanted.id, lateral (select ${PACKED_NAVS} from holding_navs where holding_id = h.id) own`);
   return rows;
 }

@@ -81,13 +81,21 @@ async function linkTrade(db: Db, id: string, transactionId: string | null): Prom
   if (transactionId) await db.insert(recommendationEvents).values({ recommendationId: id, kind: 'recorded' });
 }
 
-export const clientOfHolder = (holderId: string): SQL => sql`(select client_id from holders where id = ${holderId})`;
+/** Of these holders' clients, those with an order that lacks its trade. */
+export async function listClientsWithOrders(db: Db, holderIds: readonly string[]): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select distinct r.client_id as id
+    from holders join recommendations r using (client_id) left join fund_transactions t on t.id = r.transaction_id
+    where holders.id = any(${sql.param(holderIds)}::uuid[]) and r.status = 'approved'
+      and r.order_kind in ${ORDER_KINDS.filter(isTradeOrder)} and (t.id is null or t.reversed_on is not null)`);
+  return rows.map(({ id }) => id);
+}
 
 /**
  * Notes the trade of each open order, for staff to confirm, and links that of an order which they have already marked
  * done. Call it with the ledger's lock, after a change to the client's trades or to which orders lack one.
  */
-export async function matchOrderTrades(db: Db, clientId: string | SQL): Promise<void> {
+export async function matchOrderTrades(db: Db, clientId: string): Promise<void> {
   const { id, actionStatus, orderKind, transactionId } = recommendations;
   const orders = await db
     .select({

@@ -9,7 +9,7 @@ import { checkHolders, checkLedger, type FieldOf } from './checks';
 import type { DraftHolding } from './draft/rows';
 import { settleLedger } from './draft/settle';
 import { loadFund, loadFunds } from './funds';
-import { clientOfHolder, matchOrderTrades } from './order-trades';
+import { listClientsWithOrders, matchOrderTrades } from './order-trades';
 import { draftLedger, hasChanged, storeDraft } from './store';
 
 const lockKeyOf = (clientId: string): string => `ledger ${clientId}`;
@@ -28,9 +28,8 @@ export async function openLedger(db: Db, clientId: string, holdingIds: readonly 
   return draftLedger(db, await loadFunds(db, clientId), ({ id }) => holdingIds.includes(id));
 }
 
-/** Decides which figures stand and which legs are linked, refuses with 422 what cannot be, and stores the rest. */
-export async function saveLedger(
-  db: Db,
+/** Decides which figures stand and which legs are linked in one client's draft, and refuses with 422 what cannot be. */
+export async function checkDraft(
   holdings: readonly DraftHolding[],
   fieldOf: FieldOf = (_, field) => field,
 ): Promise<void> {
@@ -41,8 +40,18 @@ export async function saveLedger(
     checkLedger(holding, holding.stored, fieldOf);
     await setImmediate();
   }
+}
+
+/** Stores the drafts of any number of clients, each of which has passed `checkDraft`. */
+export async function storeLedgers(db: Db, holdings: readonly DraftHolding[]): Promise<void> {
   await storeDraft(db, holdings);
-  if (holdings[0]) await matchOrderTrades(db, clientOfHolder(holdings[0].holderId));
+  const holderIds = [...new Set(holdings.map(({ holderId }) => holderId))];
+  for (const clientId of await listClientsWithOrders(db, holderIds)) await matchOrderTrades(db, clientId);
+}
+
+export async function saveLedger(db: Db, holdings: readonly DraftHolding[], fieldOf?: FieldOf): Promise<void> {
+  await checkDraft(holdings, fieldOf);
+  await storeLedgers(db, holdings);
 }
 
 /** Changes the NAVs that value a fund. They can show a change of face value, so its units are checked as after a write. */

@@ -5,7 +5,7 @@ import type { HoldingMeta } from '@shared/contracts/holding-details';
 import type { Db } from '../../platform/db';
 import { holdings } from '../holdings/tables';
 import type { DraftHolding, DraftRow } from '../ledger/draft/rows';
-import { saveLedger } from '../ledger/service';
+import { checkDraft, storeLedgers } from '../ledger/service';
 import { isSameReport } from '../ledger/store';
 import { statementImports, transactionSources } from '../ledger/tables';
 import type { Plan } from './plan';
@@ -18,13 +18,28 @@ interface ImportInfo {
   fileName: string;
   added: number;
   funds: number;
+  feedImportId?: string;
 }
 
-async function insertHoldings(db: Db, clientId: string, created: readonly DraftHolding[]): Promise<void> {
-  const values = created.map(({ id, holderId, name, schemeCode, folio }) => {
-    const meta: HoldingMeta = folio ? { folio } : {};
-    return { id, clientId, holderId, type: 'mutual_fund' as const, name, schemeCode, meta };
-  });
+export interface PlannedImport {
+  importId: string;
+  info: ImportInfo;
+  drafts: DraftHolding[];
+}
+
+export const tidyFileName = (name: string): string =>
+  clipAndHidePan(name.replace(/[\p{Cc}\p{Surrogate}]/gu, '')) || 'Statement';
+
+const isNew = ({ stored }: DraftHolding): boolean => !stored;
+const isGivenFolio = ({ stored, folio }: DraftHolding): boolean => stored !== null && stored.folio !== folio;
+
+async function insertHoldings(db: Db, imports: readonly PlannedImport[]): Promise<void> {
+  const values = imports.flatMap(({ info: { clientId }, drafts }) =>
+    drafts.filter(isNew).map(({ id, holderId, name, schemeCode, folio }) => {
+      const meta: HoldingMeta = folio ? { folio } : {};
+      return { id, clientId, holderId, type: 'mutual_fund' as const, name, schemeCode, meta };
+    }),
+  );
   if (values.length > 0) await db.insert(holdings).values(values);
 }
 
@@ -53,6 +68,29 @@ async function isRepeat(db: Db, rows: readonly DraftRow[], importId: string): Pr
   return false;
 }
 
+/** Stores one import each for several clients, whose drafts have passed `checkDraft`, in a few statements. */
+export async function storeCheckedImports(db: Db, imports: readonly PlannedImport[]): Promise<void> {
+  if (imports.length === 0) return;
+  await insertHoldings(db, imports);
+  await storeFolios(
+    db,
+    imports.flatMap(({ drafts }) => drafts.filter(isGivenFolio)),
+  );
+  await db.insert(statementImports).values(
+    imports.map(({ importId, info, drafts }) => ({
+      ...info,
+      id: importId,
+      fileName: tidyFileName(info.fileName),
+      createdHoldingIds: drafts.filter(isNew).map(({ id }) => id),
+      folioHoldingIds: drafts.filter(isGivenFolio).map(({ id }) => id),
+    })),
+  );
+  await storeLedgers(
+    db,
+    imports.flatMap(({ drafts }) => drafts),
+  );
+}
+
 /**
  * Gives the import's id, or null for a file that is empty or already imported. Any other is stored even if it adds
  * nothing, since its rows must stay when another import of them is undone. The caller holds the client's lock.
@@ -68,17 +106,7 @@ export async function storeImport(
     .filter(({ sources }) => sources.some((it) => it.importId === importId));
   if (rows.length === 0 || (await isRepeat(db, rows, importId))) return null;
 
-  const created = drafts.filter(({ stored }) => !stored);
-  const givenFolios = drafts.filter(({ stored, folio }) => stored && stored.folio !== folio);
-  await insertHoldings(db, info.clientId, created);
-  await storeFolios(db, givenFolios);
-  await db.insert(statementImports).values({
-    ...info,
-    id: importId,
-    fileName: clipAndHidePan(info.fileName.replace(/[\p{Cc}\p{Surrogate}]/gu, '')) || 'Statement',
-    createdHoldingIds: created.map(({ id }) => id),
-    folioHoldingIds: givenFolios.map(({ id }) => id),
-  });
-  await saveLedger(db, drafts);
+  await checkDraft(drafts);
+  await storeCheckedImports(db, [{ importId, info, drafts }]);
   return importId;
 }

@@ -2,11 +2,11 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { ReadingSettlements, StatementInvestor, StatementReading } from '@shared/contracts/statement-reading';
 import type { StatementProblem } from '@shared/contracts/statements';
-import { folioKey } from '@shared/folio';
+import { folioKey, folioStem } from '@shared/folio';
 import { found } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { quote } from '../../platform/tabular';
-import { holdings } from '../holdings/tables';
+import { folioStemIn, holdings } from '../holdings/tables';
 import { schemes } from '../navs/tables';
 import { findInvestorChoices } from './choices/queries';
 import type { IdentifiedFund } from './plan/placement';
@@ -60,10 +60,6 @@ export const investorProblem = ({ name, row }: StatementInvestor, [client, relat
   settleWith: 'investor',
 });
 
-/** The part of a folio that every way of writing it shares, here and in SQL. */
-const folioStem = (folio: string): string => folioKey(folio).split('/')[0]?.replace(/^0+/, '') ?? '';
-const FOLIO_STEM = sql`ltrim(split_part(upper(replace(${holdings.meta} ->> 'folio', ' ', '')), '/', 1), '0')`;
-
 /** The funds whose folio another client holds. A folio is its fund house and its number. */
 export async function findFundsOfOthers(
   db: Db,
@@ -76,7 +72,7 @@ export async function findFundsOfOthers(
     .select({ folio: sql<string>`${holdings.meta} ->> 'folio'`, code: schemes.code, fundHouse: schemes.fundHouse })
     .from(holdings)
     .innerJoin(schemes, eq(schemes.code, holdings.schemeCode))
-    .where(and(ne(holdings.clientId, clientId), sql`${FOLIO_STEM} in ${[...new Set(stems)]}`));
+    .where(and(ne(holdings.clientId, clientId), sql`${folioStemIn(holdings.meta)} in ${[...new Set(stems)]}`));
   return funds.filter(({ folio, scheme }) =>
     others.some(
       (other) =>

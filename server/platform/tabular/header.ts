@@ -32,9 +32,10 @@ export interface Header<Column extends string> {
   repeatedTitle: string | null;
 }
 
-// Case, spacing, punctuation and a currency or the signs after the title make no difference.
+// Case, spacing, punctuation and a currency or the signs after the title make no difference. An underscore at the
+// end does: a DBF cuts TRXN_TYPE_FLAG to TRXN_TYPE_, which stands beside TRXNTYPE.
 const keyOf = (title: string): string =>
-  title.toLowerCase().replace(/\((in )?(inr|rs\.?|₹|credits?\/debits?)\)|[^\p{L}\p{M}\d]/gu, '');
+  title.toLowerCase().replace(/\((in )?(inr|rs\.?|₹|credits?\/debits?)\)|(?!_$)[^\p{L}\p{M}\d]/gu, '');
 
 /** Gives a function that reads any record as if it were a header. */
 export function createHeaderReader<C extends string>(layout: Layout<C>): (record: readonly string[]) => Header<C> {

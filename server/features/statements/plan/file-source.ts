@@ -13,6 +13,7 @@ export const toTradeSource = (file: FileSource, movement: Movement): TradeSource
   trade: pickTradeFigures(movement),
   line: movement.line,
   transactionNumber: movement.transactionNumber ?? undefined,
+  stampDuty: movement.stampDuty,
   stt: movement.stt || undefined,
   tds: movement.tds || undefined,
 });

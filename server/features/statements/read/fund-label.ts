@@ -28,7 +28,7 @@ export const clipAndHidePan = (text: string): string =>
 
 export const shortDigest = (text: string): string => createHash('sha256').update(text).digest('hex').slice(0, 24);
 
-function readFolio(cell: string | undefined): string | null {
+export function readFolio(cell: string | undefined): string | null {
   if (cell === undefined || isBlank(cell)) return null;
   if (/^\d(\.\d+)?e\+\d+$/i.test(cell) || cell.length > MAX_FOLIO_LENGTH) {
     throw new UnreadableCell(

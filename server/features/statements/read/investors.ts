@@ -23,7 +23,7 @@ interface Person {
   words: string[];
 }
 
-const nameWordsOf = (name: string): string[] =>
+export const nameWordsOf = (name: string): string[] =>
   wordsOf(name)
     .split(' ')
     .filter((word) => word && !TITLES.has(word));
@@ -45,7 +45,7 @@ export function isSameName(a: string, b: string): boolean {
 }
 
 /** With one PAN, a name may be shortened, as Ravi Kumar to R Kumar. A minor has a guardian's PAN, so names still count. */
-function isSamePerson(a: Person, b: Person): boolean {
+export function isSamePerson(a: Person, b: Person): boolean {
   if (a.pan && b.pan && a.pan !== b.pan) return false;
   if (a.words.length === 0 || b.words.length === 0 || sorted(a.words) === sorted(b.words)) return true;
   const shortens = (short: Person, long: Person): boolean =>

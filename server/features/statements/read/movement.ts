@@ -18,6 +18,8 @@ export interface Movement extends TransactionClass {
   amount: Paise;
   /** The units held after the row, where the file says. */
   balance: Units | null;
+  /** Where the row gives it in a column of its own. It is on top of the amount. */
+  stampDuty?: Paise;
   /** Taxes that were taken out of a sale or a dividend. Its amount is what was left. */
   stt: Paise;
   tds: Paise;

@@ -31,3 +31,10 @@ export async function ensureCreated(directory: string): Promise<void> {
   for (const name of ['', ...(await readdir(draft, { recursive: true }))]) syncPath(join(draft, name));
   await moveIntoPlace(draft, directory);
 }
+
+/** Whether a running server, or a command, has the embedded database. */
+export const isHeld = (dataDir: string): Promise<boolean> =>
+  lockDataDir(dataDir).then(
+    (unlock) => unlock().then(() => false),
+    () => true,
+  );

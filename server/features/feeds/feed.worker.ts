@@ -1,0 +1,1 @@
+export { isFeed, readFeed } from './read/feed';
