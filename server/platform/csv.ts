@@ -8,7 +8,9 @@ export type CsvCell = string | number | NumberCell | null;
 
 /** Lines to add to a CSV file. Text that looks like a formula stays text. */
 export function toCsvLines(rows: CsvCell[][]): string {
-  const asWritten = (value: string): { value: string; escape_formulas: false } => ({ value, escape_formulas: false });
+  // A cell with options of its own is many times slower to write, and only a minus needs them.
+  const asWritten = (value: string): string | { value: string; escape_formulas: false } =>
+    value.startsWith('-') ? { value, escape_formulas: false } : value;
   return stringify(rows, {
     record_delimiter: 'windows',
     quoted_match: /[\r\n;\t]/,

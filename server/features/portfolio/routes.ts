@@ -3,6 +3,7 @@ import { today } from '@shared/dates';
 import { resolveClient } from '../../access/scope';
 import { endpoint, ReadyJson } from '../../http/endpoint';
 import { found, invalid } from '../../http/errors';
+import { giveWay } from '../../platform/give-way';
 import {
   type FundHistory,
   fundPerformance,
@@ -75,6 +76,7 @@ export const portfolioEndpoints = [
 
   endpoint(portfolioRoutes.gainsCsv, async ({ db, caller, query }) => {
     const fundHistories = await loadHolderHistories(db, await resolveOwner(db, caller, query));
+    await giveWay();
     const gains = listRealizedGains(fundHistories, { ...query, today: today() });
     return { name: `gains-${query.financialYear ?? `to-${gains.asOf}`}.csv`, content: gainsCsv(gains) };
   }),
