@@ -4,6 +4,9 @@ import { ok } from '../../testing/api-client';
 import { addFund, row } from '../../testing/holdings';
 import { StatementImporter, listSchemes, statementOf } from '../../testing/statements';
 import { startTestServer } from '../../testing/test-server';
+import { prepareImport } from './service';
+import { settleStatement } from './settle';
+import { prepareUndo } from './undo';
 
 const server = await startTestServer();
 const firm = await server.newFirm();
@@ -64,4 +67,52 @@ test('no PAN is kept, from the rows or from the name of the file', async () => {
     const query = sql`select from ${sql.identifier(tablename)} as stored where stored::text ilike '%ABCDE1234F%'`;
     expect((await server.db.execute(query)).rows).toEqual([]);
   }
+});
+
+test('a repeat of an undo under its key gets the first answer', async () => {
+  const desk = await StatementImporter.forNewClient(firm);
+  const { importId } = await desk.commit(FILE);
+  const undo = () =>
+    firm.advisor.send('DELETE', `/statements/imports/${importId}`, undefined, { 'idempotency-key': 'a' });
+  expect([(await undo()).status, (await undo()).status]).toEqual([200, 200]);
+});
+
+/** Plans an import, which the result stores later. */
+async function planImportOf({ client }, content) {
+  const upload = {
+    clientId: client.id,
+    advisorId: firm.advisor.id,
+    fileName: 'late.csv',
+    content: Buffer.from(content),
+    settlements: { funds: {}, sharedFolios: 'import' },
+  };
+  const store = await prepareImport(server.db, upload, await settleStatement(server.db, upload));
+  return () => server.db.transaction(store);
+}
+
+test('an import that another overtakes between its plan and its store finds that one’s rows', async () => {
+  const desk = await StatementImporter.forNewClient(firm);
+  const store = await planImportOf(desk, FILE);
+  await desk.commit(FILE);
+  const ledger = await desk.ledger();
+  expect(await store()).toMatchObject({ added: 0, duplicates: 2, importId: null });
+  expect(await desk.ledger()).toEqual(ledger);
+});
+
+test('an import that was refused when planned is stored if the missing history has come since', async () => {
+  const desk = await StatementImporter.forNewClient(firm);
+  const store = await planImportOf(desk, statementOf('2025-02-06 A Redemption,40,50,2000'));
+  await expect(store()).rejects.toThrow('Nothing was stored');
+  await desk.commit(FILE);
+  expect(await store()).toMatchObject({ added: 1 });
+});
+
+test('an undo keeps the rows that another file repeats between its plan and its store', async () => {
+  const desk = await StatementImporter.forNewClient(firm);
+  const { importId } = await desk.commit(FILE);
+  const undo = await prepareUndo(server.db, { id: firm.advisor.id, role: 'advisor' }, importId);
+  // It changes no row, only what is said of one.
+  await desk.commit(statementOf('2025-01-06 A Purchase,100,50,5000'));
+  await server.db.transaction(undo);
+  expect(await desk.ledger()).toEqual(['2025-01-06 buy cash 100.000 5000.00']);
 });

@@ -6,9 +6,9 @@ import { wholeList } from '../../http/paging';
 import { resolveOwner } from '../holders/scope';
 import { listImports } from './queries';
 import { TEMPLATE } from './read/layout';
-import { commitStatement, previewStatement } from './service';
+import { prepareImport, previewStatement } from './service';
 import { settleStatement } from './settle';
-import { undoImport } from './undo';
+import { prepareUndo } from './undo';
 
 export const statementEndpoints = [
   stagedEndpoint(statementRoutes.import, async ({ db, caller, query, body, file }, commit) => {
@@ -17,7 +17,7 @@ export const statementEndpoints = [
     const upload = { clientId, advisorId: caller.id, fileName: file.name, content: file.content, ...body, settlements };
     const statement = await settleStatement(db, upload);
     return query.commit === 'true'
-      ? commit((tx) => commitStatement(tx, upload, statement))
+      ? commit(await prepareImport(db, upload, statement))
       : previewStatement(db, upload, statement);
   }),
 
@@ -27,8 +27,8 @@ export const statementEndpoints = [
     wholeList(await listImports(db, await resolveClient(db, caller, query.clientId))),
   ),
 
-  endpoint(statementRoutes.undo, async ({ db, caller, params }) => {
-    await undoImport(db, caller, params.id);
-    return DONE;
+  stagedEndpoint(statementRoutes.undo, async ({ db, caller, params }, commit) => {
+    const undo = await prepareUndo(db, caller, params.id);
+    return commit((tx) => undo(tx).then(() => DONE));
   }),
 ];

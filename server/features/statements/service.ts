@@ -4,8 +4,8 @@ import { invalid } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import type { Fund } from '../../valuation';
 import { storeBalances } from '../balances/store';
-import { lockLedger } from '../ledger/service';
 import { loadFunds } from '../ledger/funds';
+import { planAhead } from '../ledger/plan-ahead';
 import { draftLedger } from '../ledger/store';
 import { rememberChoices } from './choices/queries';
 import { listClosingBalances } from './closing';
@@ -22,12 +22,11 @@ async function planFor(
   db: Db,
   { clientId, settlements }: StatementUpload,
   statement: SettledStatement,
-): Promise<{ held: Fund[]; funds: IdentifiedFund[]; plan: Plan }> {
-  const held = await loadFunds(db, clientId);
+  held: Fund[],
+): Promise<{ funds: IdentifiedFund[]; plan: Plan }> {
   const funds = await identifyFunds(db, clientId, statement.funds, held, settlements);
   const holdings = await draftLedger(db, held, mayHoldAny(funds));
   return {
-    held,
     funds,
     plan: await planImport({ statement, funds, holdings, settlements, holderOf: statement.holderOf }),
   };
@@ -46,21 +45,23 @@ export async function previewStatement(
   upload: StatementUpload,
   statement: SettledStatement,
 ): Promise<StatementPreview> {
-  const { held, funds, plan } = await planFor(db, upload, statement);
+  const held = await loadFunds(db, upload.clientId);
+  const { funds, plan } = await planFor(db, upload, statement, held);
   const suggestions = await suggestSchemes(db, funds, held, upload.settlements);
   const preview = await buildPreview(statement, upload.settlements, funds, plan, suggestions);
   return { ...preview, reading: statement.reading, clientFunds: held.map(asClientFund), importId: null };
 }
 
-export async function commitStatement(
+type Store = (tx: Db) => Promise<StatementPreview>;
+
+async function checkStatement(
   db: Db,
   upload: StatementUpload,
   statement: SettledStatement,
-): Promise<StatementPreview> {
+  held: Fund[],
+): Promise<Store> {
   const { clientId, fileName, settlements } = upload;
-  // Planned under the lock, so that the second of two commits of one file finds the first one's rows.
-  await lockLedger(db, clientId);
-  const { held, funds, plan } = await planFor(db, upload, statement);
+  const { funds, plan } = await planFor(db, upload, statement, held);
   const preview = await buildPreview(statement, settlements, funds, plan);
   const { problems, added } = preview;
   if (problems[0]) {
@@ -68,16 +69,24 @@ export async function commitStatement(
     const summary = `Nothing was stored: the statement has ${formatCount(problems.length, 'problem')}.`;
     throw invalid(Object.fromEntries(byRow), `${summary} Row ${problems[0].row}: ${problems[0].message}`);
   }
-
   const changedFunds = preview.funds.filter((fund) => fund.added > 0).length;
-  const importId = await storeImport(db, { clientId, fileName, added, funds: changedFunds }, plan);
-  await storeBalances(
-    db,
-    listClosingBalances(funds, plan).map((balance) => ({ ...balance, importId })),
-  );
-  await rememberChoices(db, choicesIn(plan, importId));
-  await rememberAnswers(db, upload, statement.reading, importId);
-  // The response is kept for a repeat of the request, and the file's own rows should not be.
-  const withoutRows = { funds: preview.funds.map((fund) => ({ ...fund, rows: [] })), otherRows: [], reading: null };
-  return { ...preview, ...withoutRows, clientFunds: held.map(asClientFund), importId };
+
+  return async (tx) => {
+    const importId = await storeImport(tx, { clientId, fileName, added, funds: changedFunds }, plan);
+    await storeBalances(
+      tx,
+      listClosingBalances(funds, plan).map((balance) => ({ ...balance, importId })),
+    );
+    await rememberChoices(tx, choicesIn(plan, importId));
+    await rememberAnswers(tx, upload, statement.reading, importId);
+    // The response is kept for a repeat of the request, and the file's own rows should not be.
+    const withoutRows = { funds: preview.funds.map((fund) => ({ ...fund, rows: [] })), otherRows: [], reading: null };
+    return { ...preview, ...withoutRows, clientFunds: held.map(asClientFund), importId };
+  };
+}
+
+/** Gives the step that stores the statement, to run in a transaction. `db` must not be one. */
+export async function prepareImport(db: Db, upload: StatementUpload, statement: SettledStatement): Promise<Store> {
+  const takePlan = await planAhead(db, upload.clientId, (on, held) => checkStatement(on, upload, statement, held));
+  return async (tx) => (await takePlan(tx))(tx);
 }

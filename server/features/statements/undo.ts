@@ -4,16 +4,20 @@ import { groupBy } from '@shared/collections';
 import { formatDate } from '@shared/format';
 import { inScope } from '../../access/scope';
 import type { Caller } from '../../http/caller';
-import { conflict, found } from '../../http/errors';
+import { conflict, found, notFound } from '../../http/errors';
 import type { Db } from '../../platform/db';
 import { isOneOf } from '../../platform/db/sql';
 import { quote } from '../../platform/tabular';
+import type { Fund } from '../../valuation';
 import { removeBalances } from '../balances/store';
 import { holdingNavs, holdings } from '../holdings/tables';
 import { lacksCost, linkLegs } from '../ledger/draft/links';
 import { type DraftHolding, type DraftRow, removeRows } from '../ledger/draft/rows';
 import { hasTrade, type Source } from '../ledger/draft/sources';
-import { lockLedger, openLedger, saveLedger } from '../ledger/service';
+import { loadFunds } from '../ledger/funds';
+import { planAhead } from '../ledger/plan-ahead';
+import { saveLedger } from '../ledger/service';
+import { draftLedger } from '../ledger/store';
 import { fundTransactions, statementImports, transactionSources } from '../ledger/tables';
 import { sips } from '../sips/tables';
 
@@ -36,17 +40,13 @@ async function refuseIfBuiltOn(db: Db, rows: readonly DraftRow[]): Promise<void>
   throw conflict(`The import of ${quote(fileName)} builds on this one, on ${formatDate(row.date)}. Undo that first.`);
 }
 
-async function removeSources(db: Db, { id, clientId }: StoredImport): Promise<DraftHolding[]> {
+async function draftWithoutImport(db: Db, id: string, funds: readonly Fund[]): Promise<DraftHolding[]> {
   const changed = await db
     .selectDistinct({ id: fundTransactions.holdingId })
     .from(transactionSources)
     .innerJoin(fundTransactions, eq(fundTransactions.id, transactionSources.transactionId))
     .where(eq(transactionSources.importId, id));
-  const drafts = await openLedger(
-    db,
-    clientId,
-    changed.map((holding) => holding.id),
-  );
+  const drafts = await draftLedger(db, funds, (fund) => changed.some((holding) => holding.id === fund.id));
 
   const isOurs = ({ importId }: Source): boolean => importId === id;
   const rows = drafts.flatMap((draft) => draft.rows);
@@ -62,7 +62,6 @@ async function removeSources(db: Db, { id, clientId }: StoredImport): Promise<Dr
     db,
     rows.filter((row) => row.stored?.linkId && !gone.has(row) && lacksCost(row)),
   );
-  await saveLedger(db, drafts);
   return drafts;
 }
 
@@ -119,16 +118,28 @@ async function restoreHoldings(db: Db, stored: StoredImport, drafts: readonly Dr
   }
 }
 
-/** The caller holds the client's lock, and has read `stored` under it. */
-export async function removeImport(db: Db, stored: StoredImport): Promise<void> {
-  await restoreHoldings(db, stored, await removeSources(db, stored));
+async function storeRemoval(db: Db, stored: StoredImport, drafts: readonly DraftHolding[]): Promise<void> {
+  await saveLedger(db, drafts);
+  await restoreHoldings(db, stored, drafts);
   await removeBalances(db, stored.id, [stored.clientId]);
   await db.delete(statementImports).where(eq(statementImports.id, stored.id));
 }
 
-export async function undoImport(db: Db, caller: Caller, id: string): Promise<void> {
+/** The caller holds the client's lock, and has read `stored` under it. */
+export async function removeImport(db: Db, stored: StoredImport): Promise<void> {
+  await storeRemoval(db, stored, await draftWithoutImport(db, stored.id, await loadFunds(db, stored.clientId)));
+}
+
+/** Gives the step that stores the undo, to run in a transaction. `db` must not be one. */
+export async function prepareUndo(db: Db, caller: Caller, id: string): Promise<(tx: Db) => Promise<void>> {
   const isIt = and(eq(statementImports.id, id), inScope(caller, statementImports.clientId));
-  const find = async (): Promise<StoredImport> => found(await db.select().from(statementImports).where(isIt));
-  await lockLedger(db, (await find()).clientId);
-  await removeImport(db, await find());
+  const find = (on: Db): Promise<StoredImport[]> => on.select().from(statementImports).where(isIt);
+  const [seen] = await find(db);
+  // Refused in the transaction, where a repeat of the request gets its first answer instead.
+  if (!seen) return () => Promise.reject(notFound());
+  const takeDrafts = await planAhead(db, seen.clientId, (on, funds) => draftWithoutImport(on, id, funds));
+  return async (tx) => {
+    const drafts = await takeDrafts(tx);
+    await storeRemoval(tx, found(await find(tx)), drafts);
+  };
 }
