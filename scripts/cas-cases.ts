@@ -34,6 +34,7 @@ export function casCases(firm: Firm, folder: string): [name: string, check: () =
         [holding.meta.folio, Number(fund.units), fund.fifoCostInr, fund.currentValueInr],
         [folio, Number(units), fifoCostInr, currentValueInr],
       );
+      assert.deepEqual(holding.registrar, { date: expected.asOf, units, agrees: true });
     }
   }
 

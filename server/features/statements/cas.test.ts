@@ -101,3 +101,17 @@ test.each([
   const { status, body } = await send(await write());
   expect([status, body.fields.file]).toEqual([422, expect.stringMatching(message)]);
 });
+
+const balances = async () => (await ok(desk.client.get('/holdings?type=mutual_fund'))).items.map((it) => it.registrar);
+
+test("closing balances are kept as the registrar's, also of a fund with no rows in the period", async () => {
+  const { importId } = await ok(send(await casOf([LIQUID], { to: '30-Jun-2025' }), true));
+  expect(await balances()).toEqual([{ date: '2025-06-30', units: '10.000', agrees: true }]);
+
+  const later = await casOf([{ ...LIQUID, opening: '12.000', rows: [], closing: '12.000' }], { to: '31-Dec-2099' });
+  expect(await ok(send(later, true))).toMatchObject({ added: 0, balances: 1 });
+  expect(await balances()).toEqual([{ date: '2025-12-30', units: '12.000', agrees: false }]);
+
+  await ok(desk.undo(importId));
+  expect((await ok(send(later))).problems).toMatchObject([{ message: expect.stringMatching(/12.000 units, all/) }]);
+});

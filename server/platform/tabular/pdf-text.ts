@@ -27,7 +27,7 @@ type Run = Word & { y: number };
 
 async function readRuns(page: PDFPageProxy): Promise<Run[]> {
   const viewport = page.getViewport({ scale: 1 });
-  return (await page.getTextContent()).items.flatMap((item) => {
+  return (await page.getTextContent({ disableNormalization: true })).items.flatMap((item) => {
     if (!('str' in item) || !item.str.trim()) return [];
     const [alongX, alongY, , , x, y] = item.transform as [number, number, number, number, number, number];
     const [left, top] = viewport.convertToViewportPoint(x, y) as [number, number];
