@@ -16,6 +16,7 @@ import { fxEndpoints } from './fx/routes';
 import { holderEndpoints } from './holders/routes';
 import { holdingEndpoints } from './holdings/routes';
 import { ledgerEndpoints } from './ledger/routes';
+import { movingInEndpoints } from './moving-in/routes';
 import { navDoubtEndpoints } from './nav-doubts/routes';
 import { navPointEndpoints } from './nav-points/routes';
 import { navEndpoints } from './navs/routes';
@@ -43,6 +44,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...statementEndpoints,
   ...holderEndpoints,
   ...feedEndpoints,
+  ...movingInEndpoints,
   ...balanceEndpoints,
   ...holdingEndpoints,
   ...navPointEndpoints,
