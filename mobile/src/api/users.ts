@@ -10,3 +10,5 @@ export const useUpdateUser = mutation(userRoutes.update);
 export const useSetInterests = mutation(userRoutes.setInterests);
 export const useUnreachedUsers = query(userRoutes.unreached);
 export const useInviteUser = mutation(userRoutes.invite);
+export const useUninvited = query(userRoutes.uninvited);
+export const useInviteAll = mutation(userRoutes.inviteAll);

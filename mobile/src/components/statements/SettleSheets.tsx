@@ -17,7 +17,9 @@ interface SheetProps<Value> {
   onClose: () => void;
 }
 
-export function OpeningSheet(props: SheetProps<FundSettlement['opening']> & { fund: PreviewFund }): ReactElement {
+export function OpeningSheet(
+  props: SheetProps<FundSettlement['opening']> & { fund: Pick<PreviewFund, 'name' | 'scheme' | 'missing'> },
+): ReactElement {
   const { fund, entered, onSave, onClose } = props;
   const form = useContractForm(openingBalance, {
     units: fund.missing?.units ?? entered?.units ?? '',

@@ -1,16 +1,13 @@
-import type { newUser, Team } from '@shared/contracts/users';
+import type { Team } from '@shared/contracts/users';
 import { formatCount } from '@shared/format';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import type { z } from 'zod';
+import { type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
 import { type Form, TextField } from '../forms';
 import { Chip, Row, Stack } from '../ui';
 
-type UserFormState = Form<z.input<typeof newUser>, z.output<typeof newUser>>;
-
-interface TeamFieldProps {
-  form: UserFormState;
-  name: 'teamEmail' | 'executionTeamEmail' | 'schedulingTeamEmail';
+interface TeamFieldProps<Values extends FieldValues, Parsed> {
+  form: Form<Values, Parsed>;
+  name: NoInfer<FieldPath<Values>>;
   label: string;
   teams: readonly Team[];
 }
@@ -22,9 +19,14 @@ function hintFor(address: string, team: Team | undefined): string {
 }
 
 /** A team's address, with the existing teams to tap: a mistyped one would leave a client's work unseen. */
-export function TeamField({ teams, ...field }: TeamFieldProps): ReactElement {
+export function TeamField<Values extends FieldValues, Parsed>({
+  teams,
+  ...field
+}: TeamFieldProps<Values, Parsed>): ReactElement {
   const { form, name, label } = field;
-  const address = (useWatch({ control: form.control, name }) ?? '').trim().toLowerCase();
+  const address = String(useWatch({ control: form.control, name }) ?? '')
+    .trim()
+    .toLowerCase();
   const others = teams.filter(({ email }) => email !== address);
   return (
     <Stack gap="none">
@@ -43,7 +45,7 @@ export function TeamField({ teams, ...field }: TeamFieldProps): ReactElement {
             key={email}
             label={email}
             aria-label={`Use ${email} as ${label.toLowerCase()}`}
-            onPress={() => form.setValue(name, email, { shouldDirty: true, shouldValidate: true })}
+            onPress={() => form.setValue(name, email as never, { shouldDirty: true, shouldValidate: true })}
           />
         ))}
       </Row>

@@ -7,19 +7,31 @@ import { backupsTab } from './backups';
 import { firmTab } from './firm';
 import { actionsTab } from './actions';
 import { adminClientsTab, clientsTab } from './clients';
+import { adminFeedsTab, feedsTab } from './feeds';
 import { usersTab } from './users';
 import { navsTab } from './navs';
 import { serviceRequestsTab } from './service-requests';
 import { sessionsTab } from './sessions';
 
 export const STAFF_TABS = {
-  advisor: [clientsTab, recommendationsTab, actionsTab, serviceRequestsTab, sessionsTab, articlesTab, navsTab, moreTab],
+  advisor: [
+    clientsTab,
+    recommendationsTab,
+    actionsTab,
+    feedsTab,
+    serviceRequestsTab,
+    sessionsTab,
+    articlesTab,
+    navsTab,
+    moreTab,
+  ],
   execution: [actionsTab, serviceRequestsTab, moreTab],
   scheduling: [sessionsTab, moreTab],
   admin: [
     adminClientsTab,
     usersTab,
     actionsTab,
+    adminFeedsTab,
     serviceRequestsTab,
     sessionsTab,
     navsTab,

@@ -4,8 +4,10 @@ import { splitFundName } from '@shared/fund-name';
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
 import { skip } from '../../../api/core';
+import { useHolding } from '../../../api/holdings';
 import { DEFAULT_RANGE, useFundPerformance, useFundTransactions } from '../../../api/portfolio';
 import { useSips } from '../../../api/sips';
+import { RegistrarLine } from '../../../components/feeds/RegistrarLine';
 import { Columns, useHasColumns } from '../../../components/portfolio/Columns';
 import { DoubtNotice } from '../../../components/portfolio/DoubtNotice';
 import { FundSips } from '../../../components/portfolio/FundSips';
@@ -69,6 +71,7 @@ function Fund({
   const isPast = view.scope.asOf !== undefined;
   // A SIP has no history, so an earlier day shows none.
   const sips = useSips(isPast ? skip : { query: { clientId: view.scope.clientId } }).data;
+  const holding = useHolding(isPast ? skip : { params: { id: fund.id } }).data;
   const { shortName, plan } = splitFundName(fund.name);
   const description = [view.holder.nameOf(fund.holderId), describeFund(fund)].filter(Boolean).join(' · ');
   const transactions = <RecentTransactions fund={fund} view={view} />;
@@ -99,6 +102,7 @@ function Fund({
           <>
             <Section title="Your holding">
               <MetricGrid metrics={buildHoldingMetrics(fund, money)} />
+              <RegistrarLine balance={holding?.registrar} />
             </Section>
             {!fund.closed && (
               <Card layout="rows">

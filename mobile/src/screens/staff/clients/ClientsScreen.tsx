@@ -5,12 +5,13 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useClients } from '../../../api/clients';
-import { Avatar, Button, ListRow, ListScreen, SearchField } from '../../../components/ui';
+import { Avatar, Button, ListRow, ListScreen, Row, SearchField } from '../../../components/ui';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useNav } from '../../../routing';
 import { useUser } from '../../../store/hooks';
 import { MailNotice } from '../users/MailNotice';
 import { statePillOf } from '../users/statePill';
+import { UninvitedNotice } from '../users/UninvitedNotice';
 import { AdminFirstSteps, AdvisorFirstSteps } from './FirstSteps';
 
 export function ClientsScreen(): ReactElement {
@@ -29,11 +30,17 @@ export function ClientsScreen(): ReactElement {
     <ListScreen
       title="Clients"
       right={
-        isAdmin && <Button small needsNetwork icon={UserPlus} label="Add client" onPress={() => nav.go('NewClient')} />
+        isAdmin && (
+          <Row>
+            <Button small needsNetwork variant="secondary" label="Add many" onPress={() => nav.go('MoveIn')} />
+            <Button small needsNetwork icon={UserPlus} label="Add client" onPress={() => nav.go('NewClient')} />
+          </Row>
+        )
       }
       header={
         <>
           {isAdmin && <MailNotice />}
+          {isAdmin && <UninvitedNotice />}
           {isAdmin ? isNew && <AdminFirstSteps /> : <AdvisorFirstSteps hasClients={!isNew} />}
           {!isNew && <SearchField label="Search clients" value={typed} onChange={setTyped} />}
         </>

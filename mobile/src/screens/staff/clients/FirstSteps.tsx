@@ -58,6 +58,7 @@ const STAFF_STEPS = [
 export function AdminFirstSteps(): ReactNode {
   const nav = useNav();
   const staff = useStaff().data?.items;
+  const hasSchemes = Boolean(useNavStatus().data?.schemes);
   if (!staff) return null;
   const staffSteps = STAFF_STEPS.map(({ role, ...words }) => ({
     ...words,
@@ -68,10 +69,25 @@ export function AdminFirstSteps(): ReactNode {
   const clientStep = {
     icon: UserPlus,
     title: 'Add the first client',
-    subtitle: 'Their advisor then brings in their funds',
+    subtitle: 'Or start with one. Their advisor then brings in their funds',
     onPress: () => nav.go('NewClient'),
   };
-  return <Steps steps={[...staffSteps, clientStep]} />;
+  const moveSteps = [
+    {
+      icon: Upload,
+      title: 'Load AMFI’s NAV files',
+      subtitle: 'They list the schemes that funds are matched with',
+      isDone: hasSchemes,
+      onPress: () => nav.go('Navs'),
+    },
+    {
+      icon: FileUp,
+      title: 'Move the whole firm in',
+      subtitle: 'The registrars’ files bring every client, with their funds',
+      onPress: () => nav.go('Feeds'),
+    },
+  ];
+  return <Steps steps={[...staffSteps, ...moveSteps, clientStep]} />;
 }
 
 export function AdvisorFirstSteps({ hasClients }: { hasClients: boolean }): ReactNode {
@@ -99,7 +115,7 @@ export function AdvisorFirstSteps({ hasClients }: { hasClients: boolean }): Reac
         {
           icon: FileUp,
           title: 'Bring in each client’s funds',
-          subtitle: 'Open a client below, and import their statement',
+          subtitle: 'Upload the registrars’ files, or open a client and import their statement',
         },
       ]}
     />

@@ -15,6 +15,8 @@ import { NavLeapNotice } from '../nav-doubts/NavLeapNotice';
 import { HistoryGapNotice } from '../navs/HistoryGaps';
 import { DueInstalments } from '../sips/DueInstalments';
 import { SipSection } from '../sips/SipSection';
+import { SipSuggestionsNotice } from '../sips/SipSuggestionsNotice';
+import { DifferenceNotice } from './DifferenceNotice';
 import { HoldingSections } from './HoldingSections';
 import { ServiceChips, ServiceRows } from './ServiceLinks';
 
@@ -39,6 +41,8 @@ export function WorkspaceScreen({ clientId }: { clientId: string }): ReactElemen
             <ClientHeader client={client} />
             <NavLeapNotice clientId={clientId} />
             <HistoryGapNotice clientId={clientId} />
+            <DifferenceNotice clientId={clientId} holdings={holdings.items} />
+            <SipSuggestionsNotice clientId={clientId} />
             {isWide ? (
               <Row align="flex-start" gap="xl">
                 <Stack grow>{held}</Stack>

@@ -15,18 +15,20 @@ import { RefusalNotice, UploadProgress } from '../../../components/uploads/Uploa
 import { Button, Notice, Row, Screen, Stack, Text } from '../../../components/ui';
 import { useNav } from '../../../routing';
 import { HistoryGapNotice } from '../navs/HistoryGaps';
+import { SipSuggestionsNotice } from '../sips/SipSuggestionsNotice';
 import { PastImports, rowsInFunds } from './PastImports';
 import { StatementReview } from './StatementReview';
 import { type StatementFlow, useStatementFlow } from './useStatementFlow';
 
-function commitLabel({ problems, added, corrected }: StatementPreview): string {
+function commitLabel({ problems, added, corrected, balances }: StatementPreview): string {
   if (problems.length > 0) return `${formatCount(problems.length, 'problem')} to settle`;
   if (added > 0) return `Import ${formatCount(added, 'row')}`;
-  return corrected > 0 ? `Correct ${formatCount(corrected, 'row')}` : 'Nothing new to import';
+  if (corrected > 0) return `Correct ${formatCount(corrected, 'row')}`;
+  return balances > 0 ? `Keep ${formatCount(balances, 'closing balance')}` : 'Nothing new to import';
 }
 
 function ReviewFooter({ preview, flow }: { preview: StatementPreview; flow: StatementFlow }): ReactElement {
-  const canCommit = preview.problems.length === 0 && preview.added + preview.corrected > 0;
+  const canCommit = preview.problems.length === 0 && preview.added + preview.corrected + preview.balances > 0;
   const cancel = async (): Promise<void> => {
     if (!flow.hasWork || (await confirmDiscard())) flow.reset();
   };
@@ -127,6 +129,7 @@ export function StatementImportScreen({ clientId }: { clientId: string }): React
                 </FileCard>
               )}
               {imported && <HistoryGapNotice clientId={clientId} />}
+              {imported && <SipSuggestionsNotice clientId={clientId} />}
               <PickCard flow={flow} clientName={clientName} />
               {items.length > 0 && <PastImports imports={items} onUndone={flow.reset} />}
             </>

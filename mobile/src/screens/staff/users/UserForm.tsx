@@ -1,29 +1,19 @@
 import { type UserProfile, type NewUser, newUser } from '@shared/contracts/users';
-import { isTeamRole, type Role, ROLE_LABELS, STAFF_ROLES, type TeamRole } from '@shared/roles';
+import { isTeamRole, type Role, ROLE_LABELS, STAFF_ROLES } from '@shared/roles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useCreateUser, useMailStatus, useStaff, useTeams, useUpdateUser } from '../../../api/users';
+import { useCreateUser, useMailStatus, useUpdateUser } from '../../../api/users';
 import { useArticleTags } from '../../../api/articles';
 import { TeamField } from '../../../components/users/TeamField';
-import {
-  ChipsField,
-  type Edit,
-  FormScreen,
-  PickerField,
-  TagsField,
-  TextField,
-  useContractForm,
-} from '../../../components/forms';
+import { ChipsField, type Edit, FormScreen, TagsField, TextField, useContractForm } from '../../../components/forms';
 import { Notice, toast } from '../../../components/ui';
+import { AssignmentFields, soleOf, useAssignmentChoices } from './AssignmentFields';
 import { DisableButton } from './DisableButton';
 import { InvitationNotice } from './InvitationNotice';
 import { lastMemberWarning } from './lastMember';
 
 const ROLE_OPTIONS = STAFF_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
-
-/** The only item of a list, so that a single option is preselected. */
-const soleOf = <T,>(choices: readonly T[]): T | undefined => (choices.length === 1 ? choices[0] : undefined);
 
 interface UserFormProps {
   title: string;
@@ -35,11 +25,9 @@ export function UserForm({ title, role: startingRole, user }: UserFormProps): Re
   const create = useCreateUser();
   const update = useUpdateUser();
   const tagsInUse = useArticleTags().data?.items;
-  const staff = useStaff();
   const canEmail = useMailStatus().data?.hasServer ?? true;
-  const advisors = staff.data?.items.filter(({ role, disabled }) => role === 'advisor' && !disabled) ?? [];
-  const teams = useTeams().data?.items ?? [];
-  const teamsOf = (kind: TeamRole): typeof teams => teams.filter((team) => team.role === kind);
+  const choices = useAssignmentChoices();
+  const { teams, teamsOf } = choices;
 
   const form = useContractForm(newUser, {
     role: startingRole,
@@ -49,9 +37,7 @@ export function UserForm({ title, role: startingRole, user }: UserFormProps): Re
     password: '',
     ...(startingRole === 'client'
       ? {
-          advisorId: user?.advisorId ?? soleOf(advisors)?.id ?? '',
-          executionTeamEmail: user?.executionTeamEmail ?? soleOf(teamsOf('execution'))?.email ?? '',
-          schedulingTeamEmail: user?.schedulingTeamEmail ?? soleOf(teamsOf('scheduling'))?.email ?? '',
+          ...choices.valuesFor(user),
           interests: user?.interests ?? [],
         }
       : { teamEmail: user?.teamEmail ?? '' }),
@@ -89,22 +75,7 @@ export function UserForm({ title, role: startingRole, user }: UserFormProps): Re
       )}
       {role === 'client' && (
         <>
-          <PickerField
-            form={form}
-            name="advisorId"
-            label="Advisor"
-            options={advisors.map(({ id, name, email }) => ({ value: id, label: name, detail: email }))}
-            valueLabel={user?.advisorName}
-            isLoading={!staff.data && staff.isFetching}
-            hint={staff.data && advisors.length === 0 ? 'Add an advisor in the Directory first.' : undefined}
-          />
-          <TeamField form={form} name="executionTeamEmail" label="Execution team email" teams={teamsOf('execution')} />
-          <TeamField
-            form={form}
-            name="schedulingTeamEmail"
-            label="Scheduling team email"
-            teams={teamsOf('scheduling')}
-          />
+          <AssignmentFields form={form} choices={choices} advisorName={user?.advisorName} />
           <TagsField form={form} name="interests" label="Interests (optional)" suggestions={tagsInUse} />
         </>
       )}
