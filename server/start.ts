@@ -34,7 +34,7 @@ function reportNoUser(app: FastifyInstance, { ADMIN_EMAIL, ADMIN_PASSWORD }: Con
 }
 
 /** Starts the whole server. `prepare` runs on the database before the first request or mail. */
-export async function startServer(config: Config, prepare?: (db: Db) => Promise<void>): Promise<RunningServer> {
+export async function startServer(config: Config, prepare?: (db: Db) => Promise<unknown>): Promise<RunningServer> {
   const { db, close } = await openUpgraded(config);
   try {
     await prepare?.(db);
