@@ -2,11 +2,10 @@
 import { addDays, today } from '../shared/dates';
 import { formatDate } from '../shared/format';
 import { ADMIN_EMAIL, PASSWORD } from '../server/testing/firm';
-import { createInstallation } from '../server/testing/installation';
 import { dailyNavFile } from '../server/testing/nav-files';
 import { makePdf } from '../server/testing/pdf';
-import { FROM_BUILD, spawnServer } from '../server/testing/server-process';
-import { DESK, expect, openTab, PHONE, test as base } from './support';
+import { expect, openTab, PHONE } from './support';
+import { test } from './support/installation';
 import { Person } from './support/person';
 import { reportPage } from './support/reports';
 
@@ -18,28 +17,6 @@ const DAILY_NAVS = dailyNavFile([
   { code: '1', name: FUND, nav: '60', date: today() },
   { code: '2', name: INDEX, nav: '22', date: today() },
 ]);
-
-const test = base.extend({
-  hasMailServer: [true, { option: true }],
-  // The worker's shared server is not empty, so it is never started.
-  baseURL: ({ installation }, provide) => provide(installation.url),
-  installation: async ({ hasMailServer }, provide) => {
-    const { settings, inbox, remove } = await createInstallation();
-    const server = await spawnServer({ ...settings, ...(!hasMailServer && { SMTP_URL: '' }) }, [
-      ...FROM_BUILD,
-      'serve',
-    ]);
-    await provide({ url: server.url, inbox });
-    await server.stop();
-    await remove();
-  },
-  signedIn: ({ browser }, provide) =>
-    provide(async (email, link = '/') => {
-      const person = await Person.arrive(browser, DESK, link);
-      await person.enter({ Email: email, Password: PASSWORD });
-      return person;
-    }),
-});
 
 test('a firm’s first week', async ({ browser, installation, signedIn }) => {
   test.slow();
