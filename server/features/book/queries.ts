@@ -21,6 +21,11 @@ const RECORDS_UP_TO = sql<string | null>`greatest(${bookClients.lastTradeOn}, (
   select max(registrar_balances.date) from holdings join registrar_balances on holding_id = holdings.id
   where holdings.client_id = ${users.id}))::text`;
 
+/** For sorting, one pass is far quicker than a look-up for each client. The planner drops it from other sorts. */
+const LATEST_BALANCES = sql`(
+  select client_id, max(date) as date from holdings join registrar_balances on holding_id = holdings.id
+  group by client_id) latest_balances`;
+
 const NUMBER = z.string().regex(/^-?(\d{1,400}(\.\d{1,8})?|Infinity)$/);
 const WORDS = z.string().regex(/^[^\0]*$/);
 
@@ -32,7 +37,7 @@ function sortKeyOf(sort: BookSort, order: 'asc' | 'desc'): [column: SQL, shape: 
     xirr: [sql`coalesce(${bookClients.xirrPct}, ${sql.raw(order === 'asc' ? "'Infinity'" : "'-Infinity'")})`, NUMBER],
     sips: [sql`${bookClients.monthlySipsInr}`, NUMBER],
     review: [sql`coalesce(${LAST_REVIEW}, '')`, WORDS],
-    records: [sql`coalesce(${RECORDS_UP_TO}, '')`, WORDS],
+    records: [sql`coalesce(greatest(${bookClients.lastTradeOn}, latest_balances.date)::text, '')`, WORDS],
   };
   return keys[sort];
 }
@@ -65,6 +70,7 @@ export async function listBookClients(db: Db, scope: SQL, query: BookQuery): Pro
     .from(bookClients)
     .innerJoin(clientProfiles, eq(clientProfiles.userId, bookClients.clientId))
     .innerJoin(users, eq(users.id, bookClients.clientId))
+    .leftJoin(LATEST_BALANCES, sql`latest_balances.client_id = ${users.id}`)
     .where(and(scope, q ? matchesSearch(q) : undefined, attention && needsAttention(attention, users.id), page.after))
     .orderBy(...page.orderBy)
     .limit(page.limit);
