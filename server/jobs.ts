@@ -1,6 +1,7 @@
 import { forgetExpiredSignIns } from './features/auth/housekeeping';
 import { serveBackupRequests, HANDOVER_POLL_MS } from './features/backups/handover';
 import { keepDailyBackup } from './features/backups/kept';
+import { BOOK_POLL_MS, updateBook } from './features/book/upkeep';
 import { recheckBalances } from './features/balances/store';
 import { IMPORT_POLL_MS, serveImportRequests } from './features/feeds/command/handover';
 import { deleteAbandonedImports } from './features/feeds/imports';
@@ -33,10 +34,12 @@ export function listJobs(db: Db, { DATABASE_URL, DATA_DIR, NEWS_DELAY_MS }: Conf
     { name: 'Waiting folios', everyMs: 10 * MINUTE_MS, run: () => retryWaiting(db) },
     { name: "Registrars' balances", everyMs: 10 * MINUTE_MS, run: () => recheckBalances(db) },
   ];
-  if (DATABASE_URL) return [housekeeping, news, ...feeds];
+  const book: Job = { name: 'The book', everyMs: BOOK_POLL_MS, run: (stopping) => updateBook(db, stopping) };
+  if (DATABASE_URL) return [housekeeping, news, book, ...feeds];
   return [
     housekeeping,
     news,
+    book,
     ...feeds,
     { name: 'Database upkeep', everyMs: MINUTE_MS, firstAfterMs: 10_000, run: () => vacuumAndCheckpoint(db) },
     {
