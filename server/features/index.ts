@@ -32,6 +32,7 @@ import { sessionEndpoints } from './sessions/routes';
 import { sipEndpoints } from './sips/routes';
 import { statementEndpoints } from './statements/routes';
 import { systemEndpoints } from './system/routes';
+import { targetEndpoints } from './targets/routes';
 import { todoEndpoints } from './todos/routes';
 import { userEndpoints } from './users/routes';
 
@@ -53,6 +54,7 @@ export const allEndpoints = (key: SigningKey): Endpoint[] => [
   ...sipEndpoints,
   ...fxEndpoints,
   ...portfolioEndpoints,
+  ...targetEndpoints,
   ...capitalGainsEndpoints,
   ...dashboardEndpoints,
   ...recommendationEndpoints,

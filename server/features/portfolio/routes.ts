@@ -17,7 +17,6 @@ import { getCachedResponse } from './response-cache';
 import { gainsCsv } from './gains-csv';
 import { resolveOwner } from '../holders/scope';
 import { loadFunds } from '../ledger/funds';
-import { targetEndpoints } from '../targets/routes';
 import { getBenchmark, getClientBenchmark, findClientOfFund } from './queries';
 import {
   loadBenchmarkComparison,
@@ -31,7 +30,6 @@ const findFundHistory = (fundHistories: FundHistory[], id: string): FundHistory 
   found(fundHistories.filter(({ fund }) => fund.id === id));
 
 export const portfolioEndpoints = [
-  ...targetEndpoints,
   endpoint(portfolioRoutes.performance, async ({ db, caller, query }) => {
     return new ReadyJson(await loadPerformanceJson(db, await resolveOwner(db, caller, query), query));
   }),
