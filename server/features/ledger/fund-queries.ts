@@ -17,10 +17,33 @@ export type FundInfo = Omit<Fund, 'rows' | 'navs'> & {
 
 /** Day numbers and NAVs as two comma-separated lists, which cross from the database far faster than rows. */
 type PackedNavs = { days: string | null; navs: string | null };
-type StoredLedger = PackedNavs & { id: string; revision: string; rows: StoredRow[] | null };
+type StoredLedger = PackedNavs & { id: string; revision: string; rows: StoredRow[] };
 
 const PACKED_NAVS: SQL = sql`
   string_agg((date - date '1970-01-01')::text, ',' order by date) as days, string_agg(nav::text, ',' order by date) as navs`;
+
+/** From records such as `(a,,c)(d,e,f)`, which the database writes three times as fast as JSON. No field needs quoting. */
+function unpackRows(records: string | null): StoredRow[] {
+  return (records?.slice(1, -1).split(')(') ?? []).map((record) => {
+    const [id, seq, date, kind, origin, cause, units, nav, amountInr, linkId, reversedOn, boughtOn, withheldInr] =
+      record.split(',').map((field) => field || null);
+    return {
+      id,
+      seq: Number(seq),
+      date,
+      kind,
+      origin,
+      cause,
+      units,
+      nav,
+      amountInr,
+      linkId,
+      reversedOn,
+      boughtOn,
+      withheldInr,
+    } as StoredRow;
+  });
+}
 
 export function unpackNavs({ days, navs }: PackedNavs): NavHistory {
   if (days === null || navs === null) return NO_NAVS;
@@ -56,16 +79,15 @@ export async function readLedgers(
   holdingIds: string[],
   since: (IsoDate | null)[] = [],
 ): Promise<StoredLedger[]> {
-  const { rows } = await db.execute<StoredLedger>(sql`
+  const { rows: ledgers } = await db.execute<Omit<StoredLedger, 'rows'> & { rows: string | null }>(sql`
     select h.id, h.revision, own.days, own.navs, (
-      select json_agg(t) from (
-        select id, seq, date, kind, origin, cause, units::text, nav::text, amount_inr::text as "amountInr",
-          link_id as "linkId", reversed_on as "reversedOn", bought_on as "boughtOn", withheld_inr::text as "withheldInr"
+      select string_agg(t::text, '') from (
+        select id, seq, date, kind, origin, cause, units, nav, amount_inr, link_id, reversed_on, bought_on, withheld_inr
         from fund_transactions where holding_id = h.id and (since is null or date >= since or cause = 'opening')
         order by date, seq
       ) t
     ) as rows
     from unnest(${sql.param(holdingIds)}::uuid[], ${sql.param(since)}::date[]) as wanted (id, since)
     join holdings h on h.id = wanted.id, lateral (select ${PACKED_NAVS} from holding_navs where holding_id = h.id) own`);
-  return rows;
+  return ledgers.map((ledger) => ({ ...ledger, rows: unpackRows(ledger.rows) }));
 }

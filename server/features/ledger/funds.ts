@@ -31,7 +31,7 @@ async function loadCachedLedgers(db: Db, infos: readonly FundInfo[]): Promise<Ma
     for (const stored of await readLedgers(db, missing.splice(0, LEDGERS_AT_ONCE))) {
       const ledger = {
         revision: stored.revision,
-        rows: (stored.rows ?? []).map(toLedgerRow),
+        rows: stored.rows.map(toLedgerRow),
         navs: unpackNavs(stored),
       };
       cache.set(stored.id, ledger);

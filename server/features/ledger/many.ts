@@ -77,7 +77,7 @@ async function readFunds(db: Db, needs: readonly LedgerNeed[]): Promise<Map<stri
     const ledger = ledgers.get(info.id)!;
     return {
       ...info,
-      rows: (ledger.rows ?? []).map(toLedgerRow),
+      rows: ledger.rows.map(toLedgerRow),
       navs: navs.get(info.schemeCode ?? '') ?? unpackNavs(ledger),
     };
   });

@@ -91,22 +91,25 @@ export async function draftLedger(
   }));
 }
 
-const STORED_FIELDS = [
-  'date',
-  'kind',
-  'origin',
-  'cause',
-  'units',
-  'nav',
-  'amount',
-  'linkId',
-  'reversedOn',
-  'boughtOn',
-  'withheld',
-  'standsAlone',
-] as const;
-
-const isChanged = (row: DraftRow): boolean => STORED_FIELDS.some((field) => row[field] !== row.stored?.[field]);
+/** Spelt out, as it runs for each of the client's rows on every write. */
+function isChanged(row: DraftRow): boolean {
+  const { stored } = row;
+  return (
+    !stored ||
+    row.date !== stored.date ||
+    row.kind !== stored.kind ||
+    row.origin !== stored.origin ||
+    row.cause !== stored.cause ||
+    row.units !== stored.units ||
+    row.nav !== stored.nav ||
+    row.amount !== stored.amount ||
+    row.linkId !== stored.linkId ||
+    row.reversedOn !== stored.reversedOn ||
+    row.boughtOn !== stored.boughtOn ||
+    row.withheld !== stored.withheld ||
+    row.standsAlone !== stored.standsAlone
+  );
+}
 
 export const hasChanged = ({ rows, stored }: DraftHolding): boolean =>
   rows.length !== stored?.rows.length || rows.some(isChanged);

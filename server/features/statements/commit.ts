@@ -11,7 +11,7 @@ import { statementImports, transactionSources } from '../ledger/tables';
 import type { Plan } from './plan';
 import { clipAndHidePan } from './read/fund-label';
 
-const ROWS_PER_TURN = 1000;
+const ROWS_PER_TURN = 250;
 
 interface ImportInfo {
   clientId: string;
@@ -92,14 +92,14 @@ export async function storeCheckedImports(db: Db, imports: readonly PlannedImpor
 }
 
 /**
- * Gives the import's id, or null for a file that is empty or already imported. Any other is stored even if it adds
- * nothing, since its rows must stay when another import of them is undone. The caller holds the client's lock.
+ * Gives null for a file that is empty or already imported. Any other is to be stored even if it adds nothing, since its
+ * rows must stay when another import of them is undone.
  */
-export async function storeImport(
+export async function checkImport(
   db: Db,
   info: ImportInfo,
   { importId, holdings: planned }: Plan,
-): Promise<string | null> {
+): Promise<PlannedImport | null> {
   const drafts = planned.filter(({ stored, rows }) => stored || rows.length > 0);
   const rows = drafts
     .flatMap((draft) => draft.rows)
@@ -107,6 +107,5 @@ export async function storeImport(
   if (rows.length === 0 || (await isRepeat(db, rows, importId))) return null;
 
   await checkDraft(drafts);
-  await storeCheckedImports(db, [{ importId, info, drafts }]);
-  return importId;
+  return { importId, info, drafts };
 }

@@ -9,7 +9,7 @@ import { planAhead } from '../ledger/plan-ahead';
 import { draftLedger } from '../ledger/store';
 import { rememberChoices } from './choices/queries';
 import { listClosingBalances } from './closing';
-import { storeImport } from './commit';
+import { checkImport, storeCheckedImports } from './commit';
 import { choicesIn, identifyFunds, suggestSchemes } from './identify';
 import { type Plan, planImport } from './plan';
 import { type IdentifiedFund, mayHoldAny } from './plan/placement';
@@ -70,9 +70,11 @@ async function checkStatement(
     throw invalid(Object.fromEntries(byRow), `${summary} Row ${problems[0].row}: ${problems[0].message}`);
   }
   const changedFunds = preview.funds.filter((fund) => fund.added > 0).length;
+  const checked = await checkImport(db, { clientId, fileName, added, funds: changedFunds }, plan);
+  const importId = checked?.importId ?? null;
 
   return async (tx) => {
-    const importId = await storeImport(tx, { clientId, fileName, added, funds: changedFunds }, plan);
+    if (checked) await storeCheckedImports(tx, [checked]);
     await storeBalances(
       tx,
       listClosingBalances(funds, plan).map((balance) => ({ ...balance, importId })),

@@ -16,7 +16,7 @@ import { type DraftHolding, type DraftRow, removeRows } from '../ledger/draft/ro
 import { hasTrade, type Source } from '../ledger/draft/sources';
 import { loadFunds } from '../ledger/funds';
 import { planAhead } from '../ledger/plan-ahead';
-import { saveLedger } from '../ledger/service';
+import { checkDraft, storeLedgers } from '../ledger/service';
 import { draftLedger } from '../ledger/store';
 import { fundTransactions, statementImports, transactionSources } from '../ledger/tables';
 import { sips } from '../sips/tables';
@@ -62,6 +62,7 @@ async function draftWithoutImport(db: Db, id: string, funds: readonly Fund[]): P
     db,
     rows.filter((row) => row.stored?.linkId && !gone.has(row) && lacksCost(row)),
   );
+  await checkDraft(drafts);
   return drafts;
 }
 
@@ -119,7 +120,7 @@ async function restoreHoldings(db: Db, stored: StoredImport, drafts: readonly Dr
 }
 
 async function storeRemoval(db: Db, stored: StoredImport, drafts: readonly DraftHolding[]): Promise<void> {
-  await saveLedger(db, drafts);
+  await storeLedgers(db, drafts);
   await restoreHoldings(db, stored, drafts);
   await removeBalances(db, stored.id, [stored.clientId]);
   await db.delete(statementImports).where(eq(statementImports.id, stored.id));

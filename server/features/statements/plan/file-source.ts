@@ -9,7 +9,9 @@ export interface FileSource extends Pick<Source, 'quality' | 'unitPlaces'> {
 }
 
 export const toTradeSource = (file: FileSource, movement: Movement): TradeSource => ({
-  ...file,
+  importId: file.importId,
+  quality: file.quality,
+  unitPlaces: file.unitPlaces,
   trade: pickTradeFigures(movement),
   line: movement.line,
   transactionNumber: movement.transactionNumber ?? undefined,
