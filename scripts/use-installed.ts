@@ -24,6 +24,7 @@ try {
   await loadApp(demo.url);
   const client = await signIn(demo.url, 'client@demo.example', DEMO_PASSWORD);
   assert.ok(Number((await ok(client.get('/me/dashboard'))).mutualFundValueInr) > 0);
+  assert.ok((await ok(client.get('/portfolio/review.pdf'))).includes('Inter'), 'The review lacks its font');
 } finally {
   await demo.stop();
 }

@@ -17,7 +17,13 @@ const isServerReachable = (): Promise<boolean> =>
     () => false,
   );
 
-export const recheckReachability = (): void => void NetInfo.refresh();
+/** A launch needs no check of its own: it loads the firm's name, and any request that fails asks for one. */
+let hasBeenAsked = false;
+
+export function recheckReachability(): void {
+  hasBeenAsked = true;
+  void NetInfo.refresh();
+}
 
 /** Reports whether the firm's server can be reached, at each change of network and on a timer. Returns how to stop. */
 export function watchReachability(report: (isReachable: boolean) => void): () => void {
@@ -39,6 +45,7 @@ export function watchReachability(report: (isReachable: boolean) => void): () =>
     const check = ++started;
     clearTimeout(burst);
     if (isConnected === false) settle(check, false);
+    else if (!hasBeenAsked) settle(check, true);
     else burst = setTimeout(async () => settle(check, await isServerReachable()), BURST_MS);
   });
 

@@ -23,8 +23,10 @@ export function openFont(family: Family, weight: Weight): Font {
   return font;
 }
 
-/** Captures, so that a split leaves Devanagari at the odd places. The joiners shape its half letters. */
-const DEVANAGARI = /((?:\p{Script=Devanagari}|[\u0964\u0965]|\u200c|\u200d)+)/u;
+/** With its full stops, and the joiners that shape its half letters. */
+const WORD = String.raw`[\p{Script=Devanagari}\u0964\u0965\u200c\u200d]+`;
+/** Captures, so that a split leaves Devanagari at the odd places. */
+const DEVANAGARI = new RegExp(`(${WORD}(?: ${WORD})*)`, 'u');
 
 export const splitByFamily = (text: string): { run: string; family: Family }[] =>
   text

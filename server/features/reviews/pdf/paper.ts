@@ -36,16 +36,30 @@ export class Paper {
     );
   }
 
+  /**
+   * Devanagari's vowel signs are drawn out of order, so a search or a copy needs the letters as they were typed. A reader
+   * places those by the state in which the mark ends, so that is given the text's size and the PDF's upward axis.
+   */
+  private markAsTyped(text: string, size: number, draw: () => unknown): void {
+    const { doc } = this;
+    const flip = (): unknown => doc.save().transform(1, 0, 0, -1, 0, doc.page.height);
+    flip();
+    doc.markContent('Span', { actual: text });
+    flip();
+    draw();
+    doc.restore().addContent(`/${Object.keys(doc.page.fonts)[0]} ${size} Tf`);
+    doc.endMarkedContent().restore();
+  }
+
   /** Writes one line on its baseline, and gives where it ends. */
   write(text: string, x: number, baseline: number, style: TextStyle, align: Align = 'left'): number {
     let at = x - this.measure(text, style) * SHARE_BEFORE[align];
     this.doc.fillColor(INK[style.ink ?? 'text']);
     for (const { run, family } of splitByFamily(text)) {
-      const isDevanagari = family === 'NotoSansDevanagari';
-      // Its vowel signs are drawn out of order, so a search or a copy needs the letters as they were typed.
-      if (isDevanagari) this.doc.markContent('Span', { actual: run });
-      this.setFont(style, family).text(run, at, baseline, { lineBreak: false, baseline: 'alphabetic' });
-      if (isDevanagari) this.doc.endMarkedContent();
+      const draw = (): unknown =>
+        this.setFont(style, family).text(run, at, baseline, { lineBreak: false, baseline: 'alphabetic' });
+      if (family === 'Inter') draw();
+      else this.markAsTyped(run, style.size, draw);
       at += this.doc.widthOfString(run);
     }
     return at;

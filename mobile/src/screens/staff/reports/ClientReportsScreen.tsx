@@ -3,7 +3,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useReports } from '../../../api/reports';
 import { ReportList } from '../../../components/reports/ReportList';
-import { Button, Row } from '../../../components/ui';
+import { Button, Stack } from '../../../components/ui';
 import { useNav } from '../../../routing';
 import { ForClient } from '../clients/ForClient';
 
@@ -16,9 +16,8 @@ export function ClientReportsScreen({ clientId }: { clientId: string }): ReactEl
       whenEmpty="Publish a portfolio review, or upload a PDF of your own."
       onOpen={(id) => nav.go('ClientReport', { clientId, id })}
       footer={
-        <Row wrap>
+        <Stack gap="sm">
           <Button
-            grow
             needsNetwork
             variant="secondary"
             icon={Upload}
@@ -26,13 +25,12 @@ export function ClientReportsScreen({ clientId }: { clientId: string }): ReactEl
             onPress={() => nav.go('NewReport', { clientId })}
           />
           <Button
-            grow
             needsNetwork
             icon={FileChartLine}
             label="New review"
             onPress={() => nav.go('NewReview', { clientId })}
           />
-        </Row>
+        </Stack>
       }
     />
   );
