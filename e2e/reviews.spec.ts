@@ -72,7 +72,8 @@ test('an advisor previews a review with a note, publishes it, and then publishes
     await expect(screen.getByRole('button', { name: 'Portfolio review' })).toHaveCount(1);
   }
 
-  await page.goto('/clients/reviews');
+  await page.goto('/clients');
+  await press('Publish reviews');
   await expect(screen.getByText('2 clients will get a review of their own. 1 other has it already.')).toBeVisible();
   await press('Preview');
   await expect(reportPage(page, 'Page 1 of')).toContainText('Anand');

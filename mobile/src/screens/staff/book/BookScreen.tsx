@@ -7,7 +7,18 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useAttention, useBook } from '../../../api/book';
 import { FilterChip } from '../../../components/forms';
-import { Chip, ListRow, ListScreen, Money, Row, Screen, SearchField, Table, Text } from '../../../components/ui';
+import {
+  Button,
+  Chip,
+  ListRow,
+  ListScreen,
+  Money,
+  Row,
+  Screen,
+  SearchField,
+  Table,
+  Text,
+} from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { useNav } from '../../../routing';
 import { useIsWide } from '../../../theme';
@@ -112,6 +123,13 @@ export function BookScreen(params: BookParams): ReactElement {
               {hint}
             </Text>
           )}
+          <Button
+            small
+            needsNetwork
+            variant="secondary"
+            label="Publish reviews"
+            onPress={() => nav.go('PublishReviews')}
+          />
         </Row>
       )}
       {book && book.schemes.length > 0 && <SoughtSchemes schemes={book.schemes} />}
