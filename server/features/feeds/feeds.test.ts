@@ -144,6 +144,9 @@ describe('rows', () => {
     expect((await admin.delete(`/feeds/imports/${history.importId}`)).status).toBe(409);
     await ok(admin.delete(`/feeds/imports/${day.importId}`));
     expect(await units()).toEqual([20]);
+
+    for (const rejected of [twin, twin, first]) await send('WBR2', [{ ...rejected, units: '-10', amount: '-999.95' }]);
+    expect(await units()).toEqual([0]);
   });
 
   test("KFintech: a sale's lots add up, and R, RR and D are a rejection, its reversal and nothing", async () => {

@@ -3,6 +3,7 @@
  * A part is deleted in the transaction that stores it, so this can be stopped, repeated or run twice at once.
  */
 import { isNull, type SQL, sql } from 'drizzle-orm';
+import { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { groupBy } from '@shared/collections';
 import type { FeedOutcome, WaitingReason } from '@shared/contracts/feeds';
 import type { Db } from '../../platform/db';
@@ -24,8 +25,8 @@ import { findFolioOwners, type Owner } from './routing';
 import { feedImports, feedParts, feedWordings } from './tables';
 import { tieProducts } from './ties';
 
-/** On the embedded database every reader waits for a transaction, so batches are sized to take about this long. */
-const BATCH_MS = 90;
+/** How long a batch should take. On the embedded database every reader waits for it, and elsewhere only its clients' writes. */
+const batchMsOn = (db: Db): number => (db instanceof NodePgDatabase ? 800 : 120);
 /** A batch's size is counted in rows, and each client as this many more. */
 const ROWS_PER_CLIENT = 4;
 const [FIRST_BATCH, LEAST_BATCH, LARGEST_BATCH] = [150, 100, 2500];
@@ -132,7 +133,7 @@ async function storeInBatches(
     for (const { part, ...counts } of await writeFeeds(db, actorId, (tx) => storeBatch(tx, batch, knowledge))) {
       tallies.push({ ...counts, part: { id: part.id, importId: part.importId, rowCount: part.rowCount } });
     }
-    const fitting = (size * BATCH_MS) / (performance.now() - start);
+    const fitting = (size * batchMsOn(db)) / (performance.now() - start);
     limit = Math.max(LEAST_BATCH, Math.min(fitting, 2 * limit, LARGEST_BATCH));
   }
   return tallies;

@@ -41,6 +41,15 @@ test('a header with no rows, or with the words No data, is an empty day', async 
   }
 });
 
+test('numbers as a spreadsheet saves them name the same folio and trade, and a total is no row of theirs', async () => {
+  const line = { ...lineOf(scheme, '2026-02-03', 'NEW', '10'), house: '108', folio: '9900', number: '500102' };
+  const saved = { ...line, house: '108.0', folio: '9900.0', number: '"500,102"' };
+  const total = { house: '108', product: 'Total', folio: '9900', units: '10' };
+  expect(await partsOf(writeFeed('MFSD201', [saved, total]).content)).toEqual(
+    await partsOf(writeFeed('MFSD201', [line]).content),
+  );
+});
+
 test('nothing is kept of a row whose cells are out of place', async () => {
   const [{ rows, investorName }] = await partsOf(
     writeFeed('MFSD203', [{ ...lineOf(scheme, '2026-02-03', '', '1'), investor: 'A,1 Example Road' }]).content.replace(

@@ -29,6 +29,9 @@ const copyOf = (text: string): string => Buffer.from(text).toString();
 
 const hasFigure = (cell = ''): boolean => !isBlank(cell) && !/^-?[0.]+$/.test(cell);
 
+/** A spreadsheet may have grouped a code's digits, added a point or dropped its zeros. It is still the same code. */
+const plainCode = (cell = ''): string => (/^[\d,]+(\.0*)?$/.test(cell) ? cell.replace(/^0+(?=\d)|,|\.0*$/g, '') : cell);
+
 function readPhone(cell = ''): string | null {
   const digits = cell.replace(/[\s()-]/g, '');
   return /^\+?\d{10,15}$/.test(digits) && !/^(\d)\1+$/.test(digits) ? copyOf(digits) : null;
@@ -53,7 +56,8 @@ export class FolioGatherer {
   ) {}
 
   take({ line, cells, isShifted }: Row<FeedColumn>): void {
-    if (isBlank(cells.folio) || isBlank(cells.product)) {
+    const isTotal = /^(grand )?totals?:?$/i.test(cells.product ?? '');
+    if (isTotal || isBlank(cells.folio) || isBlank(cells.product)) {
       if (/\d/.test(cells.date ?? '') && (hasFigure(cells.units) || hasFigure(cells.amount))) {
         throw new UnreadableFile(
           `Line ${line} has no folio or no product code. Upload the file as the registrar sent it.`,
@@ -76,7 +80,9 @@ export class FolioGatherer {
       if (cell && !this.dateCells.has(cell)) this.dateCells.add(copyOf(cell));
     }
     const description = /merge/i.test(kept.description ?? '') ? 'Merger' : '';
-    folio.rows.push(packRow({ ...kept, line, product, description }));
+    const isRejection = /^.{3,}R$/i.test(kept.type ?? '') && hasFigure(kept.rejectedNumber);
+    const number = plainCode(isRejection ? kept.rejectedNumber : kept.number);
+    folio.rows.push(packRow({ ...kept, line, product, description, number }));
   }
 
   private findFolio(line: number, cells: FeedCells): Folio {
@@ -89,7 +95,8 @@ export class FolioGatherer {
         `The folio on line ${line} is not a whole number. Upload the file as the registrar sent it.`,
       );
     }
-    const house = clipCell(cells.house).toUpperCase() || (this.houses.get(cells.product!) ?? `?${cells.product}`);
+    const house =
+      clipCell(plainCode(cells.house)).toUpperCase() || (this.houses.get(cells.product!) ?? `?${cells.product}`);
     const identity = `${this.report.registrar}|${house}|${folioKey(number)}`;
     let folio = this.folios.get(identity);
     if (!folio) {

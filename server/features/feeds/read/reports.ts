@@ -19,6 +19,8 @@ const NO_TITLES = {
   type: [],
   description: [],
   number: [],
+  /** On a rejection that has a number of its own, its trade's. */
+  rejectedNumber: [],
   units: [],
   nav: [],
   amount: [],
@@ -90,6 +92,7 @@ export const REPORTS: Report[] = [
     type: ['TD_TRTYPE', 'Transaction Type'],
     description: ['Transaction Description', 'TRDESC'],
     number: ['Transaction Number', 'TD_TRNO'],
+    rejectedNumber: ['RejTrnoOrgNo', 'REJTRNOOR2'],
     units: ['Units', 'TD_UNITS'],
     nav: ['Nav', 'TD_NAV', 'Price', 'TD_POP'],
     amount: ['Amount', 'TD_AMT'],

@@ -65,6 +65,9 @@ export function applyReversals(
     );
     const original = leastBy(
       candidates,
+      // Twin instalments may be rejected in two files, and only the registrar's number tells which is meant.
+      ({ sources }) =>
+        Number(!sources.some(({ transactionNumber }) => transactionNumber === reversal.transactionNumber)),
       (row) => Number(!isKnown(row)),
       (row) => -row.day,
       (row) => Number(row.reversedOn !== null),
