@@ -87,13 +87,15 @@ test('a firm’s first week', async ({ browser, installation, signedIn }) => {
     await advisor.tap('Back');
 
     await advisor.tap('Recommendations');
-    await advisor.tap('New');
+    await advisor.tap('New recommendation');
+    await advisor.page.getByRole('radio', { name: 'Other advice' }).click();
     await advisor.tap('Scheme');
     await advisor.pickScheme(FUND);
     await advisor.enter({ Rationale: 'It is below its share.', Title: 'Top up', 'Amount (optional)': '3,000' });
     await expect(advisor.heading('Recommendation')).toBeVisible();
     await advisor.tap('Back');
-    await advisor.tap('New');
+    await advisor.tap('New recommendation');
+    await advisor.page.getByRole('radio', { name: 'Other advice' }).click();
     await advisor.enter({ Rationale: 'For the family.', Title: 'Buy term cover', Instrument: 'Term plan' });
     await expect(advisor.heading('Recommendation')).toBeVisible();
   });

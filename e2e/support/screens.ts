@@ -8,7 +8,7 @@ type DemoRole = (typeof DEMO_ROLES)[number];
 /** Where to find each screen, by the name that the navigation gives it. */
 type Addresses = Record<string, string | string[]>;
 /** The id of the first item in a list of the API, or of the first with these fields. */
-type IdIn = (list: string, fields?: Record<string, unknown>) => Promise<string>;
+type IdIn = (list: string, fields?: Record<string, unknown>, key?: string) => Promise<string>;
 
 async function clientScreens(idIn: IdIn): Promise<Addresses> {
   const fund = await idIn('/holdings?type=mutual_fund');
@@ -33,9 +33,10 @@ async function clientScreens(idIn: IdIn): Promise<Addresses> {
     Holding: await Promise.all(types.map(async (type) => `/assets/${await idIn('/holdings', { type })}`)),
     Recommendations: ['/advice', '/advice?tab=decided', '/advice?tab=actions'],
     Recommendation: [
-      `/advice/${await advice({ status: 'pending' })}`,
+      `/advice/${await advice({ status: 'pending', planId: null })}`,
       `/advice/${await advice({ actionStatus: 'failed' })}`,
     ],
+    Plan: `/advice/plans/${await idIn('/recommendations', { planStep: 1 }, 'planId')}`,
     Sessions: '/sessions',
     RequestSession: '/sessions/request',
     Session: `/sessions/${await idIn('/sessions')}`,
@@ -77,6 +78,8 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
     StatementImport: `${at}/import`,
     ClientRecommendations: `${at}/recommendations`,
     NewRecommendation: `${at}/recommendations/new`,
+    NewPlan: `${at}/recommendations/plans/new`,
+    StaffPlan: `${at}/recommendations/plans/${await idIn('/recommendations', { clientId, planStep: 1 }, 'planId')}`,
     StaffRecommendation: `${at}/recommendations/${pending}`,
     EditRecommendation: `${at}/recommendations/${pending}/edit`,
     ReissueRecommendation: `${at}/recommendations/${await their('/recommendations', { status: 'rejected' })}/reissue`,
@@ -93,6 +96,7 @@ async function advisorScreens(idIn: IdIn): Promise<Addresses> {
     ClientInterests: `${at}/interests`,
     ClientLog: `${at}/log`,
     StaffRecommendations: '/advice',
+    SchemeHolders: `/advice/schemes/${DEMO_SCHEMES.neem.code}`,
     StaffArticles: '/articles',
     NewArticle: '/articles/new',
     EditArticle: `/articles/${await idIn('/articles')}`,
@@ -159,11 +163,11 @@ export const demoUser = (role: DemoRole): { email: string; password: string } =>
 export async function demoScreens(url: string, role: DemoRole): Promise<{ name: string; path: string }[]> {
   const { accessToken } = await ok(new ApiClient(url).post('/auth/login', demoUser(role)));
   const api = new ApiClient(url, accessToken);
-  const addresses = await SCREENS[role](async (list, fields = {}) => {
+  const addresses = await SCREENS[role](async (list, fields = {}, key = 'id') => {
     const { items }: { items: Record<string, unknown>[] } = await ok(api.get(list));
     const found = items.find((item) => Object.entries(fields).every(([key, value]) => item[key] === value));
     if (!found) throw new Error(`The demo has nothing like ${JSON.stringify(fields)} in ${list}`);
-    return String(found.id);
+    return String(found[key]);
   });
   return Object.entries(addresses).flatMap(([name, paths]) => [paths].flat().map((path) => ({ name, path })));
 }
