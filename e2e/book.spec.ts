@@ -51,10 +51,13 @@ test('an advisor sorts the book, follows a count to where it is mended, and find
   await expect(page.getByRole('table', { name: 'Holders' })).toContainText(/Asha Example.*₹5,000.*100\.000/);
 });
 
-test('on a phone the book is a list', async ({ page, firm }) => {
+test("on a phone the book is a list, and an admin sees only each advisor's total", async ({ page, firm }) => {
   await page.setViewportSize(PHONE);
   await fillBook(firm);
   await signIn(page, firm.advisor, '/clients');
   await page.getByRole('button', { name: /Asha Example.*₹5,000/ }).click();
   await expect(page.getByRole('heading', { name: 'Workspace' })).toBeVisible();
+
+  await signIn(page, firm.admin, '/clients');
+  await expect(screenOf(page)).toContainText(/Test advisor2 clients₹3,05,000/);
 });

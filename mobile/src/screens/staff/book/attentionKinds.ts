@@ -55,7 +55,7 @@ export const ATTENTION_LOOKS: Record<AttentionKind, AttentionLook> = {
     icon: Scale,
     tone: 'loss',
     describe: () => 'Units differ',
-    open: (nav, clientId) => nav.go('Workspace', { clientId }),
+    open: (nav, clientId) => nav.go('Differences', { clientId }),
     place: 'the differences',
   },
   valuesInDoubt: {

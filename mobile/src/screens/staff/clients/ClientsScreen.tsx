@@ -8,15 +8,15 @@ import { useClients } from '../../../api/clients';
 import { Avatar, Button, ListRow, ListScreen, Row, SearchField } from '../../../components/ui';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useNav } from '../../../routing';
-import { useUser } from '../../../store/hooks';
 import { MailNotice } from '../users/MailNotice';
 import { statePillOf } from '../users/statePill';
 import { UninvitedNotice } from '../users/UninvitedNotice';
-import { AdminFirstSteps, AdvisorFirstSteps } from './FirstSteps';
+import { AdvisorTotals } from './AdvisorTotals';
+import { AdminFirstSteps } from './FirstSteps';
 
+/** An admin's list of accounts. An advisor has the book in its place. */
 export function ClientsScreen(): ReactElement {
   const nav = useNav();
-  const isAdmin = useUser().role === 'admin';
   const [typed, setTyped] = useState('');
   const q = useDebounced(firstCharacters(typed.trim(), LONGEST_NAME)) || undefined;
   const clients = useClients({ query: { q } }, { keepPrevious: true });
@@ -24,41 +24,40 @@ export function ClientsScreen(): ReactElement {
   const [hasClients, setHasClients] = useState(false);
   if (!hasClients && clients.data?.items.length) setHasClients(true);
   const isNew = clients.data !== undefined && !hasClients;
-  const howToAdd = isAdmin ? 'They appear here as you add them.' : 'An admin assigns clients to you.';
 
   return (
     <ListScreen
       title="Clients"
       right={
-        isAdmin && (
-          <Row>
-            <Button small needsNetwork variant="secondary" label="Add many" onPress={() => nav.go('MoveIn')} />
-            <Button small needsNetwork icon={UserPlus} label="Add client" onPress={() => nav.go('NewClient')} />
-          </Row>
-        )
+        <Row>
+          <Button small needsNetwork variant="secondary" label="Add many" onPress={() => nav.go('MoveIn')} />
+          <Button small needsNetwork icon={UserPlus} label="Add client" onPress={() => nav.go('NewClient')} />
+        </Row>
       }
       header={
         <>
-          {isAdmin && <MailNotice />}
-          {isAdmin && <UninvitedNotice />}
-          {isAdmin ? isNew && <AdminFirstSteps /> : <AdvisorFirstSteps hasClients={!isNew} />}
+          <MailNotice />
+          <UninvitedNotice />
+          {isNew && <AdminFirstSteps />}
           {!isNew && <SearchField label="Search clients" value={typed} onChange={setTyped} />}
+          {hasClients && !q && <AdvisorTotals />}
         </>
       }
       query={clients}
+      sections={(items) => [{ title: 'Accounts', items }]}
       renderItem={(client) => (
         <ListRow
           leading={<Avatar name={client.name} tone={client.disabled ? 'neutral' : 'accent'} />}
           title={client.name}
-          subtitle={isAdmin ? `${client.email}\nAdvised by ${client.advisorName}` : client.email}
+          subtitle={`${client.email}\nAdvised by ${client.advisorName}`}
           value={statePillOf(client)}
-          onPress={() => nav.go(isAdmin ? 'ClientUser' : 'Workspace', { clientId: client.id })}
+          onPress={() => nav.go('ClientUser', { clientId: client.id })}
         />
       )}
       empty={
         q
           ? { icon: SearchX, tone: 'neutral', title: 'No client has that name', message: 'Try a part of the name.' }
-          : { icon: Users, title: 'No clients yet', message: howToAdd }
+          : { icon: Users, title: 'No clients yet', message: 'They appear here as you add them.' }
       }
     />
   );
