@@ -10,7 +10,7 @@ import { addNews } from '../news/queue';
 import { storeReportFile } from '../reports/files';
 import { addReport, deleteReport, type StoredReport } from '../reports/queries';
 import { loadReview, type ReviewRequest } from './content';
-import { drawReview, prepareToDraw } from './pdf';
+import { drawReview } from './pdf';
 import { describePeriod, type Review } from './pdf/review';
 import { findPublishedReview, markAsReview } from './queries';
 
@@ -32,7 +32,7 @@ export async function withinReviewLimit<Result>({ id }: Caller, work: () => Prom
 }
 
 export async function makeReviewFile(db: Db, request: ReviewRequest): Promise<FileResponse> {
-  const [review] = await Promise.all([loadReview(db, request), prepareToDraw()]);
+  const review = await loadReview(db, request);
   return { name: `review-${review.period.closesOn}.pdf`, content: await drawReview(review) };
 }
 

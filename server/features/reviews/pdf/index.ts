@@ -4,7 +4,5 @@ import type * as drawing from './review-pdf.worker';
 
 const runTask = tasksOf<typeof drawing>(import.meta.url, 'review-pdf');
 
-/** The PDF library is loaded only on the thread that draws, and an idle thread stops. This starts one ahead of need. */
-export const prepareToDraw = (): Promise<void> => runTask('prepare');
-
+/** The PDF library and its fonts are loaded only on the thread that draws. */
 export const drawReview = async (review: Review): Promise<Buffer> => Buffer.from(await runTask('drawReview', review));

@@ -42,9 +42,6 @@ const PARTS = [
   drawMargins,
 ];
 
-/** Loading this file is all the work. */
-export function prepare(): void {}
-
 export function drawReview(review: Review): Promise<Uint8Array> {
   const paper = new Paper({
     Title: `${TITLE}, ${review.clientName}, ${describePeriod(review)}`,
