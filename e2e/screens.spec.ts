@@ -8,6 +8,7 @@ import { DEMO_ROLES, demoScreens, demoUser } from './support/screens';
 
 const NAVIGATION = 'mobile/src/navigation';
 const SMALL_PHONE = { width: 320, height: 640 };
+const MS_FOR_A_SCREEN = 20_000;
 
 // Each screen is seen at both widths and in both schemes. Which goes with which alternates from screen to screen.
 const VIEWS = [SMALL_PHONE, DESK];
@@ -47,7 +48,8 @@ async function expectSound(page: Page, name: string, turn: number): Promise<void
 
 for (const role of DEMO_ROLES) {
   test(`every screen of the ${role} is accessible, fits, and calls no other server`, async ({ page, demoUrl }) => {
-    test.setTimeout(600_000);
+    const screens = await demoScreens(demoUrl, role);
+    test.setTimeout(test.info().timeout + screens.length * MS_FOR_A_SCREEN);
     const origins = new Set<string>();
     page.context().on('request', (request) => {
       if (!request.url().startsWith('data:')) origins.add(new URL(request.url()).origin);
@@ -59,11 +61,11 @@ for (const role of DEMO_ROLES) {
     await submitSignIn(page, email, password);
     await expect(page.getByRole('tablist', { name: 'Main' })).toBeVisible();
 
-    for (const [turn, { name, path }] of (await demoScreens(demoUrl, role)).entries()) {
+    for (const [turn, { name, path }] of screens.entries()) {
       await page.goto(path);
       await expectSound(page, name, turn);
       expect.soft(page.url(), name).toBe(demoUrl + path);
-      await expect.soft(page, name).toHaveTitle(/^.+ · Client Portal$/);
+      await expect.soft(page, name).toHaveTitle(/^.+ · Demo Banyan Planners LLP$/);
     }
     expect([...origins]).toEqual([demoUrl]);
   });
