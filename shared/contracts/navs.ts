@@ -18,8 +18,6 @@ import { route } from './route';
 
 const MAX_NAV_FILE_BYTES = 50 * MEGABYTE;
 
-export type AssetClass = 'Equity' | 'Debt' | 'Hybrid' | 'Gold and silver' | 'International' | 'Other';
-
 const CHOOSE_A_SCHEME = 'Choose a scheme.';
 /** AMFI's code for a scheme. */
 export const schemeCode = z

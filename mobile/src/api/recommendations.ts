@@ -2,7 +2,6 @@ import { bulkAdviceRoutes } from '@shared/contracts/bulk-advice';
 import { recommendationRoutes as routes } from '@shared/contracts/recommendations';
 import type { RequestOf } from '@shared/contracts/route';
 import { download, type Prefetch, mutation, pagedQuery, query } from './core';
-import { QUEUE_POLLING } from './polling';
 
 export const useRecommendations = pagedQuery(routes.list);
 export const useRecommendation = query(routes.get);
@@ -33,6 +32,6 @@ export const prefetchRecommendations =
 
 /** A plan counts once, since it is one decision. */
 export function usePendingRecommendationCount(): number | undefined {
-  const items = useRecommendations(ownRecommendationsRequest('pending'), QUEUE_POLLING).data?.items;
+  const items = useRecommendations(ownRecommendationsRequest('pending')).data?.items;
   return items && new Set(items.map(({ id, planId }) => planId ?? id)).size;
 }

@@ -1,7 +1,6 @@
 import { type ServiceRequest, serviceRequestRoutes } from '@shared/contracts/service-requests';
 import { withListFallback, type Query } from '../lib/query';
 import { useUser } from '../store/hooks';
-import { QUEUE_POLLING } from './polling';
 import { type Prefetch, mutation, pagedQuery, query, skip } from './core';
 
 export const useServiceRequests = pagedQuery(serviceRequestRoutes.list);
@@ -19,7 +18,6 @@ export function useServiceRequest(id: string): Query<ServiceRequest> {
   );
 }
 
-export const useOpenServiceRequestCount = (): number | undefined =>
-  useServiceRequestCounts({}, QUEUE_POLLING).data?.open;
+export const useOpenServiceRequestCount = (): number | undefined => useServiceRequestCounts({}).data?.open;
 
 export const prefetchServiceRequests: Prefetch = (load) => load.pages(serviceRequestRoutes.list);

@@ -1,7 +1,6 @@
 import { type Session, sessionRoutes } from '@shared/contracts/sessions';
 import { withListFallback, type Query } from '../lib/query';
 import { useUser } from '../store/hooks';
-import { QUEUE_POLLING } from './polling';
 import { type Prefetch, mutation, pagedQuery, query, skip } from './core';
 
 export const useSessions = pagedQuery(sessionRoutes.list);
@@ -19,6 +18,6 @@ export function useSession(id: string): Query<Session> {
   return withListFallback(useOneSession({ params: { id } }), useSessions(useUser().role === 'client' ? {} : skip), id);
 }
 
-export const useRequestedSessionCount = (): number | undefined => useSessionCount({}, QUEUE_POLLING).data?.requested;
+export const useRequestedSessionCount = (): number | undefined => useSessionCount({}).data?.requested;
 
 export const prefetchSessions: Prefetch = (load) => load.pages(sessionRoutes.list);

@@ -1,5 +1,5 @@
 /** AMFI's category headings, whose spellings differ between fund houses and years, as one set of short names. */
-import type { AssetClass } from '@shared/contracts/navs';
+import type { AssetClass } from '@shared/allocation';
 
 interface Classification {
   assetClass: AssetClass;

@@ -1,5 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
-import type { AssetClass } from '@shared/contracts/navs';
+import type { AssetClass } from '@shared/allocation';
 import { type IsoDate, toDayNumber } from '@shared/dates';
 import { toPrice } from '@shared/decimal';
 import type { Db } from '../../platform/db';

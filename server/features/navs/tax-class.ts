@@ -1,5 +1,5 @@
 /** A scheme's tax class until staff set one. There is none where its heading does not settle what it holds. */
-import type { AssetClass } from '@shared/contracts/navs';
+import type { AssetClass } from '@shared/allocation';
 import type { TaxClass } from '@shared/tax';
 
 interface Described {

@@ -7,7 +7,6 @@ import {
   usePendingRecommendationCount,
   useRecommendations,
 } from '../../../api/recommendations';
-import { QUEUE_POLLING } from '../../../api/polling';
 import { ActionProgress } from '../../../components/actions/ActionProgress';
 import { RecommendationCard } from '../../../components/recommendations/RecommendationCard';
 import { foldWaitingPlans } from '../../../components/recommendations/planSteps';
@@ -44,7 +43,7 @@ export function RecommendationsScreen({ tab: asked }: { tab?: Tab }): ReactEleme
     { value: 'decided', label: 'Decided' },
     { value: 'actions', label: 'Actions' },
   ] as const;
-  const query = useRecommendations(ownRecommendationsRequest(isActions ? 'approved' : tab), QUEUE_POLLING);
+  const query = useRecommendations(ownRecommendationsRequest(isActions ? 'approved' : tab));
 
   return (
     <ListScreen

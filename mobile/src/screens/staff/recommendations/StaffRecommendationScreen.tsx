@@ -3,7 +3,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useDeleteRecommendation, usePositions, useRecommendation } from '../../../api/recommendations';
-import { QUEUE_POLLING } from '../../../api/polling';
 import {
   RecommendationFacts,
   RecommendationHeader,
@@ -75,7 +74,7 @@ export function StaffRecommendationScreen({ clientId, id }: { clientId: string; 
   return (
     <Screen
       title="Recommendation"
-      query={useRecommendation({ params: { id } }, QUEUE_POLLING)}
+      query={useRecommendation({ params: { id } })}
       footer={(recommendation) =>
         recommendation.status === 'pending' ? (
           <PendingChoices recommendation={recommendation} />

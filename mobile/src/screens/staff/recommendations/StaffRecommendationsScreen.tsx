@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useRecommendations } from '../../../api/recommendations';
-import { QUEUE_POLLING } from '../../../api/polling';
 import { RecommendationCard } from '../../../components/recommendations/RecommendationCard';
 import { foldWaitingPlans } from '../../../components/recommendations/planSteps';
 import { PickerSheet } from '../../../components/forms';
@@ -55,7 +54,7 @@ export function StaffRecommendationsScreen({ clientId }: { clientId?: string }):
   const [status, setStatus] = useState<View>('pending');
   const [awaitingClient, setAwaitingClient] = useState<NewScreen>();
   const begin = (screen: NewScreen): void => (clientId ? nav.go(screen, { clientId }) : setAwaitingClient(screen));
-  const query = useRecommendations({ query: { clientId, status } }, QUEUE_POLLING);
+  const query = useRecommendations({ query: { clientId, status } });
 
   return (
     <>

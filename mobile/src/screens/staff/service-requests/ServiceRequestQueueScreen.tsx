@@ -1,6 +1,5 @@
 import { REQUEST_STATUS_LABELS, REQUEST_STATUSES, type RequestStatus } from '@shared/service-requests';
 import type { ReactElement } from 'react';
-import { QUEUE_POLLING } from '../../../api/polling';
 import { useServiceRequestCounts, useServiceRequests } from '../../../api/service-requests';
 import { ServiceRequestRow } from '../../../components/service-requests/ServiceRequestRow';
 import { StatusTabs } from '../../../components/status/StatusTabs';
@@ -21,7 +20,7 @@ export function ServiceRequestQueueScreen(params: { status?: RequestStatus }): R
   return (
     <ListScreen
       title="Requests"
-      query={useServiceRequests({ query: { status } }, QUEUE_POLLING)}
+      query={useServiceRequests({ query: { status } })}
       header={<StatusTabs labels={REQUEST_STATUS_LABELS} counts={counts} value={status} onChange={nav.setParams} />}
       renderItem={(request) => (
         <ServiceRequestRow inQueue request={request} onPress={() => nav.go('ServiceRequest', { id: request.id })} />

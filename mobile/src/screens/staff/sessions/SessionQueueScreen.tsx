@@ -1,7 +1,6 @@
 import { SESSION_STATUS_LABELS, SESSION_STATUSES, type SessionStatus } from '@shared/sessions';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { QUEUE_POLLING } from '../../../api/polling';
 import { useRequestedSessionCount, useSessions, useUnreachedSessions } from '../../../api/sessions';
 import { SessionRow } from '../../../components/sessions/SessionRow';
 import { StatusTabs } from '../../../components/status/StatusTabs';
@@ -22,7 +21,7 @@ export function SessionQueueScreen(params: { status?: SessionStatus }): ReactEle
   return (
     <ListScreen
       title="Sessions"
-      query={useSessions({ query: { status } }, QUEUE_POLLING)}
+      query={useSessions({ query: { status } })}
       header={
         <>
           {unreached?.map((session) => (
