@@ -13,7 +13,7 @@ const FIGURES: Record<string, Record<string, number>> = {
   'short-rejection.csv': { units: 100, costInr: 7000, realizedGainInr: 0 },
   'coin-orders.csv': { units: 100, totalInvestedInr: 7000 },
   'units-without-amount.csv': { units: 100.025, costInr: 7000 },
-  'payment-after-exit.csv': { units: 0, totalGainInr: 1150 },
+  'payment-after-exit.csv': { units: 0, totalGainInr: 1150, realizedGainInr: 1150 },
   'refund-notice.csv': { skipped: 1, totalInvestedInr: 7000 },
   'pre-rejection.csv': { skipped: 1, totalInvestedInr: 7000 },
   'pledge.csv': { skipped: 2, units: 100, costInr: 7000 },

@@ -7,8 +7,16 @@ export type TransactionKind = (typeof TRANSACTION_KINDS)[number];
 export const TRANSACTION_ORIGINS = ['cash', 'sip', 'switch', 'reinvest', 'transfer'] as const;
 export type TransactionOrigin = (typeof TRANSACTION_ORIGINS)[number];
 
-/** Why units moved at cost (the first four) or arrived at none (the last two). */
-export const TRANSACTION_CAUSES = ['merger', 'gift', 'face_value', 'opening', 'bonus', 'segregation'] as const;
+/** Why units moved at cost (the first four) or arrived at none (the next two), or why a payout is no dividend. */
+export const TRANSACTION_CAUSES = [
+  'merger',
+  'gift',
+  'face_value',
+  'opening',
+  'bonus',
+  'segregation',
+  'residual',
+] as const;
 export type TransactionCause = (typeof TRANSACTION_CAUSES)[number];
 
 /** Where a row's figures come from, best first. */
@@ -36,6 +44,7 @@ export const EVENTS = {
   purchase: stored('Purchase', 'buy', 'cash'),
   sip: stored('SIP instalment', 'buy', 'sip'),
   redemption: stored('Redemption', 'sell', 'cash'),
+  residual: stored('Residual payment', 'dividend', 'cash', 'residual'),
   dividend_payout: stored('Dividend paid out', 'dividend', 'cash'),
   dividend_reinvest: stored('Dividend reinvested', 'buy', 'reinvest'),
   switch_out: stored('Switch out', 'sell', 'switch'),
@@ -60,7 +69,7 @@ type Classified = TransactionClass & { amountInr: string };
 /** What a stored row records. */
 export function eventKindOf({ kind, origin, cause, amountInr }: Classified): LedgerEventKind {
   if (origin === 'reinvest') return 'dividend_reinvest';
-  if (kind === 'dividend') return 'dividend_payout';
+  if (kind === 'dividend' && !cause) return 'dividend_payout';
   const way = kind === 'buy' ? 'in' : 'out';
   if (cause) return cause === 'merger' || cause === 'gift' ? `${cause}_${way}` : cause;
   if (origin === 'switch' || origin === 'transfer') return `${origin}_${way}`;

@@ -13,6 +13,7 @@ export const UNCLASSIFIED_REASONS = [
   'no_purchase_date',
   'no_2018_nav',
   'segregated',
+  'residual',
   'oversold',
 ] as const;
 export type UnclassifiedReason = (typeof UNCLASSIFIED_REASONS)[number];
@@ -30,5 +31,6 @@ export const REASON_SENTENCES: Record<UnclassifiedReason, string> = {
   no_purchase_date: 'We don’t know when these units were bought.',
   no_2018_nav: 'These units need the NAV of 31 Jan 2018, which is not on record.',
   segregated: 'These are segregated units. An accountant has to work out their cost and term.',
+  residual: 'This is a later payment for units that were already sold. An accountant has to place it with that sale.',
   oversold: 'More units were sold than the records show were held.',
 };

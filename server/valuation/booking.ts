@@ -4,6 +4,7 @@
  *   purchase:  cost += amount
  *   sale:      cost removed = cost × units sold ÷ units held, rounded to the paisa
  *              realized gain += amount − cost removed
+ *   residual:  realized gain += amount, since the sale took all the cost
  *   transfer:  as a sale or a purchase, but at the cost removed, so that no gain is realized
  *
  * After every row the lots add up to `units` and `fifoCost`, and a holding with no units has no cost.
@@ -86,8 +87,11 @@ function bookFaceValueChange(ledger: RunningLedger, balance: Balance, { row, uni
   return { cost: balance.cost, lots: NO_LOTS };
 }
 
-function bookDividend(balance: Balance, { row }: UnitStep): MovedCost {
-  balance.dividends += row.amount;
+function bookPayout(balance: Balance, { row }: UnitStep): MovedCost {
+  if (row.cause === 'residual') {
+    balance.realized += row.amount;
+    balance.redeemed += row.amount;
+  } else balance.dividends += row.amount;
   return { cost: 0n, lots: NO_LOTS };
 }
 
@@ -98,7 +102,7 @@ export function bookRow(ledger: RunningLedger, step: UnitStep, source?: MovedCos
   if (change) moved = bookFaceValueChange(ledger, balance, step);
   else if (row.kind === 'buy') moved = bookPurchase(ledger, balance, step, source);
   else if (row.kind === 'sell') moved = bookSale(ledger, balance, step);
-  else moved = bookDividend(balance, step);
+  else moved = bookPayout(balance, step);
 
   const booked = {
     row,

@@ -19,7 +19,7 @@ import type { BookedRow } from './booking';
 import { dateOrNull, type Moment } from './period';
 import type { FundHistory } from './replay';
 import type { LedgerRow } from './rows';
-import { classifySale, type TaxLot, totalByTerm } from './tax-lots';
+import { classifyResidual, classifySale, type TaxLot, totalByTerm } from './tax-lots';
 import { isSale } from './transactions';
 
 interface TaxEvent {
@@ -152,11 +152,13 @@ export function listCapitalGains(
   const events = byYear.get(financialYear) ?? [];
 
   const sales = events.flatMap(({ fundHistory, booked: { row, lots } }): ClassifiedSale[] => {
-    if (row.kind !== 'sell') return [];
+    if (!isSale(row)) return [];
+    const { fund } = fundHistory;
+    if (row.cause === 'residual') return [{ holdingId: fund.id, row, lots: [classifyResidual(grossOf(row), fund)] }];
     const sale = { day: row.day, units: row.units, value: grossOf(row), lots };
-    return [{ holdingId: fundHistory.fund.id, row, lots: classifySale(sale, fundHistory, all) }];
+    return [{ holdingId: fund.id, row, lots: classifySale(sale, fundHistory, all) }];
   });
-  const dividends = events.filter(({ booked }) => booked.row.kind === 'dividend').map(describeDividend);
+  const dividends = events.filter(({ booked }) => !isSale(booked.row)).map(describeDividend);
   const active = new Set(events.map(({ fundHistory }) => fundHistory));
   const funds = own.filter((fundHistory) => active.has(fundHistory)).map(({ fund }) => fund);
   const lotsByFund = new Map(

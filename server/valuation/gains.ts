@@ -66,12 +66,12 @@ export function listRealizedGains(
 
   const byYear = new Map<string, Pick<GainsYear, 'sales' | 'dividends'>>();
   for (const gainEvent of gainEvents) {
-    const { date, kind, origin } = gainEvent.booked.row;
+    const { date, origin } = gainEvent.booked.row;
     const financialYear = financialYearOf(date);
     if (query.financialYear && query.financialYear !== financialYear) continue;
     const year = byYear.get(financialYear) ?? { sales: [], dividends: [] };
     byYear.set(financialYear, year);
-    if (kind === 'sell') year.sales.push(describeSale(gainEvent));
+    if (isSale(gainEvent.booked.row)) year.sales.push(describeSale(gainEvent));
     else year.dividends.push({ ...describeGainEvent(gainEvent), reinvested: origin === 'reinvest' });
   }
 

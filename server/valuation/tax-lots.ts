@@ -110,6 +110,13 @@ export function classifySale(sale: LotSale, seller: FundHistory, all: readonly F
   return [...lots, { ...atCost(oversold, values.at(-1)!, 0n, fund), boughtDay: null, unclassified }];
 }
 
+/** No file says which sale it is for, so it has no term. */
+export const classifyResidual = (value: Paise, fund: Fund): TaxLot => ({
+  ...atCost(0n, value, 0n, fund),
+  boughtDay: null,
+  unclassified: { reason: 'residual', fund },
+});
+
 export function totalByTerm(lots: readonly TaxLot[]): TermTotals {
   const gainOf = (term: Term | null): Paise => sum(lots.filter((lot) => lot.term === term).map((lot) => lot.gain));
   return { shortTerm: gainOf('short'), longTerm: gainOf('long'), unclassified: gainOf(null) };

@@ -10,7 +10,9 @@ import { isCounted, type LedgerRow } from './rows';
 
 type ListedRow = Pick<BookedRow, 'row' | 'units'> & Partial<BookedRow>;
 
-export const isSale = ({ kind, origin }: LedgerRow): boolean => kind === 'sell' && origin !== 'transfer';
+/** A residual payment is proceeds, with no units and no cost. */
+export const isSale = ({ kind, origin, cause }: LedgerRow): boolean =>
+  (kind === 'sell' && origin !== 'transfer') || cause === 'residual';
 
 /** Newest first, with the cancelled rows among them. */
 export function listRows(fundHistory: FundHistory, { today, asOf }: Moment): ListedRow[] {

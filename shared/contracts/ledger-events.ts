@@ -56,7 +56,7 @@ export function takesPurchaseDate(ledgerEvent: Shape): boolean {
 }
 
 export const takesWithheldTax = (event: LedgerEventKind): boolean =>
-  event === 'redemption' || event === 'switch_out' || event === 'dividend_payout';
+  event === 'redemption' || event === 'residual' || event === 'switch_out' || event === 'dividend_payout';
 
 export function listFieldNeeds(ledgerEvent: Shape): FieldNeeds {
   const { kind, origin, cause } = EVENTS[ledgerEvent.event].row;

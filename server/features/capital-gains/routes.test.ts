@@ -146,3 +146,29 @@ test('a redemption is estimated for an amount, for units or for all that is free
   const before = await ok(firm.client.get(`/funds/${id}/redemption?asOf=2020-01-01`));
   expect(before).toMatchObject({ units: '0.000', heldUnits: '0.000', nav: null });
 });
+
+test("a redemption's residual payment is proceeds that stand apart, and never a dividend", async () => {
+  const { advisor, client } = await server.newFirm();
+  await listSchemes(advisor);
+  const statement = statementOf(
+    '2024-01-08 A Purchase,100,70,7000',
+    '2024-06-03 A Redemption,100,80,8000',
+    '2025-06-03 A Redemption - residual payment,,,150',
+  );
+  await new StatementImporter(advisor, client).commit(statement);
+
+  const proceeds = { realizedGainInr: '1150.00', dividendsInr: '0.00' };
+  expect(await ok(client.get('/portfolio/performance'))).toMatchObject({ ...proceeds, totalGainInr: '1150.00' });
+  expect(await ok(client.get('/portfolio/gains'))).toMatchObject(proceeds);
+  const gains = await ok(client.get(GAINS));
+  expect(gains).toMatchObject({
+    ...{ unclassifiedInr: '150.00', dividendsInr: '0.00', dividends: [] },
+    lots: [{ saleInr: '150.00', costInr: '0.00', term: null, reason: 'residual' }],
+  });
+  const { Sheets } = read(await ok(client.get('/portfolio/capital-gains.xlsx?financialYear=2025-26')));
+  expect(utils.sheet_to_json(Sheets.Dividends)).toEqual([]);
+  expect(utils.sheet_to_json(Sheets.Lots)).toMatchObject([{ 'Sale value': 150, Term: 'Not classified' }]);
+
+  await ok(advisor.patch(`/transactions/${gains.sales[0].id}`, { amountInr: '160' }));
+  expect(await ok(client.get(GAINS))).toMatchObject({ unclassifiedInr: '160.00', dividends: [] });
+});

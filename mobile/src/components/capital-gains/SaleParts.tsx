@@ -46,6 +46,11 @@ function LotLine({ label, children }: { label: string; children: ReactNode }): R
   );
 }
 
+function titleOfLot({ boughtOn, reason }: SoldLot): string {
+  if (reason === 'residual') return 'Residual payment';
+  return boughtOn ? `Bought ${formatDate(boughtOn)}` : 'Purchase date unknown';
+}
+
 export function LotRow({ lot }: { lot: SoldLot }): ReactElement {
   const money = useMoney();
   const usesValue2018 = lot.taxCostInr !== lot.costInr;
@@ -53,7 +58,7 @@ export function LotRow({ lot }: { lot: SoldLot }): ReactElement {
   return (
     <Stack gap="xs" style={useStyles().lot}>
       <Row wrap justify="space-between">
-        <Text variant="strong">{lot.boughtOn ? `Bought ${formatDate(lot.boughtOn)}` : 'Purchase date unknown'}</Text>
+        <Text variant="strong">{titleOfLot(lot)}</Text>
         <Pill
           label={lot.term ? TERM_NAMES[lot.term] : 'Not classified'}
           tone={lot.term === 'long' ? 'neutral' : lot.term ? 'info' : 'accent'}

@@ -64,7 +64,7 @@ function withoutUnits({ trade, isReversal, isReinstatement, isRemainder, charge 
     if (isReinstatement && amount > 0n) return { ...PAYOUT, effect: 'reinstatement' };
     return { ...PAYOUT, effect: isReversal || amount < 0n ? 'reversal' : 'trade' };
   }
-  if (trade?.kind === 'sell' && isRemainder && !isReversal) return { ...PAYOUT, effect: 'trade' };
+  if (trade?.kind === 'sell' && isRemainder && !isReversal) return { ...EVENTS.residual.row, effect: 'trade' };
   if ((!trade || trade.origin === 'reinvest') && amount < 0n) return { ...PAYOUT, effect: 'reversal' };
   throw new UnreadableCell('has an amount and no units.');
 }
@@ -111,8 +111,11 @@ function interpret(
   const size = { units: abs(signed.units), nav: signed.nav, amount: signed.amount && abs(signed.amount) };
   const figures = { ...size, amount: size.amount ?? 0n, warning: null };
   if (signed.units === 0n) {
-    const warning = meaning.isRemainder ? 'Money that came with no units is stored as a dividend paid out.' : null;
-    return { ...withoutUnits(meaning, signed.amount ?? 0n), ...figures, nav: 0n, warning };
+    const payout = withoutUnits(meaning, signed.amount ?? 0n);
+    const warning = payout.cause
+      ? 'Money that came with no units is stored as more proceeds of an earlier sale.'
+      : null;
+    return { ...payout, ...figures, nav: 0n, warning };
   }
   const action = withUnits(meaning, signed.units, file);
   if (action.effect !== 'trade') return { ...action, ...figures };

@@ -30,7 +30,7 @@ test.each([
   [['Purchase Rejection Reversal,50,80,4000'], 'reinstatement buy cash 50.000 4000.00'],
   [['Dividend Reversal,,,-300', 'Dividend Reversal,,,300'], 'reinstatement dividend cash 0.000 300.00'],
   [['Additional Allotment ref 1,0.025,,'], 'trade buy bonus 0.025 0.00'],
-  [['Redemption - residual payment,,,-150'], 'trade dividend cash 0.000 150.00'],
+  [['Redemption - residual payment,,,-150'], 'trade dividend residual 0.000 150.00'],
   [['Redemption,,,-150'], 'problem'],
   [['Refund - KYC incomplete,,,5000'], 'skipped'],
   [['SIP Pre-Rejection,0,0,3000'], 'skipped'],

@@ -35,6 +35,7 @@ export function Remedy({
     no_2018_nav: { label: 'Add that day’s NAV', onPress: open },
     oversold: { label: 'Check its transactions', onPress: () => nav.go('FundLedger', { clientId, id }) },
     segregated: null,
+    residual: null,
   };
   const remedy = remedies[reason];
   if (!remedy) return null;

@@ -6,6 +6,7 @@ export const EVENT_EFFECTS: Record<LedgerEventKind, string> = {
   purchase: 'A lump sum. The amount is what the client paid, with any stamp duty.',
   sip: 'One instalment. The amount is what the client paid, with any stamp duty.',
   redemption: 'A sale. The amount is what the client received.',
+  residual: 'More money for units that were already sold. It is a gain, and no dividend.',
   dividend_payout: 'IDCW paid to the client.',
   dividend_reinvest: 'IDCW that bought more units.',
   switch_out: 'Sold here to buy another fund, as in an STP. It realizes gain.',
