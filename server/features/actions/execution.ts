@@ -43,11 +43,24 @@ function describeAmountDoubt({ amountInr: approved }: Action, { amountInr }: Exe
   return `The client approved ${formatRupees(approved)}, and this is ${formatRupees(amountInr)}.`;
 }
 
-async function askAboutUnitsLeft(db: Db, { clientId }: Action, { holdingId, date }: NewTransaction): Promise<void> {
+/** Duty, loads and tax part an amount from units × NAV, but never by three times. */
+function askAboutUnitsWorth({ units, nav, amountInr }: Execution): void {
+  const [worth, amount] = [amountOf(toUnits(units), toPrice(nav)), toPaise(amountInr)];
+  if (worth < amount * 3n && amount < worth * 3n) return;
+  const message = `These units are worth ${formatRupees(fromPaise(worth))} at this NAV, and the amount is ${formatRupees(amountInr)}.`;
+  throw needsConfirming('confirmJump', message);
+}
+
+async function askAboutUnitsLeft(
+  db: Db,
+  caller: Caller,
+  { clientId }: Action,
+  { holdingId, date }: NewTransaction,
+): Promise<void> {
   const history = found((await loadFundHistories(db, clientId)).filter(({ fund }) => fund.id === holdingId));
   const { held } = countFreeUnits(history, toDayNumber(date));
   if (held === 0n) return;
-  const left = formatUnits(fromUnits(held));
+  const left = caller.role === 'advisor' ? formatUnits(fromUnits(held)) : 'some';
   throw needsConfirming('confirmJump', `The client approved selling all units, and this leaves ${left}.`);
 }
 
@@ -119,7 +132,8 @@ export async function recordExecution(
     // The advisor may have typed the trade already, or a statement may have brought it as it settled.
     joins: ({ id, date, cause }) => date >= approvedOn && cause !== 'opening' && !executed.has(id),
   }).catch((error) => Promise.reject(withoutFigures(error, caller, execution)));
-  if (action.order?.allUnits && !confirmJump) await askAboutUnitsLeft(db, action, legs[0]);
+  if (!confirmJump) askAboutUnitsWorth(execution);
+  if (action.order?.allUnits && !confirmJump) await askAboutUnitsLeft(db, caller, action, legs[0]);
   return { ...holdings, transactionId };
 }
 

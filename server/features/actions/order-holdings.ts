@@ -75,6 +75,9 @@ export async function findOrderedHoldings(
     return { fromId, toId: held ?? (await openHolding(db, action, folio)) };
   }
 
+  if (from && to && from.holderId !== to.holderId) {
+    throw conflict('These funds now have different holders. Ask the advisor to reissue this.');
+  }
   const named = (to ?? from)!;
   if (request.holdingId && ![fromId, named.id].includes(request.holdingId)) {
     throw invalid({ holdingId: 'The order names another holding.' });

@@ -20,14 +20,21 @@ const DAY = today();
 async function newClient() {
   const firm = { ...base, client: await base.addClient() };
   const transactions = [row('2020-01-06', 'buy', 1000, 10)];
-  const fund = await addFund(firm, { name: SCHEMES.A.name, schemeCode: SCHEMES.A.code, meta: { folio: '11/1' }, transactions });
+  const fund = await addFund(firm, {
+    name: SCHEMES.A.name,
+    schemeCode: SCHEMES.A.code,
+    meta: { folio: '11/1' },
+    transactions,
+  });
   return { firm, fund, importer: new StatementImporter(advisor, firm.client) };
 }
 
-const order = (firm: Firm, amountInr: string | null, order: object) => newAction(firm, { title: null, amountInr, order });
+const order = (firm: Firm, amountInr: string | null, order: object) =>
+  newAction(firm, { title: null, amountInr, order });
 const read = ({ id }) => ok(execution.get(`/recommendations/${id}`));
 const totals = async ({ client }: Firm) => (await ok(execution.get(`/actions/summary?clientId=${client.id}`))).lanes;
-const buy = (firm: Firm, fund: string, amountInr = '5000') => order(firm, amountInr, { kind: 'purchase', toHoldingId: fund });
+const buy = (firm: Firm, fund: string, amountInr = '5000') =>
+  order(firm, amountInr, { kind: 'purchase', toHoldingId: fund });
 
 test("a statement's trade shows on its order, and confirming it adds no row", async () => {
   const { firm, importer } = await newClient();
@@ -67,14 +74,54 @@ test("a trade of the approval's own day fits, and another holder's does not", as
   const { firm, fund } = await newClient();
   await ok(advisor.post(`/holdings/${fund}/transactions`, { transactions: [row(DAY, 'buy', 500, 10)] }));
   const { id: holderId } = await ok(advisor.post('/holders', { clientId: firm.client.id, name: 'Spouse' }));
-  expect((await order(firm, '5000', { kind: 'purchase', toSchemeCode: SCHEMES.A.code, holderId })).matchedTrade).toBeNull();
+  expect(
+    (await order(firm, '5000', { kind: 'purchase', toSchemeCode: SCHEMES.A.code, holderId })).matchedTrade,
+  ).toBeNull();
   expect((await buy(firm, fund)).matchedTrade).toMatchObject({ amountInr: '5000.00', source: 'typed' });
+});
+
+test('an open order follows its fund to another holder', async () => {
+  const { firm, fund } = await newClient();
+  const action = await order(firm, '5000', { kind: 'switch', fromHoldingId: fund, toSchemeCode: SCHEMES.B.code });
+  const { id: holderId } = await ok(advisor.post('/holders', { clientId: firm.client.id, name: 'Spouse' }));
+  await ok(advisor.patch(`/holdings/${fund}`, { holderId }));
+  const moved = await read(action);
+  expect(moved.order).toMatchObject({ holderId, holderName: 'Spouse' });
+
+  const transaction = { date: DAY, units: '500', nav: '10', amountInr: '5000', otherUnits: '500', otherNav: '10' };
+  await ok(move(execution, moved, 'done', { transaction, confirmJump: true }));
+  expect((await ok(firm.client.get('/holdings'))).items).toMatchObject([{ holderId }, { holderId }]);
+});
+
+test('a trade does not fit once its fund is another scheme than the approved one', async () => {
+  const { firm, fund } = await newClient();
+  const action = await buy(firm, fund);
+  await ok(advisor.post(`/holdings/${fund}/transactions`, { transactions: [row(DAY, 'buy', 500, 10)] }));
+  await ok(advisor.patch(`/holdings/${fund}`, { schemeCode: SCHEMES.B.code }));
+  expect((await read(action)).matchedTrade).toBeNull();
+  await ok(advisor.patch(`/holdings/${fund}`, { schemeCode: SCHEMES.A.code }));
+  expect((await read(action)).matchedTrade).toMatchObject({ amountInr: '5000.00' });
+});
+
+test('a slip in the units is asked about, and execution is not told what is held', async () => {
+  const { firm, fund, importer } = await newClient();
+  const before = await importer.ledger();
+  const complete = (action, units, amountInr) =>
+    move(execution, action, 'done', { transaction: { date: DAY, units, nav: '10', amountInr } });
+  expect(await complete(await buy(firm, fund), '5000', '5000')).toMatchObject({
+    status: 409,
+    body: { fields: { confirmJump: expect.stringContaining('₹50,000') } },
+  });
+  const exit = await order(firm, null, { kind: 'redemption', fromHoldingId: fund, allUnits: true });
+  expect((await complete(exit, '1', '10')).body.message).toMatch(/leaves some\.$/);
+  expect(await importer.ledger()).toEqual(before);
 });
 
 test('an order for all units waits for the sale that leaves none', async () => {
   const { firm, fund } = await newClient();
   const action = await order(firm, null, { kind: 'redemption', fromHoldingId: fund, allUnits: true });
-  const sell = (units: number) => ok(advisor.post(`/holdings/${fund}/transactions`, { transactions: [row(DAY, 'sell', units, 10)] }));
+  const sell = (units: number) =>
+    ok(advisor.post(`/holdings/${fund}/transactions`, { transactions: [row(DAY, 'sell', units, 10)] }));
   await sell(400);
   expect((await read(action)).matchedTrade).toBeNull();
   await sell(600);
@@ -97,12 +144,17 @@ test('a switch fits only a switch into its own fund', async () => {
 });
 
 test('like orders and trades pair one for one, whichever are failed', async () => {
-  const runs = fc.sample(fc.tuple(fc.integer({ min: 2, max: 4 }), fc.integer({ min: 1, max: 4 })), { seed: 17, numRuns: 4 });
+  const runs = fc.sample(fc.tuple(fc.integer({ min: 2, max: 4 }), fc.integer({ min: 1, max: 4 })), {
+    seed: 17,
+    numRuns: 4,
+  });
   for (const [orders, trades] of runs) {
     const { firm, fund } = await newClient();
     const actions = [];
     for (let n = 0; n < orders; n++) actions.push(await buy(firm, fund));
-    await ok(advisor.post(`/holdings/${fund}/transactions`, { transactions: Array(trades).fill(row(DAY, 'buy', 500, 10)) }));
+    await ok(
+      advisor.post(`/holdings/${fund}/transactions`, { transactions: Array(trades).fill(row(DAY, 'buy', 500, 10)) }),
+    );
     expect((await totals(firm)).matched.not_started.count).toBe(Math.min(orders, trades));
     await ok(move(execution, actions.shift(), 'failed', { note: 'Never placed' }));
     expect(await ok(execution.post('/actions/bulk', { command: 'done', actions }))).toEqual({ failures: [] });
@@ -113,8 +165,16 @@ test('like orders and trades pair one for one, whichever are failed', async () =
 
 test('a done order takes its trade when it comes, and is flagged after 7 days without one', async () => {
   const { firm, fund, importer } = await newClient();
-  const [early, late, due] = [await buy(firm, fund, '1000'), await buy(firm, fund, '2000'), await buy(firm, fund, '3000')];
-  for (const [action, days] of [[early, 0], [due, 7], [late, 8]]) {
+  const [early, late, due] = [
+    await buy(firm, fund, '1000'),
+    await buy(firm, fund, '2000'),
+    await buy(firm, fund, '3000'),
+  ];
+  for (const [action, days] of [
+    [early, 0],
+    [due, 7],
+    [late, 8],
+  ]) {
     await ok(move(execution, action, 'done'));
     const closedAt = sql`now() - ${days} * interval '1 day'`;
     await server.db.update(recommendations).set({ closedAt }).where(eq(recommendations.id, action.id));
@@ -164,7 +224,15 @@ test('a selection goes on past refusals, and says which and why', async () => {
   const [fresh, stale, theirs] = [await newAction(firm), await newAction(firm), await newAction(firm)];
   await ok(execution.put(`/actions/${stale.id}/reference`, { reference: 'P-1', version: stale.version }));
   const taken = await ok(advisor.put(`/actions/${theirs.id}/owner`, { ownerId: advisor.id, version: theirs.version }));
-  const send = () => ok(execution.send('POST', '/actions/bulk', { command: 'claim', actions: [stale, taken, fresh] }, { 'idempotency-key': 'claim' }));
+  const send = () =>
+    ok(
+      execution.send(
+        'POST',
+        '/actions/bulk',
+        { command: 'claim', actions: [stale, taken, fresh] },
+        { 'idempotency-key': 'claim' },
+      ),
+    );
   const failures = [
     { id: stale.id, message: expect.stringContaining('You have already changed') },
     { id: theirs.id, message: `This action is with ${advisor.name}.` },
@@ -179,7 +247,10 @@ test('a selection goes on past refusals, and says which and why', async () => {
 test('search takes words across client, fund, folio and reference, and the totals and the export follow it', async () => {
   const { firm, fund } = await newClient();
   await ok(admin.patch(`/users/${firm.client.id}`, { name: 'Maria D’Souza' }));
-  const [first] = [await buy(firm, fund, '1000'), await order(firm, '2000', { kind: 'redemption', fromHoldingId: fund })];
+  const [first] = [
+    await buy(firm, fund, '1000'),
+    await order(firm, '2000', { kind: 'redemption', fromHoldingId: fund }),
+  ];
   await newAction(firm, { title: "Renew the children's cover", amountInr: '4000' });
   await ok(execution.put(`/actions/${first.id}/reference`, { reference: 'W-20409', version: first.version }));
   await ok(advisor.patch(`/holdings/${fund}`, { meta: { folio: '77301186' } }));
@@ -197,15 +268,21 @@ test('search takes words across client, fund, folio and reference, and the total
   ]) {
     const query = new URLSearchParams(view);
     const { items } = await ok(execution.get(`/actions?${query}`));
-    expect(items.map(({ amountInr }) => Number(amountInr)), String(query)).toEqual(amounts);
+    expect(
+      items.map(({ amountInr }) => Number(amountInr)),
+      String(query),
+    ).toEqual(amounts);
     const { open } = await ok(execution.get(`/actions/summary?${query}`));
     expect([open.count, Number(open.amountInr)]).toEqual([amounts.length, amounts.reduce((a, b) => a + b, 0)]);
     const csv = String(await ok(execution.post('/actions/export', view)));
     expect(csv.match(/\d+(?=\.00,)/g)?.map(Number) ?? []).toEqual(amounts);
   }
-  expect(String(await ok(execution.post('/actions/export', { ids: [first.id] }))).trim().split('\r\n')).toEqual([
-    expect.stringContaining('Order reference'),
-    expect.stringMatching(/77301186.*W-20409/),
+  expect(
+    String(await ok(execution.post('/actions/export', { ids: [first.id] })))
+      .trim()
+      .split('\r\n'),
+  ).toEqual([expect.stringContaining('Order reference'), expect.stringMatching(/77301186.*W-20409/)]);
+  expect((await ok(execution.get('/actions/clients?q=maria'))).items).toEqual([
+    { id: firm.client.id, name: 'Maria D’Souza' },
   ]);
-  expect((await ok(execution.get('/actions/clients?q=maria'))).items).toEqual([{ id: firm.client.id, name: 'Maria D’Souza' }]);
 });

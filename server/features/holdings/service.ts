@@ -12,6 +12,7 @@ import { isOneOf, only } from '../../platform/db/sql';
 import { requireHolder } from '../holders/queries';
 import { listTiedFunds } from '../ledger/draft/holders';
 import { editRow, isFromOutside, removeRows } from '../ledger/draft/rows';
+import { matchOrderTrades, moveOrdersToHolder } from '../ledger/order-trades';
 import { changeFundNavs, lockLedger, openLedger, saveLedger } from '../ledger/service';
 import { isKnownScheme } from '../navs/queries';
 import { loadFundHistories, loadFunds } from '../ledger/funds';
@@ -72,6 +73,7 @@ async function moveTiedFunds(db: Db, { id, clientId }: StoredHolding, holderId: 
   const others = listTiedFunds(await loadFunds(db, clientId), id).map((fund) => fund.id);
   if (others.length > 0)
     await db.update(holdings).set({ holderId, updatedAt: NOW }).where(isOneOf(holdings.id, others));
+  await moveOrdersToHolder(db, clientId, [id, ...others], holderId);
 }
 
 export async function updateHolding(
@@ -103,8 +105,10 @@ export async function updateHolding(
         .returning(),
     );
   // Another scheme's NAVs may show a change of face value, which changes the units.
-  if (columns.schemeCode === stored.schemeCode) return write();
-  return changeFundNavs(db, stored, 'schemeCode', write);
+  const isOtherScheme = columns.schemeCode !== stored.schemeCode;
+  const saved = await (isOtherScheme ? changeFundNavs(db, stored, 'schemeCode', write) : write());
+  if (isOtherScheme || saved.holderId !== stored.holderId) await matchOrderTrades(db, stored.clientId);
+  return saved;
 }
 
 /** Lets the other funds' legs of switches and mergers stand alone, each with the cost that it carried. */

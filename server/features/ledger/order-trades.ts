@@ -1,7 +1,7 @@
 /**
  * Finds the stored trade that each of a client's orders asked for. A trade fits an order when it is
  *
- *   in its fund   the one that it sells or, for a purchase, the one that it buys
+ *   in its fund   the one that it sells or, for a purchase, the one that it buys, while that has the approved scheme
  *   of its sort   a switch's way out for a switch, and otherwise a plain purchase or sale: never an instalment
  *   in its time   on or after the day of approval and, for an order that is done, within 7 days after that
  *   of its size   within 1% of the amount, with or without STT and TDS, or all the units
@@ -31,6 +31,8 @@ async function listFits(db: Db, orderIds: string[]): Promise<Fit[]> {
         then coalesce(h.id = r.to_holding_id, h.scheme_code = r.scheme_code and h.holder_id = r.holder_id)
       else coalesce(h.id = r.from_holding_id, h.scheme_code = r.order_terms #>> '{from,schemeCode}'
         and h.meta ->> 'folio' = r.order_terms #>> '{from,folio}') end
+      and (h.scheme_code <> r.order_terms
+        -> (case r.order_kind when 'purchase' then 'to' else 'from' end) ->> 'schemeCode') is not true
     join fund_transactions t on t.holding_id = h.id and t.reversed_on is null and t.cause is null
       and t.kind = case r.order_kind when 'purchase' then 'buy' else 'sell' end
       and t.origin = case r.order_kind when 'switch' then 'switch' else 'cash' end
@@ -79,6 +81,26 @@ async function linkTrade(db: Db, id: string, transactionId: string | null): Prom
     })
     .where(eq(recommendations.id, id));
   if (transactionId) await db.insert(recommendationEvents).values({ recommendationId: id, kind: 'recorded' });
+}
+
+/** An order that is still to be done follows its fund to a new holder. Call it with the ledger's lock. */
+export async function moveOrdersToHolder(
+  db: Db,
+  clientId: string,
+  holdingIds: string[],
+  holderId: string,
+): Promise<void> {
+  const { fromHoldingId, toHoldingId, status, actionStatus, version } = recommendations;
+  await db
+    .update(recommendations)
+    .set({ holderId, version: sql`${version} + 1` })
+    .where(
+      and(
+        inArray(sql`coalesce(${fromHoldingId}, ${toHoldingId})`, holdingIds),
+        sql`${status} <> 'rejected' and ${actionStatus} is distinct from 'done'`,
+        eq(recommendations.clientId, clientId),
+      ),
+    );
 }
 
 /** Of these holders' clients, those with an order that lacks its trade. */
