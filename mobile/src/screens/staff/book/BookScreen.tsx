@@ -9,6 +9,7 @@ import { useAttention, useBook } from '../../../api/book';
 import { FilterChip } from '../../../components/forms';
 import {
   Button,
+  Card,
   Chip,
   ListRow,
   ListScreen,
@@ -59,16 +60,23 @@ function Totals({ book, align }: { book: Book; align: 'flex-start' | 'flex-end' 
 
 function SoughtSchemes({ schemes }: Pick<Book, 'schemes'>): ReactElement {
   const nav = useNav();
-  return (
+  const links = schemes.map(({ schemeCode, name }) => {
+    const { shortName, plan } = splitFundName(name);
+    const onPress = (): void => nav.go('SchemeHolders', { schemeCode });
+    return { schemeCode, title: `Who holds ${shortName}`, plan, onPress };
+  });
+  return useIsWide() ? (
     <Row wrap style={{ rowGap: 0 }}>
-      {schemes.map(({ schemeCode, name }) => {
-        const { shortName, plan } = splitFundName(name);
-        const label = `Who holds ${shortName}${plan ? ` (${plan})` : ''}`;
-        return (
-          <Chip key={schemeCode} icon={Users} label={label} onPress={() => nav.go('SchemeHolders', { schemeCode })} />
-        );
-      })}
+      {links.map(({ schemeCode, title, plan, onPress }) => (
+        <Chip key={schemeCode} icon={Users} label={plan ? `${title} (${plan})` : title} onPress={onPress} />
+      ))}
     </Row>
+  ) : (
+    <Card layout="rows">
+      {links.map(({ schemeCode, title, plan, onPress }) => (
+        <ListRow key={schemeCode} title={title} subtitle={plan} onPress={onPress} />
+      ))}
+    </Card>
   );
 }
 
