@@ -126,6 +126,8 @@ test('staff lose a reassigned client on their next request, and the new staff ga
   for (const route of withIds.filter(({ method, path }) => method === 'GET' && !path.startsWith('/articles'))) {
     for (const role of scopedRoles(route).filter((role) => role !== 'client')) {
       const sample = await sampleOf(route, records, role, moving);
+      // The former team's members do not move with the client.
+      delete sample.query?.ownerId;
       await ok(send(home[role], route, sample));
       reads.push({ route, role, sample });
     }
