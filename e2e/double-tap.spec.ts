@@ -1,13 +1,13 @@
 import { addDays, today } from '../shared/dates';
 import { addFund, row } from '../server/testing/holdings';
 import { uploadNavs } from '../server/testing/nav-files';
+import { addEquityFund, listOrderSchemes } from '../server/testing/orders';
 import { makePdf } from '../server/testing/pdf';
-import { newAction, recommend } from '../server/testing/recommendations';
+import { move, newAction, recommend, RECOMMENDATION } from '../server/testing/recommendations';
 import { listSchemes, StatementImporter, statementOf } from '../server/testing/statements';
-import { DESK, expect, ok, PHONE, screenOf, signIn, test } from './support';
-import { DoubleTapper } from './support/double-tap';
+import { DESK, expect, ok, screenOf, signIn, test } from './support';
+import { GAPS_MS, testDoubleTaps } from './support/double-tap';
 
-const GAPS_MS = [100, 300, 500, 750];
 const DAY = '2026-01-05';
 const SLOT = { date: addDays(today(), 7), time: '10:00', mode: 'video' };
 const REQUEST = { category: 'kyc', subject: 'Address', description: 'It has changed.' };
@@ -20,11 +20,14 @@ const sip = async (firm) =>
   create(firm, '/sips', { holdingId: await fund(firm), amountInr: '500', frequency: 'monthly', nextDate: DAY });
 const twice = async (make, path) => (await make(), await make(), path);
 
-/**
- * Each action that cannot be undone. `prepare` makes its record and gives the screen's path. There, `open` leads to
- * the control named `tap`. If it asks first, `confirm` names the sheet's button, and `fill` what the sheet needs.
- */
-const ACTIONS = {
+const plan = (firm) => create(firm, '/plans', { title: 'Rebalance', steps: [RECOMMENDATION, RECOMMENDATION] });
+
+async function purchase(firm) {
+  await listOrderSchemes(firm.admin);
+  return { order: { kind: 'purchase', toHoldingId: await addEquityFund(firm, { meta: {} }) }, amountInr: '5000' };
+}
+
+testDoubleTaps({
   approve: {
     role: 'client',
     prepare: async (firm) => `/advice/${(await recommend(firm)).id}`,
@@ -37,6 +40,32 @@ const ACTIONS = {
     tap: 'Reject',
     fill: 'Reason',
     confirm: 'Reject',
+  },
+  'confirm an order': {
+    role: 'client',
+    prepare: async (firm) => `/advice/${(await recommend(firm, await purchase(firm))).id}`,
+    tap: 'Approve',
+    confirm: /^Confirm and send/,
+  },
+  'confirm a plan': {
+    role: 'client',
+    prepare: async (firm) => `/advice/plans/${await plan(firm)}`,
+    async reach(page) {
+      for (const name of ['Step 1', 'Step 2'])
+        await page.getByRole('group', { name }).getByRole('radio', { name: 'Approve' }).click();
+    },
+    tap: 'Review my choices',
+    confirm: /^Confirm/,
+  },
+  'withdraw advice': {
+    prepare: async (firm) => at(firm, `recommendations/${(await newAction(firm)).id}`),
+    tap: 'Withdraw',
+    fill: 'Reason',
+    confirm: 'Withdraw',
+  },
+  'remind a client': {
+    prepare: async (firm) => at(firm, `recommendations/${(await recommend(firm)).id}`),
+    tap: 'Remind client',
   },
   'tick a to-do': {
     role: 'client',
@@ -106,6 +135,23 @@ const ACTIONS = {
     prepare: async (firm) => `/board/${(await newAction(firm)).id}`,
     tap: 'Start',
   },
+  'mark an action failed': {
+    role: 'execution',
+    prepare: async (firm) => `/board/${(await ok(move(firm.execution, await newAction(firm), 'in_progress'))).id}`,
+    open: () => 'More options',
+    tap: 'Mark failed',
+    fill: 'Reason',
+    confirm: 'Mark failed',
+  },
+  'record a trade': {
+    role: 'execution',
+    async prepare(firm) {
+      const { id } = await ok(move(firm.execution, await newAction(firm, await purchase(firm)), 'in_progress'));
+      return `/board/${id}/transaction`;
+    },
+    reach: (page) => page.getByLabel('NAV', { exact: true }).fill('100'),
+    tap: 'Record and mark done',
+  },
   'record an instalment': {
     async prepare(firm) {
       await sip(firm);
@@ -150,6 +196,7 @@ const ACTIONS = {
       SIP: async (firm) => at(firm, `sips/${await sip(firm)}`),
       session: async (firm) => at(firm, `sessions/${await create(firm, '/sessions', SLOT)}`),
       recommendation: async (firm) => at(firm, `recommendations/${(await recommend(firm)).id}`),
+      plan: async (firm) => at(firm, `recommendations/plans/${await plan(firm)}`),
       article: async (firm) => `/articles/${await create(firm, '/articles', { title: 'Gold', body: 'On gold.' })}`,
       async transaction(firm) {
         const { items } = await ok(firm.advisor.get(`/funds/${await fund(firm)}/transactions`));
@@ -168,6 +215,12 @@ const ACTIONS = {
     tap: 'Delete to-do',
     confirm: /^Delete$/,
   },
+  'delete a family member': {
+    prepare: async (firm, gapMs) => (await create(firm, '/holders', { name: `Meera ${gapMs}` }), at(firm, '')),
+    open: (gapMs) => `Meera ${gapMs}`,
+    tap: 'Delete family member',
+    confirm: /^Delete$/,
+  },
   'delete a NAV': {
     prepare: async (firm) => at(firm, `funds/${await fund(firm)}/navs`),
     open: () => '5 Jan 2026',
@@ -183,38 +236,7 @@ const ACTIONS = {
     tap: 'Delete rate',
     confirm: /^Delete$/,
   },
-};
-
-for (const [name, action] of Object.entries(ACTIONS)) {
-  const { role = 'advisor', viewport = PHONE, control = 'button', prepare, open, tap, fill, confirm } = action;
-
-  test(`a double tap to ${name} counts once`, async ({ page, firm }) => {
-    await page.setViewportSize(viewport);
-    const tapper = await DoubleTapper.attach(page);
-    const sheets = page.getByRole('dialog');
-    await signIn(page, firm[role]);
-
-    for (const gapMs of GAPS_MS) {
-      await page.goto(await prepare(firm, gapMs));
-      if (open)
-        await screenOf(page)
-          .getByRole('button', { name: open(gapMs) })
-          .first()
-          .click();
-      let target = (open ? sheets : screenOf(page)).getByRole(control, { name: tap }).first();
-
-      if (confirm) {
-        expect(await tapper.tap(target, gapMs), `${gapMs} ms apart, before confirming`).toEqual([]);
-        if (fill) await sheets.getByLabel(fill).fill('Not this year');
-        target = sheets.getByRole('button', { name: confirm });
-        await expect(target).toBeVisible();
-      }
-      expect(await tapper.tap(target, gapMs), `${gapMs} ms apart`).toHaveLength(1);
-      await expect(sheets).toHaveCount(0);
-      await expect(page.getByText(/Someone changed|This is already/)).toHaveCount(0);
-    }
-  });
-}
+});
 
 test('Enter pressed twice starts an action and does not finish it', async ({ page, firm }) => {
   const { id } = await newAction(firm);

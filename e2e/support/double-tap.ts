@@ -1,7 +1,13 @@
 import { expect, type Locator, type Page, type Request } from '@playwright/test';
+import { PHONE, screenOf, signIn, test } from '.';
+
+export const GAPS_MS = [100, 300, 500, 750];
+
+export const press = (within: Locator, name: string): Promise<void> =>
+  within.getByRole('button', { name }).first().click();
 
 /** Taps twice on one spot, whatever has come there since. The page's own clock is stepped, so a gap is exact. */
-export class DoubleTapper {
+class DoubleTapper {
   private readonly pending = new Set<Request>();
   private writes: string[] = [];
 
@@ -44,5 +50,41 @@ export class DoubleTapper {
     await this.pass(100);
     await page.clock.resume();
     return this.writes;
+  }
+}
+
+/**
+ * A test for each action that cannot be undone. `prepare` makes its record and gives the screen's path. There, `reach` does what
+ * comes first, and `open` names the button whose sheet has the control named `tap`. If that asks first, `confirm`
+ * names the sheet's button, and `fill` what the sheet needs.
+ */
+export function testDoubleTaps(actions: Record<string, object>): void {
+  for (const [name, action] of Object.entries(actions)) {
+    const { run = test, role = 'advisor', viewport = PHONE, control = 'button' } = action;
+    const { prepare, reach, open, isInSheet = Boolean(open), tap, fill, confirm } = action;
+
+    run(`a double tap to ${name} counts once`, async ({ page, firm }) => {
+      await page.setViewportSize(viewport);
+      const tapper = await DoubleTapper.attach(page);
+      const sheets = page.getByRole('dialog');
+      await signIn(page, firm[role]);
+
+      for (const gapMs of GAPS_MS) {
+        await page.goto(await prepare(firm, gapMs));
+        await reach?.(page);
+        if (open) await press(screenOf(page), open(gapMs));
+        let target = (isInSheet ? sheets : screenOf(page)).getByRole(control, { name: tap }).first();
+
+        if (confirm) {
+          expect(await tapper.tap(target, gapMs), `${gapMs} ms apart, before confirming`).toEqual([]);
+          if (fill) await sheets.getByLabel(fill).fill('Not this year');
+          target = sheets.getByRole('button', { name: confirm });
+          await expect(target).toBeVisible();
+        }
+        expect(await tapper.tap(target, gapMs), `${gapMs} ms apart`).toHaveLength(1);
+        await expect(sheets).toHaveCount(0);
+        await expect(page.getByText(/Someone changed|This is already/)).toHaveCount(0);
+      }
+    });
   }
 }
