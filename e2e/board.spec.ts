@@ -17,7 +17,12 @@ const barOf = (page: Page) => page.getByRole('group', { name: 'Selection' });
 async function addHeldFund(firm: Firm): Promise<string> {
   await listSchemes(firm.advisor);
   const { name, code: schemeCode } = SCHEMES.A;
-  return addFund(firm, { name, schemeCode, meta: { folio: '11/1' }, transactions: [row('2020-01-06', 'buy', 1000, 10)] });
+  return addFund(firm, {
+    name,
+    schemeCode,
+    meta: { folio: '11/1' },
+    transactions: [row('2020-01-06', 'buy', 1000, 10)],
+  });
 }
 
 test('sixty like orders are recorded in five clicks once their trades have arrived', async ({ page, firm }) => {
@@ -26,7 +31,9 @@ test('sixty like orders are recorded in five clicks once their trades have arriv
   const amounts = Array.from({ length: 60 }, (_, n) => 5000 + 10 * n);
   for (const amount of amounts) await newAction(firm, { title: null, amountInr: String(amount), order });
   const importer = new StatementImporter(firm.advisor, firm.client);
-  await importer.commit(registrarsStatementOf(...amounts.map((amount) => `${today()} A Purchase,${amount / 10},10,${amount}`)));
+  await importer.commit(
+    registrarsStatementOf(...amounts.map((amount) => `${today()} A Purchase,${amount / 10},10,${amount}`)),
+  );
   const ledger = await importer.ledger();
 
   await signIn(page, firm.execution, '/board');
@@ -48,7 +55,10 @@ test('sixty like orders are recorded in five clicks once their trades have arriv
   expect(await importer.ledger()).toEqual(ledger);
 });
 
-test('the table keeps its view on a reload, exports it, and reports what a selection could not do', async ({ page, firm }) => {
+test('the table keeps its view on a reload, exports it, and reports what a selection could not do', async ({
+  page,
+  firm,
+}) => {
   const other = { ...firm, client: await firm.addClient({ name: 'Maria D’Souza' }) };
   for (let number = 1; number <= 20; number++) await newAction(firm, { title: `Action ${number}.` });
   for (let number = 1; number <= 19; number++) await newAction(other, { title: `Cover ${number}.` });
@@ -79,13 +89,18 @@ test('the table keeps its view on a reload, exports it, and reports what a selec
   expect(await linesExported(barOf(page))).toHaveLength(4);
 
   await press(barOf(page), 'Claim');
-  await expect(page.getByRole('dialog')).toContainText(/1 action was not claimed.*2 claimed.*Taken.*is with Test advisor/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /1 action was not claimed.*2 claimed.*Taken.*is with Test advisor/,
+  );
   await press(page.getByRole('dialog'), 'OK');
   await expect(barOf(page)).toContainText('1 selected');
   await expect(rowsOf(page).nth(1)).toContainText('You');
 });
 
-test('a switch is recorded with both legs, and can then be failed only by settling its trade', async ({ page, firm }) => {
+test('a switch is recorded with both legs, and can then be failed only by settling its trade', async ({
+  page,
+  firm,
+}) => {
   const order = { kind: 'switch', fromHoldingId: await addHeldFund(firm), toSchemeCode: SCHEMES.B.code };
   const { id } = await newAction(firm, { title: null, amountInr: '3000', order });
   await signIn(page, firm.execution, `/board/${id}`);
@@ -103,7 +118,9 @@ test('a switch is recorded with both legs, and can then be failed only by settli
     await press(page.getByRole('dialog'), command);
     await page.getByLabel('Reason').fill('The fund house rejected it');
     await press(page.getByRole('dialog'), command);
-    await expect(screenOf(page).getByText('In progress', { exact: true }).or(page.getByText('Choose one.')).first()).toBeVisible();
+    await expect(
+      screenOf(page).getByText('In progress', { exact: true }).or(page.getByText('Choose one.')).first(),
+    ).toBeVisible();
   }
   await expect(page.getByRole('dialog')).toContainText('Choose one.');
   await page.getByRole('radio', { name: 'Reverse it' }).click();
@@ -115,7 +132,11 @@ test('a switch is recorded with both legs, and can then be failed only by settli
   await expect(screenOf(page)).not.toContainText(/Switched|on record/);
 });
 
-test('what waits on a client leads their Dashboard, and they can turn the emails off', async ({ page, firm, server }) => {
+test('what waits on a client leads their Dashboard, and they can turn the emails off', async ({
+  page,
+  firm,
+  server,
+}) => {
   const { id } = await newAction(firm);
   await recommend(firm, { title: 'Top up the cover' });
   await signIn(page, firm.execution, `/board/${id}`);
@@ -125,12 +146,15 @@ test('what waits on a client leads their Dashboard, and they can turn the emails
   await press(page, 'Tell the client');
   await press(page, 'Remind client');
   await expect(screenOf(page)).toContainText('Last reminded');
-  const reminder = () => server.inbox.received.find(({ to, subject }) => to.includes(firm.client.email) && subject.startsWith('Reminder'));
+  const reminder = () =>
+    server.inbox.received.find(({ to, subject }) => to.includes(firm.client.email) && subject.startsWith('Reminder'));
   await expect.poll(reminder, { timeout: 15_000 }).toBeDefined();
 
   await page.setViewportSize(PHONE);
   await signIn(page, firm.client);
-  await expect(screenOf(page)).toContainText(/Needs you · 2.*Top up the cover.*Please sign the mandate\.Test execution.*Net worth/);
+  await expect(screenOf(page)).toContainText(
+    /Needs you · 2.*Top up the cover.*Please sign the mandate\.Test execution.*Net worth/,
+  );
   await press(page, 'An order is waiting on you');
   await expect(screenOf(page)).toContainText('This is waiting on you');
   await openTab(page, 'More');
@@ -162,4 +186,27 @@ test("a button that a refresh has just put in another's place takes no tap", asy
   await page.clock.resume();
   await press(lane, 'Start');
   await expect(lane.getByRole('article')).toHaveCount(0);
+});
+
+test('a sheet opened just after a refresh takes a tap at once', async ({ page, firm }) => {
+  const order = { kind: 'purchase', toHoldingId: await addHeldFund(firm) };
+  const { id } = await ok(move(firm.execution, await newAction(firm, { order }), 'in_progress'));
+  const sheet = page.getByRole('dialog');
+  await page.setViewportSize(PHONE);
+  await page.clock.install();
+  await signIn(page, firm.execution, `/board/${id}`);
+  await press(page, 'More options');
+  await sheet.getByRole('button', { name: 'Mark failed' }).hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  const refreshed = page.waitForEvent('requestfinished', (request) => request.url().endsWith(id));
+  await page.clock.fastForward(10_000);
+  await refreshed;
+  await page.clock.runFor(100);
+
+  await sheet.getByRole('button', { name: 'Mark failed' }).press('Enter');
+  await page.clock.runFor(100);
+  await page.getByLabel('Reason').pressSequentially('Bounced');
+  await sheet.getByRole('button', { name: 'Mark failed' }).press('Enter');
+  await page.clock.resume();
+  await expect.poll(async () => (await ok(firm.advisor.get(`/recommendations/${id}`))).actionStatus).toBe('failed');
 });

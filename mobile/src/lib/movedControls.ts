@@ -44,6 +44,11 @@ export function noteControlPlaces(): void {
   noted = { places: measureControls(), until: performance.now() + HOLD_MS };
 }
 
+/** Call it on a press. What appears after that, such as a sheet, was asked for, and is not the refresh's doing. */
+export function forgetControlPlaces(): void {
+  noted = undefined;
+}
+
 /** Call it once new data is drawn. */
 export function holdMovedControls(): void {
   if (!noted || performance.now() > noted.until) return;

@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { moveWithArrows } from '../../lib/arrowKeys';
-import { hasJustMoved, trackControl } from '../../lib/movedControls';
+import { forgetControlPlaces, hasJustMoved, trackControl } from '../../lib/movedControls';
 import { acceptPress } from '../../lib/secondTap';
 import { toast } from '../../lib/toast';
 import { useIsOnline } from '../../store/hooks';
@@ -39,7 +39,10 @@ export function Touchable({
   children,
   ...rest
 }: TouchableProps): ReactElement {
-  const [run, isBusy] = useAsyncPress(onPress);
+  const [run, isBusy] = useAsyncPress(() => {
+    forgetControlPlaces();
+    return onPress?.();
+  });
   const isOnline = useIsOnline();
   const isDisabled = Boolean(disabled || (needsNetwork && !isOnline));
   // Android writes "busy" into a control's label, and takes it out only for an explicit false and another label.
