@@ -13,6 +13,10 @@ const [FUND, INDEX] = ['Kadamba Flexi Cap Fund', 'Palash Index Fund'];
 const [CLIENT, EXECUTION, SCHEDULING] = ['client@home.example', 'desk@firm.example', 'diary@firm.example'];
 const BOUGHT_ON = addDays(today(), -400);
 const STATEMENT = `Date,Scheme Code,Scheme Name,Folio,Type,Units,NAV,Amount\n${BOUGHT_ON},1,${FUND},77,Purchase,100,50,5000`;
+const NAV_HISTORY = [
+  'date,nav',
+  ...Array.from({ length: 400 }, (_, day) => `${addDays(BOUGHT_ON, day)},${(50 + day / 40).toFixed(4)}`),
+].join('\n');
 const DAILY_NAVS = dailyNavFile([
   { code: '1', name: FUND, nav: '60', date: today() },
   { code: '2', name: INDEX, nav: '22', date: today() },
@@ -63,7 +67,7 @@ test('a firm’s first week', async ({ browser, installation, signedIn }) => {
     await expect(advisor.sees('NAV history is missing for 1 scheme')).toBeVisible();
     await advisor.tap('Upload NAVs');
     await expect(advisor.sees(`Upload its NAVs from ${formatDate(BOUGHT_ON)}`)).toBeVisible();
-    await advisor.chooseFile('Upload NAV file', 'history.csv', `date,nav\n${BOUGHT_ON},50`);
+    await advisor.chooseFile('Upload NAV file', 'history.csv', NAV_HISTORY);
     await advisor.pickScheme(FUND);
     await advisor.tapInSheet('Store NAVs');
     await expect(advisor.sees('NAV history missing')).toBeHidden();

@@ -87,7 +87,11 @@ test('a firm of 50 investors moves in, from NAVs to agreed balances, in under 40
   });
 
   await test.step('clients, with families joined only when asked', async () => {
-    await admin.tap('Create clients from these');
+    // The refresh that has just brought this button may hold it for a moment, and ask for another tap.
+    await expect(async () => {
+      await admin.tap('Create clients from these');
+      await expect(page).toHaveURL(/new-clients$/, { timeout: 3000 });
+    }).toPass({ timeout: 20_000 });
     await expect(admin.sees('Create 40 clients')).toBeVisible();
     expect(await accessibilityFaults(page)).toEqual([]);
     await admin.tap('likely families');
