@@ -17,7 +17,10 @@ const withNewClient = async (): Promise<Firm> => ({ ...base, client: await base.
 /** Lets time pass for a client's news, and gives all the news that they have then been sent. */
 async function mailAfter({ client }: Firm, minutes: number) {
   const theirs = eq(news.clientId, client.id);
-  await db.update(news).set({ createdAt: sql`${news.createdAt} - ${minutes} * interval '1 minute'` }).where(theirs);
+  await db
+    .update(news)
+    .set({ createdAt: sql`${news.createdAt} - ${minutes} * interval '1 minute'` })
+    .where(theirs);
   await expect.poll(() => db.$count(news, theirs), { timeout: 15_000 }).toBe(0);
   const unsent = sql`${outbox.userId} = ${client.id} and ${outbox.kind} = 'news' and ${outbox.status} = 'queued'`;
   await expect.poll(() => db.$count(outbox, unsent), { timeout: 15_000 }).toBe(0);
@@ -40,7 +43,14 @@ test('news within the delay is one email, with a link and no amounts', async () 
   const [mail, ...others] = await mailAfter(firm, 5);
   expect(others).toEqual([]);
   expect(mail.subject).toBe('Advice is waiting for your decision');
-  for (const words of ['2 recommendations', 'is waiting on you', 'could not be', 'is done', '1 new report', `${url}/advice`]) {
+  for (const words of [
+    '2 recommendations',
+    'is waiting on you',
+    'could not be',
+    'is done',
+    '1 new report',
+    `${url}/advice`,
+  ]) {
     expect(mail.text).toContain(words);
   }
   expect(mail.text.replace(url, '')).not.toMatch(/₹|\d\d/);
@@ -78,7 +88,9 @@ test('a reminder goes at once for a whole plan, is dated, and cannot be sent twi
   expect(await mailAfter(firm, 0)).toMatchObject([
     { subject: expect.stringMatching(/^Reminder/), text: expect.stringContaining('2 recommendations') },
   ]);
-  expect((await ok(firm.client.get('/me/dashboard'))).toDecide).toEqual([{ id: plan.id, title: 'Rebalance', steps: 2 }]);
+  expect((await ok(firm.client.get('/me/dashboard'))).toDecide).toEqual([
+    { id: plan.id, title: 'Rebalance', steps: 2 },
+  ]);
   expect((await remind(await newAction(firm), execution)).status).toBe(409);
 });
 
