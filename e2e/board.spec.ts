@@ -160,7 +160,7 @@ test('what waits on a client leads their Dashboard, and they can turn the emails
   await openTab(page, 'More');
   await page.getByRole('switch', { name: 'Email me news', checked: true }).click();
   await expect(page.getByRole('switch', { name: 'Email me news' })).not.toBeChecked();
-  expect(await ok(firm.client.get('/me/news'))).toEqual({ wantsEmails: false });
+  await expect.poll(() => ok(firm.client.get('/me/news'))).toEqual({ wantsEmails: false });
 });
 
 test("a button that a refresh has just put in another's place takes no tap", async ({ page, firm }) => {

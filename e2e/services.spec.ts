@@ -54,7 +54,7 @@ test('an advisor assigns a to-do, and the client ticks it off', async ({ page, f
   await signIn(page, firm.client, '/todos');
   await screen.getByRole('checkbox', { name: 'Sign the mandate' }).press('Space');
   await expect(screen.getByRole('checkbox', { name: 'Sign the mandate' })).toBeChecked();
-  expect((await ok(firm.client.get('/todos'))).items).toMatchObject([{ done: true }]);
+  await expect.poll(async () => (await ok(firm.client.get('/todos'))).items).toMatchObject([{ done: true }]);
 });
 
 test('an article is drafted, published, and read by a client with that interest', async ({ page, firm }) => {
