@@ -22,6 +22,8 @@ const RELEASE = { commit: '49fc5f1', demo: 'server/features/backups/fixtures/0.1
 const AS_OF = '2026-09-08';
 /** The demo has a gift in the year before, which 0.1.0 wrongly counted at cost in that year's gain. */
 const CORRECTED = [/ ranges 1Y gainInr$/];
+/** As CHANGELOG.md says. */
+const REMOVED = [/ navTrend$/];
 
 const [folder, postgresUrl] = [process.argv[2], process.env.TEST_DATABASE_URL];
 if (!folder || !postgresUrl) {
@@ -69,7 +71,7 @@ async function fill(url: string): Promise<Filled> {
 
 function checkUpgrade(name: string, settings: Settings, { records, clientId, importId }: Filled): Promise<void> {
   return withServer(FROM_BUILD, settings, async (url) => {
-    const { values, differences } = compareRecords(records, await readRecords(url, AS_OF), CORRECTED);
+    const { values, differences } = compareRecords(records, await readRecords(url, AS_OF), [...CORRECTED, ...REMOVED]);
     console.log(`0.1.0's ${name}: ${values - differences.length} of ${values} values are the same`);
     for (const difference of differences) console.log(`  ${difference}`);
     if (differences.length > 0) process.exitCode = 1;

@@ -57,11 +57,11 @@ export interface Comparison {
   differences: string[];
 }
 
-/** Every value of `before` must stand in `after`, which may have more. A path that `corrected` matches is passed over. */
-export function compareRecords(before: Records, after: Records, corrected: readonly RegExp[]): Comparison {
+/** Every value of `before` must stand in `after`, which may have more. A path that `exempt` matches is passed over. */
+export function compareRecords(before: Records, after: Records, exempt: readonly RegExp[]): Comparison {
   const comparison: Comparison = { values: 0, differences: [] };
   function compare(path: string, was: unknown, is: unknown): void {
-    if (corrected.some((pattern) => pattern.test(path))) return;
+    if (exempt.some((pattern) => pattern.test(path))) return;
     if (typeof was === 'object' && was !== null && typeof is === 'object' && is !== null) {
       for (const [key, value] of Object.entries(was)) compare(`${path} ${key}`, value, (is as Records)[key]);
       return;

@@ -42,6 +42,7 @@ describe('text', () => {
         cells: CLEAN[0],
         loneText: null,
         isShifted: false,
+        isShort: false,
         isInOtherTable: false,
       })),
     );
