@@ -87,11 +87,8 @@ test('a firm of 50 investors moves in, from NAVs to agreed balances, in under 40
   });
 
   await test.step('clients, with families joined only when asked', async () => {
-    // The refresh that has just brought this button may hold it for a moment, and ask for another tap.
-    await expect(async () => {
-      await admin.tap('Create clients from these');
-      await expect(page).toHaveURL(/new-clients$/, { timeout: 3000 });
-    }).toPass({ timeout: 20_000 });
+    await admin.tap('Create clients from these');
+    await expect(page).toHaveURL(/new-clients$/);
     await expect(admin.sees('Create 40 clients')).toBeVisible();
     expect(await accessibilityFaults(page)).toEqual([]);
     await admin.tap('likely families');
@@ -142,10 +139,10 @@ test('a day’s files: a new folio is assigned, a difference is explained and me
   await expect(advisor.sees('letter.csv was not used')).toBeVisible({ timeout: 30_000 });
   await expect(rowOf(known)).toContainText('Same email');
   await expect(rowOf(known).getByRole('button', { name: 'New client' })).toHaveCount(0);
-  await rowOf(known).getByRole('button', { name: 'Assign' }).click();
+  await advisor.click(rowOf(known).getByRole('button', { name: 'Assign' }));
   await expect(rowOf(known)).toBeHidden();
   await expect(advisor.sees('units short')).toBeVisible();
-  await rowOf(stranger).getByRole('button', { name: 'Ignore' }).click();
+  await advisor.click(rowOf(stranger).getByRole('button', { name: 'Ignore' }));
   await advisor.tapInSheet('Ignore');
   await expect(advisor.sees(/^Waiting ·/)).toBeHidden();
 
@@ -169,10 +166,10 @@ test('a day’s files: a new folio is assigned, a difference is explained and me
   await advisor.tap('Ignored folios');
   await advisor.tap('Bring back');
   await advisor.tap('Back');
-  await rowOf(stranger).getByRole('button', { name: 'Choose a client' }).click();
+  await advisor.click(rowOf(stranger).getByRole('button', { name: 'Choose a client' }));
   await advisor.tapInSheet(known.name);
   await advisor.tapInSheet('A new holder');
-  await rowOf(stranger).getByRole('button', { name: 'Assign' }).click();
+  await advisor.click(rowOf(stranger).getByRole('button', { name: 'Assign' }));
   await expect(rowOf(stranger)).toBeHidden();
   expect((await ok(client.get('/holders'))).items.map(({ name }) => name)).toEqual([known.name, stranger.name]);
 });

@@ -18,18 +18,25 @@ export class Person {
 
   field = (label: string): Locator => this.page.getByLabel(label, { exact: true }).filter({ visible: true });
 
+  /** A control that a refresh has just moved asks for another tap, and gets one. */
+  async click(control: Locator): Promise<void> {
+    await control.click();
+    const request = this.page.getByText('The screen has just changed');
+    if ((await request.count()) === 0) return;
+    await request.waitFor({ state: 'detached' });
+    await this.click(control);
+  }
+
   /** A button, or a table's link to a row. */
   tap(name: string | RegExp): Promise<void> {
     const screen = screenOf(this.page);
-    return screen
-      .getByRole('button', { name })
-      .or(screen.getByRole('cell').getByRole('link', { name }))
-      .first()
-      .click();
+    return this.click(
+      screen.getByRole('button', { name }).or(screen.getByRole('cell').getByRole('link', { name })).first(),
+    );
   }
 
   tapInSheet = (name: string | RegExp): Promise<void> =>
-    this.page.getByRole('dialog').getByRole('button', { name }).click();
+    this.click(this.page.getByRole('dialog').getByRole('button', { name }));
 
   /** Fills the fields in turn, and presses Enter in the last. */
   async enter(values: Record<string, string>): Promise<void> {
