@@ -71,7 +71,7 @@ test('a reinstalled app starts signed out, though the keychain outlived the old 
   await AsyncStorage.clear();
   launch();
   await screen.findByLabelText('Password');
-  expect(device.keychain.size).toBe(0);
+  await waitFor(() => expect(device.keychain.size).toBe(0));
 });
 
 test('signing out offline wipes the device, and ends the sign-in on the server at the next launch', async () => {
@@ -97,7 +97,7 @@ test('a disabled account is returned to sign-in and wiped at its next request', 
   setAppState('active');
   await screen.findByText(/Your session has ended/);
   await waitFor(async () => expect(await storedText()).not.toContain(TODO));
-  expect(device.keychain.size).toBe(0);
+  await waitFor(() => expect(device.keychain.size).toBe(0));
 });
 
 test('a day chosen in the phone’s picker reaches the server as that day', async () => {

@@ -92,7 +92,7 @@ test('a relaunch starts locked, with signing out as the way past', async () => {
   await screen.findByText('Locked');
   await press('Sign out');
   await screen.findByLabelText('Password');
-  expect(device.keychain.size).toBe(0);
+  await waitFor(() => expect(device.keychain.size).toBe(0));
 });
 
 test('a phone with no biometrics is not offered the lock', async () => {

@@ -16,7 +16,7 @@ test('a wrong password shows an error and stays on the screen', async () => {
   await fill('Password', 'not the password');
   await press('Sign in');
   expect(await screen.findByText('The email or password is wrong.')).toBeOnTheScreen();
-  expect(device.keychain.size).toBe(0);
+  await waitFor(() => expect(device.keychain.size).toBe(0));
 });
 
 test('tokens are kept only in the keychain, and outlast a relaunch', async () => {
