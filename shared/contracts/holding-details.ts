@@ -58,26 +58,36 @@ interface HoldingTypeInfo {
   label: string;
   /** Whether it adds to net worth or takes from it. */
   countsAs: 'asset' | 'liability';
+  /** In net worth's bar, on the Dashboard and in a review. */
+  color: 'amber' | 'blue' | 'violet' | 'teal' | 'grey' | 'loss';
   details: readonly DetailKey[];
 }
 
 export const HOLDING_TYPE_INFO: Record<HoldingType, HoldingTypeInfo> = {
-  mutual_fund: { label: 'Mutual funds', countsAs: 'asset', details: ['folio', 'nominee', 'notes'] },
+  mutual_fund: { label: 'Mutual funds', countsAs: 'asset', color: 'amber', details: ['folio', 'nominee', 'notes'] },
   insurance: {
     label: 'Insurance',
     countsAs: 'asset',
+    color: 'violet',
     details: ['insurer', 'policyNumber', 'coverInr', 'premiumInr', 'renewalDate', 'maturityDate', 'nominee', 'notes'],
   },
-  forex: { label: 'Forex', countsAs: 'asset', details: ['heldAt', 'notes'] },
-  real_estate: { label: 'Real estate', countsAs: 'asset', details: ['address', 'purchaseDate', 'notes'] },
+  forex: { label: 'Forex', countsAs: 'asset', color: 'teal', details: ['heldAt', 'notes'] },
+  real_estate: {
+    label: 'Real estate',
+    countsAs: 'asset',
+    color: 'blue',
+    details: ['address', 'purchaseDate', 'notes'],
+  },
   other: {
     label: 'Other assets',
     countsAs: 'asset',
+    color: 'grey',
     details: ['kind', 'valuedOn', 'maturityDate', 'heldAt', 'nominee', 'notes'],
   },
   liability: {
     label: 'Liabilities',
     countsAs: 'liability',
+    color: 'loss',
     details: ['lender', 'loanNumber', 'interestRatePct', 'emiInr', 'endDate', 'notes'],
   },
 };

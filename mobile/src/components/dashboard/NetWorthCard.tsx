@@ -1,23 +1,14 @@
 import type { Dashboard } from '@shared/contracts/dashboard';
 import { isRateStale } from '@shared/contracts/fx';
-import { HOLDING_TYPE_INFO, type HoldingType } from '@shared/contracts/holding-details';
+import { HOLDING_TYPE_INFO } from '@shared/contracts/holding-details';
 import { formatDateTime } from '@shared/format';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { type ColorName, space } from '../../theme';
+import { space } from '../../theme';
 import { DoubtNotice } from '../portfolio/DoubtNotice';
 import { Money, Notice, Row, ShareBar, Stack, Swatch, Text } from '../ui';
 import { LinkCard } from './LinkCard';
-
-const COLORS: Record<HoldingType, ColorName> = {
-  mutual_fund: 'amber',
-  real_estate: 'blue',
-  insurance: 'violet',
-  forex: 'teal',
-  other: 'grey',
-  liability: 'loss',
-};
 
 export function NetWorthCard({ dashboard, onPress }: { dashboard: Dashboard; onPress: () => void }): ReactElement {
   return (
@@ -45,7 +36,7 @@ function Breakdown({
   const parts = assetsByType.map(({ type, valueInr }) => ({
     label: HOLDING_TYPE_INFO[type].label,
     examples: type === 'other' && ' · PPF, EPF, deposits',
-    color: COLORS[type],
+    color: HOLDING_TYPE_INFO[type].color,
     valueInr,
     size: Number(valueInr),
   }));

@@ -8,17 +8,9 @@ import { holderColumn } from './columns';
 import type { Paper } from './paper';
 import type { Review } from './review';
 import { roundToRupee, roundToTotal, rupees } from './rupees';
-import { INK, type Ink, PAGE, TYPE } from './style';
+import { INK, PAGE, TYPE } from './style';
 import { drawTable } from './table';
 
-const INKS: Record<HoldingType, Ink> = {
-  mutual_fund: 'amber',
-  real_estate: 'blue',
-  insurance: 'violet',
-  forex: 'teal',
-  other: 'grey',
-  liability: 'loss',
-};
 const CARD = { padding: 16, height: 121, split: 255 };
 
 /** A liability's is below zero. */
@@ -45,11 +37,11 @@ function drawShares(paper: Paper, assets: { type: HoldingType; value: Paise }[],
   let x = left;
   assets.forEach(({ type, value }, index) => {
     const width = least + (room * Number(value)) / Number(totalOf(assets));
-    paper.bar(x, paper.y + 17, width, 6, INKS[type], 2.5);
+    paper.bar(x, paper.y + 17, width, 6, HOLDING_TYPE_INFO[type].color, 2.5);
     x += width + gap;
 
     const baseline = paper.y + 41 + index * 15.7;
-    paper.bar(left, baseline - 6.2, 6, 6, INKS[type]);
+    paper.bar(left, baseline - 6.2, 6, 6, HOLDING_TYPE_INFO[type].color);
     paper.write(HOLDING_TYPE_INFO[type].label, left + 12, baseline, TYPE.body);
     paper.write(rupees(value), right, baseline, TYPE.body, 'right');
   });
